@@ -1,0 +1,35 @@
+// Writes the bundled currency data from Unicode CLDR. Run it after adding a language or updating CLDR.
+import { readdirSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+const { fractions, region } = require('cldr-core/supplemental/currencyData.json').supplemental.currencyData;
+
+const inUse = (history) =>
+  history
+    .flatMap(Object.entries)
+    .filter(([, use]) => !use._to && use._tender !== 'false')
+    .map(([code]) => code);
+
+const byRegion = Object.entries(region)
+  .map(([country, history]) => [country, inUse(history)])
+  .filter(([, codes]) => codes.length > 0);
+const codes = [...new Set(byRegion.flatMap(([, used]) => used))].sort();
+const languages = readdirSync('src/i18n').flatMap((file) => /^([a-z]{2,3})\.json$/.exec(file)?.[1] ?? []);
+
+function namesIn(language) {
+  const { currencies } = require(`cldr-numbers-full/main/${language}/currencies.json`).main[language].numbers;
+  return Object.fromEntries(codes.map((code) => [code, currencies[code]?.displayName]));
+}
+
+const write = (file, data) => writeFileSync(file, `${JSON.stringify(data, null, 1)}\n`);
+write('src/books/currencies.generated.json', {
+  digits: Object.fromEntries(
+    codes.map((code) => [code, Number((fractions[code] ?? fractions.DEFAULT)._digits)]),
+  ),
+  regions: Object.fromEntries(byRegion.map(([country, used]) => [country, used[0]])),
+});
+write(
+  'src/i18n/currencyNames.generated.json',
+  Object.fromEntries(languages.map((language) => [language, namesIn(language)])),
+);
