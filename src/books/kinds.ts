@@ -1,0 +1,75 @@
+export const TRANSACTION_TYPES = ['sale', 'purchase', 'expense', 'otherIncome', 'otherOutflow'] as const;
+export type TransactionType = (typeof TRANSACTION_TYPES)[number];
+
+export const ENTRY_TYPES = [...TRANSACTION_TYPES, 'transfer'] as const;
+export type EntryType = (typeof ENTRY_TYPES)[number];
+
+export function isIncome(type: string): boolean {
+  return type === 'sale' || type === 'otherIncome';
+}
+
+export function isOutflow(type: string): boolean {
+  return type === 'purchase' || type === 'expense' || type === 'otherOutflow';
+}
+
+/** The form that made an entry, and so the one that edits it. */
+export const ORIGINS = ['transaction', 'dayTotal', 'transfer', 'refund', 'disposal'] as const;
+export type Origin = (typeof ORIGINS)[number];
+
+export const ACCOUNT_KINDS = [
+  'wallet',
+  'customer',
+  'supplier',
+  'loan',
+  'savings',
+  'owner',
+  'writtenOff',
+] as const;
+export type AccountKind = (typeof ACCOUNT_KINDS)[number];
+
+/** The ids of the accounts that every book has. `customer` and `supplier` stand in where nobody is named. */
+export const BUILT_IN = {
+  wallet: 'cash',
+  customer: 'unnamedCustomer',
+  supplier: 'unnamedSupplier',
+  owner: 'owner',
+  writtenOff: 'writtenOff',
+} as const;
+
+/** Who a transaction on credit is with, unless it is a refund. */
+export function creditKind(type: TransactionType): 'customer' | 'supplier' {
+  return isIncome(type) ? 'customer' : 'supplier';
+}
+
+export const ITEM_KINDS = ['stock', 'asset', 'service'] as const;
+export type ItemKind = (typeof ITEM_KINDS)[number];
+
+export const STOCK_EVENT_KINDS = [
+  'opening',
+  'adjust',
+  'takenHome',
+  'count',
+  'batch',
+  'cost',
+  'dispose',
+] as const;
+export type StockEventKind = (typeof STOCK_EVENT_KINDS)[number];
+
+/** Why stock was adjusted. On a count, `soldUnnamed` makes what is missing cost of goods sold. */
+export const STOCK_REASONS = [
+  'spoiled',
+  'broken',
+  'stolen',
+  'given',
+  'found',
+  'mistake',
+  'other',
+  'soldUnnamed',
+] as const;
+export type StockReason = (typeof STOCK_REASONS)[number];
+
+export const ACTIVITIES = ['shop', 'food', 'tailor', 'farm', 'services', 'transport', 'other'] as const;
+export type Activity = (typeof ACTIVITIES)[number];
+
+export const MODULES = ['accounting', 'inventory', 'plan'] as const;
+export type Module = (typeof MODULES)[number];

@@ -1,0 +1,66 @@
+import type { Day } from '../day';
+import { ONE, share, type Thousandths } from '../money';
+
+export type StepKind =
+  | 'opening'
+  | 'purchase'
+  | 'sale'
+  | 'return'
+  | 'adjust'
+  | 'takenHome'
+  | 'count'
+  | 'use'
+  | 'make'
+  | 'cost'
+  | 'dispose';
+
+/** A record's own movement has its step's kind. The other four are adjustments that the fold adds. */
+export type MovementKind = StepKind | 'shortfall' | 'cover' | 'alreadyCounted' | 'realCost';
+
+/** Where a movement's value counts in Earned and Worth. A `shortfall` is brought in, as an estimate. */
+export type Effect = 'broughtIn' | 'shortfall' | 'purchased' | 'sold' | 'lost' | 'takenHome' | 'batch';
+
+/** An item after a record. Its unit cost is `costValue ÷ costQuantity`, which is never rounded. */
+export interface Shelf {
+  quantity: Thousandths;
+  value: Thousandths;
+  costValue: Thousandths;
+  costQuantity: Thousandths;
+  /** The place in entry order of the last count, or 0. */
+  countSeq: number;
+}
+
+export interface Movement extends Shelf {
+  itemId: string;
+  /** The place in entry order of the record that caused it. */
+  seq: number;
+  /** Its place among that record's movements of this item. */
+  step: number;
+  date: Day;
+  kind: MovementKind;
+  effect: Effect;
+  delta: Thousandths;
+  valueDelta: Thousandths;
+  /** The record that it concerns: the one that ran short, the sale that is returned, the batch it went into. */
+  about: number | null;
+  /** For a shortfall, how the missing goods left. */
+  leftAs: Effect | null;
+  /** How much was sold with no known cost. */
+  unknownCost: Thousandths;
+}
+
+export function emptyShelf(unitCost: Thousandths): Shelf {
+  return { quantity: 0, value: 0, costValue: unitCost, costQuantity: ONE, countSeq: 0 };
+}
+
+type Costed = Pick<Shelf, 'costValue' | 'costQuantity'>;
+
+/** What so much of an item is worth at its unit cost. */
+export function atUnitCost(shelf: Costed, quantity: Thousandths, digits: number): Thousandths {
+  return share(shelf.costValue, quantity, shelf.costQuantity, digits);
+}
+
+/** The unit cost to three decimals, for showing. */
+export function unitCostOf(shelf: Costed): Thousandths {
+  return atUnitCost(shelf, ONE, 3);
+}
