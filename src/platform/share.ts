@@ -1,0 +1,7 @@
+import { Share } from 'react-native';
+
+/** Hands text to the system's share sheet. A browser that has none copies it instead. */
+export async function shareText(message: string): Promise<'shared' | 'copied'> {
+  await Share.share({ message });
+  return 'shared';
+}

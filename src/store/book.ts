@@ -1,0 +1,75 @@
+import { QueryClient } from '@tanstack/react-query';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import pLimit from 'p-limit';
+import { connect, type Connection } from '@/platform/database';
+import { migrate } from './migrate';
+
+export type Db = SqliteRemoteDatabase;
+
+export interface Book {
+  readonly name: string;
+  /** The results of this book's live queries. */
+  readonly cache: QueryClient;
+  /** Runs a query in its turn, so that it never sees half of an action. */
+  read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
+  /** One SQL transaction, after which the live queries refresh. Actions use it through `perform`. */
+  transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+// A browser has no shared memory for the write-ahead log, so the one connection holds the file alone.
+const SETTINGS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;
+  PRAGMA temp_store = MEMORY; PRAGMA journal_size_limit = 4194304`;
+
+async function inTransaction<Result>(connection: Connection, work: () => Promise<Result>): Promise<Result> {
+  await connection.exec('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await connection.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has rolled back already, and the first error is the one that says why.
+    await connection.exec('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+export async function openBook(name: string): Promise<Book> {
+  const connection = await connect(`${name}.db`);
+  try {
+    await connection.exec(SETTINGS);
+    await migrate(connection, (work) => inTransaction(connection, work));
+  } catch (error) {
+    await connection.close().catch(() => undefined);
+    throw error;
+  }
+
+  const queue = pLimit(1);
+  const statements = pLimit(1);
+  const db = drizzle(async (source, values, method) => {
+    const rows = await statements(() => connection.rows(source, values));
+    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+  });
+  const cache = new QueryClient({
+    defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 60_000, retry: false } },
+  });
+
+  return {
+    name,
+    cache,
+    read: (query) => queue(() => query(db)),
+    async transact(work) {
+      const result = await queue(() => inTransaction(connection, () => work(db)));
+      // What no screen is showing is forgotten, so that no screen opens on an old figure.
+      cache.removeQueries({
+        predicate: (query) => query.getObserversCount() === 0 && query.meta?.tab !== true,
+      });
+      await cache.invalidateQueries();
+      return result;
+    },
+    close() {
+      cache.clear();
+      return queue(() => connection.close());
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { and, asc, eq, max } from 'drizzle-orm';
+import { newId } from '@/books/id';
+import type { TransactionType } from '@/books/kinds';
+import { categories } from './schema';
+import type { Draft } from './write/tables';
+import type { Writer } from './write/writer';
+
+export type NewCategory = Omit<Draft<'categories'>, 'order'>;
+
+/** Adds a category at the end of its type's list. */
+export async function addCategory(writer: Writer, category: NewCategory): Promise<void> {
+  const last = await writer.db
+    .select({ order: max(categories.order) })
+    .from(categories)
+    .where(eq(categories.type, category.type))
+    .get();
+  await writer.put('categories', [{ ...category, order: (last?.order ?? -1) + 1 }]);
+}
+
+/** A category that the app itself files entries under, such as fees or refunds, labelled in the user's language. */
+export interface PresetCategory {
+  type: TransactionType;
+  preset: string;
+  label: string;
+  icon?: string;
+}
+
+/** The id of that category, which is added the first time it is needed. */
+export async function presetCategoryId(writer: Writer, category: PresetCategory): Promise<string> {
+  const found = await writer.db
+    .select({ id: categories.id })
+    .from(categories)
+    .where(and(eq(categories.type, category.type), eq(categories.preset, category.preset)))
+    .orderBy(asc(categories.archived))
+    .get();
+  if (found) return found.id;
+  const id = newId();
+  await addCategory(writer, { ...category, id });
+  return id;
+}

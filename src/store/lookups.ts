@@ -1,0 +1,111 @@
+import { and, asc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { AccountKind, ItemKind } from '@/books/kinds';
+import type { Thousandths } from '@/books/money';
+import type { Account, Category, Entry, Item, Profile } from '@/books/records';
+import { searchKey } from '@/books/search';
+import type { Shelf } from '@/books/stock/movement';
+import type { Db } from './book';
+import { accounts, balances, categories, entries, items, memos, profiles, shelves, state } from './schema';
+import { isOneOf } from './sql';
+
+// The small queries that many screens share.
+
+export type AccountWithBalance = Account & { balance: Thousandths };
+export type ItemOnShelf = Item & Omit<Shelf, 'countSeq'>;
+
+export async function getProfile(db: Db): Promise<Profile | null> {
+  return (await db.select().from(profiles).get()) ?? null;
+}
+
+/** Rises with every change to the book. */
+export async function getRevision(db: Db): Promise<number> {
+  return (await db.select({ revision: state.revision }).from(state).get())?.revision ?? 0;
+}
+
+export async function getMemo(db: Db, id: string): Promise<string | null> {
+  return (await db.select().from(memos).where(eq(memos.id, id)).get())?.value ?? null;
+}
+
+/** Archived ones included. */
+export function listCategories(db: Db): Promise<Category[]> {
+  return db.select().from(categories).orderBy(asc(categories.order), asc(categories.id));
+}
+
+/** Holds where a `search` column has every word of the search. */
+export function hasWords(
+  column: typeof items.search | typeof accounts.search | typeof entries.search,
+  search = '',
+): SQL | undefined {
+  const words = searchKey(search).split(' ').filter(Boolean);
+  return and(...words.map((word) => sql`instr(${column}, ${word})`));
+}
+
+export function accountsWhere(db: Db, condition: SQL | undefined, limit = -1): Promise<AccountWithBalance[]> {
+  return db
+    .select({ ...getTableColumns(accounts), balance: balances.balance })
+    .from(accounts)
+    .innerJoin(balances, eq(balances.accountId, accounts.id))
+    .where(condition)
+    .orderBy(asc(accounts.search))
+    .limit(limit);
+}
+
+/** The accounts of these kinds that are not archived, by name. */
+export function listAccounts(
+  db: Db,
+  kinds: readonly AccountKind[],
+  search?: string,
+  limit?: number,
+): Promise<AccountWithBalance[]> {
+  return accountsWhere(
+    db,
+    and(isOneOf(accounts.kind, kinds), eq(accounts.archived, false), hasWords(accounts.search, search)),
+    limit,
+  );
+}
+
+export async function getAccount(db: Db, id: string): Promise<AccountWithBalance | null> {
+  return (await accountsWhere(db, eq(accounts.id, id)))[0] ?? null;
+}
+
+export const IS_LOW: SQL = sql`(${items.kind} = 'stock' and not ${items.archived} and ${shelves.quantity} <= ${items.reorderLevel})`;
+
+export function itemsWhere(db: Db, condition: SQL | undefined, limit = -1): Promise<ItemOnShelf[]> {
+  const { quantity, value, costValue, costQuantity } = shelves;
+  return db
+    .select({ ...getTableColumns(items), quantity, value, costValue, costQuantity })
+    .from(items)
+    .innerJoin(shelves, eq(shelves.itemId, items.id))
+    .where(condition)
+    .orderBy(asc(items.search), asc(items.id))
+    .limit(limit);
+}
+
+/** The items of these kinds that are not archived, by name. */
+export function listItems(
+  db: Db,
+  kinds: readonly ItemKind[],
+  search?: string,
+  limit?: number,
+): Promise<ItemOnShelf[]> {
+  return itemsWhere(
+    db,
+    and(isOneOf(items.kind, kinds), eq(items.archived, false), hasWords(items.search, search)),
+    limit,
+  );
+}
+
+export function getItems(db: Db, ids: readonly string[]): Promise<ItemOnShelf[]> {
+  return itemsWhere(db, isOneOf(items.id, ids));
+}
+
+export async function getItem(db: Db, id: string): Promise<ItemOnShelf | null> {
+  return (await getItems(db, [id]))[0] ?? null;
+}
+
+/** An entry with those that were saved with it, in entry order; none if it is gone. */
+export async function getEntryGroup(db: Db, id: string): Promise<Entry[]> {
+  const entry = await db.select().from(entries).where(eq(entries.id, id)).get();
+  if (!entry?.groupId) return entry ? [entry] : [];
+  return db.select().from(entries).where(eq(entries.groupId, entry.groupId)).orderBy(asc(entries.seq));
+}

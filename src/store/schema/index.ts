@@ -1,0 +1,4 @@
+export * from './derived';
+export * from './history';
+export * from './plan';
+export * from './records';

@@ -1,0 +1,32 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const plans = sqliteTable('plans', {
+  id: text().primaryKey(),
+  product: text().notNull(),
+  customers: text().notNull(),
+  place: text().notNull(),
+  competitors: text().notNull(),
+  needs: text().notNull(),
+  closedOn: text(),
+  updatedAt: text().notNull(),
+});
+
+export const startupCosts = sqliteTable('startupCosts', {
+  id: text().primaryKey(),
+  planId: text()
+    .notNull()
+    .references(() => plans.id),
+  label: text().notNull(),
+  amount: integer().notNull(),
+  order: integer().notNull(),
+});
+
+export const forecasts = sqliteTable('forecasts', {
+  id: text().primaryKey(),
+  planId: text()
+    .notNull()
+    .references(() => plans.id),
+  month: text().notNull().unique(),
+  expectedIncome: integer().notNull(),
+  expectedCosts: integer().notNull(),
+});

@@ -1,0 +1,54 @@
+import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { Db } from './book';
+
+// Lists go to SQLite as one JSON value. The statement is then the same for any length, so it is prepared
+// once, and a phone or browser binds one value in place of thousands.
+
+export const ROWS_PER_STATEMENT = 1000;
+
+export function inParts<T>(things: readonly T[], size = ROWS_PER_STATEMENT): T[][] {
+  return Array.from({ length: Math.ceil(things.length / size) }, (_, part) =>
+    things.slice(part * size, (part + 1) * size),
+  );
+}
+
+/** A table with a `value` column, one row for each of the values. */
+export function each(values: Iterable<unknown>): SQL {
+  return sql`json_each(${JSON.stringify([...values])})`;
+}
+
+export function isOneOf(column: SQLWrapper, values: Iterable<string | number>): SQL {
+  return sql`${column} in (select value from ${each(values)})`;
+}
+
+/** Inserts rows. `onConflict` is the SQL that follows, such as `on conflict do nothing`. */
+export async function insertRows<Table extends SQLiteTable>(
+  db: Db,
+  table: Table,
+  rows: readonly Table['$inferSelect'][],
+  onConflict = '',
+): Promise<void> {
+  const names = Object.keys(getTableColumns(table));
+  const columns = sql.raw(names.map((name) => `"${name}"`).join());
+  const values = sql.raw(names.map((_, place) => `value->>${place}`).join());
+  for (const part of inParts<Record<string, unknown>>(rows)) {
+    const lists = each(part.map((row) => names.map((name) => row[name])));
+    await db.run(
+      sql`insert into ${table} (${columns}) select ${values} from ${lists} where true ${sql.raw(onConflict)}`,
+    );
+  }
+}
+
+/** The `onConflict` that gives a row with the same key all the other values. */
+export function replacing(table: SQLiteTable, key: string): string {
+  const others = Object.entries<SQLiteColumn>(getTableColumns(table)).filter(
+    ([name, column]) => name !== key && !column.primary,
+  );
+  return `on conflict (${key}) do update set ${others.map(([name]) => `"${name}" = excluded."${name}"`).join()}`;
+}
+
+/** Lets the screen draw between the parts of a long job. */
+export function breathe(): Promise<void> {
+  return new Promise((resume) => setTimeout(resume, 0));
+}

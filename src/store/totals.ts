@@ -1,0 +1,61 @@
+import { and, between, eq, sql, type SQL } from 'drizzle-orm';
+import type { DayRange } from '@/books/day';
+import {
+  FIGURES,
+  PERIOD_LENGTH,
+  resultOf,
+  spansOf,
+  type Figures,
+  type Grain,
+  type Measure,
+  type Result,
+  type Total,
+} from '@/books/totals';
+import type { Db } from './book';
+import { totals } from './schema';
+import { each } from './sql';
+
+export type KeyTotal = Figures & { key: string };
+
+const SUMS = Object.fromEntries(FIGURES.map((figure) => [figure, sql`sum(${totals[figure]})`])) as Record<
+  keyof Figures,
+  SQL<number>
+>;
+
+/** A measure's figures for any range of days, by key; or for one key only. Keys with nothing are left out. */
+export function totalsOver(db: Db, measure: Measure, range: DayRange, key?: string): Promise<KeyTotal[]> {
+  const { grain, period } = totals;
+  return db
+    .select({ key: totals.key, ...SUMS })
+    .from(sql`${each(spansOf(range))} span`)
+    .crossJoin(totals)
+    .where(
+      and(
+        eq(totals.measure, measure),
+        sql`${grain} = span.value->>0 and ${period} between span.value->>1 and span.value->>2`,
+        key === undefined ? undefined : eq(totals.key, key),
+      ),
+    )
+    .groupBy(totals.key);
+}
+
+/** A measure's figures for each day, month or year that a range touches, in order. */
+export function totalsBy(db: Db, measure: Measure, grain: Grain, { from, to }: DayRange): Promise<Total[]> {
+  const length = PERIOD_LENGTH[grain];
+  return db
+    .select()
+    .from(totals)
+    .where(
+      and(
+        eq(totals.measure, measure),
+        eq(totals.grain, grain),
+        between(totals.period, from.slice(0, length), to.slice(0, length)),
+      ),
+    )
+    .orderBy(totals.period);
+}
+
+/** Income, outflow and profit. */
+export async function resultOver(db: Db, range: DayRange): Promise<Result> {
+  return resultOf(await totalsOver(db, 'flow', range));
+}

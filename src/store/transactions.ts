@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { discountsFor } from '@/books/basket';
+import type { Day } from '@/books/day';
+import { aboveZero, check, zeroOrMore } from '@/books/fields';
+import { isIncome, type Origin, type TransactionType } from '@/books/kinds';
+import { sum, type Thousandths } from '@/books/money';
+import { Problem } from '@/books/problem';
+import { saveGroup } from './entries';
+import type { Draft } from './write/tables';
+import type { Writer } from './write/writer';
+
+export interface Line {
+  id: string;
+  /** Before any discount. */
+  amount: Thousandths;
+  itemId?: string | null;
+  quantity?: Thousandths | null;
+  unitPrice?: Thousandths | null;
+}
+
+/** What the transaction form saves: one line or a basket, paid at once, on credit, or in part. */
+export interface Transaction {
+  /** The id of its only line, or its group's. */
+  id: string;
+  type: TransactionType;
+  date: Day;
+  categoryId: string;
+  /** A wallet, or the customer or supplier when it is on credit. */
+  accountId: string;
+  lines: readonly Line[];
+  note?: string;
+  discount?: Thousandths;
+  /** What was paid at once of a transaction on credit. */
+  paid?: { id: string; amount: Thousandths; walletId: string };
+  origin?: Origin;
+}
+
+const figures = z.object({ discount: zeroOrMore, paid: aboveZero.optional() });
+const lineFigures = z.object({
+  quantity: aboveZero.nullish(),
+  unitPrice: zeroOrMore.nullish(),
+  amount: aboveZero,
+});
+
+export async function recordTransaction(writer: Writer, transaction: Transaction): Promise<void> {
+  const { id, lines, discount = 0, paid, ...shared } = transaction;
+  if (lines.length === 0) throw new Problem('required', 'amount');
+  const amounts = lines.map((line) => check(lineFigures, line).amount);
+  check(figures, { discount, paid: paid?.amount });
+  const discounts = discountsFor(amounts, discount, writer.digits);
+  const drafts = lines.map((line, place): Draft<'entries'> => {
+    const off = discounts[place] ?? 0;
+    return { ...shared, ...line, amount: line.amount - off, discount: off };
+  });
+  if (paid) {
+    if (paid.amount > sum(amounts) - discount) throw new Problem('paidTooMuch', 'paid');
+    const [accountId, toAccountId] = isIncome(shared.type)
+      ? [shared.accountId, paid.walletId]
+      : [paid.walletId, shared.accountId];
+    drafts.push({
+      id: paid.id,
+      type: 'transfer',
+      date: shared.date,
+      amount: paid.amount,
+      accountId,
+      toAccountId,
+    });
+  }
+  await saveGroup(writer, id, drafts);
+}

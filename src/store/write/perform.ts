@@ -1,0 +1,67 @@
+import { localDay, type Day } from '@/books/day';
+import { Problem, Question, type Answers } from '@/books/problem';
+import type { Book } from '../book';
+import { EXACT_RANGE, profiles, state } from '../schema';
+import { checkBook, checkChanges } from './checks';
+import { derive, rebuild, type Progress } from './derive';
+import { keepUndo, type Kept } from './undoLog';
+import { TABLE_NAMES } from './tables';
+import { Writer } from './writer';
+
+export type Command<Result = void> = (writer: Writer) => Promise<Result>;
+
+export interface ActionOptions {
+  today?: Day;
+  answers?: Answers;
+  /** Keeps the action for 30 days. Any other can be undone only until the next one. */
+  keep?: Kept;
+  /** Called between the parts of a long refold or rebuild. Throwing from it cancels the action. */
+  onProgress?: Progress;
+}
+
+export interface Done<Result> {
+  result: Result;
+  /** What `undo` takes; null if nothing changed, or if the whole book was replaced. */
+  actionId: number | null;
+}
+
+/** SQLite's own refusals, as Problems. Any other error is a failed write. */
+function explain(error: unknown): unknown {
+  if (error instanceof Problem || error instanceof Question || !(error instanceof Error)) return error;
+  const message = `${error.message} ${String(error.cause)}`;
+  if (message.includes(`constraint failed: ${EXACT_RANGE}`)) return new Problem('tooLarge');
+  if (message.includes('FOREIGN KEY constraint failed')) return new Problem('brokenLink');
+  if (message.includes('UNIQUE constraint failed')) return new Problem('duplicate');
+  return error;
+}
+
+/** One user action: its records, all that is derived from them and what undoes it, in one SQL transaction. */
+export async function perform<Result>(
+  book: Book,
+  command: Command<Result>,
+  options: ActionOptions = {},
+): Promise<Done<Result>> {
+  const { today = localDay(), answers = {}, keep, onProgress } = options;
+  try {
+    return await book.transact(async (db) => {
+      const [start] = await db.select().from(state).leftJoin(profiles, undefined);
+      if (!start) throw new Error('The book has no state');
+      const writer = new Writer(db, today, answers, start.state.lastSeq, start.profiles ?? undefined);
+      const result = await command(writer);
+      const { replacingAll, lastSeq } = writer;
+      if (!replacingAll && TABLE_NAMES.every((name) => writer.changes[name].size === 0))
+        return { result, actionId: null };
+
+      const revision = start.state.revision + 1;
+      await (replacingAll ? checkBook(writer) : checkChanges(writer));
+      const turnover = replacingAll
+        ? await rebuild(db, lastSeq, onProgress)
+        : start.state.turnover + (await derive(writer, onProgress));
+      await db.update(state).set({ lastSeq, revision, turnover });
+      if (!replacingAll) await keepUndo(writer, revision, keep);
+      return { result, actionId: replacingAll ? null : revision };
+    });
+  } catch (error) {
+    throw explain(error);
+  }
+}

@@ -1,0 +1,41 @@
+import { and, eq, lt } from 'drizzle-orm';
+import { Question } from '@/books/problem';
+import { movements } from '../schema';
+import type { Refolded } from './refold';
+import type { Writer } from './writer';
+
+/** Stops the action if the stock it changed needs an answer that the user has not given. */
+export async function askAboutStock(writer: Writer, { shortfalls, doubts }: Refolded): Promise<void> {
+  if (shortfalls.size === 0 && doubts.length === 0) return;
+  const { changes, answers, db } = writer;
+  const saved = new Set(
+    [...changes.entries.values(), ...changes.stockEvents.values()].map(({ after }) => after?.seq),
+  );
+
+  const doubt = doubts.find(({ seq }) => saved.has(seq));
+  if (doubt && answers.coversSameDay === undefined && !writer.undoing) {
+    throw new Question({
+      kind: 'sameDay',
+      itemId: doubt.itemId,
+      itemName: (await writer.get('items', doubt.itemId)).name,
+    });
+  }
+
+  const grown = [...shortfalls.values()].filter(({ growth }) => growth > 0);
+  const own = grown.find(({ movement }) => movement.kind === 'shortfall' && saved.has(movement.seq));
+  const { movement } = own ?? grown[0] ?? {};
+  if (!movement || answers.allowShortfall) return;
+  const { itemId, seq, delta } = movement;
+  const [leaving] = await db
+    .select()
+    .from(movements)
+    .where(and(eq(movements.itemId, itemId), eq(movements.seq, seq), lt(movements.delta, 0)));
+  throw new Question({
+    kind: 'shortfall',
+    itemId,
+    itemName: (await writer.get('items', itemId)).name,
+    direct: own !== undefined,
+    left: own && leaving ? Math.abs(leaving.delta) - delta : 0,
+    missing: grown.reduce((total, other) => total + (other.movement.itemId === itemId ? other.growth : 0), 0),
+  });
+}

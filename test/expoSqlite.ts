@@ -1,0 +1,42 @@
+// Stands in for expo-sqlite's native module under Jest, with the real SQLite of sql.js behind it.
+import initSqlJs from 'sql.js';
+
+const engine = initSqlJs();
+
+/** The "files": a database lasts from one opening to the next. */
+export const databases = new Map();
+
+/** Called before every statement; a test makes it throw to fail one. */
+export const hooks: { beforeStatement?: (source: string) => void } = {};
+
+export async function openDatabaseAsync(name: string) {
+  if (!databases.has(name)) databases.set(name, new (await engine).Database());
+  const database = databases.get(name);
+  return {
+    async execAsync(source: string) {
+      hooks.beforeStatement?.(source);
+      database.exec(source);
+    },
+    async prepareAsync(source: string) {
+      const statement = database.prepare(source);
+      return {
+        async executeForRawResultAsync(values: unknown[]) {
+          hooks.beforeStatement?.(source);
+          if (values.some((value) => typeof value === 'bigint'))
+            throw new Error('A phone cannot bind a BigInt');
+          statement.bind(values.map((value) => value ?? null));
+          const rows: unknown[][] = [];
+          while (statement.step()) rows.push(statement.get());
+          return { getAllAsync: async () => rows };
+        },
+        finalizeAsync: async () => statement.free(),
+      };
+    },
+    closeAsync: async () => undefined,
+  };
+}
+
+export async function deleteDatabaseAsync(name: string) {
+  databases.get(name)?.close();
+  databases.delete(name);
+}
