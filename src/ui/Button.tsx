@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconShape } from './Icon';
+import { Text } from './Text';
+import { radius, space, useColours, type Colours } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const KINDS = {
+  /** The one main action of a screen. */
+  main: { ground: 'accent', ink: 'onAccent' },
+  soft: { ground: 'accentSoft', ink: 'accent' },
+  plain: { ink: 'accent' },
+  danger: { ground: 'outSoft', ink: 'out' },
+  in: { ground: 'in', ink: 'surface' },
+  out: { ground: 'out', ink: 'surface' },
+} as const satisfies Record<string, { ground?: keyof Colours; ink: keyof Colours }>;
+export type ButtonKind = keyof typeof KINDS;
+
+interface Props extends TouchableProps {
+  label: string;
+  kind?: ButtonKind;
+  icon?: IconShape;
+  /** Shares a wrapping `Inline` with other buttons. */
+  grow?: boolean;
+}
+
+export function Button({ label, kind = 'main', icon, grow, style, ...rest }: Props): ReactElement {
+  const colours = useColours();
+  const look = KINDS[kind];
+  return (
+    <Touchable
+      {...rest}
+      style={[
+        styles.button,
+        grow && styles.grow,
+        'ground' in look && { backgroundColor: colours[look.ground] },
+        style,
+      ]}
+    >
+      {icon && <Icon shape={icon} colour={look.ink} size={20} />}
+      <Text type="strong" colour={look.ink} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconProps extends TouchableProps {
+  icon: IconShape;
+  /** Read aloud in place of the icon. */
+  label: string;
+  colour?: keyof Colours;
+}
+
+export function IconButton({ icon, label, colour, style, ...rest }: IconProps): ReactElement {
+  return (
+    <Touchable {...rest} aria-label={label} style={[styles.icon, style]}>
+      <Icon shape={icon} colour={colour} size={24} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    borderRadius: radius.m,
+  },
+  grow: { flexGrow: 1 },
+  icon: { alignItems: 'center', borderRadius: radius.m },
+});

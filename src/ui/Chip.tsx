@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { Icon, type IconShape } from './Icon';
+import { Text } from './Text';
+import { radius, space, themedStyles } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface Props extends TouchableProps {
+  label: string;
+  icon?: IconShape;
+  /** Leave it out for a chip that only opens something. */
+  selected?: boolean;
+}
+
+export function Chip({ label, icon, selected, style, ...rest }: Props): ReactElement {
+  const styles = useStyles();
+  const colour = selected ? 'onAccent' : 'text';
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      {...rest}
+      style={[styles.chip, selected && styles.selected, style]}
+    >
+      {icon && <Icon shape={icon} colour={colour} size={18} />}
+      <Text type="label" colour={colour}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A line of chips or tiles that scrolls sideways, from one edge of the screen to the other. */
+export function Strip({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.m,
+    borderRadius: radius.m,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.surface,
+  },
+  selected: { backgroundColor: colours.accent, borderColor: colours.accent },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.l },
+  stripContent: { gap: space.s, paddingHorizontal: space.l },
+}));

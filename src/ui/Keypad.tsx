@@ -1,0 +1,64 @@
+import Delete from 'lucide-react-native/icons/delete';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Key } from '@/books/keypad';
+import { useWords } from '@/i18n/useWords';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { radius, space, themedStyles } from './theme';
+import { Touchable } from './Touchable';
+
+const ROWS: readonly (readonly Key[])[] = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  ['decimal', '0', 'erase'],
+];
+
+/** Our own, because some phones' number pads have no comma. Each key has the test id `key-<key>`. */
+export const Keypad = memo(function Keypad({ onKey }: { onKey: (key: Key) => void }): ReactElement {
+  const { t, decimalMark } = useWords();
+  const styles = useStyles();
+  return (
+    <View style={styles.pad}>
+      {ROWS.map((row) => (
+        <View key={row[0]} style={styles.row}>
+          {row.map((key) => {
+            const plain = key === 'decimal' || key === 'erase';
+            return (
+              <Touchable
+                key={key}
+                aria-label={plain ? t(`keypad.${key}`) : key}
+                onPress={() => onKey(key)}
+                testID={`key-${key}`}
+                style={[styles.key, plain && styles.plain]}
+              >
+                {key === 'erase' ? (
+                  <Icon shape={Delete} size={26} />
+                ) : (
+                  <Text type="title" maxFontSizeMultiplier={1.5}>
+                    {key === 'decimal' ? decimalMark : key}
+                  </Text>
+                )}
+              </Touchable>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colours) => ({
+  pad: { gap: space.xs },
+  row: { flexDirection: 'row', gap: space.xs },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    borderRadius: radius.s,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.surface,
+  },
+  plain: { backgroundColor: colours.sunken, borderColor: colours.sunken },
+}));

@@ -1,0 +1,133 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useWords } from '@/i18n/useWords';
+import { Button, IconButton } from './Button';
+import { Icon } from './Icon';
+import { Inline, Stack } from './Layout';
+import { notify, useOverlays } from './overlays';
+import { Panel } from './Panel';
+import { Picture } from './Picture';
+import { ProgressBar } from './Status';
+import { Text } from './Text';
+import { radius, space, themedStyles } from './theme';
+import { Touchable } from './Touchable';
+
+/** Long enough for a slow reader to reach Undo. */
+const NOTICE_MS = 60_000;
+
+function NoticeBar(): ReactElement | null {
+  const { t } = useWords();
+  const styles = useStyles();
+  const notice = useOverlays((overlays) => overlays.notice);
+  useEffect(() => {
+    if (!notice || notice.failed || notice.progress !== undefined) return undefined;
+    const timer = setTimeout(() => notify(null), NOTICE_MS);
+    return () => clearTimeout(timer);
+  }, [notice]);
+  if (!notice) return null;
+
+  const { text, failed, progress, action } = notice;
+  const ink = failed ? 'out' : 'onInverse';
+  return (
+    <View role="alert" aria-live="polite" style={[styles.notice, failed && styles.failed]}>
+      <Inline grow wrap gap="none" style={styles.noticeBody}>
+        <Inline style={styles.noticeText}>
+          {progress === undefined && (
+            <Icon shape={failed ? CircleAlert : CircleCheck} colour={ink} size={20} />
+          )}
+          <Stack grow gap="xs">
+            <Text type="label" colour={ink} testID="notice">
+              {text}
+            </Text>
+            {progress !== undefined && <ProgressBar percent={progress * 100} label={text} tone="in" />}
+          </Stack>
+        </Inline>
+        {action && (
+          <Touchable onPress={action.onPress} testID={action.testID} style={styles.action}>
+            <Text type="strong" colour={ink} style={styles.underlined}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Inline>
+      {progress === undefined && (
+        <IconButton
+          icon={X}
+          colour={ink}
+          label={t('common.close')}
+          onPress={() => notify(null)}
+          testID="close-notice"
+        />
+      )}
+    </View>
+  );
+}
+
+function DialogPanel(): ReactElement | null {
+  const { t } = useWords();
+  const styles = useStyles();
+  const dialog = useOverlays((overlays) => overlays.dialog);
+  if (!dialog) return null;
+  const { title, message, look, content, options, dismiss, answer } = dialog;
+  return (
+    <Panel title={title} onClose={() => answer(null)}>
+      <ScrollView contentContainerStyle={styles.dialog}>
+        {!!message && (
+          <Inline gap="m">
+            {look && <Picture {...look} size={48} />}
+            <Text>{message}</Text>
+          </Inline>
+        )}
+        {content}
+        <Stack gap="s">
+          {options.map(({ value, ...option }) => (
+            <Button key={option.label} {...option} onPress={() => answer(value)} />
+          ))}
+          <Button
+            kind="plain"
+            label={dismiss ?? t('common.cancel')}
+            onPress={() => answer(null)}
+            testID="cancel"
+          />
+        </Stack>
+      </ScrollView>
+    </Panel>
+  );
+}
+
+/** The current notice and question. The screen or sheet in front shows them. */
+export function OverlayHost(): ReactElement {
+  return (
+    <>
+      <NoticeBar />
+      <DialogPanel />
+    </>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: space.l,
+    marginVertical: space.xs,
+    paddingLeft: space.m,
+    borderRadius: radius.m,
+    backgroundColor: colours.inverse,
+  },
+  failed: { backgroundColor: colours.outSoft, borderWidth: 1, borderColor: colours.out },
+  noticeBody: { minHeight: 48 },
+  noticeText: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 140,
+    paddingVertical: space.xs,
+    paddingRight: space.s,
+  },
+  action: { paddingHorizontal: space.xs },
+  underlined: { textDecorationLine: 'underline' },
+  dialog: { gap: space.l, padding: space.l, paddingTop: space.xs },
+}));

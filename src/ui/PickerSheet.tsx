@@ -1,0 +1,68 @@
+import Check from 'lucide-react-native/icons/check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement, ReactNode } from 'react';
+import { useWords } from '@/i18n/useWords';
+import { Icon } from './Icon';
+import { Stack } from './Layout';
+import { List } from './List';
+import { Row, type RowProps } from './Row';
+import { Sheet } from './Sheet';
+import { EmptyState } from './Status';
+import { SearchBox } from './TextField';
+import { space } from './theme';
+
+export type PickerOption = { id: string } & Omit<RowProps, 'onPress' | 'end' | 'testID'>;
+
+interface Props {
+  title: string;
+  /** Undefined while they load. */
+  options: readonly PickerOption[] | undefined;
+  chosen?: string | null;
+  onPick: (id: string) => void;
+  onClose: () => void;
+  search?: { value: string; onChange: (value: string) => void; label?: string };
+  /** What an empty list says. */
+  empty?: string;
+  footer?: ReactNode;
+}
+
+/** A list to choose one thing from. Each row has the test id `option-<id>`. */
+export function PickerSheet({
+  title,
+  options,
+  chosen,
+  onPick,
+  onClose,
+  search,
+  empty,
+  footer,
+}: Props): ReactElement {
+  const { t } = useWords();
+  return (
+    <Sheet tall title={title} onClose={onClose} footer={footer}>
+      {search && (
+        <Stack style={{ paddingHorizontal: space.l, paddingBottom: space.s }}>
+          <SearchBox {...search} testID="picker-search" />
+        </Stack>
+      )}
+      <List
+        data={options}
+        extraData={chosen}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: { id, ...row } }) => (
+          <Row
+            {...row}
+            end={id === chosen && <Icon shape={Check} colour="accent" />}
+            onPress={() => onPick(id)}
+            testID={`option-${id}`}
+          />
+        )}
+        ListEmptyComponent={
+          options && (
+            <EmptyState look={{ shape: SearchX, tint: 'neutral' }} text={empty ?? t('common.nothingFound')} />
+          )
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,89 @@
+import { NavigationContext } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useWords } from '@/i18n/useWords';
+import { IconButton } from './Button';
+import { KeyboardArea } from './KeyboardArea';
+import { OverlayHost } from './OverlayHost';
+import { useIsFront } from './overlays';
+import { Scroll } from './Scroll';
+import { Text } from './Text';
+import { space, themedStyles } from './theme';
+
+/** Inside a tab, whether it is the chosen one; null on any other screen. */
+export const TabContext = createContext<{ chosen: boolean } | null>(null);
+
+interface Props {
+  title: string;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** The main action: at the bottom, and never under the keyboard. */
+  footer?: ReactNode;
+  /** The body scrolls by itself, as a `List` does, and has no padding. */
+  list?: boolean;
+  /** In place of going back one screen. */
+  onBack?: () => unknown;
+  children?: ReactNode;
+}
+
+/** Also works outside the navigator, as set-up does. */
+function useIsFocused(): boolean {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (changed: () => void) => {
+      const stops = (['focus', 'blur'] as const).map((event) => navigation?.addListener(event, changed));
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+export function Screen({ title, actions, footer, list, onBack, children }: Props): ReactElement {
+  const { t } = useWords();
+  const styles = useStyles();
+  const navigation = useContext(NavigationContext);
+  const inTab = useContext(TabContext) !== null;
+  const front = useIsFront(useIsFocused());
+  const back = onBack ?? (navigation && !inTab ? navigation.goBack : undefined);
+  return (
+    <SafeAreaView role="main" edges={inTab ? ['top', 'left', 'right'] : undefined} style={styles.screen}>
+      <KeyboardArea>
+        <View style={styles.header}>
+          {back && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={back} testID="back" />}
+          <Text
+            role="heading"
+            aria-level={1}
+            type={back ? 'heading' : 'title'}
+            maxFontSizeMultiplier={1.5}
+            style={[styles.title, !back && styles.firstTitle]}
+          >
+            {title}
+          </Text>
+          {actions}
+        </View>
+        <View style={styles.body}>{list ? children : <Scroll>{children}</Scroll>}</View>
+        {front && <OverlayHost />}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardArea>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  screen: { flex: 1, backgroundColor: colours.ground },
+  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  title: { flex: 1, paddingVertical: space.xs },
+  firstTitle: { paddingLeft: space.m },
+  body: { flex: 1 },
+  footer: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.s },
+}));

@@ -1,0 +1,60 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { space } from './theme';
+
+const Reveal = createContext<(view: View) => void>(() => undefined);
+
+/** The padded, scrolling body of a screen or sheet. */
+export function Scroll({ children }: { children: ReactNode }): ReactElement {
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const reveal = useCallback((view: View) => {
+    if (content.current)
+      view.measureLayout(content.current, (_, top) =>
+        scroll.current?.scrollTo({ y: Math.max(0, top - space.xxl) }),
+      );
+  }, []);
+  return (
+    // In a browser, a body with nothing to focus could not be scrolled from the keyboard.
+    <ScrollView
+      ref={scroll}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      contentContainerStyle={styles.fill}
+    >
+      <View ref={content} collapsable={false} style={styles.content}>
+        <Reveal value={reveal}>{children}</Reveal>
+      </View>
+    </ScrollView>
+  );
+}
+
+/** Scrolls a view into sight whenever it is given a new error. */
+export function useRevealOn(error: string | undefined): RefObject<View | null> {
+  const view = useRef<View>(null);
+  const reveal = useContext(Reveal);
+  useEffect(() => {
+    if (error && view.current) reveal(view.current);
+  }, [error, reveal]);
+  return view;
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: space.l,
+    paddingHorizontal: space.l,
+    paddingTop: space.xs,
+    paddingBottom: space.l,
+  },
+});

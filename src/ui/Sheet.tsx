@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Stack } from './Layout';
+import { useIsFront } from './overlays';
+import { OverlayHost } from './OverlayHost';
+import { Panel, type PanelProps } from './Panel';
+import { Scroll } from './Scroll';
+import { space } from './theme';
+
+/** A small form or picker over the screen; render it only while it is open. A `tall` one scrolls by itself. */
+export function Sheet({ children, footer, ...panel }: PanelProps & { footer?: ReactNode }): ReactElement {
+  const front = useIsFront(true);
+  return (
+    <Panel {...panel}>
+      {panel.tall ? children : <Scroll>{children}</Scroll>}
+      {front && <OverlayHost />}
+      {footer && (
+        <Stack gap="s" style={{ padding: space.l, paddingTop: space.s }}>
+          {footer}
+        </Stack>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,89 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useWords } from '@/i18n/useWords';
+import { IconButton } from './Button';
+import { Field, useFieldStyles, type Bound, type Labelled } from './Field';
+import { Icon } from './Icon';
+import { typeStyles } from './Text';
+import { space, TARGET, useColours } from './theme';
+
+export type InputProps = Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText'>;
+
+function Input({ style, wrong, ...rest }: TextInputProps & { wrong?: boolean }): ReactElement {
+  const colours = useColours();
+  const field = useFieldStyles();
+  return (
+    <TextInput
+      autoComplete="off"
+      placeholderTextColor={colours.muted}
+      aria-invalid={wrong}
+      {...rest}
+      style={[
+        field.box,
+        wrong && field.wrong,
+        typeStyles.body,
+        { color: colours.text },
+        rest.multiline && styles.multiline,
+        style,
+      ]}
+    />
+  );
+}
+
+export function TextField({
+  label,
+  hint,
+  grow,
+  value,
+  onChange,
+  error,
+  ...rest
+}: Bound<string> & Labelled & InputProps): ReactElement {
+  return (
+    <Field label={label} hint={hint} grow={grow} error={error} testID={rest.testID}>
+      <Input {...rest} aria-label={label} wrong={!!error} value={value} onChangeText={onChange} />
+    </Field>
+  );
+}
+
+export function SearchBox({
+  value,
+  onChange,
+  label,
+  testID = 'search',
+  ...rest
+}: Bound<string> & { label?: string } & InputProps): ReactElement {
+  const { t } = useWords();
+  const name = label ?? t('common.search');
+  return (
+    <View style={styles.search}>
+      <Input
+        {...rest}
+        aria-label={name}
+        placeholder={name}
+        inputMode="search"
+        autoCorrect={false}
+        value={value}
+        onChangeText={onChange}
+        testID={testID}
+        style={styles.searchInput}
+      />
+      <View style={styles.searchIcon}>
+        <Icon shape={Search} colour="muted" size={20} />
+      </View>
+      {value !== '' && (
+        <IconButton icon={X} label={t('common.clear')} onPress={() => onChange('')} style={styles.clear} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  search: { justifyContent: 'center' },
+  searchInput: { paddingLeft: 40, paddingRight: TARGET },
+  searchIcon: { position: 'absolute', left: space.m, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { TARGET } from './theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  onPress: () => unknown;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** Everything that can be tapped: large enough for a thumb, with a role, and showing that it was pressed. */
+export function Touchable({ style, onPress, role = 'button', ...rest }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      {...rest}
+      role={role}
+      onPress={() => void onPress()}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,81 @@
+import { useEffect, useId, type ReactNode } from 'react';
+import { create } from 'zustand';
+import type { ButtonKind } from './Button';
+import type { IconShape } from './Icon';
+import type { Look } from './Picture';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  kind?: ButtonKind;
+  icon?: IconShape;
+  testID?: string;
+}
+
+export interface Dialog<Value> {
+  title: string;
+  message?: string;
+  look?: Look;
+  content?: ReactNode;
+  options: readonly Option<Value>[];
+  /** The label of the button that answers nothing; Cancel unless given. */
+  dismiss?: string;
+}
+
+export interface Notice {
+  text: string;
+  failed?: boolean;
+  /** A long job is so far along, from 0 to 1. */
+  progress?: number;
+  action?: { label: string; testID?: string; onPress: () => unknown };
+}
+
+interface Overlays {
+  dialog: (Dialog<unknown> & { answer: (value: unknown) => void }) | null;
+  notice: Notice | null;
+  /** The screens and sheets that can show them, the front one last. */
+  hosts: string[];
+}
+
+export const useOverlays = create<Overlays>(() => ({ dialog: null, notice: null, hosts: [] }));
+
+/** Asks in a sheet of our own, since `Alert` does nothing in a browser. Gives null if the user backs out. */
+export function ask<Value>(dialog: Dialog<Value>): Promise<Value | null> {
+  useOverlays.getState().dialog?.answer(null);
+  return new Promise((resolve) => {
+    function answer(value: unknown): void {
+      useOverlays.setState({ dialog: null });
+      resolve(value as Value | null);
+    }
+    useOverlays.setState({ dialog: { ...dialog, answer } });
+  });
+}
+
+export async function confirm({
+  label,
+  danger,
+  ...dialog
+}: Omit<Dialog<never>, 'options'> & { label: string; danger?: boolean }): Promise<boolean> {
+  return (
+    (await ask({
+      ...dialog,
+      options: [{ value: true, label, kind: danger ? 'out' : 'main', testID: 'confirm' }],
+    })) ?? false
+  );
+}
+
+/** Says what happened, above the main action of whichever screen is in front. */
+export function notify(notice: Notice | null): void {
+  useOverlays.setState({ notice });
+}
+
+/** iOS shows a sheet only from the screen or sheet that is in front, so that one hosts the overlays. */
+export function useIsFront(active: boolean): boolean {
+  const id = useId();
+  useEffect(() => {
+    if (!active) return undefined;
+    useOverlays.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () => useOverlays.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+  }, [active, id]);
+  return useOverlays(({ hosts }) => hosts[hosts.length - 1] === id);
+}

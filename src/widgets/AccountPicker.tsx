@@ -1,0 +1,137 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactElement } from 'react';
+import { newId } from '@/books/id';
+import type { AccountKind } from '@/books/kinds';
+import { searchKey } from '@/books/search';
+import { useWords } from '@/i18n/useWords';
+import { getAccount, listAccounts } from '@/store/lookups';
+import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
+import type { Bound, Labelled } from '@/ui/Field';
+import { lookOf } from '@/ui/looks';
+import { PickerField } from '@/ui/PickerField';
+import { PickerSheet } from '@/ui/PickerSheet';
+import { useLive } from './book';
+import { useAction, useOneAtATime } from './useAction';
+
+/** More than these are found by searching. */
+const MOST_LISTED = 200;
+
+interface Kinds {
+  kinds: readonly AccountKind[];
+  /** A name that is not in the list can be added, as an account of this kind. */
+  adds?: 'customer' | 'supplier';
+  /** An account that is not offered. */
+  except?: string;
+}
+
+interface SheetProps extends Kinds {
+  title: string;
+  chosen?: string | null;
+  onPick: (id: string) => void;
+  onClose: () => void;
+}
+
+export function AccountSheet({ kinds, adds, except, onPick, ...sheet }: SheetProps): ReactElement {
+  const { t, money, nameOf } = useWords();
+  const act = useAction();
+  const once = useOneAtATime();
+  const [search, setSearch] = useState('');
+  const accounts = useLive(listAccounts, kinds, search, MOST_LISTED);
+  const name = search.trim();
+  const isNew = name !== '' && !accounts?.some((account) => searchKey(account.name) === searchKey(name));
+
+  function pick(id: string): void {
+    sheet.onClose();
+    onPick(id);
+  }
+  async function add(kind: AccountKind): Promise<void> {
+    const id = newId();
+    if (await act((writer) => writer.put('accounts', [{ id, kind, name }]))) pick(id);
+  }
+
+  return (
+    <PickerSheet
+      {...sheet}
+      onPick={pick}
+      search={{ value: search, onChange: setSearch, label: adds && t('pickers.findOrAdd') }}
+      options={accounts
+        ?.filter(({ id }) => id !== except)
+        .map((account) => ({
+          id: account.id,
+          title: nameOf(account),
+          look: lookOf(account),
+          figure:
+            account.balance === 0
+              ? undefined
+              : money(account.kind === 'wallet' ? account.balance : Math.abs(account.balance)),
+          figureDetail:
+            account.kind === 'wallet' ? undefined : t(account.balance > 0 ? 'common.owesMe' : 'common.iOwe'),
+        }))}
+      footer={
+        adds &&
+        isNew && (
+          <Button
+            icon={UserPlus}
+            label={t('pickers.addNamed', { name })}
+            onPress={() => once(() => add(adds))}
+            testID="add-person"
+          />
+        )
+      }
+    />
+  );
+}
+
+type FieldProps = Omit<Bound<string>, 'value'> & Labelled & { value: string | null };
+
+export function AccountField({
+  kinds,
+  adds,
+  except,
+  value,
+  onChange,
+  ...field
+}: FieldProps & Kinds): ReactElement {
+  const { t, nameOf } = useWords();
+  const [open, setOpen] = useState(false);
+  const account = useLive(getAccount, value ?? '');
+  return (
+    <>
+      <PickerField
+        {...field}
+        text={account ? nameOf(account) : t('common.choose')}
+        look={account ? lookOf(account) : undefined}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <AccountSheet
+          title={field.label}
+          kinds={kinds}
+          adds={adds}
+          except={except}
+          chosen={value}
+          onPick={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Appears only with the second wallet. */
+export function WalletField(props: FieldProps): ReactElement | null {
+  const { nameOf } = useWords();
+  const wallets = useLive(listAccounts, ['wallet']) ?? [];
+  if (wallets.length < 2) return null;
+  return (
+    <Choice
+      {...props}
+      options={wallets.map((wallet) => ({
+        value: wallet.id,
+        label: nameOf(wallet),
+        icon: lookOf(wallet).shape,
+      }))}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import type { Key } from '@/books/keypad';
+import { useWords } from '@/i18n/useWords';
+import { FieldError, type Bound } from '@/ui/Field';
+import { Keypad } from '@/ui/Keypad';
+import { Inline, Stack } from '@/ui/Layout';
+import { PadInput, type PadTarget } from '@/ui/PadInput';
+import { useRevealOn } from '@/ui/Scroll';
+import { Text } from '@/ui/Text';
+import type { Colours } from '@/ui/theme';
+
+export interface Factor extends Bound<number | null> {
+  label: string;
+  kind: 'quantity' | 'price';
+}
+
+interface Props extends Bound<number | null> {
+  label?: string;
+  colour?: keyof Colours;
+  /** The quantity and unit price, which the same keypad writes to. */
+  factors?: readonly Factor[];
+  /** Enter on a keyboard. */
+  onSubmit?: () => unknown;
+}
+
+/** The large amount with its keypad: the top of every form that records money. */
+export function AmountPad({ label, factors = [], ...amount }: Props): ReactElement {
+  const { t, currency } = useWords();
+  const [chosen, choose] = useState<Factor['kind'] | 'amount'>('amount');
+  const active = factors.some(({ kind }) => kind === chosen) ? chosen : 'amount';
+  const target = useRef<PadTarget>(null);
+  const onKey = useCallback((key: Key) => target.current?.press(key), []);
+  const wrong = [...factors, amount].find(({ error }) => error);
+  const aim = (kind: typeof active): { active: boolean; onActivate: () => void } => ({
+    active: active === kind,
+    onActivate: () => choose(kind),
+  });
+
+  return (
+    <View ref={useRevealOn(wrong?.error)} collapsable={false}>
+      <Stack gap="s">
+        <PadInput
+          {...amount}
+          {...aim('amount')}
+          ref={active === 'amount' ? target : null}
+          large
+          kind="amount"
+          label={`${label ?? t('common.amount')} (${currency})`}
+          autoFocus={Platform.OS === 'web'}
+        />
+        {factors.length > 0 && (
+          <Inline gap="xs" style={{ alignItems: 'stretch' }}>
+            {factors.flatMap((factor, place) => [
+              place > 0 && (
+                <Text key="times" colour="muted" aria-hidden style={{ alignSelf: 'center', flexShrink: 0 }}>
+                  ×
+                </Text>
+              ),
+              <Stack key={factor.kind} grow>
+                <PadInput
+                  {...factor}
+                  {...aim(factor.kind)}
+                  ref={active === factor.kind ? target : null}
+                  onSubmit={amount.onSubmit}
+                />
+              </Stack>,
+            ])}
+          </Inline>
+        )}
+        <FieldError error={wrong?.error} testID={wrong?.testID} />
+        <Keypad onKey={onKey} />
+      </Stack>
+    </View>
+  );
+}

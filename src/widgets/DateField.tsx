@@ -1,0 +1,65 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactElement } from 'react';
+import { addDays, type Day } from '@/books/day';
+import { useWords } from '@/i18n/useWords';
+import { Button } from '@/ui/Button';
+import { Calendar } from '@/ui/Calendar';
+import type { Bound, Labelled } from '@/ui/Field';
+import { Inline } from '@/ui/Layout';
+import { PickerField } from '@/ui/PickerField';
+import { Sheet } from '@/ui/Sheet';
+import { useToday } from './today';
+
+interface SheetProps {
+  title: string;
+  value: Day | null;
+  onPick: (day: Day) => void;
+  onClose: () => void;
+}
+
+export function DateSheet({ title, value, onPick, onClose }: SheetProps): ReactElement {
+  const { t } = useWords();
+  const today = useToday();
+  function pick(day: Day): void {
+    onClose();
+    onPick(day);
+  }
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Calendar value={value} today={today} onPick={pick} />
+      <Inline wrap>
+        <Button
+          grow
+          kind="soft"
+          label={t('common.yesterday')}
+          onPress={() => pick(addDays(today, -1))}
+          testID="pick-yesterday"
+        />
+        <Button grow kind="soft" label={t('common.today')} onPress={() => pick(today)} testID="pick-today" />
+      </Inline>
+    </Sheet>
+  );
+}
+
+export function DateField({
+  value,
+  onChange,
+  ...field
+}: Omit<Bound<Day>, 'value'> & Labelled & { value: Day | null }): ReactElement {
+  const { t, nearDay } = useWords();
+  const today = useToday();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <PickerField
+        {...field}
+        text={value ? nearDay(value, today) : t('common.choose')}
+        look={{ shape: CalendarDays }}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <DateSheet title={field.label} value={value} onPick={onChange} onClose={() => setOpen(false)} />
+      )}
+    </>
+  );
+}

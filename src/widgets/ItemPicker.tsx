@@ -1,0 +1,78 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ItemKind } from '@/books/kinds';
+import { useWords } from '@/i18n/useWords';
+import { getItem, listItems, type ItemOnShelf } from '@/store/lookups';
+import type { Bound, Labelled } from '@/ui/Field';
+import { lookOf } from '@/ui/looks';
+import { PickerField } from '@/ui/PickerField';
+import { PickerSheet } from '@/ui/PickerSheet';
+import { useLive } from './book';
+
+/** More than these are found by searching. */
+const MOST_LISTED = 200;
+
+interface SheetProps {
+  title: string;
+  kinds: readonly ItemKind[];
+  chosen?: string | null;
+  onPick: (item: ItemOnShelf) => void;
+  onClose: () => void;
+  footer?: ReactNode;
+}
+
+export function ItemSheet({ kinds, onPick, ...sheet }: SheetProps): ReactElement {
+  const { t, money, quantity } = useWords();
+  const [search, setSearch] = useState('');
+  const items = useLive(listItems, kinds, search, MOST_LISTED);
+  function pick(id: string): void {
+    sheet.onClose();
+    const item = items?.find((listed) => listed.id === id);
+    if (item) onPick(item);
+  }
+  return (
+    <PickerSheet
+      {...sheet}
+      onPick={pick}
+      search={{ value: search, onChange: setSearch }}
+      empty={search === '' ? t('pickers.noItems') : undefined}
+      options={items?.map((item) => ({
+        id: item.id,
+        title: item.name,
+        look: lookOf(item),
+        detail:
+          item.kind === 'stock'
+            ? t('pickers.left', { quantity: quantity(item.quantity, item.unit) })
+            : undefined,
+        figure: item.salePrice === null ? undefined : money(item.salePrice),
+      }))}
+    />
+  );
+}
+
+type FieldProps = Omit<Bound<string>, 'value'> &
+  Labelled & { value: string | null; kinds: readonly ItemKind[] };
+
+export function ItemField({ kinds, value, onChange, ...field }: FieldProps): ReactElement {
+  const { t } = useWords();
+  const [open, setOpen] = useState(false);
+  const item = useLive(getItem, value ?? '');
+  return (
+    <>
+      <PickerField
+        {...field}
+        text={item?.name ?? t('common.choose')}
+        look={item ? lookOf(item) : undefined}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <ItemSheet
+          title={field.label}
+          kinds={kinds}
+          chosen={value}
+          onPick={({ id }) => onChange(id)}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

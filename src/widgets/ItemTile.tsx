@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Thousandths } from '@/books/money';
+import type { Item } from '@/books/records';
+import { useWords } from '@/i18n/useWords';
+import { lookOf } from '@/ui/looks';
+import { Picture } from '@/ui/Picture';
+import { Figure, Text } from '@/ui/Text';
+import { radius, space, themedStyles } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+interface Props {
+  item: Item;
+  /** How many are in the sale so far. */
+  taken?: Thousandths;
+  onPress: () => unknown;
+  testID: string;
+}
+
+/** One tap sells one. */
+export function ItemTile({ item, taken = 0, onPress, testID }: Props): ReactElement {
+  const { money, quantity } = useWords();
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} testID={testID} style={[styles.tile, taken > 0 && styles.taken]}>
+      <Picture {...lookOf(item)} size={40} />
+      <View style={styles.words}>
+        <Text type="label">{item.name}</Text>
+        {item.salePrice !== null && (
+          <Figure type="caption" colour="muted">
+            {money(item.salePrice)}
+          </Figure>
+        )}
+      </View>
+      {taken > 0 && (
+        <View style={styles.count}>
+          <Figure type="small" colour="onAccent" maxFontSizeMultiplier={1.3}>
+            {quantity(taken)}
+          </Figure>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    maxWidth: 260,
+    padding: 6,
+    paddingRight: space.m,
+    borderRadius: radius.m,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.surface,
+  },
+  taken: { borderColor: colours.accent, backgroundColor: colours.accentSoft },
+  words: { flexShrink: 1 },
+  count: {
+    position: 'absolute',
+    top: 1,
+    left: 1,
+    minWidth: 20,
+    alignItems: 'center',
+    paddingHorizontal: 5,
+    paddingVertical: 2,
+    borderRadius: radius.round,
+    backgroundColor: colours.accent,
+  },
+}));

@@ -1,0 +1,131 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useCallback, useRef } from 'react';
+import { Problem, Question, type Answers, type Doubt } from '@/books/problem';
+import { currentWords } from '@/i18n/useWords';
+import type { Book } from '@/store/book';
+import type { ActionOptions, Command, Done } from '@/store/write/perform';
+import { PICTURES } from '@/ui/pictures';
+import { ask, confirm, notify, useOverlays } from '@/ui/overlays';
+import { useBook } from './book';
+import { currentDay } from './today';
+
+export interface ActOptions<Result> extends Pick<ActionOptions, 'keep' | 'answers' | 'onProgress'> {
+  /** What happened, shown with Undo. Leave it out where the screen itself shows the change. */
+  done?: string | ((result: Result) => string);
+  /** Shows a refusal beside its field, and says whether it could. */
+  onProblem?: (problem: Problem) => boolean;
+}
+
+/** Gives null if nothing was saved, after the user has been told why or has backed out. */
+export type Act = <Result>(
+  command: Command<Result>,
+  options?: ActOptions<Result>,
+) => Promise<Done<Result> | null>;
+
+async function settle(doubt: Doubt, deleting: boolean): Promise<Answers | null> {
+  const { t, quantity } = currentWords();
+  const item = doubt.itemName;
+  if (doubt.kind === 'sameDay') {
+    const coversSameDay = await ask({
+      title: t('stockDoubt.sameDayTitle'),
+      message: t('stockDoubt.sameDay', { item }),
+      look: { shape: PICTURES.package },
+      options: [
+        { value: true, label: t('stockDoubt.before'), kind: 'soft', testID: 'came-before' },
+        { value: false, label: t('stockDoubt.after'), kind: 'soft', testID: 'came-after' },
+      ],
+    });
+    return coversSameDay === null ? null : { coversSameDay };
+  }
+  const values = { item, left: quantity(doubt.left), missing: quantity(doubt.missing) };
+  const agreed = await confirm({
+    title: t(doubt.direct ? 'stockDoubt.onlyLeft' : 'stockDoubt.notEnough', values),
+    message: t(doubt.direct ? 'stockDoubt.goesToZero' : 'stockDoubt.othersShort', values),
+    look: { shape: TriangleAlert, tint: 'warning' },
+    label: t(deleting ? 'stockDoubt.deleteAnyway' : 'stockDoubt.saveAnyway'),
+  });
+  return agreed ? { allowShortfall: true } : null;
+}
+
+async function act<Result>(
+  book: Book,
+  command: Command<Result>,
+  options: ActOptions<Result>,
+): Promise<Done<Result> | null> {
+  const { done, onProblem, ...rest } = options;
+  const onProgress = (progress: number): void =>
+    notify({ text: currentWords().t('common.working'), progress });
+  try {
+    const { perform } = await import('@/store/write/perform');
+    const outcome = await perform(book, command, { onProgress, ...rest, today: currentDay() });
+    const { result, actionId } = outcome;
+    const text = typeof done === 'function' ? done(result) : done;
+    const action =
+      actionId === null
+        ? undefined
+        : { label: currentWords().t('common.undo'), testID: 'undo', onPress: () => takeBack(book, actionId) };
+    // Any earlier notice goes too: its Undo is no longer the last action's.
+    if (text !== undefined || actionId !== null) notify(text === undefined ? null : { text, action });
+    return outcome;
+  } catch (error) {
+    const shown = useOverlays.getState().notice;
+    if (shown?.failed || shown?.progress !== undefined) notify(null);
+    if (error instanceof Question) {
+      const answers = await settle(error.doubt, options.keep === 'deleted');
+      return answers && act(book, command, { ...options, answers: { ...options.answers, ...answers } });
+    }
+    if (!(error instanceof Problem && onProblem?.(error))) notifyFailure(error);
+    return null;
+  }
+}
+
+/** A Problem has its own message. Any other error is a write that failed. */
+export function notifyFailure(error: unknown): void {
+  const words = currentWords();
+  notify({
+    failed: true,
+    text: error instanceof Problem ? words.problem(error) : words.t('problems.couldNotSave'),
+  });
+}
+
+async function takeBack(book: Book, actionId: number): Promise<void> {
+  notify(null);
+  const { undo } = await import('@/store/undo');
+  const undone = await act(book, (writer) => undo(writer, actionId), { answers: { allowShortfall: true } });
+  if (undone) notify({ text: currentWords().t('common.undone') });
+}
+
+/** Runs a command as one user action: asks what it needs to, says how it went and offers Undo. */
+export function useAction(): Act {
+  const book = useBook();
+  return useCallback((command, options = {}) => act(book, command, options), [book]);
+}
+
+/** Ignores a second tap while the first is still being dealt with. */
+export function useOneAtATime(): <Result>(work: () => Promise<Result>) => Promise<Result | null> {
+  const busy = useRef(false);
+  return useCallback(async (work) => {
+    if (busy.current) return null;
+    busy.current = true;
+    try {
+      return await work();
+    } finally {
+      busy.current = false;
+    }
+  }, []);
+}
+
+/** Asks, then deletes in a way that Undo and Recently deleted can take back. */
+export function useDelete(): (question: string, command: Command) => Promise<boolean> {
+  const run = useAction();
+  return async (title, command) => {
+    const { t } = currentWords();
+    const agreed = await confirm({
+      title,
+      message: t('common.keptAWhile'),
+      label: t('common.delete'),
+      danger: true,
+    });
+    return agreed && (await run(command, { keep: 'deleted', done: t('common.deleted') })) !== null;
+  };
+}

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import {
+  get,
+  useForm,
+  useWatch,
+  type DefaultValues,
+  type FieldError,
+  type FieldValues,
+  type Path,
+  type PathValue,
+} from 'react-hook-form';
+import type { Problem } from '@/books/problem';
+import { currentWords } from '@/i18n/useWords';
+import type { Command, Done } from '@/store/write/perform';
+import type { Bound } from '@/ui/Field';
+import { useAction, useOneAtATime, type ActOptions } from './useAction';
+
+export interface RecordForm<Values extends FieldValues> {
+  values: Values;
+  dirty: boolean;
+  /** The props of a field. Its test id is its name, as `sale-price` for `salePrice`. */
+  field<Name extends Path<Values>>(name: Name): Bound<PathValue<Values, Name>>;
+  set(values: Partial<Values>): void;
+  reset(values: Values): void;
+  /** Shows a refusal beside its field, and says whether that field is in the form. */
+  refuse(problem: Problem): boolean;
+  /** Runs the command as one action. If it fails, the form stays filled. */
+  save<Result>(command: Command<Result>, options?: ActOptions<Result>): Promise<Done<Result> | null>;
+}
+
+/**
+ * A form has no rules of its own: the command checks the values, and its Problem names the field.
+ * `fieldFor` maps a record's field to the form's, where they differ.
+ */
+export function useRecordForm<Values extends FieldValues>(
+  initial: Values,
+  fieldFor: Record<string, Path<Values>> = {},
+): RecordForm<Values> {
+  const form = useForm<Values>({ defaultValues: initial as DefaultValues<Values> });
+  const values = useWatch({ control: form.control }) as Values;
+  const { errors, isDirty } = form.formState;
+  const [shown] = useState(() => new Set<string>());
+  const act = useAction();
+  const once = useOneAtATime();
+
+  function change(name: Path<Values>, value: PathValue<Values, Path<Values>>): void {
+    form.setValue(name, value, { shouldDirty: true });
+    // Fields depend on one another, so any change may have mended the fault.
+    if (Object.keys(errors).length > 0) form.clearErrors();
+  }
+
+  function refuse(problem: Problem): boolean {
+    const name = fieldFor[problem.field ?? ''] ?? (problem.field as Path<Values>);
+    if (shown.has(name)) form.setError(name, { message: currentWords().problem(problem) });
+    return shown.has(name);
+  }
+
+  shown.clear();
+  return {
+    values,
+    dirty: isDirty,
+    field(name) {
+      shown.add(name);
+      return {
+        value: get(values, name) as never,
+        onChange: (value) => change(name, value),
+        error: (get(errors, name) as FieldError | undefined)?.message,
+        testID: name.replace(/\.|(?=[A-Z])/g, '-').toLowerCase(),
+      };
+    },
+    set: (some) =>
+      Object.entries(some).forEach(([name, value]) => change(name as Path<Values>, value as never)),
+    reset: (next) => form.reset(next),
+    refuse,
+    save: (command, options) =>
+      once(() => {
+        form.clearErrors();
+        return act(command, { onProblem: refuse, ...options });
+      }),
+  };
+}
