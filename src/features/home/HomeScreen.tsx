@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useWords } from '@/i18n/useWords';
+import { favouriteItems } from '@/store/favourites';
+import { homeFigures } from '@/store/home';
+import { Button } from '@/ui/Button';
+import { Strip } from '@/ui/Chip';
+import { Inline } from '@/ui/Layout';
+import { MONEY_IN, MONEY_OUT } from '@/ui/looks';
+import { PICTURES } from '@/ui/pictures';
+import { Screen } from '@/ui/Screen';
+import { Callout } from '@/ui/Status';
+import { useLive, useProfile } from '@/widgets/book';
+import { ItemTile } from '@/widgets/ItemTile';
+import { useGo } from '@/widgets/navigation';
+import { useToday } from '@/widgets/today';
+import { BackupReminder } from './BackupReminder';
+import { CashSign } from './CashSign';
+import { MonthCard } from './MonthCard';
+import { PlanCards } from './PlanCards';
+import { Shortcuts } from './Shortcuts';
+import { Standing } from './Standing';
+
+export default function HomeScreen(): ReactElement {
+  const { t } = useWords();
+  const { name, modules } = useProfile();
+  const go = useGo();
+  const today = useToday();
+  const figures = useLive(homeFigures, today);
+  const favourites = useLive(favouriteItems, today);
+
+  const footer = (
+    <Inline wrap>
+      <Button
+        grow
+        kind="in"
+        icon={MONEY_IN.shape}
+        label={t('home.addSale')}
+        onPress={() => go.navigate('TransactionForm', { type: 'sale' })}
+        testID="add-sale"
+      />
+      <Button
+        grow
+        kind="out"
+        icon={MONEY_OUT.shape}
+        label={t('home.addExpense')}
+        onPress={() => go.navigate('TransactionForm', { type: 'expense' })}
+        testID="add-expense"
+      />
+    </Inline>
+  );
+  return (
+    <Screen title={name} footer={footer}>
+      {figures && favourites && (
+        <>
+          <CashSign cash={figures.cash} />
+          {modules.inventory && favourites.length > 0 && (
+            <Strip>
+              {favourites.map((item) => (
+                <ItemTile
+                  key={item.id}
+                  item={item}
+                  onPress={() => go.navigate('TransactionForm', { type: 'sale', itemId: item.id })}
+                  testID={`tile-${item.id}`}
+                />
+              ))}
+            </Strip>
+          )}
+          <MonthCard result={figures.month} />
+          {!figures.hasEntries && (
+            <Callout icon={PICTURES.shoppingBag} text={t('home.empty')} testID="home-empty" />
+          )}
+          <Standing figures={figures} />
+          <Shortcuts />
+          <PlanCards />
+          <BackupReminder />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import Calculator from 'lucide-react-native/icons/calculator';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import type { ReactElement } from 'react';
+import { BUILT_IN } from '@/books/kinds';
+import { useWords } from '@/i18n/useWords';
+import { Chip } from '@/ui/Chip';
+import { Inline } from '@/ui/Layout';
+import { PICTURES } from '@/ui/pictures';
+import { useGo } from '@/widgets/navigation';
+
+export function Shortcuts(): ReactElement {
+  const { t } = useWords();
+  const go = useGo();
+  const style = { flexGrow: 1, minWidth: '45%', justifyContent: 'flex-start' } as const;
+  return (
+    <Inline wrap style={{ alignItems: 'stretch' }}>
+      <Chip
+        style={style}
+        icon={PICTURES.house}
+        label={t('common.tookForHome')}
+        onPress={() => go.navigate('TransferForm', { fromId: BUILT_IN.wallet, toId: BUILT_IN.owner })}
+        testID="took-for-home"
+      />
+      <Chip
+        style={style}
+        icon={CalendarCheck}
+        label={t('form.dayTotal')}
+        onPress={() => go.navigate('TransactionForm', { type: 'sale', dayTotal: true })}
+        testID="day-total"
+      />
+      <Chip
+        style={style}
+        icon={Calculator}
+        label={t('common.closeDay')}
+        onPress={() => go.navigate('CloseDay')}
+        testID="close-day"
+      />
+      <Chip
+        style={style}
+        icon={ChartColumn}
+        label={t('common.reports')}
+        onPress={() => go.navigate('Reports')}
+        testID="open-reports"
+      />
+    </Inline>
+  );
+}

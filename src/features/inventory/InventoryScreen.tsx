@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { useWords } from '@/i18n/useWords';
+import { Screen } from '@/ui/Screen';
+
+export default function InventoryScreen(): ReactElement {
+  return <Screen title={useWords().t('tabs.inventory')} />;
+}

@@ -1,0 +1,3 @@
+import type { Screens } from '@/widgets/navigation';
+
+export const spreadsheetsScreens: Screens = {};

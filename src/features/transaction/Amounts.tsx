@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useWords } from '@/i18n/useWords';
+import { directionOf } from '@/ui/looks';
+import { AmountPad, type Factor } from '@/widgets/AmountPad';
+import { useProfile } from '@/widgets/book';
+import type { RecordForm } from '@/widgets/useRecordForm';
+import { Basket } from './Basket';
+import { changeLine, subtotalOf, type Draft, type DraftLine } from './draft';
+
+/** One line's amount, quantity and price; or a basket and its total. */
+export function Amounts({
+  form,
+  onSubmit,
+}: {
+  form: RecordForm<Draft>;
+  onSubmit: () => unknown;
+}): ReactElement | null {
+  const { t, digits } = useWords();
+  const { askQuantity } = useProfile();
+  const draft = form.values;
+  const [line] = draft.lines;
+  if (!line) return null;
+  const pad = {
+    error: form.field('lines.0.amount').error,
+    testID: 'amount',
+    colour: directionOf(draft.type).tint,
+    onSubmit,
+  };
+
+  if (draft.lines.length > 1) {
+    const subtotal = subtotalOf(draft);
+    // Typing a lower total is how a price is haggled: the difference is the discount.
+    const total = subtotal - (draft.discount ?? 0);
+    return (
+      <>
+        <Basket form={form} />
+        <AmountPad
+          {...pad}
+          label={t('common.total')}
+          value={total || null}
+          onChange={(typed) => form.set({ discount: subtotal - (typed ?? 0) || null })}
+        />
+      </>
+    );
+  }
+
+  const change = (fields: Partial<DraftLine>): void =>
+    form.set({ lines: [changeLine(line, fields, digits)] });
+  const unit = line.inPacks ? line.item?.pack?.name : line.item?.unit;
+  const counted = line.quantity !== null || line.unitPrice !== null || line.item !== null;
+  const asked = !draft.dayTotal && (draft.type !== 'sale' || askQuantity);
+  const factors = (): Factor[] => [
+    {
+      ...form.field('lines.0.quantity'),
+      kind: 'quantity',
+      label: unit ? `${t('common.quantity')} (${unit})` : t('common.quantity'),
+      onChange: (quantity) => change({ quantity }),
+      testID: 'quantity',
+    },
+    {
+      ...form.field('lines.0.unitPrice'),
+      kind: 'price',
+      label: t('common.unitPrice'),
+      onChange: (unitPrice) => change({ unitPrice }),
+      testID: 'unit-price',
+    },
+  ];
+  return (
+    <AmountPad
+      {...pad}
+      label={line.item?.name}
+      value={line.amount}
+      onChange={(amount) => change({ amount })}
+      factors={counted || asked ? factors() : undefined}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { ONE } from '@/books/money';
+import { useWords } from '@/i18n/useWords';
+import { Button, IconButton } from '@/ui/Button';
+import { Card, Inline } from '@/ui/Layout';
+import { lookOf } from '@/ui/looks';
+import { NumberField } from '@/ui/NumberField';
+import { Picture } from '@/ui/Picture';
+import { Sheet } from '@/ui/Sheet';
+import { Figure, Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import type { RecordForm } from '@/widgets/useRecordForm';
+import { changeLine, isNumber, stepLine, type Draft, type DraftLine } from './draft';
+
+export function Basket({ form }: { form: RecordForm<Draft> }): ReactElement {
+  const { t, money, quantity, digits } = useWords();
+  const { lines, type } = form.values;
+  const [editedId, setEditedId] = useState<string>();
+  const edited = lines.find(({ id }) => id === editedId);
+  const nameOf = (line: DraftLine): string => line.item?.name ?? t(`types.${type}`);
+  const replace = (id: string, next: DraftLine[]): void =>
+    form.set({ lines: lines.flatMap((line) => (line.id === id ? next : line)) });
+  const change = (line: DraftLine, fields: Partial<DraftLine>): void =>
+    replace(line.id, [changeLine(line, fields, digits)]);
+  const close = (): void => setEditedId(undefined);
+
+  return (
+    <Card flush testID="basket">
+      {lines.map((line) => {
+        const several = isNumber(line.quantity) && line.quantity > ONE;
+        const count = isNumber(line.quantity)
+          ? `${quantity(line.quantity, line.inPacks ? line.item?.pack?.name : '')} × `
+          : '';
+        return (
+          <Inline key={line.id} gap="none">
+            <Touchable
+              onPress={() => setEditedId(line.id)}
+              testID={`line-${line.item?.id}`}
+              style={{ flex: 1, paddingLeft: space.s }}
+            >
+              <Inline>
+                <Picture {...lookOf(line.item ?? { type })} size={32} />
+                <Inline grow wrap apart gap="xs">
+                  <Text>{count + nameOf(line)}</Text>
+                  <Figure colour={line.amount ? 'text' : 'out'}>
+                    {isNumber(line.amount) ? money(line.amount) : t('form.setPrice')}
+                  </Figure>
+                </Inline>
+              </Inline>
+            </Touchable>
+            <IconButton
+              icon={several ? Minus : Trash}
+              colour="muted"
+              label={t('form.oneFewer', { item: nameOf(line) })}
+              onPress={() => replace(line.id, several ? [stepLine(line, -1, digits)] : [])}
+              testID={`fewer-${line.item?.id}`}
+            />
+          </Inline>
+        );
+      })}
+      {edited && (
+        <Sheet
+          title={nameOf(edited)}
+          onClose={close}
+          footer={<Button label={t('common.done')} onPress={close} testID="line-done" />}
+        >
+          <Inline wrap>
+            <NumberField
+              grow
+              kind="quantity"
+              label={t('common.quantity')}
+              value={edited.quantity}
+              onChange={(value) => change(edited, { quantity: value })}
+              testID="line-quantity"
+            />
+            <NumberField
+              grow
+              kind="price"
+              label={t('common.unitPrice')}
+              value={edited.unitPrice}
+              onChange={(unitPrice) => change(edited, { unitPrice })}
+              testID="line-price"
+            />
+          </Inline>
+          <NumberField
+            kind="amount"
+            label={t('common.amount')}
+            value={edited.amount}
+            onChange={(amount) => change(edited, { amount })}
+            testID="line-amount"
+          />
+        </Sheet>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,129 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactElement } from 'react';
+import { TRANSACTION_TYPES } from '@/books/kinds';
+import type { Category } from '@/books/records';
+import { useWords } from '@/i18n/useWords';
+import { recordTransaction } from '@/store/transactions';
+import { Button } from '@/ui/Button';
+import { Chip, Strip } from '@/ui/Chip';
+import { FieldError } from '@/ui/Field';
+import { Inline, Stack } from '@/ui/Layout';
+import { directionOf } from '@/ui/looks';
+import { Screen } from '@/ui/Screen';
+import { space } from '@/ui/theme';
+import { DateSheet } from '@/widgets/DateField';
+import { useToday } from '@/widgets/today';
+import { useLeave } from '@/widgets/useLeave';
+import { useRecordForm } from '@/widgets/useRecordForm';
+import { Amounts } from './Amounts';
+import { Details } from './Details';
+import { changeType, newDraft, totalOf, toTransaction, type Draft } from './draft';
+import { Payment } from './Payment';
+import { SavedActions } from './SavedActions';
+import { Tiles } from './Tiles';
+
+interface Props {
+  initial: Draft;
+  categories: readonly Category[];
+  /** It edits an entry that is in the book. */
+  saved: boolean;
+}
+
+const FIELD_FOR = {
+  amount: 'lines.0.amount',
+  quantity: 'lines.0.quantity',
+  unitPrice: 'lines.0.unitPrice',
+} as const;
+
+export function TransactionForm({ initial, categories: all, saved }: Props): ReactElement {
+  const { t, money, nearDay } = useWords();
+  const today = useToday();
+  const form = useRecordForm(initial, FIELD_FOR);
+  const leave = useLeave(form.dirty);
+  const [pickingDate, setPickingDate] = useState(false);
+  const draft = form.values;
+  const date = form.field('date');
+  // An entry keeps its category after that is archived.
+  const categories = all.filter(
+    ({ id, type, archived }) => type === draft.type && (!archived || (saved && id === initial.categoryId)),
+  );
+  const category = categories.find(({ id }) => id === draft.categoryId) ?? categories[0];
+
+  async function save(another: boolean): Promise<void> {
+    const done = await form.save((writer) => recordTransaction(writer, toTransaction(draft, category?.id)), {
+      done: t(`form.saved.${draft.type}`, { amount: money(totalOf(draft)) }),
+    });
+    if (!done) return;
+    if (another)
+      form.reset({ ...newDraft(draft.type, draft.date, draft.walletId), categoryId: draft.categoryId });
+    else leave();
+  }
+
+  const footer = (
+    <Inline>
+      {!saved && (
+        <Button
+          kind="soft"
+          label={t('form.saveAndAdd')}
+          onPress={() => save(true)}
+          testID="save-and-add"
+          style={{ flex: 1 }}
+        />
+      )}
+      <Button
+        icon={Check}
+        label={t('common.save')}
+        onPress={() => save(false)}
+        testID="save"
+        style={{ flex: 1 }}
+      />
+    </Inline>
+  );
+  return (
+    <Screen
+      title={t(draft.dayTotal ? 'form.dayTotal' : `types.${draft.type}`)}
+      actions={
+        <Chip
+          icon={CalendarDays}
+          label={nearDay(draft.date, today, 'short')}
+          onPress={() => setPickingDate(true)}
+          testID="date"
+          style={{ marginRight: space.m }}
+        />
+      }
+      footer={footer}
+    >
+      <Stack gap="s">
+        <FieldError {...date} />
+        {!draft.dayTotal && (
+          <Strip>
+            {TRANSACTION_TYPES.map((type) => (
+              <Chip
+                key={type}
+                icon={directionOf(type).shape}
+                label={t(`types.${type}`)}
+                selected={type === draft.type}
+                onPress={() => form.set(changeType(draft, type))}
+                testID={`type-${type}`}
+              />
+            ))}
+          </Strip>
+        )}
+        <Tiles form={form} categories={categories} category={category} />
+        <Amounts key={draft.id} form={form} onSubmit={() => save(false)} />
+        <Payment form={form} />
+      </Stack>
+      <Details form={form} categories={categories} category={category} />
+      {saved && <SavedActions draft={initial} leave={leave} />}
+      {pickingDate && (
+        <DateSheet
+          title={t('common.date')}
+          value={draft.date}
+          onPick={date.onChange}
+          onClose={() => setPickingDate(false)}
+        />
+      )}
+    </Screen>
+  );
+}

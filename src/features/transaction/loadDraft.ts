@@ -1,0 +1,84 @@
+import type { Day } from '@/books/day';
+import { newId } from '@/books/id';
+import { BUILT_IN, isIncome, type TransactionType } from '@/books/kinds';
+import { sum } from '@/books/money';
+import type { Entry } from '@/books/records';
+import type { Db } from '@/store/book';
+import { getAccount, getEntryGroup, getItem, getItems, listAccounts } from '@/store/lookups';
+import type { Routes } from '@/widgets/navigation';
+import { newDraft, withItem, type Draft } from './draft';
+
+export interface Defaults {
+  type: TransactionType;
+  today: Day;
+  digits: number;
+}
+
+async function payment(db: Db, accountId: string | undefined): Promise<Partial<Draft>> {
+  const account = accountId === undefined ? null : await getAccount(db, accountId);
+  if (!account) return {};
+  return account.kind === 'wallet' ? { walletId: account.id } : { personId: account.id };
+}
+
+async function fromEntries(db: Db, group: readonly Entry[], blank: Draft): Promise<Draft | null> {
+  const lines = group.filter(({ type }) => type !== 'transfer');
+  const paid = group.find(({ type }) => type === 'transfer');
+  const [first] = lines;
+  if (!first || first.type === 'transfer') return null;
+  const items = await getItems(
+    db,
+    lines.flatMap(({ itemId }) => itemId ?? []),
+  );
+  return {
+    ...blank,
+    ...(await payment(db, first.accountId)),
+    ...(paid && {
+      paid: paid.amount,
+      paidId: paid.id,
+      walletId: (isIncome(first.type) && paid.toAccountId) || paid.accountId,
+    }),
+    id: first.groupId ?? first.id,
+    type: first.type,
+    date: first.date,
+    categoryId: first.categoryId,
+    note: first.note,
+    dayTotal: first.origin === 'dayTotal',
+    discount: sum(lines.map(({ discount }) => discount)) || null,
+    lines: lines.map(({ id, itemId, quantity, unitPrice, amount, discount }) => ({
+      id,
+      item: items.find((item) => item.id === itemId) ?? null,
+      quantity,
+      unitPrice,
+      amount: amount + discount,
+      inPacks: false,
+    })),
+  };
+}
+
+/** The same transaction as a new one, dated today. */
+export function again(draft: Draft, today: Day): Draft {
+  const id = newId();
+  const lines = draft.lines.map((line, place) => ({ ...line, id: place === 0 ? id : newId() }));
+  return { ...draft, id, lines, date: today, paidId: newId() };
+}
+
+/** What the form starts from; null if the entry to edit is gone. */
+export async function loadDraft(
+  db: Db,
+  params: NonNullable<Routes['TransactionForm']>,
+  { type, today, digits }: Defaults,
+): Promise<Draft | null> {
+  const wallets = await listAccounts(db, ['wallet']);
+  const wallet = wallets.find(({ id }) => id === BUILT_IN.wallet) ?? wallets[0];
+  const blank = newDraft(params.type ?? type, today, wallet?.id ?? BUILT_IN.wallet);
+  const entryId = params.entryId ?? params.againId;
+  if (entryId !== undefined) {
+    const draft = await fromEntries(db, await getEntryGroup(db, entryId), blank);
+    return draft && params.againId ? again(draft, today) : draft;
+  }
+  const item = params.itemId === undefined ? null : await getItem(db, params.itemId);
+  const lines = blank.lines.map((line) =>
+    item ? withItem({ ...line, quantity: params.quantity ?? null }, item, blank.type, digits) : line,
+  );
+  return { ...blank, ...(await payment(db, params.accountId)), lines, dayTotal: params.dayTotal ?? false };
+}

@@ -1,0 +1,41 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardProvider } from '@/ui/KeyboardArea';
+import { COLUMN, fonts, themedStyles } from '@/ui/theme';
+import { watchToday } from '@/widgets/today';
+import { BookGate } from './BookGate';
+import { LockGate } from './LockGate';
+import { ProfileGate } from './ProfileGate';
+
+const FONT_FILES = {
+  [fonts.regular]: require('@expo-google-fonts/figtree/500Medium/Figtree_500Medium.ttf') as number,
+  [fonts.bold]: require('@expo-google-fonts/figtree/700Bold/Figtree_700Bold.ttf') as number,
+};
+
+export function App(): ReactElement {
+  const styles = useStyles();
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  useEffect(watchToday, []);
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider>
+        <StatusBar style="auto" />
+        <View style={styles.page}>
+          <View style={styles.column}>
+            <LockGate>
+              <BookGate>{(fontsLoaded || fontError !== null) && <ProfileGate />}</BookGate>
+            </LockGate>
+          </View>
+        </View>
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  page: { flex: 1, backgroundColor: colours.ground },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
+}));

@@ -1,0 +1,77 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { accountingScreens } from '@/features/accounting/screens';
+import { debtsScreens } from '@/features/debts/screens';
+import { inventoryScreens } from '@/features/inventory/screens';
+import { planScreens } from '@/features/plan/screens';
+import { reportsScreens } from '@/features/reports/screens';
+import { safetyScreens } from '@/features/safety/screens';
+import { settingsScreens } from '@/features/settings/screens';
+import { spreadsheetsScreens } from '@/features/spreadsheets/screens';
+import { transactionScreens } from '@/features/transaction/screens';
+import { useWords } from '@/i18n/useWords';
+import { useColours } from '@/ui/theme';
+import type { RouteParams } from '@/widgets/navigation';
+import { lazyScreen } from './lazyScreen';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+const SCREENS = Object.entries({
+  ...transactionScreens,
+  ...accountingScreens,
+  ...debtsScreens,
+  ...inventoryScreens,
+  ...planScreens,
+  ...reportsScreens,
+  ...settingsScreens,
+  ...safetyScreens,
+  ...spreadsheetsScreens,
+}).map(([name, { load, form }]) => ({ name: name as keyof RouteParams, form, component: lazyScreen(load) }));
+
+/** Makes the browser's Back button go back a screen. The address holds no record, and a reload starts at Home. */
+const BROWSER_HISTORY: LinkingOptions<RouteParams> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getStateFromPath: () => undefined,
+  getPathFromState: ({ routes }) => (routes.length > 1 ? `/?screen=${routes.length - 1}` : '/'),
+};
+
+const PRELOAD_MS = 300;
+
+export function Navigation(): ReactElement {
+  const { t } = useWords();
+  const colours = useColours();
+  useEffect(() => {
+    // Once Home is on show, get the next thing that the user will do ready.
+    const timer = setTimeout(
+      () => void SCREENS.find(({ name }) => name === 'TransactionForm')?.component.preload(),
+      PRELOAD_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <NavigationContainer
+      linking={BROWSER_HISTORY}
+      documentTitle={{ formatter: () => t('appName') }}
+      theme={{
+        ...DefaultTheme,
+        colors: { ...DefaultTheme.colors, background: colours.ground, card: colours.surface },
+      }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {SCREENS.map(({ name, form, component }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ presentation: form ? 'fullScreenModal' : 'card' }}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,37 @@
+import { useLayoutEffect, type ReactNode } from 'react';
+import { speakIn, useWords } from '@/i18n/useWords';
+import { getProfile } from '@/store/lookups';
+import { ProfileContext, useLive } from '@/widgets/book';
+import { useToday } from '@/widgets/today';
+import { lazyScreen } from './lazyScreen';
+import { Navigation } from './Navigation';
+import { PracticeFrame } from './PracticeFrame';
+
+const Setup = lazyScreen(() => import('@/features/setup/SetupScreen'));
+const WrongClock = lazyScreen(() => import('./WrongClockScreen'));
+
+/** Set-up until the book has a profile; then the app, in the profile's language. */
+export function ProfileGate(): ReactNode {
+  const profile = useLive(getProfile);
+  const today = useToday();
+  const { language } = useWords();
+  useLayoutEffect(() => {
+    if (profile) speakIn(profile.language, profile.currency);
+  }, [profile]);
+  useLayoutEffect(() => {
+    globalThis.document?.documentElement.setAttribute('lang', language);
+  }, [language]);
+
+  if (profile === undefined) return null;
+  return (
+    <PracticeFrame>
+      {profile === null ? (
+        <Setup />
+      ) : (
+        <ProfileContext value={profile}>
+          {today < profile.startDate ? <WrongClock /> : <Navigation />}
+        </ProfileContext>
+      )}
+    </PracticeFrame>
+  );
+}
