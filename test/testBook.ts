@@ -16,14 +16,14 @@ import { TABLE_NAMES } from '@/store/write/tables';
 export const k = (value: number) => Math.round(value * 1000);
 const maybe = (value?: number) => (value === undefined ? null : k(value));
 
-const DERIVED = ['totals', 'balances', 'movements', 'shelves'];
+const DERIVED = ['totals', 'balances', 'movements', 'shelves', 'dayNotes'];
 
 async function rowsOf(db, tables: string[]) {
   const rows = {};
   for (const table of tables)
     rows[table] = await db.values(
       sql.raw(
-        `select * from ${table} order by 1, 2${table === 'memos' ? '' : ', 3'}${table === 'totals' ? ', 4' : ''}`,
+        `select * from ${table} order by 1, 2${table === 'memos' || table === 'dayNotes' ? '' : ', 3'}${table === 'totals' ? ', 4' : ''}`,
       ),
     );
   return rows;

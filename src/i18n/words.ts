@@ -1,5 +1,5 @@
 import { currencyDigits, typedDigits } from '@/books/currency';
-import { addDays, type Day, type Month } from '@/books/day';
+import { addDays, monthOf, monthRange, type Day, type DayRange, type Month } from '@/books/day';
 import { decimalsIn, toDecimal, type Thousandths } from '@/books/money';
 import type { Problem } from '@/books/problem';
 import type { NumberStyle } from '@/books/readNumber';
@@ -83,6 +83,15 @@ export class Words {
       new Intl.DateTimeFormat(this.locale, { ...DAY_STYLES[style], timeZone: 'UTC' });
     this.dayFormats.set(style, format);
     return format.format(new Date(`${day}T12:00:00Z`));
+  };
+
+  /** A range of days in the fewest words: a day, a month, a year, or its two ends. */
+  readonly days = ({ from, to }: DayRange): string => {
+    const [year, month] = [from.slice(0, 4), monthOf(from)];
+    if (from === to) return this.day(from);
+    if (from === `${year}-01-01` && to === `${year}-12-31`) return year;
+    if (from === monthRange(month).from && to === monthRange(month).to) return capitalised(this.month(month));
+    return `${this.day(from)} – ${this.day(to)}`;
   };
 
   /** Today, Yesterday, or the date. */

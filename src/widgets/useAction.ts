@@ -12,6 +12,8 @@ import { currentDay } from './today';
 export interface ActOptions<Result> extends Pick<ActionOptions, 'keep' | 'answers' | 'onProgress'> {
   /** What happened, shown with Undo. Leave it out where the screen itself shows the change. */
   done?: string | ((result: Result) => string);
+  /** Undoing this action deletes something again, which is then kept like any deletion. */
+  undoKeeps?: 'deleted';
   /** Shows a refusal beside its field, and says whether it could. */
   onProblem?: (problem: Problem) => boolean;
 }
@@ -52,7 +54,7 @@ async function act<Result>(
   command: Command<Result>,
   options: ActOptions<Result>,
 ): Promise<Done<Result> | null> {
-  const { done, onProblem, ...rest } = options;
+  const { done, onProblem, undoKeeps, ...rest } = options;
   const onProgress = (progress: number): void =>
     notify({ text: currentWords().t('common.working'), progress });
   try {
@@ -63,7 +65,11 @@ async function act<Result>(
     const action =
       actionId === null
         ? undefined
-        : { label: currentWords().t('common.undo'), testID: 'undo', onPress: () => takeBack(book, actionId) };
+        : {
+            label: currentWords().t('common.undo'),
+            testID: 'undo',
+            onPress: () => takeBack(book, actionId, undoKeeps),
+          };
     // Any earlier notice goes too: its Undo is no longer the last action's.
     if (text !== undefined || actionId !== null) notify(text === undefined ? null : { text, action });
     return outcome;
@@ -88,10 +94,13 @@ export function notifyFailure(error: unknown): void {
   });
 }
 
-async function takeBack(book: Book, actionId: number): Promise<void> {
+async function takeBack(book: Book, actionId: number, keep?: 'deleted'): Promise<void> {
   notify(null);
   const { undo } = await import('@/store/undo');
-  const undone = await act(book, (writer) => undo(writer, actionId), { answers: { allowShortfall: true } });
+  const undone = await act(book, (writer) => undo(writer, actionId), {
+    keep,
+    answers: { allowShortfall: true },
+  });
   if (undone) notify({ text: currentWords().t('common.undone') });
 }
 

@@ -1,7 +1,130 @@
-import type { ReactElement } from 'react';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { addMonths, latestEntryDay, monthOf, monthRange } from '@/books/day';
+import { readNumber } from '@/books/readNumber';
+import { matching, searchKey } from '@/books/search';
 import { useWords } from '@/i18n/useWords';
+import { capitalised } from '@/i18n/words';
+import type { Db } from '@/store/book';
+import { entryPage, type EntryCursor, type EntryPage } from '@/store/entryList';
+import { searchEntries, type EntrySearch } from '@/store/entrySearch';
+import { dayTotals, listTotal } from '@/store/entryTotals';
+import { listCategories } from '@/store/lookups';
+import { Button, IconButton } from '@/ui/Button';
+import { Card, Divider, Stack } from '@/ui/Layout';
+import { PICTURES } from '@/ui/pictures';
 import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/Status';
+import { Stepper } from '@/ui/Stepper';
+import { SearchBox } from '@/ui/TextField';
+import { space } from '@/ui/theme';
+import { useLive, usePages, useProfile } from '@/widgets/book';
+import { useGo } from '@/widgets/navigation';
+import { useToday } from '@/widgets/today';
+import { DayList } from './DayList';
+import { Filters, type Chosen } from './Filters';
+import { Totals } from './Totals';
+
+/** A search goes through every month. */
+function listOrSearch(db: Db, filter: EntrySearch, after: EntryCursor | null): Promise<EntryPage> {
+  return filter.search === ''
+    ? entryPage(db, filter, after)
+    : searchEntries(db, { ...filter, range: undefined }, after);
+}
 
 export default function AccountingScreen(): ReactElement {
-  return <Screen title={useWords().t('tabs.accounting')} />;
+  const words = useWords();
+  const { t } = words;
+  const go = useGo();
+  const today = useToday();
+  const { startDate } = useProfile();
+  const [monthsBack, setMonthsBack] = useState(0);
+  const [chosen, setChosen] = useState<Chosen>({});
+  const [typed, setTyped] = useState<string | null>(null);
+
+  const month = addMonths(monthOf(today), -monthsBack);
+  const search = searchKey(typed ?? '');
+  const categories = useLive(listCategories) ?? [];
+  const filter = {
+    range: monthRange(month),
+    types: chosen.type && [chosen.type],
+    categoryId: chosen.categoryId,
+  };
+  const { rows, more } = usePages(listOrSearch, {
+    ...filter,
+    search,
+    categoryIds: search === '' ? [] : matching(categories, search, words.nameOf).map(({ id }) => id),
+    amount: readNumber(search, words.numberStyle('amount')) || undefined,
+  });
+  const total = useLive(listTotal, filter);
+  const days = useLive(dayTotals, filter);
+
+  const header = (
+    <Stack gap="s" style={{ paddingHorizontal: space.l }}>
+      {search === '' && (
+        <Card flush>
+          <Stepper
+            label={capitalised(words.month(month))}
+            first={month <= monthOf(startDate)}
+            last={month >= monthOf(latestEntryDay(today))}
+            onStep={(by) => setMonthsBack(monthsBack - by)}
+            testID="month"
+          />
+          <Divider />
+          {total && <Totals total={total} types={filter.types} />}
+        </Card>
+      )}
+      <Filters chosen={chosen} onChange={setChosen} categories={categories} />
+    </Stack>
+  );
+  const narrowed = chosen.type !== undefined || chosen.categoryId !== undefined;
+  const empty =
+    search !== '' ? t('common.nothingFound') : t(narrowed ? 'entries.noneLikeThis' : 'entries.noneThisMonth');
+  const actions = (
+    <>
+      <IconButton
+        icon={ChartColumn}
+        label={t('common.reports')}
+        onPress={() => go.navigate('Reports')}
+        testID="open-reports"
+      />
+      <IconButton
+        icon={typed === null ? Search : X}
+        label={t(typed === null ? 'common.search' : 'common.close')}
+        onPress={() => setTyped(typed === null ? '' : null)}
+        testID="toggle-search"
+      />
+    </>
+  );
+  return (
+    <Screen
+      list
+      title={t('tabs.accounting')}
+      actions={actions}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('entries.add')}
+          onPress={() => go.navigate('TransactionForm')}
+          testID="add-entry"
+        />
+      }
+    >
+      {typed !== null && (
+        <Stack style={{ paddingHorizontal: space.l, paddingBottom: space.s }}>
+          <SearchBox autoFocus label={t('entries.search')} value={typed} onChange={setTyped} />
+        </Stack>
+      )}
+      <DayList
+        rows={rows}
+        more={more}
+        totals={search === '' ? days : undefined}
+        header={header}
+        empty={<EmptyState look={{ shape: PICTURES.bookOpen }} text={empty} />}
+      />
+    </Screen>
+  );
 }

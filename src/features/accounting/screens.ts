@@ -1,3 +1,6 @@
 import type { Screens } from '@/widgets/navigation';
 
-export const accountingScreens: Screens = {};
+export const accountingScreens: Screens = {
+  Entries: { load: () => import('./EntriesScreen') },
+  RecentlyDeleted: { load: () => import('./RecentlyDeletedScreen') },
+};

@@ -12,7 +12,7 @@ import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useGo } from '@/widgets/navigation';
 import { useToday } from '@/widgets/today';
-import { FigureCell } from './FigureCell';
+import { FigureCell } from '@/ui/FigureCell';
 
 export function MonthCard({ result }: { result: Result }): ReactElement {
   const words = useWords();

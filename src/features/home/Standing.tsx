@@ -7,7 +7,7 @@ import { lookOf } from '@/ui/looks';
 import { Row } from '@/ui/Row';
 import { useProfile } from '@/widgets/book';
 import { useGo } from '@/widgets/navigation';
-import { FigureCell } from './FigureCell';
+import { FigureCell } from '@/ui/FigureCell';
 
 /** Debts, from the first one on, and the stock that runs low. */
 export function Standing({ figures }: { figures: HomeFigures }): ReactElement | null {

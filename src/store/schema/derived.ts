@@ -84,3 +84,9 @@ export const shelves = sqliteTable('shelves', {
   costValue: integer().notNull(),
   costQuantity: integer().notNull(),
 });
+
+/** Each day's notes as one text. A search looks here first, and opens only the days that have its words. */
+export const dayNotes = sqliteTable('dayNotes', {
+  date: text().primaryKey(),
+  search: text().notNull(),
+});

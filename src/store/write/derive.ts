@@ -1,10 +1,10 @@
-import { between, sql } from 'drizzle-orm';
+import { between, sql, type SQL } from 'drizzle-orm';
 import type { AccountKind } from '@/books/kinds';
 import { Problem } from '@/books/problem';
 import { entrySteps, eventSteps, type Step } from '@/books/stock/steps';
 import { Tally } from '@/books/totals';
 import type { Db } from '../book';
-import { accounts, balances, entries, items, movements, shelves, totals } from '../schema';
+import { accounts, balances, dayNotes, entries, items, movements, shelves, totals } from '../schema';
 import { breathe, insertRows, isOneOf } from '../sql';
 import { askAboutStock } from './questions';
 import { refold, seqWindows, type Refolds } from './refold';
@@ -58,6 +58,12 @@ async function storeOpenings(db: Db, changes: Changes['accounts']): Promise<void
   if (gone.length > 0) await db.delete(balances).where(isOneOf(balances.accountId, gone));
 }
 
+async function storeNotes(db: Db, days: SQL): Promise<void> {
+  await db.delete(dayNotes).where(days);
+  await db.run(sql`insert into dayNotes (date, search)
+    select date, group_concat(distinct search) from entries where ${days} and search <> '' group by date`);
+}
+
 /** Brings all that is derived up to date with one action. Gives the change in turnover. */
 export async function derive(writer: Writer, onProgress?: Progress): Promise<number> {
   const { db, changes } = writer;
@@ -79,6 +85,8 @@ export async function derive(writer: Writer, onProgress?: Progress): Promise<num
     turnover += sign * entry.amount;
   }
   await storeOpenings(db, changes.accounts);
+  const notedDays = new Set(entrySides.flatMap(([{ note, date }]) => (note === '' ? [] : date)));
+  if (notedDays.size > 0) await storeNotes(db, isOneOf(sql`date`, notedDays));
   await askAboutStock(writer, await refold(db, refoldsFor(changes), writer.lastSeq, tally, onProgress));
   await storeTally(
     db,
@@ -92,6 +100,7 @@ export async function derive(writer: Writer, onProgress?: Progress): Promise<num
 export async function rebuild(db: Db, lastSeq: number, onProgress?: Progress): Promise<number> {
   for (const table of [totals, balances, movements, shelves]) await db.delete(table);
   await db.run(sql`insert into balances (accountId, kind, balance) select id, kind, opening from accounts`);
+  await storeNotes(db, sql`true`);
   const known = await db
     .select({ id: accounts.id, kind: accounts.kind, opening: accounts.opening })
     .from(accounts);

@@ -1,0 +1,77 @@
+import { useMemo, type ReactElement } from 'react';
+import type { Day } from '@/books/day';
+import { useWords } from '@/i18n/useWords';
+import type { ListedEntry } from '@/store/entryList';
+import type { ListTotal } from '@/store/entryTotals';
+import { Inline } from '@/ui/Layout';
+import { List } from '@/ui/List';
+import { Figure, Heading } from '@/ui/Text';
+import { space, themedStyles } from '@/ui/theme';
+import { EntryRow, signedFigure } from '@/widgets/EntryRow';
+import { useToday } from '@/widgets/today';
+
+interface Props {
+  rows: readonly ListedEntry[] | undefined;
+  more: () => void;
+  totals?: Record<Day, ListTotal>;
+  header?: ReactElement;
+  empty: ReactElement;
+}
+
+function DayHeading({ day, total }: { day: Day; total?: ListTotal }): ReactElement {
+  const words = useWords();
+  const today = useToday();
+  const changes = total ? [total.income, -total.outflow].filter((change) => change !== 0) : [];
+  return (
+    <Inline wrap apart gap="xs" style={useStyles().day}>
+      <Heading type="label" testID="day-heading">
+        {words.nearDay(day, today, day.slice(0, 4) === today.slice(0, 4) ? 'long' : 'medium')}
+      </Heading>
+      <Inline wrap style={{ flexShrink: 1 }}>
+        {changes.map((change) => (
+          <Figure key={change} type="label" colour={signedFigure(words, change).figureColour}>
+            {signedFigure(words, change).figure}
+          </Figure>
+        ))}
+      </Inline>
+    </Inline>
+  );
+}
+
+/** Entries under a heading for each day. */
+export function DayList({ rows, more, totals, header, empty }: Props): ReactElement {
+  const lines = useMemo(
+    () =>
+      rows?.flatMap((entry, place): (Day | ListedEntry)[] =>
+        entry.date === rows[place - 1]?.date ? [entry] : [entry.date, entry],
+      ),
+    [rows],
+  );
+  return (
+    <List
+      data={lines}
+      extraData={totals}
+      keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
+      getItemType={(line) => typeof line}
+      renderItem={({ item: line }) =>
+        typeof line === 'string' ? (
+          <DayHeading day={line} total={totals?.[line]} />
+        ) : (
+          <EntryRow entry={line} />
+        )
+      }
+      onEndReached={more}
+      ListHeaderComponent={header}
+      ListEmptyComponent={rows && empty}
+    />
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  day: {
+    marginTop: space.s,
+    paddingHorizontal: space.l,
+    paddingVertical: 6,
+    backgroundColor: colours.sunken,
+  },
+}));

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useWords } from '@/i18n/useWords';
+import { entryPage } from '@/store/entryList';
+import { listTotal } from '@/store/entryTotals';
+import { Card, Stack } from '@/ui/Layout';
+import { PICTURES } from '@/ui/pictures';
+import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/Status';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { useLive, usePages } from '@/widgets/book';
+import { useParams } from '@/widgets/navigation';
+import { DayList } from './DayList';
+import { Totals } from './Totals';
+
+/** The entries behind a figure. */
+export default function EntriesScreen(): ReactElement {
+  const { t, days } = useWords();
+  const { title, ...filter } = useParams<'Entries'>();
+  const { rows, more } = usePages(entryPage, filter);
+  const total = useLive(listTotal, filter);
+  const types =
+    filter.types ??
+    (rows?.[0] && (filter.categoryId ?? filter.flow) !== undefined ? [rows[0].type] : undefined);
+  const header = (
+    <Stack gap="s" style={{ paddingHorizontal: space.l }}>
+      <Text colour="muted">{days(filter.range)}</Text>
+      <Card flush>{total && <Totals total={total} types={types} />}</Card>
+    </Stack>
+  );
+  return (
+    <Screen list title={title}>
+      <DayList
+        rows={rows}
+        more={more}
+        header={header}
+        empty={<EmptyState look={{ shape: PICTURES.bookOpen }} text={t('entries.noneInPeriod')} />}
+      />
+    </Screen>
+  );
+}

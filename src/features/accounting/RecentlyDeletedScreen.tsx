@@ -1,0 +1,74 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { daysBetween } from '@/books/day';
+import { useWords } from '@/i18n/useWords';
+import { recentlyDeleted, type Deleted } from '@/store/deleted';
+import { undo } from '@/store/undo';
+import { KEPT_DAYS } from '@/store/write/undoLog';
+import { Button } from '@/ui/Button';
+import { Card, Inline } from '@/ui/Layout';
+import { List } from '@/ui/List';
+import { PICTURES } from '@/ui/pictures';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/Status';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { useLive } from '@/widgets/book';
+import { EntryRow } from '@/widgets/EntryRow';
+import { useToday } from '@/widgets/today';
+import { useAction, useOneAtATime } from '@/widgets/useAction';
+
+function DeletedCard({ deleted }: { deleted: Deleted }): ReactElement {
+  const { t, money, day } = useWords();
+  const act = useAction();
+  const once = useOneAtATime();
+  const daysLeft = KEPT_DAYS - daysBetween(deleted.day, useToday());
+  const bringBack = (): Promise<unknown> =>
+    once(() =>
+      act((writer) => undo(writer, deleted.actionId), { done: t('deleted.back'), undoKeeps: 'deleted' }),
+    );
+  return (
+    <Card flush style={{ marginHorizontal: space.l, marginBottom: space.s }}>
+      {'entry' in deleted ? (
+        <EntryRow dated entry={deleted.entry} onPress={undefined} />
+      ) : (
+        <Row
+          title={deleted.name}
+          detail={deleted.event && t('deleted.stockChange', { day: day(deleted.event.date) })}
+          look={{ shape: Trash, tint: 'neutral' }}
+          figure={deleted.amount === undefined ? undefined : money(deleted.amount)}
+        />
+      )}
+      <Inline wrap apart style={{ paddingHorizontal: space.l, paddingBottom: space.m }}>
+        <Text type="caption" colour="muted">
+          {t('deleted.daysLeft', { count: Math.max(1, daysLeft) })}
+        </Text>
+        <Button
+          kind="soft"
+          icon={PICTURES.undo}
+          label={t('deleted.bringBack')}
+          onPress={bringBack}
+          testID="bring-back"
+        />
+      </Inline>
+    </Card>
+  );
+}
+
+export default function RecentlyDeletedScreen(): ReactElement {
+  const { t } = useWords();
+  const deleted = useLive(recentlyDeleted, useToday());
+  return (
+    <Screen list title={t('deleted.title')}>
+      <List
+        data={deleted}
+        keyExtractor={({ actionId }) => String(actionId)}
+        renderItem={({ item }) => <DeletedCard deleted={item} />}
+        ListEmptyComponent={
+          deleted && <EmptyState look={{ shape: Trash, tint: 'neutral' }} text={t('deleted.empty')} />
+        }
+      />
+    </Screen>
+  );
+}

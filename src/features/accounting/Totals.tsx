@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { isIncome, isOutflow, type EntryType } from '@/books/kinds';
+import { useWords } from '@/i18n/useWords';
+import type { ListTotal } from '@/store/entryTotals';
+import { FigureCell } from '@/ui/FigureCell';
+import { Inline } from '@/ui/Layout';
+import { directionOf, MONEY_IN, MONEY_OUT } from '@/ui/looks';
+
+/** Income and expenses, of which a list that is filtered by type shows only its own. */
+export function Totals({ total, types }: { total: ListTotal; types?: readonly EntryType[] }): ReactElement {
+  const { t, money } = useWords();
+  const onlyMoved = total.moved > 0 && total.income === 0 && total.outflow === 0;
+  const has = (wanted: (type: string) => boolean): boolean => types?.some(wanted) ?? !onlyMoved;
+  return (
+    <Inline wrap gap="none">
+      {has(isIncome) && (
+        <FigureCell
+          label={t('common.income')}
+          look={MONEY_IN}
+          colour="in"
+          figure={money(total.income)}
+          testID="list-income"
+        />
+      )}
+      {has(isOutflow) && (
+        <FigureCell
+          label={t('common.expenses')}
+          look={MONEY_OUT}
+          colour="out"
+          figure={money(total.outflow)}
+          testID="list-expenses"
+        />
+      )}
+      {!has(isIncome) && !has(isOutflow) && (
+        <FigureCell
+          label={t('types.transfer')}
+          look={directionOf('transfer')}
+          figure={money(total.moved)}
+          testID="list-moved"
+        />
+      )}
+    </Inline>
+  );
+}

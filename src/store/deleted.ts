@@ -1,0 +1,61 @@
+import { and, desc, eq, gte } from 'drizzle-orm';
+import { addDays, type Day } from '@/books/day';
+import { sum, type Thousandths } from '@/books/money';
+import type { Entry, StockEvent } from '@/books/records';
+import type { Db } from './book';
+import { withNames, type ListedEntry } from './entryList';
+import { getItem } from './lookups';
+import { actions, undoParts } from './schema';
+import { KEPT_DAYS, type Earlier } from './write/undoLog';
+
+/** What an action took away: an entry, or something that is known by its name. */
+export type Deleted = { actionId: number; day: Day } & (
+  { entry: ListedEntry } | { name: string; amount?: Thousandths; event?: Pick<StockEvent, 'kind' | 'date'> }
+);
+
+async function asListed(db: Db, entries: readonly Entry[]): Promise<ListedEntry | undefined> {
+  const [first] = [...entries].sort((a, b) => a.seq - b.seq);
+  if (!first) return undefined;
+  const lines = entries.filter(({ type }) => type === first.type);
+  const [entry] = await withNames(db, [
+    { ...first, amount: sum(lines.map(({ amount }) => amount)), lines: lines.length },
+  ]);
+  return entry?.account && entry;
+}
+
+async function describe(
+  db: Db,
+  removed: readonly Earlier[],
+  actionId: number,
+  day: Day,
+): Promise<Deleted | undefined> {
+  const entries: Entry[] = [];
+  let event: StockEvent | undefined;
+  for (const [table, , record] of removed) {
+    if (!record) continue;
+    if (table === 'entries') entries.push(record);
+    else if (table === 'stockEvents') event = record;
+    else if (table === 'items' || table === 'accounts') return { actionId, day, name: record.name };
+    else if (table === 'startupCosts' && entries.length === 0)
+      return { actionId, day, name: record.label, amount: record.amount };
+    else if (table === 'forecasts')
+      return { actionId, day, name: record.month, amount: record.expectedIncome };
+  }
+  const entry = await asListed(db, entries);
+  if (entry) return { actionId, day, entry };
+  return event && { actionId, day, event, name: (await getItem(db, event.itemId))?.name ?? '' };
+}
+
+/** What was deleted in the last 30 days, the latest first. `undo` brings any of it back. */
+export async function recentlyDeleted(db: Db, today: Day): Promise<Deleted[]> {
+  const kept = await db
+    .select({ id: actions.id, day: actions.day, records: undoParts.records })
+    .from(actions)
+    .innerJoin(undoParts, and(eq(undoParts.actionId, actions.id), eq(undoParts.part, 0)))
+    .where(and(eq(actions.kept, 'deleted'), gte(actions.day, addDays(today, -KEPT_DAYS))))
+    .orderBy(desc(actions.id));
+  const described = await Promise.all(
+    kept.map(({ id, day, records }) => describe(db, JSON.parse(records) as Earlier[], id, day)),
+  );
+  return described.filter((deleted) => deleted !== undefined);
+}

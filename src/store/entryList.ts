@@ -1,0 +1,203 @@
+import { and, between, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { FIRST_DAY, LAST_DAY, type Day, type DayRange } from '@/books/day';
+import { isIncome, isOutflow, type EntryType } from '@/books/kinds';
+import type { Thousandths } from '@/books/money';
+import type { Account, Category, Entry, Item } from '@/books/records';
+import { flowEnds } from '@/books/totals';
+import type { Db } from './book';
+import { accounts, categories, entries, items } from './schema';
+import { isOneOf } from './sql';
+
+export interface EntryFilter {
+  range?: DayRange;
+  types?: readonly EntryType[];
+  categoryId?: string;
+  /** Lists a basket's line for this item, not the whole basket. */
+  itemId?: string;
+  /** On either side of a transfer. */
+  accountId?: string;
+  /** A key of the `flow` totals. */
+  flow?: string;
+}
+
+/** A place in the list, which runs from the newest day to the oldest. */
+export interface EntryCursor {
+  date: Day;
+  seq: number;
+}
+
+export interface EntryPage {
+  rows: ListedEntry[];
+  next: EntryCursor | null;
+}
+
+type Looks = 'icon' | 'colour';
+export type ListedAccount = Pick<Account, 'id' | 'kind' | 'name' | 'preset' | Looks>;
+
+export type EntryLine = Pick<
+  Entry,
+  | 'id'
+  | 'seq'
+  | 'type'
+  | 'date'
+  | 'accountId'
+  | 'toAccountId'
+  | 'categoryId'
+  | 'itemId'
+  | 'quantity'
+  | 'note'
+  | 'origin'
+  | 'groupId'
+> & {
+  /** The whole basket's. */
+  amount: Thousandths;
+  /** How many lines the basket has. */
+  lines: number;
+};
+
+/** An entry with all that its row shows. */
+export interface ListedEntry extends EntryLine {
+  account: ListedAccount;
+  toAccount?: ListedAccount;
+  category?: Pick<Category, 'type' | 'label' | 'preset' | Looks>;
+  item?: Pick<Item, 'kind' | 'name' | 'unit' | Looks>;
+}
+
+export const PAGE_SIZE = 50;
+
+const SAME_BASKET = sql`entries line where line.groupId = entries.groupId and line.type = entries.type`;
+
+/** Keeps one line of each basket. */
+export const FIRST_LINE: SQL = sql`(entries.groupId is null or not exists (select 1 from ${SAME_BASKET} and line.seq < entries.seq))`;
+
+function inFlow(key: string): SQL {
+  const [from, to] = flowEnds(key);
+  const ofKind = (column: SQL, kind: string): SQL =>
+    sql`(select kind from accounts where id = ${column}) = ${kind}`;
+  const account = sql`entries.accountId`;
+  if (isIncome(from)) return sql`entries.type = ${from} and ${ofKind(account, to)}`;
+  if (isOutflow(to)) return sql`entries.type = ${to} and ${ofKind(account, from)}`;
+  return sql`entries.type = 'transfer' and ${ofKind(account, from)} and ${ofKind(sql`entries.toAccountId`, to)}`;
+}
+
+export function matches({ range, types, categoryId, itemId, accountId, flow }: EntryFilter): SQL | undefined {
+  return and(
+    range && between(entries.date, range.from, range.to),
+    types && isOneOf(entries.type, types),
+    categoryId === undefined ? undefined : eq(entries.categoryId, categoryId),
+    itemId === undefined ? undefined : eq(entries.itemId, itemId),
+    accountId === undefined
+      ? undefined
+      : or(eq(entries.accountId, accountId), eq(entries.toAccountId, accountId)),
+    flow === undefined ? undefined : inFlow(flow),
+  );
+}
+
+/** The next lines after the cursor that the filter and the condition hold for, and one more if there is one. */
+export function linesWhere(
+  db: Db,
+  filter: EntryFilter,
+  after: EntryCursor | null,
+  condition: SQL | undefined,
+  size = PAGE_SIZE,
+): Promise<EntryLine[]> {
+  const { id, seq, type, date, accountId, toAccountId, categoryId, itemId, quantity, note, origin, groupId } =
+    entries;
+  const alone = sql`entries.groupId is null or ${Number(filter.itemId !== undefined)}`;
+  const amount = sql<number>`iif(${alone}, entries.amount, (select sum(line.amount) from ${SAME_BASKET}))`;
+  const lines = sql<number>`iif(${alone}, 1, (select count(*) from ${SAME_BASKET}))`;
+  const range = { from: filter.range?.from ?? FIRST_DAY, to: after?.date ?? filter.range?.to ?? LAST_DAY };
+  return db
+    .select({
+      id,
+      seq,
+      type,
+      date,
+      accountId,
+      toAccountId,
+      categoryId,
+      itemId,
+      quantity,
+      note,
+      origin,
+      groupId,
+      amount,
+      lines,
+    })
+    .from(entries)
+    .where(
+      and(
+        matches({ ...filter, range }),
+        condition,
+        after ? sql`(${date} < ${after.date} or ${seq} < ${after.seq})` : undefined,
+      ),
+    )
+    .orderBy(desc(date), desc(seq))
+    .limit(size + 1);
+}
+
+/** Gives each line its account, category and item. */
+export async function withNames(db: Db, lines: readonly EntryLine[]): Promise<ListedEntry[]> {
+  if (lines.length === 0) return [];
+  const used = (...fields: ('accountId' | 'toAccountId' | 'categoryId' | 'itemId')[]): Set<string> =>
+    new Set(lines.flatMap((line) => fields.flatMap((field) => line[field] ?? [])));
+  const byId = <Row extends { id: string }>(rows: Row[]): Map<string | null, Row> =>
+    new Map(rows.map((row) => [row.id, row]));
+  const account = byId(
+    await db
+      .select()
+      .from(accounts)
+      .where(isOneOf(accounts.id, used('accountId', 'toAccountId'))),
+  );
+  const category = byId(
+    await db
+      .select()
+      .from(categories)
+      .where(isOneOf(categories.id, used('categoryId'))),
+  );
+  const { id, kind, name, unit, icon, colour } = items;
+  const item = byId(
+    await db
+      .select({ id, kind, name, unit, icon, colour })
+      .from(items)
+      .where(isOneOf(id, used('itemId'))),
+  );
+  return lines.map((line) => ({
+    ...line,
+    account: account.get(line.accountId) as ListedAccount,
+    toAccount: account.get(line.toAccountId),
+    category: category.get(line.categoryId),
+    item: item.get(line.itemId),
+  }));
+}
+
+/** Merges the results of `linesWhere`, each read from an index of its own, into one page. */
+export async function pageOf(db: Db, found: readonly EntryLine[][], size = PAGE_SIZE): Promise<EntryPage> {
+  const lines = [...new Map(found.flat().map((line) => [line.seq, line])).values()];
+  if (found.length > 1) lines.sort((a, b) => (a.date === b.date ? b.seq - a.seq : a.date < b.date ? 1 : -1));
+  const last = lines.length > size ? lines[size - 1] : undefined;
+  return {
+    rows: await withNames(db, lines.slice(0, size)),
+    next: last ? { date: last.date, seq: last.seq } : null,
+  };
+}
+
+/** A page of entries, newest first, with a basket as one row. */
+export async function entryPage(
+  db: Db,
+  filter: EntryFilter,
+  after: EntryCursor | null,
+  size = PAGE_SIZE,
+): Promise<EntryPage> {
+  const { accountId, ...rest } = filter;
+  const once = filter.itemId === undefined ? FIRST_LINE : undefined;
+  const sides =
+    accountId === undefined
+      ? [undefined]
+      : [eq(entries.accountId, accountId), eq(entries.toAccountId, accountId)];
+  return pageOf(
+    db,
+    await Promise.all(sides.map((side) => linesWhere(db, rest, after, and(side, once), size))),
+    size,
+  );
+}
