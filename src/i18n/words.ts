@@ -52,6 +52,20 @@ export class Words {
   /** An amount or a price with its currency. A fraction that is not zero is always shown. */
   readonly money = (value: Thousandths): string => this.format(value, this.moneyDecimals(value), true);
 
+  /** An amount for a voice to read: no grouping, no needless decimals, and the currency by name. */
+  readonly spoken = (value: Thousandths): string => {
+    const decimals = decimalsIn(value) === 0 ? 0 : this.moneyDecimals(value);
+    const options = {
+      currency: this.currency,
+      useGrouping: false,
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
+    };
+    return new Intl.NumberFormat(this.locale, { ...options, style: 'currency', currencyDisplay: 'name' })
+      .format(toDecimal(value))
+      .replace(/\s*\(.*\)/, '');
+  };
+
   /** An amount without its currency, for tables and charts. */
   readonly amount = (value: Thousandths): string => this.format(value, this.moneyDecimals(value), false);
 

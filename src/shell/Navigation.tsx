@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { accountingScreens } from '@/features/accounting/screens';
 import { debtsScreens } from '@/features/debts/screens';
+import { homeScreens } from '@/features/home/screens';
 import { inventoryScreens } from '@/features/inventory/screens';
 import { planScreens } from '@/features/plan/screens';
 import { reportsScreens } from '@/features/reports/screens';
@@ -20,6 +21,7 @@ import { Tabs } from './Tabs';
 const Stack = createNativeStackNavigator<RouteParams>();
 
 const SCREENS = Object.entries({
+  ...homeScreens,
   ...transactionScreens,
   ...accountingScreens,
   ...debtsScreens,

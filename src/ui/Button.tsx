@@ -22,9 +22,11 @@ interface Props extends TouchableProps {
   icon?: IconShape;
   /** Shares a wrapping `Inline` with other buttons. */
   grow?: boolean;
+  /** A lesser action with a long label. */
+  small?: boolean;
 }
 
-export function Button({ label, kind = 'main', icon, grow, style, ...rest }: Props): ReactElement {
+export function Button({ label, kind = 'main', icon, grow, small, style, ...rest }: Props): ReactElement {
   const colours = useColours();
   const look = KINDS[kind];
   return (
@@ -38,7 +40,12 @@ export function Button({ label, kind = 'main', icon, grow, style, ...rest }: Pro
       ]}
     >
       {icon && <Icon shape={icon} colour={look.ink} size={20} />}
-      <Text type="strong" colour={look.ink} align="center">
+      <Text
+        type={small ? 'label' : 'strong'}
+        colour={look.ink}
+        align="center"
+        maxFontSizeMultiplier={small ? 1.2 : 1.5}
+      >
         {label}
       </Text>
     </Touchable>

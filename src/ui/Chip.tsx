@@ -10,9 +10,11 @@ interface Props extends TouchableProps {
   icon?: IconShape;
   /** Leave it out for a chip that only opens something. */
   selected?: boolean;
+  /** For a chip that shares a line which cannot wrap. */
+  maxFontSizeMultiplier?: number;
 }
 
-export function Chip({ label, icon, selected, style, ...rest }: Props): ReactElement {
+export function Chip({ label, icon, selected, maxFontSizeMultiplier, style, ...rest }: Props): ReactElement {
   const styles = useStyles();
   const colour = selected ? 'onAccent' : 'text';
   return (
@@ -23,7 +25,7 @@ export function Chip({ label, icon, selected, style, ...rest }: Props): ReactEle
       style={[styles.chip, selected && styles.selected, style]}
     >
       {icon && <Icon shape={icon} colour={colour} size={18} />}
-      <Text type="label" colour={colour}>
+      <Text type="label" colour={colour} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </Text>
     </Touchable>

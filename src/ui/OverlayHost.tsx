@@ -29,7 +29,7 @@ function NoticeBar(): ReactElement | null {
   }, [notice]);
   if (!notice) return null;
 
-  const { text, failed, progress, action } = notice;
+  const { text, failed, progress, action, listen } = notice;
   const ink = failed ? 'out' : 'onInverse';
   return (
     <View role="alert" aria-live="polite" style={[styles.notice, failed && styles.failed]}>

@@ -27,6 +27,8 @@ export interface Notice {
   failed?: boolean;
   /** A long job is so far along, from 0 to 1. */
   progress?: number;
+  /** Reads it aloud. */
+  listen?: () => void;
   action?: { label: string; testID?: string; onPress: () => unknown };
 }
 

@@ -24,6 +24,9 @@ export interface Routes {
         dayTotal?: boolean;
       }
     | undefined;
+  Receipt: { entryId: string };
+  /** Any amounts as notes and coins. */
+  AsCash: { lines: { label: string; amount: Thousandths }[] };
   /** The entries behind a figure. */
   Entries: {
     title: string;

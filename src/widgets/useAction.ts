@@ -7,11 +7,14 @@ import type { ActionOptions, Command, Done } from '@/store/write/perform';
 import { PICTURES } from '@/ui/pictures';
 import { ask, confirm, notify, useOverlays } from '@/ui/overlays';
 import { useBook } from './book';
+import { canSpeak, readAloud } from './speech';
 import { currentDay } from './today';
 
 export interface ActOptions<Result> extends Pick<ActionOptions, 'keep' | 'answers' | 'onProgress'> {
   /** What happened, shown with Undo. Leave it out where the screen itself shows the change. */
   done?: string | ((result: Result) => string);
+  /** The same for a voice, where that differs. */
+  spoken?: (result: Result) => string;
   /** Undoing this action deletes something again, which is then kept like any deletion. */
   undoKeeps?: 'deleted';
   /** Shows a refusal beside its field, and says whether it could. */
@@ -54,7 +57,7 @@ async function act<Result>(
   command: Command<Result>,
   options: ActOptions<Result>,
 ): Promise<Done<Result> | null> {
-  const { done, onProblem, undoKeeps, ...rest } = options;
+  const { done, spoken, onProblem, undoKeeps, ...rest } = options;
   const onProgress = (progress: number): void =>
     notify({ text: currentWords().t('common.working'), progress });
   try {
@@ -70,8 +73,10 @@ async function act<Result>(
             testID: 'undo',
             onPress: () => takeBack(book, actionId, undoKeeps),
           };
+    const listen =
+      text !== undefined && canSpeak() ? (): void => readAloud(spoken?.(result) ?? text) : undefined;
     // Any earlier notice goes too: its Undo is no longer the last action's.
-    if (text !== undefined || actionId !== null) notify(text === undefined ? null : { text, action });
+    if (text !== undefined || actionId !== null) notify(text === undefined ? null : { text, action, listen });
     return outcome;
   } catch (error) {
     const shown = useOverlays.getState().notice;

@@ -1,33 +1,102 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useWords } from '@/i18n/useWords';
+import { AsCash } from '@/ui/Cash';
+import { Choice } from '@/ui/Choice';
 import { Field } from '@/ui/Field';
-import { Inline } from '@/ui/Layout';
+import { Card, Inline, Stack } from '@/ui/Layout';
 import { NumberField } from '@/ui/NumberField';
+import { useRevealOn } from '@/ui/Scroll';
+import { Figure, Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { WalletField } from '@/widgets/AccountPicker';
+import { SpeakButton } from '@/widgets/speech';
+import type { RecordForm } from '@/widgets/useRecordForm';
+import { inPacksOrNot, isNumber, totalOf, type Draft } from './draft';
+import { LinkedItem } from './LinkedItem';
 import { CategoryChips, useStartsFromItems, type CategoryProps } from './Tiles';
 
-export function Details(props: CategoryProps): ReactElement {
+function Change({ draft }: { draft: Draft }): ReactElement | null {
+  const { t, money, spoken } = useWords();
+  if (!isNumber(draft.received) || draft.personId !== null) return null;
+  const change = draft.received - totalOf(draft);
+  const label = t(change < 0 ? 'form.stillToPay' : 'form.change');
+  return (
+    <Card gap="s">
+      <Inline>
+        <Inline grow wrap apart>
+          <Text type="strong">{label}</Text>
+          <Figure
+            type="title"
+            colour={change < 0 ? 'out' : 'text'}
+            maxFontSizeMultiplier={1.4}
+            testID="change"
+          >
+            {money(Math.abs(change))}
+          </Figure>
+        </Inline>
+        <SpeakButton text={() => `${label}: ${spoken(Math.abs(change))}`} testID="listen-change" />
+      </Inline>
+      {change > 0 && <AsCash amount={change} />}
+    </Card>
+  );
+}
+
+export function PackChoice({ form }: { form: RecordForm<Draft> }): ReactElement | null {
+  const { t, quantity, digits } = useWords();
+  const { lines, type } = form.values;
+  const [line, second] = lines;
+  if (!line?.item?.pack || second) return null;
+  const { pack, unit } = line.item;
+  return (
+    <Choice
+      label={t('form.countedIn')}
+      value={line.inPacks ? 'packs' : 'units'}
+      options={[
+        { value: 'units', label: unit || t('form.units') },
+        { value: 'packs', label: `${pack.name} (${quantity(pack.size, unit)})` },
+      ]}
+      onChange={(way) => form.set({ lines: [inPacksOrNot(line, way === 'packs', type, digits)] })}
+      testID="counted-in"
+    />
+  );
+}
+
+/** What most entries leave as it is. Each change of `calls` scrolls it into view. */
+export function Details({ calls, ...props }: CategoryProps & { calls: number }): ReactElement {
   const { form } = props;
   const { t } = useWords();
   const draft = form.values;
   const startsFromItems = useStartsFromItems(draft);
+  const onCredit = draft.personId !== null;
+  const haggled =
+    !draft.dayTotal && (draft.type === 'sale' || draft.type === 'purchase' || draft.discount !== null);
   return (
-    <>
-      {draft.personId !== null && (
-        <NumberField kind="amount" label={t('form.paidNow')} {...form.field('paid')} />
-      )}
-      {draft.personId !== null && !!draft.paid && (
-        <WalletField label={t('common.wallet')} {...form.field('walletId')} />
-      )}
-      {startsFromItems && (
-        <Field label={t('common.category')}>
+    <View ref={useRevealOn(calls > 0 ? String(calls) : undefined)} collapsable={false}>
+      <Stack gap="l">
+        {(haggled || onCredit) && (
           <Inline wrap>
-            <CategoryChips {...props} />
+            {onCredit && <NumberField grow kind="amount" label={t('form.paidNow')} {...form.field('paid')} />}
+            {haggled && !onCredit && draft.type === 'sale' && (
+              <NumberField grow kind="amount" label={t('form.received')} {...form.field('received')} />
+            )}
+            {haggled && (
+              <NumberField grow kind="amount" label={t('form.discount')} {...form.field('discount')} />
+            )}
           </Inline>
-        </Field>
-      )}
-      <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
-    </>
+        )}
+        <Change draft={draft} />
+        {onCredit && !!draft.paid && <WalletField label={t('common.wallet')} {...form.field('walletId')} />}
+        <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
+        {(startsFromItems || draft.dayTotal) && (
+          <Field label={t('common.category')}>
+            <Inline wrap>
+              <CategoryChips {...props} />
+            </Inline>
+          </Field>
+        )}
+        <LinkedItem form={form} />
+      </Stack>
+    </View>
   );
 }

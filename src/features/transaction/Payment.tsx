@@ -1,8 +1,10 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { BUILT_IN, creditKind } from '@/books/kinds';
 import { useWords } from '@/i18n/useWords';
 import { getAccount, listAccounts } from '@/store/lookups';
 import { Chip, Strip } from '@/ui/Chip';
+import { Inline, Stack } from '@/ui/Layout';
 import { lookOf } from '@/ui/looks';
 import { AccountSheet } from '@/widgets/AccountPicker';
 import { useLive } from '@/widgets/book';
@@ -10,7 +12,7 @@ import type { RecordForm } from '@/widgets/useRecordForm';
 import type { Draft } from './draft';
 
 /** A wallet, or credit. Naming the person is optional: closing the list leaves the debt unnamed. */
-export function Payment({ form }: { form: RecordForm<Draft> }): ReactElement {
+export function Payment({ form, onMore }: { form: RecordForm<Draft>; onMore: () => void }): ReactElement {
   const { t, nameOf } = useWords();
   const { type, walletId, personId } = form.values;
   const kind = creditKind(type);
@@ -48,7 +50,18 @@ export function Payment({ form }: { form: RecordForm<Draft> }): ReactElement {
   ));
   return (
     <>
-      <Strip>{[...paidAtOnce.slice(0, 1), credit, ...paidAtOnce.slice(1)]}</Strip>
+      <Inline gap="xl">
+        <Stack grow>
+          <Strip>{[...paidAtOnce.slice(0, 1), credit, ...paidAtOnce.slice(1)]}</Strip>
+        </Stack>
+        <Chip
+          icon={ChevronDown}
+          label={t('form.more')}
+          maxFontSizeMultiplier={1.15}
+          onPress={onMore}
+          testID="more"
+        />
+      </Inline>
       {naming && (
         <AccountSheet
           title={t(`form.who.${kind}`)}

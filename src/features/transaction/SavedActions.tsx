@@ -1,42 +1,82 @@
+import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useWords } from '@/i18n/useWords';
 import { deleteEntry } from '@/store/entries';
-import { Button } from '@/ui/Button';
-import { Inline } from '@/ui/Layout';
+import { Icon, type IconShape } from '@/ui/Icon';
+import { Card, Inline } from '@/ui/Layout';
 import { PICTURES } from '@/ui/pictures';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
 import { useGo } from '@/widgets/navigation';
 import { useDelete } from '@/widgets/useAction';
 import type { Draft } from './draft';
 
-/** What can be done with an entry that is in the book. */
-export function SavedActions({
-  draft,
-  leave,
+function Action({
+  name,
+  icon,
+  label,
+  onPress,
 }: {
-  draft: Draft;
-  leave: (how?: () => void) => void;
+  name: string;
+  icon: IconShape;
+  label: string;
+  onPress: () => unknown;
 }): ReactElement {
+  const colour = name === 'delete' ? 'out' : 'accent';
+  return (
+    <Touchable onPress={onPress} testID={name} style={styles.action}>
+      <Icon shape={icon} colour={colour} />
+      <Text type="small" colour={colour}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** What can be done with an entry that is in the book. */
+export function SavedActions({ draft, leave }: { draft: Draft; leave: () => void }): ReactElement {
   const { t } = useWords();
   const go = useGo();
   const askToDelete = useDelete();
   const entryId = draft.lines[0]?.id ?? draft.id;
+  const isSale = draft.type === 'sale' && !draft.dayTotal;
   async function remove(): Promise<void> {
     if (await askToDelete(t('form.deleteQuestion'), (writer) => deleteEntry(writer, entryId))) leave();
   }
   return (
-    <Inline wrap>
-      {draft.type === 'sale' && (
-        <Button
-          grow
-          kind="soft"
-          icon={PICTURES.undo}
-          label={t('form.refund')}
-          onPress={() => go.replace('RefundForm', { saleId: entryId })}
-          testID="refund"
+    <Card flush>
+      <Inline wrap gap="none">
+        <Action
+          name="again"
+          icon={Repeat}
+          label={t('form.again')}
+          onPress={() => go.replace('TransactionForm', { againId: entryId })}
         />
-      )}
-      <Button grow kind="danger" icon={Trash} label={t('common.delete')} onPress={remove} testID="delete" />
-    </Inline>
+        {isSale && (
+          <Action
+            name="receipt"
+            icon={PICTURES.receipt}
+            label={t('receipt.title')}
+            onPress={() => go.navigate('Receipt', { entryId })}
+          />
+        )}
+        {isSale && (
+          <Action
+            name="refund"
+            icon={PICTURES.undo}
+            label={t('form.refund')}
+            onPress={() => go.replace('RefundForm', { saleId: entryId })}
+          />
+        )}
+        <Action name="delete" icon={Trash} label={t('common.delete')} onPress={remove} />
+      </Inline>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: space.xs, paddingVertical: 6 },
+});

@@ -12,6 +12,7 @@ import { ItemTile } from '@/widgets/ItemTile';
 import { useToday } from '@/widgets/today';
 import type { RecordForm } from '@/widgets/useRecordForm';
 import { addItem, type Draft } from './draft';
+import { linkableKinds } from './LinkedItem';
 
 export interface CategoryProps {
   form: RecordForm<Draft>;
@@ -71,7 +72,7 @@ export function Tiles(props: CategoryProps): ReactElement | null {
       {searching && (
         <ItemSheet
           title={t('form.addItem')}
-          kinds={type === 'sale' ? ['stock', 'service'] : ['stock', 'asset']}
+          kinds={linkableKinds(type)}
           onPick={add}
           onClose={() => setSearching(false)}
         />

@@ -1,10 +1,8 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { TRANSACTION_TYPES } from '@/books/kinds';
 import type { Category } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
-import { recordTransaction } from '@/store/transactions';
 import { Button } from '@/ui/Button';
 import { Chip, Strip } from '@/ui/Chip';
 import { FieldError } from '@/ui/Field';
@@ -17,11 +15,13 @@ import { useToday } from '@/widgets/today';
 import { useLeave } from '@/widgets/useLeave';
 import { useRecordForm } from '@/widgets/useRecordForm';
 import { Amounts } from './Amounts';
-import { Details } from './Details';
-import { changeType, newDraft, totalOf, toTransaction, type Draft } from './draft';
+import { Details, PackChoice } from './Details';
+import { changeType, newDraft, type Draft } from './draft';
+import { BelowCost, DayTotalHint } from './Hints';
 import { Payment } from './Payment';
 import { SavedActions } from './SavedActions';
 import { Tiles } from './Tiles';
+import { useSave } from './useSave';
 
 interface Props {
   initial: Draft;
@@ -37,11 +37,12 @@ const FIELD_FOR = {
 } as const;
 
 export function TransactionForm({ initial, categories: all, saved }: Props): ReactElement {
-  const { t, money, nearDay } = useWords();
+  const { t, digits, nearDay } = useWords();
   const today = useToday();
   const form = useRecordForm(initial, FIELD_FOR);
   const leave = useLeave(form.dirty);
   const [pickingDate, setPickingDate] = useState(false);
+  const [detailCalls, setDetailCalls] = useState(0);
   const draft = form.values;
   const date = form.field('date');
   // An entry keeps its category after that is archived.
@@ -50,20 +51,20 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
   );
   const category = categories.find(({ id }) => id === draft.categoryId) ?? categories[0];
 
+  const record = useSave(form, initial, saved, category);
+
   async function save(another: boolean): Promise<void> {
-    const done = await form.save((writer) => recordTransaction(writer, toTransaction(draft, category?.id)), {
-      done: t(`form.saved.${draft.type}`, { amount: money(totalOf(draft)) }),
-    });
-    if (!done) return;
+    if (!(await record())) return;
     if (another)
       form.reset({ ...newDraft(draft.type, draft.date, draft.walletId), categoryId: draft.categoryId });
     else leave();
   }
 
   const footer = (
-    <Inline>
-      {!saved && (
+    <Inline style={{ alignItems: 'stretch' }}>
+      {!saved && !draft.dayTotal && (
         <Button
+          small
           kind="soft"
           label={t('form.saveAndAdd')}
           onPress={() => save(true)}
@@ -71,13 +72,7 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
           style={{ flex: 1 }}
         />
       )}
-      <Button
-        icon={Check}
-        label={t('common.save')}
-        onPress={() => save(false)}
-        testID="save"
-        style={{ flex: 1 }}
-      />
+      <Button label={t('common.save')} onPress={() => save(false)} testID="save" style={{ flex: 1.3 }} />
     </Inline>
   );
   return (
@@ -87,6 +82,7 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
         <Chip
           icon={CalendarDays}
           label={nearDay(draft.date, today, 'short')}
+          maxFontSizeMultiplier={1.15}
           onPress={() => setPickingDate(true)}
           testID="date"
           style={{ marginRight: space.m }}
@@ -96,6 +92,7 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
     >
       <Stack gap="s">
         <FieldError {...date} />
+        {saved && <SavedActions draft={initial} leave={leave} />}
         {!draft.dayTotal && (
           <Strip>
             {TRANSACTION_TYPES.map((type) => (
@@ -104,18 +101,21 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
                 icon={directionOf(type).shape}
                 label={t(`types.${type}`)}
                 selected={type === draft.type}
-                onPress={() => form.set(changeType(draft, type))}
+                onPress={() => form.set(changeType(draft, type, digits))}
                 testID={`type-${type}`}
               />
             ))}
           </Strip>
         )}
         <Tiles form={form} categories={categories} category={category} />
+        {draft.dayTotal && !saved && <DayTotalHint draft={draft} />}
+        <PackChoice form={form} />
         <Amounts key={draft.id} form={form} onSubmit={() => save(false)} />
-        <Payment form={form} />
+        <Payment form={form} onMore={() => setDetailCalls(detailCalls + 1)} />
+        <BelowCost draft={draft} />
       </Stack>
-      <Details form={form} categories={categories} category={category} />
-      {saved && <SavedActions draft={initial} leave={leave} />}
+      <Details calls={detailCalls} form={form} categories={categories} category={category} />
+
       {pickingDate && (
         <DateSheet
           title={t('common.date')}

@@ -65,13 +65,20 @@ export function isNumber(value: Typed): value is Thousandths {
   return value !== null && Math.abs(value) <= MAX_EXACT;
 }
 
+/** A product far past the exact range is refused on saving; until then it is just not worked out. */
+export function fitsExactly(quantity: Thousandths, unitPrice: Thousandths): boolean {
+  return (quantity * unitPrice) / ONE < MAX_EXACT / 2;
+}
+
 /** A new quantity or price fills in the amount, which the user can then still edit. */
 export function changeLine(line: DraftLine, change: Partial<DraftLine>, digits: number): DraftLine {
   const next = { ...line, ...change };
   const { quantity, unitPrice } = next;
   if ('amount' in change || !isNumber(quantity) || !isNumber(unitPrice)) return next;
-  const fits = (quantity * unitPrice) / ONE < MAX_EXACT / 2;
-  return { ...next, amount: fits ? amountFor(quantity, unitPrice, digits) : null };
+  return {
+    ...next,
+    amount: fitsExactly(quantity, unitPrice) ? amountFor(quantity, unitPrice, digits) : null,
+  };
 }
 
 function usualPrice(item: ItemOnShelf, type: TransactionType, inPacks: boolean): Typed {
@@ -88,13 +95,12 @@ export function withItem(
   item: ItemOnShelf,
   type: TransactionType,
   digits: number,
-  keepAmount = true,
 ): DraftLine {
   const counts = type === 'sale' || type === 'purchase';
   const quantity = line.quantity ?? (counts ? (item.kind === 'asset' ? item.quantity || ONE : ONE) : null);
   const inPacks = line.quantity === null && type === 'purchase' && item.pack !== null;
   const linked = { ...line, item, quantity, inPacks };
-  return keepAmount && line.amount !== null
+  return line.amount !== null
     ? linked
     : changeLine(linked, { unitPrice: usualPrice(item, type, inPacks) }, digits);
 }
@@ -152,10 +158,19 @@ export function toLine({ id, item, quantity, unitPrice, amount, inPacks }: Draft
 }
 
 /** A change of type keeps the figures, and drops what belonged to the other type. */
-export function changeType(draft: Draft, type: TransactionType): Partial<Draft> {
+export function changeType(draft: Draft, type: TransactionType, digits: number): Partial<Draft> {
   const sameSide = creditKind(type) === creditKind(draft.type);
   const personId = draft.personId === null || sameSide ? draft.personId : BUILT_IN[creditKind(type)];
-  return { type, categoryId: null, personId, dayTotal: false };
+  // An item's selling price is not its buying price, so a price that the item filled in follows the type.
+  const lines = draft.lines.map((line) => {
+    const filledIn =
+      line.item &&
+      line.unitPrice !== null &&
+      line.unitPrice === usualPrice(line.item, draft.type, line.inPacks);
+    const unitPrice = filledIn && line.item ? usualPrice(line.item, type, line.inPacks) : null;
+    return unitPrice === null ? line : changeLine(line, { unitPrice }, digits);
+  });
+  return { type, categoryId: null, personId, lines };
 }
 
 export function toTransaction(draft: Draft, categoryId: string | undefined): Transaction {
@@ -163,6 +178,8 @@ export function toTransaction(draft: Draft, categoryId: string | undefined): Tra
   const unpriced = lines.length > 1 ? lines.find(({ amount }) => !amount) : undefined;
   if (unpriced) throw new Problem('lineNeedsAmount', 'amount', { item: unpriced.item?.name ?? '' });
   if ((draft.discount ?? 0) < 0) throw new Problem('aboveBasket', 'amount', { amount: subtotalOf(draft) });
+  const equipment = lines.find(({ item }) => item?.kind === 'asset')?.item;
+  if (equipment && type === 'sale') throw new Problem('sellEquipment', 'amount', { item: equipment.name });
   if (categoryId === undefined) throw new Problem('noCategory', 'categoryId');
   return {
     id,

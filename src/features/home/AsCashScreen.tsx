@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useWords } from '@/i18n/useWords';
+import { AsCash } from '@/ui/Cash';
+import { Card, Inline, Stack } from '@/ui/Layout';
+import { Screen } from '@/ui/Screen';
+import { Fitted, Text } from '@/ui/Text';
+import { useParams } from '@/widgets/navigation';
+import { SpeakButton } from '@/widgets/speech';
+
+export default function AsCashScreen(): ReactElement {
+  const { t, money, spoken } = useWords();
+  const { lines } = useParams<'AsCash'>();
+  return (
+    <Screen title={t('cash.title')}>
+      {lines.map(({ label, amount }) => (
+        <Card key={label} gap="s">
+          <Inline>
+            <Stack grow gap="none">
+              <Text type="label" colour="muted">
+                {label}
+              </Text>
+              <Fitted type="title" colour={amount < 0 ? 'out' : 'text'}>
+                {money(amount)}
+              </Fitted>
+            </Stack>
+            <SpeakButton text={() => `${label}: ${spoken(amount)}`} />
+          </Inline>
+          {amount > 0 && <AsCash amount={amount} />}
+        </Card>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import type { Thousandths } from '@/books/money';
+import { useWords } from '@/i18n/useWords';
+import type { HomeFigures } from '@/store/home';
+import { IconButton } from '@/ui/Button';
+import { PICTURES } from '@/ui/pictures';
+import { useGo } from '@/widgets/navigation';
+import { SpeakButton } from '@/widgets/speech';
+
+/** Home's figures for someone who cannot read long numbers: aloud, or as notes and coins. */
+export function SeeAndHear({ figures }: { figures: HomeFigures }): ReactElement {
+  const { t, spoken } = useWords();
+  const go = useGo();
+  const { cash, month, hasDebts, owedToMe, iOwe } = figures;
+  const line = (label: string, amount: Thousandths): { label: string; amount: Thousandths } => ({
+    label,
+    amount,
+  });
+  const lines = [
+    line(t('common.cashBalance'), cash),
+    line(t('home.monthIncome'), month.income),
+    line(t('home.monthExpenses'), month.outflow),
+    line(t(month.profit < 0 ? 'home.monthLoss' : 'home.monthProfit'), Math.abs(month.profit)),
+    ...(hasDebts ? [line(t('common.owedToMe'), owedToMe), line(t('common.iOwe'), iOwe)] : []),
+  ];
+  return (
+    <>
+      <SpeakButton text={() => lines.map(({ label, amount }) => `${label}: ${spoken(amount)}.`).join(' ')} />
+      <IconButton
+        icon={PICTURES.banknote}
+        colour="accent"
+        label={t('cash.title')}
+        onPress={() => go.navigate('AsCash', { lines })}
+        testID="see-as-cash"
+      />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { getAvailableVoicesAsync, speak, stop, type Voice, type WebVoice } from 'expo-speech';
+
+export type { Voice };
+
+/** A browser says which voices are its own. Android's engines put `network` in the names of the others. */
+function worksOffline(voice: Voice | WebVoice): boolean {
+  return 'localService' in voice ? voice.localService : !/network/i.test(voice.identifier);
+}
+
+/** The voices on this device that need no network; none if it cannot speak. */
+export async function offlineVoices(): Promise<Voice[]> {
+  return (await getAvailableVoicesAsync().catch(() => [])).filter(worksOffline);
+}
+
+/** Android lists voices that were never downloaded, and only speaking shows it: `onUnusable` is then called. */
+export async function say(text: string, voice: Voice, onUnusable: () => void): Promise<void> {
+  await stop();
+  let started = false;
+  speak(text, {
+    voice: voice.identifier,
+    language: voice.language,
+    rate: 0.9,
+    onStart: () => void (started = true),
+    onError: (error) => {
+      const cutShort = /interrupted|canceled/.test(JSON.stringify(error, ['error', 'message']) ?? '');
+      if (!started && !cutShort) onUnusable();
+    },
+  });
+}

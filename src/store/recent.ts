@@ -1,0 +1,61 @@
+import { and, count, desc, eq, isNull, notInArray, sql } from 'drizzle-orm';
+import type { Day } from '@/books/day';
+import type { Origin, TransactionType } from '@/books/kinds';
+import type { Thousandths } from '@/books/money';
+import type { Db } from './book';
+import { entries } from './schema';
+
+// What the transaction form looks up before it saves.
+
+const MOST_COMPARED = 30;
+/** A category has no index, so it is looked for among the latest entries only. */
+const LOOK_BACK = 1500;
+
+export interface Alike {
+  type: TransactionType;
+  origin: Origin;
+  categoryId: string;
+  itemId: string | null;
+}
+
+/** The latest amounts for this item, or for this category with no item. */
+export async function recentAmounts(
+  db: Db,
+  { type, origin, categoryId, itemId }: Alike,
+): Promise<Thousandths[]> {
+  const alike =
+    itemId === null
+      ? and(
+          sql`seq > (select lastSeq from state) - ${LOOK_BACK}`,
+          eq(entries.categoryId, categoryId),
+          isNull(entries.itemId),
+        )
+      : and(eq(entries.itemId, itemId), sql`seq > (select lastSeq from state) - ${LOOK_BACK * 10}`);
+  const rows = await db
+    .select({ amount: entries.amount })
+    .from(entries)
+    .where(and(alike, eq(entries.type, type), eq(entries.origin, origin)))
+    .orderBy(desc(entries.seq))
+    .limit(MOST_COMPARED);
+  return rows.map(({ amount }) => amount);
+}
+
+/** What a day's sales come to, but for the entry with this id. */
+export async function otherSalesOn(db: Db, day: Day, exceptId: string): Promise<Thousandths> {
+  const [[amount = 0] = []] = await db.values<number[]>(
+    sql`select coalesce(sum(amount), 0) from entries where date = ${day} and type = 'sale' and id <> ${exceptId}`,
+  );
+  return amount;
+}
+
+/** Whether some other purchase has paid for this equipment. */
+export async function isPaidFor(db: Db, itemId: string, exceptIds: readonly string[]): Promise<boolean> {
+  const found = await db
+    .select({ purchases: count() })
+    .from(entries)
+    .where(
+      and(eq(entries.itemId, itemId), eq(entries.type, 'purchase'), notInArray(entries.id, [...exceptIds])),
+    )
+    .get();
+  return (found?.purchases ?? 0) > 0;
+}

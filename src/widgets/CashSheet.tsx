@@ -1,0 +1,75 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactElement } from 'react';
+import { asPiles, piecesOf, type Piece } from '@/books/denominations';
+import { sum, type Thousandths } from '@/books/money';
+import { useWords } from '@/i18n/useWords';
+import { Button } from '@/ui/Button';
+import { PieceShape, Piles } from '@/ui/Cash';
+import { Card, Inline, Stack } from '@/ui/Layout';
+import { Sheet } from '@/ui/Sheet';
+import { Scroll } from '@/ui/Scroll';
+import { Fitted, Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import { SpeakButton } from './speech';
+
+interface Props {
+  value: Thousandths;
+  onChange: (value: Thousandths | null) => void;
+  onClose: () => void;
+}
+
+/** Counts an amount out in notes and coins, starting from the amount that was typed. */
+export function CashSheet({ value, onChange, onClose }: Props): ReactElement {
+  const { t, money, spoken, currency } = useWords();
+  const pieces = piecesOf(currency);
+  const [{ piles, rest }, setCash] = useState(() => asPiles(value, pieces));
+
+  function change(changed: Piece, by: number): void {
+    const next = pieces
+      .map((piece) => ({
+        ...piece,
+        count:
+          (piles.find((pile) => pile.value === piece.value)?.count ?? 0) +
+          (piece.value === changed.value ? by : 0),
+      }))
+      .filter(({ count }) => count > 0);
+    setCash({ piles: next, rest });
+    onChange(sum(next.map((pile) => pile.value * pile.count)) + rest || null);
+  }
+
+  const footer = (
+    <Inline>
+      <Stack grow>
+        <Fitted type="title" testID="cash-total">
+          {money(value)}
+        </Fitted>
+      </Stack>
+      <SpeakButton text={() => spoken(value)} />
+      <Button icon={Check} label={t('common.done')} onPress={onClose} testID="cash-done" />
+    </Inline>
+  );
+  return (
+    <Sheet tall title={t('cash.title')} onClose={onClose} footer={footer}>
+      <Scroll>
+        <Inline wrap>
+          {pieces.map((piece) => (
+            <Touchable
+              key={piece.value}
+              aria-label={t('cash.addOne', { piece: money(piece.value) })}
+              onPress={() => change(piece, 1)}
+              testID={`piece-${piece.value}`}
+            >
+              <PieceShape piece={piece} />
+            </Touchable>
+          ))}
+        </Inline>
+        <Card gap="s" style={{ flexGrow: 1 }}>
+          <Text type="caption" colour="muted">
+            {t(piles.length > 0 ? 'cash.tapToTake' : 'cash.tapToAdd')}
+          </Text>
+          <Piles piles={piles} rest={rest} onTake={(piece) => change(piece, -1)} />
+        </Card>
+      </Scroll>
+    </Sheet>
+  );
+}
