@@ -12,8 +12,11 @@ export async function offlineVoices(): Promise<Voice[]> {
   return (await getAvailableVoicesAsync().catch(() => [])).filter(worksOffline);
 }
 
+let utterances = 0;
+
 /** Android lists voices that were never downloaded, and only speaking shows it: `onUnusable` is then called. */
 export async function say(text: string, voice: Voice, onUnusable: () => void): Promise<void> {
+  const mine = (utterances += 1);
   await stop();
   let started = false;
   speak(text, {
@@ -21,9 +24,7 @@ export async function say(text: string, voice: Voice, onUnusable: () => void): P
     language: voice.language,
     rate: 0.9,
     onStart: () => void (started = true),
-    onError: (error) => {
-      const cutShort = /interrupted|canceled/.test(JSON.stringify(error, ['error', 'message']) ?? '');
-      if (!started && !cutShort) onUnusable();
-    },
+    // A browser reports as an error the speech that a newer one cut short.
+    onError: () => void (!started && mine === utterances && onUnusable()),
   });
 }

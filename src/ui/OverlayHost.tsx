@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Volume from 'lucide-react-native/icons/volume-2';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -35,11 +36,21 @@ function NoticeBar(): ReactElement | null {
     <View role="alert" aria-live="polite" style={[styles.notice, failed && styles.failed]}>
       <Inline grow wrap gap="none" style={styles.noticeBody}>
         <Inline style={styles.noticeText}>
-          {progress === undefined && (
+          {listen && (
+            <IconButton
+              icon={Volume}
+              colour={ink}
+              label={t('common.listen')}
+              onPress={listen}
+              testID="listen-notice"
+              style={styles.listen}
+            />
+          )}
+          {progress === undefined && !listen && (
             <Icon shape={failed ? CircleAlert : CircleCheck} colour={ink} size={20} />
           )}
           <Stack grow gap="xs">
-            <Text type="label" colour={ink} testID="notice">
+            <Text type="label" colour={ink} testID="notice" maxFontSizeMultiplier={1.4}>
               {text}
             </Text>
             {progress !== undefined && <ProgressBar percent={progress * 100} label={text} tone="in" />}
@@ -47,7 +58,7 @@ function NoticeBar(): ReactElement | null {
         </Inline>
         {action && (
           <Touchable onPress={action.onPress} testID={action.testID} style={styles.action}>
-            <Text type="strong" colour={ink} style={styles.underlined}>
+            <Text type="strong" colour={ink} style={styles.underlined} maxFontSizeMultiplier={1.4}>
               {action.label}
             </Text>
           </Touchable>
@@ -127,6 +138,7 @@ const useStyles = themedStyles((colours) => ({
     paddingVertical: space.xs,
     paddingRight: space.s,
   },
+  listen: { marginHorizontal: -space.m, marginVertical: -space.xs },
   action: { paddingHorizontal: space.xs },
   underlined: { textDecorationLine: 'underline' },
   dialog: { gap: space.l, padding: space.l, paddingTop: space.xs },

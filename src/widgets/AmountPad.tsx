@@ -1,14 +1,19 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import type { Key } from '@/books/keypad';
+import { MAX_EXACT } from '@/books/money';
 import { useWords } from '@/i18n/useWords';
+import { IconButton } from '@/ui/Button';
 import { FieldError, type Bound } from '@/ui/Field';
 import { Keypad } from '@/ui/Keypad';
 import { Inline, Stack } from '@/ui/Layout';
 import { PadInput, type PadTarget } from '@/ui/PadInput';
+import { PICTURES } from '@/ui/pictures';
 import { useRevealOn } from '@/ui/Scroll';
 import { Text } from '@/ui/Text';
 import type { Colours } from '@/ui/theme';
+import { CashSheet } from './CashSheet';
+import { SpeakButton } from './speech';
 
 export interface Factor extends Bound<number | null> {
   label: string;
@@ -26,7 +31,9 @@ interface Props extends Bound<number | null> {
 
 /** The large amount with its keypad: the top of every form that records money. */
 export function AmountPad({ label, factors = [], ...amount }: Props): ReactElement {
-  const { t, currency } = useWords();
+  const { t, spoken, currency } = useWords();
+  const [counting, setCounting] = useState(false);
+  const known = amount.value !== null && amount.value > 0 && amount.value <= MAX_EXACT ? amount.value : 0;
   const [chosen, choose] = useState<Factor['kind'] | 'amount'>('amount');
   const active = factors.some(({ kind }) => kind === chosen) ? chosen : 'amount';
   const target = useRef<PadTarget>(null);
@@ -48,7 +55,16 @@ export function AmountPad({ label, factors = [], ...amount }: Props): ReactEleme
           kind="amount"
           label={`${label ?? t('common.amount')} (${currency})`}
           autoFocus={Platform.OS === 'web'}
-        />
+        >
+          <SpeakButton text={() => spoken(known)} />
+          <IconButton
+            icon={PICTURES.banknote}
+            colour="accent"
+            label={t('cash.title')}
+            onPress={() => setCounting(true)}
+            testID="notes-and-coins"
+          />
+        </PadInput>
         {factors.length > 0 && (
           <Inline gap="xs" style={{ alignItems: 'stretch' }}>
             {factors.flatMap((factor, place) => [
@@ -71,6 +87,7 @@ export function AmountPad({ label, factors = [], ...amount }: Props): ReactEleme
         <FieldError error={wrong?.error} testID={wrong?.testID} />
         <Keypad onKey={onKey} />
       </Stack>
+      {counting && <CashSheet value={known} onChange={amount.onChange} onClose={() => setCounting(false)} />}
     </View>
   );
 }

@@ -17,6 +17,7 @@ import { BackupReminder } from './BackupReminder';
 import { CashSign } from './CashSign';
 import { MonthCard } from './MonthCard';
 import { PlanCards } from './PlanCards';
+import { SeeAndHear } from './SeeAndHear';
 import { Shortcuts } from './Shortcuts';
 import { Standing } from './Standing';
 
@@ -49,7 +50,7 @@ export default function HomeScreen(): ReactElement {
     </Inline>
   );
   return (
-    <Screen title={name} footer={footer}>
+    <Screen title={name} actions={figures && <SeeAndHear figures={figures} />} footer={footer}>
       {figures && favourites && (
         <>
           <CashSign cash={figures.cash} />
