@@ -1,6 +1,29 @@
-import { execFileSync } from 'node:child_process';
+// Builds the browser app into dist/, with the service worker that keeps all of it for offline use.
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { expo } from './run.mjs';
 
-execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'export', '--platform', 'web'], {
-  stdio: 'inherit',
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+if (process.env.SKIP_BUILD) process.exit(0);
+const { generateSW } = await import('workbox-build');
+
+expo(['export', '--platform', 'web'], { stdio: ['ignore', 'ignore', 'inherit'] });
+rmSync('dist/metadata.json');
+
+// The page would otherwise learn of these only after its own code had run.
+const files = readdirSync('dist', { recursive: true }).map((file) => `/${file.replaceAll('\\', '/')}`);
+const fonts = files.filter((file) => file.endsWith('.ttf')).map((file) => `<link rel="preload" as="font" crossorigin href="${file}">`);
+writeFileSync('dist/index.html', readFileSync('dist/index.html', 'utf8').replace('</head>', `${fonts.join('')}</head>`));
+
+const { count, size, warnings } = await generateSW({
+  globDirectory: 'dist',
+  globPatterns: ['**/*'],
+  // By default Workbox skips node_modules, where the fonts and SQLite are, and any file over 2 MB.
+  globIgnores: [],
+  maximumFileSizeToCacheInBytes: 10_000_000,
+  swDest: 'dist/sw.js',
+  navigateFallback: '/index.html',
+  inlineWorkboxRuntime: true,
+  clientsClaim: true,
+  sourcemap: false,
 });
+if (warnings.length > 0) throw new Error(warnings.join('\n'));
+console.log(`Built dist/: ${count} files, ${(size / 1e6).toFixed(1)} MB`);

@@ -14,6 +14,7 @@ import { spreadsheetsScreens } from '@/features/spreadsheets/screens';
 import { transactionScreens } from '@/features/transaction/screens';
 import { useWords } from '@/i18n/useWords';
 import { useColours } from '@/ui/theme';
+import { useBookName } from '@/widgets/bookName';
 import type { RouteParams } from '@/widgets/navigation';
 import { lazyScreen } from './lazyScreen';
 import { Tabs } from './Tabs';
@@ -46,6 +47,8 @@ const PRELOAD_MS = 300;
 export function Navigation(): ReactElement {
   const { t } = useWords();
   const colours = useColours();
+  // A modal screen would cover the practice book's banner.
+  const practice = useBookName() === 'practice';
   useEffect(() => {
     // Once Home is on show, get the next thing that the user will do ready.
     const timer = setTimeout(
@@ -70,7 +73,7 @@ export function Navigation(): ReactElement {
             key={name}
             name={name}
             component={component}
-            options={{ presentation: form ? 'fullScreenModal' : 'card' }}
+            options={{ presentation: form && !practice ? 'fullScreenModal' : 'card' }}
           />
         ))}
       </Stack.Navigator>

@@ -2,6 +2,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { speakIn, useWords } from '@/i18n/useWords';
 import { getProfile } from '@/store/lookups';
 import { ProfileContext, useLive } from '@/widgets/book';
+import { useBookName } from '@/widgets/bookName';
 import { useToday } from '@/widgets/today';
 import { lazyScreen } from './lazyScreen';
 import { Navigation } from './Navigation';
@@ -13,6 +14,7 @@ const WrongClock = lazyScreen(() => import('./WrongClockScreen'));
 /** Set-up until the book has a profile; then the app, in the profile's language. */
 export function ProfileGate(): ReactNode {
   const profile = useLive(getProfile);
+  const practice = useBookName() === 'practice';
   const today = useToday();
   const { language } = useWords();
   useLayoutEffect(() => {
@@ -23,15 +25,6 @@ export function ProfileGate(): ReactNode {
   }, [language]);
 
   if (profile === undefined) return null;
-  return (
-    <PracticeFrame>
-      {profile === null ? (
-        <Setup />
-      ) : (
-        <ProfileContext value={profile}>
-          {today < profile.startDate ? <WrongClock /> : <Navigation />}
-        </ProfileContext>
-      )}
-    </PracticeFrame>
-  );
+  const app = profile && <ProfileContext value={profile}>{today < profile.startDate ? <WrongClock /> : <Navigation />}</ProfileContext>;
+  return practice ? <PracticeFrame empty={profile === null}>{app}</PracticeFrame> : (app ?? <Setup />);
 }

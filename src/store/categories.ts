@@ -1,6 +1,7 @@
 import { and, asc, eq, max } from 'drizzle-orm';
 import { newId } from '@/books/id';
 import type { TransactionType } from '@/books/kinds';
+import { Problem } from '@/books/problem';
 import { categories } from './schema';
 import type { Draft } from './write/tables';
 import type { Writer } from './write/writer';
@@ -37,4 +38,17 @@ export async function presetCategoryId(writer: Writer, category: PresetCategory)
   const id = newId();
   await addCategory(writer, { ...category, id });
   return id;
+}
+
+export async function orderCategories(writer: Writer, ids: readonly string[]): Promise<void> {
+  const found = await writer.find('categories', ids);
+  await writer.put('categories', found.map((category) => ({ ...category, order: ids.indexOf(category.id) })));
+}
+
+/** Its entries keep it. A type always keeps one category, or nothing of that type could be saved. */
+export async function archiveCategory(writer: Writer, id: string, archived: boolean): Promise<void> {
+  await writer.update('categories', id, { archived });
+  const { type } = await writer.get('categories', id);
+  const usable = await writer.db.select().from(categories).where(and(eq(categories.type, type), eq(categories.archived, false))).get();
+  if (!usable) throw new Problem('lastCategory');
 }

@@ -1,7 +1,12 @@
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
 import { check, zeroOrMore } from '@/books/fields';
 import { BUILT_IN, type AccountKind } from '@/books/kinds';
-import type { Thousandths } from '@/books/money';
-import { z } from 'zod';
+import { sum, type Thousandths } from '@/books/money';
+import { Problem } from '@/books/problem';
+import type { Db } from './book';
+import { accountsWhere } from './lookups';
+import { accounts } from './schema';
 import type { Draft } from './write/tables';
 import type { Writer } from './write/writer';
 
@@ -9,6 +14,7 @@ export interface NewBook {
   profile: Draft<'profiles'>;
   openingCash: Thousandths;
   categories: readonly Draft<'categories'>[];
+  items?: readonly Draft<'items'>[];
 }
 
 const NAMES: Record<keyof typeof BUILT_IN, string> = {
@@ -30,13 +36,32 @@ export function builtInAccounts(openingCash: Thousandths): Draft<'accounts'>[] {
   }));
 }
 
+function checkStart(writer: Writer, openingCash: Thousandths): void {
+  check(z.object({ openingCash: zeroOrMore }), { openingCash });
+  if (writer.profile.startDate > writer.today) throw new Problem('startInFuture', 'startDate');
+}
+
 export async function setUpBook(
   writer: Writer,
-  { profile, openingCash, categories }: NewBook,
+  { profile, openingCash, categories, items = [] }: NewBook,
 ): Promise<void> {
   await writer.replaceAll();
   await writer.put('profiles', [profile]);
-  check(z.object({ openingCash: zeroOrMore }), { openingCash });
+  checkStart(writer, openingCash);
   await writer.put('accounts', builtInAccounts(openingCash));
   await writer.put('categories', categories);
+  await writer.put('items', items);
+}
+
+/** The sum of the wallets' openings. */
+export async function getOpeningCash(db: Db): Promise<Thousandths> {
+  return sum((await accountsWhere(db, eq(accounts.kind, 'wallet'))).map(({ opening }) => opening));
+}
+
+/** A new opening cash changes the first wallet's opening, by the difference. */
+export async function saveBusiness(writer: Writer, fields: Partial<Draft<'profiles'>>, openingCash: Thousandths): Promise<void> {
+  await writer.update('profiles', writer.profile.id, fields);
+  checkStart(writer, openingCash);
+  const { opening } = await writer.get('accounts', BUILT_IN.wallet);
+  await writer.update('accounts', BUILT_IN.wallet, { opening: opening + openingCash - (await getOpeningCash(writer.db)) });
 }

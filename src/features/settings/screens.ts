@@ -1,3 +1,13 @@
 import type { Screens } from '@/widgets/navigation';
 
-export const settingsScreens: Screens = {};
+declare module '@/widgets/navigation' {
+  interface Routes {
+    Business: undefined;
+    Categories: undefined;
+  }
+}
+
+export const settingsScreens: Screens = {
+  Business: { load: () => import('./BusinessScreen'), form: true },
+  Categories: { load: () => import('./CategoriesScreen') },
+};

@@ -1,4 +1,5 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { PlanNumbers } from '@/books/plan/records';
 
 export const plans = sqliteTable('plans', {
   id: text().primaryKey(),
@@ -7,6 +8,7 @@ export const plans = sqliteTable('plans', {
   place: text().notNull(),
   competitors: text().notNull(),
   needs: text().notNull(),
+  numbers: text({ mode: 'json' }).$type<PlanNumbers>().notNull(),
   closedOn: text(),
   updatedAt: text().notNull(),
 });
@@ -19,6 +21,7 @@ export const startupCosts = sqliteTable('startupCosts', {
   label: text().notNull(),
   amount: integer().notNull(),
   order: integer().notNull(),
+  entryId: text(),
 });
 
 export const forecasts = sqliteTable('forecasts', {

@@ -1,5 +1,6 @@
-import { execSync } from 'node:child_process';
+
 import { defineConfig } from '@playwright/test';
+import { chromiumPath } from './scripts/programs.mjs';
 
 const port = Number(process.env.E2E_PORT ?? 4751);
 
@@ -10,6 +11,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
+  workers: '75%',
   use: {
     baseURL: `http://127.0.0.1:${port}`,
     viewport: { width: 360, height: 640 },
@@ -17,7 +19,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: process.env.CHROMIUM ?? execSync('command -v chromium').toString().trim(),
+      executablePath: chromiumPath(),
       args: ['--disable-gpu', '--disable-quic'],
     },
   },

@@ -1,0 +1,15 @@
+// Compiles the Android and iOS bundles to Hermes bytecode, and checks their size.
+import { readdirSync, statSync } from 'node:fs';
+import { expo } from './run.mjs';
+
+const FOLDER = '.cache/phones';
+const MOST_BYTES = 6_000_000;
+
+expo(['export', '--platform', 'android', '--platform', 'ios', '--output-dir', FOLDER], { stdio: ['ignore', 'ignore', 'inherit'] });
+const bundles = readdirSync(FOLDER, { recursive: true }).filter((file) => file.endsWith('.hbc'));
+if (bundles.length !== 2) throw new Error(`Expected a bundle for each phone, found ${bundles.length}`);
+for (const bundle of bundles) {
+  const { size } = statSync(`${FOLDER}/${bundle}`);
+  console.log(`${bundle}: ${(size / 1e6).toFixed(2)} MB`);
+  if (size > MOST_BYTES) throw new Error('A phone bundle must stay under 6 MB');
+}

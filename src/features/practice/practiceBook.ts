@@ -1,0 +1,164 @@
+import { addDays, addMonths, monthOf, type Day } from '@/books/day';
+import { piecesOf } from '@/books/denominations';
+import { BUILT_IN } from '@/books/kinds';
+import { amountFor, ONE, share, type Thousandths } from '@/books/money';
+import { seededRandom } from '@/books/random';
+import type { Words } from '@/i18n/words';
+import { setUpBook } from '@/store/setUp';
+import type { Draft } from '@/store/write/tables';
+import type { Writer } from '@/store/write/writer';
+import { presetCategory } from '@/widgets/presetCategory';
+import { starterCategories, starterItem, type ItemName } from '@/widgets/starterKits';
+
+// An invented corner shop that also bakes, with six months of records up to today.
+
+const DAYS = 183;
+/** Cost, price, and how many are bought at a time. Money is in hundredths of the currency's largest note. */
+const GOODS = { soap: [1.8, 2.5, 60], rice: [3, 4, 100], oil: [7, 9, 30], eggs: [0.7, 1, 120], soda: [2, 3, 72] } as const;
+const SOLD = ['bread', 'bread', 'bread', 'eggs', 'eggs', 'soda', 'soda', 'rice', 'rice', 'soap', 'oil', 'charging'] as const;
+const PRICES = { ...GOODS, bread: [0, 1.5], charging: [0, 1], flour: [2.5, null] } as const;
+const CUSTOMERS = { awa: 'Awa Diop', carlos: 'Carlos Peña', grace: 'Grace Otieno' };
+
+type Entry = Partial<Draft<'entries'>> & Pick<Draft<'entries'>, 'type' | 'amount'>;
+
+class Diary {
+  readonly entries: Draft<'entries'>[] = [];
+  readonly events: Draft<'stockEvents'>[] = [];
+  readonly stock: Record<string, number> = {};
+  readonly owed: Record<string, Thousandths> = {};
+  date: Day = '';
+  private seq = 0;
+
+  constructor(readonly money: (units: number) => Thousandths) {}
+
+  entry(entry: Entry): void {
+    this.seq += 1;
+    this.entries.push({ id: `e${this.seq}`, seq: this.seq, date: this.date, accountId: BUILT_IN.wallet, ...entry });
+  }
+
+  transfer(accountId: string, toAccountId: string, amount: Thousandths, groupId?: string): void {
+    if (amount > 0) this.entry({ type: 'transfer', origin: 'transfer', accountId, toAccountId, amount, groupId });
+  }
+
+  event(event: Omit<Draft<'stockEvents'>, 'id' | 'date'>, change: number): void {
+    this.seq += 1;
+    this.events.push({ id: `s${this.seq}`, seq: this.seq, date: this.date, ...event });
+    this.move(event.itemId, change);
+  }
+
+  trade(type: 'sale' | 'purchase', itemId: string, count: number, units: number, accountId: string, groupId?: string): void {
+    const [quantity, unitPrice] = [count * ONE, this.money(units)];
+    const amount = amountFor(quantity, unitPrice, 3);
+    this.entry({ type, categoryId: type === 'sale' ? 'sales' : 'goods', itemId, quantity, unitPrice, amount, accountId, groupId });
+    this.move(itemId, type === 'sale' ? -count : count);
+    this.owed[accountId] = (this.owed[accountId] ?? 0) + amount;
+  }
+
+  /** Part of what has gone through an account since it was last settled. */
+  settle(accountId: string, halves: 1 | 2): Thousandths {
+    const amount = share(this.owed[accountId] ?? 0, halves, 2, 0);
+    const settled = Math.min(amount, this.owed[accountId] ?? 0);
+    this.owed[accountId] = (this.owed[accountId] ?? 0) - settled;
+    return settled;
+  }
+
+  move(itemId: string, change: number): void {
+    this.stock[itemId] = (this.stock[itemId] ?? 0) + change;
+  }
+}
+
+function restock(diary: Diary, daysLeft: number): void {
+  for (const [itemId, [cost, , lot]] of Object.entries(GOODS)) {
+    // The last days let the shelf run down, so that something is low today.
+    if ((diary.stock[itemId] ?? 0) < (daysLeft > 20 ? 10 : 3)) diary.trade('purchase', itemId, lot, cost, itemId === 'rice' ? 'wholesaler' : BUILT_IN.wallet);
+  }
+  if ((diary.stock.flour ?? 0) < 4) diary.trade('purchase', 'flour', 25, PRICES.flour[0], BUILT_IN.wallet);
+  if ((diary.stock.bread ?? 0) < 12) {
+    diary.event({ kind: 'batch', itemId: 'bread', quantity: 20 * ONE, inputs: [{ itemId: 'flour', quantity: 4 * ONE }] }, 20);
+    diary.move('flour', -4);
+  }
+}
+
+function sell(diary: Diary, below: (limit: number) => number): void {
+  for (let customer = 5 + below(5); customer > 0; customer -= 1) {
+    const accountId = Object.keys(CUSTOMERS)[below(50)] ?? (below(5) === 0 ? 'mobile' : BUILT_IN.wallet);
+    const basket = [...new Set(Array.from({ length: below(4) === 0 ? 2 : 1 }, () => SOLD[below(SOLD.length)] ?? 'bread'))];
+    for (const itemId of basket) {
+      const count = itemId === 'charging' ? 1 : Math.min(1 + below(4), diary.stock[itemId] ?? 0);
+      if (count > 0) diary.trade('sale', itemId, count, PRICES[itemId][1], accountId, basket.length > 1 ? `${diary.date}-${customer}` : undefined);
+    }
+  }
+}
+
+function payBills(diary: Diary, day: number): void {
+  const { money } = diary;
+  const spend = (categoryId: string, units: number): void => diary.entry({ type: 'expense', categoryId, amount: money(units) });
+  if (day % 7 === 3) spend('transport', 4);
+  if (day % 7 === 6) diary.transfer(BUILT_IN.wallet, BUILT_IN.owner, money(45));
+  if (day % 14 === 9) diary.transfer(BUILT_IN.wallet, 'savings', money(10));
+  if (day % 30 === 12) spend('phone', 6);
+  if (day % 30 === 16) diary.event({ kind: 'adjust', itemId: 'eggs', quantity: -ONE, reason: 'broken' }, -1);
+  if (day % 30 === 20) diary.transfer(BUILT_IN.wallet, 'wholesaler', diary.settle('wholesaler', 1));
+  if (day % 30 === 22) diary.transfer('mobile', BUILT_IN.wallet, diary.settle('mobile', 2));
+  if (day % 30 === 25) spend('rent', 60);
+  const customer = Object.keys(CUSTOMERS)[day % 21];
+  if (customer) diary.transfer(customer, BUILT_IN.wallet, diary.settle(customer, customer === 'carlos' ? 1 : 2));
+  if (day % 30 === 0 && day > 0) {
+    diary.transfer(BUILT_IN.wallet, 'loan', money(50), `repaid-${day}`);
+    diary.entry({ type: 'expense', origin: 'transfer', categoryId: 'interest', amount: money(9), groupId: `repaid-${day}` });
+  }
+}
+
+export async function fillPracticeBook(writer: Writer, words: Words): Promise<void> {
+  const { t, currency, language, digits } = words;
+  const largestNote = piecesOf(currency)[0]?.value ?? 0;
+  const money = (units: number): Thousandths => share(largestNote, Math.round(units * 10), 1000, digits);
+  const startDate = addDays(writer.today, -DAYS);
+  const goods = (Object.keys(PRICES) as (ItemName & keyof typeof PRICES)[]).map((id) => ({
+    ...starterItem(words, id),
+    id,
+    unitCost: money(PRICES[id][0]),
+    salePrice: PRICES[id][1] && money(PRICES[id][1]),
+    reorderLevel: id in GOODS ? 15 * ONE : null,
+    pack: id === 'rice' ? { name: t('units.sack'), size: 50 * ONE } : null,
+    recipe: id === 'bread' ? { makes: 20 * ONE, inputs: [{ itemId: 'flour', quantity: 4 * ONE }] } : null,
+  }));
+  await setUpBook(writer, {
+    profile: { id: 'practice', name: t('practice.shop'), activityType: 'shop', currency, language, startDate, modules: { accounting: true, inventory: true, plan: true } },
+    openingCash: money(1300),
+    categories: [...starterCategories(words, 'shop'), { ...presetCategory(words, 'expense', 'interest', 'percent'), id: 'interest', order: 99 }],
+    items: [...goods, { id: 'oven', name: t('practice.oven'), kind: 'asset', unitCost: money(480), purchaseDate: startDate, usefulLifeMonths: 48, icon: 'microwave' }],
+  });
+  await writer.put('accounts', [
+    ...Object.entries(CUSTOMERS).map(([id, name]) => ({ id, name, kind: 'customer' as const })),
+    { id: 'mobile', kind: 'wallet', name: t('money.mobileMoney'), icon: 'smartphone', colour: 'orange' },
+    { id: 'wholesaler', kind: 'supplier', name: t('practice.wholesaler') },
+    { id: 'savings', kind: 'savings', name: t('money.kind.savings') },
+    { id: 'loan', kind: 'loan', name: t('practice.loan'), terms: { amount: money(600), months: 12, rate: 1500, method: 'flat', firstPayment: addDays(startDate, 30), digits } },
+  ]);
+
+  const diary = new Diary(money);
+  const below = seededRandom(6);
+  diary.date = startDate;
+  diary.transfer('loan', BUILT_IN.wallet, money(600));
+  diary.event({ kind: 'opening', itemId: 'oven', quantity: ONE }, 1);
+  diary.entry({ id: 'ovenBought', type: 'purchase', categoryId: 'equipment', itemId: 'oven', amount: money(480) });
+  for (let day = 0; day <= DAYS; day += 1) {
+    diary.date = addDays(startDate, day);
+    restock(diary, DAYS - day);
+    payBills(diary, day);
+    sell(diary, below);
+  }
+  await writer.put('entries', diary.entries);
+  await writer.put('stockEvents', diary.events);
+
+  const products = (['bread', 'rice', 'soda'] as const).map((id, place) => ({ name: t(`goods.${id}`), price: money(PRICES[id][1]), cost: money(PRICES[id][0] || 0.5), perDay: (10 - place * 2) * ONE }));
+  const idea = { product: t('plan.examples.shop.product'), customers: t('plan.examples.shop.customers'), place: t('plan.examples.shop.place'), competitors: t('plan.examples.shop.competitors'), needs: t('plan.examples.shop.needs') };
+  await writer.put('plans', [{ id: 'plan', ...idea, numbers: { products, fixedCosts: money(85), ownerPay: money(195), workingDays: 30, ownSavings: money(1300), loan: money(600) } }]);
+  await writer.put('startupCosts', [
+    { id: 'ovenCost', planId: 'plan', label: t('practice.oven'), amount: money(480), order: 0, entryId: 'ovenBought' },
+    { id: 'stockCost', planId: 'plan', label: t('presets.goods'), amount: money(900), order: 1 },
+  ]);
+  const months = Array.from({ length: 12 }, (_, place) => addMonths(monthOf(writer.today), place - 5));
+  await writer.put('forecasts', months.map((month, place) => ({ id: month, planId: 'plan', month, expectedIncome: money(1600 + place * 20), expectedCosts: money(1200) })));
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import type { Thousandths } from '@/books/money';
+import { useWords } from '@/i18n/useWords';
+import { getOpeningCash, saveBusiness } from '@/store/setUp';
+import { Button } from '@/ui/Button';
+import { NumberField } from '@/ui/NumberField';
+import { Screen } from '@/ui/Screen';
+import { TextField } from '@/ui/TextField';
+import { useOnce, useProfile } from '@/widgets/book';
+import { DateField } from '@/widgets/DateField';
+import { ActivityField } from '@/widgets/profileFields';
+import { activityOf } from '@/widgets/starterKits';
+import { useLeave } from '@/widgets/useLeave';
+import { useRecordForm } from '@/widgets/useRecordForm';
+
+function BusinessForm({ opening }: { opening: Thousandths }): ReactElement {
+  const { t } = useWords();
+  const { name, activityType, startDate } = useProfile();
+  const form = useRecordForm({ name, activityType, startDate, openingCash: opening as number | null });
+  const leave = useLeave(form.dirty);
+  const { openingCash, ...fields } = form.values;
+  async function save(): Promise<void> {
+    if (await form.save((writer) => saveBusiness(writer, fields, openingCash ?? 0), { done: t('common.saved') })) leave();
+  }
+  return (
+    <Screen title={t('settings.business')} footer={<Button label={t('common.save')} onPress={save} testID="save" />}>
+      <TextField label={t('settings.businessName')} maxLength={60} {...form.field('name')} />
+      <ActivityField value={activityOf(fields.activityType)} onChange={(activity) => form.set({ activityType: activity })} />
+      <NumberField kind="amount" label={t('settings.openingCash')} {...form.field('openingCash')} />
+      <DateField label={t('settings.startDate')} {...form.field('startDate')} />
+    </Screen>
+  );
+}
+
+export default function BusinessScreen(): ReactElement | null {
+  const opening = useOnce(getOpeningCash);
+  return opening === undefined ? null : <BusinessForm opening={opening} />;
+}

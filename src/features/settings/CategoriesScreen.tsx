@@ -1,0 +1,85 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Grip from 'lucide-react-native/icons/grip-vertical';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Sortable from 'react-native-sortables';
+import { TRANSACTION_TYPES, type TransactionType } from '@/books/kinds';
+import type { Category } from '@/books/records';
+import { useWords } from '@/i18n/useWords';
+import { archiveCategory, orderCategories } from '@/store/categories';
+import { listCategories } from '@/store/lookups';
+import { Button, IconButton } from '@/ui/Button';
+import { Chip, Strip } from '@/ui/Chip';
+import { Icon } from '@/ui/Icon';
+import { Card, Inline } from '@/ui/Layout';
+import { directionOf, lookOf } from '@/ui/looks';
+import { Picture } from '@/ui/Picture';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { useLive } from '@/widgets/book';
+import { useAction } from '@/widgets/useAction';
+import { CategorySheet } from './CategorySheet';
+
+export default function CategoriesScreen(): ReactElement {
+  const { t, nameOf } = useWords();
+  const act = useAction();
+  const [type, setType] = useState<TransactionType>('sale');
+  const [edited, setEdited] = useState<Category | 'new' | null>(null);
+  const ofType = useLive(listCategories)?.filter((category) => category.type === type) ?? [];
+  const [usable, archived] = [ofType.filter((each) => !each.archived), ofType.filter((each) => each.archived)];
+
+  function move(from: number, to: number): void {
+    const ids = usable.map(({ id }) => id);
+    ids.splice(to, 0, ...ids.splice(from, 1));
+    void act((writer) => orderCategories(writer, ids));
+  }
+  const renderItem = ({ item, index }: { item: Category; index: number }): ReactElement => (
+    <Card flush>
+      <Inline gap="none">
+        <Sortable.Handle>
+          <View testID={`drag-${item.id}`} style={{ paddingVertical: space.l, paddingHorizontal: space.s }}>
+            <Icon shape={Grip} colour="muted" />
+          </View>
+        </Sortable.Handle>
+        <Touchable onPress={() => setEdited(item)} testID="category" style={{ flex: 1 }}>
+          <Inline wrap>
+            <Picture {...lookOf(item)} size={34} />
+            <Text type="strong" maxFontSizeMultiplier={1.4} style={{ flexGrow: 1, flexBasis: 100 }}>
+              {nameOf(item)}
+            </Text>
+          </Inline>
+        </Touchable>
+        <IconButton icon={ChevronUp} label={t('categories.up', { name: nameOf(item) })} disabled={index === 0} onPress={() => move(index, index - 1)} testID={`up-${item.id}`} />
+        <IconButton icon={ChevronDown} label={t('categories.down', { name: nameOf(item) })} disabled={index === usable.length - 1} onPress={() => move(index, index + 1)} testID={`down-${item.id}`} />
+      </Inline>
+    </Card>
+  );
+
+  return (
+    <GestureHandlerRootView>
+      <Screen title={t('categories.title')} footer={<Button icon={Plus} label={t('categories.add')} onPress={() => setEdited('new')} testID="add-category" />}>
+        <Strip>
+          {TRANSACTION_TYPES.map((each) => (
+            <Chip key={each} icon={directionOf(each).shape} label={t(`types.${each}`)} selected={each === type} onPress={() => setType(each)} testID={`type-${each}`} />
+          ))}
+        </Strip>
+        <Sortable.Grid key={type} customHandle columns={1} rowGap={space.s} dragActivationDelay={0} activeItemScale={1.03} itemEntering={null} itemExiting={null} data={usable} renderItem={renderItem} onDragEnd={({ fromIndex, toIndex }) => move(fromIndex, toIndex)} />
+        {archived.length > 0 && (
+          <Section title={t('common.archived')}>
+            {archived.map((each) => (
+              <Row key={each.id} title={nameOf(each)} detail={t('common.unarchive')} look={{ ...lookOf(each), tint: 'neutral' }} onPress={() => act((writer) => archiveCategory(writer, each.id, false))} testID={`unarchive-${each.id}`} />
+            ))}
+          </Section>
+        )}
+        {edited && <CategorySheet type={type} category={edited === 'new' ? undefined : edited} onClose={() => setEdited(null)} />}
+      </Screen>
+    </GestureHandlerRootView>
+  );
+}

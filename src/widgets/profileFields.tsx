@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+import { CURRENCIES } from '@/books/currency';
+import { ACTIVITIES, MODULES, type Activity } from '@/books/kinds';
+import type { Profile } from '@/books/records';
+import { matching } from '@/books/search';
+import names from '@/i18n/currencyNames.generated.json';
+import { LANGUAGES } from '@/i18n/languages';
+import { useWords } from '@/i18n/useWords';
+import { capitalised } from '@/i18n/words';
+import { Choice, Toggle } from '@/ui/Choice';
+import { Field, type Bound } from '@/ui/Field';
+import { Card, Inline } from '@/ui/Layout';
+import { PickerField } from '@/ui/PickerField';
+import { PickerSheet } from '@/ui/PickerSheet';
+import { Picture } from '@/ui/Picture';
+import { PICTURES } from '@/ui/pictures';
+import { Text } from '@/ui/Text';
+import { radius, space, themedStyles } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { KITS } from './starterKits';
+
+// The fields that set-up and Settings share.
+
+export function LanguageField({ onChange }: { onChange: (language: string) => void }): ReactElement {
+  const { t, language } = useWords();
+  const options = Object.entries(LANGUAGES).map(([value, { languageName }]) => ({ value, label: languageName }));
+  return <Choice label={t('settings.language')} value={language} options={options} onChange={onChange} testID="language" />;
+}
+
+export function CurrencyField({ value, onChange, ...field }: Bound<string>): ReactElement {
+  const { t, language } = useWords();
+  const [search, setSearch] = useState<string | null>(null);
+  const known: Record<string, Record<string, string> | undefined> = names;
+  const nameOf = (code: string): string => capitalised((known[language] ?? known.en)?.[code] ?? code);
+  const codes = [...CURRENCIES.filter((code) => code === value), ...CURRENCIES.filter((code) => code !== value)];
+  return (
+    <>
+      <PickerField {...field} label={t('settings.currency')} text={value ? `${value} · ${nameOf(value)}` : t('common.choose')} look={{ shape: PICTURES.coins }} onPress={() => setSearch('')} />
+      {search !== null && (
+        <PickerSheet
+          title={t('settings.currency')}
+          chosen={value}
+          search={{ value: search, onChange: setSearch }}
+          options={matching(codes, search, (code) => `${code} ${nameOf(code)}`).map((code) => ({ id: code, title: nameOf(code), detail: code }))}
+          onPick={(code) => {
+            setSearch(null);
+            onChange(code);
+          }}
+          onClose={() => setSearch(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ActivityField({ value, onChange }: { value: Activity; onChange: (activity: Activity) => void }): ReactElement {
+  const { t } = useWords();
+  const styles = useStyles();
+  return (
+    <Field label={t('settings.activity')}>
+      <Inline wrap role="radiogroup" aria-label={t('settings.activity')} style={{ alignItems: 'stretch' }}>
+        {ACTIVITIES.map((activity) => (
+          <Touchable key={activity} role="radio" aria-checked={activity === value} onPress={() => onChange(activity)} testID={`activity-${activity}`} style={[styles.activity, activity === value && styles.chosen]}>
+            <Picture shape={PICTURES[KITS[activity].icon]} tint={activity === value ? 'accent' : 'neutral'} size={38} />
+            <Text type="small" align="center">
+              {t(`activities.${activity}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </Inline>
+    </Field>
+  );
+}
+
+const MODULE_PICTURES = { accounting: PICTURES.bookOpen, inventory: PICTURES.package, plan: PICTURES.lightbulb };
+
+export function ModulesField({ value, onChange, error }: Bound<Profile['modules']>): ReactElement {
+  const { t } = useWords();
+  return (
+    <Field label={t('settings.modules')} error={error} testID="modules">
+      <Card flush>
+        {MODULES.map((module) => (
+          <Toggle key={module} title={t(`tabs.${module}`)} detail={t(`settings.about.${module}`)} look={{ shape: MODULE_PICTURES[module] }} value={value[module]} onChange={(on) => onChange({ ...value, [module]: on })} testID={`module-${module}`} />
+        ))}
+      </Card>
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  activity: { flexGrow: 1, minWidth: '22%', alignItems: 'center', gap: space.xs, padding: 6, borderRadius: radius.m, borderWidth: 2, borderColor: colours.line, backgroundColor: colours.surface },
+  chosen: { borderColor: colours.accent, backgroundColor: colours.accentSoft },
+}));
