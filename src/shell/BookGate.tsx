@@ -1,24 +1,38 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { openBook, type Book } from '@/store/book';
+import { ErrorBoundary } from 'react-error-boundary';
+import type { Book } from '@/store/book';
 import { BookContext } from '@/widgets/book';
-import { useBookName } from '@/widgets/bookName';
+import { useBookName, type BookName } from '@/widgets/bookName';
+import { keepCopying, open } from './opening';
+import { TroubleScreen } from './TroubleScreen';
 
-// Each book is opened once and stays open: on Android, opening a file twice can close it for good.
-const opened = new Map<string, Promise<Book>>();
+function Opened({ name, children }: { name: BookName; children: ReactNode }): ReactNode {
+  const [{ book, error }, setState] = useState<{ book?: Book; error?: unknown }>({});
+  useEffect(() => {
+    open(name)
+      .then((opened) => {
+        setState({ book: opened });
+        return opened.damaged.then((damage) => setState({ book: opened, error: damage }));
+      })
+      .catch((failure: unknown) => setState({ error: failure }));
+  }, [name]);
+  useEffect(() => (book && name === 'book' ? keepCopying(book) : undefined), [book, name]);
 
+  if (error !== undefined) return <TroubleScreen error={error} book={book} />;
+  if (!book) return null;
+  return (
+    <ErrorBoundary onReset={() => book.cache.clear()} fallbackRender={(crash) => <TroubleScreen error={crash.error} book={book} onRetry={crash.resetErrorBoundary} />}>
+      <BookContext value={book}>{children}</BookContext>
+    </ErrorBoundary>
+  );
+}
+
+/** Opens the real book or the practice one, and says what to do when that fails or a screen crashes. */
 export function BookGate({ children }: { children: ReactNode }): ReactNode {
   const name = useBookName();
-  const [book, setBook] = useState<Book>();
-  useEffect(() => {
-    const opening = opened.get(name) ?? openBook(name);
-    opened.set(name, opening);
-    void opening.then(setBook);
-  }, [name]);
   return (
-    book?.name === name && (
-      <BookContext key={name} value={book}>
-        {children}
-      </BookContext>
-    )
+    <Opened key={name} name={name}>
+      {children}
+    </Opened>
   );
 }

@@ -8,13 +8,11 @@ import { homeScreens } from '@/features/home/screens';
 import { inventoryScreens } from '@/features/inventory/screens';
 import { planScreens } from '@/features/plan/screens';
 import { reportsScreens } from '@/features/reports/screens';
-import { safetyScreens } from '@/features/safety/screens';
 import { settingsScreens } from '@/features/settings/screens';
 import { spreadsheetsScreens } from '@/features/spreadsheets/screens';
 import { transactionScreens } from '@/features/transaction/screens';
 import { useWords } from '@/i18n/useWords';
 import { useColours } from '@/ui/theme';
-import { useBookName } from '@/widgets/bookName';
 import type { RouteParams } from '@/widgets/navigation';
 import { lazyScreen } from './lazyScreen';
 import { Tabs } from './Tabs';
@@ -30,7 +28,6 @@ const SCREENS = Object.entries({
   ...planScreens,
   ...reportsScreens,
   ...settingsScreens,
-  ...safetyScreens,
   ...spreadsheetsScreens,
 }).map(([name, { load, form }]) => ({ name: name as keyof RouteParams, form, component: lazyScreen(load) }));
 
@@ -47,8 +44,6 @@ const PRELOAD_MS = 300;
 export function Navigation(): ReactElement {
   const { t } = useWords();
   const colours = useColours();
-  // A modal screen would cover the practice book's banner.
-  const practice = useBookName() === 'practice';
   useEffect(() => {
     // Once Home is on show, get the next thing that the user will do ready.
     const timer = setTimeout(
@@ -68,12 +63,13 @@ export function Navigation(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
+        {/* A form rises like a modal screen but is not presented as one, which would stand above the lock and the practice banner. */}
         {SCREENS.map(({ name, form, component }) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
-            options={{ presentation: form && !practice ? 'fullScreenModal' : 'card' }}
+            options={{ presentation: 'card', animation: form ? 'slide_from_bottom' : 'default', gestureEnabled: !form }}
           />
         ))}
       </Stack.Navigator>

@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
 import { connect, type Connection } from '@/platform/database';
-import { migrate } from './migrate';
+import { MIGRATIONS, upgradeFrom, versionOf, type Migration } from './migrate';
 
 export type Db = SqliteRemoteDatabase;
 
@@ -10,6 +10,8 @@ export interface Book {
   readonly name: string;
   /** The results of this book's live queries. */
   readonly cache: QueryClient;
+  /** Gives the error, if SQLite ever finds the file damaged. */
+  readonly damaged: Promise<unknown>;
   /** Runs a query in its turn, so that it never sees half of an action. */
   read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
   /** One SQL transaction, after which the live queries refresh. Actions use it through `perform`. */
@@ -34,21 +36,45 @@ async function inTransaction<Result>(connection: Connection, work: () => Promise
   }
 }
 
-export async function openBook(name: string): Promise<Book> {
+export function isDamage(error: unknown): boolean {
+  return error instanceof Error && /malformed|not a database/i.test(`${error.message} ${String(error.cause)}`);
+}
+
+interface Opening {
+  /** Given the book as an older version left it. */
+  beforeMigration?: (book: Book) => Promise<void>;
+  migrations?: readonly Migration[];
+}
+
+export async function openBook(name: string, { beforeMigration, migrations = MIGRATIONS }: Opening = {}): Promise<Book> {
   const connection = await connect(`${name}.db`);
+  const book = bookOn(name, connection);
   try {
     await connection.exec(SETTINGS);
-    await migrate(connection, (work) => inTransaction(connection, work));
+    const version = await versionOf(connection, migrations);
+    if (version === migrations.length) return book;
+    await (version === 0 ? connection.exec('PRAGMA journal_mode = WAL') : beforeMigration?.(book));
+    await inTransaction(connection, () => connection.exec(upgradeFrom(version, migrations)));
+    return book;
   } catch (error) {
     await connection.close().catch(() => undefined);
     throw error;
   }
+}
 
+function bookOn(name: string, connection: Connection): Book {
   const queue = pLimit(1);
   const statements = pLimit(1);
+  let reportDamage: (error: unknown) => void;
+  const damaged = new Promise((resolve) => (reportDamage = resolve));
   const db = drizzle(async (source, values, method) => {
-    const rows = await statements(() => connection.rows(source, values));
-    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    try {
+      const rows = await statements(() => connection.rows(source, values));
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    } catch (error) {
+      if (isDamage(error)) reportDamage(error);
+      throw error;
+    }
   });
   const cache = new QueryClient({
     defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 60_000, retry: false } },
@@ -57,6 +83,7 @@ export async function openBook(name: string): Promise<Book> {
   return {
     name,
     cache,
+    damaged,
     read: (query) => queue(() => query(db)),
     async transact(work) {
       const result = await queue(() => inTransaction(connection, () => work(db)));

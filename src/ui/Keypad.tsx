@@ -16,7 +16,7 @@ const ROWS: readonly (readonly Key[])[] = [
 ];
 
 /** Our own, because some phones' number pads have no comma. Each key has the test id `key-<key>`. */
-export const Keypad = memo(function Keypad({ onKey }: { onKey: (key: Key) => void }): ReactElement {
+export const Keypad = memo(function Keypad({ onKey, digitsOnly }: { onKey: (key: Key) => void; digitsOnly?: boolean }): ReactElement {
   const { t, decimalMark } = useWords();
   const styles = useStyles();
   return (
@@ -24,6 +24,7 @@ export const Keypad = memo(function Keypad({ onKey }: { onKey: (key: Key) => voi
       {ROWS.map((row) => (
         <View key={row[0]} style={styles.row}>
           {row.map((key) => {
+            if (digitsOnly && key === 'decimal') return <View key={key} style={styles.gap} />;
             const plain = key === 'decimal' || key === 'erase';
             return (
               <Touchable
@@ -60,5 +61,6 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.line,
     backgroundColor: colours.surface,
   },
+  gap: { flex: 1 },
   plain: { backgroundColor: colours.sunken, borderColor: colours.sunken },
 }));

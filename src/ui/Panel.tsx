@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/i18n/useWords';
 import { IconButton } from './Button';
 import { KeyboardArea } from './KeyboardArea';
+import { Hidden } from './overlays';
 import { Heading } from './Text';
 import { COLUMN, radius, space, themedStyles } from './theme';
 
@@ -23,6 +24,7 @@ export function Panel({ title, onClose, tall, children }: PanelProps): ReactElem
   const insets = useSafeAreaInsets();
   return (
     <Modal
+      visible={!useContext(Hidden)}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

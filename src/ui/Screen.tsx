@@ -30,6 +30,8 @@ interface Props {
   footer?: ReactNode;
   /** The body scrolls by itself, as a `List` does, and has no padding. */
   list?: boolean;
+  /** Shows no notice or question: the lock must give nothing away. */
+  bare?: boolean;
   /** In place of going back one screen. */
   onBack?: () => unknown;
   children?: ReactNode;
@@ -48,12 +50,12 @@ function useIsFocused(): boolean {
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
-export function Screen({ title, actions, footer, list, onBack, children }: Props): ReactElement {
+export function Screen({ title, actions, footer, list, bare, onBack, children }: Props): ReactElement {
   const { t } = useWords();
   const styles = useStyles();
   const navigation = useContext(NavigationContext);
   const inTab = useContext(TabContext) !== null;
-  const front = useIsFront(useIsFocused());
+  const front = useIsFront(useIsFocused() && !bare);
   const back = onBack ?? (navigation && !inTab ? navigation.goBack : undefined);
   return (
     <SafeAreaView role="main" edges={inTab ? ['top', 'left', 'right'] : undefined} style={styles.screen}>

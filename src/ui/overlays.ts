@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import { createContext, useEffect, useId, type ReactNode } from 'react';
 import { create } from 'zustand';
 import type { ButtonKind } from './Button';
 import type { IconShape } from './Icon';
@@ -38,6 +38,9 @@ interface Overlays {
   /** The screens and sheets that can show them, the front one last. */
   hosts: string[];
 }
+
+/** True behind the lock, where a sheet, which stands outside its screen, must not show either. */
+export const Hidden = createContext(false);
 
 export const useOverlays = create<Overlays>(() => ({ dialog: null, notice: null, hosts: [] }));
 

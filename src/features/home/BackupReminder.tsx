@@ -1,5 +1,28 @@
-import type { ReactNode } from 'react';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useWords } from '@/i18n/useWords';
+import { unsentChanges } from '@/store/backup/sent';
+import { Button } from '@/ui/Button';
+import { Inline } from '@/ui/Layout';
+import { Callout } from '@/ui/Status';
+import { useBook, useLive } from '@/widgets/book';
+import { useBookName } from '@/widgets/bookName';
 
-export function BackupReminder(): ReactNode {
-  return null;
+/** About a week of a small shop's work. */
+const MUCH = 50;
+
+export function BackupReminder(): ReactElement | null {
+  const { t, whole } = useWords();
+  const book = useBook();
+  const unsent = useLive(unsentChanges) ?? 0;
+  if (useBookName() !== 'book' || unsent < MUCH) return null;
+  const send = async (way: 'save' | 'share'): Promise<unknown> => (await import('@/widgets/backups')).exportBackup(book, way);
+  return (
+    <Callout icon={ShieldCheck} text={t('backup.reminder', { number: whole(unsent) })} testID="backup-reminder">
+      <Inline wrap>
+        <Button grow label={t('common.save')} onPress={() => send('save')} testID="reminder-save" />
+        <Button grow label={t('common.share')} onPress={() => send('share')} testID="reminder-share" />
+      </Inline>
+    </Callout>
+  );
 }

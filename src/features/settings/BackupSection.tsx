@@ -1,5 +1,31 @@
-import type { ReactNode } from 'react';
+import History from 'lucide-react-native/icons/archive-restore';
+import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share-2';
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactElement } from 'react';
+import { useWords } from '@/i18n/useWords';
+import { USUAL_WAY } from '@/platform/files';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { exportBackup, pickAndRestore } from '@/widgets/backups';
+import { useBook } from '@/widgets/book';
+import { useBookName } from '@/widgets/bookName';
+import { useGo } from '@/widgets/navigation';
 
-export function BackupSection(): ReactNode {
-  return null;
+const ICONS = { save: Download, share: Share };
+
+export function BackupSection(): ReactElement {
+  const { t } = useWords();
+  const book = useBook();
+  const go = useGo();
+  const real = useBookName() === 'book';
+  const otherWay = USUAL_WAY === 'save' ? 'share' : 'save';
+  return (
+    <Section title={t('backup.title')}>
+      <Row title={t(`backup.${USUAL_WAY}`)} detail={t('backup.why')} look={{ shape: ICONS[USUAL_WAY] }} onPress={() => exportBackup(book)} testID="export-backup" />
+      <Row title={t(`backup.${otherWay}`)} look={{ shape: ICONS[otherWay] }} onPress={() => exportBackup(book, otherWay)} testID={`${otherWay}-backup`} />
+      <Row title={t('backup.restore')} look={{ shape: Upload }} onPress={() => pickAndRestore(book)} testID="restore-backup" />
+      {real && <Row title={t('backup.copies')} look={{ shape: History }} onPress={() => go.navigate('Copies')} testID="open-copies" />}
+    </Section>
+  );
 }

@@ -1,5 +1,59 @@
-import type { ReactNode } from 'react';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactElement } from 'react';
+import { PIN_LENGTH } from '@/books/pin';
+import { useWords } from '@/i18n/useWords';
+import { Toggle } from '@/ui/Choice';
+import { Card, Sign } from '@/ui/Layout';
+import { ask, confirm } from '@/ui/overlays';
+import { Sheet } from '@/ui/Sheet';
+import { Fitted } from '@/ui/Text';
+import { exportBackup } from '@/widgets/backups';
+import { useBook } from '@/widgets/book';
+import { removePin, setPin, useLock } from '@/widgets/lock';
+import { PinPad } from '@/widgets/PinPad';
+import { notifyFailure } from '@/widgets/useAction';
 
-export function PinSection(): ReactNode {
-  return null;
+export function PinSection(): ReactElement {
+  const { t, language } = useWords();
+  const book = useBook();
+  const hasPin = useLock(({ stored }) => !!stored);
+  const [choosing, setChoosing] = useState<{ first?: string; differed?: boolean } | null>(null);
+
+  async function turn(on: boolean): Promise<void> {
+    if (!on) return void ((await confirm({ title: t('pin.removeQuestion'), label: t('pin.remove'), danger: true })) && (await removePin()));
+    const backUp = await ask({
+      title: t('pin.backupFirst'),
+      message: t('pin.backupWhy'),
+      options: [
+        { value: true, label: t('backup.save'), testID: 'back-up-first' },
+        { value: false, label: t('pin.haveBackup'), kind: 'soft', testID: 'have-backup' },
+      ],
+    });
+    if (backUp === false || (backUp && (await exportBackup(book)))) setChoosing({});
+  }
+
+  async function entered(pin: string): Promise<void> {
+    if (pin !== choosing?.first) return setChoosing(choosing?.first === undefined ? { first: pin } : { differed: true });
+    const code = await setPin(pin, language);
+    setChoosing(null);
+    const content = (
+      <Sign>
+        <Fitted type="amount" colour="onSign" align="center" testID="recovery-code">
+          {code.replace(/\d{4}(?=\d)/g, '$& ')}
+        </Fitted>
+      </Sign>
+    );
+    void ask({ title: t('pin.codeTitle'), message: t('pin.codeWhy'), content, options: [], dismiss: t('pin.written') });
+  }
+
+  return (
+    <Card flush>
+      <Toggle title={t('pin.title')} detail={t('pin.why')} look={{ shape: Lock }} value={hasPin} onChange={(on) => void turn(on).catch(notifyFailure)} testID="use-pin" />
+      {choosing && (
+        <Sheet title={t('pin.title')} onClose={() => setChoosing(null)}>
+          <PinPad label={t(choosing.first === undefined ? 'pin.choose' : 'pin.again')} length={PIN_LENGTH} error={choosing.differed ? t('pin.differed') : undefined} onFull={(pin) => entered(pin).catch(notifyFailure)} />
+        </Sheet>
+      )}
+    </Card>
+  );
 }

@@ -12,7 +12,6 @@ import { PICTURES } from '@/ui/pictures';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
-import { space } from '@/ui/theme';
 import { useProfile } from '@/widgets/book';
 import { switchBook, useBookName } from '@/widgets/bookName';
 import { useGo } from '@/widgets/navigation';
@@ -20,6 +19,7 @@ import { CurrencyField, LanguageField, ModulesField } from '@/widgets/profileFie
 import { activityOf, KITS } from '@/widgets/starterKits';
 import { useAction } from '@/widgets/useAction';
 import { BackupSection } from './BackupSection';
+import { EraseButton } from './EraseButton';
 import { PinSection } from './PinSection';
 import { SpreadsheetSection } from './SpreadsheetSection';
 
@@ -74,10 +74,11 @@ export default function SettingsScreen(): ReactElement {
       <SpreadsheetSection />
       {real && <PinSection />}
       {real && (
-        <Card flush style={{ marginBottom: space.s }}>
+        <Card flush>
           <Row title={t('practice.open')} detail={t('practice.about')} look={{ shape: PICTURES.graduationCap }} onPress={() => switchBook('practice')} testID="open-practice" />
         </Card>
       )}
+{real && <EraseButton />}
     </Screen>
   );
 }

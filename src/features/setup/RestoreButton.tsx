@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactElement } from 'react';
+import { useWords } from '@/i18n/useWords';
+import { Button } from '@/ui/Button';
+import { pickAndRestore } from '@/widgets/backups';
+import { useBook } from '@/widgets/book';
 
-export function RestoreButton(): ReactNode {
-  return null;
+export function RestoreButton(): ReactElement {
+  const book = useBook();
+  return <Button grow kind="soft" icon={Upload} label={useWords().t('backup.restore')} onPress={() => pickAndRestore(book)} testID="restore-backup" />;
 }

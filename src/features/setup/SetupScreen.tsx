@@ -20,6 +20,7 @@ import { ActivityField, CurrencyField, LanguageField, ModulesField } from '@/wid
 import { KITS, starterCategories, starterItem, type ItemName } from '@/widgets/starterKits';
 import { useToday } from '@/widgets/today';
 import { useRecordForm } from '@/widgets/useRecordForm';
+import { CopyOffer } from './CopyOffer';
 import { RestoreButton } from './RestoreButton';
 
 export default function SetupScreen(): ReactElement {
@@ -57,6 +58,7 @@ export default function SetupScreen(): ReactElement {
           {t('setup.promise')}
         </Text>
       </Sign>
+<CopyOffer />
       <LanguageField onChange={(next) => speakIn(next)} />
       <TextField label={t('settings.businessName')} maxLength={60} autoCapitalize="words" onSubmitEditing={save} {...form.field('name')} />
       <CurrencyField

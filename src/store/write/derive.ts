@@ -1,4 +1,5 @@
 import { between, sql, type SQL } from 'drizzle-orm';
+import type { Progress } from '@/books/bytes';
 import type { AccountKind } from '@/books/kinds';
 import { Problem } from '@/books/problem';
 import { entrySteps, eventSteps, type Step } from '@/books/stock/steps';
@@ -11,9 +12,6 @@ import { refold, seqWindows, type Refolds } from './refold';
 import { sidesOf, type Changes } from './tables';
 import { storeTally } from './tally';
 import type { Writer } from './writer';
-
-/** Told how much of a long job is done, from 0 to 1. */
-export type Progress = (done: number) => void;
 
 function kindsOf(known: readonly { id: string; kind: AccountKind }[]): (id: string) => AccountKind {
   const kinds = new Map(known.map(({ id, kind }) => [id, kind]));

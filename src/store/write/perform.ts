@@ -1,9 +1,10 @@
+import type { Progress } from '@/books/bytes';
 import { localDay, type Day } from '@/books/day';
 import { Problem, Question, type Answers } from '@/books/problem';
 import type { Book } from '../book';
 import { EXACT_RANGE, profiles, state } from '../schema';
 import { checkBook, checkChanges } from './checks';
-import { derive, rebuild, type Progress } from './derive';
+import { derive, rebuild } from './derive';
 import { keepUndo, type Kept } from './undoLog';
 import { TABLE_NAMES } from './tables';
 import { Writer } from './writer';

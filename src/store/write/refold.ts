@@ -1,4 +1,5 @@
 import { and, asc, between, eq, gte, or, sql } from 'drizzle-orm';
+import type { Progress } from '@/books/bytes';
 import { foldStock, type FoldedItem } from '@/books/stock/fold';
 import type { Movement } from '@/books/stock/movement';
 import { entrySteps, eventSteps, type Step } from '@/books/stock/steps';
@@ -95,7 +96,7 @@ export async function refold(
   refolds: Refolds,
   lastSeq: number,
   tally: Tally,
-  onProgress?: (done: number) => void,
+  onProgress?: Progress,
 ): Promise<Refolded> {
   const refolded: Refolded = { shortfalls: new Map(), doubts: [] };
   if (refolds.size === 0) return refolded;

@@ -1,3 +1,0 @@
-import type { Screens } from '@/widgets/navigation';
-
-export const safetyScreens: Screens = {};

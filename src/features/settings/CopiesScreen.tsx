@@ -1,0 +1,71 @@
+import History from 'lucide-react-native/icons/archive-restore';
+import Folder from 'lucide-react-native/icons/folder';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useWords } from '@/i18n/useWords';
+import { outsideFolder } from '@/platform/folder';
+import { preferences } from '@/platform/preferences';
+import { copyToFolder, FOLDER_FAILED_KEY, FOLDER_KEY } from '@/store/backup/copies';
+import { getRevision } from '@/store/lookups';
+import { Toggle } from '@/ui/Choice';
+import { Card } from '@/ui/Layout';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/Status';
+import { Text } from '@/ui/Text';
+import { useBook, useLive } from '@/widgets/book';
+import { describeCopy, restoreCopy, useCopies } from '@/widgets/copies';
+import { longJob } from '@/widgets/longJob';
+import { notifyFailure } from '@/widgets/useAction';
+
+async function folderState(): Promise<'off' | 'on' | 'failed'> {
+  if ((await preferences.get(FOLDER_KEY)) === null) return 'off';
+  return (await preferences.get(FOLDER_FAILED_KEY)) === null ? 'on' : 'failed';
+}
+
+function FolderToggle(): ReactElement {
+  const { t } = useWords();
+  const book = useBook();
+  const [state, setState] = useState<'off' | 'on' | 'failed'>('off');
+  useEffect(() => void folderState().then(setState), []);
+  async function turn(on: boolean): Promise<void> {
+    const folder = on ? await outsideFolder.pick() : null;
+    await (folder === null ? preferences.remove(FOLDER_KEY) : preferences.set(FOLDER_KEY, folder));
+    await longJob(t('backup.copying'), () => copyToFolder(book)).catch(notifyFailure);
+    setState(await folderState());
+  }
+  return (
+    <Card flush>
+      <Toggle
+        title={t('backup.folder')}
+        detail={t(state === 'failed' ? 'backup.folderFailed' : 'backup.folderWhy')}
+        look={{ shape: Folder, tint: state === 'failed' ? 'out' : 'accent' }}
+        value={state !== 'off'}
+        onChange={(on) => void turn(on)}
+        testID="copy-to-folder"
+      />
+    </Card>
+  );
+}
+
+export default function CopiesScreen(): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const book = useBook();
+  const copies = useCopies(useLive(getRevision));
+  return (
+    <Screen title={t('backup.copies')}>
+      <Text colour="muted">{t('backup.copiesWhy')}</Text>
+      {outsideFolder.available && <FolderToggle />}
+      {copies?.length === 0 && <EmptyState look={{ shape: History }} text={t('backup.noCopies')} />}
+      {!!copies?.length && (
+        <Card flush>
+          {copies.map((copy) => {
+            const { when, entries, cash } = describeCopy(words, copy);
+            const detail = copy.reason === 'auto' ? entries : `${entries} · ${t(`backup.before.${copy.reason}`)}`;
+            return <Row key={copy.name} title={when} detail={detail} figure={cash} look={{ shape: History }} onPress={() => restoreCopy(book, copy)} testID="copy" />;
+          })}
+        </Card>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+import { useWords } from '@/i18n/useWords';
+import { eraseBook } from '@/store/backup/erase';
+import { Button } from '@/ui/Button';
+import { notify } from '@/ui/overlays';
+import { Sheet } from '@/ui/Sheet';
+import { Callout } from '@/ui/Status';
+import { TextField } from '@/ui/TextField';
+import { useBook } from '@/widgets/book';
+import { removePin } from '@/widgets/lock';
+import { notifyFailure, useOneAtATime } from '@/widgets/useAction';
+
+const WORD = 'ERASE';
+
+export function EraseButton(): ReactElement {
+  const { t } = useWords();
+  const book = useBook();
+  const once = useOneAtATime();
+  const [typed, setTyped] = useState<string | null>(null);
+  async function erase(): Promise<void> {
+    notify(null);
+    await eraseBook(book).then(removePin).catch(notifyFailure);
+  }
+  return (
+    <>
+      <Button kind="danger" icon={Trash} label={t('backup.erase')} onPress={() => setTyped('')} testID="erase" />
+      {typed !== null && (
+        <Sheet title={t('backup.erase')} onClose={() => setTyped(null)} footer={<Button kind="out" label={t('backup.erase')} disabled={typed.trim().toUpperCase() !== WORD} onPress={() => once(erase)} testID="confirm" />}>
+          <Callout tone="out" icon={TriangleAlert} text={t('backup.eraseWhat')} />
+          <TextField label={t('backup.typeWord', { word: WORD })} autoCapitalize="characters" autoCorrect={false} value={typed} onChange={setTyped} testID="erase-word" />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,10 @@
+import { Problem } from '@/books/problem';
+
+type Cause = 'notABackup' | 'cutShort' | 'tooBig' | 'tooDeep' | 'newer' | 'missing' | 'badValue' | 'sameId' | 'noSuch' | 'inconsistent';
+
+/** Why a file is not recognised. `where` names the key, record and field. */
+export class BadFile extends Problem {
+  constructor(cause: Cause, where = '') {
+    super(`file.${cause}`, undefined, { where: where.slice(0, 120) });
+  }
+}

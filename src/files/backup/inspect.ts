@@ -1,0 +1,156 @@
+import { withProgress, type Progress, type Source } from '@/books/bytes';
+import { currencyDigits } from '@/books/currency';
+import { BUILT_IN } from '@/books/kinds';
+import { MOST_FORECASTS } from '@/books/plan/records';
+import { isObject } from './decimals';
+import { BadFile } from './fault';
+import { plainStock, type PlainStock } from './plainStock';
+import { BACKUP_VERSION, read, type PlainMovement, type PlainTransaction } from './records';
+import { splitJson } from './split';
+
+/** Room for 500,000 entries that all have the longest note. */
+export const MOST_BACKUP_BYTES = 800_000_000;
+
+const SMALL_LISTS = {
+  categories: read.category,
+  accounts: read.account,
+  items: read.item,
+  startupCosts: read.startupCost,
+  forecasts: read.forecast,
+  oldPlans: read.plan,
+  oldStartupCosts: read.startupCost,
+  oldForecasts: read.forecast,
+  memos: read.memo,
+};
+type SmallLists = { [Name in keyof typeof SMALL_LISTS]: ReturnType<(typeof SMALL_LISTS)[Name]>[] };
+
+/** A file that has been checked. Its long lists are not here: restoring reads them again. */
+export interface Inspected extends SmallLists {
+  profile: ReturnType<typeof read.profile>;
+  plan: ReturnType<typeof read.plan> | null;
+  entries: number;
+  /** Only for a file that has none of our further keys. */
+  plain: PlainStock | null;
+}
+
+/** The ids that a file has and those that it refers to, by the list that must hold them. */
+class Links {
+  private readonly ids = new Map<string, Set<string>>();
+  private readonly wanted = new Map<string, Set<string>>();
+
+  has(list: string, id: string): void {
+    const ids = this.ids.get(list) ?? new Set<string>();
+    if (ids.has(id)) throw new BadFile('sameId', `${list} ${id}`);
+    this.ids.set(list, ids.add(id));
+  }
+
+  needs(list: string, id: string | null): void {
+    if (id !== null) this.wanted.set(list, (this.wanted.get(list) ?? new Set<string>()).add(id));
+  }
+
+  check(): void {
+    for (const [list, wanted] of this.wanted) {
+      for (const id of wanted) if (!this.ids.get(list)?.has(id)) throw new BadFile('noSuch', `${list} ${id}`);
+    }
+  }
+}
+
+class Inspection {
+  readonly small = Object.fromEntries(Object.keys(SMALL_LISTS).map((name) => [name, []])) as unknown as SmallLists;
+  readonly links = new Links();
+  readonly transactions: PlainTransaction[] = [];
+  readonly movements: PlainMovement[] = [];
+  readonly seen = new Set<string>();
+  entries = 0;
+  earliest = { date: '9999', id: '' };
+
+  /** Our own files list accounts and stock events first, so their long lists are checked and not held. */
+  get full(): boolean {
+    return this.seen.has('accounts') && this.seen.has('stockEvents');
+  }
+
+  add(list: string, value: unknown): void {
+    const { links } = this;
+    if (list === 'transactions' || list === 'transfers') return this.addEntry(list, value);
+    if (list === 'stockEvents') {
+      const event = read.stockEvent(value, list);
+      links.has(list, event.id);
+      for (const { itemId } of [event, ...(event.inputs ?? [])]) links.needs('items', itemId);
+    } else if (list === 'movements' && !this.full) {
+      const movement = read.movement(value, list);
+      links.has(list, movement.id);
+      links.needs('items', movement.itemId);
+      links.needs('transactions', movement.transactionId);
+      this.movements.push(movement);
+    } else if (Object.hasOwn(SMALL_LISTS, list)) {
+      const record = SMALL_LISTS[list as keyof SmallLists](value, list);
+      links.has(list, record.id);
+      if ('type' in record) links.has(`categories (${record.type})`, record.id);
+      (this.small[list as keyof SmallLists] as unknown[]).push(record);
+    }
+  }
+
+  private addEntry(list: string, value: unknown): void {
+    const { links } = this;
+    const entry = this.full || list === 'transfers' ? read.entry(value, list) : read.plainTransaction(value, list);
+    links.has('transactions', entry.id);
+    links.needs(`categories (${entry.type})`, entry.categoryId);
+    links.needs('items', entry.itemId);
+    if ('payment' in entry) this.transactions.push(entry);
+    else {
+      for (const id of [entry.accountId, entry.toAccountId]) links.needs('accounts', id);
+      links.needs('transactions', entry.refundOf);
+    }
+    if (entry.date < this.earliest.date) this.earliest = entry;
+    this.entries += 1;
+  }
+}
+
+function checkVersion(rest: Record<string, unknown>): void {
+  if (typeof rest.version === 'number' && rest.version > BACKUP_VERSION && isObject(rest.profile)) throw new BadFile('newer');
+  if (rest.version !== BACKUP_VERSION) throw new BadFile('notABackup');
+}
+
+/** Reads a whole file and writes nothing. Throws a BadFile that names the first fault. */
+export async function inspectBackup(source: Source, onProgress?: Progress): Promise<Inspected> {
+  if (source.size > MOST_BACKUP_BYTES) throw new BadFile('tooBig');
+  const found = new Inspection();
+  let rest: Record<string, unknown> = {};
+  let fault: unknown;
+  for await (const part of splitJson(withProgress(source, onProgress))) {
+    if ('rest' in part) rest = part.rest;
+    else if (fault === undefined) {
+      found.seen.add(part.list);
+      try {
+        for (const record of part.records) found.add(part.list, record);
+      } catch (error) {
+        // A newer version may spell its records another way, and the version can come last.
+        fault = error;
+      }
+    }
+  }
+  checkVersion(rest);
+  if (fault !== undefined) throw fault;
+  const missing = ['categories', 'transactions', 'items', 'movements'].find((list) => !found.seen.has(list));
+  if (missing) throw new BadFile('missing', missing);
+
+  const { small, links, earliest, entries, full } = found;
+  const profile = read.profile(rest.profile, 'profile');
+  const plan = rest.plan === null || rest.plan === undefined ? null : read.plan(rest.plan, 'plan');
+  if (full) for (const id of Object.values(BUILT_IN)) links.needs('accounts', id);
+  for (const { planId } of [...small.oldStartupCosts, ...small.oldForecasts]) links.needs('oldPlans', planId);
+  for (const { month } of [...small.forecasts, ...small.oldForecasts]) links.has('forecasts (month)', month);
+  links.check();
+  if (earliest.date < profile.startDate) throw new BadFile('badValue', `transactions ${earliest.id} date`);
+  if (small.forecasts.length > MOST_FORECASTS) throw new BadFile('badValue', 'forecasts');
+
+  const stamps = { startDate: profile.startDate, digits: currencyDigits(profile.currency), now: new Date().toISOString() };
+  const needsPlan = small.forecasts.length + small.startupCosts.length > 0;
+  return {
+    ...small,
+    profile,
+    plan: plan && !plan.blank ? plan : needsPlan ? read.plan({}, 'plan') : null,
+    entries,
+    plain: full ? null : plainStock(found.transactions, found.movements, small.items, stamps),
+  };
+}

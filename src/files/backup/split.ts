@@ -1,0 +1,95 @@
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { BadFile } from './fault';
+
+// Cuts a JSON object into the batches of its top-level lists, and leaves the parsing to JSON.parse. A streaming
+// parser written in JavaScript steps through every byte, which takes minutes on a phone that has no JIT.
+
+export const MOST_DEPTH = 16;
+/** The longest record, and the most text outside the lists. */
+export const MOST_CHARACTERS = 1_000_000;
+
+const STRING = String.raw`"[^"\\]*(?:\\[^][^"\\]*)*"`;
+const PLAIN = String.raw`[^"{}[\]]*`;
+/** An object with nothing nested, a string, a bracket, or the start of a string that is not all here yet. */
+const TOKENS = String.raw`\{${PLAIN}(?:${STRING}${PLAIN})*\}|${STRING}|[{}[\]"]`;
+
+export type Part = { list: string; records: unknown[] } | { rest: Record<string, unknown> };
+
+function parse(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new BadFile('cutShort');
+  }
+}
+
+class Splitter {
+  private readonly tokens = new RegExp(TOKENS, 'g');
+  private text = '';
+  private scanned = 0;
+  private depth = 0;
+  private outside = '';
+  private key = '""';
+  /** The top-level list that is open, and whether a batch of it has been given. */
+  private list: { name: string; begun: boolean } | null = null;
+
+  *add(more: string): Generator<Part> {
+    const text = this.text + more;
+    if (this.outside === '' && /^\s*[^\s{]/.test(text)) throw new BadFile('notABackup');
+    let [start, whole] = [0, 0];
+    this.tokens.lastIndex = this.scanned;
+    for (let match = this.tokens.exec(text); match && match[0] !== '"'; match = this.tokens.exec(text)) {
+      const [token] = match;
+      const end = (this.scanned = this.tokens.lastIndex);
+      if (token === '{' || token === '[') this.depth += 1;
+      else if (token === '}' || token === ']') this.depth -= 1;
+      if (this.depth > MOST_DEPTH) throw new BadFile('tooDeep');
+
+      if (this.list && this.depth === 1) {
+        yield this.batch(this.list, text.slice(start, match.index));
+        [this.list, start] = [null, match.index];
+      } else if (this.list) {
+        if (this.depth === 2) whole = end;
+      } else if (this.depth === 2 && token === '[') {
+        this.outside += text.slice(start, end);
+        [this.list, start] = [{ name: String(parse(this.key)), begun: false }, end];
+      } else if (this.depth === 1 && token.startsWith('"')) this.key = token;
+    }
+    if (this.list && whole > start) {
+      yield this.batch(this.list, text.slice(start, whole));
+      start = whole;
+    }
+    this.text = text.slice(start);
+    this.scanned -= start;
+    if (this.text.length + this.outside.length > MOST_CHARACTERS) throw new BadFile('tooBig');
+  }
+
+  end(): Part {
+    if (this.outside + this.text.trim() === '') throw new BadFile('notABackup');
+    return { rest: parse(this.outside + this.text) as Record<string, unknown> };
+  }
+
+  private batch(list: { name: string; begun: boolean }, text: string): Part {
+    // A later batch starts with its comma, so it is given a first element to follow.
+    const records = (parse(list.begun ? `[0 ${text}]` : `[${text}]`) as unknown[]).slice(list.begun ? 1 : 0);
+    list.begun = true;
+    return { list: list.name, records };
+  }
+}
+
+/** Gives each list's records in batches, then all that is outside the lists, with the lists empty. */
+export async function* splitJson(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Part> {
+  const splitter = new Splitter();
+  let decoder: InstanceType<typeof TextDecoder> | undefined;
+  for await (const chunk of chunks) {
+    decoder ??= new TextDecoder(getBOMEncoding(chunk) ?? 'utf-8', { fatal: true });
+    let text: string;
+    try {
+      text = decoder.decode(chunk, { stream: true });
+    } catch {
+      throw new BadFile('notABackup');
+    }
+    yield* splitter.add(text);
+  }
+  yield splitter.end();
+}

@@ -1,0 +1,9 @@
+import { printAsync } from 'expo-print';
+
+/** Opens the system's print dialog, which also saves a PDF. */
+export async function printPage(html: string): Promise<void> {
+  await printAsync({ html }).catch((error: Error) => {
+    // iOS reports a closed dialog as an error.
+    if (!/did not complete/i.test(error.message)) throw error;
+  });
+}

@@ -1,0 +1,52 @@
+import { AppState } from 'react-native';
+import { Problem } from '@/books/problem';
+import { preferences } from '@/platform/preferences';
+import { holdStorage, restartApp } from '@/platform/storage';
+import { takeUpdate } from '@/platform/updates';
+import { openBook, type Book } from '@/store/book';
+import type { BookName } from '@/widgets/bookName';
+
+const SET_ASIDE_KEY = 'setAside';
+
+const copies = (): Promise<typeof import('@/store/backup/copies')> => import('@/store/backup/copies');
+
+async function prepare(): Promise<void> {
+  await takeUpdate();
+  if (!(await holdStorage())) throw new Problem('otherTab');
+  const damaged = await preferences.get(SET_ASIDE_KEY);
+  if (damaged === null) return;
+  await (await import('@/platform/vault')).vault.setAside(`${damaged}.db`);
+  await preferences.remove(SET_ASIDE_KEY);
+}
+
+let prepared: Promise<void> | undefined;
+// Each book is opened once and stays open: on Android, opening a file twice can close it for good.
+const opened = new Map<BookName, Promise<Book>>();
+
+export function open(name: BookName): Promise<Book> {
+  const beforeMigration = async (book: Book): Promise<void> => (name === 'book' ? (await copies()).makeCopy(book, 'upgrade') : undefined);
+  const opening = opened.get(name) ?? (prepared ??= prepare()).then(() => openBook(name, { beforeMigration }));
+  opened.set(name, opening);
+  return opening;
+}
+
+/** An open database cannot be moved, so it is done at the next start. */
+export async function setAsideAndRestart(name: BookName): Promise<void> {
+  await preferences.set(SET_ASIDE_KEY, name);
+  await restartApp();
+}
+
+/** A copy that leaving the app cut short is made up for, once the app has been open this long. */
+const CATCH_UP_MS = 45_000;
+
+/** Copies the book whenever the user leaves the app after changes. Gives the function that stops it. */
+export function keepCopying(book: Book): () => void {
+  // A copy that fails, or that a new sale overtakes, is simply made the next time.
+  const copy = (): void => void copies().then(({ makeCopy }) => makeCopy(book, 'auto')).catch(() => undefined);
+  const timer = setTimeout(copy, CATCH_UP_MS);
+  const subscription = AppState.addEventListener('change', (state) => state === 'background' && copy());
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { create } from 'zustand';
+import type { Progress } from '@/books/bytes';
+import { Problem } from '@/books/problem';
+import { ask, useOverlays } from '@/ui/overlays';
+import { ProgressBar } from '@/ui/Status';
+
+/** A job that ends sooner than this shows nothing. */
+const QUIET_MS = 250;
+
+const useDone = create(() => ({ done: 0 }));
+
+function JobBar({ title }: { title: string }): ReactElement {
+  return <ProgressBar percent={useDone(({ done }) => done) * 100} label={title} testID="job-progress" />;
+}
+
+/** Shows a job's progress with a way to stop it. Once stopped, its next report throws. */
+export async function longJob<Result>(title: string, work: (report: Progress) => Promise<Result>): Promise<Result> {
+  let stopped = false;
+  const content = <JobBar title={title} />;
+  useDone.setState({ done: 0 });
+  const timer = setTimeout(() => {
+    if (!useOverlays.getState().dialog) void ask({ title, content, options: [] }).then(() => (stopped = true));
+  }, QUIET_MS);
+  try {
+    return await work((done) => {
+      if (stopped) throw new Problem('stopped');
+      if (Math.abs(done - useDone.getState().done) >= 0.01) useDone.setState({ done });
+    });
+  } finally {
+    clearTimeout(timer);
+    const { dialog } = useOverlays.getState();
+    if (dialog?.content === content) dialog.answer(null);
+  }
+}
+
+/** The reports of one stage of a job, which runs from one share of the whole to another. */
+export function stage(report: Progress, from: number, to: number): Progress {
+  return (done) => report(from + done * (to - from));
+}
