@@ -56,3 +56,8 @@ export function wholeMonthsBetween(from: Day, to: Day): number {
 export function latestEntryDay(today: Day): Day {
   return addDays(today, 1);
 }
+
+/** For sorting days, months or moments, the earliest first. */
+export function compareDays(a: string, b: string): number {
+  return a === b ? 0 : a < b ? -1 : 1;
+}

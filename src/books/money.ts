@@ -35,6 +35,11 @@ export function amountFor(quantity: Thousandths, unitPrice: Thousandths, digits:
   return share(unitPrice, quantity, ONE, digits);
 }
 
+/** Lets a form skip working out a product that saving would refuse. */
+export function fitsExactly(quantity: Thousandths, unitPrice: Thousandths): boolean {
+  return Math.abs(quantity) <= MAX_EXACT && Math.abs(quantity * unitPrice) / ONE < MAX_EXACT / 2;
+}
+
 export function sum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }

@@ -2,7 +2,7 @@ import type { AccountKind } from '@/books/kinds';
 import type { Account, Category, Entry, Item } from '@/books/records';
 import type { Words } from './words';
 
-type Named = Pick<Account, 'kind' | 'name' | 'preset'>;
+type Named = Pick<Account, 'id' | 'kind' | 'name' | 'preset'>;
 
 export interface DescribedEntry extends Pick<Entry, 'type' | 'quantity' | 'note' | 'origin'> {
   lines: number;
@@ -23,32 +23,33 @@ const MOVES = {
   'owner>wallet': 'putIn',
   'wallet>savings': 'saved',
   'savings>wallet': 'payout',
-  'customer>writtenOff': 'writtenOff',
   'writtenOff>customer': 'paidAfterAll',
 } as const satisfies Partial<Record<`${AccountKind}>${AccountKind}`, string>>;
 
-/** An entry in everyday words: what happened, and what else tells it from its neighbours. */
+/** A transfer between two kinds of account, in everyday words. */
+export function moveTitle({ t }: Words, from: AccountKind, to: AccountKind): string {
+  const known: Partial<Record<string, (typeof MOVES)[keyof typeof MOVES]>> = MOVES;
+  const move = known[`${from}>${to}`] ?? (to === 'writtenOff' ? to : undefined);
+  return t(move ? `moves.${move}` : 'types.transfer');
+}
+
+/** An entry in everyday words: what happened, and what else tells it from its neighbours. `without` is an account that need not be named. */
 export function describeEntry(
-  { t, nameOf, quantity }: Words,
-  entry: DescribedEntry,
-): { title: string; detail: string } {
+  words: Words, entry: DescribedEntry, without?: string): { title: string; detail: string } {
+  const { t, nameOf, quantity } = words;
   const { type, account, toAccount, category, item, note, lines } = entry;
   const detail = (...parts: (string | false | undefined)[]): string =>
     [...parts, note].filter(Boolean).join(' · ');
   if (toAccount) {
-    const move = MOVES[`${account.kind}>${toAccount.kind}` as keyof typeof MOVES] as
-      (typeof MOVES)[keyof typeof MOVES] | undefined;
-    if (!move)
-      return { title: t('types.transfer'), detail: detail(`${nameOf(account)} → ${nameOf(toAccount)}`) };
-    const named = [account, toAccount].filter(
-      ({ kind, preset }) => kind !== 'owner' && kind !== 'writtenOff' && preset !== 'cash',
-    );
-    return { title: t(`moves.${move}`), detail: detail(...named.map(nameOf)) };
+    const title = moveTitle(words, account.kind, toAccount.kind);
+    if (account.kind === toAccount.kind) return { title, detail: detail(`${nameOf(account)} → ${nameOf(toAccount)}`) };
+    const named = [account, toAccount].filter(({ id, kind, preset }) => kind !== 'owner' && kind !== 'writtenOff' && preset !== 'cash' && id !== without);
+    return { title, detail: detail(...named.map(nameOf)) };
   }
   const filed =
     entry.origin === 'dayTotal' ? t('entries.dayTotal') : category ? nameOf(category) : t(`types.${type}`);
   const onCredit = account.kind === 'customer' || account.kind === 'supplier';
-  const through = onCredit
+  const through = account.id === without ? false : onCredit
     ? account.preset
       ? t('common.credit')
       : `${t('common.credit')}: ${account.name}`

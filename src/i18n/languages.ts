@@ -6,3 +6,5 @@ import fr from './fr.json';
 export const LANGUAGES: Record<string, { languageName: string }> = { en, fr, es };
 
 export const FALLBACK_LANGUAGE = 'en';
+
+export const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, { languageName }]) => ({ value, label: languageName }));

@@ -52,3 +52,10 @@ export async function archiveCategory(writer: Writer, id: string, archived: bool
   const usable = await writer.db.select().from(categories).where(and(eq(categories.type, type), eq(categories.archived, false))).get();
   if (!usable) throw new Problem('lastCategory');
 }
+
+/** The category that a form would start with. */
+export async function firstCategoryId(writer: Writer, type: TransactionType): Promise<string> {
+  const first = await writer.db.select().from(categories).where(eq(categories.type, type)).orderBy(asc(categories.archived), asc(categories.order)).get();
+  if (!first) throw new Problem('noCategory');
+  return first.id;
+}

@@ -1,21 +1,20 @@
-import { and, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import { addMonths, monthOf, type Day } from '@/books/day';
 import type { Db } from './book';
-import type { ItemOnShelf } from './lookups';
+import { ITEM_ON_SHELF, type ItemOnShelf } from './lookups';
 import { items, shelves } from './schema';
 
 const MOST_TILES = 12;
 
 /** The items sold most often this month and last, then others that have a price. */
 export function favouriteItems(db: Db, today: Day): Promise<ItemOnShelf[]> {
-  const { quantity, value, costValue, costQuantity } = shelves;
   const month = monthOf(today);
   const sold = sql`(select key, sum(count) as sales from totals where measure = 'item' and grain = 'month'
     and period between ${addMonths(month, -1)} and ${month} and count > 0 group by key
     union all select * from (select id, 0 from items where salePrice is not null and not archived and kind <> 'asset'
       order by search limit ${MOST_TILES})) sold`;
   return db
-    .select({ ...getTableColumns(items), quantity, value, costValue, costQuantity })
+    .select(ITEM_ON_SHELF)
     .from(sold)
     .crossJoin(items)
     .crossJoin(shelves)

@@ -11,7 +11,7 @@ import { isOneOf } from './sql';
 // The small queries that many screens share.
 
 export type AccountWithBalance = Account & { balance: Thousandths };
-export type ItemOnShelf = Item & Omit<Shelf, 'countSeq'>;
+export type ItemOnShelf = Item & Omit<Shelf, 'countSeq'> & { low: boolean };
 
 export async function getProfile(db: Db): Promise<Profile | null> {
   return (await db.select().from(profiles).get()) ?? null;
@@ -70,10 +70,13 @@ export async function getAccount(db: Db, id: string): Promise<AccountWithBalance
 
 export const IS_LOW: SQL = sql`(${items.kind} = 'stock' and not ${items.archived} and ${shelves.quantity} <= ${items.reorderLevel})`;
 
+const { quantity, value, costValue, costQuantity } = shelves;
+/** For a query that joins items to their shelves. */
+export const ITEM_ON_SHELF = { ...getTableColumns(items), quantity, value, costValue, costQuantity, low: sql`coalesce(${IS_LOW}, 0)`.mapWith(Boolean) };
+
 export function itemsWhere(db: Db, condition: SQL | undefined, limit = -1): Promise<ItemOnShelf[]> {
-  const { quantity, value, costValue, costQuantity } = shelves;
   return db
-    .select({ ...getTableColumns(items), quantity, value, costValue, costQuantity })
+    .select(ITEM_ON_SHELF)
     .from(items)
     .innerJoin(shelves, eq(shelves.itemId, items.id))
     .where(condition)

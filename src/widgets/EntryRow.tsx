@@ -27,13 +27,12 @@ export function signedFigure(
 
 /** An entry in any list; tapping opens its form. A list may give its own figure, such as a running balance. */
 export function EntryRow({
-  entry,
-  dated,
+  entry, dated, without,
   ...row
-}: { entry: ListedEntry; dated?: boolean } & Partial<RowProps>): ReactElement {
+}: { entry: ListedEntry; dated?: boolean; without?: string } & Partial<RowProps>): ReactElement {
   const words = useWords();
   const open = useOpenEntry();
-  const { title, detail } = describeEntry(words, entry);
+  const { title, detail } = describeEntry(words, entry, without);
   const { tint } = directionOf(entry.type);
   const figure =
     tint === 'accent'

@@ -43,7 +43,7 @@ export interface Routes {
   Account: { accountId: string };
   TransferForm: { entryId?: string; againId?: string; fromId?: string; toId?: string; amount?: Thousandths };
   RefundForm: { entryId: string } | { saleId: string };
-  CloseDay: undefined;
+  CloseDay: { walletId: string } | undefined;
   Item: { itemId: string };
   ItemForm: { itemId?: string; kind?: ItemKind; name?: string } | undefined;
   DisposalForm: { entryId: string } | { itemId: string };

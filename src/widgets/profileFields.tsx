@@ -4,7 +4,7 @@ import { ACTIVITIES, MODULES, type Activity } from '@/books/kinds';
 import type { Profile } from '@/books/records';
 import { matching } from '@/books/search';
 import names from '@/i18n/currencyNames.generated.json';
-import { LANGUAGES } from '@/i18n/languages';
+import { LANGUAGE_OPTIONS } from '@/i18n/languages';
 import { useWords } from '@/i18n/useWords';
 import { capitalised } from '@/i18n/words';
 import { Choice, Toggle } from '@/ui/Choice';
@@ -23,8 +23,7 @@ import { KITS } from './starterKits';
 
 export function LanguageField({ onChange }: { onChange: (language: string) => void }): ReactElement {
   const { t, language } = useWords();
-  const options = Object.entries(LANGUAGES).map(([value, { languageName }]) => ({ value, label: languageName }));
-  return <Choice label={t('settings.language')} value={language} options={options} onChange={onChange} testID="language" />;
+  return <Choice label={t('settings.language')} value={language} options={LANGUAGE_OPTIONS} onChange={onChange} testID="language" />;
 }
 
 export function CurrencyField({ value, onChange, ...field }: Bound<string>): ReactElement {

@@ -50,9 +50,11 @@ export function useRecordForm<Values extends FieldValues>(
   }
 
   function refuse(problem: Problem): boolean {
-    const name = fieldFor[problem.field ?? ''] ?? (problem.field as Path<Values>);
-    if (shown.has(name)) form.setError(name, { message: currentWords().problem(problem) });
-    return shown.has(name);
+    // A record may hold the form's values inside one of its fields, as `recipe.makes`.
+    const field = problem.field ?? '';
+    const name = [fieldFor[field], field, field.replace(/^\w+\./, '')].find((each) => each !== undefined && shown.has(each));
+    if (name) form.setError(name as Path<Values>, { message: currentWords().problem(problem) });
+    return name !== undefined;
   }
 
   shown.clear();

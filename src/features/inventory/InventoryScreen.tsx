@@ -1,7 +1,70 @@
-import type { ReactElement } from 'react';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
+import { inventoryValue, itemPage, SHELF_VIEWS, type ShelfView } from '@/store/inventory';
+import type { ItemOnShelf } from '@/store/lookups';
+import { Button } from '@/ui/Button';
+import { Chip, Strip } from '@/ui/Chip';
+import { FigureCell } from '@/ui/FigureCell';
+import { Card, Inline, Stack } from '@/ui/Layout';
+import { List } from '@/ui/List';
+import { lookOf } from '@/ui/looks';
+import { PICTURES } from '@/ui/pictures';
 import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/Status';
+import { SearchBox } from '@/ui/TextField';
+import { space } from '@/ui/theme';
+import { useLive, usePages } from '@/widgets/book';
+import { useGo } from '@/widgets/navigation';
+import { useToday } from '@/widgets/today';
+import { BatchSheet } from './BatchSheet';
+import { ItemRow } from './ItemRow';
 
 export default function InventoryScreen(): ReactElement {
-  return <Screen title={useWords().t('tabs.inventory')} />;
+  const { t, money } = useWords();
+  const go = useGo();
+  const [search, setSearch] = useState('');
+  const [view, setView] = useState<ShelfView>('all');
+  const [making, setMaking] = useState<ItemOnShelf>();
+  const { rows, more } = usePages(itemPage, { view, search });
+  const value = useLive(inventoryValue, useToday());
+
+  const header = (
+    <Stack gap="s" style={{ paddingHorizontal: space.l, paddingBottom: space.s }}>
+      <SearchBox value={search} onChange={setSearch} />
+      {!!value?.items && search === '' && (
+        <>
+          <Card flush>
+            <Inline wrap gap="none">
+              <FigureCell label={t('stock.onShelf')} look={lookOf({ kind: 'stock' })} figure={money(value.stock)} testID="stock-value" />
+              <FigureCell label={t('stock.views.asset')} look={lookOf({ kind: 'asset' })} figure={money(value.equipment)} testID="equipment-value" />
+            </Inline>
+          </Card>
+          <Strip>
+            <Chip icon={PICTURES.shoppingCart} label={t('shopping.title')} onPress={() => go.navigate('ShoppingList')} testID="open-shopping" />
+            <Chip icon={ClipboardCheck} label={t('count.title')} onPress={() => go.navigate('StockCount')} testID="open-count" />
+            {SHELF_VIEWS.flatMap((each) =>
+              each === 'all' ? [] : <Chip key={each} label={t(`stock.views.${each}`)} selected={each === view} onPress={() => setView(each === view ? 'all' : each)} testID={`view-${each}`} />,
+            )}
+          </Strip>
+        </>
+      )}
+    </Stack>
+  );
+  const empty = search !== '' ? t('common.nothingFound') : t(view === 'all' ? 'pickers.noItems' : 'stock.noneHere');
+  return (
+    <Screen list title={t('tabs.inventory')} footer={<Button icon={Plus} label={t('form.addItem')} onPress={() => go.navigate('ItemForm')} testID="add-item" />}>
+      <List
+        data={rows}
+        keyExtractor={({ id }) => id}
+        getItemType={({ recipe }) => (recipe ? 'made' : 'plain')}
+        renderItem={({ item }) => <ItemRow item={item} onMake={() => setMaking(item)} />}
+        onEndReached={more}
+        ListHeaderComponent={header}
+        ListEmptyComponent={rows && <EmptyState look={lookOf({ kind: 'stock' })} text={empty} />}
+      />
+      {making && <BatchSheet item={making} onClose={() => setMaking(undefined)} />}
+    </Screen>
+  );
 }

@@ -1,3 +1,16 @@
 import type { Screens } from '@/widgets/navigation';
 
-export const inventoryScreens: Screens = {};
+declare module '@/widgets/navigation' {
+  interface Routes {
+    Recipe: { itemId: string };
+  }
+}
+
+export const inventoryScreens: Screens = {
+  Item: { load: () => import('./ItemScreen') },
+  ItemForm: { load: () => import('./ItemFormScreen'), form: true },
+  Recipe: { load: () => import('./RecipeScreen'), form: true },
+  DisposalForm: { load: () => import('./DisposalScreen'), form: true },
+  StockCount: { load: () => import('./CountScreen'), form: true },
+  ShoppingList: { load: () => import('./ShoppingScreen') },
+};

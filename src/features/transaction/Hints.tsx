@@ -1,12 +1,13 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { fitsExactly } from '@/books/money';
 import { atUnitCost, unitCostOf } from '@/books/stock/movement';
 import { useWords } from '@/i18n/useWords';
 import { otherSalesOn } from '@/store/recent';
 import { Callout } from '@/ui/Status';
 import { useLive } from '@/widgets/book';
-import { fitsExactly, isNumber, subtotalOf, toLine, totalOf, type Draft } from './draft';
+import { isNumber, subtotalOf, toLine, totalOf, type Draft } from './draft';
 
 export function DayTotalHint({ draft }: { draft: Draft }): ReactElement {
   const { t, money } = useWords();

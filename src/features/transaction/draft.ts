@@ -1,7 +1,7 @@
 import type { Day } from '@/books/day';
 import { newId } from '@/books/id';
 import { BUILT_IN, creditKind, type TransactionType } from '@/books/kinds';
-import { amountFor, MAX_EXACT, ONE, share, sum, type Thousandths } from '@/books/money';
+import { amountFor, fitsExactly, MAX_EXACT, ONE, share, sum, type Thousandths } from '@/books/money';
 import { Problem } from '@/books/problem';
 import { unitCostOf } from '@/books/stock/movement';
 import type { ItemOnShelf } from '@/store/lookups';
@@ -63,11 +63,6 @@ export function newDraft(type: TransactionType, date: Day, walletId: string): Dr
 
 export function isNumber(value: Typed): value is Thousandths {
   return value !== null && Math.abs(value) <= MAX_EXACT;
-}
-
-/** A product far past the exact range is refused on saving; until then it is just not worked out. */
-export function fitsExactly(quantity: Thousandths, unitPrice: Thousandths): boolean {
-  return (quantity * unitPrice) / ONE < MAX_EXACT / 2;
 }
 
 /** A new quantity or price fills in the amount, which the user can then still edit. */

@@ -1,5 +1,6 @@
 import type { Screens } from '@/widgets/navigation';
 
 export const transactionScreens: Screens = {
+  Receipt: { load: () => import('./ReceiptScreen') },
   TransactionForm: { load: () => import('./TransactionScreen'), form: true },
 };

@@ -1,4 +1,4 @@
-import type { Day } from '@/books/day';
+import { compareDays, type Day } from '@/books/day';
 import { newId } from '@/books/id';
 import type { StockEvent } from '@/books/records';
 import { foldStock } from '@/books/stock/fold';
@@ -29,7 +29,6 @@ function grouped<T>(things: readonly T[], keyOf: (thing: T) => string | null): M
   return groups;
 }
 
-const byText = (a: string, b: string): number => (a === b ? 0 : a < b ? -1 : 1);
 
 /** One item's transactions in entry order, with its other movements among them by date, the opening first. */
 function merge(item: FileItem, trades: readonly Placed[], movements: readonly PlainMovement[]): Happening[] {
@@ -39,7 +38,7 @@ function merge(item: FileItem, trades: readonly Placed[], movements: readonly Pl
   const opening = [movements[0], earliest].find((first) => first && loose.includes(first) && first.delta > 0);
   const merged: Happening[] = opening ? [{ ...opening, opening: true }] : [];
   let next = 0;
-  for (const movement of loose.filter((other) => other !== opening).sort((a, b) => byText(a.date, b.date))) {
+  for (const movement of loose.filter((other) => other !== opening).sort((a, b) => compareDays(a.date, b.date))) {
     const isBefore = ({ transaction: { id, date } }: Placed): boolean =>
       date < movement.date || (date === movement.date && (places.get(id) ?? 0) < (places.get(movement.id) ?? 0));
     for (let trade = trades[next]; trade && isBefore(trade); trade = trades[(next += 1)]) merged.push(trade);
@@ -77,7 +76,7 @@ export function plainStock(
   items: readonly FileItem[],
   { startDate, digits, now }: { startDate: Day; digits: number; now: string },
 ): PlainStock {
-  const ordered = [...transactions].sort((a, b) => byText(a.createdAt ?? now, b.createdAt ?? now)).map((transaction, place): Placed => ({ transaction, place }));
+  const ordered = [...transactions].sort((a, b) => compareDays(a.createdAt ?? now, b.createdAt ?? now)).map((transaction, place): Placed => ({ transaction, place }));
   const trades = grouped(ordered, ({ transaction: { type, quantity, itemId } }) => (quantity !== null && (type === 'sale' || type === 'purchase') ? itemId : null));
   const movementsOf = grouped(movements, ({ itemId }) => itemId);
   const before: { place: number; event: StockEvent }[] = [];

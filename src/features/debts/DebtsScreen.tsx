@@ -1,0 +1,85 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactElement } from 'react';
+import { useWords } from '@/i18n/useWords';
+import { debtPage, type Debt } from '@/store/debts';
+import { homeFigures } from '@/store/home';
+import { Button } from '@/ui/Button';
+import { Chip } from '@/ui/Chip';
+import { SignFigure } from '@/ui/Fact';
+import { Card, Inline, Stack } from '@/ui/Layout';
+import { List } from '@/ui/List';
+import { lookOf } from '@/ui/looks';
+import { PICTURES } from '@/ui/pictures';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/Status';
+import { SearchBox } from '@/ui/TextField';
+import { space } from '@/ui/theme';
+import { useLive, usePages } from '@/widgets/book';
+import { useGo, useParams } from '@/widgets/navigation';
+import { useToday } from '@/widgets/today';
+import { EditAccountSheet } from './EditAccountSheet';
+import { ageOf, settling, sizeOf, standingOf } from './wording';
+
+function DebtCard({ debt }: { debt: Debt }): ReactElement {
+  const words = useWords();
+  const go = useGo();
+  const today = useToday();
+  return (
+    <Card flush style={{ marginHorizontal: space.l, marginTop: space.s }}>
+      <Row
+        title={words.nameOf(debt)}
+        detail={[standingOf(words, debt), debt.since && ageOf(words, debt.since, today)].filter(Boolean).join(' · ')}
+        look={lookOf(debt)}
+        figure={sizeOf(words, debt)}
+        onPress={() => go.navigate('Account', { accountId: debt.id })}
+        testID="debt"
+      />
+      {debt.balance !== 0 && (
+        <Button
+          kind="soft"
+          icon={PICTURES.handCoins}
+          label={words.t(debt.balance > 0 ? 'money.collect' : 'money.pay')}
+          onPress={() => go.navigate('TransferForm', settling(debt))}
+          testID="settle"
+          style={{ minHeight: 48, borderRadius: 0 }}
+        />
+      )}
+    </Card>
+  );
+}
+
+export default function DebtsScreen(): ReactElement {
+  const { t, money } = useWords();
+  const { side } = useParams<'Debts'>();
+  const kind = side === 'owedToMe' ? 'customer' : 'supplier';
+  const [search, setSearch] = useState('');
+  const [everyone, setEveryone] = useState(false);
+  const [adding, setAdding] = useState(false);
+  const { rows, more } = usePages(debtPage, { side, search, everyone });
+  const figures = useLive(homeFigures, useToday());
+  const header = (
+    <Stack gap="s" style={{ paddingHorizontal: space.l }}>
+      <SignFigure label={t('common.total')} figure={figures ? money(figures[side]) : ''} testID="debts-total" />
+      <Inline wrap>
+        <Stack style={{ flexGrow: 1, flexBasis: 180 }}>
+          <SearchBox value={search} onChange={setSearch} />
+        </Stack>
+        <Chip label={t('money.everyone')} selected={everyone} onPress={() => setEveryone(!everyone)} testID="everyone" />
+      </Inline>
+    </Stack>
+  );
+  return (
+    <Screen list title={t(`common.${side}`)} footer={<Button icon={UserPlus} label={t(`money.add.${kind}`)} onPress={() => setAdding(true)} testID="add-person" />}>
+      <List
+        data={rows}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <DebtCard debt={item} />}
+        onEndReached={more}
+        ListHeaderComponent={header}
+        ListEmptyComponent={rows && <EmptyState look={lookOf({ kind })} text={search === '' ? t(`money.none.${side}`) : t('common.nothingFound')} />}
+      />
+      {adding && <EditAccountSheet kind={kind} onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { newId } from '@/books/id';
+import type { AccountKind } from '@/books/kinds';
+import type { Account } from '@/books/records';
+import { useWords } from '@/i18n/useWords';
+import { saveAccount } from '@/store/accounts';
+import type { Writer } from '@/store/write/writer';
+import { LookField } from '@/ui/LookField';
+import { NumberField } from '@/ui/NumberField';
+import { TextField } from '@/ui/TextField';
+import { useProfile } from '@/widgets/book';
+import { DateField } from '@/widgets/DateField';
+import { FormSheet } from '@/widgets/FormSheet';
+import { useRecordForm } from '@/widgets/useRecordForm';
+
+export type OwnKind = Exclude<AccountKind, 'owner' | 'writtenOff'>;
+
+/** Adds or edits a wallet, a person, a loan or a savings group, with what it stood at before the books began. */
+export function EditAccountSheet({ kind, account, onClose }: { kind: OwnKind; account?: Account; onClose: () => void }): ReactElement {
+  const { t, nameOf } = useWords();
+  const { startDate } = useProfile();
+  const shown = account ? nameOf(account) : '';
+  const sign = Math.sign(account?.opening ?? 0) || (kind === 'supplier' || kind === 'loan' ? -1 : 1);
+  const form = useRecordForm({
+    id: account?.id ?? newId(),
+    kind,
+    name: shown,
+    opening: Math.abs(account?.opening ?? 0) || null,
+    openingDate: account?.openingDate ?? startDate,
+    icon: account?.icon ?? null,
+    colour: account?.colour ?? null,
+  });
+  const { values } = form;
+  const dated = kind !== 'wallet' && values.opening !== null && values.opening !== 0;
+  const save = (writer: Writer): Promise<void> =>
+    saveAccount(writer, {
+      ...account,
+      ...values,
+      opening: values.opening === null || values.opening === 0 ? 0 : sign * values.opening,
+      openingDate: dated ? values.openingDate : null,
+      preset: values.name === shown ? account?.preset : null,
+    });
+  return (
+    <FormSheet title={account ? shown : t(`money.add.${kind}`)} form={form} command={save} onClose={onClose}>
+      <TextField label={t('common.name')} placeholder={kind === 'wallet' ? t('money.mobileMoney') : undefined} maxLength={60} {...form.field('name')} />
+      <NumberField kind="amount" label={t(`money.opening.${kind}`)} placeholder="0" {...form.field('opening')} />
+      {dated && <DateField label={t('money.since')} {...form.field('openingDate')} />}
+      <LookField thing={values} onChange={form.set} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,110 @@
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactElement } from 'react';
+import type { Day } from '@/books/day';
+import { newId } from '@/books/id';
+import type { AccountKind } from '@/books/kinds';
+import { nextInstalment } from '@/books/loan';
+import type { Thousandths } from '@/books/money';
+import { moveTitle } from '@/i18n/describeEntry';
+import { useWords } from '@/i18n/useWords';
+import type { Db } from '@/store/book';
+import { deleteEntry } from '@/store/entries';
+import { getAccount, getEntryGroup } from '@/store/lookups';
+import { recordTransfer, type Transfer } from '@/store/transfers';
+import { Button } from '@/ui/Button';
+import { Toggle } from '@/ui/Choice';
+import { Card } from '@/ui/Layout';
+import { NumberField } from '@/ui/NumberField';
+import { Screen } from '@/ui/Screen';
+import { TextField } from '@/ui/TextField';
+import { AccountField, WalletField } from '@/widgets/AccountPicker';
+import { AmountPad } from '@/widgets/AmountPad';
+import { useOnce } from '@/widgets/book';
+import { DateField } from '@/widgets/DateField';
+import { useGo, useParams, type Routes } from '@/widgets/navigation';
+import { presetCategory } from '@/widgets/presetCategory';
+import { DeleteButton } from '@/widgets/RemoveButton';
+import { useToday } from '@/widgets/today';
+import { useLeave } from '@/widgets/useLeave';
+import { useRecordForm } from '@/widgets/useRecordForm';
+
+interface Loaded {
+  kinds: { accountId: AccountKind; toAccountId: AccountKind };
+  values: { id: string; date: Day; accountId: string; toAccountId: string; note: string; closing: boolean } & Record<'amount' | 'cost', Thousandths | null>;
+}
+
+async function load(db: Db, params: Routes['TransferForm'], today: Day): Promise<Loaded | null> {
+  const group = await getEntryGroup(db, params.entryId ?? params.againId ?? '');
+  const main = group.find(({ type }) => type === 'transfer');
+  const from = await getAccount(db, main?.accountId ?? params.fromId ?? '');
+  const to = await getAccount(db, main?.toAccountId ?? params.toId ?? '');
+  if (!from || !to) return null;
+  const due = !main && to.terms ? nextInstalment(to.terms, -to.balance) : null;
+  const edited = params.entryId === undefined ? undefined : main;
+  return {
+    kinds: { accountId: from.kind, toAccountId: to.kind },
+    values: {
+      id: edited?.id ?? newId(),
+      date: edited?.date ?? today,
+      accountId: from.id,
+      toAccountId: to.id,
+      amount: main?.amount ?? params.amount ?? due?.principal ?? null,
+      cost: group.find(({ type }) => type === 'expense')?.amount ?? (due?.interest || null),
+      note: main?.note ?? '',
+      closing: !!edited && from.kind === 'savings' && (from.archived || group.length > 1),
+    },
+  };
+}
+
+function TransferForm({ kinds, values, saved }: Loaded & { saved: boolean }): ReactElement {
+  const words = useWords();
+  const { t, money, spoken } = words;
+  const go = useGo();
+  const form = useRecordForm(values);
+  const leave = useLeave(form.dirty);
+  const { accountId: from, toAccountId: to } = kinds;
+  const title = moveTitle(words, from, to);
+  const costName = from !== 'wallet' ? null : to === 'loan' ? 'interest' : to === 'wallet' ? 'fees' : null;
+
+  async function save(): Promise<void> {
+    const { cost, closing, ...rest } = form.values;
+    const transfer = {
+      ...rest,
+      cost: costName && cost !== null ? { amount: cost, category: presetCategory(words, 'expense', costName, 'percent') } : undefined,
+      closing: closing ? presetCategory(words, 'otherIncome', 'savingsGain', 'piggyBank') : undefined,
+    } as Transfer;
+    const said = (show: typeof money) => (): string => `${title}: ${show(transfer.amount)}`;
+    if (await form.save((writer) => recordTransfer(writer, transfer), { done: said(money), spoken: said(spoken) })) leave();
+  }
+  const side = (name: 'accountId' | 'toAccountId'): ReactElement | null => {
+    const kind = kinds[name];
+    if (kind === 'wallet') return <WalletField label={t(`money.${name}`)} {...form.field(name)} />;
+    if (kind === 'owner' || kind === 'writtenOff') return null;
+    return <AccountField label={t(`money.kind.${kind}`)} kinds={[kind]} {...form.field(name)} />;
+  };
+  const other = from === 'wallet' && to !== 'wallet' ? 'toAccountId' : 'accountId';
+  return (
+    <Screen title={title} footer={<Button label={t('common.save')} onPress={save} testID="save" />}>
+      {side(other)}
+      {from === to && side('toAccountId')}
+      <AmountPad label={to === 'loan' ? t('money.principal') : undefined} colour={from === to ? 'text' : to === 'wallet' ? 'in' : 'out'} onSubmit={save} {...form.field('amount')} />
+      {costName && <NumberField kind="amount" label={t(`presets.${costName}`)} {...form.field('cost')} />}
+      {from === 'savings' && (
+        <Card flush>
+          <Toggle title={t('money.closing')} detail={t('money.closingMeans')} {...form.field('closing')} />
+        </Card>
+      )}
+      {from !== to && side(other === 'accountId' ? 'toAccountId' : 'accountId')}
+      <DateField label={t('common.date')} {...form.field('date')} />
+      <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
+      {saved && <Button kind="soft" icon={Repeat} label={t('form.again')} onPress={() => go.replace('TransferForm', { againId: values.id })} testID="again" />}
+      {saved && <DeleteButton command={(writer) => deleteEntry(writer, values.id)} onGone={leave} />}
+    </Screen>
+  );
+}
+
+export default function TransferScreen(): ReactElement | null {
+  const params = useParams<'TransferForm'>();
+  const loaded = useOnce(load, params, useToday());
+  return loaded ? <TransferForm {...loaded} saved={params.entryId !== undefined} /> : null;
+}

@@ -1,0 +1,68 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { newId } from '@/books/id';
+import type { StockReason } from '@/books/kinds';
+import type { Item, StockEvent } from '@/books/records';
+import { useWords } from '@/i18n/useWords';
+import type { Writer } from '@/store/write/writer';
+import { Choice } from '@/ui/Choice';
+import { NumberField } from '@/ui/NumberField';
+import { TextField } from '@/ui/TextField';
+import { DateField } from '@/widgets/DateField';
+import { FormSheet } from '@/widgets/FormSheet';
+import { DeleteButton } from '@/widgets/RemoveButton';
+import { useToday } from '@/widgets/today';
+import { useRecordForm } from '@/widgets/useRecordForm';
+
+type Why = StockReason | 'home';
+const REASONS: Record<'fewer' | 'more', Why[]> = {
+  fewer: ['spoiled', 'broken', 'stolen', 'given', 'home', 'mistake', 'other'],
+  more: ['found', 'mistake', 'other'],
+};
+
+/** Adjusts stock, or edits any event of one item: an adjustment, an opening, a count or a cost. */
+export function AdjustSheet({ item, event, onClose }: { item: Item; event?: StockEvent; onClose: () => void }): ReactElement {
+  const { t } = useWords();
+  const today = useToday();
+  const form = useRecordForm({
+    id: event?.id ?? newId(),
+    way: (event?.kind === 'adjust' && event.quantity > 0 ? 'more' : 'fewer') as 'fewer' | 'more',
+    reason: (event?.kind === 'takenHome' ? 'home' : (event?.reason ?? 'other')) as Why,
+    quantity: event ? Math.abs(event.quantity) : null,
+    unitCost: event?.unitCost ?? null,
+    date: event?.date ?? today,
+    note: event?.note ?? '',
+  });
+  const { way, reason, quantity, ...shared } = form.values;
+  const adjusting = !event || event.kind === 'adjust' || event.kind === 'takenHome';
+
+  function save(writer: Writer): Promise<void> {
+    const record = { ...event, ...shared, itemId: item.id, quantity: quantity as number };
+    if (event && !adjusting) return writer.put('stockEvents', [{ ...record, kind: event.kind }]);
+    if (reason === 'home') return writer.put('stockEvents', [{ ...record, kind: 'takenHome', reason: null }]);
+    return writer.put('stockEvents', [{ ...record, kind: 'adjust', reason, quantity: way === 'fewer' && quantity ? -quantity : record.quantity }]);
+  }
+  const reasons = REASONS[way].filter((each) => each !== 'home' || item.kind === 'stock');
+  return (
+    <FormSheet title={event && !adjusting && event.kind !== 'batch' ? t(`stock.moves.${event.kind}`) : t('stock.adjust')} form={form} command={save} onClose={onClose}>
+      {adjusting && (
+        <Choice
+          label={item.name}
+          value={way}
+          options={[
+            { value: 'fewer', label: t('stock.fewer'), icon: Minus },
+            { value: 'more', label: t('stock.more'), icon: Plus },
+          ]}
+          onChange={(next) => form.set({ way: next, reason: 'other' })}
+          testID="way"
+        />
+      )}
+      {event?.kind === 'cost' ? <NumberField kind="price" label={t('stock.unitCost')} {...form.field('unitCost')} /> : <NumberField kind="quantity" unit={item.unit} label={t('common.quantity')} {...form.field('quantity')} />}
+      {adjusting && <Choice label={t('stock.reason')} options={reasons.map((value) => ({ value, label: t(value === 'home' ? 'stock.moves.takenHome' : `stock.reasons.${value}`) }))} {...form.field('reason')} />}
+      {(adjusting || event.kind === 'opening') && <DateField label={t('common.date')} {...form.field('date')} />}
+      <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
+      {event && <DeleteButton command={(writer) => writer.remove('stockEvents', [event.id])} onGone={onClose} />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,92 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useRef, useState, type ReactElement } from 'react';
+import { newId } from '@/books/id';
+import type { StockReason } from '@/books/kinds';
+import { useWords } from '@/i18n/useWords';
+import { listItems, type ItemOnShelf } from '@/store/lookups';
+import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
+import { FieldError } from '@/ui/Field';
+import { Keypad } from '@/ui/Keypad';
+import { Card, Inline, Stack } from '@/ui/Layout';
+import { lookOf } from '@/ui/looks';
+import { PadInput, type PadTarget } from '@/ui/PadInput';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { EmptyState, ProgressBar } from '@/ui/Status';
+import { useOnce } from '@/widgets/book';
+import { useGo } from '@/widgets/navigation';
+import { useToday } from '@/widgets/today';
+import { useRecordForm } from '@/widgets/useRecordForm';
+
+type Missing = Extract<StockReason, 'soldUnnamed' | 'other'>;
+
+interface Props {
+  item: ItemOnShelf;
+  place: number;
+  all: number;
+  missing: Missing;
+  onNext: (missing: Missing, counted: boolean) => void;
+}
+
+/** Each item is saved as it is counted, so the walk can be left at any point. */
+function CountOne({ item, place, all, missing, onNext }: Props): ReactElement {
+  const { t, quantity } = useWords();
+  const date = useToday();
+  const pad = useRef<PadTarget>(null);
+  const form = useRecordForm({ id: newId(), quantity: item.quantity as number | null, reason: missing });
+  const { id, quantity: found, reason } = form.values;
+  const short = found !== null && found < item.quantity;
+  const counted = form.field('quantity');
+  async function save(): Promise<void> {
+    const event = { id, kind: 'count', itemId: item.id, date, quantity: found as number, reason: reason === 'other' ? null : reason } as const;
+    if (await form.save((writer) => writer.put('stockEvents', [event]), { done: t('count.saved', { item: item.name, quantity: quantity(found || 0, item.unit) }) })) onNext(reason, true);
+  }
+  const progress = t('count.progress', { place: place + 1, all });
+  const footer = (
+    <Inline>
+      <Button grow kind="soft" label={t('count.skip')} onPress={() => onNext(reason, false)} testID="skip" />
+      <Button grow label={t('common.next')} onPress={save} testID="save" />
+    </Inline>
+  );
+  return (
+    <Screen title={`${t('count.title')} · ${progress}`} footer={footer}>
+      <Stack gap="s">
+        <ProgressBar percent={(100 * place) / all} label={progress} />
+        <Card flush>
+          <Row title={item.name} detail={t('count.booksSay', { quantity: quantity(item.quantity, item.unit) })} look={lookOf(item)} />
+        </Card>
+        <Inline>
+          <PadInput {...counted} ref={pad} large active kind="quantity" label={t('count.found')} onActivate={() => undefined} onSubmit={save} />
+        </Inline>
+        <FieldError {...counted} />
+        <Keypad onKey={(key) => pad.current?.press(key)} />
+        {short && (
+          <Choice
+            label={t('count.missing', { quantity: quantity(item.quantity - found, item.unit) })}
+            options={[
+              { value: 'other', label: t('count.lost') },
+              { value: 'soldUnnamed', label: t('stock.reasons.soldUnnamed') },
+            ]}
+            {...form.field('reason')}
+          />
+        )}
+      </Stack>
+    </Screen>
+  );
+}
+
+export default function CountScreen(): ReactElement | null {
+  const { t } = useWords();
+  const go = useGo();
+  const items = useOnce(listItems, ['stock']);
+  const [{ place, missing, count }, setWalk] = useState({ place: 0, missing: 'other' as Missing, count: 0 });
+  if (!items) return null;
+  const item = items[place];
+  if (item) return <CountOne key={item.id} item={item} place={place} all={items.length} missing={missing} onNext={(next, counted) => setWalk({ place: place + 1, missing: next, count: count + Number(counted) })} />;
+  return (
+    <Screen title={t('count.title')} footer={<Button label={t('common.done')} onPress={go.goBack} testID="done" />}>
+      <EmptyState look={{ shape: CircleCheck, tint: 'in' }} text={items.length === 0 ? t('pickers.noItems') : t('count.done', { count })} />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { fitsExactly, ONE, share, sum, type Thousandths } from '@/books/money';
+import { atUnitCost, unitCostOf } from '@/books/stock/movement';
+import { useWords } from '@/i18n/useWords';
+import { getItems } from '@/store/lookups';
+import { Button, IconButton } from '@/ui/Button';
+import { Fact } from '@/ui/Fact';
+import { FieldError } from '@/ui/Field';
+import { Card, Inline, Stack } from '@/ui/Layout';
+import { NumberField } from '@/ui/NumberField';
+import { useLive } from '@/widgets/book';
+import { ItemSheet } from '@/widgets/ItemPicker';
+import type { RecordForm } from '@/widgets/useRecordForm';
+
+export interface Mix {
+  makes: Thousandths | null;
+  inputs: { itemId: string; quantity: Thousandths | null }[];
+}
+
+/** What goes into a recipe or a batch, and what one unit then costs. */
+export function Ingredients({ form }: { form: Pick<RecordForm<Mix>, 'values' | 'field' | 'set'> }): ReactElement {
+  const { t, money, digits } = useWords();
+  const [adding, setAdding] = useState(false);
+  const { makes, inputs } = form.values;
+  const items = useLive(getItems, inputs.map(({ itemId }) => itemId));
+  const itemOf = (id: string): NonNullable<typeof items>[number] | undefined => items?.find((item) => item.id === id);
+  const cost = sum(
+    inputs.map(({ itemId, quantity }) => {
+      const item = itemOf(itemId);
+      return item && quantity && fitsExactly(quantity, unitCostOf(item)) ? atUnitCost(item, quantity, digits) : 0;
+    }),
+  );
+  return (
+    <>
+      {inputs.map(({ itemId }, place) => {
+        const { name = '', unit = '' } = itemOf(itemId) ?? {};
+        return (
+          <Inline key={itemId} gap="none" style={{ alignItems: 'flex-end' }}>
+            <Stack grow>
+              <NumberField kind="quantity" unit={unit} label={unit ? `${name} (${unit})` : name} {...form.field(`inputs.${place}.quantity`)} />
+            </Stack>
+            <IconButton icon={X} label={t('recipe.remove', { item: name })} onPress={() => form.set({ inputs: inputs.filter((_, other) => other !== place) })} />
+          </Inline>
+        );
+      })}
+      <FieldError {...form.field('inputs')} />
+      <Button kind="soft" icon={Plus} label={t('recipe.add')} onPress={() => setAdding(true)} testID="add-ingredient" />
+      {cost > 0 && !!makes && fitsExactly(cost, ONE * ONE / makes) && (
+        <Card>
+          <Fact label={t('recipe.oneCosts')} figure={money(share(cost, ONE, makes, Math.max(2, digits)))} testID="one-costs" />
+        </Card>
+      )}
+      {adding && (
+        <ItemSheet
+          title={t('recipe.add')}
+          kinds={['stock']}
+          onPick={({ id }) => inputs.some(({ itemId }) => itemId === id) || form.set({ inputs: [...inputs, { itemId: id, quantity: null }] })}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { newId } from '@/books/id';
+import { BUILT_IN, ITEM_KINDS } from '@/books/kinds';
+import { ONE } from '@/books/money';
+import { unitCostOf } from '@/books/stock/movement';
+import { useWords } from '@/i18n/useWords';
+import { addItem, editItem, type Arrival } from '@/store/items';
+import { getItem, type ItemOnShelf } from '@/store/lookups';
+import type { Writer } from '@/store/write/writer';
+import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
+import { Inline } from '@/ui/Layout';
+import { LookField } from '@/ui/LookField';
+import { lookOf } from '@/ui/looks';
+import { NumberField } from '@/ui/NumberField';
+import { Screen } from '@/ui/Screen';
+import { TextField } from '@/ui/TextField';
+import { useOnce } from '@/widgets/book';
+import { DateField } from '@/widgets/DateField';
+import { useParams } from '@/widgets/navigation';
+import { presetCategory } from '@/widgets/presetCategory';
+import { useToday } from '@/widgets/today';
+import { useLeave } from '@/widgets/useLeave';
+import { useRecordForm } from '@/widgets/useRecordForm';
+import { ArrivalFields, type ArrivalValues } from './ArrivalFields';
+
+function ItemForm({ item }: { item: ItemOnShelf | null }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const params = useParams<'ItemForm'>();
+  const today = useToday();
+  const form = useRecordForm(
+    {
+      id: item?.id ?? newId(),
+      name: item?.name ?? params?.name ?? '',
+      kind: item?.kind ?? params?.kind ?? 'stock',
+      unit: item?.unit ?? '',
+      unitCost: item && unitCostOf(item),
+      salePrice: item?.salePrice ?? null,
+      quantity: item?.quantity ?? null,
+      reorderLevel: item?.reorderLevel ?? null,
+      purchaseDate: item ? item.purchaseDate : today,
+      usefulLifeMonths: item?.usefulLifeMonths ?? null,
+      packName: item?.pack?.name ?? '',
+      packSize: item?.pack?.size ?? null,
+      icon: item?.icon ?? null,
+      colour: item?.colour ?? null,
+      arrival: { how: params?.name ? 'bought' : 'had', walletId: BUILT_IN.wallet, entryId: null } as ArrivalValues,
+    },
+    { 'pack.name': 'packName', 'pack.size': 'packSize' },
+  );
+  const leave = useLeave(form.dirty);
+  const { quantity, packName, packSize, arrival, ...values } = form.values;
+  const [stock, asset] = [values.kind === 'stock', values.kind === 'asset'];
+
+  function write(writer: Writer): Promise<void> {
+    const draft = {
+      ...values,
+      unitCost: values.unitCost ?? 0,
+      salePrice: asset ? null : values.salePrice,
+      reorderLevel: stock ? values.reorderLevel : null,
+      purchaseDate: asset ? values.purchaseDate : null,
+      usefulLifeMonths: asset ? values.usefulLifeMonths : null,
+      pack: stock && (packName.trim() !== '' || packSize !== null) ? { name: packName, size: packSize as number } : null,
+    };
+    if (item) return editItem(writer, draft, quantity ?? 0);
+    const bought = { walletId: arrival.walletId, category: asset ? presetCategory(words, 'purchase', 'equipment', 'hammer') : undefined };
+    const came: Arrival = arrival.how === 'had' ? { had: true } : arrival.entryId === null ? bought : { entryId: arrival.entryId };
+    return addItem(writer, draft, quantity ?? (asset ? ONE : 0), came);
+  }
+  async function save(): Promise<void> {
+    if (await form.save(write, { done: t('stock.saved', { item: values.name.trim() }) })) leave();
+  }
+
+  return (
+    <Screen title={item?.name ?? t('form.addItem')} footer={<Button label={t('common.save')} onPress={save} testID="save" />}>
+      {!item && <Choice label={t('stock.kind')} options={ITEM_KINDS.map((kind) => ({ value: kind, label: t(`stock.kinds.${kind}`), icon: lookOf({ kind }).shape }))} {...form.field('kind')} />}
+      <TextField label={t('common.name')} maxLength={60} {...form.field('name')} />
+      <Inline wrap>
+        <LookField grow thing={values} onChange={form.set} />
+        <TextField grow label={t('stock.unit')} placeholder={t('stock.unitExample')} maxLength={30} autoCapitalize="none" {...form.field('unit')} />
+      </Inline>
+      <Inline wrap>
+        {(stock || asset) && <NumberField grow kind="price" label={t('stock.unitCost')} {...form.field('unitCost')} />}
+        {!asset && <NumberField grow kind="price" label={t('stock.salePrice')} {...form.field('salePrice')} />}
+      </Inline>
+      {(stock || asset) && (
+        <Inline wrap>
+          <NumberField grow kind="quantity" unit={values.unit} label={t('stock.onHand')} placeholder={asset ? '1' : '0'} {...form.field('quantity')} />
+          {stock && <NumberField grow kind="quantity" unit={values.unit} label={t('stock.reorderLevel')} {...form.field('reorderLevel')} />}
+          {asset && <NumberField grow kind="whole" label={t('stock.life')} {...form.field('usefulLifeMonths')} />}
+        </Inline>
+      )}
+      {asset && <DateField label={t('stock.purchaseDate')} {...form.field('purchaseDate')} />}
+      {!item && (asset || (stock && !!quantity)) && <ArrivalFields {...form.field('arrival')} />}
+      {stock && (
+        <Inline wrap>
+          <TextField grow label={t('stock.pack')} placeholder={t('units.sack')} maxLength={30} {...form.field('packName')} />
+          <NumberField grow kind="quantity" unit={values.unit} label={t('stock.packSize')} {...form.field('packSize')} />
+        </Inline>
+      )}
+    </Screen>
+  );
+}
+
+export default function ItemFormScreen(): ReactElement | null {
+  const item = useOnce(getItem, useParams<'ItemForm'>()?.itemId ?? '');
+  return item === undefined ? null : <ItemForm item={item} />;
+}

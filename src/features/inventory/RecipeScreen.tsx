@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Problem } from '@/books/problem';
+import type { Item } from '@/books/records';
+import { useWords } from '@/i18n/useWords';
+import { getItem } from '@/store/lookups';
+import type { Writer } from '@/store/write/writer';
+import { Button } from '@/ui/Button';
+import { NumberField } from '@/ui/NumberField';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { useOnce } from '@/widgets/book';
+import { useParams } from '@/widgets/navigation';
+import { useLeave } from '@/widgets/useLeave';
+import { useRecordForm } from '@/widgets/useRecordForm';
+import { Ingredients, type Mix } from './Ingredients';
+
+function RecipeForm({ item }: { item: Item }): ReactElement {
+  const { t } = useWords();
+  const form = useRecordForm<Mix>(item.recipe ?? { makes: null, inputs: [] });
+  const leave = useLeave(form.dirty);
+  const { inputs } = form.values;
+  function write(writer: Writer): Promise<void> {
+    if (inputs.some(({ itemId }) => itemId === item.id)) throw new Problem('sameItemTwice', 'inputs');
+    return writer.update('items', item.id, { recipe: inputs.length > 0 ? (form.values as Item['recipe']) : null });
+  }
+  const save = async (): Promise<unknown> => (await form.save(write, { done: t('common.saved') })) && leave();
+  return (
+    <Screen title={`${t('recipe.title')}: ${item.name}`} footer={<Button label={t('common.save')} onPress={save} testID="save" />}>
+      <Text colour="muted">{t('recipe.why')}</Text>
+      <NumberField kind="quantity" unit={item.unit} label={t('recipe.makes')} {...form.field('makes')} />
+      <Ingredients form={form} />
+    </Screen>
+  );
+}
+
+export default function RecipeScreen(): ReactElement | null {
+  const item = useOnce(getItem, useParams<'Recipe'>().itemId);
+  return item ? <RecipeForm item={item} /> : null;
+}

@@ -1,0 +1,49 @@
+import Share from 'lucide-react-native/icons/share-2';
+import type { ReactElement } from 'react';
+import type { Need } from '@/books/stock/shopping';
+import { useWords } from '@/i18n/useWords';
+import { shoppingList } from '@/store/inventory';
+import type { ItemOnShelf } from '@/store/lookups';
+import { Button } from '@/ui/Button';
+import { List } from '@/ui/List';
+import { lookOf } from '@/ui/looks';
+import { PICTURES } from '@/ui/pictures';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/Status';
+import { useLive, useProfile } from '@/widgets/book';
+import { share } from '@/widgets/handOver';
+import { useGo } from '@/widgets/navigation';
+import { useToday } from '@/widgets/today';
+import { LowBadge } from './ItemRow';
+
+export default function ShoppingScreen(): ReactElement {
+  const { t, quantity } = useWords();
+  const { name } = useProfile();
+  const go = useGo();
+  const needs = useLive(shoppingList, useToday());
+  const toBuy = (need: ItemOnShelf & Need): string => (need.pack ? `${need.toBuy / need.pack.size} × ${need.pack.name}` : quantity(need.toBuy, need.unit));
+  const text = [`${t('shopping.title')} – ${name}`, ...(needs ?? []).map((need) => `• ${need.name}: ${toBuy(need)}`)].join('\n');
+  return (
+    <Screen list title={t('shopping.title')} footer={!!needs?.length && <Button icon={Share} label={t('common.share')} onPress={() => share(text)} testID="share" />}>
+      <List
+        data={needs}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <Row
+            title={item.name}
+            detail={[t('pickers.left', { quantity: quantity(item.quantity, item.unit) }), item.daysLeft !== null && t('shopping.daysLeft', { count: item.daysLeft })].filter(Boolean).join(' · ')}
+            look={lookOf(item)}
+            figure={toBuy(item)}
+            figureDetail={t(item.recipe ? 'shopping.toMake' : 'shopping.toBuy')}
+            onPress={() => (item.recipe ? go.navigate('Item', { itemId: item.id }) : go.navigate('TransactionForm', { type: 'purchase', itemId: item.id, quantity: item.toBuy }))}
+            testID={`need-${item.id}`}
+          >
+            <LowBadge item={item} />
+          </Row>
+        )}
+        ListEmptyComponent={needs && <EmptyState look={{ shape: PICTURES.shoppingCart, tint: 'in' }} text={t('shopping.empty')} />}
+      />
+    </Screen>
+  );
+}

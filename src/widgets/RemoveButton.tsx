@@ -1,0 +1,40 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useWords } from '@/i18n/useWords';
+import type { Command } from '@/store/write/perform';
+import type { Writer } from '@/store/write/writer';
+import { Button } from '@/ui/Button';
+import { Chip } from '@/ui/Chip';
+import { confirm } from '@/ui/overlays';
+import { useAction, useDelete } from './useAction';
+
+interface Props {
+  table: 'items' | 'accounts';
+  record: { id: string; name: string; archived: boolean };
+  /** Refuses with `inUse` if anything refers to the record. */
+  remove: (writer: Writer, id: string) => Promise<void>;
+  onGone: () => void;
+}
+
+/** Deletes an item or account, or offers to archive one that is in use; brings an archived one back. */
+export function RemoveButton({ table, record: { id, name, archived }, remove, onGone }: Props): ReactElement {
+  const { t } = useWords();
+  const act = useAction();
+  const archive = (value: boolean): Promise<unknown> => act((writer) => writer.update(table, id, { archived: value }), { done: t(value ? 'common.archived' : 'common.saved') });
+
+  async function tryToDelete(): Promise<void> {
+    let inUse = false;
+    const done = await act((writer) => remove(writer, id), { keep: 'deleted', done: t('common.deleted'), onProblem: ({ code }) => (inUse = code === 'inUse') });
+    if (done) onGone();
+    else if (inUse && (await confirm({ title: t('common.cannotDelete', { name }), message: t('problems.inUse'), label: t('common.archive') }))) await archive(true);
+  }
+  return <Chip style={{ flexGrow: 1 }} icon={archived ? Archive : Trash} label={t(archived ? 'common.unarchive' : 'common.delete')} onPress={archived ? () => archive(false) : tryToDelete} testID={archived ? 'unarchive' : 'delete'} />;
+}
+
+/** Asks, then deletes the record that a form is editing. */
+export function DeleteButton({ command, onGone }: { command: Command; onGone: () => void }): ReactElement {
+  const { t } = useWords();
+  const askToDelete = useDelete();
+  return <Button kind="danger" icon={Trash} label={t('common.delete')} onPress={async () => (await askToDelete(t('form.deleteQuestion'), command)) && onGone()} testID="delete-record" />;
+}
