@@ -8,11 +8,11 @@ import { Problem } from './problem';
 /** Marks the fields that hold thousandths, which files spell as plain decimals. */
 export const thousandthsFields = z.registry();
 
-function thousandths(least: number, belowLeast: string): z.ZodNumber {
+function thousandths(least: number, belowLeast: string, most = MAX_EXACT, aboveMost = 'tooLarge'): z.ZodNumber {
   const schema = z
     .number({ error: (issue) => (Number.isNaN(issue.input) ? 'notANumber' : 'required') })
     .min(least, belowLeast)
-    .max(MAX_EXACT, 'tooLarge')
+    .max(most, aboveMost)
     .int('notANumber');
   thousandthsFields.add(schema);
   return schema;
@@ -21,6 +21,8 @@ function thousandths(least: number, belowLeast: string): z.ZodNumber {
 export const aboveZero = thousandths(1, 'aboveZero');
 export const zeroOrMore = thousandths(0, 'zeroOrMore');
 export const signed = thousandths(-MAX_EXACT, 'tooLarge');
+/** A percentage, up to 100. */
+export const rate = thousandths(0, 'zeroOrMore', 100_000, 'atMostHundred');
 
 export function wholeNumber(least: number, most: number): z.ZodNumber {
   const error = (): string => `wholeNumber:${least}:${most}`;

@@ -55,7 +55,7 @@ export const loanTermsSchema = z.object({
   amount: field.aboveZero,
   months: field.wholeNumber(1, 360),
   /** Percent a month. */
-  rate: field.zeroOrMore,
+  rate: field.rate,
   method: z.enum(['flat', 'declining']),
   firstPayment: field.day,
   digits: field.digits,

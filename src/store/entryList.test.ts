@@ -34,7 +34,7 @@ test('a basket is one row, and its line alone behind an item', async () => {
   ]);
   expect(await rowsOf({ itemId: 'Piña' })).toEqual([['second', k(19.33), 1]]);
   expect(await rowsOf({ accountId: 'cash' })).toEqual([['paid', k(5), 1]]);
-  expect(await rowsOf({ flow: 'sale>customer' })).toEqual([['basket', k(29), 2]]);
+  expect(await rowsOf({ flows: ['sale>customer'] })).toEqual([['basket', k(29), 2]]);
   expect(await shop.read(listTotal, { range: MARCH })).toEqual({ income: k(29), outflow: 0, moved: k(5) });
   expect(await shop.read(dayTotals, { range: MARCH, categoryId: 'sale' })).toEqual({
     '2026-03-05': { income: k(29), outflow: 0, moved: 0 },

@@ -16,8 +16,10 @@ export interface EntryFilter {
   itemId?: string;
   /** On either side of a transfer. */
   accountId?: string;
-  /** A key of the `flow` totals. */
-  flow?: string;
+  /** Keys of the `flow` totals. */
+  flows?: readonly string[];
+  /** Only the same day of the week as this day. */
+  weekdayOf?: Day;
 }
 
 /** A place in the list, which runs from the newest day to the oldest. */
@@ -80,7 +82,7 @@ function inFlow(key: string): SQL {
   return sql`entries.type = 'transfer' and ${ofKind(account, from)} and ${ofKind(sql`entries.toAccountId`, to)}`;
 }
 
-export function matches({ range, types, categoryId, itemId, accountId, flow }: EntryFilter): SQL | undefined {
+export function matches({ range, types, categoryId, itemId, accountId, flows, weekdayOf }: EntryFilter): SQL | undefined {
   return and(
     range && between(entries.date, range.from, range.to),
     types && isOneOf(entries.type, types),
@@ -89,7 +91,8 @@ export function matches({ range, types, categoryId, itemId, accountId, flow }: E
     accountId === undefined
       ? undefined
       : or(eq(entries.accountId, accountId), eq(entries.toAccountId, accountId)),
-    flow === undefined ? undefined : inFlow(flow),
+    flows && or(...flows.map((key) => sql`(${inFlow(key)})`)),
+    weekdayOf === undefined ? undefined : sql`strftime('%w', entries.date) = strftime('%w', ${weekdayOf})`,
   );
 }
 

@@ -29,12 +29,12 @@ const nothing = (): ListTotal => ({ income: 0, outflow: 0, moved: 0 });
 /** Gives the type behind a key of the running totals, or nothing if the filter leaves that key out. */
 async function typesOfKeys(
   db: Db,
-  { types, categoryId, flow }: EntryFilter,
+  { types, categoryId, flows }: EntryFilter,
 ): Promise<(key: string) => EntryType | undefined> {
   const category =
     categoryId === undefined ? undefined : (await listCategories(db)).find(({ id }) => id === categoryId);
   return (key) => {
-    if (key !== (categoryId ?? flow ?? key)) return undefined;
+    if (key !== (categoryId ?? key) || flows?.includes(key) === false) return undefined;
     const type =
       category?.type ??
       (flowEnds(key).find((end) => isIncome(end) || isOutflow(end)) as EntryType | undefined) ??
@@ -45,8 +45,8 @@ async function typesOfKeys(
 
 /** What a filtered list adds up to. Only a filter that the running totals cannot answer reads its entries. */
 export async function listTotal(db: Db, filter: Ranged): Promise<ListTotal> {
-  const { range, categoryId, itemId, accountId, flow } = filter;
-  if (itemId !== undefined || accountId !== undefined || (categoryId !== undefined && flow !== undefined)) {
+  const { range, categoryId, itemId, accountId, flows, weekdayOf } = filter;
+  if ((itemId ?? accountId ?? weekdayOf ?? (flows && categoryId)) !== undefined) {
     const sums = await db
       .select({ type: entries.type, amount: sql<number>`sum(${entries.amount})` })
       .from(entries)

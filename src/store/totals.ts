@@ -1,5 +1,5 @@
 import { and, between, eq, sql, type SQL } from 'drizzle-orm';
-import type { DayRange } from '@/books/day';
+import type { DayRange, Month } from '@/books/day';
 import {
   FIGURES,
   PERIOD_LENGTH,
@@ -58,4 +58,11 @@ export function totalsBy(db: Db, measure: Measure, grain: Grain, { from, to }: D
 /** Income, outflow and profit. */
 export async function resultOver(db: Db, range: DayRange): Promise<Result> {
   return resultOf(await totalsOver(db, 'flow', range));
+}
+
+/** Income, outflow and profit for each of these months, which are in order. */
+export async function monthlyResults(db: Db, months: readonly Month[]): Promise<(Result & { month: Month })[]> {
+  const [first, last] = [months[0], months[months.length - 1]];
+  const flows = first && last ? await totalsBy(db, 'flow', 'month', { from: first, to: last }) : [];
+  return months.map((month) => ({ month, ...resultOf(flows.filter(({ period }) => period === month)) }));
 }

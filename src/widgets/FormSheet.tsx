@@ -12,14 +12,16 @@ interface Props<Values extends FieldValues> {
   form: RecordForm<Values>;
   command: Command<unknown>;
   onClose: () => void;
+  /** In place of closing, after a save. */
+  onSaved?: () => void;
   children: ReactNode;
 }
 
 /** A small form over the screen, with Save at the bottom. It asks before typed values are lost. */
-export function FormSheet<Values extends FieldValues>({ title, form, command, onClose, children }: Props<Values>): ReactElement {
+export function FormSheet<Values extends FieldValues>({ title, form, command, onClose, onSaved = onClose, children }: Props<Values>): ReactElement {
   const { t } = useWords();
   async function save(): Promise<void> {
-    if (await form.save(command, { done: t('common.saved') })) onClose();
+    if (await form.save(command, { done: t('common.saved') })) onSaved();
   }
   async function close(): Promise<void> {
     if (!form.dirty || (await confirmDiscard())) onClose();

@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import type { DayRange } from '@/books/day';
+import type { Day, DayRange } from '@/books/day';
 import type { EntryType, ItemKind, Origin, TransactionType } from '@/books/kinds';
 import type { Thousandths } from '@/books/money';
 import type { Entry } from '@/books/records';
@@ -35,7 +35,7 @@ export interface Routes {
     categoryId?: string;
     itemId?: string;
     accountId?: string;
-    flow?: string;
+    flows?: string[]; weekdayOf?: Day;
   };
   /** Wallets, loans, savings and the owner's pocket. */
   Money: undefined;

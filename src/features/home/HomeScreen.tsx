@@ -20,6 +20,7 @@ import { PlanCards } from './PlanCards';
 import { SeeAndHear } from './SeeAndHear';
 import { Shortcuts } from './Shortcuts';
 import { Standing } from './Standing';
+import { TipCard } from './TipCard';
 
 export default function HomeScreen(): ReactElement {
   const { t } = useWords();
@@ -71,8 +72,9 @@ export default function HomeScreen(): ReactElement {
             <Callout icon={PICTURES.shoppingBag} text={t('home.empty')} testID="home-empty" />
           )}
           <Standing figures={figures} />
-          <Shortcuts />
-          <PlanCards />
+<PlanCards income={figures.month.income} />
+<Shortcuts />
+{modules.plan && <TipCard figures={figures} />}
           <BackupReminder />
         </>
       )}

@@ -1,3 +1,19 @@
 import type { Screens } from '@/widgets/navigation';
 
-export const planScreens: Screens = {};
+declare module '@/widgets/navigation' {
+  interface Routes {
+    PlanGuide: undefined;
+    PlanPrice: undefined;
+    PlanLoan: undefined;
+    PlanFill: undefined;
+    EarlierPlan: { planId: string };
+  }
+}
+
+export const planScreens: Screens = {
+  PlanGuide: { load: () => import('./GuideScreen'), form: true },
+  PlanPrice: { load: () => import('./PriceScreen'), form: true },
+  PlanLoan: { load: () => import('./LoanScreen'), form: true },
+  PlanFill: { load: () => import('./FillScreen'), form: true },
+  EarlierPlan: { load: () => import('./EarlierPlanScreen') },
+};

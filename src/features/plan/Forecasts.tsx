@@ -1,0 +1,88 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Wand from 'lucide-react-native/icons/wand-sparkles';
+import { useState, type ReactElement } from 'react';
+import { addMonths, monthOf } from '@/books/day';
+import { newId } from '@/books/id';
+import { MOST_FORECASTS, type Forecast } from '@/books/plan/records';
+import { useWords } from '@/i18n/useWords';
+import { capitalised } from '@/i18n/words';
+import { saveForecast, type WholePlan } from '@/store/plan';
+import { Field } from '@/ui/Field';
+import { Card, Divider, Inline } from '@/ui/Layout';
+import { NumberField } from '@/ui/NumberField';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { Stepper } from '@/ui/Stepper';
+import { Figure, Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { FormSheet } from '@/widgets/FormSheet';
+import { useGo } from '@/widgets/navigation';
+import { DeleteButton } from '@/widgets/RemoveButton';
+import { useToday } from '@/widgets/today';
+import { useRecordForm } from '@/widgets/useRecordForm';
+import { monthName } from './sentences';
+
+function ForecastSheet({ row, month, onClose }: { row?: Forecast; month: string; onClose: () => void }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const form = useRecordForm({ id: row?.id ?? newId(), month: row?.month ?? month, expectedIncome: row?.expectedIncome ?? null, expectedCosts: row?.expectedCosts ?? null });
+  const { values } = form;
+  const forecast = { ...values, expectedIncome: values.expectedIncome ?? 0, expectedCosts: values.expectedCosts ?? 0 };
+  return (
+    <FormSheet title={t('plan.forecast')} form={form} command={(writer) => saveForecast(writer, forecast)} onClose={onClose}>
+      <Field label={t('reports.periods.month')} error={form.field('month').error} testID="month">
+        <Card flush>
+          <Stepper label={capitalised(words.month(values.month))} onStep={(by) => form.set({ month: addMonths(values.month, by) })} testID="month" />
+        </Card>
+      </Field>
+      <NumberField kind="amount" label={t('plan.expectedIncome')} {...form.field('expectedIncome')} />
+      <NumberField kind="amount" label={t('plan.expectedCosts')} {...form.field('expectedCosts')} />
+      {row && <DeleteButton command={(writer) => writer.remove('forecasts', [row.id])} onGone={onClose} />}
+    </FormSheet>
+  );
+}
+
+const CELL = { minWidth: '30%', flexGrow: 1 } as const;
+const LINE = { paddingHorizontal: space.l, paddingVertical: space.xs } as const;
+
+export function Forecasts({ whole: { months } }: { whole: WholePlan }): ReactElement {
+  const words = useWords();
+  const { t, amount } = words;
+  const go = useGo();
+  const now = monthOf(useToday());
+  const [edited, setEdited] = useState<Forecast | 'new'>();
+  const free = Array.from({ length: MOST_FORECASTS + 1 }, (_, place) => addMonths(now, place)).find((month) => !months.some((row) => row.month === month)) ?? now;
+  return (
+    <Section title={t('plan.forecast')}>
+      {months.length > 0 && (
+        <Inline wrap gap="xs" style={[LINE, { paddingTop: space.m }]}>
+          {[words.currency, t('common.income'), t('reports.costs')].map((heading, place) => (
+            <Text key={place} type="label" colour="muted" align={place > 0 ? 'right' : undefined} style={CELL}>
+              {heading}
+            </Text>
+          ))}
+        </Inline>
+      )}
+      {months.map((row) => (
+        <Touchable key={row.id} onPress={() => setEdited(row)} testID={`forecast-${row.month}`} style={LINE}>
+          <Inline wrap gap="xs">
+            <Text type={row.month === now ? 'strong' : 'body'} style={CELL}>
+              {monthName(words, row.month)}
+            </Text>
+            <Figure colour="in" align="right" style={CELL}>
+              {amount(row.expectedIncome)}
+            </Figure>
+            <Figure colour="out" align="right" style={CELL}>
+              {amount(row.expectedCosts)}
+            </Figure>
+          </Inline>
+        </Touchable>
+      ))}
+      {months.length > 0 && <Divider />}
+      {months.length < MOST_FORECASTS && <Row title={t('plan.addMonth')} look={{ shape: Plus, tint: 'neutral' }} onPress={() => setEdited('new')} testID="add-forecast" />}
+      <Row title={t('fill.title')} look={{ shape: Wand }} onPress={() => go.navigate('PlanFill')} testID="plan-fill" />
+      {edited && <ForecastSheet row={edited === 'new' ? undefined : edited} month={free} onClose={() => setEdited(undefined)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,126 @@
+import Scale from 'lucide-react-native/icons/scale';
+import { useState, type ReactElement } from 'react';
+import { addMonthsToDay } from '@/books/day';
+import { check } from '@/books/fields';
+import { newId } from '@/books/id';
+import { BUILT_IN } from '@/books/kinds';
+import { scheduleOf, totalInterest, type Instalment } from '@/books/loan';
+import { affordability } from '@/books/plan/forecast';
+import { usualMonth } from '@/books/plan/targets';
+import { Problem } from '@/books/problem';
+import { loanTermsSchema, type LoanTerms } from '@/books/records';
+import { useWords } from '@/i18n/useWords';
+import { goalOf } from '@/store/goal';
+import { recentMonth } from '@/store/outlook';
+import { getPlan } from '@/store/plan';
+import { recordTransfer } from '@/store/transfers';
+import type { Writer } from '@/store/write/writer';
+import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
+import { Fact, SignFigure } from '@/ui/Fact';
+import { Card, Inline } from '@/ui/Layout';
+import { NumberField } from '@/ui/NumberField';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { Callout } from '@/ui/Status';
+import { TextField } from '@/ui/TextField';
+import { WalletField } from '@/widgets/AccountPicker';
+import { useLive } from '@/widgets/book';
+import { DateField } from '@/widgets/DateField';
+import { FormSheet } from '@/widgets/FormSheet';
+import { useGo } from '@/widgets/navigation';
+import { useToday } from '@/widgets/today';
+import { useRecordForm } from '@/widgets/useRecordForm';
+
+const TONES = { easy: 'in', tight: 'warning', tooMuch: 'out' } as const;
+
+/** Sets the instalment, with any that is being paid already, against what the business really earns. */
+function Verdict({ instalment }: { instalment: number }): ReactElement | null {
+  const { t, money, digits } = useWords();
+  const today = useToday();
+  const [recent, whole, goal] = [useLive(recentMonth, today, digits), useLive(getPlan), useLive(goalOf, today)];
+  if (recent === undefined || !whole || !goal) return null;
+  const planned = usualMonth(whole.plan.numbers, digits);
+  const month = recent ?? (planned && { earned: planned.income - planned.costs, takenHome: whole.plan.numbers.ownerPay ?? 0 });
+  if (!month) return <Callout icon={Scale} text={t('loan.cannotTell')} testID="loan-verdict" />;
+  const verdict = affordability(instalment + goal.monthlyPayments, month.earned, month.takenHome);
+  const sentences = [
+    t(`loan.verdicts.${verdict}`),
+    t(recent ? 'loan.youEarn' : 'loan.youPlan', { earned: money(month.earned), home: money(Math.max(0, month.takenHome)) }),
+    goal.monthlyPayments > 0 && t('loan.already', { amount: money(goal.monthlyPayments) }),
+  ];
+  return <Callout icon={Scale} tone={TONES[verdict]} text={sentences.filter(Boolean).join(' ')} testID="loan-verdict" />;
+}
+
+function TakeSheet({ terms, onClose, onTaken }: { terms: LoanTerms; onClose: () => void; onTaken: () => void }): ReactElement {
+  const { t } = useWords();
+  const form = useRecordForm({ id: newId(), name: t('money.kind.loan'), walletId: BUILT_IN.wallet as string, firstPayment: terms.firstPayment });
+  const { id, name, walletId, firstPayment } = form.values;
+  async function take(writer: Writer): Promise<void> {
+    await writer.put('accounts', [{ id, kind: 'loan', name, terms: { ...terms, firstPayment } }]);
+    await recordTransfer(writer, { id, date: writer.today, amount: terms.amount, accountId: id, toAccountId: walletId });
+  }
+  return (
+    <FormSheet title={t('loan.take')} form={form} command={take} onClose={onClose} onSaved={onTaken}>
+      <TextField label={t('loan.lender')} maxLength={60} {...form.field('name')} />
+      <WalletField label={t('money.toAccountId')} {...form.field('walletId')} />
+      <DateField label={t('loan.firstPayment')} {...form.field('firstPayment')} />
+    </FormSheet>
+  );
+}
+
+function workOut(typed: unknown): { terms: LoanTerms; schedule: Instalment[] } | Problem {
+  try {
+    const terms = check(loanTermsSchema, typed);
+    return { terms, schedule: scheduleOf(terms) };
+  } catch (error) {
+    if (error instanceof Problem) return error;
+    throw error;
+  }
+}
+
+export default function LoanScreen(): ReactElement {
+  const words = useWords();
+  const { t, money, day, digits } = words;
+  const go = useGo();
+  const today = useToday();
+  const [taking, setTaking] = useState(false);
+  const [typed, setTyped] = useState({ amount: null, months: null, rate: null, method: 'flat' } as Record<'amount' | 'months' | 'rate', number | null> & Pick<LoanTerms, 'method'>);
+  const answer = workOut({ ...typed, digits, firstPayment: addMonthsToDay(today, 1) });
+  const loan = answer instanceof Problem ? null : answer;
+  const [first] = loan?.schedule ?? [];
+  const field = (name: 'amount' | 'months' | 'rate'): Parameters<typeof NumberField>[0] => ({
+    kind: ({ amount: 'amount', months: 'whole', rate: 'quantity' } as const)[name],
+    label: t(`loan.${name}`),
+    value: typed[name],
+    onChange: (value) => setTyped({ ...typed, [name]: value }),
+    error: answer instanceof Problem && (answer.field ?? 'amount') === name && typed[name] !== null ? words.problem(answer) : undefined,
+    testID: `loan-${name}`,
+  });
+  return (
+    <Screen title={t('loan.title')} footer={loan && <Button label={t('loan.take')} onPress={() => setTaking(true)} testID="take-loan" />}>
+      <NumberField {...field('amount')} />
+      <Inline wrap>
+        <NumberField grow {...field('months')} />
+        <NumberField grow unit="%" {...field('rate')} />
+      </Inline>
+      {loan && first && <SignFigure label={t('loan.instalment')} figure={money(first.principal + first.interest)} testID="loan-instalment" />}
+      {first && <Verdict instalment={first.principal + first.interest} />}
+      <Choice label={t('loan.method')} value={typed.method} options={(['flat', 'declining'] as const).map((value) => ({ value, label: t(`loan.methods.${value}`) }))} onChange={(method) => setTyped({ ...typed, method })} testID="loan-method" />
+      {loan && (
+        <>
+          <Card gap="s">
+            <Fact label={t('loan.interest')} figure={money(totalInterest(loan.schedule))} colour="out" testID="loan-interest" />
+            <Fact label={t('loan.total')} figure={money(loan.terms.amount + totalInterest(loan.schedule))} />
+          </Card>
+          <Section padded title={t('loan.schedule')}>
+            {loan.schedule.map(({ date, principal, interest }) => (
+              <Fact key={date} label={day(date)} figure={money(principal + interest)} />
+            ))}
+          </Section>
+          {taking && <TakeSheet terms={loan.terms} onClose={() => setTaking(false)} onTaken={go.goBack} />}
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import type { ReactElement } from 'react';
+import { addMonths, monthOf } from '@/books/day';
+import { adjustedBy } from '@/books/plan/forecast';
+import { MOST_FORECASTS } from '@/books/plan/records';
+import { useWords } from '@/i18n/useWords';
+import { getMemo } from '@/store/lookups';
+import { scaleForecasts, startNextPlan, type WholePlan } from '@/store/plan';
+import { Button } from '@/ui/Button';
+import { Callout } from '@/ui/Status';
+import { useLive } from '@/widgets/book';
+import { useToday } from '@/widgets/today';
+import { useAction, useOneAtATime } from '@/widgets/useAction';
+
+const REVIEWED = 'reviewed';
+
+/** Last month in plain words, once; and the next plan, when this one's year is over. */
+export function Review({ months }: Pick<WholePlan, 'months'>): ReactElement | null {
+  const words = useWords();
+  const { t, money } = words;
+  const act = useAction();
+  const once = useOneAtATime();
+  const now = monthOf(useToday());
+  const reviewed = useLive(getMemo, REVIEWED);
+  const last = months.find(({ month }) => month === addMonths(now, -1));
+  const ahead = months.filter(({ month }) => month >= now);
+
+  if (last && reviewed !== undefined && reviewed !== last.month) {
+    const [income, costs] = [adjustedBy(last.expectedIncome, last.income), adjustedBy(last.expectedCosts, last.outflow)];
+    const values = { month: words.month(last.month, 'monthName'), income: money(last.income), planned: money(last.expectedIncome), costs: money(last.outflow), plannedCosts: money(last.expectedCosts) };
+    const finish = (adjust: boolean): Promise<unknown> =>
+      once(() =>
+        act(
+          async (writer) => {
+            if (adjust) await scaleForecasts(writer, ahead.map(({ id }) => id), income, costs);
+            await writer.put('memos', [{ id: REVIEWED, value: last.month }]);
+          },
+          { done: adjust ? t('review.adjusted') : undefined },
+        ),
+      );
+    const change = (percent: number): string => `${percent < 100 ? '−' : '+'}${t('common.percent', { value: Math.abs(percent - 100) })}`;
+    const canAdjust = ahead.length > 0 && last.income > 0 && (income !== 100 || costs !== 100);
+    const offer = canAdjust ? ` ${t('review.offer', { income: change(income), costs: change(costs) })}` : '';
+    return (
+      <Callout icon={CalendarCheck} text={t('review.text', values) + offer} testID="review">
+        {canAdjust && <Button label={t('review.adjust')} onPress={() => finish(true)} testID="adjust-ahead" />}
+        <Button kind="plain" label={t('review.keep')} onPress={() => finish(false)} testID="keep-plan" />
+      </Callout>
+    );
+  }
+  const over = months.length > 0 && ahead.length <= (months.length === MOST_FORECASTS ? 1 : 0);
+  return over ? (
+    <Callout icon={CalendarCheck} text={t('review.yearOver')}>
+      <Button label={t('review.nextPlan')} onPress={() => once(() => act(startNextPlan, { done: t('common.saved') }))} testID="next-plan" />
+    </Callout>
+  ) : null;
+}

@@ -1,0 +1,101 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { scaleOf, type Scale } from '@/books/chart';
+import { monthOf, monthRange, type DayRange } from '@/books/day';
+import { useWords } from '@/i18n/useWords';
+import { BarShape } from '@/ui/Bars';
+import { Button } from '@/ui/Button';
+import { SignFigure } from '@/ui/Fact';
+import { Stack } from '@/ui/Layout';
+import { List } from '@/ui/List';
+import { PICTURES } from '@/ui/pictures';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Callout, EmptyState } from '@/ui/Status';
+import { Heading, Text } from '@/ui/Text';
+import { space, themedStyles } from '@/ui/theme';
+import { useLive, useProfile } from '@/widgets/book';
+import { print } from '@/widgets/handOver';
+import { useGo, useParams, type Routes } from '@/widgets/navigation';
+import { useToday } from '@/widgets/today';
+import { buildReport } from './builders';
+import { figureOf, toPrintable, type Line, type Link } from './report';
+
+function LineRow({ line, scale, range }: { line: Line; scale: Scale; range: DayRange }): ReactElement {
+  const words = useWords();
+  const styles = useStyles();
+  const go = useGo();
+  const { label, detail, look, amount, signed, strong, tone, link, testID } = line;
+  function open(to: Link): void {
+    if ('entries' in to) go.push('Entries', { title: label, range, ...to.entries });
+    else if ('report' in to) go.push('Report', { name: to.report, range: to.range ?? range });
+    else if ('itemId' in to) go.push('Item', to);
+    else go.push('Account', to);
+  }
+  return (
+    <Stack gap="none" style={strong && styles.total}>
+      <Row title={label} detail={detail} look={look} figure={figureOf(words, line)} figureColour={amount < 0 ? 'out' : signed ? 'in' : 'text'} figureTestID={testID} onPress={link && (() => open(link))} testID="line" />
+      {tone && (
+        <Stack style={styles.bar}>
+          <BarShape bar={{ value: amount, tone }} scale={scale} />
+        </Stack>
+      )}
+    </Stack>
+  );
+}
+
+/** Any report. With none named, it is the story of this month's Profit. */
+export default function ReportScreen(): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const styles = useStyles();
+  const go = useGo();
+  const today = useToday();
+  const { name: business } = useProfile();
+  const { name, range } = (useParams<'Report'>() as Routes['Report'] | undefined) ?? { name: 'story', range: monthRange(monthOf(today)) };
+  const report = useLive(buildReport, name, { words, range, today });
+  const title = t(`reports.names.${name}`);
+  if (!report) return <Screen title={title} />;
+
+  const { headline, notes, needsCount, sections, period = words.days(range) } = report;
+  const rows = sections.flatMap(({ title: heading, lines }) => {
+    const scale = scaleOf(lines.map(({ amount }) => amount));
+    return lines.length === 0 ? [] : [...(heading ? [heading] : []), ...lines.map((line) => ({ line, scale }))];
+  });
+  const header = (
+    <Stack gap="s" style={styles.header}>
+      <Text colour="muted">{period}</Text>
+      {headline && <SignFigure label={headline.label} figure={words.money(headline.amount)} testID={headline.testID} />}
+      {notes?.map((note) => (
+        <Callout key={note} tone="warning" icon={Info} text={note} testID="report-note">
+          {needsCount && <Button label={t('count.title')} onPress={() => go.navigate('StockCount')} testID="open-count" />}
+        </Callout>
+      ))}
+    </Stack>
+  );
+  const footer = <Button icon={PICTURES.printer} label={t('common.print')} onPress={() => print(toPrintable(words, report, { business, title, subtitle: period }, today))} testID="print" />;
+  return (
+    <Screen list title={title} footer={footer}>
+      <List
+        data={rows}
+        getItemType={(row) => typeof row}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <Heading style={styles.heading}>{item}</Heading>
+          ) : (
+            <LineRow {...item} range={range} />
+          )
+        }
+        ListHeaderComponent={header}
+        ListEmptyComponent={<EmptyState look={{ shape: PICTURES.bookOpen }} text={t('entries.noneInPeriod')} />}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  header: { paddingHorizontal: space.l, paddingBottom: space.s },
+  heading: { paddingHorizontal: space.l, paddingTop: space.l, paddingBottom: space.xs },
+  total: { backgroundColor: colours.surface, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colours.line },
+  bar: { marginTop: -space.s, paddingHorizontal: space.l, pointerEvents: 'none' },
+}));

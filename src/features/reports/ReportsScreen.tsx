@@ -1,0 +1,80 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import FileText from 'lucide-react-native/icons/file-text';
+import Scale from 'lucide-react-native/icons/scale';
+import Trend from 'lucide-react-native/icons/trending-up';
+import { useState, type ReactElement } from 'react';
+import { periodAround, PERIODS, type Period } from '@/books/period';
+import { encoded } from '@/files/streams';
+import { useWords } from '@/i18n/useWords';
+import { moneyAccounts } from '@/store/debts';
+import { journalText } from '@/store/journal';
+import { Chip, Strip } from '@/ui/Chip';
+import type { IconShape } from '@/ui/Icon';
+import { Card, Inline, Stack } from '@/ui/Layout';
+import { directionOf, lookOf } from '@/ui/looks';
+import { PICTURES } from '@/ui/pictures';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { Stepper } from '@/ui/Stepper';
+import { useBook, useLive, useProfile } from '@/widgets/book';
+import { DateField } from '@/widgets/DateField';
+import { giveFile } from '@/widgets/giveFile';
+import { useGo } from '@/widgets/navigation';
+import { useToday } from '@/widgets/today';
+import type { ReportName } from './builders';
+
+export default function ReportsScreen(): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const go = useGo();
+  const book = useBook();
+  const today = useToday();
+  const { name: business, startDate } = useProfile();
+  const [{ period, steps }, setPeriod] = useState<{ period: Period | 'other'; steps: number }>({ period: 'month', steps: 0 });
+  const [ends, setEnds] = useState({ from: startDate, to: today });
+  const wallets = useLive(moneyAccounts)?.filter(({ kind }) => kind === 'wallet') ?? [];
+  const range = period === 'other' ? ends : periodAround(today, period, steps, words.locale);
+
+  const row = (name: ReportName, shape: IconShape): ReactElement => <Row title={t(`reports.names.${name}`)} look={{ shape }} onPress={() => go.push('Report', { name, range })} testID={`report-${name}`} />;
+  const giveJournal = (): Promise<unknown> => giveFile({ title: business, type: 'journal', chunks: (report) => encoded(journalText(book, words, today, report)) });
+  return (
+    <Screen title={t('common.reports')}>
+      <Stack gap="s">
+        <Strip>
+          {([...PERIODS, 'other'] as const).map((each) => (
+            <Chip key={each} label={t(`reports.periods.${each}`)} selected={each === period} onPress={() => setPeriod({ period: each, steps: 0 })} testID={`period-${each}`} />
+          ))}
+        </Strip>
+        {period === 'other' ? (
+          <Inline wrap>
+            <DateField grow label={t('reports.from')} value={ends.from} onChange={(from) => setEnds({ from, to: from > ends.to ? from : ends.to })} testID="from" />
+            <DateField grow label={t('reports.to')} value={ends.to} onChange={(to) => setEnds({ from: to < ends.from ? to : ends.from, to })} testID="to" />
+          </Inline>
+        ) : (
+          <Card flush>
+            <Stepper label={words.days(range)} first={range.from <= startDate} last={steps >= 0} onStep={(by) => setPeriod({ period, steps: steps + by })} />
+          </Card>
+        )}
+      </Stack>
+      <Section title={t('reports.howGoing')}>
+        {row('story', PICTURES.star)}
+        {row('categories', ChartBar)}
+        {row('items', PICTURES.tag)}
+        {row('weekdays', CalendarDays)}
+        {row('trend', Trend)}
+      </Section>
+      <Section title={t('reports.toShow')}>
+        {row('summary', PICTURES.handshake)}
+        {row('profitAndLoss', PICTURES.coins)}
+        {row('worth', Scale)}
+        {row('cashFlow', directionOf('transfer').shape)}
+        {wallets.map((wallet) => (
+          <Row key={wallet.id} title={t('reports.cashBook')} detail={words.nameOf(wallet)} look={lookOf(wallet)} onPress={() => go.push('CashBook', { accountId: wallet.id, range })} testID={`cash-book-${wallet.id}`} />
+        ))}
+        <Row title={t('reports.journal')} detail={t('reports.journalIs')} look={{ shape: FileText }} onPress={giveJournal} testID="export-journal" />
+      </Section>
+    </Screen>
+  );
+}

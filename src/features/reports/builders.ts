@@ -1,0 +1,21 @@
+import type { Db } from '@/store/book';
+import { resultOver } from '@/store/totals';
+import { addDays } from '@/books/day';
+import { behindStock, categories, equipment, items, shelf, stock, trend, weekdays } from './breakdowns';
+import { profitAndLoss, story } from './earned';
+import { soFar, type Asked, type Report } from './report';
+import { cashFlow, people, summary, worth } from './standing';
+
+const BUILDERS = {
+  ...{ story, profitAndLoss, worth, cashFlow, categories, trend, items, weekdays, summary },
+  // These open from a figure of another report.
+  ...{ shelf, stock, equipment, people },
+  ...{ bought: behindStock('purchased'), sold: behindStock('sold'), lost: behindStock('lost'), goodsTaken: behindStock('takenHome') },
+};
+export type ReportName = keyof typeof BUILDERS;
+
+export async function buildReport(db: Db, name: ReportName, asked: Asked): Promise<Report> {
+  const tomorrow = addDays(asked.today, 1);
+  const { income, outflow } = await resultOver(db, { from: tomorrow, to: tomorrow });
+  return BUILDERS[name](db, { ...asked, range: soFar(asked, income + outflow > 0) });
+}

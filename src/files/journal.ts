@@ -1,0 +1,105 @@
+import type { Day } from '@/books/day';
+import type { EquipmentEvent } from '@/books/equipment';
+import { isIncome, type AccountKind } from '@/books/kinds';
+import { decimalsIn, toDecimal, type Thousandths } from '@/books/money';
+import type { Account, Category, Entry, Item } from '@/books/records';
+import type { Effect, Movement } from '@/books/stock/movement';
+import type { Words } from '@/i18n/words';
+
+// A double-entry journal in hledger's format. The top-level names are the English ones that hledger knows.
+
+const ROOTS: Record<AccountKind, string> = {
+  wallet: 'assets:wallets',
+  customer: 'assets:customers',
+  savings: 'assets:savings',
+  supplier: 'liabilities:suppliers',
+  loan: 'liabilities:loans',
+  owner: 'equity:owner',
+  writtenOff: 'expenses:debts written off',
+};
+const BROUGHT_IN = 'equity:brought in';
+
+const STOCK_SIDES: Record<Effect, string> = {
+  broughtIn: BROUGHT_IN,
+  shortfall: BROUGHT_IN,
+  purchased: 'expenses:purchases:into stock',
+  sold: 'expenses:cost of goods sold',
+  lost: 'expenses:stock lost',
+  takenHome: ROOTS.owner,
+  batch: 'assets:being made',
+};
+const EQUIPMENT_SIDES: Record<EquipmentEvent['kind'], string> = {
+  broughtIn: BROUGHT_IN,
+  paid: 'expenses:purchases:into equipment',
+  worn: 'expenses:depreciation',
+  disposed: 'expenses:equipment sold or scrapped',
+};
+
+/** A line break, two spaces, a colon, a semicolon and a bar all mean something in a journal. */
+function plain(text: string): string {
+  return text.replace(/[:;|]/g, ',').replace(/[\s\x00-\x1f]+/g, ' ').trim();
+}
+
+export class Journal {
+  private readonly names = new Map<string, string>();
+  private readonly used = new Set<string>();
+
+  constructor(
+    private readonly words: Words,
+    accounts: readonly Account[],
+    categories: readonly Category[],
+    items: readonly Item[],
+  ) {
+    for (const account of accounts) {
+      const alone = account.kind === 'owner' || account.kind === 'writtenOff';
+      this.name(`account ${account.id}`, alone ? ROOTS[account.kind] : `${ROOTS[account.kind]}:${plain(words.nameOf(account))}`);
+    }
+    for (const category of categories) {
+      const root = isIncome(category.type) ? 'income' : category.type === 'purchase' ? 'expenses:purchases' : 'expenses';
+      this.name(`category ${category.id}`, `${root}:${plain(words.nameOf(category))}`);
+    }
+    for (const { id, kind, name } of items) this.name(`item ${id}`, `assets:${kind === 'asset' ? 'equipment' : 'stock'}:${plain(name)}`);
+  }
+
+  header(business: string): string {
+    return `; ${plain(business)}\ndecimal-mark .\n\n`;
+  }
+
+  opening({ id, opening, openingDate }: Account, startDate: Day): string {
+    return this.move(openingDate ?? startDate, this.words.t('money.before'), BROUGHT_IN, this.of('account', id), opening);
+  }
+
+  entry({ type, date, amount, accountId, toAccountId, categoryId, note }: Entry): string {
+    const own = this.of('account', accountId);
+    const other = toAccountId === null ? this.of('category', categoryId) : this.of('account', toAccountId);
+    const title = [this.words.t(`types.${type}`), plain(note)].filter(Boolean).join(' | ');
+    return isIncome(type) ? this.move(date, title, other, own, amount) : this.move(date, title, own, other, amount);
+  }
+
+  movement({ itemId, date, kind, effect, valueDelta }: Movement): string {
+    return this.move(date, plain(this.words.t(`stock.moves.${kind}`)), STOCK_SIDES[effect], this.of('item', itemId), valueDelta);
+  }
+
+  equipment(itemId: string, { date, kind, amount }: EquipmentEvent): string {
+    const lost = kind === 'worn' || kind === 'disposed';
+    return this.move(date, this.words.t('stock.kinds.asset'), EQUIPMENT_SIDES[kind], this.of('item', itemId), lost ? -amount : amount);
+  }
+
+  /** Two people may have one name, and must still have two accounts. */
+  private name(key: string, wanted: string): void {
+    let name = wanted;
+    for (let number = 2; this.used.has(name); number += 1) name = `${wanted} ${number}`;
+    this.used.add(name);
+    this.names.set(key, name);
+  }
+
+  private of(kind: string, id: string | null): string {
+    return this.names.get(`${kind} ${id}`) ?? '';
+  }
+
+  private move(date: Day, title: string, from: string, to: string, amount: Thousandths): string {
+    const { digits, currency } = this.words;
+    const shown = (value: Thousandths): string => `${toDecimal(value).toFixed(Math.max(digits, decimalsIn(value)))} ${currency}`;
+    return amount === 0 ? '' : `${date} ${title}\n    ${to}  ${shown(amount)}\n    ${from}  ${shown(-amount)}\n\n`;
+  }
+}

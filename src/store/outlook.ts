@@ -1,0 +1,52 @@
+import { addMonths, monthOf, monthRange, type Day } from '@/books/day';
+import { riseOf } from '@/books/earnings';
+import { scheduleOf } from '@/books/loan';
+import { share, type Thousandths } from '@/books/money';
+import type { Base, CashOutlook } from '@/books/plan/forecast';
+import { flowEnds } from '@/books/totals';
+import type { Db } from './book';
+import { earningsOver, unnamedSales } from './earnings';
+import { openLoans } from './goal';
+import { homeFigures } from './home';
+import { getProfile } from './lookups';
+import { totalsOver } from './totals';
+
+export async function cashOutlook(db: Db, today: Day): Promise<Omit<CashOutlook, 'ownerPay'>> {
+  const { cash, month: result } = await homeFigures(db, today);
+  const instalments = (await openLoans(db)).flatMap(({ terms, balance }) =>
+    (terms ? scheduleOf(terms) : []).filter(({ left }) => left < -balance).map((due) => ({ ...due, principal: Math.min(due.principal, -balance - due.left) })),
+  );
+  return { cash, today, result, instalments, takenHome: riseOf(await totalsOver(db, 'flow', monthRange(monthOf(today))), 'owner') };
+}
+
+const RECENT_MONTHS = 3;
+/** A first month that began later than this is too short to count as one. */
+const LATEST_START = '07';
+
+export interface RecentMonth extends Base {
+  months: number;
+  earned: Thousandths;
+  takenHome: Thousandths;
+}
+
+/** The average of the last whole months, without equipment bought in them; null if there has been none with income. */
+export async function recentMonth(db: Db, today: Day, digits: number): Promise<RecentMonth | null> {
+  const startDate = (await getProfile(db))?.startDate ?? today;
+  const first = addMonths(monthOf(startDate), startDate.slice(8) > LATEST_START ? 1 : 0);
+  const months = Array.from({ length: RECENT_MONTHS }, (_, place) => addMonths(monthOf(today), place - RECENT_MONTHS)).filter((month) => month >= first);
+  const range = { from: `${months[0]}-01`, to: monthRange(addMonths(monthOf(today), -1)).to };
+  const all = months.length > 0 ? await earningsOver(db, range) : null;
+  if (!all || all.income === 0) return null;
+  const purchases = (await totalsOver(db, 'flow', range)).reduce((total, { key, amount }) => total + (flowEnds(key)[1] === 'purchase' ? amount : 0), 0);
+  // Until the shelf is counted Earned is too high, and Profit is the safer figure.
+  const earned = (await unnamedSales(db, range, all)) === 'count' ? all.profit + all.intoEquipment : all.earned;
+  const average = (amount: Thousandths): Thousandths => share(amount, 1, months.length, digits);
+  return {
+    months: months.length,
+    income: average(all.income),
+    goods: average(purchases - all.intoEquipment),
+    costs: average(all.outflow - all.intoEquipment),
+    earned: average(earned),
+    takenHome: average(all.takenByOwner),
+  };
+}
