@@ -1,7 +1,13 @@
 const { version } = require('./package.json');
 
 /** Expo's template and modules ask for these. The app needs none. */
-const UNWANTED = ['INTERNET', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'VIBRATE'];
+const UNWANTED = [
+  'INTERNET',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
+];
 
 /** A development build loads its code from a computer, so it alone keeps the internet. */
 const development = process.env.APP_VARIANT === 'development';
@@ -20,11 +26,21 @@ module.exports = {
     package: id,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#1740A6' },
-    blockedPermissions: UNWANTED.filter((name) => !development || name !== 'INTERNET').map((name) => `android.permission.${name}`),
+    blockedPermissions: UNWANTED.filter((name) => !development || name !== 'INTERNET').map(
+      (name) => `android.permission.${name}`,
+    ),
   },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
     'expo-localization',
-    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 120, backgroundColor: '#F8F4EA', dark: { backgroundColor: '#10131D' } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: '#F8F4EA',
+        dark: { backgroundColor: '#10131D' },
+      },
+    ],
   ],
 };

@@ -23,7 +23,11 @@ function stop(message) {
 
 function readOptions() {
   try {
-    const options = { port: { type: 'string', default: USUAL_PORT }, help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } };
+    const options = {
+      port: { type: 'string', default: USUAL_PORT },
+      help: { type: 'boolean', short: 'h' },
+      version: { type: 'boolean', short: 'v' },
+    };
     return parseArgs({ options }).values;
   } catch (error) {
     return stop(`${error.message}\n\n${HELP}`);
@@ -32,7 +36,8 @@ function readOptions() {
 
 function serve(port) {
   const folder = fileURLToPath(new URL('../dist', import.meta.url));
-  if (!/^\d+$/.test(port) || port < 1 || port > 65535) stop(`The port must be a number from 1 to 65535, not "${port}".`);
+  if (!/^\d+$/.test(port) || port < 1 || port > 65535)
+    stop(`The port must be a number from 1 to 65535, not "${port}".`);
   if (!existsSync(folder)) stop('The app is not built: run "npm run build".');
   createServer(sirv(folder, { dev: true, etag: true }))
     .on('error', (error) =>
@@ -47,5 +52,6 @@ function serve(port) {
 
 const { help, version, port } = readOptions();
 if (help) console.log(HELP);
-else if (version) console.log(JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8')).version);
+else if (version)
+  console.log(JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8')).version);
 else serve(port);

@@ -1,4 +1,4 @@
-import { expect, test } from './support/test';
+import { test } from './support/test';
 
 test('a sale goes from the keypad to Home, survives a reload and can be undone', async ({ app, page }) => {
   await app.setUp();
@@ -21,7 +21,7 @@ test("the browser's Back button asks before a typed amount is lost", async ({ ap
   await app.keys('7');
   await page.goBack();
   await app.tap('cancel');
-  await expect(app.id('amount')).toHaveValue('7');
+  await app.holds('amount', '7');
   await app.tap('back', 'confirm');
   await app.shows({ 'cash-balance': '$100.00' });
 });

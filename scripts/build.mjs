@@ -10,8 +10,13 @@ rmSync('dist/metadata.json');
 
 // The page would otherwise learn of these only after its own code had run.
 const files = readdirSync('dist', { recursive: true }).map((file) => `/${file.replaceAll('\\', '/')}`);
-const fonts = files.filter((file) => file.endsWith('.ttf')).map((file) => `<link rel="preload" as="font" crossorigin href="${file}">`);
-writeFileSync('dist/index.html', readFileSync('dist/index.html', 'utf8').replace('</head>', `${fonts.join('')}</head>`));
+const fonts = files
+  .filter((file) => file.endsWith('.ttf'))
+  .map((file) => `<link rel="preload" as="font" crossorigin href="${file}">`);
+writeFileSync(
+  'dist/index.html',
+  readFileSync('dist/index.html', 'utf8').replace('</head>', `${fonts.join('')}</head>`),
+);
 
 const { count, size, warnings } = await generateSW({
   globDirectory: 'dist',

@@ -5,7 +5,9 @@ import { expo } from './run.mjs';
 const FOLDER = '.cache/phones';
 const MOST_BYTES = 6_000_000;
 
-expo(['export', '--platform', 'android', '--platform', 'ios', '--output-dir', FOLDER], { stdio: ['ignore', 'ignore', 'inherit'] });
+expo(['export', '--platform', 'android', '--platform', 'ios', '--output-dir', FOLDER], {
+  stdio: ['ignore', 'ignore', 'inherit'],
+});
 const bundles = readdirSync(FOLDER, { recursive: true }).filter((file) => file.endsWith('.hbc'));
 if (bundles.length !== 2) throw new Error(`Expected a bundle for each phone, found ${bundles.length}`);
 for (const bundle of bundles) {

@@ -1,69 +1,132 @@
+import { readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
+import { Driver } from '../../test/driver';
 
-/** The app as a user drives it. It counts taps, digits aside. */
-export class App {
-  taps = 0;
-
-  constructor(readonly page: Page) {}
+export class App extends Driver {
+  constructor(readonly page: Page) {
+    super();
+  }
 
   /** What is on show: the screens behind the front one stay in the page, hidden. */
   id(testId: string) {
     return this.page.getByTestId(testId).filter({ visible: true });
   }
 
-  text(text: string | RegExp) {
-    return this.page.getByText(text).filter({ visible: true });
-  }
-
-  async tap(...testIds: string[]) {
-    for (const testId of testIds) {
-      await this.id(testId).click();
-      this.taps += 1;
-    }
-  }
-
-  async tapText(text: string) {
-    await this.page.getByText(text, { exact: true }).filter({ visible: true }).last().click();
-    this.taps += 1;
-  }
-
-  async fill(fields: Record<string, string | number>) {
-    for (const [testId, value] of Object.entries(fields)) await this.id(testId).fill(String(value));
-  }
-
-  /** Digits on the app's own keypad. */
-  async keys(digits: string) {
-    for (const digit of digits) await this.id(`key-${/\d/.test(digit) ? digit : 'decimal'}`).click();
-  }
-
-  async shows(figures: Record<string, string | RegExp>) {
-    for (const [testId, text] of Object.entries(figures)) await expect(this.id(testId)).toHaveText(text);
-  }
-
-  /** Opens the app with its clock on this day. */
   async open(today = '2026-03-31') {
     await this.page.clock.setSystemTime(new Date(`${today}T12:00:00`));
     await this.page.goto('/');
   }
 
-  async pickDay(field: string, day: string) {
-    await this.tap(field);
-    await this.id('calendar').waitFor();
-    const days = this.page.getByTestId(/^day-\d/);
-    while ((await this.id(`day-${day}`).count()) === 0) {
-      const first = await days.first().getAttribute('data-testid');
-      await this.id(first! > `day-${day}` ? 'calendar-previous' : 'calendar-next').click();
-    }
-    await this.tap(`day-${day}`);
+  /** A list makes its rows only as they come near, so this scrolls until the wanted one is there. */
+  async reach(testId: string) {
+    const { width, height } = this.page.viewportSize()!;
+    await expect(async () => {
+      if ((await this.id(testId).count()) > 0) return;
+      await this.page.mouse.move(width / 2, height / 2);
+      await this.page.mouse.wheel(0, 400);
+      throw new Error(`No ${testId}`);
+    }).toPass({ intervals: [400, 100], timeout: 20_000 });
   }
 
-  /** Goes through first-run set-up to Home. The currency is the browser region's. */
-  async setUp({ name = 'Corner Shop', openingCash = 100, today = '2026-03-31', startDate = '' } = {}) {
+  /** A sheet comes last in the page, so its control is the one that is tapped. */
+  protected async press(testId: string) {
+    const inSheet = this.page.getByRole('dialog').getByTestId(testId);
+    await this.id(testId).first().waitFor();
+    await ((await inSheet.count()) > 0 ? inSheet.last() : this.id(testId).first()).click();
+  }
+
+  protected async pressText(text: string) {
+    const where =
+      (await this.page.getByRole('dialog').count()) > 0 ? this.page.getByRole('dialog').last() : this.page;
+    await where.getByText(text, { exact: true }).filter({ visible: true }).last().click();
+  }
+
+  protected async firstCalendarDay() {
+    return (await this.page
+      .getByTestId(/^day-\d/)
+      .first()
+      .getAttribute('data-testid'))!.slice(4);
+  }
+
+  async fill(fields: Record<string, string | number>) {
+    for (const [testId, value] of Object.entries(fields)) await this.id(testId).last().fill(String(value));
+  }
+
+  async shows(figures: Record<string, string | RegExp>) {
+    for (const [testId, text] of Object.entries(figures))
+      await expect(this.id(testId).first()).toHaveText(text);
+  }
+
+  async holds(field: string, value: string) {
+    await expect(this.id(field)).toHaveValue(value);
+  }
+
+  async sees(text: string) {
+    await expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  }
+
+  async counts(testId: string, count: number) {
+    await expect(this.id(testId)).toHaveCount(count);
+  }
+
+  async takeFile(testId: string) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap(testId)]);
+    return readFileSync(await download.path());
+  }
+
+  async giveFile(testId: string, content: Buffer | string, name = 'file.bin') {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(testId)]);
+    await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  }
+
+  /** Waits until the browser holds the whole app, then cuts the network and starts it again. */
+  async goOffline() {
+    await this.page.waitForFunction(() => navigator.serviceWorker.controller);
+    await this.page.context().setOffline(true);
+    await this.page.reload();
+  }
+
+  async restore(backup: Buffer | string = sample('backup.json'), today?: string) {
     await this.open(today);
-    await this.fill({ name, 'opening-cash': openingCash });
-    if (startDate) await this.pickDay('start-date', startDate);
-    await this.tap('save');
-    await this.id('cash-balance').waitFor();
+    await this.giveFile('restore-backup', backup);
+    await this.tap('confirm');
+    await this.counts('cash-balance', 1);
+    await this.tap('close-notice');
     this.taps = 0;
   }
+
+  async practise(today = '2026-03-20') {
+    await this.open(today);
+    await this.tap('open-practice');
+    await this.counts('cash-balance', 1);
+    this.taps = 0;
+  }
+
+  /** Taps, and gives the document that goes to the printer. With PICTURES set, it also saves it there as a PDF. */
+  async printed(name: string) {
+    await this.page.evaluate(() => document.getElementById('printed')?.remove());
+    await this.tap('print');
+    const html = (await this.page.locator('#printed').getAttribute('srcdoc'))!;
+    const paper = await this.page.context().newPage();
+    await paper.setContent(html);
+    const pdf = await paper.pdf({
+      format: 'A4',
+      path: process.env.PICTURES && `${process.env.PICTURES}/${name}.pdf`,
+    });
+    const text = await paper.locator('body').innerText();
+    await paper.close();
+    return { text, pages: pdf.toString('latin1').match(/\/Type \/Page\b/g)!.length };
+  }
+
+  /** Taps, and gives the text that a browser with no share sheet copies. */
+  async shared() {
+    await this.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+    await this.tap('share');
+    await this.shows({ notice: /^Copi/ });
+    return this.page.evaluate(() => navigator.clipboard.readText());
+  }
+}
+
+export function sample(name: string) {
+  return readFileSync(`test/samples/${name}`);
 }

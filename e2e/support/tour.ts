@@ -63,12 +63,13 @@ function layoutFaults(page: Page) {
 }
 
 /**
- * Walks through screens by test id, in each way of seeing the app, and checks every stop for access and layout.
+ * Walks through screens by test id, in each way of seeing the app, and checks every stop for access and layout
+ * once its `ready` element is on show.
  * With PICTURES set to a folder, it also saves each stop there as `<way>-<stop>.png`.
  */
 export function tour(
   title: string,
-  walk: (app: App, stop: (name: string) => Promise<void>) => Promise<void>,
+  walk: (app: App, stop: (name: string, ready: string) => Promise<void>) => Promise<void>,
 ) {
   for (const way of process.env.PICTURES ? [...WAYS, PICTURED] : WAYS) {
     test.describe(() => {
@@ -78,7 +79,8 @@ export function tour(
         await page.addInitScript((size) => {
           addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = `${size}%`));
         }, way.textSize);
-        await walk(app, async (name) => {
+        await walk(app, async (name, ready) => {
+          await app.id(ready).first().waitFor();
           await expect
             .configure({ soft: true, timeout: 3000 })
             .poll(() => layoutFaults(page), name)

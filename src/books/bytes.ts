@@ -12,7 +12,10 @@ export const CHUNK_BYTES = 256 * 1024;
 /** Told how much of a long job is done, from 0 to 1. Throwing from it stops the job. */
 export type Progress = (done: number) => void;
 
-export async function* withProgress({ size, chunks }: Source, onProgress?: Progress): AsyncGenerator<Uint8Array> {
+export async function* withProgress(
+  { size, chunks }: Source,
+  onProgress?: Progress,
+): AsyncGenerator<Uint8Array> {
   let read = 0;
   for await (const chunk of chunks()) {
     yield chunk;

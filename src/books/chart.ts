@@ -26,7 +26,12 @@ function placeOn([least, most]: Scale, value: number): number {
 
 /** A bar lying on its side, from zero to its value. */
 export function barPath(value: number, scale: Scale): string {
-  return area<number>().x((end) => placeOn(scale, end)).y0(0).y1(100)([0, value]) ?? '';
+  return (
+    area<number>()
+      .x((end) => placeOn(scale, end))
+      .y0(0)
+      .y1(100)([0, value]) ?? ''
+  );
 }
 
 /** A line through the middles of equal columns. It breaks where a value is null. */

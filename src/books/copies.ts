@@ -15,7 +15,14 @@ export interface Copy {
   currency: string;
 }
 
-export function copyName({ time, reason, revision, entries, cash, currency }: Omit<Copy, 'name' | 'size'>): string {
+export function copyName({
+  time,
+  reason,
+  revision,
+  entries,
+  cash,
+  currency,
+}: Omit<Copy, 'name' | 'size'>): string {
   return `${[time, reason, revision, entries, cash, currency].join('_')}.json.gz`;
 }
 
@@ -23,9 +30,21 @@ export function copyName({ time, reason, revision, entries, cash, currency }: Om
 export function copiesAmong(files: readonly { name: string; size: number }[]): Copy[] {
   return files
     .flatMap(({ name, size }): Copy[] => {
-      const [, time, reason, revision, entries, cash, currency] = /^(\d+)_(\w+?)_(\d+)_(\d+)_(-?\d+)_([A-Z]{3})\.json\.gz$/.exec(name) ?? [];
+      const [, time, reason, revision, entries, cash, currency] =
+        /^(\d+)_(\w+?)_(\d+)_(\d+)_(-?\d+)_([A-Z]{3})\.json\.gz$/.exec(name) ?? [];
       if (!currency || size === 0) return [];
-      return [{ name, size, currency, reason: reason as CopyReason, time: Number(time), revision: Number(revision), entries: Number(entries), cash: Number(cash) }];
+      return [
+        {
+          name,
+          size,
+          currency,
+          reason: reason as CopyReason,
+          time: Number(time),
+          revision: Number(revision),
+          entries: Number(entries),
+          cash: Number(cash),
+        },
+      ];
     })
     .sort((a, b) => b.time - a.time);
 }
@@ -46,7 +65,12 @@ export function copiesToKeep(copies: readonly Copy[], today: Day, storageBytes: 
   return copies.filter((copy, place) => {
     const day = localDay(new Date(copy.time));
     const age = daysBetween(day, today);
-    const [slot, most] = copy.reason !== 'auto' ? ['before', BEFORE_CHANGES] : age <= 0 ? ['today', FROM_TODAY] : [age <= DAILY_FOR ? day : monthOf(day), 1];
+    const [slot, most] =
+      copy.reason !== 'auto'
+        ? ['before', BEFORE_CHANGES]
+        : age <= 0
+          ? ['today', FROM_TODAY]
+          : [age <= DAILY_FOR ? day : monthOf(day), 1];
     const wanted = (taken.get(slot) ?? 0) < most && age <= MONTHLY_FOR && copy.size <= room;
     if (!wanted && place >= ALWAYS) return false;
     taken.set(slot, (taken.get(slot) ?? 0) + 1);

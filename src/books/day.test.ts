@@ -21,7 +21,9 @@ test('the stored periods of any range hold each of its days once, and no other',
   fc.assert(
     fc.property(fc.constantFrom(...edges), fc.constantFrom(...edges), (from, to) => {
       const covered = spansOf({ from, to }).flatMap(([grain, first, last]) =>
-        days.filter((day) => day.slice(0, PERIOD_LENGTH[grain]) >= first && day.slice(0, PERIOD_LENGTH[grain]) <= last),
+        days.filter(
+          (day) => day.slice(0, PERIOD_LENGTH[grain]) >= first && day.slice(0, PERIOD_LENGTH[grain]) <= last,
+        ),
       );
       expect(covered).toEqual(days.filter((day) => day >= from && day <= to));
       expect(covered).toHaveLength(Math.max(0, daysBetween(from, to) + 1));

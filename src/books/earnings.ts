@@ -35,10 +35,15 @@ export function riseOf(flows: readonly Keyed[], kind: AccountKind): Thousandths 
 }
 
 /** What was really earned in a period, from its `flow` and `stock` totals and what happened to equipment. */
-export function earningsOf(flows: readonly Keyed[], stock: readonly Keyed[], equipment: readonly EquipmentEvent[]): Earnings {
+export function earningsOf(
+  flows: readonly Keyed[],
+  stock: readonly Keyed[],
+  equipment: readonly EquipmentEvent[],
+): Earnings {
   const moved = (effect: Effect): Keyed | undefined => stock.find(({ key }) => key === effect);
   const added = (effect: Effect): Thousandths => moved(effect)?.shelfValue ?? 0;
-  const of = (wanted: EquipmentEvent['kind']): Thousandths => sum(equipment.map(({ kind, amount }) => (kind === wanted ? amount : 0)));
+  const of = (wanted: EquipmentEvent['kind']): Thousandths =>
+    sum(equipment.map(({ kind, amount }) => (kind === wanted ? amount : 0)));
   const result = resultOf(flows);
   const gains = { intoStock: added('purchased'), intoEquipment: of('paid') };
   const losses = {

@@ -44,15 +44,23 @@ export function valueOn(asset: EquipmentHistory, day: Day): Thousandths {
 /** All that has changed its value up to a day, and how much of its cost the books paid. */
 export function equipmentEvents(asset: EquipmentHistory, until: Day): EquipmentEvent[] {
   const { purchaseDate, usefulLifeMonths, moves, purchases } = asset;
-  const monthsOld = purchaseDate === null ? 0 : Math.min(usefulLifeMonths ?? 0, wholeMonthsBetween(purchaseDate, until));
-  const birthdays = Array.from({ length: monthsOld }, (_, month) => ({ date: addMonthsToDay(purchaseDate ?? until, month + 1), delta: 0 }));
+  const monthsOld =
+    purchaseDate === null ? 0 : Math.min(usefulLifeMonths ?? 0, wholeMonthsBetween(purchaseDate, until));
+  const birthdays = Array.from({ length: monthsOld }, (_, month) => ({
+    date: addMonthsToDay(purchaseDate ?? until, month + 1),
+    delta: 0,
+  }));
   const events: EquipmentEvent[] = [];
   let [quantity, value] = [0, 0];
   for (const { date, delta } of [...birthdays, ...moves].sort((a, b) => compareDays(a.date, b.date))) {
     quantity += delta;
     const change = equipmentValue(asset, quantity, date) - value;
     value += change;
-    events.push(delta > 0 ? { date, kind: 'broughtIn', amount: change } : { date, kind: delta < 0 ? 'disposed' : 'worn', amount: -change });
+    events.push(
+      delta > 0
+        ? { date, kind: 'broughtIn', amount: change }
+        : { date, kind: delta < 0 ? 'disposed' : 'worn', amount: -change },
+    );
   }
   let unpaid = amountFor(sum(moves.map(({ delta }) => Math.max(0, delta))), asset.unitCost, asset.digits);
   for (const { date, amount } of purchases) {

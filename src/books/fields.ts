@@ -8,7 +8,12 @@ import { Problem } from './problem';
 /** Marks the fields that hold thousandths, which files spell as plain decimals. */
 export const thousandthsFields = z.registry();
 
-function thousandths(least: number, belowLeast: string, most = MAX_EXACT, aboveMost = 'tooLarge'): z.ZodNumber {
+function thousandths(
+  least: number,
+  belowLeast: string,
+  most = MAX_EXACT,
+  aboveMost = 'tooLarge',
+): z.ZodNumber {
   const schema = z
     .number({ error: (issue) => (Number.isNaN(issue.input) ? 'notANumber' : 'required') })
     .min(least, belowLeast)

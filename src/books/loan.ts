@@ -16,7 +16,8 @@ export interface Instalment {
 /** The equal payment that clears a declining balance: P × r × (1 + r)ⁿ ÷ ((1 + r)ⁿ − 1). */
 function annuity({ amount, months, rate, digits }: LoanTerms): Thousandths {
   let [grown, plain] = [1n, 1n];
-  for (let month = 0; month < months; month += 1) [grown, plain] = [grown * BigInt(WHOLE + rate), plain * BigInt(WHOLE)];
+  for (let month = 0; month < months; month += 1)
+    [grown, plain] = [grown * BigInt(WHOLE + rate), plain * BigInt(WHOLE)];
   return roundRatio(BigInt(amount) * BigInt(rate) * grown, BigInt(WHOLE) * (grown - plain), digits);
 }
 

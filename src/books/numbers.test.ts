@@ -8,7 +8,8 @@ import { readNumber } from './readNumber';
 import { usualIfFarFrom } from './usual';
 
 const SEEDED = { seed: 2026, numRuns: 500 };
-const amount = (text, digits = 2, decimalMark = '.') => readNumber(text, { kind: 'amount', digits, decimalMark });
+const amount = (text, digits = 2, decimalMark = '.') =>
+  readNumber(text, { kind: 'amount', digits, decimalMark });
 const measure = (text, decimalMark) => readNumber(text, { kind: 'measure', digits: 2, decimalMark });
 
 describe('reading a number', () => {
@@ -31,13 +32,18 @@ describe('reading a number', () => {
     expect([amount(text, 2, '.'), amount(text, 2, ','), amount(text, 0, ',')]).toEqual([value, value, value]);
   });
 
-  test.each(['12abc', '1,2,3', '-5', '1e9', '', '.', '1 2', '1.2.3,4', '0.125', '1234,567', '1,5.000,2'])('"%s" is refused', (text) => {
-    expect(amount(text)).toBeNaN();
-  });
+  test.each(['12abc', '1,2,3', '-5', '1e9', '', '.', '1 2', '1.2.3,4', '0.125', '1234,567', '1,5.000,2'])(
+    '"%s" is refused',
+    (text) => {
+      expect(amount(text)).toBeNaN();
+    },
+  );
 
   test('three digits after a mark are decimals in TND, and follow the locale in a price', () => {
     expect(amount('2,500', 3)).toBe(2500);
-    expect([measure('1.459', '.'), measure('1.459', ','), measure('0.035', ',')]).toEqual([1459, 1459000, 35]);
+    expect([measure('1.459', '.'), measure('1.459', ','), measure('0.035', ',')]).toEqual([
+      1459, 1459000, 35,
+    ]);
   });
 
   test('whatever the keypad can write reads back as those digits', () => {
@@ -64,7 +70,9 @@ describe('rounding', () => {
     [10, 1.459, 'USD', 14.59],
     [0.5, 125, 'COP', 63],
   ])('%d × %d %s is %d', (quantity, price, currency, expected) => {
-    expect(amountFor(Math.round(quantity * 1000), Math.round(price * 1000), currencyDigits(currency)) / 1000).toBe(expected);
+    expect(
+      amountFor(Math.round(quantity * 1000), Math.round(price * 1000), currencyDigits(currency)) / 1000,
+    ).toBe(expected);
   });
 
   test('half goes away from zero, and a result past the exact range is refused', () => {
@@ -84,7 +92,9 @@ describe('rounding', () => {
         const discount = (any % (sum(amounts) / 10 - amounts.length + 1)) * 10;
         const parts = discountsFor(amounts, discount, 2);
         expect(sum(parts)).toBe(discount);
-        expect(parts.filter((part, line) => part < 0 || part >= amounts[line] || part % 10 !== 0)).toEqual([]);
+        expect(parts.filter((part, line) => part < 0 || part >= amounts[line] || part % 10 !== 0)).toEqual(
+          [],
+        );
       }),
       SEEDED,
     );
@@ -106,10 +116,14 @@ describe('notes and coins', () => {
 
   test('piles and what is left over always add up to the amount', () => {
     fc.assert(
-      fc.property(fc.nat(), fc.constantFrom('USD', 'XOF', 'TND', 'HTG', 'COP', 'JPY', 'KWD'), (value, currency) => {
-        const { piles, rest } = asPiles(value, piecesOf(currency));
-        expect(sum(piles.map((pile) => pile.value * pile.count)) + rest).toBe(value);
-      }),
+      fc.property(
+        fc.nat(),
+        fc.constantFrom('USD', 'XOF', 'TND', 'HTG', 'COP', 'JPY', 'KWD'),
+        (value, currency) => {
+          const { piles, rest } = asPiles(value, piecesOf(currency));
+          expect(sum(piles.map((pile) => pile.value * pile.count)) + rest).toBe(value);
+        },
+      ),
       SEEDED,
     );
   });

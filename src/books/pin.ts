@@ -7,5 +7,7 @@ const LONGEST_WAIT_SECONDS = 3600;
 
 /** How long the user must wait after so many wrong tries in a row. */
 export function waitAfter(wrongTries: number): number {
-  return wrongTries <= FREE_TRIES ? 0 : Math.min(LONGEST_WAIT_SECONDS, FIRST_WAIT_SECONDS * 2 ** (wrongTries - FREE_TRIES - 1));
+  return wrongTries <= FREE_TRIES
+    ? 0
+    : Math.min(LONGEST_WAIT_SECONDS, FIRST_WAIT_SECONDS * 2 ** (wrongTries - FREE_TRIES - 1));
 }

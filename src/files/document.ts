@@ -5,7 +5,11 @@ import type { Words } from '@/i18n/words';
 export type Block = { title?: string } & (
   | { text: string }
   | { figures: readonly { label: string; value: string }[] }
-  | { columns?: readonly string[]; rows: readonly TableRow[]; /** So many columns hold words; the rest hold figures. */ wordColumns?: number }
+  | {
+      columns?: readonly string[];
+      rows: readonly TableRow[];
+      /** So many columns hold words; the rest hold figures. */ wordColumns?: number;
+    }
   | { bars: readonly Bar[] }
 );
 
@@ -48,7 +52,8 @@ function tag(name: string, text: string | undefined, kind = ''): string {
 
 function bodyOf(block: Block, { money }: Words): string {
   if ('text' in block) return tag('p', block.text);
-  if ('figures' in block) return `<div class="figures">${block.figures.map(({ label, value }) => `<div>${escaped(label)}${tag('b', value)}</div>`).join('')}</div>`;
+  if ('figures' in block)
+    return `<div class="figures">${block.figures.map(({ label, value }) => `<div>${escaped(label)}${tag('b', value)}</div>`).join('')}</div>`;
   if ('bars' in block) {
     const scale = scaleOf(block.bars.map(({ value }) => value));
     const shape = (bar: Bar): string =>
@@ -57,13 +62,22 @@ function bodyOf(block: Block, { money }: Words): string {
   }
   const { columns, rows, wordColumns = 1 } = block;
   const cells = (name: string, texts: readonly string[]): string =>
-    texts.map((text, place) => tag(name, text, place >= wordColumns ? 'figure' : place < wordColumns - 1 ? 'short' : '')).join('');
+    texts
+      .map((text, place) =>
+        tag(name, text, place >= wordColumns ? 'figure' : place < wordColumns - 1 ? 'short' : ''),
+      )
+      .join('');
   const head = columns ? `<thead><tr>${cells('th', columns)}</tr></thead>` : '';
   return `<table>${head}${rows.map((row) => `<tr${row.strong ? ' class="strong"' : ''}>${cells('td', row.cells)}</tr>`).join('')}</table>`;
 }
 
-export function toHtml({ business, title, subtitle, blocks, footer, narrow }: Printable, words: Words): string {
-  const sections = blocks.map((block) => `<section>${tag('h2', block.title)}${bodyOf(block, words)}</section>`).join('');
+export function toHtml(
+  { business, title, subtitle, blocks, footer, narrow }: Printable,
+  words: Words,
+): string {
+  const sections = blocks
+    .map((block) => `<section>${tag('h2', block.title)}${bodyOf(block, words)}</section>`)
+    .join('');
   return `<!doctype html><html lang="${escaped(words.language)}"><head><meta charset="utf-8">${tag('title', `${business} – ${title}`)}<style>${STYLE}</style></head>
 <body${narrow ? ' class="narrow"' : ''}><header>${tag('p', business, 'business')}${tag('h1', title)}${tag('p', subtitle)}</header>${sections}${tag('footer', footer)}</body></html>`;
 }
@@ -75,5 +89,7 @@ export function toText({ business, title, subtitle, blocks, footer }: Printable)
     if ('figures' in block) return block.figures.map(({ label, value }) => `${label}: ${value}`).join('\n');
     return 'rows' in block ? block.rows.map(({ cells }) => cells.filter(Boolean).join(' · ')).join('\n') : '';
   });
-  return [[business, title, subtitle].filter(Boolean).join('\n'), ...paragraphs, footer].filter(Boolean).join('\n\n');
+  return [[business, title, subtitle].filter(Boolean).join('\n'), ...paragraphs, footer]
+    .filter(Boolean)
+    .join('\n\n');
 }

@@ -37,7 +37,10 @@ const EQUIPMENT_SIDES: Record<EquipmentEvent['kind'], string> = {
 
 /** A line break, two spaces, a colon, a semicolon and a bar all mean something in a journal. */
 function plain(text: string): string {
-  return text.replace(/[:;|]/g, ',').replace(/[\s\x00-\x1f]+/g, ' ').trim();
+  return text
+    .replace(/[:;|]/g, ',')
+    .replace(/[\s\x00-\x1f]+/g, ' ')
+    .trim();
 }
 
 export class Journal {
@@ -52,13 +55,21 @@ export class Journal {
   ) {
     for (const account of accounts) {
       const alone = account.kind === 'owner' || account.kind === 'writtenOff';
-      this.name(`account ${account.id}`, alone ? ROOTS[account.kind] : `${ROOTS[account.kind]}:${plain(words.nameOf(account))}`);
+      this.name(
+        `account ${account.id}`,
+        alone ? ROOTS[account.kind] : `${ROOTS[account.kind]}:${plain(words.nameOf(account))}`,
+      );
     }
     for (const category of categories) {
-      const root = isIncome(category.type) ? 'income' : category.type === 'purchase' ? 'expenses:purchases' : 'expenses';
+      const root = isIncome(category.type)
+        ? 'income'
+        : category.type === 'purchase'
+          ? 'expenses:purchases'
+          : 'expenses';
       this.name(`category ${category.id}`, `${root}:${plain(words.nameOf(category))}`);
     }
-    for (const { id, kind, name } of items) this.name(`item ${id}`, `assets:${kind === 'asset' ? 'equipment' : 'stock'}:${plain(name)}`);
+    for (const { id, kind, name } of items)
+      this.name(`item ${id}`, `assets:${kind === 'asset' ? 'equipment' : 'stock'}:${plain(name)}`);
   }
 
   header(business: string): string {
@@ -66,23 +77,43 @@ export class Journal {
   }
 
   opening({ id, opening, openingDate }: Account, startDate: Day): string {
-    return this.move(openingDate ?? startDate, this.words.t('money.before'), BROUGHT_IN, this.of('account', id), opening);
+    return this.move(
+      openingDate ?? startDate,
+      this.words.t('money.before'),
+      BROUGHT_IN,
+      this.of('account', id),
+      opening,
+    );
   }
 
   entry({ type, date, amount, accountId, toAccountId, categoryId, note }: Entry): string {
     const own = this.of('account', accountId);
     const other = toAccountId === null ? this.of('category', categoryId) : this.of('account', toAccountId);
     const title = [this.words.t(`types.${type}`), plain(note)].filter(Boolean).join(' | ');
-    return isIncome(type) ? this.move(date, title, other, own, amount) : this.move(date, title, own, other, amount);
+    return isIncome(type)
+      ? this.move(date, title, other, own, amount)
+      : this.move(date, title, own, other, amount);
   }
 
   movement({ itemId, date, kind, effect, valueDelta }: Movement): string {
-    return this.move(date, plain(this.words.t(`stock.moves.${kind}`)), STOCK_SIDES[effect], this.of('item', itemId), valueDelta);
+    return this.move(
+      date,
+      plain(this.words.t(`stock.moves.${kind}`)),
+      STOCK_SIDES[effect],
+      this.of('item', itemId),
+      valueDelta,
+    );
   }
 
   equipment(itemId: string, { date, kind, amount }: EquipmentEvent): string {
     const lost = kind === 'worn' || kind === 'disposed';
-    return this.move(date, this.words.t('stock.kinds.asset'), EQUIPMENT_SIDES[kind], this.of('item', itemId), lost ? -amount : amount);
+    return this.move(
+      date,
+      this.words.t('stock.kinds.asset'),
+      EQUIPMENT_SIDES[kind],
+      this.of('item', itemId),
+      lost ? -amount : amount,
+    );
   }
 
   /** Two people may have one name, and must still have two accounts. */
@@ -99,7 +130,10 @@ export class Journal {
 
   private move(date: Day, title: string, from: string, to: string, amount: Thousandths): string {
     const { digits, currency } = this.words;
-    const shown = (value: Thousandths): string => `${toDecimal(value).toFixed(Math.max(digits, decimalsIn(value)))} ${currency}`;
-    return amount === 0 ? '' : `${date} ${title}\n    ${to}  ${shown(amount)}\n    ${from}  ${shown(-amount)}\n\n`;
+    const shown = (value: Thousandths): string =>
+      `${toDecimal(value).toFixed(Math.max(digits, decimalsIn(value)))} ${currency}`;
+    return amount === 0
+      ? ''
+      : `${date} ${title}\n    ${to}  ${shown(amount)}\n    ${from}  ${shown(-amount)}\n\n`;
   }
 }

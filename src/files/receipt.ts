@@ -8,7 +8,11 @@ import type { Printable, TableRow } from './document';
 export type Sale = readonly (Entry & DescribedEntry)[];
 
 /** The owner's own note stays out of it. */
-export function receiptOf({ t, money, quantity, day, nameOf }: Words, business: string, sale: Sale): { receipt: Printable; rows: TableRow[] } {
+export function receiptOf(
+  { t, money, quantity, day, nameOf }: Words,
+  business: string,
+  sale: Sale,
+): { receipt: Printable; rows: TableRow[] } {
   const lines = sale.filter(({ type }) => type !== 'transfer');
   const [first] = lines;
   const [total, discount] = [sum(lines.map(({ amount }) => amount)), sum(lines.map((line) => line.discount))];
@@ -17,7 +21,12 @@ export function receiptOf({ t, money, quantity, day, nameOf }: Words, business: 
   const rows: TableRow[] = [
     ...lines.map((line) => {
       const name = line.item?.name ?? (line.category ? nameOf(line.category) : '');
-      return { cells: [line.quantity === null ? name : `${quantity(line.quantity, line.item?.unit)} × ${name}`, money(line.amount + line.discount)] };
+      return {
+        cells: [
+          line.quantity === null ? name : `${quantity(line.quantity, line.item?.unit)} × ${name}`,
+          money(line.amount + line.discount),
+        ],
+      };
     }),
     ...(discount > 0 ? [{ cells: [t('form.discount'), `−${money(discount)}`] }] : []),
     { cells: [t('common.total'), money(total)], strong: true },
@@ -25,6 +34,18 @@ export function receiptOf({ t, money, quantity, day, nameOf }: Words, business: 
     ...(paid < total ? [{ cells: [t('receipt.onCredit'), money(total - paid)] }] : []),
   ];
   const customer = onCredit && !first?.account.preset && first?.account.name;
-  const subtitle = [first && day(first.date), first && t('receipt.number', { number: first.seq }), customer].filter(Boolean).join(' · ');
-  return { rows, receipt: { business, title: t('receipt.title'), subtitle, blocks: [{ rows }], footer: t('receipt.thanks'), narrow: true } };
+  const subtitle = [first && day(first.date), first && t('receipt.number', { number: first.seq }), customer]
+    .filter(Boolean)
+    .join(' · ');
+  return {
+    rows,
+    receipt: {
+      business,
+      title: t('receipt.title'),
+      subtitle,
+      blocks: [{ rows }],
+      footer: t('receipt.thanks'),
+      narrow: true,
+    },
+  };
 }

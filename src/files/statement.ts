@@ -7,17 +7,30 @@ import type { Block } from './document';
 type Line = DescribedEntry & { date: Day; change: Thousandths; balance: Thousandths };
 
 /** An account's lines, the oldest first, between the balance before them and the balance after. */
-export function ledgerTable(words: Words, newestFirst: readonly Line[], closing: Thousandths, titleOf?: (line: Line) => string): Block {
+export function ledgerTable(
+  words: Words,
+  newestFirst: readonly Line[],
+  closing: Thousandths,
+  titleOf?: (line: Line) => string,
+): Block {
   const { t, day, money } = words;
   const lines = [...newestFirst].reverse();
   const opening = lines[0] ? lines[0].balance - lines[0].change : closing;
-  const described = (line: Line): string => Object.values(describeEntry(words, line)).filter(Boolean).join(' · ');
+  const described = (line: Line): string =>
+    Object.values(describeEntry(words, line)).filter(Boolean).join(' · ');
   return {
     wordColumns: 2,
     columns: [t('common.date'), '', t('common.amount'), t('money.balance')],
     rows: [
       { cells: ['', t('money.before'), '', money(opening)] },
-      ...lines.map((line) => ({ cells: [day(line.date), (titleOf ?? described)(line), `${line.change < 0 ? '−' : '+'}${money(Math.abs(line.change))}`, money(line.balance)] })),
+      ...lines.map((line) => ({
+        cells: [
+          day(line.date),
+          (titleOf ?? described)(line),
+          `${line.change < 0 ? '−' : '+'}${money(Math.abs(line.change))}`,
+          money(line.balance),
+        ],
+      })),
       { cells: ['', t('money.balance'), '', money(closing)], strong: true },
     ],
   };
@@ -25,6 +38,15 @@ export function ledgerTable(words: Words, newestFirst: readonly Line[], closing:
 
 /** A line as the customer should read it: the owner's own notes stay out of it. */
 export function customerTitle(words: Words, line: Line): string {
-  if (line.type === 'transfer') return words.t(line.toAccount?.kind === 'writtenOff' || line.account.kind === 'writtenOff' ? 'statement.adjustment' : 'statement.payment');
-  return line.origin === 'refund' ? words.t('presets.refunds') : line.item ? describeEntry(words, line).title : words.t('statement.purchase');
+  if (line.type === 'transfer')
+    return words.t(
+      line.toAccount?.kind === 'writtenOff' || line.account.kind === 'writtenOff'
+        ? 'statement.adjustment'
+        : 'statement.payment',
+    );
+  return line.origin === 'refund'
+    ? words.t('presets.refunds')
+    : line.item
+      ? describeEntry(words, line).title
+      : words.t('statement.purchase');
 }

@@ -35,25 +35,35 @@ export function moveTitle({ t }: Words, from: AccountKind, to: AccountKind): str
 
 /** An entry in everyday words: what happened, and what else tells it from its neighbours. `without` is an account that need not be named. */
 export function describeEntry(
-  words: Words, entry: DescribedEntry, without?: string): { title: string; detail: string } {
+  words: Words,
+  entry: DescribedEntry,
+  without?: string,
+): { title: string; detail: string } {
   const { t, nameOf, quantity } = words;
   const { type, account, toAccount, category, item, note, lines } = entry;
   const detail = (...parts: (string | false | undefined)[]): string =>
     [...parts, note].filter(Boolean).join(' · ');
   if (toAccount) {
     const title = moveTitle(words, account.kind, toAccount.kind);
-    if (account.kind === toAccount.kind) return { title, detail: detail(`${nameOf(account)} → ${nameOf(toAccount)}`) };
-    const named = [account, toAccount].filter(({ id, kind, preset }) => kind !== 'owner' && kind !== 'writtenOff' && preset !== 'cash' && id !== without);
+    if (account.kind === toAccount.kind)
+      return { title, detail: detail(`${nameOf(account)} → ${nameOf(toAccount)}`) };
+    const named = [account, toAccount].filter(
+      ({ id, kind, preset }) =>
+        kind !== 'owner' && kind !== 'writtenOff' && preset !== 'cash' && id !== without,
+    );
     return { title, detail: detail(...named.map(nameOf)) };
   }
   const filed =
     entry.origin === 'dayTotal' ? t('entries.dayTotal') : category ? nameOf(category) : t(`types.${type}`);
   const onCredit = account.kind === 'customer' || account.kind === 'supplier';
-  const through = account.id === without ? false : onCredit
-    ? account.preset
-      ? t('common.credit')
-      : `${t('common.credit')}: ${account.name}`
-    : account.preset !== 'cash' && nameOf(account);
+  const through =
+    account.id === without
+      ? false
+      : onCredit
+        ? account.preset
+          ? t('common.credit')
+          : `${t('common.credit')}: ${account.name}`
+        : account.preset !== 'cash' && nameOf(account);
   if (!item) return { title: filed, detail: detail(through) };
   const title = lines > 1 ? t('entries.andMore', { item: item.name, count: lines - 1 }) : item.name;
   const howMany = lines === 1 && entry.quantity !== null && quantity(entry.quantity, item.unit);

@@ -7,4 +7,7 @@ export const LANGUAGES: Record<string, { languageName: string }> = { en, fr, es 
 
 export const FALLBACK_LANGUAGE = 'en';
 
-export const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, { languageName }]) => ({ value, label: languageName }));
+export const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, { languageName }]) => ({
+  value,
+  label: languageName,
+}));

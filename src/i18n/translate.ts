@@ -2,16 +2,13 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import type en from './en.json';
 import { FALLBACK_LANGUAGE, LANGUAGES } from './languages';
-import { PARTS, type Parts } from './parts';
 
-type Paths<Tree> = Tree extends unknown
-  ? {
-      [Name in keyof Tree & string]: Tree[Name] extends string ? Name : `${Name}.${Paths<Tree[Name]>}`;
-    }[keyof Tree & string]
-  : never;
+type Paths<Tree> = {
+  [Name in keyof Tree & string]: Tree[Name] extends string ? Name : `${Name}.${Paths<Tree[Name]>}`;
+}[keyof Tree & string];
 type Singular<Path> = Path extends `${infer Stem}_${'one' | 'other'}` ? Stem : Path;
 
-export type TextKey = Singular<Paths<typeof en | Parts>>;
+export type TextKey = Singular<Paths<typeof en>>;
 export type TextValues = Record<string, string | number>;
 
 const translator = createInstance();
@@ -24,9 +21,6 @@ void translator.init({
   // Screens show plain text, and documents escape what they print.
   interpolation: { escapeValue: false },
 });
-for (const [code, parts] of Object.entries(PARTS)) {
-  for (const part of parts) translator.addResourceBundle(code, 'translation', part, true);
-}
 
 /** The text for a key that comes from data, or `otherwise` if no language has it. */
 export function translate(language: string, key: string, values?: TextValues, otherwise?: string): string {

@@ -19,13 +19,21 @@ test.each([
 });
 
 test('a value put in a field reads back the same, in every language and currency', () => {
-  const all = ['en', 'fr', 'es'].flatMap((language) => ['US', 'SN', 'CO', 'MX'].flatMap((region) => ['USD', 'XOF', 'TND'].map((currency) => new Words(language, region, currency))));
+  const all = ['en', 'fr', 'es'].flatMap((language) =>
+    ['US', 'SN', 'CO', 'MX'].flatMap((region) =>
+      ['USD', 'XOF', 'TND'].map((currency) => new Words(language, region, currency)),
+    ),
+  );
   fc.assert(
-    fc.property(fc.constantFrom(...all), fc.oneof(fc.nat(99999), fc.integer({ min: 0, max: MAX_EXACT })), (words, value) => {
-      const amount = words.digits === 3 ? value : value - (value % 10);
-      expect(readNumber(words.editable(amount, 'amount'), words.numberStyle('amount'))).toBe(amount);
-      expect(readNumber(words.editable(value, 'measure'), words.numberStyle('measure'))).toBe(value);
-    }),
+    fc.property(
+      fc.constantFrom(...all),
+      fc.oneof(fc.nat(99999), fc.integer({ min: 0, max: MAX_EXACT })),
+      (words, value) => {
+        const amount = words.digits === 3 ? value : value - (value % 10);
+        expect(readNumber(words.editable(amount, 'amount'), words.numberStyle('amount'))).toBe(amount);
+        expect(readNumber(words.editable(value, 'measure'), words.numberStyle('measure'))).toBe(value);
+      },
+    ),
     { seed: 2026, numRuns: 1000 },
   );
 });

@@ -6,7 +6,8 @@ export function sourceOfBlob(file: File): Source {
     name: file.name,
     size: file.size,
     async *chunks() {
-      for (let start = 0; start < file.size; start += CHUNK_BYTES) yield new Uint8Array(await file.slice(start, start + CHUNK_BYTES).arrayBuffer());
+      for (let start = 0; start < file.size; start += CHUNK_BYTES)
+        yield new Uint8Array(await file.slice(start, start + CHUNK_BYTES).arrayBuffer());
     },
   };
 }

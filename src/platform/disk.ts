@@ -10,7 +10,11 @@ export function sourceOf(file: File): Source {
     async *chunks() {
       const handle = file.open(FileMode.ReadOnly);
       try {
-        for (let part = handle.readBytes(CHUNK_BYTES); part.length > 0; part = handle.readBytes(CHUNK_BYTES)) {
+        for (
+          let part = handle.readBytes(CHUNK_BYTES);
+          part.length > 0;
+          part = handle.readBytes(CHUNK_BYTES)
+        ) {
           yield part;
           // Reading is synchronous, so the screen needs a turn.
           await new Promise((resume) => setTimeout(resume, 0));

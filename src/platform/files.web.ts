@@ -18,7 +18,10 @@ export async function prepareFile({ name, mimeType, chunks }: Outgoing): Promise
   const file = new File(parts, name, { type: mimeType });
 
   async function save(): Promise<boolean> {
-    const link = Object.assign(document.createElement('a'), { href: URL.createObjectURL(file), download: name });
+    const link = Object.assign(document.createElement('a'), {
+      href: URL.createObjectURL(file),
+      download: name,
+    });
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_MS);
     return true;
@@ -27,7 +30,9 @@ export async function prepareFile({ name, mimeType, chunks }: Outgoing): Promise
     save,
     async share() {
       if (!navigator.canShare?.({ files: [file] })) return void (await save());
-      await navigator.share({ files: [file] }).catch((error: DOMException) => error.name === 'AbortError' || save());
+      await navigator
+        .share({ files: [file] })
+        .catch((error: DOMException) => error.name === 'AbortError' || save());
     },
   };
 }

@@ -13,5 +13,8 @@ export async function takeUpdate(): Promise<void> {
     waiting.postMessage({ type: 'SKIP_WAITING' });
     return new Promise(() => undefined);
   }
-  void serviceWorker.register('/sw.js').then((registration) => registration.update()).catch(() => undefined);
+  void serviceWorker
+    .register('/sw.js')
+    .then((registration) => registration.update())
+    .catch(() => undefined);
 }

@@ -12,7 +12,9 @@ function folder(...path: string[]): Directory {
 /** Where the app keeps its automatic copies, and any damaged database. */
 export const vault = {
   async list(): Promise<{ name: string; size: number }[]> {
-    return folder('copies').list().map(({ name, size }) => ({ name, size: size ?? 0 }));
+    return folder('copies')
+      .list()
+      .map(({ name, size }) => ({ name, size: size ?? 0 }));
   },
   /** The file has its name only once it is whole. */
   async write(name: string, chunks: Chunks): Promise<void> {

@@ -11,12 +11,17 @@ async function folder(name: string): Promise<FileSystemDirectoryHandle> {
 async function filesIn(name: string): Promise<File[]> {
   const files: File[] = [];
   const handles = (await folder(name)) as unknown as { values(): AsyncIterable<FileSystemFileHandle> };
-  for await (const handle of handles.values()) if (!handle.name.endsWith('.crswap')) files.push(await handle.getFile());
+  for await (const handle of handles.values())
+    if (!handle.name.endsWith('.crswap')) files.push(await handle.getFile());
   return files;
 }
 
 /** The browser gives the file its content only when it is closed, so it is empty or whole. */
-async function write(where: string, name: string, parts: AsyncIterable<Uint8Array> | Iterable<Uint8Array | Blob>): Promise<void> {
+async function write(
+  where: string,
+  name: string,
+  parts: AsyncIterable<Uint8Array> | Iterable<Uint8Array | Blob>,
+): Promise<void> {
   const directory = await folder(where);
   const stream = await (await directory.getFileHandle(name, { create: true })).createWritable();
   try {

@@ -21,7 +21,12 @@ function Opened({ name, children }: { name: BookName; children: ReactNode }): Re
   if (error !== undefined) return <TroubleScreen error={error} book={book} />;
   if (!book) return null;
   return (
-    <ErrorBoundary onReset={() => book.cache.clear()} fallbackRender={(crash) => <TroubleScreen error={crash.error} book={book} onRetry={crash.resetErrorBoundary} />}>
+    <ErrorBoundary
+      onReset={() => book.cache.clear()}
+      fallbackRender={(crash) => (
+        <TroubleScreen error={crash.error} book={book} onRetry={crash.resetErrorBoundary} />
+      )}
+    >
       <BookContext value={book}>{children}</BookContext>
     </ErrorBoundary>
   );

@@ -48,7 +48,12 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
         <Hidden value={locked}>{entered && children}</Hidden>
       </View>
       {locked && (
-        <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => undefined} aria-label="PIN">
+        <Modal
+          statusBarTranslucent
+          navigationBarTranslucent
+          onRequestClose={() => undefined}
+          aria-label="PIN"
+        >
           <View style={[styles.fill, styles.page]}>
             <View style={[styles.fill, styles.column]}>
               <LockScreen />

@@ -29,8 +29,25 @@ export default function LockScreen(): ReactElement {
   }
   const time = `${Math.floor(wait / 60)}:${String(wait % 60).padStart(2, '0')}`;
   return (
-    <Screen bare title={t('appName')} footer={<Button kind="plain" label={t(kind === 'pin' ? 'pin.forgot' : 'pin.usePin')} onPress={switchKind} testID="forgot-pin" />}>
-      <PinPad key={kind} label={t(`pin.enter.${kind}`)} length={kind === 'pin' ? PIN_LENGTH : CODE_LENGTH} error={wait > 0 ? t('pin.wait', { time }) : wrong ? t('pin.wrong') : undefined} onFull={attempt} />
+    <Screen
+      bare
+      title={t('appName')}
+      footer={
+        <Button
+          kind="plain"
+          label={t(kind === 'pin' ? 'pin.forgot' : 'pin.usePin')}
+          onPress={switchKind}
+          testID="forgot-pin"
+        />
+      }
+    >
+      <PinPad
+        key={kind}
+        label={t(`pin.enter.${kind}`)}
+        length={kind === 'pin' ? PIN_LENGTH : CODE_LENGTH}
+        error={wait > 0 ? t('pin.wait', { time }) : wrong ? t('pin.wrong') : undefined}
+        onFull={attempt}
+      />
     </Screen>
   );
 }

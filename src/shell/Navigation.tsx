@@ -69,7 +69,11 @@ export function Navigation(): ReactElement {
             key={name}
             name={name}
             component={component}
-            options={{ presentation: 'card', animation: form ? 'slide_from_bottom' : 'default', gestureEnabled: !form }}
+            options={{
+              presentation: 'card',
+              animation: form ? 'slide_from_bottom' : 'default',
+              gestureEnabled: !form,
+            }}
           />
         ))}
       </Stack.Navigator>

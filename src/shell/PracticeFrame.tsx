@@ -27,17 +27,42 @@ export function PracticeFrame({ empty, children }: { empty: boolean; children: R
   }, [empty, fill]);
 
   async function startAfresh(): Promise<void> {
-    if (await confirm({ title: t('practice.afresh'), message: t('practice.afreshWhat'), label: t('practice.afresh') })) await fill();
+    if (
+      await confirm({
+        title: t('practice.afresh'),
+        message: t('practice.afreshWhat'),
+        label: t('practice.afresh'),
+      })
+    )
+      await fill();
   }
   return (
     <View style={styles.frame}>
-      <SafeAreaView role="banner" edges={['top', 'left', 'right']} style={styles.banner} testID="practice-banner">
+      <SafeAreaView
+        role="banner"
+        edges={['top', 'left', 'right']}
+        style={styles.banner}
+        testID="practice-banner"
+      >
         <Icon shape={PICTURES.graduationCap} colour="warning" />
         <Text type="label" colour="warning" maxFontSizeMultiplier={1.15} style={styles.frame}>
           {t('practice.title')}
         </Text>
-        <IconButton icon={RotateCcw} colour="warning" label={t('practice.afresh')} onPress={startAfresh} testID="practice-afresh" />
-        <Button small kind="plain" label={t('common.discard')} onPress={() => switchBook('book')} testID="leave-practice" style={styles.leave} />
+        <IconButton
+          icon={RotateCcw}
+          colour="warning"
+          label={t('practice.afresh')}
+          onPress={startAfresh}
+          testID="practice-afresh"
+        />
+        <Button
+          small
+          kind="plain"
+          label={t('common.discard')}
+          onPress={() => switchBook('book')}
+          testID="leave-practice"
+          style={styles.leave}
+        />
       </SafeAreaView>
       <SafeAreaProvider>{empty ? <Screen title={t('common.working')} /> : children}</SafeAreaProvider>
     </View>
@@ -46,6 +71,12 @@ export function PracticeFrame({ empty, children }: { empty: boolean; children: R
 
 const useStyles = themedStyles((colours) => ({
   frame: { flex: 1 },
-  banner: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingLeft: space.l, backgroundColor: colours.warningSoft },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingLeft: space.l,
+    backgroundColor: colours.warningSoft,
+  },
   leave: { minHeight: 48 },
 }));

@@ -25,6 +25,10 @@ export function ProfileGate(): ReactNode {
   }, [language]);
 
   if (profile === undefined) return null;
-  const app = profile && <ProfileContext value={profile}>{today < profile.startDate ? <WrongClock /> : <Navigation />}</ProfileContext>;
+  const app = profile && (
+    <ProfileContext value={profile}>
+      {today < profile.startDate ? <WrongClock /> : <Navigation />}
+    </ProfileContext>
+  );
   return practice ? <PracticeFrame empty={profile === null}>{app}</PracticeFrame> : (app ?? <Setup />);
 }

@@ -11,24 +11,47 @@ import { useBookName } from '@/widgets/bookName';
 import { notifyFailure } from '@/widgets/useAction';
 import { setAsideAndRestart } from './opening';
 
-function troubleOf(error: unknown, opened: boolean): 'otherTab' | 'newer' | 'damaged' | 'crash' | 'cannotOpen' {
+function troubleOf(
+  error: unknown,
+  opened: boolean,
+): 'otherTab' | 'newer' | 'damaged' | 'crash' | 'cannotOpen' {
   if (error instanceof Problem && error.code === 'otherTab') return 'otherTab';
   if (error instanceof Problem && error.code === 'newerDatabase') return 'newer';
   return isDamage(error) ? 'damaged' : opened ? 'crash' : 'cannotOpen';
 }
 
-export function TroubleScreen({ error, book, onRetry }: { error: unknown; book?: Book; onRetry?: () => void }): ReactElement {
+export function TroubleScreen({
+  error,
+  book,
+  onRetry,
+}: {
+  error: unknown;
+  book?: Book;
+  onRetry?: () => void;
+}): ReactElement {
   const { t } = useWords();
   const name = useBookName();
   const trouble = troubleOf(error, book !== undefined);
-  const exportBook = (opened: Book): Promise<unknown> => import('@/widgets/backups').then(({ exportBackup }) => exportBackup(opened)).catch(notifyFailure);
+  const exportBook = (opened: Book): Promise<unknown> =>
+    import('@/widgets/backups').then(({ exportBackup }) => exportBackup(opened)).catch(notifyFailure);
   const footer = (
     <>
-      {book && <Button kind="soft" label={t('backup.save')} onPress={() => exportBook(book)} testID="export-backup" />}
+      {book && (
+        <Button
+          kind="soft"
+          label={t('backup.save')}
+          onPress={() => exportBook(book)}
+          testID="export-backup"
+        />
+      )}
       {trouble === 'damaged' ? (
         <Button label={t('trouble.setAside')} onPress={() => setAsideAndRestart(name)} testID="set-aside" />
       ) : (
-        <Button label={t(onRetry ? 'trouble.backHome' : 'trouble.tryAgain')} onPress={() => (onRetry ?? restartApp)()} testID="try-again" />
+        <Button
+          label={t(onRetry ? 'trouble.backHome' : 'trouble.tryAgain')}
+          onPress={() => (onRetry ?? restartApp)()}
+          testID="try-again"
+        />
       )}
     </>
   );

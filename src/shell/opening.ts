@@ -24,8 +24,10 @@ let prepared: Promise<void> | undefined;
 const opened = new Map<BookName, Promise<Book>>();
 
 export function open(name: BookName): Promise<Book> {
-  const beforeMigration = async (book: Book): Promise<void> => (name === 'book' ? (await copies()).makeCopy(book, 'upgrade') : undefined);
-  const opening = opened.get(name) ?? (prepared ??= prepare()).then(() => openBook(name, { beforeMigration }));
+  const beforeMigration = async (book: Book): Promise<void> =>
+    name === 'book' ? (await copies()).makeCopy(book, 'upgrade') : undefined;
+  const opening =
+    opened.get(name) ?? (prepared ??= prepare()).then(() => openBook(name, { beforeMigration }));
   opened.set(name, opening);
   return opening;
 }
@@ -42,7 +44,10 @@ const CATCH_UP_MS = 45_000;
 /** Copies the book whenever the user leaves the app after changes. Gives the function that stops it. */
 export function keepCopying(book: Book): () => void {
   // A copy that fails, or that a new sale overtakes, is simply made the next time.
-  const copy = (): void => void copies().then(({ makeCopy }) => makeCopy(book, 'auto')).catch(() => undefined);
+  const copy = (): void =>
+    void copies()
+      .then(({ makeCopy }) => makeCopy(book, 'auto'))
+      .catch(() => undefined);
   const timer = setTimeout(copy, CATCH_UP_MS);
   const subscription = AppState.addEventListener('change', (state) => state === 'background' && copy());
   return () => {

@@ -10,7 +10,8 @@ import { neededByDeleted } from './write/undoLog';
 import type { Writer } from './write/writer';
 
 export async function saveAccount(writer: Writer, account: Draft<'accounts'>): Promise<void> {
-  if (account.openingDate && account.openingDate > writer.today) throw new Problem('startInFuture', 'openingDate');
+  if (account.openingDate && account.openingDate > writer.today)
+    throw new Problem('startInFuture', 'openingDate');
   await writer.put('accounts', [account]);
 }
 
@@ -20,21 +21,53 @@ export async function deleteAccount(writer: Writer, id: string): Promise<void> {
   const [[used] = []] = await writer.db.values<[number]>(
     sql`select exists (select 1 from entries where accountId = ${id}) or exists (select 1 from entries where toAccountId = ${id})`,
   );
-  if (used || opening !== 0 || preset !== null || (await neededByDeleted(writer, id))) throw new Problem('inUse');
+  if (used || opening !== 0 || preset !== null || (await neededByDeleted(writer, id)))
+    throw new Problem('inUse');
   await writer.remove('accounts', [id]);
 }
 
-async function moveEntries(writer: Writer, moved: readonly Entry[], fromId: string, toId: string): Promise<void> {
+async function moveEntries(
+  writer: Writer,
+  moved: readonly Entry[],
+  fromId: string,
+  toId: string,
+): Promise<void> {
   const swap = <Id extends string | null>(id: Id): Id | string => (id === fromId ? toId : id);
-  const swapped = moved.map((entry) => ({ ...entry, accountId: swap(entry.accountId), toAccountId: swap(entry.toAccountId) }));
-  await writer.remove('entries', swapped.flatMap((entry) => (entry.accountId === entry.toAccountId ? entry.id : [])));
-  await writer.put('entries', swapped.filter((entry) => entry.accountId !== entry.toAccountId));
+  const swapped = moved.map((entry) => ({
+    ...entry,
+    accountId: swap(entry.accountId),
+    toAccountId: swap(entry.toAccountId),
+  }));
+  await writer.remove(
+    'entries',
+    swapped.flatMap((entry) => (entry.accountId === entry.toAccountId ? entry.id : [])),
+  );
+  await writer.put(
+    'entries',
+    swapped.filter((entry) => entry.accountId !== entry.toAccountId),
+  );
 }
 
 /** Gives an unnamed debt or payment its person, with its basket, part payment and refunds. */
-export async function nameEntry(writer: Writer, entryId: string, fromId: string, toId: string): Promise<void> {
+export async function nameEntry(
+  writer: Writer,
+  entryId: string,
+  fromId: string,
+  toId: string,
+): Promise<void> {
   const group = await getEntryGroup(writer.db, entryId);
-  const refunds = await writer.db.select().from(entries).where(and(isOneOf(entries.refundOf, group.map(({ id }) => id)), eq(entries.accountId, fromId)));
+  const refunds = await writer.db
+    .select()
+    .from(entries)
+    .where(
+      and(
+        isOneOf(
+          entries.refundOf,
+          group.map(({ id }) => id),
+        ),
+        eq(entries.accountId, fromId),
+      ),
+    );
   await moveEntries(writer, [...group, ...refunds], fromId, toId);
 }
 
@@ -42,9 +75,20 @@ export async function nameEntry(writer: Writer, entryId: string, fromId: string,
 export async function mergePeople(writer: Writer, fromId: string, toId: string): Promise<void> {
   const [from, to] = [await writer.get('accounts', fromId), await writer.get('accounts', toId)];
   if (from.kind !== to.kind || fromId === toId) throw new Problem('sameAccount');
-  await moveEntries(writer, await writer.db.select().from(entries).where(or(eq(entries.accountId, fromId), eq(entries.toAccountId, fromId))), fromId, toId);
-  const [openingDate = null] = [from, to].flatMap((each) => (each.opening === 0 ? [] : (each.openingDate ?? writer.profile.startDate))).sort(compareDays);
+  await moveEntries(
+    writer,
+    await writer.db
+      .select()
+      .from(entries)
+      .where(or(eq(entries.accountId, fromId), eq(entries.toAccountId, fromId))),
+    fromId,
+    toId,
+  );
+  const [openingDate = null] = [from, to]
+    .flatMap((each) => (each.opening === 0 ? [] : (each.openingDate ?? writer.profile.startDate)))
+    .sort(compareDays);
   await writer.update('accounts', toId, { opening: from.opening + to.opening, openingDate });
-  if (await neededByDeleted(writer, fromId)) await writer.update('accounts', fromId, { opening: 0, archived: true });
+  if (await neededByDeleted(writer, fromId))
+    await writer.update('accounts', fromId, { opening: 0, archived: true });
   else await writer.remove('accounts', [fromId]);
 }

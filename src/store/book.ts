@@ -37,7 +37,9 @@ async function inTransaction<Result>(connection: Connection, work: () => Promise
 }
 
 export function isDamage(error: unknown): boolean {
-  return error instanceof Error && /malformed|not a database/i.test(`${error.message} ${String(error.cause)}`);
+  return (
+    error instanceof Error && /malformed|not a database/i.test(`${error.message} ${String(error.cause)}`)
+  );
 }
 
 interface Opening {
@@ -46,7 +48,10 @@ interface Opening {
   migrations?: readonly Migration[];
 }
 
-export async function openBook(name: string, { beforeMigration, migrations = MIGRATIONS }: Opening = {}): Promise<Book> {
+export async function openBook(
+  name: string,
+  { beforeMigration, migrations = MIGRATIONS }: Opening = {},
+): Promise<Book> {
   const connection = await connect(`${name}.db`);
   const book = bookOn(name, connection);
   try {

@@ -42,20 +42,32 @@ export async function presetCategoryId(writer: Writer, category: PresetCategory)
 
 export async function orderCategories(writer: Writer, ids: readonly string[]): Promise<void> {
   const found = await writer.find('categories', ids);
-  await writer.put('categories', found.map((category) => ({ ...category, order: ids.indexOf(category.id) })));
+  await writer.put(
+    'categories',
+    found.map((category) => ({ ...category, order: ids.indexOf(category.id) })),
+  );
 }
 
 /** Its entries keep it. A type always keeps one category, or nothing of that type could be saved. */
 export async function archiveCategory(writer: Writer, id: string, archived: boolean): Promise<void> {
   await writer.update('categories', id, { archived });
   const { type } = await writer.get('categories', id);
-  const usable = await writer.db.select().from(categories).where(and(eq(categories.type, type), eq(categories.archived, false))).get();
+  const usable = await writer.db
+    .select()
+    .from(categories)
+    .where(and(eq(categories.type, type), eq(categories.archived, false)))
+    .get();
   if (!usable) throw new Problem('lastCategory');
 }
 
 /** The category that a form would start with. */
 export async function firstCategoryId(writer: Writer, type: TransactionType): Promise<string> {
-  const first = await writer.db.select().from(categories).where(eq(categories.type, type)).orderBy(asc(categories.archived), asc(categories.order)).get();
+  const first = await writer.db
+    .select()
+    .from(categories)
+    .where(eq(categories.type, type))
+    .orderBy(asc(categories.archived), asc(categories.order))
+    .get();
   if (!first) throw new Problem('noCategory');
   return first.id;
 }

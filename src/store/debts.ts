@@ -21,7 +21,9 @@ const PAGE = 20;
  */
 async function withAges(db: Db, people: readonly AccountWithBalance[]): Promise<Debt[]> {
   const raises = sql`(iif(entry.type in ('sale', 'otherIncome'), 1, -1) = sign)`;
-  const before = (side: ReturnType<typeof sql>): ReturnType<typeof sql> => sql`(select entry.seq from entries entry where ${side}
+  const before = (
+    side: ReturnType<typeof sql>,
+  ): ReturnType<typeof sql> => sql`(select entry.seq from entries entry where ${side}
     and (entry.date, entry.seq) < (walk.date, walk.seq) order by entry.date desc, entry.seq desc limit 1)`;
   const found = await db.values<[string, Day]>(sql`with recursive walk (id, sign, owed, date, seq) as (
       select value->>0, sign(value->>1), abs(value->>1), '9999', 0 from ${each(people.map(({ id, balance }) => [id, balance]))}
@@ -33,7 +35,10 @@ async function withAges(db: Db, people: readonly AccountWithBalance[]): Promise<
     select id, date from walk where owed <= 0 and seq > 0`);
   const since = new Map(found);
   const startDate = (await getProfile(db))?.startDate ?? null;
-  return people.map((person) => ({ ...person, since: person.balance === 0 ? null : (since.get(person.id) ?? person.openingDate ?? startDate) }));
+  return people.map((person) => ({
+    ...person,
+    since: person.balance === 0 ? null : (since.get(person.id) ?? person.openingDate ?? startDate),
+  }));
 }
 
 export async function getDebt(db: Db, id: string): Promise<Debt | null> {
@@ -49,9 +54,17 @@ export interface DebtFilter {
 type DebtCursor = [order: string | number, id: string];
 
 /** The largest debt first. A search finds anyone, settled or archived. */
-export async function debtPage(db: Db, { side, search, everyone }: DebtFilter, after: DebtCursor | null): Promise<{ rows: Debt[]; next: DebtCursor | null }> {
+export async function debtPage(
+  db: Db,
+  { side, search, everyone }: DebtFilter,
+  after: DebtCursor | null,
+): Promise<{ rows: Debt[]; next: DebtCursor | null }> {
   const [beyond, order] = side === 'owedToMe' ? [sql`<`, sql`desc`] : [sql`>`, sql`asc`];
-  const ofKind = (kind: string): ReturnType<typeof sql> => sql`select * from (select balance, accountId from balances where kind = ${kind} and 0 ${beyond} balance
+  const ofKind = (
+    kind: string,
+  ): ReturnType<
+    typeof sql
+  > => sql`select * from (select balance, accountId from balances where kind = ${kind} and 0 ${beyond} balance
     ${after ? sql`and (balance, accountId) ${beyond} (${after[0]}, ${after[1]})` : sql``} order by balance ${order}, accountId ${order} limit ${PAGE})`;
   const places = await db.values<DebtCursor>(
     everyone || search.trim() !== ''
@@ -60,7 +73,9 @@ export async function debtPage(db: Db, { side, search, everyone }: DebtFilter, a
       : sql`${ofKind('customer')} union all ${ofKind('supplier')} order by 1 ${order}, 2 ${order} limit ${PAGE}`,
   );
   const ids = places.map(([, id]) => id);
-  const people = (await accountsWhere(db, isOneOf(accounts.id, ids))).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  const people = (await accountsWhere(db, isOneOf(accounts.id, ids))).sort(
+    (a, b) => ids.indexOf(a.id) - ids.indexOf(b.id),
+  );
   return { rows: await withAges(db, people), next: places[PAGE - 1] ?? null };
 }
 
@@ -78,9 +93,16 @@ export async function balanceOn(db: Db, accountId: string, day: Day): Promise<Th
 }
 
 /** An account's entries, the newest first, each with the balance after it. */
-export async function statementPage(db: Db, filter: { accountId: string; range?: DayRange }, after: StatementCursor | null, size?: number): Promise<{ rows: StatementLine[]; next: StatementCursor | null }> {
+export async function statementPage(
+  db: Db,
+  filter: { accountId: string; range?: DayRange },
+  after: StatementCursor | null,
+  size?: number,
+): Promise<{ rows: StatementLine[]; next: StatementCursor | null }> {
   const { accountId, range } = filter;
-  let balance = after?.balance ?? (range ? await balanceOn(db, accountId, range.to) : ((await getAccount(db, accountId))?.balance ?? 0));
+  let balance =
+    after?.balance ??
+    (range ? await balanceOn(db, accountId, range.to) : ((await getAccount(db, accountId))?.balance ?? 0));
   const page = await entryPage(db, filter, after, size);
   const rows = page.rows.map((entry) => {
     const line = { ...entry, change: changeInBalance(entry, accountId), balance };

@@ -82,7 +82,15 @@ function inFlow(key: string): SQL {
   return sql`entries.type = 'transfer' and ${ofKind(account, from)} and ${ofKind(sql`entries.toAccountId`, to)}`;
 }
 
-export function matches({ range, types, categoryId, itemId, accountId, flows, weekdayOf }: EntryFilter): SQL | undefined {
+export function matches({
+  range,
+  types,
+  categoryId,
+  itemId,
+  accountId,
+  flows,
+  weekdayOf,
+}: EntryFilter): SQL | undefined {
   return and(
     range && between(entries.date, range.from, range.to),
     types && isOneOf(entries.type, types),

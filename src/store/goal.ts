@@ -8,7 +8,10 @@ import { accounts, balances, forecasts } from './schema';
 
 /** The loans with a schedule that are not yet paid off. */
 export function openLoans(db: Db): Promise<AccountWithBalance[]> {
-  return accountsWhere(db, and(eq(accounts.kind, 'loan'), isNotNull(accounts.terms), lt(balances.balance, 0)));
+  return accountsWhere(
+    db,
+    and(eq(accounts.kind, 'loan'), isNotNull(accounts.terms), lt(balances.balance, 0)),
+  );
 }
 
 export interface Goal {
@@ -20,10 +23,18 @@ export interface Goal {
 
 /** What Home shows of the plan: this month's goal, and the loan payment that is due first. */
 export async function goalOf(db: Db, today: Day): Promise<Goal> {
-  const forecast = await db.select({ income: forecasts.expectedIncome }).from(forecasts).where(eq(forecasts.month, monthOf(today))).get();
+  const forecast = await db
+    .select({ income: forecasts.expectedIncome })
+    .from(forecasts)
+    .where(eq(forecasts.month, monthOf(today)))
+    .get();
   const payments = (await openLoans(db)).flatMap(({ id, name, terms, balance }) => {
     const next = terms && nextInstalment(terms, -balance);
     return next ? { ...next, loanId: id, name } : [];
   });
-  return { expectedIncome: forecast?.income, monthlyPayments: sum(payments.map(({ principal, interest }) => principal + interest)), payment: payments.sort((a, b) => compareDays(a.date, b.date))[0] };
+  return {
+    expectedIncome: forecast?.income,
+    monthlyPayments: sum(payments.map(({ principal, interest }) => principal + interest)),
+    payment: payments.sort((a, b) => compareDays(a.date, b.date))[0],
+  };
 }

@@ -15,14 +15,20 @@ const PAGE = 60;
 export const SHELF_VIEWS = ['all', 'low', 'asset', 'archived'] as const;
 export type ShelfView = (typeof SHELF_VIEWS)[number];
 
-export async function itemPage(db: Db, { view, search }: { view: ShelfView; search: string }, after: string | null): Promise<{ rows: ItemOnShelf[]; next: string | null }> {
+export async function itemPage(
+  db: Db,
+  { view, search }: { view: ShelfView; search: string },
+  after: string | null,
+): Promise<{ rows: ItemOnShelf[]; next: string | null }> {
   const rows = await itemsWhere(
     db,
     and(
       eq(items.archived, view === 'archived'),
       { all: undefined, archived: undefined, low: IS_LOW, asset: eq(items.kind, 'asset') }[view],
       hasWords(items.search, search),
-      after === null ? undefined : sql`(${items.search}, ${items.id}) > (select search, id from items last where last.id = ${after})`,
+      after === null
+        ? undefined
+        : sql`(${items.search}, ${items.id}) > (select search, id from items last where last.id = ${after})`,
     ),
     PAGE,
   );
@@ -30,10 +36,19 @@ export async function itemPage(db: Db, { view, search }: { view: ShelfView; sear
 }
 
 /** Archived things keep their value. */
-export async function inventoryValue(db: Db, today: Day): Promise<{ stock: Thousandths; equipment: Thousandths; items: number }> {
-  const [[stock = 0, count = 0] = []] = await db.values<number[]>(sql`select coalesce(sum(value), 0), count(*) from shelves`);
+export async function inventoryValue(
+  db: Db,
+  today: Day,
+): Promise<{ stock: Thousandths; equipment: Thousandths; items: number }> {
+  const [[stock = 0, count = 0] = []] = await db.values<number[]>(
+    sql`select coalesce(sum(value), 0), count(*) from shelves`,
+  );
   const assets = await itemsWhere(db, eq(items.kind, 'asset'));
-  return { stock, items: count, equipment: sum(assets.map((asset) => equipmentValue(asset, asset.quantity, today))) };
+  return {
+    stock,
+    items: count,
+    equipment: sum(assets.map((asset) => equipmentValue(asset, asset.quantity, today))),
+  };
 }
 
 export type HistoryLine = Pick<Movement, 'seq' | 'step' | 'date' | 'kind' | 'delta' | 'quantity'> & {
@@ -43,14 +58,33 @@ export type HistoryLine = Pick<Movement, 'seq' | 'step' | 'date' | 'kind' | 'del
 type Place = Pick<Movement, 'date' | 'seq' | 'step'>;
 
 /** An item's movements in date order, the newest first. */
-export async function itemHistory(db: Db, itemId: string, after: Place | null): Promise<{ rows: HistoryLine[]; next: Place | null }> {
+export async function itemHistory(
+  db: Db,
+  itemId: string,
+  after: Place | null,
+): Promise<{ rows: HistoryLine[]; next: Place | null }> {
   const { seq, step, date, kind, delta, quantity } = movements;
   const rows = await db
-    .select({ seq, step, date, kind, delta, quantity, entry: { id: entries.id, origin: entries.origin }, event: stockEvents })
+    .select({
+      seq,
+      step,
+      date,
+      kind,
+      delta,
+      quantity,
+      entry: { id: entries.id, origin: entries.origin },
+      event: stockEvents,
+    })
     .from(movements)
     .leftJoin(entries, eq(entries.seq, seq))
     .leftJoin(stockEvents, eq(stockEvents.seq, seq))
-    .where(and(eq(movements.itemId, itemId), ne(kind, 'realCost'), after ? sql`(${date}, ${seq}, ${step}) < (${after.date}, ${after.seq}, ${after.step})` : undefined))
+    .where(
+      and(
+        eq(movements.itemId, itemId),
+        ne(kind, 'realCost'),
+        after ? sql`(${date}, ${seq}, ${step}) < (${after.date}, ${after.seq}, ${after.step})` : undefined,
+      ),
+    )
     .orderBy(desc(date), desc(seq), desc(step))
     .limit(PAGE);
   const last = rows[PAGE - 1];
@@ -59,9 +93,14 @@ export async function itemHistory(db: Db, itemId: string, after: Place | null): 
 
 /** What is low or about to run out, the most urgent first. */
 export async function shoppingList(db: Db, today: Day): Promise<(ItemOnShelf & Need)[]> {
-  const days = Math.max(1, Math.min(RATE_DAYS, daysBetween((await getProfile(db))?.startDate ?? today, today) + 1));
+  const days = Math.max(
+    1,
+    Math.min(RATE_DAYS, daysBetween((await getProfile(db))?.startDate ?? today, today) + 1),
+  );
   const used = new Map(
-    await db.values<[string, number]>(sql`select item.id, -sum(delta) from items item cross join movements indexed by movementsByDate
+    await db.values<
+      [string, number]
+    >(sql`select item.id, -sum(delta) from items item cross join movements indexed by movementsByDate
       on itemId = item.id and date > ${addDays(today, -days)} where movements.kind in ('sale', 'use') group by item.id`),
   );
   const stock = await itemsWhere(db, and(eq(items.kind, 'stock'), eq(items.archived, false)));
@@ -76,8 +115,16 @@ export async function shoppingList(db: Db, today: Day): Promise<(ItemOnShelf & N
 export async function equipmentHistories(db: Db): Promise<EquipmentHistory[]> {
   const histories: EquipmentHistory[] = [];
   for (const asset of await db.select().from(items).where(eq(items.kind, 'asset'))) {
-    const moves = await db.select({ date: movements.date, delta: movements.delta }).from(movements).where(and(eq(movements.itemId, asset.id), ne(movements.delta, 0))).orderBy(movements.date, movements.seq, movements.step);
-    const purchases = await db.select({ date: entries.date, amount: entries.amount }).from(entries).where(and(eq(entries.itemId, asset.id), eq(entries.type, 'purchase'))).orderBy(sql`+${entries.date}`, entries.seq);
+    const moves = await db
+      .select({ date: movements.date, delta: movements.delta })
+      .from(movements)
+      .where(and(eq(movements.itemId, asset.id), ne(movements.delta, 0)))
+      .orderBy(movements.date, movements.seq, movements.step);
+    const purchases = await db
+      .select({ date: entries.date, amount: entries.amount })
+      .from(entries)
+      .where(and(eq(entries.itemId, asset.id), eq(entries.type, 'purchase')))
+      .orderBy(sql`+${entries.date}`, entries.seq);
     histories.push({ ...asset, moves, purchases });
   }
   return histories;

@@ -23,12 +23,18 @@ const figures = z.object({ quantity: zeroOrMore });
 
 /** Equipment comes into the books on the day it was bought, or on the start date if that was earlier. */
 function firstDay({ kind, purchaseDate }: Item, writer: Writer): Day {
-  if (purchaseDate !== null && purchaseDate > writer.today) throw new Problem('startInFuture', 'purchaseDate');
+  if (purchaseDate !== null && purchaseDate > writer.today)
+    throw new Problem('startInFuture', 'purchaseDate');
   const day = (kind === 'asset' && purchaseDate) || writer.today;
   return day < writer.profile.startDate ? writer.profile.startDate : day;
 }
 
-export async function addItem(writer: Writer, draft: Draft<'items'>, quantity: Thousandths, arrival: Arrival = { had: true }): Promise<void> {
+export async function addItem(
+  writer: Writer,
+  draft: Draft<'items'>,
+  quantity: Thousandths,
+  arrival: Arrival = { had: true },
+): Promise<void> {
   await writer.put('items', [draft]);
   check(figures, { quantity });
   const item = await writer.get('items', draft.id);
@@ -36,28 +42,62 @@ export async function addItem(writer: Writer, draft: Draft<'items'>, quantity: T
   const date = firstDay(item, writer);
   if (kind === 'service' || (quantity === 0 && 'had' in arrival)) return;
   if (quantity === 0) throw new Problem('aboveZero', 'quantity');
-  if (kind === 'asset' || 'had' in arrival) await writer.put('stockEvents', [{ id: `${itemId}-opening`, kind: 'opening', itemId, date, quantity }]);
-  if ('entryId' in arrival) await writer.update('entries', arrival.entryId, { itemId, quantity, unitPrice: null });
+  if (kind === 'asset' || 'had' in arrival)
+    await writer.put('stockEvents', [{ id: `${itemId}-opening`, kind: 'opening', itemId, date, quantity }]);
+  if ('entryId' in arrival)
+    await writer.update('entries', arrival.entryId, { itemId, quantity, unitPrice: null });
   if (!('walletId' in arrival)) return;
 
   const amount = amountFor(quantity, item.unitCost, writer.digits);
   if (amount === 0) throw new Problem('aboveZero', 'unitCost');
-  if (kind === 'asset' && (item.purchaseDate ?? date) < date) throw new Problem('beforeStart', 'purchaseDate', { day: date });
-  const categoryId = await (arrival.category ? presetCategoryId(writer, arrival.category) : firstCategoryId(writer, 'purchase'));
-  await writer.put('entries', [{ id: `${itemId}-bought`, type: 'purchase', date, amount, accountId: arrival.walletId, categoryId, itemId, quantity, unitPrice: item.unitCost }]);
+  if (kind === 'asset' && (item.purchaseDate ?? date) < date)
+    throw new Problem('beforeStart', 'purchaseDate', { day: date });
+  const categoryId = await (arrival.category
+    ? presetCategoryId(writer, arrival.category)
+    : firstCategoryId(writer, 'purchase'));
+  await writer.put('entries', [
+    {
+      id: `${itemId}-bought`,
+      type: 'purchase',
+      date,
+      amount,
+      accountId: arrival.walletId,
+      categoryId,
+      itemId,
+      quantity,
+      unitPrice: item.unitCost,
+    },
+  ]);
 }
 
 /** While nothing has been bought or made, a new cost corrects the opening cost. After that it holds from now on. */
 async function changeCost(writer: Writer, { id: itemId, kind }: Item, unitCost: Thousandths): Promise<void> {
-  const came = await writer.db.select().from(movements).where(and(eq(movements.itemId, itemId), inArray(movements.kind, ['purchase', 'make']))).limit(1);
-  if (kind === 'stock' && came.length > 0) return writer.put('stockEvents', [{ id: newId(), kind: 'cost', itemId, date: writer.today, quantity: 0, unitCost }]);
-  const earlier = await writer.db.select().from(stockEvents).where(and(eq(stockEvents.itemId, itemId), eq(stockEvents.kind, 'cost')));
-  await writer.remove('stockEvents', earlier.map(({ id }) => id));
+  const came = await writer.db
+    .select()
+    .from(movements)
+    .where(and(eq(movements.itemId, itemId), inArray(movements.kind, ['purchase', 'make'])))
+    .limit(1);
+  if (kind === 'stock' && came.length > 0)
+    return writer.put('stockEvents', [
+      { id: newId(), kind: 'cost', itemId, date: writer.today, quantity: 0, unitCost },
+    ]);
+  const earlier = await writer.db
+    .select()
+    .from(stockEvents)
+    .where(and(eq(stockEvents.itemId, itemId), eq(stockEvents.kind, 'cost')));
+  await writer.remove(
+    'stockEvents',
+    earlier.map(({ id }) => id),
+  );
   await writer.update('items', itemId, { unitCost });
 }
 
 /** A cost or quantity that is as the shelf has it changes nothing. A new quantity of stock is a count. */
-export async function editItem(writer: Writer, { unitCost = 0, ...fields }: Draft<'items'>, quantity: Thousandths): Promise<void> {
+export async function editItem(
+  writer: Writer,
+  { unitCost = 0, ...fields }: Draft<'items'>,
+  quantity: Thousandths,
+): Promise<void> {
   const before = await getItem(writer.db, fields.id);
   if (!before) throw new Problem('gone');
   await writer.update('items', before.id, fields);
@@ -67,14 +107,25 @@ export async function editItem(writer: Writer, { unitCost = 0, ...fields }: Draf
   const item = await writer.get('items', before.id);
   const date = firstDay(item, writer);
   if (item.kind === 'asset' && item.purchaseDate !== before.purchaseDate) {
-    const openings = await writer.db.select().from(stockEvents).where(and(eq(stockEvents.itemId, item.id), eq(stockEvents.kind, 'opening')));
-    await writer.put('stockEvents', openings.map((opening) => ({ ...opening, date })));
+    const openings = await writer.db
+      .select()
+      .from(stockEvents)
+      .where(and(eq(stockEvents.itemId, item.id), eq(stockEvents.kind, 'opening')));
+    await writer.put(
+      'stockEvents',
+      openings.map((opening) => ({ ...opening, date })),
+    );
   }
-  if (quantity !== before.quantity) await writer.put('stockEvents', [{ id: newId(), kind: 'count', itemId: item.id, date: writer.today, quantity }]);
+  if (quantity !== before.quantity)
+    await writer.put('stockEvents', [
+      { id: newId(), kind: 'count', itemId: item.id, date: writer.today, quantity },
+    ]);
 }
 
 export async function deleteItem(writer: Writer, id: string): Promise<void> {
-  const [[used] = []] = await writer.db.values<[number]>(sql`select exists (select 1 from movements where itemId = ${id})
+  const [[used] = []] = await writer.db.values<
+    [number]
+  >(sql`select exists (select 1 from movements where itemId = ${id})
     or exists (select 1 from entries where itemId = ${id}) or exists (select 1 from stockEvents where itemId = ${id})
     or exists (select 1 from items, json_each(items.recipe, '$.inputs') input where input.value->>'itemId' = ${id})`);
   if (used || (await neededByDeleted(writer, id))) throw new Problem('inUse');
@@ -93,14 +144,34 @@ export interface Disposal {
 }
 
 /** Selling equipment is other income. Sold or scrapped, its remaining value goes. */
-export async function disposeOf(writer: Writer, { id, itemId, date, quantity, amount, accountId, category }: Disposal): Promise<void> {
+export async function disposeOf(
+  writer: Writer,
+  { id, itemId, date, quantity, amount, accountId, category }: Disposal,
+): Promise<void> {
   const eventId = (await getDisposal(writer.db, id))?.id ?? `${id}-gone`;
   await writer.put('stockEvents', [{ id: eventId, kind: 'dispose', itemId, date, quantity, groupId: id }]);
   const [[had = 0] = []] = await writer.db.values<[number]>(sql`select coalesce(sum(delta), 0) from movements
     where itemId = ${itemId} and (date <= ${date} or delta < 0) and seq <> (select seq from stockEvents where id = ${eventId})`);
   if (quantity > had) throw new Problem('moreThanHad', 'quantity');
   const sold = amount !== null && amount !== 0;
-  await saveGroup(writer, id, sold ? [{ id, type: 'otherIncome', origin: 'disposal', date, amount, accountId, itemId, categoryId: await presetCategoryId(writer, category) }] : []);
+  await saveGroup(
+    writer,
+    id,
+    sold
+      ? [
+          {
+            id,
+            type: 'otherIncome',
+            origin: 'disposal',
+            date,
+            amount,
+            accountId,
+            itemId,
+            categoryId: await presetCategoryId(writer, category),
+          },
+        ]
+      : [],
+  );
 }
 
 export async function getDisposal(db: Db, groupId: string): Promise<typeof stockEvents.$inferSelect | null> {
@@ -114,7 +185,13 @@ export function loosePurchases(db: Db): Promise<Entry[]> {
   return db
     .select()
     .from(entries)
-    .where(and(sql`seq > (select lastSeq from state) - ${LOOK_BACK}`, eq(entries.type, 'purchase'), isNull(entries.itemId)))
+    .where(
+      and(
+        sql`seq > (select lastSeq from state) - ${LOOK_BACK}`,
+        eq(entries.type, 'purchase'),
+        isNull(entries.itemId),
+      ),
+    )
     .orderBy(desc(entries.seq))
     .limit(30);
 }

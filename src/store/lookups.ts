@@ -72,7 +72,14 @@ export const IS_LOW: SQL = sql`(${items.kind} = 'stock' and not ${items.archived
 
 const { quantity, value, costValue, costQuantity } = shelves;
 /** For a query that joins items to their shelves. */
-export const ITEM_ON_SHELF = { ...getTableColumns(items), quantity, value, costValue, costQuantity, low: sql`coalesce(${IS_LOW}, 0)`.mapWith(Boolean) };
+export const ITEM_ON_SHELF = {
+  ...getTableColumns(items),
+  quantity,
+  value,
+  costValue,
+  costQuantity,
+  low: sql`coalesce(${IS_LOW}, 0)`.mapWith(Boolean),
+};
 
 export function itemsWhere(db: Db, condition: SQL | undefined, limit = -1): Promise<ItemOnShelf[]> {
   return db

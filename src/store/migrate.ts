@@ -5,7 +5,9 @@ import firstMigration from './schema/migration.generated.json';
 export type Migration = readonly string[];
 
 /** A database at version N has had the first N of these. A released migration never changes. */
-export const MIGRATIONS: readonly Migration[] = [[...firstMigration, 'INSERT INTO state VALUES (1, 0, 0, 0)']];
+export const MIGRATIONS: readonly Migration[] = [
+  [...firstMigration, 'INSERT INTO state VALUES (1, 0, 0, 0)'],
+];
 
 /** 0 for a new file. One from a newer version is refused before anything is written to it. */
 export async function versionOf(connection: Connection, migrations: readonly Migration[]): Promise<number> {

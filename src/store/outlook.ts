@@ -14,9 +14,17 @@ import { totalsOver } from './totals';
 export async function cashOutlook(db: Db, today: Day): Promise<Omit<CashOutlook, 'ownerPay'>> {
   const { cash, month: result } = await homeFigures(db, today);
   const instalments = (await openLoans(db)).flatMap(({ terms, balance }) =>
-    (terms ? scheduleOf(terms) : []).filter(({ left }) => left < -balance).map((due) => ({ ...due, principal: Math.min(due.principal, -balance - due.left) })),
+    (terms ? scheduleOf(terms) : [])
+      .filter(({ left }) => left < -balance)
+      .map((due) => ({ ...due, principal: Math.min(due.principal, -balance - due.left) })),
   );
-  return { cash, today, result, instalments, takenHome: riseOf(await totalsOver(db, 'flow', monthRange(monthOf(today))), 'owner') };
+  return {
+    cash,
+    today,
+    result,
+    instalments,
+    takenHome: riseOf(await totalsOver(db, 'flow', monthRange(monthOf(today))), 'owner'),
+  };
 }
 
 const RECENT_MONTHS = 3;
@@ -33,13 +41,19 @@ export interface RecentMonth extends Base {
 export async function recentMonth(db: Db, today: Day, digits: number): Promise<RecentMonth | null> {
   const startDate = (await getProfile(db))?.startDate ?? today;
   const first = addMonths(monthOf(startDate), startDate.slice(8) > LATEST_START ? 1 : 0);
-  const months = Array.from({ length: RECENT_MONTHS }, (_, place) => addMonths(monthOf(today), place - RECENT_MONTHS)).filter((month) => month >= first);
+  const months = Array.from({ length: RECENT_MONTHS }, (_, place) =>
+    addMonths(monthOf(today), place - RECENT_MONTHS),
+  ).filter((month) => month >= first);
   const range = { from: `${months[0]}-01`, to: monthRange(addMonths(monthOf(today), -1)).to };
   const all = months.length > 0 ? await earningsOver(db, range) : null;
   if (!all || all.income === 0) return null;
-  const purchases = (await totalsOver(db, 'flow', range)).reduce((total, { key, amount }) => total + (flowEnds(key)[1] === 'purchase' ? amount : 0), 0);
+  const purchases = (await totalsOver(db, 'flow', range)).reduce(
+    (total, { key, amount }) => total + (flowEnds(key)[1] === 'purchase' ? amount : 0),
+    0,
+  );
   // Until the shelf is counted Earned is too high, and Profit is the safer figure.
-  const earned = (await unnamedSales(db, range, all)) === 'count' ? all.profit + all.intoEquipment : all.earned;
+  const earned =
+    (await unnamedSales(db, range, all)) === 'count' ? all.profit + all.intoEquipment : all.earned;
   const average = (amount: Thousandths): Thousandths => share(amount, 1, months.length, digits);
   return {
     months: months.length,

@@ -59,9 +59,15 @@ export async function getOpeningCash(db: Db): Promise<Thousandths> {
 }
 
 /** A new opening cash changes the first wallet's opening, by the difference. */
-export async function saveBusiness(writer: Writer, fields: Partial<Draft<'profiles'>>, openingCash: Thousandths): Promise<void> {
+export async function saveBusiness(
+  writer: Writer,
+  fields: Partial<Draft<'profiles'>>,
+  openingCash: Thousandths,
+): Promise<void> {
   await writer.update('profiles', writer.profile.id, fields);
   checkStart(writer, openingCash);
   const { opening } = await writer.get('accounts', BUILT_IN.wallet);
-  await writer.update('accounts', BUILT_IN.wallet, { opening: opening + openingCash - (await getOpeningCash(writer.db)) });
+  await writer.update('accounts', BUILT_IN.wallet, {
+    opening: opening + openingCash - (await getOpeningCash(writer.db)),
+  });
 }

@@ -61,7 +61,10 @@ export async function resultOver(db: Db, range: DayRange): Promise<Result> {
 }
 
 /** Income, outflow and profit for each of these months, which are in order. */
-export async function monthlyResults(db: Db, months: readonly Month[]): Promise<(Result & { month: Month })[]> {
+export async function monthlyResults(
+  db: Db,
+  months: readonly Month[],
+): Promise<(Result & { month: Month })[]> {
   const [first, last] = [months[0], months[months.length - 1]];
   const flows = first && last ? await totalsBy(db, 'flow', 'month', { from: first, to: last }) : [];
   return months.map((month) => ({ month, ...resultOf(flows.filter(({ period }) => period === month)) }));

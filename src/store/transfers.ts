@@ -29,7 +29,11 @@ export interface Transfer {
 const figures = z.object({ cost: zeroOrMore });
 
 /** What a customer was let off and has not paid since, apart from these entries. */
-export async function writtenOffFor(db: Db, accountId: string, except: readonly Entry[] = []): Promise<Thousandths> {
+export async function writtenOffFor(
+  db: Db,
+  accountId: string,
+  except: readonly Entry[] = [],
+): Promise<Thousandths> {
   const off = BUILT_IN.writtenOff;
   const [[total = 0] = []] = await db.values<[number]>(sql`select
     (select coalesce(sum(amount), 0) from entries where toAccountId = ${off} and +accountId = ${accountId})
@@ -37,22 +41,47 @@ export async function writtenOffFor(db: Db, accountId: string, except: readonly 
   return total - sum(except.map((entry) => changeInBalance(entry, off)));
 }
 
-export async function recordTransfer(writer: Writer, { cost, closing, ...transfer }: Transfer): Promise<void> {
+export async function recordTransfer(
+  writer: Writer,
+  { cost, closing, ...transfer }: Transfer,
+): Promise<void> {
   const { id, date, amount, accountId, toAccountId } = transfer;
   check(figures, { cost: cost?.amount ?? 0 });
   const earlier = await getEntryGroup(writer.db, id);
   const from = await getAccount(writer.db, accountId);
-  const beyond = amount - ((from?.balance ?? 0) - sum(earlier.map((entry) => changeInBalance(entry, accountId))));
+  const beyond =
+    amount - ((from?.balance ?? 0) - sum(earlier.map((entry) => changeInBalance(entry, accountId))));
   const drafts: Draft<'entries'>[] = [{ ...transfer, type: 'transfer', origin: 'transfer' }];
-  const also = (part: string, fields: Omit<Draft<'entries'>, 'id' | 'date'>): unknown => drafts.push({ id: `${id}-${part}`, date, origin: 'transfer', ...fields });
+  const also = (part: string, fields: Omit<Draft<'entries'>, 'id' | 'date'>): unknown =>
+    drafts.push({ id: `${id}-${part}`, date, origin: 'transfer', ...fields });
 
-  if (cost?.amount) also('cost', { type: 'expense', amount: cost.amount, accountId, categoryId: await presetCategoryId(writer, cost.category) });
+  if (cost?.amount)
+    also('cost', {
+      type: 'expense',
+      amount: cost.amount,
+      accountId,
+      categoryId: await presetCategoryId(writer, cost.category),
+    });
   if (from?.kind === 'customer' && toAccountId !== BUILT_IN.writtenOff && beyond > 0) {
     const regained = Math.min(amount, beyond, await writtenOffFor(writer.db, accountId, earlier));
-    if (regained > 0) also('rest', { type: 'transfer', amount: regained, accountId: BUILT_IN.writtenOff, toAccountId: accountId });
+    if (regained > 0)
+      also('rest', {
+        type: 'transfer',
+        amount: regained,
+        accountId: BUILT_IN.writtenOff,
+        toAccountId: accountId,
+      });
   }
-  if (closing && beyond > 0) also('rest', { type: 'otherIncome', amount: beyond, accountId, categoryId: await presetCategoryId(writer, closing) });
-  if (closing && beyond < 0) also('rest', { type: 'transfer', amount: -beyond, accountId, toAccountId: BUILT_IN.writtenOff });
+  if (closing && beyond > 0)
+    also('rest', {
+      type: 'otherIncome',
+      amount: beyond,
+      accountId,
+      categoryId: await presetCategoryId(writer, closing),
+    });
+  if (closing && beyond < 0)
+    also('rest', { type: 'transfer', amount: -beyond, accountId, toAccountId: BUILT_IN.writtenOff });
   await saveGroup(writer, earlier[0]?.groupId ?? id, drafts);
-  if (from?.kind === 'savings' && (closing || earlier.length > 0)) await writer.update('accounts', accountId, { archived: closing !== undefined });
+  if (from?.kind === 'savings' && (closing || earlier.length > 0))
+    await writer.update('accounts', accountId, { archived: closing !== undefined });
 }

@@ -10,7 +10,16 @@ import { useColours } from './theme';
 export function BarShape({ bar, scale }: { bar: Omit<Bar, 'label'>; scale: Scale }): ReactElement {
   const colours = useColours();
   return (
-    <View aria-hidden style={{ height: 10, marginVertical: 2, borderRadius: 3, overflow: 'hidden', backgroundColor: colours.sunken }}>
+    <View
+      aria-hidden
+      style={{
+        height: 10,
+        marginVertical: 2,
+        borderRadius: 3,
+        overflow: 'hidden',
+        backgroundColor: colours.sunken,
+      }}
+    >
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Path d={barPath(bar.value, scale)} fill={colours[bar.tone]} fillOpacity={bar.planned ? 0.4 : 1} />
       </Svg>
@@ -19,7 +28,13 @@ export function BarShape({ bar, scale }: { bar: Omit<Bar, 'label'>; scale: Scale
 }
 
 /** Bars lie on their side, so that each has room for its words and its whole figure. */
-export function Bars({ bars, scale = scaleOf(bars.map(({ value }) => value)) }: { bars: readonly Bar[]; scale?: Scale }): ReactElement {
+export function Bars({
+  bars,
+  scale = scaleOf(bars.map(({ value }) => value)),
+}: {
+  bars: readonly Bar[];
+  scale?: Scale;
+}): ReactElement {
   const { money } = useWords();
   return (
     <Stack gap="s">

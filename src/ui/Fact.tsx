@@ -4,7 +4,17 @@ import { Figure, Fitted, Text } from './Text';
 import type { Colours } from './theme';
 
 /** A label and its figure on one line of a card. */
-export function Fact({ label, figure, colour, testID }: { label: string; figure: string; colour?: keyof Colours; testID?: string }): ReactElement {
+export function Fact({
+  label,
+  figure,
+  colour,
+  testID,
+}: {
+  label: string;
+  figure: string;
+  colour?: keyof Colours;
+  testID?: string;
+}): ReactElement {
   return (
     <Inline wrap apart gap="xs">
       <Text colour="muted">{label}</Text>
@@ -16,7 +26,17 @@ export function Fact({ label, figure, colour, testID }: { label: string; figure:
 }
 
 /** The figure that a screen is about, on its sign. */
-export function SignFigure({ label, figure, testID, children }: { label: string; figure: string; testID?: string; children?: ReactNode }): ReactElement {
+export function SignFigure({
+  label,
+  figure,
+  testID,
+  children,
+}: {
+  label: string;
+  figure: string;
+  testID?: string;
+  children?: ReactNode;
+}): ReactElement {
   return (
     <Sign gap="none">
       <Text type="label" colour="onSignMuted">

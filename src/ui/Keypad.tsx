@@ -16,7 +16,13 @@ const ROWS: readonly (readonly Key[])[] = [
 ];
 
 /** Our own, because some phones' number pads have no comma. Each key has the test id `key-<key>`. */
-export const Keypad = memo(function Keypad({ onKey, digitsOnly }: { onKey: (key: Key) => void; digitsOnly?: boolean }): ReactElement {
+export const Keypad = memo(function Keypad({
+  onKey,
+  digitsOnly,
+}: {
+  onKey: (key: Key) => void;
+  digitsOnly?: boolean;
+}): ReactElement {
   const { t, decimalMark } = useWords();
   const styles = useStyles();
   return (

@@ -27,7 +27,9 @@ export function signedFigure(
 
 /** An entry in any list; tapping opens its form. A list may give its own figure, such as a running balance. */
 export function EntryRow({
-  entry, dated, without,
+  entry,
+  dated,
+  without,
   ...row
 }: { entry: ListedEntry; dated?: boolean; without?: string } & Partial<RowProps>): ReactElement {
   const words = useWords();

@@ -18,7 +18,14 @@ interface Props<Values extends FieldValues> {
 }
 
 /** A small form over the screen, with Save at the bottom. It asks before typed values are lost. */
-export function FormSheet<Values extends FieldValues>({ title, form, command, onClose, onSaved = onClose, children }: Props<Values>): ReactElement {
+export function FormSheet<Values extends FieldValues>({
+  title,
+  form,
+  command,
+  onClose,
+  onSaved = onClose,
+  children,
+}: Props<Values>): ReactElement {
   const { t } = useWords();
   async function save(): Promise<void> {
     if (await form.save(command, { done: t('common.saved') })) onSaved();
@@ -27,7 +34,11 @@ export function FormSheet<Values extends FieldValues>({ title, form, command, on
     if (!form.dirty || (await confirmDiscard())) onClose();
   }
   return (
-    <Sheet title={title} onClose={() => void close()} footer={<Button label={t('common.save')} onPress={save} testID="sheet-save" />}>
+    <Sheet
+      title={title}
+      onClose={() => void close()}
+      footer={<Button label={t('common.save')} onPress={save} testID="sheet-save" />}
+    >
       {children}
     </Sheet>
   );

@@ -9,11 +9,28 @@ import { PICTURES } from '@/ui/pictures';
 import { print, share } from './handOver';
 
 /** Shares a text, and prints its document if it has one. `words` is the document's language. */
-export function HandOverButtons({ text, document, words }: { text: string; document?: Printable; words?: Words }): ReactElement {
+export function HandOverButtons({
+  text,
+  document,
+  words,
+}: {
+  text: string;
+  document?: Printable;
+  words?: Words;
+}): ReactElement {
   const { t } = useWords();
   return (
     <Inline wrap>
-      {document && <Button grow kind="soft" icon={PICTURES.printer} label={t('common.print')} onPress={() => print(document, words)} testID="print" />}
+      {document && (
+        <Button
+          grow
+          kind="soft"
+          icon={PICTURES.printer}
+          label={t('common.print')}
+          onPress={() => print(document, words)}
+          testID="print"
+        />
+      )}
       <Button grow icon={Share} label={t('common.share')} onPress={() => share(text)} testID="share" />
     </Inline>
   );

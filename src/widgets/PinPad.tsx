@@ -41,7 +41,11 @@ export function PinPad({ label, length, error, onFull }: Props): ReactElement {
         autoFocus={Platform.OS === 'web'}
         autoComplete="off"
         testID="pin"
-        style={[box, typeStyles.heading, { color: colours.text, textAlign: 'center', letterSpacing: length < 8 ? 12 : 0 }]}
+        style={[
+          box,
+          typeStyles.heading,
+          { color: colours.text, textAlign: 'center', letterSpacing: length < 8 ? 12 : 0 },
+        ]}
       />
       <FieldError error={error} testID="pin" />
       <Keypad digitsOnly onKey={(key) => void type(key === 'erase' ? digits.slice(0, -1) : digits + key)} />

@@ -21,20 +21,51 @@ interface Props {
 export function RemoveButton({ table, record: { id, name, archived }, remove, onGone }: Props): ReactElement {
   const { t } = useWords();
   const act = useAction();
-  const archive = (value: boolean): Promise<unknown> => act((writer) => writer.update(table, id, { archived: value }), { done: t(value ? 'common.archived' : 'common.saved') });
+  const archive = (value: boolean): Promise<unknown> =>
+    act((writer) => writer.update(table, id, { archived: value }), {
+      done: t(value ? 'common.archived' : 'common.saved'),
+    });
 
   async function tryToDelete(): Promise<void> {
     let inUse = false;
-    const done = await act((writer) => remove(writer, id), { keep: 'deleted', done: t('common.deleted'), onProblem: ({ code }) => (inUse = code === 'inUse') });
+    const done = await act((writer) => remove(writer, id), {
+      keep: 'deleted',
+      done: t('common.deleted'),
+      onProblem: ({ code }) => (inUse = code === 'inUse'),
+    });
     if (done) onGone();
-    else if (inUse && (await confirm({ title: t('common.cannotDelete', { name }), message: t('problems.inUse'), label: t('common.archive') }))) await archive(true);
+    else if (
+      inUse &&
+      (await confirm({
+        title: t('common.cannotDelete', { name }),
+        message: t('problems.inUse'),
+        label: t('common.archive'),
+      }))
+    )
+      await archive(true);
   }
-  return <Chip style={{ flexGrow: 1 }} icon={archived ? Archive : Trash} label={t(archived ? 'common.unarchive' : 'common.delete')} onPress={archived ? () => archive(false) : tryToDelete} testID={archived ? 'unarchive' : 'delete'} />;
+  return (
+    <Chip
+      style={{ flexGrow: 1 }}
+      icon={archived ? Archive : Trash}
+      label={t(archived ? 'common.unarchive' : 'common.delete')}
+      onPress={archived ? () => archive(false) : tryToDelete}
+      testID={archived ? 'unarchive' : 'delete'}
+    />
+  );
 }
 
 /** Asks, then deletes the record that a form is editing. */
 export function DeleteButton({ command, onGone }: { command: Command; onGone: () => void }): ReactElement {
   const { t } = useWords();
   const askToDelete = useDelete();
-  return <Button kind="danger" icon={Trash} label={t('common.delete')} onPress={async () => (await askToDelete(t('form.deleteQuestion'), command)) && onGone()} testID="delete-record" />;
+  return (
+    <Button
+      kind="danger"
+      icon={Trash}
+      label={t('common.delete')}
+      onPress={async () => (await askToDelete(t('form.deleteQuestion'), command)) && onGone()}
+      testID="delete-record"
+    />
+  );
 }

@@ -28,10 +28,19 @@ export async function exportBackup(book: Book, way?: keyof ReadyFile): Promise<b
   const { t } = currentWords();
   const mark = await book.read(summaryOf);
   const title = `${isReal(book) ? '' : t('practice.title')} ${(await book.read(getProfile))?.name ?? ''} ${t('backup.fileName')}`;
-  const left = await giveFile({ title, type: 'json', way, chunks: (report) => encoded(backupText(book, report)) });
+  const left = await giveFile({
+    title,
+    type: 'json',
+    way,
+    chunks: (report) => encoded(backupText(book, report)),
+  });
   if (left === null || !isReal(book)) return left !== null;
   // The share sheet ends the same whether the file was sent or not, so only the user can say.
-  const action = { label: t('backup.itWent'), testID: 'it-went', onPress: () => noteSent(book, mark).then(() => notify(null)) };
+  const action = {
+    label: t('backup.itWent'),
+    testID: 'it-went',
+    onPress: () => noteSent(book, mark).then(() => notify(null)),
+  };
   if (left === 'share') notify({ text: t('backup.didItGo'), action });
   else await noteSent(book, mark);
   return true;
@@ -50,26 +59,43 @@ export async function copyFirst(book: Book, reason: CopyReason): Promise<boolean
     return true;
   } catch (error) {
     if (error instanceof Problem) return false;
-    return confirm({ title: t('backup.noCopyTitle'), message: t('backup.noCopy'), label: t('backup.goOn'), danger: true });
+    return confirm({
+      title: t('backup.noCopyTitle'),
+      message: t('backup.noCopy'),
+      label: t('backup.goOn'),
+      danger: true,
+    });
   }
 }
 
 export async function showBadFile(problem: Problem): Promise<void> {
   const words = currentWords();
   const title = words.t(problem.code === 'file.newer' ? 'backup.updateApp' : 'backup.notRecognised');
-  await ask({ title, message: words.problem(problem), look: { shape: FileX, tint: 'out' }, options: [], dismiss: words.t('common.close') });
+  await ask({
+    title,
+    message: words.problem(problem),
+    look: { shape: FileX, tint: 'out' },
+    options: [],
+    dismiss: words.t('common.close'),
+  });
 }
 
 async function confirmRestore(book: Book, file: Inspected): Promise<boolean> {
   const { t, whole } = currentWords();
   const here = await book.read(summaryOf);
-  const counts = (entries: number, items: number): string => `${t('backup.entries', { count: entries, number: whole(entries) })}, ${t('backup.items', { count: items, number: whole(items) })}`;
+  const counts = (entries: number, items: number): string =>
+    `${t('backup.entries', { count: entries, number: whole(entries) })}, ${t('backup.items', { count: items, number: whole(items) })}`;
   const lines = [
     t('backup.inFile', { name: file.profile.name, counts: counts(file.entries, file.items.length) }),
     here.currency !== null && t('backup.replaces', { counts: counts(here.entries, here.items) }),
     !!file.plain?.adjusted && t('backup.adjusted', { count: file.plain.adjusted }),
   ];
-  return confirm({ title: t('backup.restoreQuestion'), message: lines.filter(Boolean).join('\n\n'), label: t('backup.restore'), danger: here.entries > 0 });
+  return confirm({
+    title: t('backup.restoreQuestion'),
+    message: lines.filter(Boolean).join('\n\n'),
+    label: t('backup.restore'),
+    danger: here.entries > 0,
+  });
 }
 
 /** Checks a backup, asks, copies the present books and replaces them. Gives true if it did. */
@@ -79,19 +105,26 @@ export async function restoreFrom(book: Book, source: Source): Promise<boolean> 
     const file = await longJob(t('backup.checking'), (report) => inspectBackup(source, report));
     if (!(await confirmRestore(book, file)) || !(await copyFirst(book, 'restore'))) return false;
     await longJob(t('backup.restoring'), (report) =>
-      perform(book, (writer) => restoreBackup(writer, source, file, stage(report, 0, 0.5)), { today: currentDay(), onProgress: stage(report, 0.5, 1) }),
+      perform(book, (writer) => restoreBackup(writer, source, file, stage(report, 0, 0.5)), {
+        today: currentDay(),
+        onProgress: stage(report, 0.5, 1),
+      }),
     );
     // By now the restored book's language may be on show.
     setTimeout(() => notify({ text: currentWords().t('backup.restored') }));
     return true;
   } catch (error) {
     if (!(error instanceof Problem) || error.code === 'stopped') notifyFailure(error);
-    else await showBadFile(error instanceof BadFile ? error : new BadFile('inconsistent', currentWords().problem(error)));
+    else
+      await showBadFile(
+        error instanceof BadFile ? error : new BadFile('inconsistent', currentWords().problem(error)),
+      );
     return false;
   }
 }
 
 export async function pickAndRestore(book: Book): Promise<void> {
   const source = await pickFile();
-  if (source && (await restoreFrom(book, source)) && isReal(book)) await noteSent(book, await book.read(summaryOf));
+  if (source && (await restoreFrom(book, source)) && isReal(book))
+    await noteSent(book, await book.read(summaryOf));
 }

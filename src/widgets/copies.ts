@@ -17,7 +17,8 @@ export function useCopies(version?: unknown): Copy[] | undefined {
 export function describeCopy(words: Words, copy: Copy): { when: string; entries: string; cash: string } {
   const moment = new Date(copy.time);
   const clock = `${moment.getHours()}:${String(moment.getMinutes()).padStart(2, '0')}`;
-  const { money } = copy.currency === words.currency ? words : new Words(words.language, words.region, copy.currency);
+  const { money } =
+    copy.currency === words.currency ? words : new Words(words.language, words.region, copy.currency);
   return {
     when: `${words.day(localDay(moment))}, ${clock}`,
     entries: words.t('backup.entries', { count: copy.entries, number: words.whole(copy.entries) }),

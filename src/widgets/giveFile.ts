@@ -23,11 +23,18 @@ interface Wanted {
 }
 
 /** Writes a file and hands it over. Gives how it left the app, or null if it did not. */
-export async function giveFile({ title, type, chunks, way = USUAL_WAY }: Wanted): Promise<keyof ReadyFile | null> {
+export async function giveFile({
+  title,
+  type,
+  chunks,
+  way = USUAL_WAY,
+}: Wanted): Promise<keyof ReadyFile | null> {
   const { t } = currentWords();
   const name = `${[...(searchKey(title).match(/[a-z0-9]+/g) ?? []), currentDay()].join('-')}.${type}`;
   try {
-    const file = await longJob(t('backup.writing'), (report) => prepareFile({ name, mimeType: MIME_TYPES[type], chunks: chunks(report) }));
+    const file = await longJob(t('backup.writing'), (report) =>
+      prepareFile({ name, mimeType: MIME_TYPES[type], chunks: chunks(report) }),
+    );
     if ((await file[way]()) === false) return null;
     if (way === 'save') notify({ text: t('backup.savedAs', { name }) });
     return way;

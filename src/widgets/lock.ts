@@ -43,7 +43,8 @@ export function removePin(): Promise<void> {
 export async function changeLock(fields: Partial<Stored>): Promise<void> {
   const { stored } = useLock.getState();
   // On a full phone the change cannot be kept for the next start, but it must still count now.
-  if (stored) await store({ ...stored, ...fields }).catch(() => useLock.setState({ stored: { ...stored, ...fields } }));
+  if (stored)
+    await store({ ...stored, ...fields }).catch(() => useLock.setState({ stored: { ...stored, ...fields } }));
 }
 
 /** The try is counted before it is checked, so closing the app at the right moment does not hide it. */

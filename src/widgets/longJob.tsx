@@ -15,12 +15,16 @@ function JobBar({ title }: { title: string }): ReactElement {
 }
 
 /** Shows a job's progress with a way to stop it. Once stopped, its next report throws. */
-export async function longJob<Result>(title: string, work: (report: Progress) => Promise<Result>): Promise<Result> {
+export async function longJob<Result>(
+  title: string,
+  work: (report: Progress) => Promise<Result>,
+): Promise<Result> {
   let stopped = false;
   const content = <JobBar title={title} />;
   useDone.setState({ done: 0 });
   const timer = setTimeout(() => {
-    if (!useOverlays.getState().dialog) void ask({ title, content, options: [] }).then(() => (stopped = true));
+    if (!useOverlays.getState().dialog)
+      void ask({ title, content, options: [] }).then(() => (stopped = true));
   }, QUIET_MS);
   try {
     return await work((done) => {

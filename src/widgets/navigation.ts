@@ -35,7 +35,8 @@ export interface Routes {
     categoryId?: string;
     itemId?: string;
     accountId?: string;
-    flows?: string[]; weekdayOf?: Day;
+    flows?: string[];
+    weekdayOf?: Day;
   };
   /** Wallets, loans, savings and the owner's pocket. */
   Money: undefined;

@@ -23,7 +23,15 @@ import { KITS } from './starterKits';
 
 export function LanguageField({ onChange }: { onChange: (language: string) => void }): ReactElement {
   const { t, language } = useWords();
-  return <Choice label={t('settings.language')} value={language} options={LANGUAGE_OPTIONS} onChange={onChange} testID="language" />;
+  return (
+    <Choice
+      label={t('settings.language')}
+      value={language}
+      options={LANGUAGE_OPTIONS}
+      onChange={onChange}
+      testID="language"
+    />
+  );
 }
 
 export function CurrencyField({ value, onChange, ...field }: Bound<string>): ReactElement {
@@ -31,16 +39,29 @@ export function CurrencyField({ value, onChange, ...field }: Bound<string>): Rea
   const [search, setSearch] = useState<string | null>(null);
   const known: Record<string, Record<string, string> | undefined> = names;
   const nameOf = (code: string): string => capitalised((known[language] ?? known.en)?.[code] ?? code);
-  const codes = [...CURRENCIES.filter((code) => code === value), ...CURRENCIES.filter((code) => code !== value)];
+  const codes = [
+    ...CURRENCIES.filter((code) => code === value),
+    ...CURRENCIES.filter((code) => code !== value),
+  ];
   return (
     <>
-      <PickerField {...field} label={t('settings.currency')} text={value ? `${value} · ${nameOf(value)}` : t('common.choose')} look={{ shape: PICTURES.coins }} onPress={() => setSearch('')} />
+      <PickerField
+        {...field}
+        label={t('settings.currency')}
+        text={value ? `${value} · ${nameOf(value)}` : t('common.choose')}
+        look={{ shape: PICTURES.coins }}
+        onPress={() => setSearch('')}
+      />
       {search !== null && (
         <PickerSheet
           title={t('settings.currency')}
           chosen={value}
           search={{ value: search, onChange: setSearch }}
-          options={matching(codes, search, (code) => `${code} ${nameOf(code)}`).map((code) => ({ id: code, title: nameOf(code), detail: code }))}
+          options={matching(codes, search, (code) => `${code} ${nameOf(code)}`).map((code) => ({
+            id: code,
+            title: nameOf(code),
+            detail: code,
+          }))}
           onPick={(code) => {
             setSearch(null);
             onChange(code);
@@ -52,15 +73,32 @@ export function CurrencyField({ value, onChange, ...field }: Bound<string>): Rea
   );
 }
 
-export function ActivityField({ value, onChange }: { value: Activity; onChange: (activity: Activity) => void }): ReactElement {
+export function ActivityField({
+  value,
+  onChange,
+}: {
+  value: Activity;
+  onChange: (activity: Activity) => void;
+}): ReactElement {
   const { t } = useWords();
   const styles = useStyles();
   return (
     <Field label={t('settings.activity')}>
       <Inline wrap role="radiogroup" aria-label={t('settings.activity')} style={{ alignItems: 'stretch' }}>
         {ACTIVITIES.map((activity) => (
-          <Touchable key={activity} role="radio" aria-checked={activity === value} onPress={() => onChange(activity)} testID={`activity-${activity}`} style={[styles.activity, activity === value && styles.chosen]}>
-            <Picture shape={PICTURES[KITS[activity].icon]} tint={activity === value ? 'accent' : 'neutral'} size={38} />
+          <Touchable
+            key={activity}
+            role="radio"
+            aria-checked={activity === value}
+            onPress={() => onChange(activity)}
+            testID={`activity-${activity}`}
+            style={[styles.activity, activity === value && styles.chosen]}
+          >
+            <Picture
+              shape={PICTURES[KITS[activity].icon]}
+              tint={activity === value ? 'accent' : 'neutral'}
+              size={38}
+            />
             <Text type="small" align="center">
               {t(`activities.${activity}`)}
             </Text>
@@ -71,7 +109,11 @@ export function ActivityField({ value, onChange }: { value: Activity; onChange: 
   );
 }
 
-const MODULE_PICTURES = { accounting: PICTURES.bookOpen, inventory: PICTURES.package, plan: PICTURES.lightbulb };
+const MODULE_PICTURES = {
+  accounting: PICTURES.bookOpen,
+  inventory: PICTURES.package,
+  plan: PICTURES.lightbulb,
+};
 
 export function ModulesField({ value, onChange, error }: Bound<Profile['modules']>): ReactElement {
   const { t } = useWords();
@@ -79,7 +121,15 @@ export function ModulesField({ value, onChange, error }: Bound<Profile['modules'
     <Field label={t('settings.modules')} error={error} testID="modules">
       <Card flush>
         {MODULES.map((module) => (
-          <Toggle key={module} title={t(`tabs.${module}`)} detail={t(`settings.about.${module}`)} look={{ shape: MODULE_PICTURES[module] }} value={value[module]} onChange={(on) => onChange({ ...value, [module]: on })} testID={`module-${module}`} />
+          <Toggle
+            key={module}
+            title={t(`tabs.${module}`)}
+            detail={t(`settings.about.${module}`)}
+            look={{ shape: MODULE_PICTURES[module] }}
+            value={value[module]}
+            onChange={(on) => onChange({ ...value, [module]: on })}
+            testID={`module-${module}`}
+          />
         ))}
       </Card>
     </Field>
@@ -87,6 +137,16 @@ export function ModulesField({ value, onChange, error }: Bound<Profile['modules'
 }
 
 const useStyles = themedStyles((colours) => ({
-  activity: { flexGrow: 1, minWidth: '22%', alignItems: 'center', gap: space.xs, padding: 6, borderRadius: radius.m, borderWidth: 2, borderColor: colours.line, backgroundColor: colours.surface },
+  activity: {
+    flexGrow: 1,
+    minWidth: '22%',
+    alignItems: 'center',
+    gap: space.xs,
+    padding: 6,
+    borderRadius: radius.m,
+    borderWidth: 2,
+    borderColor: colours.line,
+    backgroundColor: colours.surface,
+  },
   chosen: { borderColor: colours.accent, backgroundColor: colours.accentSoft },
 }));

@@ -37,7 +37,18 @@ const CATEGORIES = {
 } as const satisfies Partial<Record<PresetName, [TransactionType, PictureName]>>;
 type CategoryName = keyof typeof CATEGORIES;
 
-const FOR_ALL: CategoryName[] = ['equipment', 'transport', 'rent', 'phone', 'utilities', 'wages', 'otherCosts', 'otherIncome', 'taxes', 'otherOutflow'];
+const FOR_ALL: CategoryName[] = [
+  'equipment',
+  'transport',
+  'rent',
+  'phone',
+  'utilities',
+  'wages',
+  'otherCosts',
+  'otherIncome',
+  'taxes',
+  'otherOutflow',
+];
 
 type After<Prefix extends string, Key = TextKey> = Key extends `${Prefix}${infer Name}` ? Name : never;
 type Suggestion = [icon: PictureName, colour: Paint, unit?: After<'units.'>];
@@ -68,12 +79,36 @@ const ITEMS = {
 export type ItemName = keyof typeof ITEMS;
 
 export const KITS: Record<Activity, { icon: PictureName; categories: CategoryName[]; items: ItemName[] }> = {
-  shop: { icon: 'store', categories: ['sales', 'goods'], items: ['soap', 'rice', 'oil', 'eggs', 'soda', 'bread'] },
-  food: { icon: 'cookingPot', categories: ['meals', 'drinks', 'ingredients', 'cookingFuel'], items: ['meal', 'coffee', 'soda', 'bread', 'flour', 'oil'] },
-  tailor: { icon: 'scissors', categories: ['sewing', 'sales', 'cloth', 'repairs'], items: ['dress', 'mending', 'fabric'] },
-  farm: { icon: 'sprout', categories: ['crops', 'animals', 'seeds'], items: ['maize', 'vegetables', 'eggs', 'milk'] },
-  services: { icon: 'wrench', categories: ['services', 'sales', 'supplies'], items: ['haircut', 'repair', 'charging'] },
-  transport: { icon: 'motorbike', categories: ['fares', 'supplies', 'fuel', 'repairs'], items: ['ride', 'delivery'] },
+  shop: {
+    icon: 'store',
+    categories: ['sales', 'goods'],
+    items: ['soap', 'rice', 'oil', 'eggs', 'soda', 'bread'],
+  },
+  food: {
+    icon: 'cookingPot',
+    categories: ['meals', 'drinks', 'ingredients', 'cookingFuel'],
+    items: ['meal', 'coffee', 'soda', 'bread', 'flour', 'oil'],
+  },
+  tailor: {
+    icon: 'scissors',
+    categories: ['sewing', 'sales', 'cloth', 'repairs'],
+    items: ['dress', 'mending', 'fabric'],
+  },
+  farm: {
+    icon: 'sprout',
+    categories: ['crops', 'animals', 'seeds'],
+    items: ['maize', 'vegetables', 'eggs', 'milk'],
+  },
+  services: {
+    icon: 'wrench',
+    categories: ['services', 'sales', 'supplies'],
+    items: ['haircut', 'repair', 'charging'],
+  },
+  transport: {
+    icon: 'motorbike',
+    categories: ['fares', 'supplies', 'fuel', 'repairs'],
+    items: ['ride', 'delivery'],
+  },
   other: { icon: 'star', categories: ['sales', 'goods'], items: [] },
 };
 
@@ -92,5 +127,12 @@ export function starterCategories(words: Words, activity: Activity): Draft<'cate
 
 export function starterItem({ t }: Words, name: ItemName): Draft<'items'> & { kind: ItemKind } {
   const [icon, colour, unit]: Suggestion = [...ITEMS[name]];
-  return { id: newId(), name: t(`goods.${name}`), kind: unit ? 'stock' : 'service', unit: unit ? t(`units.${unit}`) : '', icon, colour };
+  return {
+    id: newId(),
+    name: t(`goods.${name}`),
+    kind: unit ? 'stock' : 'service',
+    unit: unit ? t(`units.${unit}`) : '',
+    icon,
+    colour,
+  };
 }

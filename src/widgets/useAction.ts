@@ -76,7 +76,8 @@ async function act<Result>(
     const listen =
       text !== undefined && canSpeak() ? (): void => readAloud(spoken?.(result) ?? text) : undefined;
     // Any earlier notice goes too: its Undo is no longer the last action's.
-    if (text !== undefined || actionId !== null || useOverlays.getState().notice?.progress !== undefined) notify(text === undefined ? null : { text, action, listen });
+    if (text !== undefined || actionId !== null || useOverlays.getState().notice?.progress !== undefined)
+      notify(text === undefined ? null : { text, action, listen });
     return outcome;
   } catch (error) {
     const shown = useOverlays.getState().notice;

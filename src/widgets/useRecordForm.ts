@@ -52,7 +52,9 @@ export function useRecordForm<Values extends FieldValues>(
   function refuse(problem: Problem): boolean {
     // A record may hold the form's values inside one of its fields, as `recipe.makes`.
     const field = problem.field ?? '';
-    const name = [fieldFor[field], field, field.replace(/^\w+\./, '')].find((each) => each !== undefined && shown.has(each));
+    const name = [fieldFor[field], field, field.replace(/^\w+\./, '')].find(
+      (each) => each !== undefined && shown.has(each),
+    );
     if (name) form.setError(name as Path<Values>, { message: currentWords().problem(problem) });
     return name !== undefined;
   }

@@ -15,11 +15,22 @@ export interface Base {
 
 export const SEASON_PERCENT = 30;
 
-export function fillMonths(months: readonly Month[], base: Base, { goodMonths, slowMonths }: Pick<PlanNumbers, 'goodMonths' | 'slowMonths'>, digits: number): Expected[] {
+export function fillMonths(
+  months: readonly Month[],
+  base: Base,
+  { goodMonths, slowMonths }: Pick<PlanNumbers, 'goodMonths' | 'slowMonths'>,
+  digits: number,
+): Expected[] {
   return months.map((month) => {
     const number = Number(month.slice(5));
-    const percent = 100 + (goodMonths.includes(number) ? SEASON_PERCENT : slowMonths.includes(number) ? -SEASON_PERCENT : 0);
-    return { month, expectedIncome: share(base.income, percent, 100, digits), expectedCosts: base.costs - base.goods + share(base.goods, percent, 100, digits) };
+    const percent =
+      100 +
+      (goodMonths.includes(number) ? SEASON_PERCENT : slowMonths.includes(number) ? -SEASON_PERCENT : 0);
+    return {
+      month,
+      expectedIncome: share(base.income, percent, 100, digits),
+      expectedCosts: base.costs - base.goods + share(base.goods, percent, 100, digits),
+    };
   });
 }
 
@@ -32,7 +43,12 @@ export interface Pace {
 }
 
 /** Null where there is no goal. */
-export function paceOf(expectedIncome: Thousandths | undefined, income: Thousandths, today: Day, digits: number): Pace | null {
+export function paceOf(
+  expectedIncome: Thousandths | undefined,
+  income: Thousandths,
+  today: Day,
+  digits: number,
+): Pace | null {
   if (!expectedIncome) return null;
   const { from, to } = monthRange(monthOf(today));
   const [gone, left] = [daysBetween(from, today), daysBetween(today, to) + 1];
@@ -61,23 +77,34 @@ export interface CashOutlook {
 }
 
 /** The cash at the end of this month and of each forecast month after it. */
-export function cashByMonth(forecasts: readonly Expected[], { cash, today, result, takenHome, ownerPay, instalments }: CashOutlook): { month: Month; cash: Thousandths }[] {
+export function cashByMonth(
+  forecasts: readonly Expected[],
+  { cash, today, result, takenHome, ownerPay, instalments }: CashOutlook,
+): { month: Month; cash: Thousandths }[] {
   const now = monthOf(today);
   let [left, paidUpTo] = [cash, ''];
   return forecasts
     .filter(({ month }) => month >= now)
     .map(({ month, expectedIncome, expectedCosts }) => {
-      const stillToCome = (planned: Thousandths, done: Thousandths): Thousandths => (month === now ? Math.max(0, planned - done) : planned);
+      const stillToCome = (planned: Thousandths, done: Thousandths): Thousandths =>
+        month === now ? Math.max(0, planned - done) : planned;
       const due = instalments.filter(({ date }) => monthOf(date) > paidUpTo && monthOf(date) <= month);
       paidUpTo = month;
-      left += stillToCome(expectedIncome, result.income) - stillToCome(expectedCosts, result.outflow) - stillToCome(ownerPay, Math.max(0, takenHome));
+      left +=
+        stillToCome(expectedIncome, result.income) -
+        stillToCome(expectedCosts, result.outflow) -
+        stillToCome(ownerPay, Math.max(0, takenHome));
       left -= sum(due.map(({ principal, interest }) => principal + interest));
       return { month, cash: left };
     });
 }
 
 /** A third of what is earned is easy to pay; more than what is left after the household is not possible. */
-export function affordability(instalment: Thousandths, earned: Thousandths, takenHome: Thousandths): 'easy' | 'tight' | 'tooMuch' {
+export function affordability(
+  instalment: Thousandths,
+  earned: Thousandths,
+  takenHome: Thousandths,
+): 'easy' | 'tight' | 'tooMuch' {
   if (instalment > earned - Math.max(0, takenHome)) return 'tooMuch';
   return instalment * 3 <= earned ? 'easy' : 'tight';
 }

@@ -13,11 +13,16 @@ export interface Need {
 }
 
 /** What to buy of an item that is low or will last under a week: two weeks' use above its reorder level, in whole packs. */
-export function needOf(item: Pick<Item, 'reorderLevel' | 'pack'> & { quantity: Thousandths }, used: Thousandths, days: number): Need | null {
+export function needOf(
+  item: Pick<Item, 'reorderLevel' | 'pack'> & { quantity: Thousandths },
+  used: Thousandths,
+  days: number,
+): Need | null {
   const { quantity, reorderLevel, pack } = item;
   const daysLeft = used > 0 ? Math.floor((quantity * days) / used) : null;
   if (quantity > (reorderLevel ?? -1) && (daysLeft ?? Infinity) >= SOON_DAYS) return null;
-  const wanted = (reorderLevel ?? 0) + Math.max((used * ENOUGH_DAYS) / days, reorderLevel ?? 0, ONE) - quantity;
+  const wanted =
+    (reorderLevel ?? 0) + Math.max((used * ENOUGH_DAYS) / days, reorderLevel ?? 0, ONE) - quantity;
   const step = pack?.size ?? ONE;
   return { daysLeft, toBuy: Math.max(1, Math.ceil(wanted / step)) * step };
 }

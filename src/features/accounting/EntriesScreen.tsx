@@ -21,7 +21,9 @@ export default function EntriesScreen(): ReactElement {
   const total = useLive(listTotal, filter);
   const types =
     filter.types ??
-    (rows?.[0] && (filter.categoryId !== undefined || filter.flows?.length === 1) ? [rows[0].type] : undefined);
+    (rows?.[0] && (filter.categoryId !== undefined || filter.flows?.length === 1)
+      ? [rows[0].type]
+      : undefined);
   const header = (
     <Stack gap="s" style={{ paddingHorizontal: space.l }}>
       <Text colour="muted">{days(filter.range)}</Text>

@@ -27,13 +27,40 @@ export function MainMove({ account }: { account: Debt }): ReactElement {
   const { t } = useWords();
   const go = useGo();
   const { id, kind, balance } = account;
-  if (kind === 'wallet') return <Button label={t('common.closeDay')} onPress={() => go.navigate('CloseDay', { walletId: id })} testID="close-day" />;
+  if (kind === 'wallet')
+    return (
+      <Button
+        label={t('common.closeDay')}
+        onPress={() => go.navigate('CloseDay', { walletId: id })}
+        testID="close-day"
+      />
+    );
   if (kind === 'customer' || kind === 'supplier') {
     const move = settling(account);
-    return <Button icon={PICTURES.handCoins} label={t(move.fromId === id ? 'money.collect' : 'money.pay')} onPress={() => go.navigate('TransferForm', move)} testID="settle" />;
+    return (
+      <Button
+        icon={PICTURES.handCoins}
+        label={t(move.fromId === id ? 'money.collect' : 'money.pay')}
+        onPress={() => go.navigate('TransferForm', move)}
+        testID="settle"
+      />
+    );
   }
-  if (kind === 'loan' && balance >= 0) return <Button label={t('money.in.loan')} onPress={() => go.navigate('TransferForm', { fromId: id, toId: BUILT_IN.wallet })} testID="settle" />;
-  return <Button label={t(`money.out.${kind === 'writtenOff' ? 'owner' : kind}`)} onPress={() => go.navigate('TransferForm', { fromId: BUILT_IN.wallet, toId: id })} testID="settle" />;
+  if (kind === 'loan' && balance >= 0)
+    return (
+      <Button
+        label={t('money.in.loan')}
+        onPress={() => go.navigate('TransferForm', { fromId: id, toId: BUILT_IN.wallet })}
+        testID="settle"
+      />
+    );
+  return (
+    <Button
+      label={t(`money.out.${kind === 'writtenOff' ? 'owner' : kind}`)}
+      onPress={() => go.navigate('TransferForm', { fromId: BUILT_IN.wallet, toId: id })}
+      testID="settle"
+    />
+  );
 }
 
 export function AccountActions({ account }: { account: Debt }): ReactElement {
@@ -45,26 +72,65 @@ export function AccountActions({ account }: { account: Debt }): ReactElement {
   const { id, kind, balance } = account;
   const named = account.preset === null && id !== BUILT_IN.wallet;
   const close = (): void => setSheet(undefined);
-  const chip = (testID: string, icon: IconShape, label: string, onPress: () => unknown): ReactElement => <Chip icon={icon} label={label} onPress={onPress} testID={testID} style={{ flexGrow: 1 }} />;
+  const chip = (testID: string, icon: IconShape, label: string, onPress: () => unknown): ReactElement => (
+    <Chip icon={icon} label={label} onPress={onPress} testID={testID} style={{ flexGrow: 1 }} />
+  );
   const incoming = (): void => go.navigate('TransferForm', { fromId: id, toId: BUILT_IN.wallet });
 
   async function merge(intoId: string): Promise<void> {
     const into = await book.read((db) => getAccount(db, intoId));
-    if (!into || !(await confirm({ title: t('money.merge'), message: t('money.mergeWhat', { from: account.name, into: nameOf(into) }), label: t('money.merge') }))) return;
-    if (await act((writer) => mergePeople(writer, id, intoId), { done: t('common.saved') })) go.replace('Account', { accountId: intoId });
+    if (
+      !into ||
+      !(await confirm({
+        title: t('money.merge'),
+        message: t('money.mergeWhat', { from: account.name, into: nameOf(into) }),
+        label: t('money.merge'),
+      }))
+    )
+      return;
+    if (await act((writer) => mergePeople(writer, id, intoId), { done: t('common.saved') }))
+      go.replace('Account', { accountId: intoId });
   }
   return (
     <Inline wrap>
-      {kind === 'customer' && named && balance > 0 && chip('remind', Message, t('reminder.title'), () => setSheet('reminder'))}
-      {kind === 'customer' && named && chip('statement', PICTURES.receipt, t('statement.title'), () => setSheet('statement'))}
-      {kind === 'customer' && chip('sell-on-credit', MONEY_IN.shape, t('money.sellOnCredit'), () => go.navigate('TransactionForm', { type: 'sale', accountId: id }))}
-      {kind === 'customer' && balance < 0 && chip('deposit', PICTURES.handCoins, t('money.collect'), incoming)}
-      {kind === 'customer' && balance > 0 && chip('write-off', Ban, t('moves.writtenOff'), () => go.navigate('TransferForm', { fromId: id, toId: BUILT_IN.writtenOff, amount: balance }))}
-      {kind === 'supplier' && chip('buy-on-credit', MONEY_OUT.shape, t('money.buyOnCredit'), () => go.navigate('TransactionForm', { type: 'purchase', accountId: id }))}
-      {(kind === 'savings' || kind === 'owner' || (kind === 'loan' && balance < 0)) && chip('money-in', MONEY_IN.shape, t(`money.in.${kind}`), incoming)}
-      {(kind === 'customer' || kind === 'supplier') && named && chip('merge', Merge, t('money.merge'), () => setSheet('merge'))}
+      {kind === 'customer' &&
+        named &&
+        balance > 0 &&
+        chip('remind', Message, t('reminder.title'), () => setSheet('reminder'))}
+      {kind === 'customer' &&
+        named &&
+        chip('statement', PICTURES.receipt, t('statement.title'), () => setSheet('statement'))}
+      {kind === 'customer' &&
+        chip('sell-on-credit', MONEY_IN.shape, t('money.sellOnCredit'), () =>
+          go.navigate('TransactionForm', { type: 'sale', accountId: id }),
+        )}
+      {kind === 'customer' &&
+        balance < 0 &&
+        chip('deposit', PICTURES.handCoins, t('money.collect'), incoming)}
+      {kind === 'customer' &&
+        balance > 0 &&
+        chip('write-off', Ban, t('moves.writtenOff'), () =>
+          go.navigate('TransferForm', { fromId: id, toId: BUILT_IN.writtenOff, amount: balance }),
+        )}
+      {kind === 'supplier' &&
+        chip('buy-on-credit', MONEY_OUT.shape, t('money.buyOnCredit'), () =>
+          go.navigate('TransactionForm', { type: 'purchase', accountId: id }),
+        )}
+      {(kind === 'savings' || kind === 'owner' || (kind === 'loan' && balance < 0)) &&
+        chip('money-in', MONEY_IN.shape, t(`money.in.${kind}`), incoming)}
+      {(kind === 'customer' || kind === 'supplier') &&
+        named &&
+        chip('merge', Merge, t('money.merge'), () => setSheet('merge'))}
       {named && <RemoveButton table="accounts" record={account} remove={deleteAccount} onGone={go.goBack} />}
-      {sheet === 'merge' && <AccountSheet title={t('money.samePerson')} kinds={[kind]} except={id} onPick={(intoId) => void merge(intoId)} onClose={close} />}
+      {sheet === 'merge' && (
+        <AccountSheet
+          title={t('money.samePerson')}
+          kinds={[kind]}
+          except={id}
+          onPick={(intoId) => void merge(intoId)}
+          onClose={close}
+        />
+      )}
       {sheet && sheet !== 'merge' && <MessageSheet kind={sheet} debt={account} onClose={close} />}
     </Inline>
   );

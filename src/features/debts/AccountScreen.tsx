@@ -42,32 +42,86 @@ export default function AccountScreen(): ReactElement {
   const sign = kind === 'supplier' || kind === 'loan' ? -1 : 1;
   const renderItem = ({ item: line }: { item: StatementLine }): ReactElement => (
     <>
-      <EntryRow dated entry={line} without={accountId} {...signedFigure(words, sign * line.change)} {...(kind !== 'wallet' && { figureColour: 'text' })} figureDetail={money(sign * line.balance)} />
-      {unnamed && <Button small kind="plain" label={t('money.giveName')} onPress={() => setNaming(line.id)} testID="give-name" />}
+      <EntryRow
+        dated
+        entry={line}
+        without={accountId}
+        {...signedFigure(words, sign * line.change)}
+        {...(kind !== 'wallet' && { figureColour: 'text' })}
+        figureDetail={money(sign * line.balance)}
+      />
+      {unnamed && (
+        <Button
+          small
+          kind="plain"
+          label={t('money.giveName')}
+          onPress={() => setNaming(line.id)}
+          testID="give-name"
+        />
+      )}
     </>
   );
   const header = (
     <Stack style={{ paddingHorizontal: space.l }}>
-      <SignFigure label={[standingOf(words, account), person && since && ageOf(words, since, today)].filter(Boolean).join(' · ')} figure={sizeOf(words, account)} testID="account-balance" />
+      <SignFigure
+        label={[standingOf(words, account), person && since && ageOf(words, since, today)]
+          .filter(Boolean)
+          .join(' · ')}
+        figure={sizeOf(words, account)}
+        testID="account-balance"
+      />
       <AccountActions account={account} />
       <Heading type="strong">{t('common.history')}</Heading>
     </Stack>
   );
   const editable = kind !== 'owner' && kind !== 'writtenOff' && !unnamed ? kind : undefined;
   return (
-    <Screen list title={nameOf(account)} actions={editable && <IconButton icon={Pencil} label={t('common.edit')} onPress={() => setEditing(true)} testID="edit" />} footer={<MainMove account={account} />}>
+    <Screen
+      list
+      title={nameOf(account)}
+      actions={
+        editable && (
+          <IconButton icon={Pencil} label={t('common.edit')} onPress={() => setEditing(true)} testID="edit" />
+        )
+      }
+      footer={<MainMove account={account} />}
+    >
       <List
         data={rows}
         keyExtractor={({ id }) => id}
         renderItem={renderItem}
         onEndReached={more}
         ListHeaderComponent={header}
-        ListFooterComponent={opening === 0 ? undefined : <Row title={t('money.before')} detail={account.openingDate ? day(account.openingDate) : undefined} look={lookOf(account)} figure={money(sign * opening)} />}
-        ListEmptyComponent={rows && opening === 0 ? <EmptyState look={lookOf(account)} text={t('money.noHistory')} /> : undefined}
+        ListFooterComponent={
+          opening === 0 ? undefined : (
+            <Row
+              title={t('money.before')}
+              detail={account.openingDate ? day(account.openingDate) : undefined}
+              look={lookOf(account)}
+              figure={money(sign * opening)}
+            />
+          )
+        }
+        ListEmptyComponent={
+          rows && opening === 0 ? (
+            <EmptyState look={lookOf(account)} text={t('money.noHistory')} />
+          ) : undefined
+        }
       />
-      {editing && editable && <EditAccountSheet kind={editable} account={account} onClose={() => setEditing(false)} />}
+      {editing && editable && (
+        <EditAccountSheet kind={editable} account={account} onClose={() => setEditing(false)} />
+      )}
       {naming !== undefined && person && (
-        <AccountSheet title={t(`form.who.${person}`)} kinds={[person]} adds={person} except={accountId} onPick={(id) => void act((writer) => nameEntry(writer, naming, accountId, id), { done: t('common.saved') })} onClose={() => setNaming(undefined)} />
+        <AccountSheet
+          title={t(`form.who.${person}`)}
+          kinds={[person]}
+          adds={person}
+          except={accountId}
+          onPick={(id) =>
+            void act((writer) => nameEntry(writer, naming, accountId, id), { done: t('common.saved') })
+          }
+          onClose={() => setNaming(undefined)}
+        />
       )}
     </Screen>
   );

@@ -25,30 +25,59 @@ type Cause = 'sales' | 'putIn' | 'tookHome' | 'expense';
 export default function CloseDayScreen(): ReactElement {
   const words = useWords();
   const { t, money } = words;
-  const form = useRecordForm({ id: newId(), walletId: useParams<'CloseDay'>()?.walletId ?? (BUILT_IN.wallet as string), amount: null as number | null });
+  const form = useRecordForm({
+    id: newId(),
+    walletId: useParams<'CloseDay'>()?.walletId ?? (BUILT_IN.wallet as string),
+    amount: null as number | null,
+  });
   const { id, walletId, amount: counted } = form.values;
   const leave = useLeave(counted !== null);
   const expected = useLive(getAccount, walletId)?.balance;
-  const difference = counted === null || Number.isNaN(counted) || expected === undefined ? null : counted - expected;
+  const difference =
+    counted === null || Number.isNaN(counted) || expected === undefined ? null : counted - expected;
   const amount = Math.abs(difference ?? 0);
 
   async function write(writer: Writer, cause: Cause): Promise<void> {
     const entry = { id, amount, date: writer.today, note: t('close.note') };
-    if (cause === 'tookHome') return recordTransfer(writer, { ...entry, accountId: walletId, toAccountId: BUILT_IN.owner });
-    if (cause === 'putIn') return recordTransfer(writer, { ...entry, accountId: BUILT_IN.owner, toAccountId: walletId });
-    const categoryId = await (cause === 'sales' ? firstCategoryId(writer, 'sale') : presetCategoryId(writer, presetCategory(words, 'expense', 'otherCosts', 'receipt')));
-    await writer.put('entries', [{ ...entry, type: cause === 'sales' ? 'sale' : 'expense', accountId: walletId, categoryId }]);
+    if (cause === 'tookHome')
+      return recordTransfer(writer, { ...entry, accountId: walletId, toAccountId: BUILT_IN.owner });
+    if (cause === 'putIn')
+      return recordTransfer(writer, { ...entry, accountId: BUILT_IN.owner, toAccountId: walletId });
+    const categoryId = await (cause === 'sales'
+      ? firstCategoryId(writer, 'sale')
+      : presetCategoryId(writer, presetCategory(words, 'expense', 'otherCosts', 'receipt')));
+    await writer.put('entries', [
+      { ...entry, type: cause === 'sales' ? 'sale' : 'expense', accountId: walletId, categoryId },
+    ]);
   }
-  const settle = async (cause: Cause): Promise<unknown> => (await form.save((writer) => write(writer, cause), { done: `${t(`close.causes.${cause}`)}: ${money(amount)}` })) && leave();
+  const settle = async (cause: Cause): Promise<unknown> =>
+    (await form.save((writer) => write(writer, cause), {
+      done: `${t(`close.causes.${cause}`)}: ${money(amount)}`,
+    })) && leave();
   const causes: Cause[] = !difference ? [] : difference > 0 ? ['sales', 'putIn'] : ['tookHome', 'expense'];
   const footer = difference !== null && (
     <>
-      <Text type="strong" colour={difference < 0 ? 'out' : 'in'} maxFontSizeMultiplier={1.3} aria-live="polite" testID="difference">
-        {t(difference === 0 ? 'close.same' : difference > 0 ? 'close.more' : 'close.less', { amount: money(amount) })}
+      <Text
+        type="strong"
+        colour={difference < 0 ? 'out' : 'in'}
+        maxFontSizeMultiplier={1.3}
+        aria-live="polite"
+        testID="difference"
+      >
+        {t(difference === 0 ? 'close.same' : difference > 0 ? 'close.more' : 'close.less', {
+          amount: money(amount),
+        })}
       </Text>
       <Inline style={{ alignItems: 'stretch' }}>
         {causes.map((cause) => (
-          <Button key={cause} small label={t(`close.causes.${cause}`)} onPress={() => settle(cause)} testID={`cause-${cause}`} style={{ flex: 1 }} />
+          <Button
+            key={cause}
+            small
+            label={t(`close.causes.${cause}`)}
+            onPress={() => settle(cause)}
+            testID={`cause-${cause}`}
+            style={{ flex: 1 }}
+          />
         ))}
         {difference === 0 && <Button grow label={t('common.done')} onPress={() => leave()} testID="done" />}
       </Inline>
@@ -60,7 +89,11 @@ export default function CloseDayScreen(): ReactElement {
       <Card>
         <Fact label={t('close.expected')} figure={expected === undefined ? '' : money(expected)} />
       </Card>
-      <AmountPad label={t('close.counted')} {...form.field('amount')} error={Number.isNaN(counted) ? t('problems.notANumber') : form.field('amount').error} />
+      <AmountPad
+        label={t('close.counted')}
+        {...form.field('amount')}
+        error={Number.isNaN(counted) ? t('problems.notANumber') : form.field('amount').error}
+      />
       <Text type="caption" colour="muted">
         {t('close.why')}
       </Text>

@@ -29,7 +29,9 @@ function DebtCard({ debt }: { debt: Debt }): ReactElement {
     <Card flush style={{ marginHorizontal: space.l, marginTop: space.s }}>
       <Row
         title={words.nameOf(debt)}
-        detail={[standingOf(words, debt), debt.since && ageOf(words, debt.since, today)].filter(Boolean).join(' · ')}
+        detail={[standingOf(words, debt), debt.since && ageOf(words, debt.since, today)]
+          .filter(Boolean)
+          .join(' · ')}
         look={lookOf(debt)}
         figure={sizeOf(words, debt)}
         onPress={() => go.navigate('Account', { accountId: debt.id })}
@@ -60,24 +62,51 @@ export default function DebtsScreen(): ReactElement {
   const figures = useLive(homeFigures, useToday());
   const header = (
     <Stack gap="s" style={{ paddingHorizontal: space.l }}>
-      <SignFigure label={t('common.total')} figure={figures ? money(figures[side]) : ''} testID="debts-total" />
+      <SignFigure
+        label={t('common.total')}
+        figure={figures ? money(figures[side]) : ''}
+        testID="debts-total"
+      />
       <Inline wrap>
         <Stack style={{ flexGrow: 1, flexBasis: 180 }}>
           <SearchBox value={search} onChange={setSearch} />
         </Stack>
-        <Chip label={t('money.everyone')} selected={everyone} onPress={() => setEveryone(!everyone)} testID="everyone" />
+        <Chip
+          label={t('money.everyone')}
+          selected={everyone}
+          onPress={() => setEveryone(!everyone)}
+          testID="everyone"
+        />
       </Inline>
     </Stack>
   );
   return (
-    <Screen list title={t(`common.${side}`)} footer={<Button icon={UserPlus} label={t(`money.add.${kind}`)} onPress={() => setAdding(true)} testID="add-person" />}>
+    <Screen
+      list
+      title={t(`common.${side}`)}
+      footer={
+        <Button
+          icon={UserPlus}
+          label={t(`money.add.${kind}`)}
+          onPress={() => setAdding(true)}
+          testID="add-person"
+        />
+      }
+    >
       <List
         data={rows}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DebtCard debt={item} />}
         onEndReached={more}
         ListHeaderComponent={header}
-        ListEmptyComponent={rows && <EmptyState look={lookOf({ kind })} text={search === '' ? t(`money.none.${side}`) : t('common.nothingFound')} />}
+        ListEmptyComponent={
+          rows && (
+            <EmptyState
+              look={lookOf({ kind })}
+              text={search === '' ? t(`money.none.${side}`) : t('common.nothingFound')}
+            />
+          )
+        }
       />
       {adding && <EditAccountSheet kind={kind} onClose={() => setAdding(false)} />}
     </Screen>

@@ -16,7 +16,15 @@ import { useRecordForm } from '@/widgets/useRecordForm';
 export type OwnKind = Exclude<AccountKind, 'owner' | 'writtenOff'>;
 
 /** Adds or edits a wallet, a person, a loan or a savings group, with what it stood at before the books began. */
-export function EditAccountSheet({ kind, account, onClose }: { kind: OwnKind; account?: Account; onClose: () => void }): ReactElement {
+export function EditAccountSheet({
+  kind,
+  account,
+  onClose,
+}: {
+  kind: OwnKind;
+  account?: Account;
+  onClose: () => void;
+}): ReactElement {
   const { t, nameOf } = useWords();
   const { startDate } = useProfile();
   const shown = account ? nameOf(account) : '';
@@ -42,8 +50,18 @@ export function EditAccountSheet({ kind, account, onClose }: { kind: OwnKind; ac
     });
   return (
     <FormSheet title={account ? shown : t(`money.add.${kind}`)} form={form} command={save} onClose={onClose}>
-      <TextField label={t('common.name')} placeholder={kind === 'wallet' ? t('money.mobileMoney') : undefined} maxLength={60} {...form.field('name')} />
-      <NumberField kind="amount" label={t(`money.opening.${kind}`)} placeholder="0" {...form.field('opening')} />
+      <TextField
+        label={t('common.name')}
+        placeholder={kind === 'wallet' ? t('money.mobileMoney') : undefined}
+        maxLength={60}
+        {...form.field('name')}
+      />
+      <NumberField
+        kind="amount"
+        label={t(`money.opening.${kind}`)}
+        placeholder="0"
+        {...form.field('opening')}
+      />
       {dated && <DateField label={t('money.since')} {...form.field('openingDate')} />}
       <LookField thing={values} onChange={form.set} />
     </FormSheet>

@@ -17,7 +17,15 @@ import { useToday } from '@/widgets/today';
 const MOST_LINES = 40;
 
 /** A reminder or a statement, in the customer's language, to read before it is shared. */
-export function MessageSheet({ kind, debt, onClose }: { kind: 'reminder' | 'statement'; debt: Debt; onClose: () => void }): ReactElement {
+export function MessageSheet({
+  kind,
+  debt,
+  onClose,
+}: {
+  kind: 'reminder' | 'statement';
+  debt: Debt;
+  onClose: () => void;
+}): ReactElement {
   const own = useWords();
   const today = useToday();
   const { name: business } = useProfile();
@@ -30,12 +38,37 @@ export function MessageSheet({ kind, debt, onClose }: { kind: 'reminder' | 'stat
     business,
     title: t('statement.title'),
     subtitle: `${name} · ${day(today)}`,
-    blocks: [ledgerTable(words, lines, balance, (line) => customerTitle(words, line)), { figures: [{ label: t(balance < 0 ? 'money.standing.inAdvance' : 'statement.toPay'), value: money(Math.abs(balance)) }] }],
+    blocks: [
+      ledgerTable(words, lines, balance, (line) => customerTitle(words, line)),
+      {
+        figures: [
+          {
+            label: t(balance < 0 ? 'money.standing.inAdvance' : 'statement.toPay'),
+            value: money(Math.abs(balance)),
+          },
+        ],
+      },
+    ],
   };
-  const text = kind === 'statement' ? toText(statement) : t('reminder.text', { name, business, amount: money(balance), day: day(since ?? today) });
+  const text =
+    kind === 'statement'
+      ? toText(statement)
+      : t('reminder.text', { name, business, amount: money(balance), day: day(since ?? today) });
   return (
-    <Sheet title={own.t(`${kind}.title`)} onClose={onClose} footer={<HandOverButtons text={text} document={kind === 'statement' ? statement : undefined} words={words} />}>
-      <Choice label={own.t('settings.language')} value={language} options={LANGUAGE_OPTIONS} onChange={setLanguage} testID="message-language" />
+    <Sheet
+      title={own.t(`${kind}.title`)}
+      onClose={onClose}
+      footer={
+        <HandOverButtons text={text} document={kind === 'statement' ? statement : undefined} words={words} />
+      }
+    >
+      <Choice
+        label={own.t('settings.language')}
+        value={language}
+        options={LANGUAGE_OPTIONS}
+        onChange={setLanguage}
+        testID="message-language"
+      />
       <Card>
         <Text testID="message">{text}</Text>
       </Card>

@@ -29,12 +29,20 @@ export default function MoneyScreen(): ReactElement {
   const second = wallets.find(({ id, archived }) => id !== BUILT_IN.wallet && !archived);
   const rowsOf = (wanted: string): ReactElement[] =>
     [false, true]
-      .flatMap((archived) => accounts.filter((account) => account.kind === wanted && account.archived === archived))
+      .flatMap((archived) =>
+        accounts.filter((account) => account.kind === wanted && account.archived === archived),
+      )
       .map((account) => (
         <Row
           key={account.id}
           title={nameOf(account)}
-          detail={account.archived ? t('common.archived') : account.kind === 'wallet' ? undefined : standingOf(words, account)}
+          detail={
+            account.archived
+              ? t('common.archived')
+              : account.kind === 'wallet'
+                ? undefined
+                : standingOf(words, account)
+          }
           look={lookOf(account)}
           figure={sizeOf(words, account)}
           figureTestID={`balance-${account.id}`}
@@ -42,23 +50,70 @@ export default function MoneyScreen(): ReactElement {
           testID={`account-${account.id}`}
         />
       ));
-  const add = (kind: OwnKind): ReactElement => <Row title={t(`money.add.${kind}`)} look={{ shape: Plus, tint: 'neutral' }} onPress={() => setAdding(kind)} testID={`add-${kind}`} />;
+  const add = (kind: OwnKind): ReactElement => (
+    <Row
+      title={t(`money.add.${kind}`)}
+      look={{ shape: Plus, tint: 'neutral' }}
+      onPress={() => setAdding(kind)}
+      testID={`add-${kind}`}
+    />
+  );
   return (
-    <Screen title={t('money.title')} footer={<Button icon={Calculator} label={t('common.closeDay')} onPress={() => go.navigate('CloseDay')} testID="close-day" />}>
-      <SignFigure label={t('common.cashBalance')} figure={money(sum(wallets.map(({ balance }) => balance)))} />
+    <Screen
+      title={t('money.title')}
+      footer={
+        <Button
+          icon={Calculator}
+          label={t('common.closeDay')}
+          onPress={() => go.navigate('CloseDay')}
+          testID="close-day"
+        />
+      }
+    >
+      <SignFigure
+        label={t('common.cashBalance')}
+        figure={money(sum(wallets.map(({ balance }) => balance)))}
+      />
       <Section title={t('money.wallets')}>
         {rowsOf('wallet')}
-        {second && <Row title={t('money.move')} look={{ shape: ArrowLeftRight }} onPress={() => go.navigate('TransferForm', { fromId: second.id, toId: BUILT_IN.wallet })} testID="move-money" />}
+        {second && (
+          <Row
+            title={t('money.move')}
+            look={{ shape: ArrowLeftRight }}
+            onPress={() => go.navigate('TransferForm', { fromId: second.id, toId: BUILT_IN.wallet })}
+            testID="move-money"
+          />
+        )}
         {add('wallet')}
       </Section>
       <Section title={t('money.home')}>
         {rowsOf('owner')}
-        <Row title={t('moves.tookHome')} look={MONEY_OUT} onPress={() => go.navigate('TransferForm', { fromId: BUILT_IN.wallet, toId: BUILT_IN.owner })} testID="took-for-home" />
-        <Row title={t('moves.putIn')} look={MONEY_IN} onPress={() => go.navigate('TransferForm', { fromId: BUILT_IN.owner, toId: BUILT_IN.wallet })} testID="put-in" />
+        <Row
+          title={t('moves.tookHome')}
+          look={MONEY_OUT}
+          onPress={() => go.navigate('TransferForm', { fromId: BUILT_IN.wallet, toId: BUILT_IN.owner })}
+          testID="took-for-home"
+        />
+        <Row
+          title={t('moves.putIn')}
+          look={MONEY_IN}
+          onPress={() => go.navigate('TransferForm', { fromId: BUILT_IN.owner, toId: BUILT_IN.wallet })}
+          testID="put-in"
+        />
       </Section>
       <Section title={t('money.people')}>
-        <Row title={t('common.owedToMe')} look={lookOf({ kind: 'customer' })} onPress={() => go.navigate('Debts', { side: 'owedToMe' })} testID="open-customers" />
-        <Row title={t('common.iOwe')} look={lookOf({ kind: 'supplier' })} onPress={() => go.navigate('Debts', { side: 'iOwe' })} testID="open-suppliers" />
+        <Row
+          title={t('common.owedToMe')}
+          look={lookOf({ kind: 'customer' })}
+          onPress={() => go.navigate('Debts', { side: 'owedToMe' })}
+          testID="open-customers"
+        />
+        <Row
+          title={t('common.iOwe')}
+          look={lookOf({ kind: 'supplier' })}
+          onPress={() => go.navigate('Debts', { side: 'iOwe' })}
+          testID="open-suppliers"
+        />
       </Section>
       <Section title={t('money.loansAndSavings')}>
         {rowsOf('loan')}

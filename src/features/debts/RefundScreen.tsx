@@ -7,7 +7,14 @@ import type { Db } from '@/store/book';
 import { presetCategoryId } from '@/store/categories';
 import { refundsOf } from '@/store/debts';
 import { deleteEntry } from '@/store/entries';
-import { getAccount, getEntryGroup, getItems, listAccounts, type AccountWithBalance, type ItemOnShelf } from '@/store/lookups';
+import {
+  getAccount,
+  getEntryGroup,
+  getItems,
+  listAccounts,
+  type AccountWithBalance,
+  type ItemOnShelf,
+} from '@/store/lookups';
 import type { Writer } from '@/store/write/writer';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
@@ -38,12 +45,28 @@ interface Loaded {
 
 async function load(db: Db, params: Routes['RefundForm']): Promise<Loaded | null> {
   const [refund] = 'entryId' in params ? await getEntryGroup(db, params.entryId) : [];
-  const sales = (await getEntryGroup(db, 'saleId' in params ? params.saleId : (refund?.refundOf ?? ''))).filter(({ type }) => type === 'sale');
-  const others = (await refundsOf(db, sales.map(({ id }) => id))).filter(({ id }) => id !== refund?.id);
-  const items = await getItems(db, sales.flatMap(({ itemId }) => itemId ?? []));
+  const sales = (
+    await getEntryGroup(db, 'saleId' in params ? params.saleId : (refund?.refundOf ?? ''))
+  ).filter(({ type }) => type === 'sale');
+  const others = (
+    await refundsOf(
+      db,
+      sales.map(({ id }) => id),
+    )
+  ).filter(({ id }) => id !== refund?.id);
+  const items = await getItems(
+    db,
+    sales.flatMap(({ itemId }) => itemId ?? []),
+  );
   const lines = sales.map((sale) => {
-    const gone = (field: 'amount' | 'quantity'): number => sum(others.map((other) => (other.refundOf === sale.id ? (other[field] ?? 0) : 0)));
-    return { ...sale, amount: sale.amount - gone('amount'), quantity: sale.quantity && sale.quantity - gone('quantity'), item: items.find(({ id }) => id === sale.itemId) };
+    const gone = (field: 'amount' | 'quantity'): number =>
+      sum(others.map((other) => (other.refundOf === sale.id ? (other[field] ?? 0) : 0)));
+    return {
+      ...sale,
+      amount: sale.amount - gone('amount'),
+      quantity: sale.quantity && sale.quantity - gone('quantity'),
+      item: items.find(({ id }) => id === sale.itemId),
+    };
   });
   const first = lines.find(({ id }) => id === refund?.refundOf) ?? lines[0];
   const buyer = first && (await getAccount(db, first.accountId));
@@ -55,13 +78,20 @@ function RefundForm({ refund, first, lines, accounts }: Loaded): ReactElement {
   const words = useWords();
   const { t, money, day, nameOf, digits } = words;
   const today = useToday();
-  const whole = ({ id, amount, quantity, item }: Refundable): { refundOf: string } & Record<'amount' | 'quantity', number | null> => ({
+  const whole = ({
+    id,
+    amount,
+    quantity,
+    item,
+  }: Refundable): { refundOf: string } & Record<'amount' | 'quantity', number | null> => ({
     refundOf: id,
     amount: amount || null,
     quantity: (item?.kind === 'stock' && quantity) || null,
   });
   const form = useRecordForm({
-    ...(refund ? { refundOf: first.id, amount: refund.amount as number | null, quantity: refund.quantity } : whole(first)),
+    ...(refund
+      ? { refundOf: first.id, amount: refund.amount as number | null, quantity: refund.quantity }
+      : whole(first)),
     id: refund?.id ?? newId(),
     date: refund?.date ?? (first.date > today ? first.date : today),
     accountId: refund?.accountId ?? first.accountId,
@@ -72,27 +102,68 @@ function RefundForm({ refund, first, lines, accounts }: Loaded): ReactElement {
   const sale = lines.find(({ id }) => id === values.refundOf) ?? first;
 
   async function write(writer: Writer): Promise<void> {
-    const categoryId = refund?.categoryId ?? (await presetCategoryId(writer, presetCategory(words, 'otherOutflow', 'refunds', 'undo')));
+    const categoryId =
+      refund?.categoryId ??
+      (await presetCategoryId(writer, presetCategory(words, 'otherOutflow', 'refunds', 'undo')));
     const quantity = values.quantity === 0 ? null : values.quantity;
-    await writer.put('entries', [{ ...values, quantity, amount: values.amount as number, type: 'otherOutflow', origin: 'refund', categoryId, itemId: sale.itemId }]);
+    await writer.put('entries', [
+      {
+        ...values,
+        quantity,
+        amount: values.amount as number,
+        type: 'otherOutflow',
+        origin: 'refund',
+        categoryId,
+        itemId: sale.itemId,
+      },
+    ]);
   }
   function comeBack(quantity: number | null): void {
     const part = quantity && sale.quantity && quantity <= sale.quantity;
-    form.set(part ? { quantity, amount: share(sale.amount, quantity, sale.quantity ?? quantity, digits) } : { quantity });
+    form.set(
+      part
+        ? { quantity, amount: share(sale.amount, quantity, sale.quantity ?? quantity, digits) }
+        : { quantity },
+    );
   }
-  const save = async (): Promise<unknown> => (await form.save(write, { done: () => `${t('presets.refunds')}: ${money(values.amount ?? 0)}` })) && leave();
+  const save = async (): Promise<unknown> =>
+    (await form.save(write, { done: () => `${t('presets.refunds')}: ${money(values.amount ?? 0)}` })) &&
+    leave();
   return (
-    <Screen title={t('form.refund')} footer={<Button label={t('common.save')} onPress={save} testID="save" />}>
+    <Screen
+      title={t('form.refund')}
+      footer={<Button label={t('common.save')} onPress={save} testID="save" />}
+    >
       <Text colour="muted">{t('refund.of', { day: day(sale.date), amount: money(sale.amount) })}</Text>
       {lines.length > 1 && !refund && (
-        <Choice label={t('common.item')} value={sale.id} options={lines.map(({ id, item }) => ({ value: id, label: item?.name ?? t('types.sale') }))} onChange={(id) => form.set(whole(lines.find((line) => line.id === id) ?? first))} />
+        <Choice
+          label={t('common.item')}
+          value={sale.id}
+          options={lines.map(({ id, item }) => ({ value: id, label: item?.name ?? t('types.sale') }))}
+          onChange={(id) => form.set(whole(lines.find((line) => line.id === id) ?? first))}
+        />
       )}
       {sale.item?.kind === 'stock' && sale.quantity !== null && (
-        <NumberField kind="quantity" unit={sale.item.unit} label={t('refund.back', { item: sale.item.name })} hint={t('refund.backHint')} {...form.field('quantity')} onChange={comeBack} />
+        <NumberField
+          kind="quantity"
+          unit={sale.item.unit}
+          label={t('refund.back', { item: sale.item.name })}
+          hint={t('refund.backHint')}
+          {...form.field('quantity')}
+          onChange={comeBack}
+        />
       )}
       <AmountPad colour="out" onSubmit={save} {...form.field('amount')} />
       {accounts.length > 1 && (
-        <Choice label={t('refund.from')} options={accounts.map((account) => ({ value: account.id, icon: lookOf(account).shape, label: account.kind === 'wallet' ? nameOf(account) : t('refund.offDebt') }))} {...form.field('accountId')} />
+        <Choice
+          label={t('refund.from')}
+          options={accounts.map((account) => ({
+            value: account.id,
+            icon: lookOf(account).shape,
+            label: account.kind === 'wallet' ? nameOf(account) : t('refund.offDebt'),
+          }))}
+          {...form.field('accountId')}
+        />
       )}
       <DateField label={t('common.date')} {...form.field('date')} />
       <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />

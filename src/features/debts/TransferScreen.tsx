@@ -30,7 +30,14 @@ import { useRecordForm } from '@/widgets/useRecordForm';
 
 interface Loaded {
   kinds: { accountId: AccountKind; toAccountId: AccountKind };
-  values: { id: string; date: Day; accountId: string; toAccountId: string; note: string; closing: boolean } & Record<'amount' | 'cost', Thousandths | null>;
+  values: {
+    id: string;
+    date: Day;
+    accountId: string;
+    toAccountId: string;
+    note: string;
+    closing: boolean;
+  } & Record<'amount' | 'cost', Thousandths | null>;
 }
 
 async function load(db: Db, params: Routes['TransferForm'], today: Day): Promise<Loaded | null> {
@@ -70,11 +77,20 @@ function TransferForm({ kinds, values, saved }: Loaded & { saved: boolean }): Re
     const { cost, closing, ...rest } = form.values;
     const transfer = {
       ...rest,
-      cost: costName && cost !== null ? { amount: cost, category: presetCategory(words, 'expense', costName, 'percent') } : undefined,
+      cost:
+        costName && cost !== null
+          ? { amount: cost, category: presetCategory(words, 'expense', costName, 'percent') }
+          : undefined,
       closing: closing ? presetCategory(words, 'otherIncome', 'savingsGain', 'piggyBank') : undefined,
     } as Transfer;
     const said = (show: typeof money) => (): string => `${title}: ${show(transfer.amount)}`;
-    if (await form.save((writer) => recordTransfer(writer, transfer), { done: said(money), spoken: said(spoken) })) leave();
+    if (
+      await form.save((writer) => recordTransfer(writer, transfer), {
+        done: said(money),
+        spoken: said(spoken),
+      })
+    )
+      leave();
   }
   const side = (name: 'accountId' | 'toAccountId'): ReactElement | null => {
     const kind = kinds[name];
@@ -87,7 +103,12 @@ function TransferForm({ kinds, values, saved }: Loaded & { saved: boolean }): Re
     <Screen title={title} footer={<Button label={t('common.save')} onPress={save} testID="save" />}>
       {side(other)}
       {from === to && side('toAccountId')}
-      <AmountPad label={to === 'loan' ? t('money.principal') : undefined} colour={from === to ? 'text' : to === 'wallet' ? 'in' : 'out'} onSubmit={save} {...form.field('amount')} />
+      <AmountPad
+        label={to === 'loan' ? t('money.principal') : undefined}
+        colour={from === to ? 'text' : to === 'wallet' ? 'in' : 'out'}
+        onSubmit={save}
+        {...form.field('amount')}
+      />
       {costName && <NumberField kind="amount" label={t(`presets.${costName}`)} {...form.field('cost')} />}
       {from === 'savings' && (
         <Card flush>
@@ -97,7 +118,15 @@ function TransferForm({ kinds, values, saved }: Loaded & { saved: boolean }): Re
       {from !== to && side(other === 'accountId' ? 'toAccountId' : 'accountId')}
       <DateField label={t('common.date')} {...form.field('date')} />
       <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
-      {saved && <Button kind="soft" icon={Repeat} label={t('form.again')} onPress={() => go.replace('TransferForm', { againId: values.id })} testID="again" />}
+      {saved && (
+        <Button
+          kind="soft"
+          icon={Repeat}
+          label={t('form.again')}
+          onPress={() => go.replace('TransferForm', { againId: values.id })}
+          testID="again"
+        />
+      )}
       {saved && <DeleteButton command={(writer) => deleteEntry(writer, values.id)} onGone={leave} />}
     </Screen>
   );

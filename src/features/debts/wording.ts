@@ -28,5 +28,9 @@ export function ageOf({ t }: Words, since: Day, today: Day): string {
 /** The transfer that clears a person's balance. */
 export function settling({ id, kind, balance }: AccountWithBalance): Routes['TransferForm'] {
   const incoming = balance === 0 ? kind === 'customer' : balance > 0;
-  return { fromId: incoming ? id : BUILT_IN.wallet, toId: incoming ? BUILT_IN.wallet : id, amount: Math.abs(balance) || undefined };
+  return {
+    fromId: incoming ? id : BUILT_IN.wallet,
+    toId: incoming ? BUILT_IN.wallet : id,
+    amount: Math.abs(balance) || undefined,
+  };
 }

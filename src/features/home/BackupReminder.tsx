@@ -16,9 +16,14 @@ export function BackupReminder(): ReactElement | null {
   const book = useBook();
   const unsent = useLive(unsentChanges) ?? 0;
   if (useBookName() !== 'book' || unsent < MUCH) return null;
-  const send = async (way: 'save' | 'share'): Promise<unknown> => (await import('@/widgets/backups')).exportBackup(book, way);
+  const send = async (way: 'save' | 'share'): Promise<unknown> =>
+    (await import('@/widgets/backups')).exportBackup(book, way);
   return (
-    <Callout icon={ShieldCheck} text={t('backup.reminder', { number: whole(unsent) })} testID="backup-reminder">
+    <Callout
+      icon={ShieldCheck}
+      text={t('backup.reminder', { number: whole(unsent) })}
+      testID="backup-reminder"
+    >
       <Inline wrap>
         <Button grow label={t('common.save')} onPress={() => send('save')} testID="reminder-save" />
         <Button grow label={t('common.share')} onPress={() => send('share')} testID="reminder-share" />

@@ -72,9 +72,9 @@ export default function HomeScreen(): ReactElement {
             <Callout icon={PICTURES.shoppingBag} text={t('home.empty')} testID="home-empty" />
           )}
           <Standing figures={figures} />
-<PlanCards income={figures.month.income} />
-<Shortcuts />
-{modules.plan && <TipCard figures={figures} />}
+          <PlanCards income={figures.month.income} />
+          <Shortcuts />
+          {modules.plan && <TipCard figures={figures} />}
           <BackupReminder />
         </>
       )}

@@ -27,12 +27,30 @@ export function PlanCards({ income }: { income: Thousandths }): ReactElement | n
   const openPlan = (): void => go.navigate('Tabs', { screen: 'Plan' });
   return (
     <Card flush>
-      {modules.plan && !pace && <Row title={t('plan.setGoal')} look={{ shape: Target }} onPress={openPlan} testID="set-goal" />}
+      {modules.plan && !pace && (
+        <Row title={t('plan.setGoal')} look={{ shape: Target }} onPress={openPlan} testID="set-goal" />
+      )}
       {modules.plan && pace && (
         <>
-          <Row title={title} detail={pace.neededPerDay > 0 ? t('plan.perDay', { amount: money(pace.neededPerDay) }) : t('plan.reached')} look={{ shape: Target }} figure={t('common.percent', { value: pace.percent })} figureTestID="plan-percent" onPress={openPlan} />
+          <Row
+            title={title}
+            detail={
+              pace.neededPerDay > 0
+                ? t('plan.perDay', { amount: money(pace.neededPerDay) })
+                : t('plan.reached')
+            }
+            look={{ shape: Target }}
+            figure={t('common.percent', { value: pace.percent })}
+            figureTestID="plan-percent"
+            onPress={openPlan}
+          />
           <Card style={{ borderWidth: 0, paddingTop: 0, paddingBottom: 12 }}>
-            <ProgressBar percent={pace.percent} label={title} tone={pace.percent >= 100 ? 'in' : 'accent'} testID="plan-progress" />
+            <ProgressBar
+              percent={pace.percent}
+              label={title}
+              tone={pace.percent >= 100 ? 'in' : 'accent'}
+              testID="plan-progress"
+            />
           </Card>
         </>
       )}

@@ -35,10 +35,21 @@ export function TipCard({ figures }: { figures: unknown }): ReactElement | null 
   if (!tip) return null;
 
   const { id, kind, about, amount, days = 0 } = tip;
-  const dismiss = async (): Promise<unknown> => (await act((writer) => writer.put('memos', [{ id, value: monthOf(today) }]))) && setTip(null);
-  const open = (): void => (!about ? go.navigate('Reports') : kind === 'oldDebt' ? go.navigate('Account', { accountId: about.id }) : go.navigate('Item', { itemId: about.id }));
+  const dismiss = async (): Promise<unknown> =>
+    (await act((writer) => writer.put('memos', [{ id, value: monthOf(today) }]))) && setTip(null);
+  const open = (): void =>
+    !about
+      ? go.navigate('Reports')
+      : kind === 'oldDebt'
+        ? go.navigate('Account', { accountId: about.id })
+        : go.navigate('Item', { itemId: about.id });
   return (
-    <Callout tone="warning" icon={Lightbulb} text={t(`tips.${kind}`, { name: about ? nameOf(about) : '', amount: money(amount), days })} testID="tip">
+    <Callout
+      tone="warning"
+      icon={Lightbulb}
+      text={t(`tips.${kind}`, { name: about ? nameOf(about) : '', amount: money(amount), days })}
+      testID="tip"
+    >
       <Inline wrap>
         <Button grow kind="plain" label={t('tips.dismiss')} onPress={dismiss} testID="dismiss-tip" />
         <Button grow label={t('tips.look')} onPress={open} testID="open-tip" />

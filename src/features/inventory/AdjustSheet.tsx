@@ -22,7 +22,15 @@ const REASONS: Record<'fewer' | 'more', Why[]> = {
 };
 
 /** Adjusts stock, or edits any event of one item: an adjustment, an opening, a count or a cost. */
-export function AdjustSheet({ item, event, onClose }: { item: Item; event?: StockEvent; onClose: () => void }): ReactElement {
+export function AdjustSheet({
+  item,
+  event,
+  onClose,
+}: {
+  item: Item;
+  event?: StockEvent;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useWords();
   const today = useToday();
   const form = useRecordForm({
@@ -41,11 +49,25 @@ export function AdjustSheet({ item, event, onClose }: { item: Item; event?: Stoc
     const record = { ...event, ...shared, itemId: item.id, quantity: quantity as number };
     if (event && !adjusting) return writer.put('stockEvents', [{ ...record, kind: event.kind }]);
     if (reason === 'home') return writer.put('stockEvents', [{ ...record, kind: 'takenHome', reason: null }]);
-    return writer.put('stockEvents', [{ ...record, kind: 'adjust', reason, quantity: way === 'fewer' && quantity ? -quantity : record.quantity }]);
+    return writer.put('stockEvents', [
+      {
+        ...record,
+        kind: 'adjust',
+        reason,
+        quantity: way === 'fewer' && quantity ? -quantity : record.quantity,
+      },
+    ]);
   }
   const reasons = REASONS[way].filter((each) => each !== 'home' || item.kind === 'stock');
   return (
-    <FormSheet title={event && !adjusting && event.kind !== 'batch' ? t(`stock.moves.${event.kind}`) : t('stock.adjust')} form={form} command={save} onClose={onClose}>
+    <FormSheet
+      title={
+        event && !adjusting && event.kind !== 'batch' ? t(`stock.moves.${event.kind}`) : t('stock.adjust')
+      }
+      form={form}
+      command={save}
+      onClose={onClose}
+    >
       {adjusting && (
         <Choice
           label={item.name}
@@ -58,11 +80,33 @@ export function AdjustSheet({ item, event, onClose }: { item: Item; event?: Stoc
           testID="way"
         />
       )}
-      {event?.kind === 'cost' ? <NumberField kind="price" label={t('stock.unitCost')} {...form.field('unitCost')} /> : <NumberField kind="quantity" unit={item.unit} label={t('common.quantity')} {...form.field('quantity')} />}
-      {adjusting && <Choice label={t('stock.reason')} options={reasons.map((value) => ({ value, label: t(value === 'home' ? 'stock.moves.takenHome' : `stock.reasons.${value}`) }))} {...form.field('reason')} />}
-      {(adjusting || event.kind === 'opening') && <DateField label={t('common.date')} {...form.field('date')} />}
+      {event?.kind === 'cost' ? (
+        <NumberField kind="price" label={t('stock.unitCost')} {...form.field('unitCost')} />
+      ) : (
+        <NumberField
+          kind="quantity"
+          unit={item.unit}
+          label={t('common.quantity')}
+          {...form.field('quantity')}
+        />
+      )}
+      {adjusting && (
+        <Choice
+          label={t('stock.reason')}
+          options={reasons.map((value) => ({
+            value,
+            label: t(value === 'home' ? 'stock.moves.takenHome' : `stock.reasons.${value}`),
+          }))}
+          {...form.field('reason')}
+        />
+      )}
+      {(adjusting || event.kind === 'opening') && (
+        <DateField label={t('common.date')} {...form.field('date')} />
+      )}
       <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
-      {event && <DeleteButton command={(writer) => writer.remove('stockEvents', [event.id])} onGone={onClose} />}
+      {event && (
+        <DeleteButton command={(writer) => writer.remove('stockEvents', [event.id])} onGone={onClose} />
+      )}
     </FormSheet>
   );
 }

@@ -24,7 +24,11 @@ export function ArrivalFields({ value, onChange }: Bound<ArrivalValues>): ReactE
   const purchases = useLive(loosePurchases) ?? [];
   const options = [
     { id: NOT_YET, title: t('stock.recordNow') },
-    ...purchases.map(({ id, date, amount, note }) => ({ id, title: `${day(date)} · ${money(amount)}`, detail: note })),
+    ...purchases.map(({ id, date, amount, note }) => ({
+      id,
+      title: `${day(date)} · ${money(amount)}`,
+      detail: note,
+    })),
   ];
   const chosen = value.entryId ?? NOT_YET;
   const bought = value.how === 'bought';
@@ -42,9 +46,30 @@ export function ArrivalFields({ value, onChange }: Bound<ArrivalValues>): ReactE
         onChange={(how) => onChange({ ...value, how })}
         testID="came"
       />
-      {bought && purchases.length > 0 && <PickerField label={t('stock.whichPurchase')} text={options.find(({ id }) => id === chosen)?.title ?? ''} onPress={() => setOpen(true)} testID="which-purchase" />}
-      {bought && value.entryId === null && <WalletField label={t('common.wallet')} value={value.walletId} onChange={(walletId) => onChange({ ...value, walletId })} />}
-      {open && <PickerSheet title={t('stock.whichPurchase')} options={options} chosen={chosen} onPick={pick} onClose={() => setOpen(false)} />}
+      {bought && purchases.length > 0 && (
+        <PickerField
+          label={t('stock.whichPurchase')}
+          text={options.find(({ id }) => id === chosen)?.title ?? ''}
+          onPress={() => setOpen(true)}
+          testID="which-purchase"
+        />
+      )}
+      {bought && value.entryId === null && (
+        <WalletField
+          label={t('common.wallet')}
+          value={value.walletId}
+          onChange={(walletId) => onChange({ ...value, walletId })}
+        />
+      )}
+      {open && (
+        <PickerSheet
+          title={t('stock.whichPurchase')}
+          options={options}
+          chosen={chosen}
+          onPick={pick}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -13,25 +13,49 @@ import { useRecordForm } from '@/widgets/useRecordForm';
 import { Ingredients, type Mix } from './Ingredients';
 
 /** Starts as the recipe. Making more or fewer scales what goes in, which can then still be corrected. */
-export function BatchSheet({ item, event, onClose }: { item: Item; event?: StockEvent; onClose: () => void }): ReactElement {
+export function BatchSheet({
+  item,
+  event,
+  onClose,
+}: {
+  item: Item;
+  event?: StockEvent;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useWords();
   const today = useToday();
   const [id] = useState(() => event?.id ?? newId());
-  const base = event ? { makes: event.quantity, inputs: event.inputs ?? [] } : (item.recipe ?? { makes: ONE, inputs: [] });
-  const form = useRecordForm<Mix & { date: string }>({ ...base, date: event?.date ?? today }, { quantity: 'makes' });
+  const base = event
+    ? { makes: event.quantity, inputs: event.inputs ?? [] }
+    : (item.recipe ?? { makes: ONE, inputs: [] });
+  const form = useRecordForm<Mix & { date: string }>(
+    { ...base, date: event?.date ?? today },
+    { quantity: 'makes' },
+  );
   const { makes, inputs, date } = form.values;
 
   function scale(next: number | null): void {
     const scaled = inputs.map((input) => {
       const usual = base.inputs.find(({ itemId }) => itemId === input.itemId)?.quantity;
-      return usual && next && fitsExactly(usual, (next * ONE) / base.makes) && Number.isSafeInteger(next) ? { ...input, quantity: share(usual, next, base.makes, 3) } : input;
+      return usual && next && fitsExactly(usual, (next * ONE) / base.makes) && Number.isSafeInteger(next)
+        ? { ...input, quantity: share(usual, next, base.makes, 3) }
+        : input;
     });
     form.set({ makes: next, inputs: scaled });
   }
-  const save = (writer: Writer): Promise<void> => writer.put('stockEvents', [{ id, kind: 'batch', itemId: item.id, date, quantity: makes as number, inputs: inputs as Ingredient[] }]);
+  const save = (writer: Writer): Promise<void> =>
+    writer.put('stockEvents', [
+      { id, kind: 'batch', itemId: item.id, date, quantity: makes as number, inputs: inputs as Ingredient[] },
+    ]);
   return (
     <FormSheet title={`${t('stock.make')}: ${item.name}`} form={form} command={save} onClose={onClose}>
-      <NumberField kind="quantity" unit={item.unit} label={t('recipe.made')} {...form.field('makes')} onChange={scale} />
+      <NumberField
+        kind="quantity"
+        unit={item.unit}
+        label={t('recipe.made')}
+        {...form.field('makes')}
+        onChange={scale}
+      />
       <Ingredients form={form as never} />
       <DateField label={t('common.date')} {...form.field('date')} />
       {event && <DeleteButton command={(writer) => writer.remove('stockEvents', [id])} onGone={onClose} />}

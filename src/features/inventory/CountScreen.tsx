@@ -39,8 +39,20 @@ function CountOne({ item, place, all, missing, onNext }: Props): ReactElement {
   const short = found !== null && found < item.quantity;
   const counted = form.field('quantity');
   async function save(): Promise<void> {
-    const event = { id, kind: 'count', itemId: item.id, date, quantity: found as number, reason: reason === 'other' ? null : reason } as const;
-    if (await form.save((writer) => writer.put('stockEvents', [event]), { done: t('count.saved', { item: item.name, quantity: quantity(found || 0, item.unit) }) })) onNext(reason, true);
+    const event = {
+      id,
+      kind: 'count',
+      itemId: item.id,
+      date,
+      quantity: found as number,
+      reason: reason === 'other' ? null : reason,
+    } as const;
+    if (
+      await form.save((writer) => writer.put('stockEvents', [event]), {
+        done: t('count.saved', { item: item.name, quantity: quantity(found || 0, item.unit) }),
+      })
+    )
+      onNext(reason, true);
   }
   const progress = t('count.progress', { place: place + 1, all });
   const footer = (
@@ -54,10 +66,23 @@ function CountOne({ item, place, all, missing, onNext }: Props): ReactElement {
       <Stack gap="s">
         <ProgressBar percent={(100 * place) / all} label={progress} />
         <Card flush>
-          <Row title={item.name} detail={t('count.booksSay', { quantity: quantity(item.quantity, item.unit) })} look={lookOf(item)} />
+          <Row
+            title={item.name}
+            detail={t('count.booksSay', { quantity: quantity(item.quantity, item.unit) })}
+            look={lookOf(item)}
+          />
         </Card>
         <Inline>
-          <PadInput {...counted} ref={pad} large active kind="quantity" label={t('count.found')} onActivate={() => undefined} onSubmit={save} />
+          <PadInput
+            {...counted}
+            ref={pad}
+            large
+            active
+            kind="quantity"
+            label={t('count.found')}
+            onActivate={() => undefined}
+            onSubmit={save}
+          />
         </Inline>
         <FieldError {...counted} />
         <Keypad onKey={(key) => pad.current?.press(key)} />
@@ -83,10 +108,28 @@ export default function CountScreen(): ReactElement | null {
   const [{ place, missing, count }, setWalk] = useState({ place: 0, missing: 'other' as Missing, count: 0 });
   if (!items) return null;
   const item = items[place];
-  if (item) return <CountOne key={item.id} item={item} place={place} all={items.length} missing={missing} onNext={(next, counted) => setWalk({ place: place + 1, missing: next, count: count + Number(counted) })} />;
+  if (item)
+    return (
+      <CountOne
+        key={item.id}
+        item={item}
+        place={place}
+        all={items.length}
+        missing={missing}
+        onNext={(next, counted) =>
+          setWalk({ place: place + 1, missing: next, count: count + Number(counted) })
+        }
+      />
+    );
   return (
-    <Screen title={t('count.title')} footer={<Button label={t('common.done')} onPress={go.goBack} testID="done" />}>
-      <EmptyState look={{ shape: CircleCheck, tint: 'in' }} text={items.length === 0 ? t('pickers.noItems') : t('count.done', { count })} />
+    <Screen
+      title={t('count.title')}
+      footer={<Button label={t('common.done')} onPress={go.goBack} testID="done" />}
+    >
+      <EmptyState
+        look={{ shape: CircleCheck, tint: 'in' }}
+        text={items.length === 0 ? t('pickers.noItems') : t('count.done', { count })}
+      />
     </Screen>
   );
 }

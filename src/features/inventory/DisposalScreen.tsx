@@ -47,16 +47,33 @@ function DisposalForm({ item, event, entry }: Loaded): ReactElement {
     accountId: entry?.accountId ?? BUILT_IN.wallet,
   });
   const leave = useLeave(form.dirty);
-  const disposal = { ...form.values, itemId: item.id, category: presetCategory(words, 'otherIncome', 'equipmentSold', 'handCoins') } as Disposal;
-  const save = async (): Promise<unknown> => (await form.save((writer) => disposeOf(writer, disposal), { done: t('common.saved') })) && leave();
+  const disposal = {
+    ...form.values,
+    itemId: item.id,
+    category: presetCategory(words, 'otherIncome', 'equipmentSold', 'handCoins'),
+  } as Disposal;
+  const save = async (): Promise<unknown> =>
+    (await form.save((writer) => disposeOf(writer, disposal), { done: t('common.saved') })) && leave();
   return (
-    <Screen title={`${t('disposal.title')}: ${item.name}`} footer={<Button label={t(disposal.amount ? 'common.save' : 'disposal.scrap')} onPress={save} testID="save" />}>
+    <Screen
+      title={`${t('disposal.title')}: ${item.name}`}
+      footer={
+        <Button label={t(disposal.amount ? 'common.save' : 'disposal.scrap')} onPress={save} testID="save" />
+      }
+    >
       <Text colour="muted">{t('disposal.how')}</Text>
       <AmountPad label={t('disposal.soldFor')} colour="in" {...form.field('amount')} />
-      <NumberField kind="quantity" unit={item.unit} label={t('common.quantity')} {...form.field('quantity')} />
+      <NumberField
+        kind="quantity"
+        unit={item.unit}
+        label={t('common.quantity')}
+        {...form.field('quantity')}
+      />
       {!!disposal.amount && <WalletField label={t('common.wallet')} {...form.field('accountId')} />}
       <DateField label={t('common.date')} {...form.field('date')} />
-      {(event ?? entry) && <DeleteButton command={(writer) => deleteEntry(writer, disposal.id)} onGone={leave} />}
+      {(event ?? entry) && (
+        <DeleteButton command={(writer) => deleteEntry(writer, disposal.id)} onGone={leave} />
+      )}
     </Screen>
   );
 }

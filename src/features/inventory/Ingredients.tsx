@@ -20,16 +20,26 @@ export interface Mix {
 }
 
 /** What goes into a recipe or a batch, and what one unit then costs. */
-export function Ingredients({ form }: { form: Pick<RecordForm<Mix>, 'values' | 'field' | 'set'> }): ReactElement {
+export function Ingredients({
+  form,
+}: {
+  form: Pick<RecordForm<Mix>, 'values' | 'field' | 'set'>;
+}): ReactElement {
   const { t, money, digits } = useWords();
   const [adding, setAdding] = useState(false);
   const { makes, inputs } = form.values;
-  const items = useLive(getItems, inputs.map(({ itemId }) => itemId));
-  const itemOf = (id: string): NonNullable<typeof items>[number] | undefined => items?.find((item) => item.id === id);
+  const items = useLive(
+    getItems,
+    inputs.map(({ itemId }) => itemId),
+  );
+  const itemOf = (id: string): NonNullable<typeof items>[number] | undefined =>
+    items?.find((item) => item.id === id);
   const cost = sum(
     inputs.map(({ itemId, quantity }) => {
       const item = itemOf(itemId);
-      return item && quantity && fitsExactly(quantity, unitCostOf(item)) ? atUnitCost(item, quantity, digits) : 0;
+      return item && quantity && fitsExactly(quantity, unitCostOf(item))
+        ? atUnitCost(item, quantity, digits)
+        : 0;
     }),
   );
   return (
@@ -39,24 +49,46 @@ export function Ingredients({ form }: { form: Pick<RecordForm<Mix>, 'values' | '
         return (
           <Inline key={itemId} gap="none" style={{ alignItems: 'flex-end' }}>
             <Stack grow>
-              <NumberField kind="quantity" unit={unit} label={unit ? `${name} (${unit})` : name} {...form.field(`inputs.${place}.quantity`)} />
+              <NumberField
+                kind="quantity"
+                unit={unit}
+                label={unit ? `${name} (${unit})` : name}
+                {...form.field(`inputs.${place}.quantity`)}
+              />
             </Stack>
-            <IconButton icon={X} label={t('recipe.remove', { item: name })} onPress={() => form.set({ inputs: inputs.filter((_, other) => other !== place) })} />
+            <IconButton
+              icon={X}
+              label={t('recipe.remove', { item: name })}
+              onPress={() => form.set({ inputs: inputs.filter((_, other) => other !== place) })}
+            />
           </Inline>
         );
       })}
       <FieldError {...form.field('inputs')} />
-      <Button kind="soft" icon={Plus} label={t('recipe.add')} onPress={() => setAdding(true)} testID="add-ingredient" />
-      {cost > 0 && !!makes && fitsExactly(cost, ONE * ONE / makes) && (
+      <Button
+        kind="soft"
+        icon={Plus}
+        label={t('recipe.add')}
+        onPress={() => setAdding(true)}
+        testID="add-ingredient"
+      />
+      {cost > 0 && !!makes && fitsExactly(cost, (ONE * ONE) / makes) && (
         <Card>
-          <Fact label={t('recipe.oneCosts')} figure={money(share(cost, ONE, makes, Math.max(2, digits)))} testID="one-costs" />
+          <Fact
+            label={t('recipe.oneCosts')}
+            figure={money(share(cost, ONE, makes, Math.max(2, digits)))}
+            testID="one-costs"
+          />
         </Card>
       )}
       {adding && (
         <ItemSheet
           title={t('recipe.add')}
           kinds={['stock']}
-          onPick={({ id }) => inputs.some(({ itemId }) => itemId === id) || form.set({ inputs: [...inputs, { itemId: id, quantity: null }] })}
+          onPick={({ id }) =>
+            inputs.some(({ itemId }) => itemId === id) ||
+            form.set({ inputs: [...inputs, { itemId: id, quantity: null }] })
+          }
           onClose={() => setAdding(false)}
         />
       )}

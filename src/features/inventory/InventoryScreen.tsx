@@ -37,24 +37,66 @@ export default function InventoryScreen(): ReactElement {
         <>
           <Card flush>
             <Inline wrap gap="none">
-              <FigureCell label={t('stock.onShelf')} look={lookOf({ kind: 'stock' })} figure={money(value.stock)} testID="stock-value" />
-              <FigureCell label={t('stock.views.asset')} look={lookOf({ kind: 'asset' })} figure={money(value.equipment)} testID="equipment-value" />
+              <FigureCell
+                label={t('stock.onShelf')}
+                look={lookOf({ kind: 'stock' })}
+                figure={money(value.stock)}
+                testID="stock-value"
+              />
+              <FigureCell
+                label={t('stock.views.asset')}
+                look={lookOf({ kind: 'asset' })}
+                figure={money(value.equipment)}
+                testID="equipment-value"
+              />
             </Inline>
           </Card>
           <Strip>
-            <Chip icon={PICTURES.shoppingCart} label={t('shopping.title')} onPress={() => go.navigate('ShoppingList')} testID="open-shopping" />
-            <Chip icon={ClipboardCheck} label={t('count.title')} onPress={() => go.navigate('StockCount')} testID="open-count" />
+            <Chip
+              icon={PICTURES.shoppingCart}
+              label={t('shopping.title')}
+              onPress={() => go.navigate('ShoppingList')}
+              testID="open-shopping"
+            />
+            <Chip
+              icon={ClipboardCheck}
+              label={t('count.title')}
+              onPress={() => go.navigate('StockCount')}
+              testID="open-count"
+            />
             {SHELF_VIEWS.flatMap((each) =>
-              each === 'all' ? [] : <Chip key={each} label={t(`stock.views.${each}`)} selected={each === view} onPress={() => setView(each === view ? 'all' : each)} testID={`view-${each}`} />,
+              each === 'all' ? (
+                []
+              ) : (
+                <Chip
+                  key={each}
+                  label={t(`stock.views.${each}`)}
+                  selected={each === view}
+                  onPress={() => setView(each === view ? 'all' : each)}
+                  testID={`view-${each}`}
+                />
+              ),
             )}
           </Strip>
         </>
       )}
     </Stack>
   );
-  const empty = search !== '' ? t('common.nothingFound') : t(view === 'all' ? 'pickers.noItems' : 'stock.noneHere');
+  const empty =
+    search !== '' ? t('common.nothingFound') : t(view === 'all' ? 'pickers.noItems' : 'stock.noneHere');
   return (
-    <Screen list title={t('tabs.inventory')} footer={<Button icon={Plus} label={t('form.addItem')} onPress={() => go.navigate('ItemForm')} testID="add-item" />}>
+    <Screen
+      list
+      title={t('tabs.inventory')}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('form.addItem')}
+          onPress={() => go.navigate('ItemForm')}
+          testID="add-item"
+        />
+      }
+    >
       <List
         data={rows}
         keyExtractor={({ id }) => id}

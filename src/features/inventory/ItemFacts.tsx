@@ -17,25 +17,51 @@ export function ItemFacts({ item }: { item: ItemOnShelf }): ReactElement {
   const { kind, salePrice, purchaseDate } = item;
   const exactCost = unitCostOf(item);
   // A cost worked out from purchases has more decimals than anyone needs, unless the item is very cheap.
-  const cost = exactCost < 1000 ? exactCost : share(exactCost, 1, 1, Math.max(digits, exactCost < 100_000 ? 2 : 0));
+  const cost =
+    exactCost < 1000 ? exactCost : share(exactCost, 1, 1, Math.max(digits, exactCost < 100_000 ? 2 : 0));
   const margin = kind === 'stock' && salePrice && cost > 0 ? salePrice - cost : null;
   const months = kind === 'asset' ? monthsLeft(item, today) : null;
-  const headline = { stock: quantity(item.quantity, item.unit), asset: money(worthOf(item, today)), service: salePrice === null ? '–' : money(salePrice) };
+  const headline = {
+    stock: quantity(item.quantity, item.unit),
+    asset: money(worthOf(item, today)),
+    service: salePrice === null ? '–' : money(salePrice),
+  };
   return (
     <>
-<SignFigure label={t(`stock.headline.${kind}`)} figure={headline[kind]} testID="item-headline"><LowBadge item={item} /></SignFigure>
+      <SignFigure label={t(`stock.headline.${kind}`)} figure={headline[kind]} testID="item-headline">
+        <LowBadge item={item} />
+      </SignFigure>
       {kind !== 'service' && (
         <Card gap="s">
           <Fact label={t('stock.unitCost')} figure={money(cost)} testID="item-cost" />
-          {kind === 'stock' && salePrice !== null && <Fact label={t('stock.salePrice')} figure={money(salePrice)} />}
-          {margin !== null && salePrice && <Fact label={t('stock.margin', { percent: whole((100 * margin) / salePrice) })} figure={money(margin)} colour={margin > 0 ? 'in' : 'out'} testID="item-margin" />}
-          {kind === 'stock' && <Fact label={t('stock.value')} figure={money(item.value)} testID="item-value" />}
-          {kind === 'asset' && <Fact label={t('common.quantity')} figure={quantity(item.quantity, item.unit)} />}
-          {kind === 'asset' && purchaseDate && <Fact label={t('stock.purchaseDate')} figure={day(purchaseDate)} />}
-          {months !== null && <Fact label={t('stock.monthsLeft')} figure={whole(months)} testID="months-left" />}
+          {kind === 'stock' && salePrice !== null && (
+            <Fact label={t('stock.salePrice')} figure={money(salePrice)} />
+          )}
+          {margin !== null && salePrice && (
+            <Fact
+              label={t('stock.margin', { percent: whole((100 * margin) / salePrice) })}
+              figure={money(margin)}
+              colour={margin > 0 ? 'in' : 'out'}
+              testID="item-margin"
+            />
+          )}
+          {kind === 'stock' && (
+            <Fact label={t('stock.value')} figure={money(item.value)} testID="item-value" />
+          )}
+          {kind === 'asset' && (
+            <Fact label={t('common.quantity')} figure={quantity(item.quantity, item.unit)} />
+          )}
+          {kind === 'asset' && purchaseDate && (
+            <Fact label={t('stock.purchaseDate')} figure={day(purchaseDate)} />
+          )}
+          {months !== null && (
+            <Fact label={t('stock.monthsLeft')} figure={whole(months)} testID="months-left" />
+          )}
         </Card>
       )}
-      {margin !== null && margin < 0 && <Callout tone="warning" icon={TriangleAlert} text={t('stock.losing')} />}
+      {margin !== null && margin < 0 && (
+        <Callout tone="warning" icon={TriangleAlert} text={t('stock.losing')} />
+      )}
     </>
   );
 }

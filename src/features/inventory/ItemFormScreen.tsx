@@ -45,7 +45,11 @@ function ItemForm({ item }: { item: ItemOnShelf | null }): ReactElement {
       packSize: item?.pack?.size ?? null,
       icon: item?.icon ?? null,
       colour: item?.colour ?? null,
-      arrival: { how: params?.name ? 'bought' : 'had', walletId: BUILT_IN.wallet, entryId: null } as ArrivalValues,
+      arrival: {
+        how: params?.name ? 'bought' : 'had',
+        walletId: BUILT_IN.wallet,
+        entryId: null,
+      } as ArrivalValues,
     },
     { 'pack.name': 'packName', 'pack.size': 'packSize' },
   );
@@ -61,11 +65,22 @@ function ItemForm({ item }: { item: ItemOnShelf | null }): ReactElement {
       reorderLevel: stock ? values.reorderLevel : null,
       purchaseDate: asset ? values.purchaseDate : null,
       usefulLifeMonths: asset ? values.usefulLifeMonths : null,
-      pack: stock && (packName.trim() !== '' || packSize !== null) ? { name: packName, size: packSize as number } : null,
+      pack:
+        stock && (packName.trim() !== '' || packSize !== null)
+          ? { name: packName, size: packSize as number }
+          : null,
     };
     if (item) return editItem(writer, draft, quantity ?? 0);
-    const bought = { walletId: arrival.walletId, category: asset ? presetCategory(words, 'purchase', 'equipment', 'hammer') : undefined };
-    const came: Arrival = arrival.how === 'had' ? { had: true } : arrival.entryId === null ? bought : { entryId: arrival.entryId };
+    const bought = {
+      walletId: arrival.walletId,
+      category: asset ? presetCategory(words, 'purchase', 'equipment', 'hammer') : undefined,
+    };
+    const came: Arrival =
+      arrival.how === 'had'
+        ? { had: true }
+        : arrival.entryId === null
+          ? bought
+          : { entryId: arrival.entryId };
     return addItem(writer, draft, quantity ?? (asset ? ONE : 0), came);
   }
   async function save(): Promise<void> {
@@ -73,30 +88,83 @@ function ItemForm({ item }: { item: ItemOnShelf | null }): ReactElement {
   }
 
   return (
-    <Screen title={item?.name ?? t('form.addItem')} footer={<Button label={t('common.save')} onPress={save} testID="save" />}>
-      {!item && <Choice label={t('stock.kind')} options={ITEM_KINDS.map((kind) => ({ value: kind, label: t(`stock.kinds.${kind}`), icon: lookOf({ kind }).shape }))} {...form.field('kind')} />}
+    <Screen
+      title={item?.name ?? t('form.addItem')}
+      footer={<Button label={t('common.save')} onPress={save} testID="save" />}
+    >
+      {!item && (
+        <Choice
+          label={t('stock.kind')}
+          options={ITEM_KINDS.map((kind) => ({
+            value: kind,
+            label: t(`stock.kinds.${kind}`),
+            icon: lookOf({ kind }).shape,
+          }))}
+          {...form.field('kind')}
+        />
+      )}
       <TextField label={t('common.name')} maxLength={60} {...form.field('name')} />
       <Inline wrap>
         <LookField grow thing={values} onChange={form.set} />
-        <TextField grow label={t('stock.unit')} placeholder={t('stock.unitExample')} maxLength={30} autoCapitalize="none" {...form.field('unit')} />
+        <TextField
+          grow
+          label={t('stock.unit')}
+          placeholder={t('stock.unitExample')}
+          maxLength={30}
+          autoCapitalize="none"
+          {...form.field('unit')}
+        />
       </Inline>
       <Inline wrap>
-        {(stock || asset) && <NumberField grow kind="price" label={t('stock.unitCost')} {...form.field('unitCost')} />}
-        {!asset && <NumberField grow kind="price" label={t('stock.salePrice')} {...form.field('salePrice')} />}
+        {(stock || asset) && (
+          <NumberField grow kind="price" label={t('stock.unitCost')} {...form.field('unitCost')} />
+        )}
+        {!asset && (
+          <NumberField grow kind="price" label={t('stock.salePrice')} {...form.field('salePrice')} />
+        )}
       </Inline>
       {(stock || asset) && (
         <Inline wrap>
-          <NumberField grow kind="quantity" unit={values.unit} label={t('stock.onHand')} placeholder={asset ? '1' : '0'} {...form.field('quantity')} />
-          {stock && <NumberField grow kind="quantity" unit={values.unit} label={t('stock.reorderLevel')} {...form.field('reorderLevel')} />}
-          {asset && <NumberField grow kind="whole" label={t('stock.life')} {...form.field('usefulLifeMonths')} />}
+          <NumberField
+            grow
+            kind="quantity"
+            unit={values.unit}
+            label={t('stock.onHand')}
+            placeholder={asset ? '1' : '0'}
+            {...form.field('quantity')}
+          />
+          {stock && (
+            <NumberField
+              grow
+              kind="quantity"
+              unit={values.unit}
+              label={t('stock.reorderLevel')}
+              {...form.field('reorderLevel')}
+            />
+          )}
+          {asset && (
+            <NumberField grow kind="whole" label={t('stock.life')} {...form.field('usefulLifeMonths')} />
+          )}
         </Inline>
       )}
       {asset && <DateField label={t('stock.purchaseDate')} {...form.field('purchaseDate')} />}
       {!item && (asset || (stock && !!quantity)) && <ArrivalFields {...form.field('arrival')} />}
       {stock && (
         <Inline wrap>
-          <TextField grow label={t('stock.pack')} placeholder={t('units.sack')} maxLength={30} {...form.field('packName')} />
-          <NumberField grow kind="quantity" unit={values.unit} label={t('stock.packSize')} {...form.field('packSize')} />
+          <TextField
+            grow
+            label={t('stock.pack')}
+            placeholder={t('units.sack')}
+            maxLength={30}
+            {...form.field('packName')}
+          />
+          <NumberField
+            grow
+            kind="quantity"
+            unit={values.unit}
+            label={t('stock.packSize')}
+            {...form.field('packSize')}
+          />
         </Inline>
       )}
     </Screen>

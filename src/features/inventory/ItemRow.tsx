@@ -35,7 +35,13 @@ export function ItemRow({ item, onMake }: { item: ItemOnShelf; onMake: () => voi
         title={item.name}
         detail={t(`stock.kinds.${item.kind}`)}
         look={lookOf(item)}
-        figure={counted ? quantity(item.quantity, item.unit) : item.salePrice === null ? undefined : money(item.salePrice)}
+        figure={
+          counted
+            ? quantity(item.quantity, item.unit)
+            : item.salePrice === null
+              ? undefined
+              : money(item.salePrice)
+        }
         figureDetail={counted ? money(worth) : undefined}
         figureTestID="item-quantity"
         onPress={() => go.navigate('Item', { itemId: item.id })}
@@ -45,7 +51,15 @@ export function ItemRow({ item, onMake }: { item: ItemOnShelf; onMake: () => voi
       </Row>
       {item.recipe && !item.archived && (
         <Inline style={{ paddingLeft: 70, paddingRight: space.l, paddingBottom: space.s }}>
-          <Button small kind="soft" icon={PICTURES.chefHat} label={t('stock.make')} onPress={onMake} testID={`make-${item.id}`} style={{ minHeight: 48 }} />
+          <Button
+            small
+            kind="soft"
+            icon={PICTURES.chefHat}
+            label={t('stock.make')}
+            onPress={onMake}
+            testID={`make-${item.id}`}
+            style={{ minHeight: 48 }}
+          />
         </Inline>
       )}
     </Stack>

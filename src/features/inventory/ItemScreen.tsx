@@ -41,9 +41,19 @@ export default function ItemScreen(): ReactElement {
   }
   const renderItem = ({ item: line }: { item: HistoryLine }): ReactElement => (
     <Row
-      title={line.kind === 'adjust' && line.event?.reason ? t(`stock.reasons.${line.event.reason}`) : t(`stock.moves.${line.kind}`)}
-      detail={[day(line.date), line.kind === 'count' && quantity(line.quantity, item.unit), line.event?.note].filter(Boolean).join(' · ')}
-      figure={line.kind === 'cost' ? '' : `${line.delta < 0 ? '−' : '+'}${quantity(Math.abs(line.delta), item.unit)}`}
+      title={
+        line.kind === 'adjust' && line.event?.reason
+          ? t(`stock.reasons.${line.event.reason}`)
+          : t(`stock.moves.${line.kind}`)
+      }
+      detail={[day(line.date), line.kind === 'count' && quantity(line.quantity, item.unit), line.event?.note]
+        .filter(Boolean)
+        .join(' · ')}
+      figure={
+        line.kind === 'cost'
+          ? ''
+          : `${line.delta < 0 ? '−' : '+'}${quantity(Math.abs(line.delta), item.unit)}`
+      }
       onPress={() => open(line)}
       testID="movement"
     />
@@ -54,11 +64,51 @@ export default function ItemScreen(): ReactElement {
     <Stack style={{ paddingHorizontal: space.l }}>
       <ItemFacts item={item} />
       <Inline wrap>
-        {!asset && <Chip style={grow} icon={MONEY_IN.shape} label={t('stock.sell')} onPress={() => go.navigate('TransactionForm', { type: 'sale', itemId })} testID="sell" />}
-        {stock && <Chip style={grow} icon={MONEY_OUT.shape} label={t('stock.buy')} onPress={() => go.navigate('TransactionForm', { type: 'purchase', itemId })} testID="buy" />}
-        {stock && item.recipe && <Chip style={grow} icon={PICTURES.chefHat} label={t('stock.make')} onPress={() => setSheet({ kind: 'batch' })} testID="make" />}
-        {stock && <Chip style={grow} icon={PICTURES.cookingPot} label={t(item.recipe ? 'recipe.title' : 'recipe.iMakeIt')} onPress={() => go.navigate('Recipe', { itemId })} testID="recipe" />}
-        {asset && item.quantity > 0 && <Chip style={grow} icon={PICTURES.handCoins} label={t('disposal.title')} onPress={() => go.navigate('DisposalForm', { itemId })} testID="dispose" />}
+        {!asset && (
+          <Chip
+            style={grow}
+            icon={MONEY_IN.shape}
+            label={t('stock.sell')}
+            onPress={() => go.navigate('TransactionForm', { type: 'sale', itemId })}
+            testID="sell"
+          />
+        )}
+        {stock && (
+          <Chip
+            style={grow}
+            icon={MONEY_OUT.shape}
+            label={t('stock.buy')}
+            onPress={() => go.navigate('TransactionForm', { type: 'purchase', itemId })}
+            testID="buy"
+          />
+        )}
+        {stock && item.recipe && (
+          <Chip
+            style={grow}
+            icon={PICTURES.chefHat}
+            label={t('stock.make')}
+            onPress={() => setSheet({ kind: 'batch' })}
+            testID="make"
+          />
+        )}
+        {stock && (
+          <Chip
+            style={grow}
+            icon={PICTURES.cookingPot}
+            label={t(item.recipe ? 'recipe.title' : 'recipe.iMakeIt')}
+            onPress={() => go.navigate('Recipe', { itemId })}
+            testID="recipe"
+          />
+        )}
+        {asset && item.quantity > 0 && (
+          <Chip
+            style={grow}
+            icon={PICTURES.handCoins}
+            label={t('disposal.title')}
+            onPress={() => go.navigate('DisposalForm', { itemId })}
+            testID="dispose"
+          />
+        )}
         <RemoveButton table="items" record={item} remove={deleteItem} onGone={go.goBack} />
       </Inline>
       {item.kind !== 'service' && <Heading type="strong">{t('common.history')}</Heading>}
@@ -66,8 +116,23 @@ export default function ItemScreen(): ReactElement {
   );
   const footer = (
     <Inline style={{ alignItems: 'stretch' }}>
-      <Button grow kind="soft" label={t('common.edit')} onPress={() => go.navigate('ItemForm', { itemId })} testID="edit" />
-      {item.kind !== 'service' && <Button grow icon={Diff} label={t('stock.adjust')} onPress={() => setSheet({ kind: 'adjust' })} testID="adjust-stock" style={{ flexShrink: 1 }} />}
+      <Button
+        grow
+        kind="soft"
+        label={t('common.edit')}
+        onPress={() => go.navigate('ItemForm', { itemId })}
+        testID="edit"
+      />
+      {item.kind !== 'service' && (
+        <Button
+          grow
+          icon={Diff}
+          label={t('stock.adjust')}
+          onPress={() => setSheet({ kind: 'adjust' })}
+          testID="adjust-stock"
+          style={{ flexShrink: 1 }}
+        />
+      )}
     </Inline>
   );
   return (
@@ -78,10 +143,18 @@ export default function ItemScreen(): ReactElement {
         renderItem={renderItem}
         onEndReached={more}
         ListHeaderComponent={header}
-        ListEmptyComponent={rows && item.kind !== 'service' ? <EmptyState look={{ shape: PICTURES.boxes }} text={t('stock.noMoves')} /> : undefined}
+        ListEmptyComponent={
+          rows && item.kind !== 'service' ? (
+            <EmptyState look={{ shape: PICTURES.boxes }} text={t('stock.noMoves')} />
+          ) : undefined
+        }
       />
-      {sheet?.kind === 'adjust' && <AdjustSheet item={item} event={sheet.event} onClose={() => setSheet(undefined)} />}
-      {sheet?.kind === 'batch' && <BatchSheet item={item} event={sheet.event} onClose={() => setSheet(undefined)} />}
+      {sheet?.kind === 'adjust' && (
+        <AdjustSheet item={item} event={sheet.event} onClose={() => setSheet(undefined)} />
+      )}
+      {sheet?.kind === 'batch' && (
+        <BatchSheet item={item} event={sheet.event} onClose={() => setSheet(undefined)} />
+      )}
     </Screen>
   );
 }

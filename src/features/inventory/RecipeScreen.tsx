@@ -21,11 +21,16 @@ function RecipeForm({ item }: { item: Item }): ReactElement {
   const { inputs } = form.values;
   function write(writer: Writer): Promise<void> {
     if (inputs.some(({ itemId }) => itemId === item.id)) throw new Problem('sameItemTwice', 'inputs');
-    return writer.update('items', item.id, { recipe: inputs.length > 0 ? (form.values as Item['recipe']) : null });
+    return writer.update('items', item.id, {
+      recipe: inputs.length > 0 ? (form.values as Item['recipe']) : null,
+    });
   }
   const save = async (): Promise<unknown> => (await form.save(write, { done: t('common.saved') })) && leave();
   return (
-    <Screen title={`${t('recipe.title')}: ${item.name}`} footer={<Button label={t('common.save')} onPress={save} testID="save" />}>
+    <Screen
+      title={`${t('recipe.title')}: ${item.name}`}
+      footer={<Button label={t('common.save')} onPress={save} testID="save" />}
+    >
       <Text colour="muted">{t('recipe.why')}</Text>
       <NumberField kind="quantity" unit={item.unit} label={t('recipe.makes')} {...form.field('makes')} />
       <Ingredients form={form} />

@@ -22,27 +22,52 @@ export default function ShoppingScreen(): ReactElement {
   const { name } = useProfile();
   const go = useGo();
   const needs = useLive(shoppingList, useToday());
-  const toBuy = (need: ItemOnShelf & Need): string => (need.pack ? `${need.toBuy / need.pack.size} × ${need.pack.name}` : quantity(need.toBuy, need.unit));
-  const text = [`${t('shopping.title')} – ${name}`, ...(needs ?? []).map((need) => `• ${need.name}: ${toBuy(need)}`)].join('\n');
+  const toBuy = (need: ItemOnShelf & Need): string =>
+    need.pack ? `${need.toBuy / need.pack.size} × ${need.pack.name}` : quantity(need.toBuy, need.unit);
+  const text = [
+    `${t('shopping.title')} – ${name}`,
+    ...(needs ?? []).map((need) => `• ${need.name}: ${toBuy(need)}`),
+  ].join('\n');
   return (
-    <Screen list title={t('shopping.title')} footer={!!needs?.length && <Button icon={Share} label={t('common.share')} onPress={() => share(text)} testID="share" />}>
+    <Screen
+      list
+      title={t('shopping.title')}
+      footer={
+        !!needs?.length && (
+          <Button icon={Share} label={t('common.share')} onPress={() => share(text)} testID="share" />
+        )
+      }
+    >
       <List
         data={needs}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <Row
             title={item.name}
-            detail={[t('pickers.left', { quantity: quantity(item.quantity, item.unit) }), item.daysLeft !== null && t('shopping.daysLeft', { count: item.daysLeft })].filter(Boolean).join(' · ')}
+            detail={[
+              t('pickers.left', { quantity: quantity(item.quantity, item.unit) }),
+              item.daysLeft !== null && t('shopping.daysLeft', { count: item.daysLeft }),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             look={lookOf(item)}
             figure={toBuy(item)}
             figureDetail={t(item.recipe ? 'shopping.toMake' : 'shopping.toBuy')}
-            onPress={() => (item.recipe ? go.navigate('Item', { itemId: item.id }) : go.navigate('TransactionForm', { type: 'purchase', itemId: item.id, quantity: item.toBuy }))}
+            onPress={() =>
+              item.recipe
+                ? go.navigate('Item', { itemId: item.id })
+                : go.navigate('TransactionForm', { type: 'purchase', itemId: item.id, quantity: item.toBuy })
+            }
             testID={`need-${item.id}`}
           >
             <LowBadge item={item} />
           </Row>
         )}
-        ListEmptyComponent={needs && <EmptyState look={{ shape: PICTURES.shoppingCart, tint: 'in' }} text={t('shopping.empty')} />}
+        ListEmptyComponent={
+          needs && (
+            <EmptyState look={{ shape: PICTURES.shoppingCart, tint: 'in' }} text={t('shopping.empty')} />
+          )
+        }
       />
     </Screen>
   );

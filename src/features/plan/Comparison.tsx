@@ -23,12 +23,25 @@ function YearLines({ months, chosen }: { months: WholePlan['months']; chosen: nu
   const planned = months.map(({ expectedIncome }) => expectedIncome);
   const actual = months.map(({ month, income }) => (month <= now ? income : null));
   const scale = scaleOf([...planned, ...actual.map((value) => value ?? 0)]);
-  const stroke = { fill: 'none', stroke: colours.in, vectorEffect: 'non-scaling-stroke', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+  const stroke = {
+    fill: 'none',
+    stroke: colours.in,
+    vectorEffect: 'non-scaling-stroke',
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  } as const;
   return (
     <View aria-hidden style={{ height: 64 }}>
       <Inline gap="none" style={{ position: 'absolute', inset: 0, alignItems: 'stretch' }}>
         {months.map(({ id }, place) => (
-          <View key={id} style={{ flex: 1, borderRadius: 4, backgroundColor: place === chosen ? colours.accentSoft : undefined }} />
+          <View
+            key={id}
+            style={{
+              flex: 1,
+              borderRadius: 4,
+              backgroundColor: place === chosen ? colours.accentSoft : undefined,
+            }}
+          />
         ))}
       </Inline>
       <View style={{ flex: 1 }}>
@@ -49,14 +62,21 @@ export function Comparison({ months }: Pick<WholePlan, 'months'>): ReactElement 
   const latest = Math.max(0, months.filter(({ month }) => month <= monthOf(today)).length - 1);
   const place = Math.min(picked ?? latest, months.length - 1);
   const shown = months[place];
-  const pace = shown?.month === monthOf(today) ? paceOf(shown.expectedIncome, shown.income, today, words.digits) : null;
+  const pace =
+    shown?.month === monthOf(today) ? paceOf(shown.expectedIncome, shown.income, today, words.digits) : null;
   return (
     <Section padded title={t('plan.versus')}>
       {!shown && <Text colour="muted">{t('plan.noForecast')}</Text>}
       {shown && (
         <>
           <View style={{ margin: -space.m, marginBottom: -space.s }}>
-            <Stepper label={capitalised(words.month(shown.month))} first={place === 0} last={place === months.length - 1} onStep={(by) => pick(place + by)} testID="plan-month" />
+            <Stepper
+              label={capitalised(words.month(shown.month))}
+              first={place === 0}
+              last={place === months.length - 1}
+              onStep={(by) => pick(place + by)}
+              testID="plan-month"
+            />
           </View>
           {months.length > 1 && <YearLines months={months} chosen={place} />}
           <Bars bars={comparisonBars(words, shown)} />
@@ -64,7 +84,9 @@ export function Comparison({ months }: Pick<WholePlan, 'months'>): ReactElement 
       )}
       {pace && (
         <Text testID="pace">
-          {pace.neededPerDay === 0 ? t('plan.reached') : `${t(pace.ahead < 0 ? 'plan.behind' : 'plan.ahead', { amount: money(Math.abs(pace.ahead)) })} ${t('plan.perDay', { amount: money(pace.neededPerDay) })}.`}
+          {pace.neededPerDay === 0
+            ? t('plan.reached')
+            : `${t(pace.ahead < 0 ? 'plan.behind' : 'plan.ahead', { amount: money(Math.abs(pace.ahead)) })} ${t('plan.perDay', { amount: money(pace.neededPerDay) })}.`}
         </Text>
       )}
     </Section>

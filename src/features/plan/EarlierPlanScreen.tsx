@@ -22,7 +22,14 @@ export default function EarlierPlanScreen(): ReactElement | null {
   return (
     <Screen
       title={words.t('plan.until', { day: words.day(whole.plan.closedOn ?? today) })}
-      footer={<Button icon={PICTURES.printer} label={words.t('common.print')} onPress={() => print(planDocument(words, name, whole, [], today))} testID="print" />}
+      footer={
+        <Button
+          icon={PICTURES.printer}
+          label={words.t('common.print')}
+          onPress={() => print(planDocument(words, name, whole, [], today))}
+          testID="print"
+        />
+      }
     >
       <Comparison months={whole.months} />
       <Idea plan={whole.plan} />

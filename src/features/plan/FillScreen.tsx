@@ -27,12 +27,28 @@ import { monthName } from './sentences';
 
 type Source = 'answers' | 'recent';
 
-function FillForm({ numbers, months, bases }: { numbers: PlanNumbers; months: Month[]; bases: Record<Source, Base | null> }): ReactElement {
+function FillForm({
+  numbers,
+  months,
+  bases,
+}: {
+  numbers: PlanNumbers;
+  months: Month[];
+  bases: Record<Source, Base | null>;
+}): ReactElement {
   const words = useWords();
   const { t } = words;
   const sources = (['answers', 'recent'] as const).filter((source) => bases[source]);
-  const from = (source?: Source): { source: Source | null } & Record<'income' | 'costs', number | null> => ({ source: source ?? null, income: (source && bases[source]?.income) ?? null, costs: (source && bases[source]?.costs) ?? null });
-  const form = useRecordForm({ ...from(sources[0]), goodMonths: numbers.goodMonths, slowMonths: numbers.slowMonths });
+  const from = (source?: Source): { source: Source | null } & Record<'income' | 'costs', number | null> => ({
+    source: source ?? null,
+    income: (source && bases[source]?.income) ?? null,
+    costs: (source && bases[source]?.costs) ?? null,
+  });
+  const form = useRecordForm({
+    ...from(sources[0]),
+    goodMonths: numbers.goodMonths,
+    slowMonths: numbers.slowMonths,
+  });
   const leave = useLeave(form.dirty);
   const { source, income, costs, ...seasons } = form.values;
 
@@ -40,16 +56,27 @@ function FillForm({ numbers, months, bases }: { numbers: PlanNumbers; months: Mo
   function turn(number: number): void {
     const without = (list: number[]): number[] => list.filter((other) => other !== number);
     const [good, slow] = [seasons.goodMonths.includes(number), seasons.slowMonths.includes(number)];
-    form.set({ goodMonths: good || slow ? without(seasons.goodMonths) : [...seasons.goodMonths, number], slowMonths: good ? [...seasons.slowMonths, number] : without(seasons.slowMonths) });
+    form.set({
+      goodMonths: good || slow ? without(seasons.goodMonths) : [...seasons.goodMonths, number],
+      slowMonths: good ? [...seasons.slowMonths, number] : without(seasons.slowMonths),
+    });
   }
   async function write(writer: Writer): Promise<void> {
-    if (!income) throw new Problem(income === null ? 'required' : Number.isNaN(income) ? 'notANumber' : 'aboveZero', 'income');
+    if (!income)
+      throw new Problem(
+        income === null ? 'required' : Number.isNaN(income) ? 'notANumber' : 'aboveZero',
+        'income',
+      );
     if (Number.isNaN(costs)) throw new Problem('notANumber', 'costs');
     const goods = Math.min(costs ?? 0, (source && bases[source]?.goods) || 0);
     await changePlan(writer, { numbers: seasons });
-    await fillForecast(writer, fillMonths(months, { income, costs: costs ?? 0, goods }, seasons, writer.digits));
+    await fillForecast(
+      writer,
+      fillMonths(months, { income, costs: costs ?? 0, goods }, seasons, writer.digits),
+    );
   }
-  const save = async (): Promise<unknown> => (await form.save(write, { done: t('fill.done', { count: months.length }) })) && leave();
+  const save = async (): Promise<unknown> =>
+    (await form.save(write, { done: t('fill.done', { count: months.length }) })) && leave();
   if (months.length === 0) {
     return (
       <Screen title={t('fill.title')}>
@@ -58,19 +85,47 @@ function FillForm({ numbers, months, bases }: { numbers: PlanNumbers; months: Mo
     );
   }
   return (
-    <Screen title={t('fill.title')} footer={<Button label={t('fill.go', { count: months.length })} onPress={save} testID="save" />}>
-      {sources.length > 0 && <Choice label={t('fill.from')} value={source} options={sources.map((value) => ({ value, label: t(`fill.sources.${value}`) }))} onChange={(next) => form.set(from(next))} testID="source" />}
+    <Screen
+      title={t('fill.title')}
+      footer={<Button label={t('fill.go', { count: months.length })} onPress={save} testID="save" />}
+    >
+      {sources.length > 0 && (
+        <Choice
+          label={t('fill.from')}
+          value={source}
+          options={sources.map((value) => ({ value, label: t(`fill.sources.${value}`) }))}
+          onChange={(next) => form.set(from(next))}
+          testID="source"
+        />
+      )}
       <Inline wrap>
         <NumberField grow kind="amount" label={t('fill.income')} {...form.field('income')} />
         <NumberField grow kind="amount" label={t('fill.costs')} {...form.field('costs')} />
       </Inline>
-      <Field label={t('fill.seasons')} hint={t('fill.seasonsMean', { percent: t('common.percent', { value: SEASON_PERCENT }) })}>
+      <Field
+        label={t('fill.seasons')}
+        hint={t('fill.seasonsMean', { percent: t('common.percent', { value: SEASON_PERCENT }) })}
+      >
         <Inline wrap>
           {months.map((month) => {
             const number = Number(month.slice(5));
-            const season = seasons.goodMonths.includes(number) ? 'good' : seasons.slowMonths.includes(number) ? 'slow' : undefined;
+            const season = seasons.goodMonths.includes(number)
+              ? 'good'
+              : seasons.slowMonths.includes(number)
+                ? 'slow'
+                : undefined;
             const name = monthName(words, month);
-            return <Chip key={month} label={season ? `${name} · ${t(`fill.${season}`)}` : name} icon={season && { good: Up, slow: Down }[season]} selected={!!season} onPress={() => turn(number)} testID={`season-${month}`} style={{ flexGrow: 1, minWidth: '45%' }} />;
+            return (
+              <Chip
+                key={month}
+                label={season ? `${name} · ${t(`fill.${season}`)}` : name}
+                icon={season && { good: Up, slow: Down }[season]}
+                selected={!!season}
+                onPress={() => turn(number)}
+                testID={`season-${month}`}
+                style={{ flexGrow: 1, minWidth: '45%' }}
+              />
+            );
           })}
         </Inline>
       </Field>
@@ -81,7 +136,17 @@ function FillForm({ numbers, months, bases }: { numbers: PlanNumbers; months: Mo
 export default function FillScreen(): ReactElement | null {
   const { digits } = useWords();
   const today = useToday();
-  const [whole, months, recent] = [useOnce(getPlan), useOnce(openMonths, today), useOnce(recentMonth, today, digits)];
+  const [whole, months, recent] = [
+    useOnce(getPlan),
+    useOnce(openMonths, today),
+    useOnce(recentMonth, today, digits),
+  ];
   if (!whole || !months || recent === undefined) return null;
-  return <FillForm numbers={whole.plan.numbers} months={months} bases={{ answers: usualMonth(whole.plan.numbers, digits), recent }} />;
+  return (
+    <FillForm
+      numbers={whole.plan.numbers}
+      months={months}
+      bases={{ answers: usualMonth(whole.plan.numbers, digits), recent }}
+    />
+  );
 }

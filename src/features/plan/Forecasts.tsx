@@ -23,17 +23,43 @@ import { useToday } from '@/widgets/today';
 import { useRecordForm } from '@/widgets/useRecordForm';
 import { monthName } from './sentences';
 
-function ForecastSheet({ row, month, onClose }: { row?: Forecast; month: string; onClose: () => void }): ReactElement {
+function ForecastSheet({
+  row,
+  month,
+  onClose,
+}: {
+  row?: Forecast;
+  month: string;
+  onClose: () => void;
+}): ReactElement {
   const words = useWords();
   const { t } = words;
-  const form = useRecordForm({ id: row?.id ?? newId(), month: row?.month ?? month, expectedIncome: row?.expectedIncome ?? null, expectedCosts: row?.expectedCosts ?? null });
+  const form = useRecordForm({
+    id: row?.id ?? newId(),
+    month: row?.month ?? month,
+    expectedIncome: row?.expectedIncome ?? null,
+    expectedCosts: row?.expectedCosts ?? null,
+  });
   const { values } = form;
-  const forecast = { ...values, expectedIncome: values.expectedIncome ?? 0, expectedCosts: values.expectedCosts ?? 0 };
+  const forecast = {
+    ...values,
+    expectedIncome: values.expectedIncome ?? 0,
+    expectedCosts: values.expectedCosts ?? 0,
+  };
   return (
-    <FormSheet title={t('plan.forecast')} form={form} command={(writer) => saveForecast(writer, forecast)} onClose={onClose}>
+    <FormSheet
+      title={t('plan.forecast')}
+      form={form}
+      command={(writer) => saveForecast(writer, forecast)}
+      onClose={onClose}
+    >
       <Field label={t('reports.periods.month')} error={form.field('month').error} testID="month">
         <Card flush>
-          <Stepper label={capitalised(words.month(values.month))} onStep={(by) => form.set({ month: addMonths(values.month, by) })} testID="month" />
+          <Stepper
+            label={capitalised(words.month(values.month))}
+            onStep={(by) => form.set({ month: addMonths(values.month, by) })}
+            testID="month"
+          />
         </Card>
       </Field>
       <NumberField kind="amount" label={t('plan.expectedIncome')} {...form.field('expectedIncome')} />
@@ -52,13 +78,22 @@ export function Forecasts({ whole: { months } }: { whole: WholePlan }): ReactEle
   const go = useGo();
   const now = monthOf(useToday());
   const [edited, setEdited] = useState<Forecast | 'new'>();
-  const free = Array.from({ length: MOST_FORECASTS + 1 }, (_, place) => addMonths(now, place)).find((month) => !months.some((row) => row.month === month)) ?? now;
+  const free =
+    Array.from({ length: MOST_FORECASTS + 1 }, (_, place) => addMonths(now, place)).find(
+      (month) => !months.some((row) => row.month === month),
+    ) ?? now;
   return (
     <Section title={t('plan.forecast')}>
       {months.length > 0 && (
         <Inline wrap gap="xs" style={[LINE, { paddingTop: space.m }]}>
           {[words.currency, t('common.income'), t('reports.costs')].map((heading, place) => (
-            <Text key={place} type="label" colour="muted" align={place > 0 ? 'right' : undefined} style={CELL}>
+            <Text
+              key={place}
+              type="label"
+              colour="muted"
+              align={place > 0 ? 'right' : undefined}
+              style={CELL}
+            >
               {heading}
             </Text>
           ))}
@@ -80,9 +115,27 @@ export function Forecasts({ whole: { months } }: { whole: WholePlan }): ReactEle
         </Touchable>
       ))}
       {months.length > 0 && <Divider />}
-      {months.length < MOST_FORECASTS && <Row title={t('plan.addMonth')} look={{ shape: Plus, tint: 'neutral' }} onPress={() => setEdited('new')} testID="add-forecast" />}
-      <Row title={t('fill.title')} look={{ shape: Wand }} onPress={() => go.navigate('PlanFill')} testID="plan-fill" />
-      {edited && <ForecastSheet row={edited === 'new' ? undefined : edited} month={free} onClose={() => setEdited(undefined)} />}
+      {months.length < MOST_FORECASTS && (
+        <Row
+          title={t('plan.addMonth')}
+          look={{ shape: Plus, tint: 'neutral' }}
+          onPress={() => setEdited('new')}
+          testID="add-forecast"
+        />
+      )}
+      <Row
+        title={t('fill.title')}
+        look={{ shape: Wand }}
+        onPress={() => go.navigate('PlanFill')}
+        testID="plan-fill"
+      />
+      {edited && (
+        <ForecastSheet
+          row={edited === 'new' ? undefined : edited}
+          month={free}
+          onClose={() => setEdited(undefined)}
+        />
+      )}
     </Section>
   );
 }

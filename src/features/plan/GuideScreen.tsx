@@ -20,7 +20,15 @@ import { SourceFields, Startup } from './Startup';
 import { IDEA, isAnswered, NO_PRODUCT, STEPS, type Step } from './steps';
 
 /** Each answer is saved on the way to the next question, so the path can be left and taken up again. */
-function Question({ whole, step, onStep }: { whole: WholePlan; step: Step; onStep: (by: number) => void }): ReactElement {
+function Question({
+  whole,
+  step,
+  onStep,
+}: {
+  whole: WholePlan;
+  step: Step;
+  onStep: (by: number) => void;
+}): ReactElement {
   const words = useWords();
   const { t } = words;
   const go = useGo();
@@ -31,7 +39,13 @@ function Question({ whole, step, onStep }: { whole: WholePlan; step: Step; onSte
   const monthly = step === 'fixedCosts' || step === 'ownerPay' ? step : undefined;
   const [first = NO_PRODUCT, ...others] = numbers.products;
   const form = useRecordForm(
-    { answer: idea ? whole.plan[idea] : '', figure: ofProduct ? first[ofProduct] : monthly ? numbers[monthly] : null, ownSavings: numbers.ownSavings, grant: numbers.grant, loan: numbers.loan },
+    {
+      answer: idea ? whole.plan[idea] : '',
+      figure: ofProduct ? first[ofProduct] : monthly ? numbers[monthly] : null,
+      ownSavings: numbers.ownSavings,
+      grant: numbers.grant,
+      loan: numbers.loan,
+    },
     { [`numbers.products.0.${step}`]: 'figure', [`numbers.${step}`]: 'figure' },
   );
   const leave = useLeave(form.dirty);
@@ -39,18 +53,41 @@ function Question({ whole, step, onStep }: { whole: WholePlan; step: Step; onSte
 
   function write(writer: Writer): Promise<unknown> {
     if (idea) return changePlan(writer, { [idea]: answer });
-    return changePlan(writer, { numbers: ofProduct ? { products: [{ ...first, [ofProduct]: figure }, ...others] } : monthly ? { [monthly]: figure } : sources });
+    return changePlan(writer, {
+      numbers: ofProduct
+        ? { products: [{ ...first, [ofProduct]: figure }, ...others] }
+        : monthly
+          ? { [monthly]: figure }
+          : sources,
+    });
   }
-  const thenSaved = async (next: () => void): Promise<unknown> => (!form.dirty || (await form.save(write))) && next();
+  const thenSaved = async (next: () => void): Promise<unknown> =>
+    (!form.dirty || (await form.save(write))) && next();
   const place = STEPS.indexOf(step);
   const progress = t('count.progress', { place: place + 1, all: STEPS.length });
   const footer = (
     <Inline>
-      {place > 0 && <Button grow kind="soft" label={t('common.previous')} onPress={() => thenSaved(() => onStep(-1))} testID="previous" />}
-      <Button grow label={t('common.next')} onPress={() => thenSaved(() => (step === 'forecast' ? leave(() => go.replace('PlanFill')) : onStep(1)))} testID="next" />
+      {place > 0 && (
+        <Button
+          grow
+          kind="soft"
+          label={t('common.previous')}
+          onPress={() => thenSaved(() => onStep(-1))}
+          testID="previous"
+        />
+      )}
+      <Button
+        grow
+        label={t('common.next')}
+        onPress={() =>
+          thenSaved(() => (step === 'forecast' ? leave(() => go.replace('PlanFill')) : onStep(1)))
+        }
+        testID="next"
+      />
     </Inline>
   );
-  const example = (name: 'unit' | 'fixedCosts' | 'needs'): string => t('guide.example', { example: t(`plan.examples.${activity}.${name}`) });
+  const example = (name: 'unit' | 'fixedCosts' | 'needs'): string =>
+    t('guide.example', { example: t(`plan.examples.${activity}.${name}`) });
   return (
     <Screen title={progress} onBack={() => thenSaved(leave)} footer={footer}>
       <ProgressBar percent={(100 * place) / STEPS.length} label={progress} />
@@ -58,12 +95,30 @@ function Question({ whole, step, onStep }: { whole: WholePlan; step: Step; onSte
         {t(`guide.ask.${step}`)}
       </Heading>
       {idea && <IdeaAnswer name={idea} {...form.field('answer')} />}
-      {ofProduct && <NumberField kind={ofProduct === 'perDay' ? 'quantity' : 'price'} label={t(`price.${ofProduct}`)} {...form.field('figure')} />}
+      {ofProduct && (
+        <NumberField
+          kind={ofProduct === 'perDay' ? 'quantity' : 'price'}
+          label={t(`price.${ofProduct}`)}
+          {...form.field('figure')}
+        />
+      )}
       {monthly && <NumberField kind="amount" label={t(`price.${monthly}`)} {...form.field('figure')} />}
       {step === 'startup' && <Startup whole={whole} withFunding={false} />}
       {step === 'funding' && <SourceFields field={form.field} />}
-      {step === 'forecast' && <Callout icon={PICTURES.tag} text={breakEvenSentence(words, numbers)} testID="break-even" />}
-      {!idea && <Text colour="muted">{ofProduct ? example('unit') : step === 'fixedCosts' ? example(step) : step === 'startup' ? example('needs') : t(`guide.hints.${step as 'ownerPay' | 'funding' | 'forecast'}`)}</Text>}
+      {step === 'forecast' && (
+        <Callout icon={PICTURES.tag} text={breakEvenSentence(words, numbers)} testID="break-even" />
+      )}
+      {!idea && (
+        <Text colour="muted">
+          {ofProduct
+            ? example('unit')
+            : step === 'fixedCosts'
+              ? example(step)
+              : step === 'startup'
+                ? example('needs')
+                : t(`guide.hints.${step as 'ownerPay' | 'funding' | 'forecast'}`)}
+        </Text>
+      )}
     </Screen>
   );
 }
@@ -71,7 +126,15 @@ function Question({ whole, step, onStep }: { whole: WholePlan; step: Step; onSte
 export default function GuideScreen(): ReactElement | null {
   const whole = useLive(getPlan);
   const [place, setPlace] = useState<number>();
-  if (whole && place === undefined) setPlace(Math.max(0, STEPS.findIndex((step) => !isAnswered(whole, step))));
+  if (whole && place === undefined)
+    setPlace(
+      Math.max(
+        0,
+        STEPS.findIndex((step) => !isAnswered(whole, step)),
+      ),
+    );
   const step = STEPS[place ?? -1];
-  return whole && step ? <Question key={step} whole={whole} step={step} onStep={(by) => setPlace(STEPS.indexOf(step) + by)} /> : null;
+  return whole && step ? (
+    <Question key={step} whole={whole} step={step} onStep={(by) => setPlace(STEPS.indexOf(step) + by)} />
+  ) : null;
 }

@@ -13,19 +13,46 @@ import { activityOf } from '@/widgets/starterKits';
 import { useRecordForm } from '@/widgets/useRecordForm';
 import { IDEA, type IdeaField } from './steps';
 
-const ICONS = { product: PICTURES.shoppingBag, customers: PICTURES.users, place: PICTURES.mapPin, competitors: PICTURES.store, needs: PICTURES.wrench };
+const ICONS = {
+  product: PICTURES.shoppingBag,
+  customers: PICTURES.users,
+  place: PICTURES.mapPin,
+  competitors: PICTURES.store,
+  needs: PICTURES.wrench,
+};
 
 /** With an example from the user's own line of work. */
 export function IdeaAnswer({ name, ...field }: Bound<string> & { name: IdeaField }): ReactElement {
   const { t } = useWords();
   const example = t(`plan.examples.${activityOf(useProfile().activityType)}.${name}`);
-  return <TextField multiline maxLength={500} label={t(`plan.idea.${name}`)} hint={t('guide.example', { example })} {...field} />;
+  return (
+    <TextField
+      multiline
+      maxLength={500}
+      label={t(`plan.idea.${name}`)}
+      hint={t('guide.example', { example })}
+      {...field}
+    />
+  );
 }
 
-function IdeaSheet({ name, plan, onClose }: { name: IdeaField; plan: Plan; onClose: () => void }): ReactElement {
+function IdeaSheet({
+  name,
+  plan,
+  onClose,
+}: {
+  name: IdeaField;
+  plan: Plan;
+  onClose: () => void;
+}): ReactElement {
   const form = useRecordForm({ answer: plan[name] });
   return (
-    <FormSheet title={useWords().t(`guide.ask.${name}`)} form={form} command={(writer) => changePlan(writer, { [name]: form.values.answer })} onClose={onClose}>
+    <FormSheet
+      title={useWords().t(`guide.ask.${name}`)}
+      form={form}
+      command={(writer) => changePlan(writer, { [name]: form.values.answer })}
+      onClose={onClose}
+    >
       <IdeaAnswer name={name} {...form.field('answer')} />
     </FormSheet>
   );
@@ -37,7 +64,14 @@ export function Idea({ plan }: { plan: Plan }): ReactElement {
   return (
     <Section title={t('plan.ideaTitle')}>
       {IDEA.map((name) => (
-        <Row key={name} title={t(`plan.idea.${name}`)} detail={plan[name] || t(`guide.ask.${name}`)} look={{ shape: ICONS[name], tint: plan[name] ? 'accent' : 'neutral' }} onPress={plan.closedOn ? undefined : () => setEdited(name)} testID={`idea-${name}`} />
+        <Row
+          key={name}
+          title={t(`plan.idea.${name}`)}
+          detail={plan[name] || t(`guide.ask.${name}`)}
+          look={{ shape: ICONS[name], tint: plan[name] ? 'accent' : 'neutral' }}
+          onPress={plan.closedOn ? undefined : () => setEdited(name)}
+          testID={`idea-${name}`}
+        />
       ))}
       {edited && <IdeaSheet name={edited} plan={plan} onClose={() => setEdited(undefined)} />}
     </Section>

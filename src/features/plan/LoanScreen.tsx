@@ -38,27 +38,62 @@ const TONES = { easy: 'in', tight: 'warning', tooMuch: 'out' } as const;
 function Verdict({ instalment }: { instalment: number }): ReactElement | null {
   const { t, money, digits } = useWords();
   const today = useToday();
-  const [recent, whole, goal] = [useLive(recentMonth, today, digits), useLive(getPlan), useLive(goalOf, today)];
+  const [recent, whole, goal] = [
+    useLive(recentMonth, today, digits),
+    useLive(getPlan),
+    useLive(goalOf, today),
+  ];
   if (recent === undefined || !whole || !goal) return null;
   const planned = usualMonth(whole.plan.numbers, digits);
-  const month = recent ?? (planned && { earned: planned.income - planned.costs, takenHome: whole.plan.numbers.ownerPay ?? 0 });
+  const month =
+    recent ??
+    (planned && { earned: planned.income - planned.costs, takenHome: whole.plan.numbers.ownerPay ?? 0 });
   if (!month) return <Callout icon={Scale} text={t('loan.cannotTell')} testID="loan-verdict" />;
   const verdict = affordability(instalment + goal.monthlyPayments, month.earned, month.takenHome);
   const sentences = [
     t(`loan.verdicts.${verdict}`),
-    t(recent ? 'loan.youEarn' : 'loan.youPlan', { earned: money(month.earned), home: money(Math.max(0, month.takenHome)) }),
+    t(recent ? 'loan.youEarn' : 'loan.youPlan', {
+      earned: money(month.earned),
+      home: money(Math.max(0, month.takenHome)),
+    }),
     goal.monthlyPayments > 0 && t('loan.already', { amount: money(goal.monthlyPayments) }),
   ];
-  return <Callout icon={Scale} tone={TONES[verdict]} text={sentences.filter(Boolean).join(' ')} testID="loan-verdict" />;
+  return (
+    <Callout
+      icon={Scale}
+      tone={TONES[verdict]}
+      text={sentences.filter(Boolean).join(' ')}
+      testID="loan-verdict"
+    />
+  );
 }
 
-function TakeSheet({ terms, onClose, onTaken }: { terms: LoanTerms; onClose: () => void; onTaken: () => void }): ReactElement {
+function TakeSheet({
+  terms,
+  onClose,
+  onTaken,
+}: {
+  terms: LoanTerms;
+  onClose: () => void;
+  onTaken: () => void;
+}): ReactElement {
   const { t } = useWords();
-  const form = useRecordForm({ id: newId(), name: t('money.kind.loan'), walletId: BUILT_IN.wallet as string, firstPayment: terms.firstPayment });
+  const form = useRecordForm({
+    id: newId(),
+    name: t('money.kind.loan'),
+    walletId: BUILT_IN.wallet as string,
+    firstPayment: terms.firstPayment,
+  });
   const { id, name, walletId, firstPayment } = form.values;
   async function take(writer: Writer): Promise<void> {
     await writer.put('accounts', [{ id, kind: 'loan', name, terms: { ...terms, firstPayment } }]);
-    await recordTransfer(writer, { id, date: writer.today, amount: terms.amount, accountId: id, toAccountId: walletId });
+    await recordTransfer(writer, {
+      id,
+      date: writer.today,
+      amount: terms.amount,
+      accountId: id,
+      toAccountId: walletId,
+    });
   }
   return (
     <FormSheet title={t('loan.take')} form={form} command={take} onClose={onClose} onSaved={onTaken}>
@@ -85,7 +120,11 @@ export default function LoanScreen(): ReactElement {
   const go = useGo();
   const today = useToday();
   const [taking, setTaking] = useState(false);
-  const [typed, setTyped] = useState({ amount: null, months: null, rate: null, method: 'flat' } as Record<'amount' | 'months' | 'rate', number | null> & Pick<LoanTerms, 'method'>);
+  const [typed, setTyped] = useState({ amount: null, months: null, rate: null, method: 'flat' } as Record<
+    'amount' | 'months' | 'rate',
+    number | null
+  > &
+    Pick<LoanTerms, 'method'>);
   const answer = workOut({ ...typed, digits, firstPayment: addMonthsToDay(today, 1) });
   const loan = answer instanceof Problem ? null : answer;
   const [first] = loan?.schedule ?? [];
@@ -94,23 +133,49 @@ export default function LoanScreen(): ReactElement {
     label: t(`loan.${name}`),
     value: typed[name],
     onChange: (value) => setTyped({ ...typed, [name]: value }),
-    error: answer instanceof Problem && (answer.field ?? 'amount') === name && typed[name] !== null ? words.problem(answer) : undefined,
+    error:
+      answer instanceof Problem && (answer.field ?? 'amount') === name && typed[name] !== null
+        ? words.problem(answer)
+        : undefined,
     testID: `loan-${name}`,
   });
   return (
-    <Screen title={t('loan.title')} footer={loan && <Button label={t('loan.take')} onPress={() => setTaking(true)} testID="take-loan" />}>
+    <Screen
+      title={t('loan.title')}
+      footer={loan && <Button label={t('loan.take')} onPress={() => setTaking(true)} testID="take-loan" />}
+    >
       <NumberField {...field('amount')} />
       <Inline wrap>
         <NumberField grow {...field('months')} />
         <NumberField grow unit="%" {...field('rate')} />
       </Inline>
-      {loan && first && <SignFigure label={t('loan.instalment')} figure={money(first.principal + first.interest)} testID="loan-instalment" />}
+      {loan && first && (
+        <SignFigure
+          label={t('loan.instalment')}
+          figure={money(first.principal + first.interest)}
+          testID="loan-instalment"
+        />
+      )}
       {first && <Verdict instalment={first.principal + first.interest} />}
-      <Choice label={t('loan.method')} value={typed.method} options={(['flat', 'declining'] as const).map((value) => ({ value, label: t(`loan.methods.${value}`) }))} onChange={(method) => setTyped({ ...typed, method })} testID="loan-method" />
+      <Choice
+        label={t('loan.method')}
+        value={typed.method}
+        options={(['flat', 'declining'] as const).map((value) => ({
+          value,
+          label: t(`loan.methods.${value}`),
+        }))}
+        onChange={(method) => setTyped({ ...typed, method })}
+        testID="loan-method"
+      />
       {loan && (
         <>
           <Card gap="s">
-            <Fact label={t('loan.interest')} figure={money(totalInterest(loan.schedule))} colour="out" testID="loan-interest" />
+            <Fact
+              label={t('loan.interest')}
+              figure={money(totalInterest(loan.schedule))}
+              colour="out"
+              testID="loan-interest"
+            />
             <Fact label={t('loan.total')} figure={money(loan.terms.amount + totalInterest(loan.schedule))} />
           </Card>
           <Section padded title={t('loan.schedule')}>

@@ -44,18 +44,38 @@ export default function PlanScreen(): ReactElement {
   const { plan, months, costs } = whole;
   const done = percentDone(whole);
   // Start-up money pays for start-up costs. Only what it leaves unpaid falls on the cash.
-  const unfunded = Math.min(fundingOf(plan.numbers, costs, words.digits).missing, sum(costs.map(({ bought, amount }) => (bought ? 0 : amount))));
-  const cash = cashByMonth(months, { ...outlook, cash: outlook.cash - unfunded, ownerPay: plan.numbers.ownerPay ?? 0 });
+  const unfunded = Math.min(
+    fundingOf(plan.numbers, costs, words.digits).missing,
+    sum(costs.map(({ bought, amount }) => (bought ? 0 : amount))),
+  );
+  const cash = cashByMonth(months, {
+    ...outlook,
+    cash: outlook.cash - unfunded,
+    ownerPay: plan.numbers.ownerPay ?? 0,
+  });
   const printPlan = (): Promise<void> => print(planDocument(words, name, whole, cash, today));
   const progress = t('guide.done', { percent: t('common.percent', { value: done }) });
   const footer =
     done < 100 ? (
-      <Button label={t(done === 0 ? 'guide.start' : 'guide.continue')} onPress={() => go.navigate('PlanGuide')} testID="plan-guide" />
+      <Button
+        label={t(done === 0 ? 'guide.start' : 'guide.continue')}
+        onPress={() => go.navigate('PlanGuide')}
+        testID="plan-guide"
+      />
     ) : (
       <Button icon={PICTURES.printer} label={t('common.print')} onPress={printPlan} testID="print" />
     );
   return (
-    <Screen title={t('tabs.plan')} actions={done > 0 && done < 100 && <IconButton icon={PICTURES.printer} label={t('common.print')} onPress={printPlan} testID="print" />} footer={footer}>
+    <Screen
+      title={t('tabs.plan')}
+      actions={
+        done > 0 &&
+        done < 100 && (
+          <IconButton icon={PICTURES.printer} label={t('common.print')} onPress={printPlan} testID="print" />
+        )
+      }
+      footer={footer}
+    >
       {done < 100 && (
         <Stack gap="xs">
           <Text type="caption" colour="muted">
@@ -67,15 +87,31 @@ export default function PlanScreen(): ReactElement {
       <Comparison months={months} />
       <Review months={months} />
       <Card flush>
-        <Row title={t('price.title')} detail={breakEvenSentence(words, plan.numbers)} look={{ shape: PICTURES.tag, tint: 'teal' }} onPress={() => go.navigate('PlanPrice')} testID="plan-price" />
-        <Row title={t('loan.title')} look={lookOf({ kind: 'loan' })} onPress={() => go.navigate('PlanLoan')} testID="plan-loan" />
+        <Row
+          title={t('price.title')}
+          detail={breakEvenSentence(words, plan.numbers)}
+          look={{ shape: PICTURES.tag, tint: 'teal' }}
+          onPress={() => go.navigate('PlanPrice')}
+          testID="plan-price"
+        />
+        <Row
+          title={t('loan.title')}
+          look={lookOf({ kind: 'loan' })}
+          onPress={() => go.navigate('PlanLoan')}
+          testID="plan-loan"
+        />
       </Card>
       <Idea plan={plan} />
       <Startup whole={whole} />
       <Forecasts whole={whole} />
       {cash.length > 0 && (
         <Section padded title={t('plan.cash')}>
-          <Callout icon={Info} tone={cash.some((month) => month.cash < 0) ? 'out' : 'in'} text={cashSentence(words, cash)} testID="cash-outlook" />
+          <Callout
+            icon={Info}
+            tone={cash.some((month) => month.cash < 0) ? 'out' : 'in'}
+            text={cashSentence(words, cash)}
+            testID="cash-outlook"
+          />
           <Bars bars={cashBars(words, cash)} />
           <Text type="caption" colour="muted">
             {`${t('plan.cashFrom')} ${unfunded > 0 ? t('plan.cashUnfunded', { amount: money(unfunded) }) : ''}`}
@@ -85,7 +121,13 @@ export default function PlanScreen(): ReactElement {
       {earlier.length > 0 && (
         <Section title={t('plan.earlier')}>
           {earlier.map(({ id, closedOn }) => (
-            <Row key={id} title={t('plan.until', { day: words.day(closedOn ?? today) })} look={{ shape: Archive, tint: 'neutral' }} onPress={() => go.navigate('EarlierPlan', { planId: id })} testID="earlier-plan" />
+            <Row
+              key={id}
+              title={t('plan.until', { day: words.day(closedOn ?? today) })}
+              look={{ shape: Archive, tint: 'neutral' }}
+              onPress={() => go.navigate('EarlierPlan', { planId: id })}
+              testID="earlier-plan"
+            />
           ))}
         </Section>
       )}

@@ -20,52 +20,135 @@ import { useRecordForm } from '@/widgets/useRecordForm';
 import { NO_PRODUCT } from './steps';
 import { WhatIf } from './WhatIf';
 
-const isFilled = ({ name, price, cost, perDay }: Product): boolean => name !== '' || (price ?? cost ?? perDay) !== null;
+const isFilled = ({ name, price, cost, perDay }: Product): boolean =>
+  name !== '' || (price ?? cost ?? perDay) !== null;
 
 function PriceForm({ saved }: { saved: PlanNumbers }): ReactElement {
   const { t, digits } = useWords();
   const book = useBook();
   const { modules } = useProfile();
   const [picking, setPicking] = useState(false);
-  const form = useRecordForm({ ...saved, products: saved.products.length > 0 ? saved.products : [NO_PRODUCT] });
+  const form = useRecordForm({
+    ...saved,
+    products: saved.products.length > 0 ? saved.products : [NO_PRODUCT],
+  });
   const leave = useLeave(form.dirty);
   const { products } = form.values;
 
   /** What is made costs what its recipe costs today. */
   async function addItem(item: ItemOnShelf): Promise<void> {
     const { makes = ONE, inputs = [{ itemId: item.id, quantity: ONE }] } = item.recipe ?? {};
-    const used = await book.read((db) => getItems(db, inputs.map(({ itemId }) => itemId)));
-    const total = sum(inputs.flatMap(({ itemId, quantity }) => used.flatMap((each) => (each.id === itemId ? atUnitCost(each, quantity, 3) : []))));
-    form.set({ products: [...products.filter(isFilled), { name: item.name, price: item.salePrice, cost: share(total, ONE, makes, Math.max(2, digits)), perDay: null }] });
+    const used = await book.read((db) =>
+      getItems(
+        db,
+        inputs.map(({ itemId }) => itemId),
+      ),
+    );
+    const total = sum(
+      inputs.flatMap(({ itemId, quantity }) =>
+        used.flatMap((each) => (each.id === itemId ? atUnitCost(each, quantity, 3) : [])),
+      ),
+    );
+    form.set({
+      products: [
+        ...products.filter(isFilled),
+        {
+          name: item.name,
+          price: item.salePrice,
+          cost: share(total, ONE, makes, Math.max(2, digits)),
+          perDay: null,
+        },
+      ],
+    });
   }
-  const save = async (): Promise<unknown> => (await form.save((writer) => changePlan(writer, { numbers: form.values }), { done: t('common.saved') })) && leave();
+  const save = async (): Promise<unknown> =>
+    (await form.save((writer) => changePlan(writer, { numbers: form.values }), {
+      done: t('common.saved'),
+    })) && leave();
   return (
-    <Screen title={t('price.title')} footer={<Button label={t('common.save')} onPress={save} testID="save" />}>
+    <Screen
+      title={t('price.title')}
+      footer={<Button label={t('common.save')} onPress={save} testID="save" />}
+    >
       {saved.products.length > 0 && <WhatIf numbers={form.values} />}
       {products.map((product, place) => (
         <Card key={place}>
           <Inline gap="none" style={{ alignItems: 'flex-end' }}>
-            <TextField grow label={t('plan.idea.product')} maxLength={60} {...form.field(`products.${place}.name`)} />
-            {products.length > 1 && <IconButton icon={X} label={t('recipe.remove', { item: product.name })} onPress={() => form.set({ products: products.filter((_, other) => other !== place) })} />}
+            <TextField
+              grow
+              label={t('plan.idea.product')}
+              maxLength={60}
+              {...form.field(`products.${place}.name`)}
+            />
+            {products.length > 1 && (
+              <IconButton
+                icon={X}
+                label={t('recipe.remove', { item: product.name })}
+                onPress={() => form.set({ products: products.filter((_, other) => other !== place) })}
+              />
+            )}
           </Inline>
           <Inline wrap>
-            <NumberField grow kind="price" label={t('price.price')} {...form.field(`products.${place}.price`)} />
-            <NumberField grow kind="price" label={t('price.cost')} {...form.field(`products.${place}.cost`)} />
-            <NumberField grow kind="quantity" label={t('price.perDay')} {...form.field(`products.${place}.perDay`)} />
+            <NumberField
+              grow
+              kind="price"
+              label={t('price.price')}
+              {...form.field(`products.${place}.price`)}
+            />
+            <NumberField
+              grow
+              kind="price"
+              label={t('price.cost')}
+              {...form.field(`products.${place}.cost`)}
+            />
+            <NumberField
+              grow
+              kind="quantity"
+              label={t('price.perDay')}
+              {...form.field(`products.${place}.perDay`)}
+            />
           </Inline>
         </Card>
       ))}
       {products.length < MOST_PRODUCTS && (
         <Inline wrap>
-          {modules.inventory && <Button grow kind="soft" icon={PICTURES.package} label={t('price.fromItems')} onPress={() => setPicking(true)} testID="from-items" />}
-          <Button grow kind="soft" icon={Plus} label={t('price.another')} onPress={() => form.set({ products: [...products, NO_PRODUCT] })} testID="add-product" />
+          {modules.inventory && (
+            <Button
+              grow
+              kind="soft"
+              icon={PICTURES.package}
+              label={t('price.fromItems')}
+              onPress={() => setPicking(true)}
+              testID="from-items"
+            />
+          )}
+          <Button
+            grow
+            kind="soft"
+            icon={Plus}
+            label={t('price.another')}
+            onPress={() => form.set({ products: [...products, NO_PRODUCT] })}
+            testID="add-product"
+          />
         </Inline>
       )}
       <NumberField kind="amount" label={t('price.fixedCosts')} {...form.field('fixedCosts')} />
       <NumberField kind="amount" label={t('price.ownerPay')} {...form.field('ownerPay')} />
-      <NumberField kind="whole" label={t('price.workingDays')} {...form.field('workingDays')} onChange={(days) => form.set({ workingDays: days as number })} />
+      <NumberField
+        kind="whole"
+        label={t('price.workingDays')}
+        {...form.field('workingDays')}
+        onChange={(days) => form.set({ workingDays: days as number })}
+      />
       {saved.products.length === 0 && <WhatIf numbers={form.values} />}
-      {picking && <ItemSheet title={t('price.fromItems')} kinds={['stock', 'service']} onPick={(item) => void addItem(item)} onClose={() => setPicking(false)} />}
+      {picking && (
+        <ItemSheet
+          title={t('price.fromItems')}
+          kinds={['stock', 'service']}
+          onPick={(item) => void addItem(item)}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -26,24 +26,42 @@ export function Review({ months }: Pick<WholePlan, 'months'>): ReactElement | nu
   const ahead = months.filter(({ month }) => month >= now);
 
   if (last && reviewed !== undefined && reviewed !== last.month) {
-    const [income, costs] = [adjustedBy(last.expectedIncome, last.income), adjustedBy(last.expectedCosts, last.outflow)];
-    const values = { month: words.month(last.month, 'monthName'), income: money(last.income), planned: money(last.expectedIncome), costs: money(last.outflow), plannedCosts: money(last.expectedCosts) };
+    const [income, costs] = [
+      adjustedBy(last.expectedIncome, last.income),
+      adjustedBy(last.expectedCosts, last.outflow),
+    ];
+    const values = {
+      month: words.month(last.month, 'monthName'),
+      income: money(last.income),
+      planned: money(last.expectedIncome),
+      costs: money(last.outflow),
+      plannedCosts: money(last.expectedCosts),
+    };
     const finish = (adjust: boolean): Promise<unknown> =>
       once(() =>
         act(
           async (writer) => {
-            if (adjust) await scaleForecasts(writer, ahead.map(({ id }) => id), income, costs);
+            if (adjust)
+              await scaleForecasts(
+                writer,
+                ahead.map(({ id }) => id),
+                income,
+                costs,
+              );
             await writer.put('memos', [{ id: REVIEWED, value: last.month }]);
           },
           { done: adjust ? t('review.adjusted') : undefined },
         ),
       );
-    const change = (percent: number): string => `${percent < 100 ? '−' : '+'}${t('common.percent', { value: Math.abs(percent - 100) })}`;
+    const change = (percent: number): string =>
+      `${percent < 100 ? '−' : '+'}${t('common.percent', { value: Math.abs(percent - 100) })}`;
     const canAdjust = ahead.length > 0 && last.income > 0 && (income !== 100 || costs !== 100);
     const offer = canAdjust ? ` ${t('review.offer', { income: change(income), costs: change(costs) })}` : '';
     return (
       <Callout icon={CalendarCheck} text={t('review.text', values) + offer} testID="review">
-        {canAdjust && <Button label={t('review.adjust')} onPress={() => finish(true)} testID="adjust-ahead" />}
+        {canAdjust && (
+          <Button label={t('review.adjust')} onPress={() => finish(true)} testID="adjust-ahead" />
+        )}
         <Button kind="plain" label={t('review.keep')} onPress={() => finish(false)} testID="keep-plan" />
       </Callout>
     );
@@ -51,7 +69,11 @@ export function Review({ months }: Pick<WholePlan, 'months'>): ReactElement | nu
   const over = months.length > 0 && ahead.length <= (months.length === MOST_FORECASTS ? 1 : 0);
   return over ? (
     <Callout icon={CalendarCheck} text={t('review.yearOver')}>
-      <Button label={t('review.nextPlan')} onPress={() => once(() => act(startNextPlan, { done: t('common.saved') }))} testID="next-plan" />
+      <Button
+        label={t('review.nextPlan')}
+        onPress={() => once(() => act(startNextPlan, { done: t('common.saved') }))}
+        testID="next-plan"
+      />
     </Callout>
   ) : null;
 }

@@ -34,7 +34,15 @@ function CostSheet({ cost, onClose }: { cost?: Cost; onClose: () => void }): Rea
   const words = useWords();
   const { t } = words;
   const form = useRecordForm(
-    { id: cost?.id ?? newId(), label: cost?.label ?? '', amount: cost?.amount ?? null, state: 'notYet' as (typeof STATES)[number], walletId: BUILT_IN.wallet as string, usefulLifeMonths: null as number | null, boughtId: newId() },
+    {
+      id: cost?.id ?? newId(),
+      label: cost?.label ?? '',
+      amount: cost?.amount ?? null,
+      state: 'notYet' as (typeof STATES)[number],
+      walletId: BUILT_IN.wallet as string,
+      usefulLifeMonths: null as number | null,
+      boughtId: newId(),
+    },
     { unitCost: 'amount' },
   );
   const { id, label, state, walletId, usefulLifeMonths, boughtId } = form.values;
@@ -43,55 +51,140 @@ function CostSheet({ cost, onClose }: { cost?: Cost; onClose: () => void }): Rea
   async function save(writer: Writer): Promise<void> {
     const entryId = { notYet: cost?.entryId, purchase: boughtId, equipment: `${boughtId}-bought` }[state];
     await saveStartupCost(writer, { id, label, amount, entryId });
-    if (state === 'purchase') await writer.put('entries', [{ id: boughtId, type: 'purchase', date: writer.today, amount, accountId: walletId, note: label, categoryId: await firstCategoryId(writer, 'purchase') }]);
+    if (state === 'purchase')
+      await writer.put('entries', [
+        {
+          id: boughtId,
+          type: 'purchase',
+          date: writer.today,
+          amount,
+          accountId: walletId,
+          note: label,
+          categoryId: await firstCategoryId(writer, 'purchase'),
+        },
+      ]);
     if (state !== 'equipment') return;
-    const item = { id: boughtId, kind: 'asset', name: label.trim().slice(0, 60), unitCost: amount, purchaseDate: writer.today, usefulLifeMonths } as const;
-    await addItem(writer, item, ONE, { walletId, category: presetCategory(words, 'purchase', 'equipment', 'hammer') });
+    const item = {
+      id: boughtId,
+      kind: 'asset',
+      name: label.trim().slice(0, 60),
+      unitCost: amount,
+      purchaseDate: writer.today,
+      usefulLifeMonths,
+    } as const;
+    await addItem(writer, item, ONE, {
+      walletId,
+      category: presetCategory(words, 'purchase', 'equipment', 'hammer'),
+    });
   }
   return (
     <FormSheet title={cost?.label ?? t('plan.addCost')} form={form} command={save} onClose={onClose}>
       <TextField label={t('plan.whatFor')} maxLength={200} {...form.field('label')} />
       <NumberField kind="amount" label={t('common.amount')} {...form.field('amount')} />
-      {!cost?.bought && <Choice label={t('plan.isBought')} hint={state === 'notYet' ? undefined : t('stock.means.bought')} options={STATES.map((value) => ({ value, label: t(`plan.states.${value}`) }))} {...form.field('state')} />}
-      {state === 'equipment' && <NumberField kind="whole" label={t('stock.life')} {...form.field('usefulLifeMonths')} />}
+      {!cost?.bought && (
+        <Choice
+          label={t('plan.isBought')}
+          hint={state === 'notYet' ? undefined : t('stock.means.bought')}
+          options={STATES.map((value) => ({ value, label: t(`plan.states.${value}`) }))}
+          {...form.field('state')}
+        />
+      )}
+      {state === 'equipment' && (
+        <NumberField kind="whole" label={t('stock.life')} {...form.field('usefulLifeMonths')} />
+      )}
       {state !== 'notYet' && <WalletField label={t('common.wallet')} {...form.field('walletId')} />}
       {cost && <DeleteButton command={(writer) => writer.remove('startupCosts', [id])} onGone={onClose} />}
     </FormSheet>
   );
 }
 
-export function SourceFields({ field }: { field: (source: (typeof SOURCES)[number]) => Bound<number | null> }): ReactElement[] {
+export function SourceFields({
+  field,
+}: {
+  field: (source: (typeof SOURCES)[number]) => Bound<number | null>;
+}): ReactElement[] {
   const { t } = useWords();
-  return SOURCES.map((source) => <NumberField key={source} kind="amount" label={t(`plan.sources.${source}`)} placeholder="0" {...field(source)} />);
+  return SOURCES.map((source) => (
+    <NumberField
+      key={source}
+      kind="amount"
+      label={t(`plan.sources.${source}`)}
+      placeholder="0"
+      {...field(source)}
+    />
+  ));
 }
 
-function SourcesSheet({ numbers: { ownSavings, grant, loan }, onClose }: { numbers: PlanNumbers; onClose: () => void }): ReactElement {
+function SourcesSheet({
+  numbers: { ownSavings, grant, loan },
+  onClose,
+}: {
+  numbers: PlanNumbers;
+  onClose: () => void;
+}): ReactElement {
   const form = useRecordForm({ ownSavings, grant, loan });
   return (
-    <FormSheet title={useWords().t('guide.ask.funding')} form={form} command={(writer) => changePlan(writer, { numbers: form.values })} onClose={onClose}>
+    <FormSheet
+      title={useWords().t('guide.ask.funding')}
+      form={form}
+      command={(writer) => changePlan(writer, { numbers: form.values })}
+      onClose={onClose}
+    >
       <SourceFields field={form.field} />
     </FormSheet>
   );
 }
 
-export function Startup({ whole: { plan, costs }, withFunding = true }: { whole: WholePlan; withFunding?: boolean }): ReactElement {
+export function Startup({
+  whole: { plan, costs },
+  withFunding = true,
+}: {
+  whole: WholePlan;
+  withFunding?: boolean;
+}): ReactElement {
   const words = useWords();
   const { t, money } = words;
   const [sheet, setSheet] = useState<Cost | 'new' | 'sources'>();
   const funding = fundingOf(plan.numbers, costs, words.digits);
-  const opens = (what: NonNullable<typeof sheet>): (() => void) | undefined => (plan.closedOn ? undefined : () => setSheet(what));
+  const opens = (what: NonNullable<typeof sheet>): (() => void) | undefined =>
+    plan.closedOn ? undefined : () => setSheet(what);
   const close = (): void => setSheet(undefined);
   return (
     <Section title={t('plan.startup')}>
       {costs.map((cost) => (
-        <Row key={cost.id} title={cost.label} detail={cost.bought ? t('plan.bought') : undefined} look={cost.bought ? { shape: Check, tint: 'in' } : { shape: PICTURES.shoppingCart }} figure={money(cost.amount)} onPress={opens(cost)} testID="startup-cost" />
+        <Row
+          key={cost.id}
+          title={cost.label}
+          detail={cost.bought ? t('plan.bought') : undefined}
+          look={cost.bought ? { shape: Check, tint: 'in' } : { shape: PICTURES.shoppingCart }}
+          figure={money(cost.amount)}
+          onPress={opens(cost)}
+          testID="startup-cost"
+        />
       ))}
-      {!plan.closedOn && <Row title={t('plan.addCost')} look={{ shape: Plus, tint: 'neutral' }} onPress={opens('new')} testID="add-startup-cost" />}
+      {!plan.closedOn && (
+        <Row
+          title={t('plan.addCost')}
+          look={{ shape: Plus, tint: 'neutral' }}
+          onPress={opens('new')}
+          testID="add-startup-cost"
+        />
+      )}
       <Divider />
       <Row title={t('common.total')} figure={money(funding.needed)} figureTestID="startup-total" />
-      {withFunding && costs.length > 0 && <Row title={t('plan.found', { amount: money(funding.found) })} detail={fundingSentence(words, funding)} look={{ shape: PICTURES.piggyBank, tint: funding.missing > 0 ? 'warning' : 'in' }} onPress={opens('sources')} testID="funding" />}
+      {withFunding && costs.length > 0 && (
+        <Row
+          title={t('plan.found', { amount: money(funding.found) })}
+          detail={fundingSentence(words, funding)}
+          look={{ shape: PICTURES.piggyBank, tint: funding.missing > 0 ? 'warning' : 'in' }}
+          onPress={opens('sources')}
+          testID="funding"
+        />
+      )}
       {sheet === 'sources' && <SourcesSheet numbers={plan.numbers} onClose={close} />}
-      {sheet && sheet !== 'sources' && <CostSheet cost={sheet === 'new' ? undefined : sheet} onClose={close} />}
+      {sheet && sheet !== 'sources' && (
+        <CostSheet cost={sheet === 'new' ? undefined : sheet} onClose={close} />
+      )}
     </Section>
   );
 }

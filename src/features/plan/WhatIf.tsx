@@ -26,11 +26,18 @@ export function WhatIf({ numbers: given }: { numbers: PlanNumbers }): ReactEleme
   const needed = answer.kind === 'units' ? answer.perDay : 0;
   const expected = (month?.unitsPerDay ?? 0) / ONE;
   const scale: [number, number] = [0, Math.max(1, needed, expected)];
-  const move = (figure: keyof Changes, by: number) => (): void => setPercents({ ...percents, [figure]: Math.max(LEAST, percents[figure] + by) });
+  const move = (figure: keyof Changes, by: number) => (): void =>
+    setPercents({ ...percents, [figure]: Math.max(LEAST, percents[figure] + by) });
   return (
     <>
       <Sign>
-        <Text type="heading" colour="onSign" aria-live="polite" maxFontSizeMultiplier={1.4} testID="break-even">
+        <Text
+          type="heading"
+          colour="onSign"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.4}
+          testID="break-even"
+        >
           {breakEvenSentence(words, numbers)}
         </Text>
       </Sign>
@@ -39,19 +46,40 @@ export function WhatIf({ numbers: given }: { numbers: PlanNumbers }): ReactEleme
           {needed > 0 && <Fact label={t('price.needed')} figure={whole(needed)} />}
           {needed > 0 && <BarShape bar={{ value: needed, tone: 'accent' }} scale={scale} />}
           {month && <Fact label={t('price.perDay')} figure={quantity(month.unitsPerDay)} />}
-          {month && <BarShape bar={{ value: expected, tone: month.leftAfterPay < 0 ? 'out' : 'in' }} scale={scale} />}
-          {month && <Fact label={t('price.left')} figure={money(month.leftAfterPay)} colour={month.leftAfterPay < 0 ? 'out' : 'in'} testID="left-after-pay" />}
+          {month && (
+            <BarShape bar={{ value: expected, tone: month.leftAfterPay < 0 ? 'out' : 'in' }} scale={scale} />
+          )}
+          {month && (
+            <Fact
+              label={t('price.left')}
+              figure={money(month.leftAfterPay)}
+              colour={month.leftAfterPay < 0 ? 'out' : 'in'}
+              testID="left-after-pay"
+            />
+          )}
           <Divider />
           <Heading type="strong">{t('price.whatIf')}</Heading>
           {(['price', 'cost', 'perDay'] as const).map((figure) => (
             <Inline key={figure} wrap apart gap="none">
               <Text>{t(`price.${figure}`)}</Text>
               <Inline gap="none">
-                <IconButton icon={Minus} colour="accent" label={t('price.lower', { what: t(`price.${figure}`) })} onPress={move(figure, -STEP)} testID={`lower-${figure}`} />
+                <IconButton
+                  icon={Minus}
+                  colour="accent"
+                  label={t('price.lower', { what: t(`price.${figure}`) })}
+                  onPress={move(figure, -STEP)}
+                  testID={`lower-${figure}`}
+                />
                 <Stack style={{ minWidth: 52 }}>
                   <Figure align="center">{`${percents[figure] < 0 ? '−' : percents[figure] > 0 ? '+' : ''}${t('common.percent', { value: Math.abs(percents[figure]) })}`}</Figure>
                 </Stack>
-                <IconButton icon={Plus} colour="accent" label={t('price.raise', { what: t(`price.${figure}`) })} onPress={move(figure, STEP)} testID={`raise-${figure}`} />
+                <IconButton
+                  icon={Plus}
+                  colour="accent"
+                  label={t('price.raise', { what: t(`price.${figure}`) })}
+                  onPress={move(figure, STEP)}
+                  testID={`raise-${figure}`}
+                />
               </Inline>
             </Inline>
           ))}

@@ -4,7 +4,15 @@ import { fundingOf, usualMonth } from '@/books/plan/targets';
 import type { Block, Printable } from '@/files/document';
 import type { Words } from '@/i18n/words';
 import type { WholePlan } from '@/store/plan';
-import { breakEvenSentence, cashBars, cashSentence, comparisonBars, fundingSentence, monthName, type CashMonths } from './sentences';
+import {
+  breakEvenSentence,
+  cashBars,
+  cashSentence,
+  comparisonBars,
+  fundingSentence,
+  monthName,
+  type CashMonths,
+} from './sentences';
 import { IDEA } from './steps';
 
 function priceBlocks(words: Words, { plan: { numbers } }: WholePlan): Block[] {
@@ -15,9 +23,17 @@ function priceBlocks(words: Words, { plan: { numbers } }: WholePlan): Block[] {
     {
       title: t('price.title'),
       columns: ['', t('price.price'), t('price.cost'), t('price.perDay')],
-      rows: numbers.products.map(({ name, price, cost, perDay }) => ({ cells: [name || t('price.one'), shown(price), shown(cost), shown(perDay, quantity)] })),
+      rows: numbers.products.map(({ name, price, cost, perDay }) => ({
+        cells: [name || t('price.one'), shown(price), shown(cost), shown(perDay, quantity)],
+      })),
     },
-    { figures: [{ label: t('price.fixedCosts'), value: shown(numbers.fixedCosts) }, { label: t('price.ownerPay'), value: shown(numbers.ownerPay) }, { label: t('price.left'), value: shown(usualMonth(numbers, words.digits)?.leftAfterPay ?? null) }] },
+    {
+      figures: [
+        { label: t('price.fixedCosts'), value: shown(numbers.fixedCosts) },
+        { label: t('price.ownerPay'), value: shown(numbers.ownerPay) },
+        { label: t('price.left'), value: shown(usualMonth(numbers, words.digits)?.leftAfterPay ?? null) },
+      ],
+    },
     { text: breakEvenSentence(words, numbers) },
   ];
 }
@@ -29,9 +45,19 @@ function startupBlocks(words: Words, { plan: { numbers }, costs }: WholePlan): B
   return [
     {
       title: t('plan.startup'),
-      rows: [...costs.map(({ label, amount, bought }) => ({ cells: [bought ? `${label} (${t('plan.bought')})` : label, money(amount)] })), { cells: [t('common.total'), money(funding.needed)], strong: true }],
+      rows: [
+        ...costs.map(({ label, amount, bought }) => ({
+          cells: [bought ? `${label} (${t('plan.bought')})` : label, money(amount)],
+        })),
+        { cells: [t('common.total'), money(funding.needed)], strong: true },
+      ],
     },
-    { figures: (['ownSavings', 'grant', 'loan'] as const).map((source) => ({ label: t(`plan.sources.${source}`), value: money(numbers[source] ?? 0) })) },
+    {
+      figures: (['ownSavings', 'grant', 'loan'] as const).map((source) => ({
+        label: t(`plan.sources.${source}`),
+        value: money(numbers[source] ?? 0),
+      })),
+    },
     { text: fundingSentence(words, funding) },
   ];
 }
@@ -40,23 +66,51 @@ function forecastBlocks(words: Words, { months }: WholePlan, today: Day): Block[
   const { t, amount } = words;
   if (months.length === 0) return [];
   const begun = months.filter(({ month }) => month <= monthOf(today));
-  const total = (rows: typeof months, figure: 'expectedIncome' | 'expectedCosts' | 'income' | 'outflow'): number => sum(rows.map((row) => row[figure]));
+  const total = (
+    rows: typeof months,
+    figure: 'expectedIncome' | 'expectedCosts' | 'income' | 'outflow',
+  ): number => sum(rows.map((row) => row[figure]));
   const cells = (label: string, rows: typeof months, actual: boolean): string[] => [
     label,
-    ...(['expectedIncome', 'income', 'expectedCosts', 'outflow'] as const).map((figure) => (actual || figure.startsWith('expected') ? amount(total(rows, figure)) : '')),
+    ...(['expectedIncome', 'income', 'expectedCosts', 'outflow'] as const).map((figure) =>
+      actual || figure.startsWith('expected') ? amount(total(rows, figure)) : '',
+    ),
   ];
   const table: Block = {
     title: t('plan.forecast'),
-    columns: [words.currency, t('plan.plannedIncome'), t('plan.actualIncome'), t('plan.plannedCosts'), t('plan.actualCosts')],
-    rows: [...months.map((row) => ({ cells: cells(monthName(words, row.month), [row], begun.includes(row)) })), { cells: cells(t('common.total'), months, begun.length > 0), strong: true }],
+    columns: [
+      words.currency,
+      t('plan.plannedIncome'),
+      t('plan.actualIncome'),
+      t('plan.plannedCosts'),
+      t('plan.actualCosts'),
+    ],
+    rows: [
+      ...months.map((row) => ({ cells: cells(monthName(words, row.month), [row], begun.includes(row)) })),
+      { cells: cells(t('common.total'), months, begun.length > 0), strong: true },
+    ],
   };
   const [first] = begun;
-  const soFar = first && { ...first, expectedIncome: total(begun, 'expectedIncome'), expectedCosts: total(begun, 'expectedCosts'), income: total(begun, 'income'), outflow: total(begun, 'outflow') };
-  return soFar ? [table, { title: `${t('plan.versus')} · ${t('plan.soFar')}`, bars: comparisonBars(words, soFar) }] : [table];
+  const soFar = first && {
+    ...first,
+    expectedIncome: total(begun, 'expectedIncome'),
+    expectedCosts: total(begun, 'expectedCosts'),
+    income: total(begun, 'income'),
+    outflow: total(begun, 'outflow'),
+  };
+  return soFar
+    ? [table, { title: `${t('plan.versus')} · ${t('plan.soFar')}`, bars: comparisonBars(words, soFar) }]
+    : [table];
 }
 
 /** The plan for a lender or a grant programme. What has not been written is left out. */
-export function planDocument(words: Words, business: string, whole: WholePlan, cash: CashMonths, today: Day): Printable {
+export function planDocument(
+  words: Words,
+  business: string,
+  whole: WholePlan,
+  cash: CashMonths,
+  today: Day,
+): Printable {
   const { t } = words;
   const [first, last] = [whole.months[0], whole.months[whole.months.length - 1]];
   return {
@@ -64,11 +118,16 @@ export function planDocument(words: Words, business: string, whole: WholePlan, c
     title: t('plan.documentTitle'),
     subtitle: first && last && `${monthName(words, first.month)} – ${monthName(words, last.month)}`,
     blocks: [
-      ...IDEA.filter((field) => whole.plan[field] !== '').map((field) => ({ title: t(`plan.idea.${field}`), text: whole.plan[field] })),
+      ...IDEA.filter((field) => whole.plan[field] !== '').map((field) => ({
+        title: t(`plan.idea.${field}`),
+        text: whole.plan[field],
+      })),
       ...priceBlocks(words, whole),
       ...startupBlocks(words, whole),
       ...forecastBlocks(words, whole, today),
-      ...(cash.length > 0 ? [{ title: t('plan.cash'), bars: cashBars(words, cash) }, { text: cashSentence(words, cash) }] : []),
+      ...(cash.length > 0
+        ? [{ title: t('plan.cash'), bars: cashBars(words, cash) }, { text: cashSentence(words, cash) }]
+        : []),
     ],
     footer: t('reports.footer', { day: words.day(today) }),
   };

@@ -10,11 +10,18 @@ import type { WholePlan } from '@/store/plan';
 
 export function breakEvenSentence({ t, whole }: Words, numbers: PlanNumbers): string {
   const answer = breakEven(numbers);
-  return answer.kind === 'units' ? t('price.answer.units', { perDay: whole(answer.perDay), perMonth: whole(answer.perMonth) }) : t(`price.answer.${answer.kind}`);
+  return answer.kind === 'units'
+    ? t('price.answer.units', { perDay: whole(answer.perDay), perMonth: whole(answer.perMonth) })
+    : t(`price.answer.${answer.kind}`);
 }
 
 export function fundingSentence({ t, money }: Words, { missing, paybackMonths }: Funding): string {
-  const payback = paybackMonths === null ? '' : paybackMonths === 'never' ? t('plan.neverBack') : t('plan.earnedBack', { count: paybackMonths });
+  const payback =
+    paybackMonths === null
+      ? ''
+      : paybackMonths === 'never'
+        ? t('plan.neverBack')
+        : t('plan.earnedBack', { count: paybackMonths });
   return `${missing > 0 ? t('plan.missing', { amount: money(missing) }) : t('plan.covered')} ${payback}`.trim();
 }
 
@@ -24,9 +31,21 @@ export function monthName(words: Words, month: Month): string {
 
 export function comparisonBars({ t }: Words, month: WholePlan['months'][number]): Bar[] {
   return [
-    { label: t('plan.plannedIncome'), value: month.expectedIncome, tone: 'in', planned: true, testID: 'planned-income' },
+    {
+      label: t('plan.plannedIncome'),
+      value: month.expectedIncome,
+      tone: 'in',
+      planned: true,
+      testID: 'planned-income',
+    },
     { label: t('plan.actualIncome'), value: month.income, tone: 'in', testID: 'actual-income' },
-    { label: t('plan.plannedCosts'), value: month.expectedCosts, tone: 'out', planned: true, testID: 'planned-costs' },
+    {
+      label: t('plan.plannedCosts'),
+      value: month.expectedCosts,
+      tone: 'out',
+      planned: true,
+      testID: 'planned-costs',
+    },
     { label: t('plan.actualCosts'), value: month.outflow, tone: 'out', testID: 'actual-costs' },
   ];
 }
@@ -34,10 +53,16 @@ export function comparisonBars({ t }: Words, month: WholePlan['months'][number])
 export type CashMonths = readonly { month: Month; cash: Thousandths }[];
 
 export function cashBars(words: Words, months: CashMonths): Bar[] {
-  return months.map(({ month, cash }) => ({ label: monthName(words, month), value: cash, tone: cash < 0 ? 'out' : 'accent' }));
+  return months.map(({ month, cash }) => ({
+    label: monthName(words, month),
+    value: cash,
+    tone: cash < 0 ? 'out' : 'accent',
+  }));
 }
 
 export function cashSentence(words: Words, months: CashMonths): string {
   const short = months.find(({ cash }) => cash < 0);
-  return short ? words.t('plan.runsOut', { month: words.month(short.month), amount: words.money(-short.cash) }) : words.t('plan.lasts');
+  return short
+    ? words.t('plan.runsOut', { month: words.month(short.month), amount: words.money(-short.cash) })
+    : words.t('plan.lasts');
 }

@@ -5,7 +5,17 @@ export const IDEA = ['product', 'customers', 'place', 'competitors', 'needs'] as
 export type IdeaField = (typeof IDEA)[number];
 
 /** The guided path, one question to a screen. */
-export const STEPS = [...IDEA, 'price', 'cost', 'perDay', 'fixedCosts', 'ownerPay', 'startup', 'funding', 'forecast'] as const;
+export const STEPS = [
+  ...IDEA,
+  'price',
+  'cost',
+  'perDay',
+  'fixedCosts',
+  'ownerPay',
+  'startup',
+  'funding',
+  'forecast',
+] as const;
 export type Step = (typeof STEPS)[number];
 
 export function isAnswered({ plan, costs, months }: WholePlan, step: Step): boolean {

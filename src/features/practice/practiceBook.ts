@@ -14,8 +14,27 @@ import { starterCategories, starterItem, type ItemName } from '@/widgets/starter
 
 const DAYS = 183;
 /** Cost, price, and how many are bought at a time. Money is in hundredths of the currency's largest note. */
-const GOODS = { soap: [1.8, 2.5, 60], rice: [3, 4, 100], oil: [7, 9, 30], eggs: [0.7, 1, 120], soda: [2, 3, 72] } as const;
-const SOLD = ['bread', 'bread', 'bread', 'eggs', 'eggs', 'soda', 'soda', 'rice', 'rice', 'soap', 'oil', 'charging'] as const;
+const GOODS = {
+  soap: [1.8, 2.5, 60],
+  rice: [3, 4, 100],
+  oil: [7, 9, 30],
+  eggs: [0.7, 1, 120],
+  soda: [2, 3, 72],
+} as const;
+const SOLD = [
+  'bread',
+  'bread',
+  'bread',
+  'eggs',
+  'eggs',
+  'soda',
+  'soda',
+  'rice',
+  'rice',
+  'soap',
+  'oil',
+  'charging',
+] as const;
 const PRICES = { ...GOODS, bread: [0, 1.5], charging: [0, 1], flour: [2.5, null] } as const;
 const CUSTOMERS = { awa: 'Awa Diop', carlos: 'Carlos Peña', grace: 'Grace Otieno' };
 
@@ -33,11 +52,18 @@ class Diary {
 
   entry(entry: Entry): void {
     this.seq += 1;
-    this.entries.push({ id: `e${this.seq}`, seq: this.seq, date: this.date, accountId: BUILT_IN.wallet, ...entry });
+    this.entries.push({
+      id: `e${this.seq}`,
+      seq: this.seq,
+      date: this.date,
+      accountId: BUILT_IN.wallet,
+      ...entry,
+    });
   }
 
   transfer(accountId: string, toAccountId: string, amount: Thousandths, groupId?: string): void {
-    if (amount > 0) this.entry({ type: 'transfer', origin: 'transfer', accountId, toAccountId, amount, groupId });
+    if (amount > 0)
+      this.entry({ type: 'transfer', origin: 'transfer', accountId, toAccountId, amount, groupId });
   }
 
   event(event: Omit<Draft<'stockEvents'>, 'id' | 'date'>, change: number): void {
@@ -46,10 +72,26 @@ class Diary {
     this.move(event.itemId, change);
   }
 
-  trade(type: 'sale' | 'purchase', itemId: string, count: number, units: number, accountId: string, groupId?: string): void {
+  trade(
+    type: 'sale' | 'purchase',
+    itemId: string,
+    count: number,
+    units: number,
+    accountId: string,
+    groupId?: string,
+  ): void {
     const [quantity, unitPrice] = [count * ONE, this.money(units)];
     const amount = amountFor(quantity, unitPrice, 3);
-    this.entry({ type, categoryId: type === 'sale' ? 'sales' : 'goods', itemId, quantity, unitPrice, amount, accountId, groupId });
+    this.entry({
+      type,
+      categoryId: type === 'sale' ? 'sales' : 'goods',
+      itemId,
+      quantity,
+      unitPrice,
+      amount,
+      accountId,
+      groupId,
+    });
     this.move(itemId, type === 'sale' ? -count : count);
     this.owed[accountId] = (this.owed[accountId] ?? 0) + amount;
   }
@@ -70,11 +112,20 @@ class Diary {
 function restock(diary: Diary, daysLeft: number): void {
   for (const [itemId, [cost, , lot]] of Object.entries(GOODS)) {
     // The last days let the shelf run down, so that something is low today.
-    if ((diary.stock[itemId] ?? 0) < (daysLeft > 20 ? 10 : 3)) diary.trade('purchase', itemId, lot, cost, itemId === 'rice' ? 'wholesaler' : BUILT_IN.wallet);
+    if ((diary.stock[itemId] ?? 0) < (daysLeft > 20 ? 10 : 3))
+      diary.trade('purchase', itemId, lot, cost, itemId === 'rice' ? 'wholesaler' : BUILT_IN.wallet);
   }
   if ((diary.stock.flour ?? 0) < 4) diary.trade('purchase', 'flour', 25, PRICES.flour[0], BUILT_IN.wallet);
   if ((diary.stock.bread ?? 0) < 12) {
-    diary.event({ kind: 'batch', itemId: 'bread', quantity: 20 * ONE, inputs: [{ itemId: 'flour', quantity: 4 * ONE }] }, 20);
+    diary.event(
+      {
+        kind: 'batch',
+        itemId: 'bread',
+        quantity: 20 * ONE,
+        inputs: [{ itemId: 'flour', quantity: 4 * ONE }],
+      },
+      20,
+    );
     diary.move('flour', -4);
   }
 }
@@ -82,17 +133,28 @@ function restock(diary: Diary, daysLeft: number): void {
 function sell(diary: Diary, below: (limit: number) => number): void {
   for (let customer = 5 + below(5); customer > 0; customer -= 1) {
     const accountId = Object.keys(CUSTOMERS)[below(50)] ?? (below(5) === 0 ? 'mobile' : BUILT_IN.wallet);
-    const basket = [...new Set(Array.from({ length: below(4) === 0 ? 2 : 1 }, () => SOLD[below(SOLD.length)] ?? 'bread'))];
+    const basket = [
+      ...new Set(Array.from({ length: below(4) === 0 ? 2 : 1 }, () => SOLD[below(SOLD.length)] ?? 'bread')),
+    ];
     for (const itemId of basket) {
       const count = itemId === 'charging' ? 1 : Math.min(1 + below(4), diary.stock[itemId] ?? 0);
-      if (count > 0) diary.trade('sale', itemId, count, PRICES[itemId][1], accountId, basket.length > 1 ? `${diary.date}-${customer}` : undefined);
+      if (count > 0)
+        diary.trade(
+          'sale',
+          itemId,
+          count,
+          PRICES[itemId][1],
+          accountId,
+          basket.length > 1 ? `${diary.date}-${customer}` : undefined,
+        );
     }
   }
 }
 
 function payBills(diary: Diary, day: number): void {
   const { money } = diary;
-  const spend = (categoryId: string, units: number): void => diary.entry({ type: 'expense', categoryId, amount: money(units) });
+  const spend = (categoryId: string, units: number): void =>
+    diary.entry({ type: 'expense', categoryId, amount: money(units) });
   if (day % 7 === 3) spend('transport', 4);
   if (day % 7 === 6) diary.transfer(BUILT_IN.wallet, BUILT_IN.owner, money(45));
   if (day % 14 === 9) diary.transfer(BUILT_IN.wallet, 'savings', money(10));
@@ -102,10 +164,17 @@ function payBills(diary: Diary, day: number): void {
   if (day % 30 === 22) diary.transfer('mobile', BUILT_IN.wallet, diary.settle('mobile', 2));
   if (day % 30 === 25) spend('rent', 60);
   const customer = Object.keys(CUSTOMERS)[day % 21];
-  if (customer) diary.transfer(customer, BUILT_IN.wallet, diary.settle(customer, customer === 'carlos' ? 1 : 2));
+  if (customer)
+    diary.transfer(customer, BUILT_IN.wallet, diary.settle(customer, customer === 'carlos' ? 1 : 2));
   if (day % 30 === 0 && day > 0) {
     diary.transfer(BUILT_IN.wallet, 'loan', money(50), `repaid-${day}`);
-    diary.entry({ type: 'expense', origin: 'transfer', categoryId: 'interest', amount: money(9), groupId: `repaid-${day}` });
+    diary.entry({
+      type: 'expense',
+      origin: 'transfer',
+      categoryId: 'interest',
+      amount: money(9),
+      groupId: `repaid-${day}`,
+    });
   }
 }
 
@@ -124,17 +193,51 @@ export async function fillPracticeBook(writer: Writer, words: Words): Promise<vo
     recipe: id === 'bread' ? { makes: 20 * ONE, inputs: [{ itemId: 'flour', quantity: 4 * ONE }] } : null,
   }));
   await setUpBook(writer, {
-    profile: { id: 'practice', name: t('practice.shop'), activityType: 'shop', currency, language, startDate, modules: { accounting: true, inventory: true, plan: true } },
+    profile: {
+      id: 'practice',
+      name: t('practice.shop'),
+      activityType: 'shop',
+      currency,
+      language,
+      startDate,
+      modules: { accounting: true, inventory: true, plan: true },
+    },
     openingCash: money(1300),
-    categories: [...starterCategories(words, 'shop'), { ...presetCategory(words, 'expense', 'interest', 'percent'), id: 'interest', order: 99 }],
-    items: [...goods, { id: 'oven', name: t('practice.oven'), kind: 'asset', unitCost: money(480), purchaseDate: startDate, usefulLifeMonths: 48, icon: 'microwave' }],
+    categories: [
+      ...starterCategories(words, 'shop'),
+      { ...presetCategory(words, 'expense', 'interest', 'percent'), id: 'interest', order: 99 },
+    ],
+    items: [
+      ...goods,
+      {
+        id: 'oven',
+        name: t('practice.oven'),
+        kind: 'asset',
+        unitCost: money(480),
+        purchaseDate: startDate,
+        usefulLifeMonths: 48,
+        icon: 'microwave',
+      },
+    ],
   });
   await writer.put('accounts', [
     ...Object.entries(CUSTOMERS).map(([id, name]) => ({ id, name, kind: 'customer' as const })),
     { id: 'mobile', kind: 'wallet', name: t('money.mobileMoney'), icon: 'smartphone', colour: 'orange' },
     { id: 'wholesaler', kind: 'supplier', name: t('practice.wholesaler') },
     { id: 'savings', kind: 'savings', name: t('money.kind.savings') },
-    { id: 'loan', kind: 'loan', name: t('practice.loan'), terms: { amount: money(600), months: 12, rate: 1500, method: 'flat', firstPayment: addDays(startDate, 30), digits } },
+    {
+      id: 'loan',
+      kind: 'loan',
+      name: t('practice.loan'),
+      terms: {
+        amount: money(600),
+        months: 12,
+        rate: 1500,
+        method: 'flat',
+        firstPayment: addDays(startDate, 30),
+        digits,
+      },
+    },
   ]);
 
   const diary = new Diary(money);
@@ -142,7 +245,13 @@ export async function fillPracticeBook(writer: Writer, words: Words): Promise<vo
   diary.date = startDate;
   diary.transfer('loan', BUILT_IN.wallet, money(600));
   diary.event({ kind: 'opening', itemId: 'oven', quantity: ONE }, 1);
-  diary.entry({ id: 'ovenBought', type: 'purchase', categoryId: 'equipment', itemId: 'oven', amount: money(480) });
+  diary.entry({
+    id: 'ovenBought',
+    type: 'purchase',
+    categoryId: 'equipment',
+    itemId: 'oven',
+    amount: money(480),
+  });
   for (let day = 0; day <= DAYS; day += 1) {
     diary.date = addDays(startDate, day);
     restock(diary, DAYS - day);
@@ -152,13 +261,53 @@ export async function fillPracticeBook(writer: Writer, words: Words): Promise<vo
   await writer.put('entries', diary.entries);
   await writer.put('stockEvents', diary.events);
 
-  const products = (['bread', 'rice', 'soda'] as const).map((id, place) => ({ name: t(`goods.${id}`), price: money(PRICES[id][1]), cost: money(PRICES[id][0] || 0.5), perDay: (10 - place * 2) * ONE }));
-  const idea = { product: t('plan.examples.shop.product'), customers: t('plan.examples.shop.customers'), place: t('plan.examples.shop.place'), competitors: t('plan.examples.shop.competitors'), needs: t('plan.examples.shop.needs') };
-  await writer.put('plans', [{ id: 'plan', ...idea, numbers: { products, fixedCosts: money(85), ownerPay: money(195), workingDays: 30, ownSavings: money(1300), loan: money(600) } }]);
+  const products = (['bread', 'rice', 'soda'] as const).map((id, place) => ({
+    name: t(`goods.${id}`),
+    price: money(PRICES[id][1]),
+    cost: money(PRICES[id][0] || 0.5),
+    perDay: (10 - place * 2) * ONE,
+  }));
+  const idea = {
+    product: t('plan.examples.shop.product'),
+    customers: t('plan.examples.shop.customers'),
+    place: t('plan.examples.shop.place'),
+    competitors: t('plan.examples.shop.competitors'),
+    needs: t('plan.examples.shop.needs'),
+  };
+  await writer.put('plans', [
+    {
+      id: 'plan',
+      ...idea,
+      numbers: {
+        products,
+        fixedCosts: money(85),
+        ownerPay: money(195),
+        workingDays: 30,
+        ownSavings: money(1300),
+        loan: money(600),
+      },
+    },
+  ]);
   await writer.put('startupCosts', [
-    { id: 'ovenCost', planId: 'plan', label: t('practice.oven'), amount: money(480), order: 0, entryId: 'ovenBought' },
+    {
+      id: 'ovenCost',
+      planId: 'plan',
+      label: t('practice.oven'),
+      amount: money(480),
+      order: 0,
+      entryId: 'ovenBought',
+    },
     { id: 'stockCost', planId: 'plan', label: t('presets.goods'), amount: money(900), order: 1 },
   ]);
   const months = Array.from({ length: 12 }, (_, place) => addMonths(monthOf(writer.today), place - 5));
-  await writer.put('forecasts', months.map((month, place) => ({ id: month, planId: 'plan', month, expectedIncome: money(1600 + place * 20), expectedCosts: money(1200) })));
+  await writer.put(
+    'forecasts',
+    months.map((month, place) => ({
+      id: month,
+      planId: 'plan',
+      month,
+      expectedIncome: money(1600 + place * 20),
+      expectedCosts: money(1200),
+    })),
+  );
 }

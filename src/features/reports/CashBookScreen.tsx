@@ -38,8 +38,16 @@ export default function CashBookScreen(): ReactElement {
 
   async function printAll(balance: number): Promise<void> {
     const all = await book.read((db) => statementPage(db, filter, null, MOST_PRINTED));
-    if (all.next) return notify({ failed: true, text: t('reports.tooLong', { most: words.whole(MOST_PRINTED) }) });
-    await print(toPrintable(words, { sections: [], printed: [ledgerTable(words, all.rows, balance)] }, { business, title: t('reports.cashBook'), subtitle }, today));
+    if (all.next)
+      return notify({ failed: true, text: t('reports.tooLong', { most: words.whole(MOST_PRINTED) }) });
+    await print(
+      toPrintable(
+        words,
+        { sections: [], printed: [ledgerTable(words, all.rows, balance)] },
+        { business, title: t('reports.cashBook'), subtitle },
+        today,
+      ),
+    );
   }
   const header = (
     <Stack gap="s" style={{ paddingHorizontal: space.l, paddingBottom: space.s }}>
@@ -48,14 +56,35 @@ export default function CashBookScreen(): ReactElement {
     </Stack>
   );
   return (
-    <Screen list title={t('reports.cashBook')} footer={<Button icon={PICTURES.printer} label={t('common.print')} onPress={() => printAll(closing)} testID="print" />}>
+    <Screen
+      list
+      title={t('reports.cashBook')}
+      footer={
+        <Button
+          icon={PICTURES.printer}
+          label={t('common.print')}
+          onPress={() => printAll(closing)}
+          testID="print"
+        />
+      }
+    >
       <List
         data={rows}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <EntryRow dated entry={item} without={wallet.id} {...signedFigure(words, item.change)} figureDetail={money(item.balance)} />}
+        renderItem={({ item }) => (
+          <EntryRow
+            dated
+            entry={item}
+            without={wallet.id}
+            {...signedFigure(words, item.change)}
+            figureDetail={money(item.balance)}
+          />
+        )}
         onEndReached={more}
         ListHeaderComponent={header}
-        ListEmptyComponent={rows && <EmptyState look={{ shape: PICTURES.bookOpen }} text={t('entries.noneInPeriod')} />}
+        ListEmptyComponent={
+          rows && <EmptyState look={{ shape: PICTURES.bookOpen }} text={t('entries.noneInPeriod')} />
+        }
       />
     </Screen>
   );

@@ -34,7 +34,16 @@ function LineRow({ line, scale, range }: { line: Line; scale: Scale; range: DayR
   }
   return (
     <Stack gap="none" style={strong && styles.total}>
-      <Row title={label} detail={detail} look={look} figure={figureOf(words, line)} figureColour={amount < 0 ? 'out' : signed ? 'in' : 'text'} figureTestID={testID} onPress={link && (() => open(link))} testID="line" />
+      <Row
+        title={label}
+        detail={detail}
+        look={look}
+        figure={figureOf(words, line)}
+        figureColour={amount < 0 ? 'out' : signed ? 'in' : 'text'}
+        figureTestID={testID}
+        onPress={link && (() => open(link))}
+        testID="line"
+      />
       {tone && (
         <Stack style={styles.bar}>
           <BarShape bar={{ value: amount, tone }} scale={scale} />
@@ -52,7 +61,10 @@ export default function ReportScreen(): ReactElement {
   const go = useGo();
   const today = useToday();
   const { name: business } = useProfile();
-  const { name, range } = (useParams<'Report'>() as Routes['Report'] | undefined) ?? { name: 'story', range: monthRange(monthOf(today)) };
+  const { name, range } = (useParams<'Report'>() as Routes['Report'] | undefined) ?? {
+    name: 'story',
+    range: monthRange(monthOf(today)),
+  };
   const report = useLive(buildReport, name, { words, range, today });
   const title = t(`reports.names.${name}`);
   if (!report) return <Screen title={title} />;
@@ -60,20 +72,33 @@ export default function ReportScreen(): ReactElement {
   const { headline, notes, needsCount, sections, period = words.days(range) } = report;
   const rows = sections.flatMap(({ title: heading, lines }) => {
     const scale = scaleOf(lines.map(({ amount }) => amount));
-    return lines.length === 0 ? [] : [...(heading ? [heading] : []), ...lines.map((line) => ({ line, scale }))];
+    return lines.length === 0
+      ? []
+      : [...(heading ? [heading] : []), ...lines.map((line) => ({ line, scale }))];
   });
   const header = (
     <Stack gap="s" style={styles.header}>
       <Text colour="muted">{period}</Text>
-      {headline && <SignFigure label={headline.label} figure={words.money(headline.amount)} testID={headline.testID} />}
+      {headline && (
+        <SignFigure label={headline.label} figure={words.money(headline.amount)} testID={headline.testID} />
+      )}
       {notes?.map((note) => (
         <Callout key={note} tone="warning" icon={Info} text={note} testID="report-note">
-          {needsCount && <Button label={t('count.title')} onPress={() => go.navigate('StockCount')} testID="open-count" />}
+          {needsCount && (
+            <Button label={t('count.title')} onPress={() => go.navigate('StockCount')} testID="open-count" />
+          )}
         </Callout>
       ))}
     </Stack>
   );
-  const footer = <Button icon={PICTURES.printer} label={t('common.print')} onPress={() => print(toPrintable(words, report, { business, title, subtitle: period }, today))} testID="print" />;
+  const footer = (
+    <Button
+      icon={PICTURES.printer}
+      label={t('common.print')}
+      onPress={() => print(toPrintable(words, report, { business, title, subtitle: period }, today))}
+      testID="print"
+    />
+  );
   return (
     <Screen list title={title} footer={footer}>
       <List
@@ -87,7 +112,9 @@ export default function ReportScreen(): ReactElement {
           )
         }
         ListHeaderComponent={header}
-        ListEmptyComponent={<EmptyState look={{ shape: PICTURES.bookOpen }} text={t('entries.noneInPeriod')} />}
+        ListEmptyComponent={
+          <EmptyState look={{ shape: PICTURES.bookOpen }} text={t('entries.noneInPeriod')} />
+        }
       />
     </Screen>
   );
@@ -96,6 +123,11 @@ export default function ReportScreen(): ReactElement {
 const useStyles = themedStyles((colours) => ({
   header: { paddingHorizontal: space.l, paddingBottom: space.s },
   heading: { paddingHorizontal: space.l, paddingTop: space.l, paddingBottom: space.xs },
-  total: { backgroundColor: colours.surface, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colours.line },
+  total: {
+    backgroundColor: colours.surface,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colours.line,
+  },
   bar: { marginTop: -space.s, paddingHorizontal: space.l, pointerEvents: 'none' },
 }));

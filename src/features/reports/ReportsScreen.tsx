@@ -32,29 +32,67 @@ export default function ReportsScreen(): ReactElement {
   const book = useBook();
   const today = useToday();
   const { name: business, startDate } = useProfile();
-  const [{ period, steps }, setPeriod] = useState<{ period: Period | 'other'; steps: number }>({ period: 'month', steps: 0 });
+  const [{ period, steps }, setPeriod] = useState<{ period: Period | 'other'; steps: number }>({
+    period: 'month',
+    steps: 0,
+  });
   const [ends, setEnds] = useState({ from: startDate, to: today });
   const wallets = useLive(moneyAccounts)?.filter(({ kind }) => kind === 'wallet') ?? [];
   const range = period === 'other' ? ends : periodAround(today, period, steps, words.locale);
 
-  const row = (name: ReportName, shape: IconShape): ReactElement => <Row title={t(`reports.names.${name}`)} look={{ shape }} onPress={() => go.push('Report', { name, range })} testID={`report-${name}`} />;
-  const giveJournal = (): Promise<unknown> => giveFile({ title: business, type: 'journal', chunks: (report) => encoded(journalText(book, words, today, report)) });
+  const row = (name: ReportName, shape: IconShape): ReactElement => (
+    <Row
+      title={t(`reports.names.${name}`)}
+      look={{ shape }}
+      onPress={() => go.push('Report', { name, range })}
+      testID={`report-${name}`}
+    />
+  );
+  const giveJournal = (): Promise<unknown> =>
+    giveFile({
+      title: business,
+      type: 'journal',
+      chunks: (report) => encoded(journalText(book, words, today, report)),
+    });
   return (
     <Screen title={t('common.reports')}>
       <Stack gap="s">
         <Strip>
           {([...PERIODS, 'other'] as const).map((each) => (
-            <Chip key={each} label={t(`reports.periods.${each}`)} selected={each === period} onPress={() => setPeriod({ period: each, steps: 0 })} testID={`period-${each}`} />
+            <Chip
+              key={each}
+              label={t(`reports.periods.${each}`)}
+              selected={each === period}
+              onPress={() => setPeriod({ period: each, steps: 0 })}
+              testID={`period-${each}`}
+            />
           ))}
         </Strip>
         {period === 'other' ? (
           <Inline wrap>
-            <DateField grow label={t('reports.from')} value={ends.from} onChange={(from) => setEnds({ from, to: from > ends.to ? from : ends.to })} testID="from" />
-            <DateField grow label={t('reports.to')} value={ends.to} onChange={(to) => setEnds({ from: to < ends.from ? to : ends.from, to })} testID="to" />
+            <DateField
+              grow
+              label={t('reports.from')}
+              value={ends.from}
+              onChange={(from) => setEnds({ from, to: from > ends.to ? from : ends.to })}
+              testID="from"
+            />
+            <DateField
+              grow
+              label={t('reports.to')}
+              value={ends.to}
+              onChange={(to) => setEnds({ from: to < ends.from ? to : ends.from, to })}
+              testID="to"
+            />
           </Inline>
         ) : (
           <Card flush>
-            <Stepper label={words.days(range)} first={range.from <= startDate} last={steps >= 0} onStep={(by) => setPeriod({ period, steps: steps + by })} />
+            <Stepper
+              label={words.days(range)}
+              first={range.from <= startDate}
+              last={steps >= 0}
+              onStep={(by) => setPeriod({ period, steps: steps + by })}
+            />
           </Card>
         )}
       </Stack>
@@ -71,9 +109,22 @@ export default function ReportsScreen(): ReactElement {
         {row('worth', Scale)}
         {row('cashFlow', directionOf('transfer').shape)}
         {wallets.map((wallet) => (
-          <Row key={wallet.id} title={t('reports.cashBook')} detail={words.nameOf(wallet)} look={lookOf(wallet)} onPress={() => go.push('CashBook', { accountId: wallet.id, range })} testID={`cash-book-${wallet.id}`} />
+          <Row
+            key={wallet.id}
+            title={t('reports.cashBook')}
+            detail={words.nameOf(wallet)}
+            look={lookOf(wallet)}
+            onPress={() => go.push('CashBook', { accountId: wallet.id, range })}
+            testID={`cash-book-${wallet.id}`}
+          />
         ))}
-        <Row title={t('reports.journal')} detail={t('reports.journalIs')} look={{ shape: FileText }} onPress={giveJournal} testID="export-journal" />
+        <Row
+          title={t('reports.journal')}
+          detail={t('reports.journalIs')}
+          look={{ shape: FileText }}
+          onPress={giveJournal}
+          testID="export-journal"
+        />
       </Section>
     </Screen>
   );

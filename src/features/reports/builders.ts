@@ -10,7 +10,12 @@ const BUILDERS = {
   ...{ story, profitAndLoss, worth, cashFlow, categories, trend, items, weekdays, summary },
   // These open from a figure of another report.
   ...{ shelf, stock, equipment, people },
-  ...{ bought: behindStock('purchased'), sold: behindStock('sold'), lost: behindStock('lost'), goodsTaken: behindStock('takenHome') },
+  ...{
+    bought: behindStock('purchased'),
+    sold: behindStock('sold'),
+    lost: behindStock('lost'),
+    goodsTaken: behindStock('takenHome'),
+  },
 };
 export type ReportName = keyof typeof BUILDERS;
 

@@ -12,13 +12,28 @@ import { categoryLines } from './breakdowns';
 import { nonZero, type Asked, type Builder, type Line, type Report } from './report';
 
 /** Earned, with all that has to be said beside it. */
-export async function honestEarnings(db: Db, { words: { t }, range }: Asked): Promise<Earnings & Pick<Report, 'notes' | 'needsCount' | 'headline'>> {
+export async function honestEarnings(
+  db: Db,
+  { words: { t }, range }: Asked,
+): Promise<Earnings & Pick<Report, 'notes' | 'needsCount' | 'headline'>> {
   const earnings = await earningsOver(db, range);
   const unnamed = await unnamedSales(db, range, earnings);
   if (unnamed === 'count') return { ...earnings, needsCount: true, notes: [t('reports.notes.count')] };
   const belowZero = (await stockOn(db, range.to)).some(({ quantity }) => quantity < 0);
-  const notes = [earnings.estimate && t('reports.notes.estimate'), unnamed && t('reports.notes.unnamed'), belowZero && t('reports.notes.belowZero')].filter((note) => typeof note === 'string');
-  return { ...earnings, notes, headline: { label: t(notes.length > 0 ? 'reports.earnedAbout' : 'reports.earned'), amount: earnings.earned, testID: 'month-earned' } };
+  const notes = [
+    earnings.estimate && t('reports.notes.estimate'),
+    unnamed && t('reports.notes.unnamed'),
+    belowZero && t('reports.notes.belowZero'),
+  ].filter((note) => typeof note === 'string');
+  return {
+    ...earnings,
+    notes,
+    headline: {
+      label: t(notes.length > 0 ? 'reports.earnedAbout' : 'reports.earned'),
+      amount: earnings.earned,
+      testID: 'month-earned',
+    },
+  };
 }
 
 /** From Profit to what was really earned, and from Profit to the change in cash. */
@@ -26,32 +41,113 @@ export const story: Builder = async (db, asked) => {
   const { t } = asked.words;
   const all = await honestEarnings(db, asked);
   const flows = await totalsOver(db, 'flow', asked.range);
-  const profit: Line = { label: t('common.profit'), detail: t('reports.profitIs'), amount: all.profit, strong: true, look: { shape: PICTURES.coins }, link: { entries: { types: [...TRANSACTION_TYPES] } } };
+  const profit: Line = {
+    label: t('common.profit'),
+    detail: t('reports.profitIs'),
+    amount: all.profit,
+    strong: true,
+    look: { shape: PICTURES.coins },
+    link: { entries: { types: [...TRANSACTION_TYPES] } },
+  };
   const shelf = all.intoStock - all.costOfGoodsSold;
   const steps: Line[] = [
-    { label: t(shelf < 0 ? 'reports.lessStock' : 'reports.moreStock'), amount: shelf, look: lookOf({ kind: 'stock' }), link: { report: 'shelf' } },
-    { label: t('reports.names.lost'), amount: -all.stockLost, look: { shape: PICTURES.egg, tint: 'out' }, link: { report: 'lost' } },
-    { label: t('reports.equipmentBought'), amount: all.intoEquipment, look: lookOf({ kind: 'asset' }), link: { report: 'equipment' } },
-    { label: t('reports.wear'), amount: -all.depreciation, look: { shape: Hourglass, tint: 'brown' }, link: { report: 'equipment' } },
-    { label: t('reports.equipmentGone'), amount: -all.equipmentGone, look: lookOf({ kind: 'asset' }), link: { report: 'equipment' } },
-    { label: t('moves.writtenOff'), amount: -all.writtenOff, look: lookOf({ kind: 'writtenOff' }), link: { entries: { accountId: BUILT_IN.writtenOff } } },
+    {
+      label: t(shelf < 0 ? 'reports.lessStock' : 'reports.moreStock'),
+      amount: shelf,
+      look: lookOf({ kind: 'stock' }),
+      link: { report: 'shelf' },
+    },
+    {
+      label: t('reports.names.lost'),
+      amount: -all.stockLost,
+      look: { shape: PICTURES.egg, tint: 'out' },
+      link: { report: 'lost' },
+    },
+    {
+      label: t('reports.equipmentBought'),
+      amount: all.intoEquipment,
+      look: lookOf({ kind: 'asset' }),
+      link: { report: 'equipment' },
+    },
+    {
+      label: t('reports.wear'),
+      amount: -all.depreciation,
+      look: { shape: Hourglass, tint: 'brown' },
+      link: { report: 'equipment' },
+    },
+    {
+      label: t('reports.equipmentGone'),
+      amount: -all.equipmentGone,
+      look: lookOf({ kind: 'asset' }),
+      link: { report: 'equipment' },
+    },
+    {
+      label: t('moves.writtenOff'),
+      amount: -all.writtenOff,
+      look: lookOf({ kind: 'writtenOff' }),
+      link: { entries: { accountId: BUILT_IN.writtenOff } },
+    },
   ];
   const moneyTaken = all.takenByOwner - all.goodsTaken;
   const afterwards: Line[] = [
-    { label: t('reports.earned'), amount: all.earned, strong: true, look: { shape: PICTURES.star, tint: 'in' }, link: { report: 'profitAndLoss' } },
-    { label: t(moneyTaken < 0 ? 'moves.putIn' : 'moves.tookHome'), amount: -moneyTaken, signed: true, look: lookOf({ kind: 'owner' }), link: { entries: { accountId: BUILT_IN.owner } } },
-    { label: t('reports.names.goodsTaken'), amount: -all.goodsTaken, signed: true, look: lookOf({ kind: 'owner' }), link: { report: 'goodsTaken' } },
-    { label: t('reports.leftIn'), amount: all.earned - all.takenByOwner, strong: all.takenByOwner !== 0, look: { shape: PICTURES.store }, link: { report: 'worth' } },
+    {
+      label: t('reports.earned'),
+      amount: all.earned,
+      strong: true,
+      look: { shape: PICTURES.star, tint: 'in' },
+      link: { report: 'profitAndLoss' },
+    },
+    {
+      label: t(moneyTaken < 0 ? 'moves.putIn' : 'moves.tookHome'),
+      amount: -moneyTaken,
+      signed: true,
+      look: lookOf({ kind: 'owner' }),
+      link: { entries: { accountId: BUILT_IN.owner } },
+    },
+    {
+      label: t('reports.names.goodsTaken'),
+      amount: -all.goodsTaken,
+      signed: true,
+      look: lookOf({ kind: 'owner' }),
+      link: { report: 'goodsTaken' },
+    },
+    {
+      label: t('reports.leftIn'),
+      amount: all.earned - all.takenByOwner,
+      strong: all.takenByOwner !== 0,
+      look: { shape: PICTURES.store },
+      link: { report: 'worth' },
+    },
   ].slice(0, all.takenByOwner === 0 && all.goodsTaken === 0 ? 1 : undefined) as Line[];
-  const elsewhere = (['customer', 'supplier', 'loan', 'savings', 'owner', 'writtenOff'] satisfies AccountKind[]).map((kind): Line => {
+  const elsewhere = (
+    ['customer', 'supplier', 'loan', 'savings', 'owner', 'writtenOff'] satisfies AccountKind[]
+  ).map((kind): Line => {
     const amount = -riseOf(flows, kind);
-    return { label: t(`reports.cash.${kind}.${amount < 0 ? 'down' : 'up'}`), amount, signed: true, look: lookOf({ kind }), link: { entries: { flows: flows.map(({ key }) => key).filter((key) => flowEnds(key).includes(kind)) } } };
+    return {
+      label: t(`reports.cash.${kind}.${amount < 0 ? 'down' : 'up'}`),
+      amount,
+      signed: true,
+      look: lookOf({ kind }),
+      link: { entries: { flows: flows.map(({ key }) => key).filter((key) => flowEnds(key).includes(kind)) } },
+    };
   });
-  const cash: Line = { label: t('reports.cashChanged'), amount: riseOf(flows, 'wallet'), strong: true, signed: true, look: lookOf({ kind: 'wallet' }), link: { report: 'cashFlow' }, testID: 'cash-changed' };
+  const cash: Line = {
+    label: t('reports.cashChanged'),
+    amount: riseOf(flows, 'wallet'),
+    strong: true,
+    signed: true,
+    look: lookOf({ kind: 'wallet' }),
+    link: { report: 'cashFlow' },
+    testID: 'cash-changed',
+  };
   return {
     ...all,
     sections: [
-      { lines: all.needsCount ? [profit] : nonZero([profit, ...steps.map((line) => ({ ...line, signed: true })), ...afterwards]) },
+      {
+        lines: all.needsCount
+          ? [profit]
+          : nonZero([profit, ...steps.map((line) => ({ ...line, signed: true })), ...afterwards]),
+      },
       { title: t('reports.whyCash'), lines: nonZero([profit, ...elsewhere, cash]) },
     ],
   };
@@ -69,13 +165,23 @@ export const profitAndLoss: Builder = async (db, asked) => {
     { label: t('reports.names.lost'), amount: all.stockLost, link: { report: 'lost' } },
     { label: t('reports.wear'), amount: all.depreciation, link: { report: 'equipment' } },
     { label: t('reports.equipmentGone'), amount: all.equipmentGone, link: { report: 'equipment' } },
-    { label: t('moves.writtenOff'), amount: all.writtenOff, link: { entries: { accountId: BUILT_IN.writtenOff } } },
+    {
+      label: t('moves.writtenOff'),
+      amount: all.writtenOff,
+      link: { entries: { accountId: BUILT_IN.writtenOff } },
+    },
   ];
-  const total = (label: string, lines: Line[]): Line[] => [...nonZero(lines).map((line) => ({ ...line, look: undefined })), { label, amount: sum(lines.map(({ amount }) => amount)), strong: true }];
+  const total = (label: string, lines: Line[]): Line[] => [
+    ...nonZero(lines).map((line) => ({ ...line, look: undefined })),
+    { label, amount: sum(lines.map(({ amount }) => amount)), strong: true },
+  ];
   return {
     ...all,
     sections: [
-      { title: t('common.income'), lines: total(t('common.total'), await categoryLines(db, asked, isIncome)) },
+      {
+        title: t('common.income'),
+        lines: total(t('common.total'), await categoryLines(db, asked, isIncome)),
+      },
       { title: t('reports.costs'), lines: total(t('common.total'), all.needsCount ? paid : costs) },
     ],
   };

@@ -64,16 +64,41 @@ export function figureOf({ money }: Words, { amount, signed }: Line): string {
   return signed && amount !== 0 ? `${amount < 0 ? '−' : '+'}${money(Math.abs(amount))}` : money(amount);
 }
 
-export function toPrintable(words: Words, report: Report, heading: Pick<Printable, 'business' | 'title' | 'subtitle'>, today: Day): Printable {
+export function toPrintable(
+  words: Words,
+  report: Report,
+  heading: Pick<Printable, 'business' | 'title' | 'subtitle'>,
+  today: Day,
+): Printable {
   const { headline, notes = [], sections } = report;
   const labelOf = ({ label, detail }: Line): string => (detail ? `${label} (${detail})` : label);
   const body = sections
     .filter(({ lines }) => lines.length > 0)
     .map(({ title, lines }): Block =>
       lines.every(({ tone }) => tone)
-        ? { title, bars: lines.map((line) => ({ label: labelOf(line), value: line.amount, tone: line.tone ?? 'accent' })) }
-        : { title, rows: lines.map((line) => ({ cells: [labelOf(line), figureOf(words, line)], strong: line.strong })) },
+        ? {
+            title,
+            bars: lines.map((line) => ({
+              label: labelOf(line),
+              value: line.amount,
+              tone: line.tone ?? 'accent',
+            })),
+          }
+        : {
+            title,
+            rows: lines.map((line) => ({
+              cells: [labelOf(line), figureOf(words, line)],
+              strong: line.strong,
+            })),
+          },
     );
-  const top = headline && !report.printed ? [{ figures: [{ label: headline.label, value: words.money(headline.amount) }] }] : [];
-  return { ...heading, blocks: [...top, ...(report.printed ?? body), ...notes.map((text) => ({ text }))], footer: words.t('reports.footer', { day: words.day(today) }) };
+  const top =
+    headline && !report.printed
+      ? [{ figures: [{ label: headline.label, value: words.money(headline.amount) }] }]
+      : [];
+  return {
+    ...heading,
+    blocks: [...top, ...(report.printed ?? body), ...notes.map((text) => ({ text }))],
+    footer: words.t('reports.footer', { day: words.day(today) }),
+  };
 }

@@ -15,22 +15,56 @@ import { honestEarnings } from './earned';
 import { nonZero, type Asked, type Builder, type Line } from './report';
 
 /** What the business has and what it owes. People are one line, which opens their list. */
-function hasAndOwes({ words: { t, nameOf } }: Asked, { accounts, stock, equipment }: Worth): { has: Line[]; owes: Line[] } {
+function hasAndOwes(
+  { words: { t, nameOf } }: Asked,
+  { accounts, stock, equipment }: Worth,
+): { has: Line[]; owes: Line[] } {
   const isPerson = ({ kind }: { kind: AccountKind }): boolean => kind === 'customer' || kind === 'supplier';
   const side = (sign: number, label: string): Line[] => [
-    ...accounts.filter((each) => !isPerson(each) && sign * each.balance > 0).map((each) => ({ label: nameOf(each), amount: sign * each.balance, look: lookOf(each), link: { accountId: each.id } })),
-    { label, amount: sum(accounts.filter(isPerson).map(({ balance }) => Math.max(0, sign * balance))), look: lookOf({ kind: sign > 0 ? 'customer' : 'supplier' }), link: { report: 'people' } },
+    ...accounts
+      .filter((each) => !isPerson(each) && sign * each.balance > 0)
+      .map((each) => ({
+        label: nameOf(each),
+        amount: sign * each.balance,
+        look: lookOf(each),
+        link: { accountId: each.id },
+      })),
+    {
+      label,
+      amount: sum(accounts.filter(isPerson).map(({ balance }) => Math.max(0, sign * balance))),
+      look: lookOf({ kind: sign > 0 ? 'customer' : 'supplier' }),
+      link: { report: 'people' },
+    },
   ];
   const things: Line[] = [
-    { label: t('reports.names.stock'), amount: stock, look: lookOf({ kind: 'stock' }), link: { report: 'stock' } },
-    { label: t('reports.names.equipment'), amount: equipment, look: lookOf({ kind: 'asset' }), link: { report: 'equipment' } },
+    {
+      label: t('reports.names.stock'),
+      amount: stock,
+      look: lookOf({ kind: 'stock' }),
+      link: { report: 'stock' },
+    },
+    {
+      label: t('reports.names.equipment'),
+      amount: equipment,
+      look: lookOf({ kind: 'asset' }),
+      link: { report: 'equipment' },
+    },
   ];
-  const total = (lines: Line[]): Line[] => [...nonZero(lines), { label: t('common.total'), amount: sum(lines.map(({ amount }) => amount)), strong: true }];
-  return { has: total([...side(1, t('common.owedToMe')), ...things]), owes: total(side(-1, t('common.iOwe'))) };
+  const total = (lines: Line[]): Line[] => [
+    ...nonZero(lines),
+    { label: t('common.total'), amount: sum(lines.map(({ amount }) => amount)), strong: true },
+  ];
+  return {
+    has: total([...side(1, t('common.owedToMe')), ...things]),
+    owes: total(side(-1, t('common.iOwe'))),
+  };
 }
 
 async function sinceStart(db: Db, asked: Asked): Promise<Asked> {
-  return { ...asked, range: { from: (await getProfile(db))?.startDate ?? asked.range.from, to: asked.range.to } };
+  return {
+    ...asked,
+    range: { from: (await getProfile(db))?.startDate ?? asked.range.from, to: asked.range.to },
+  };
 }
 
 export const worth: Builder = async (db, asked) => {
@@ -44,7 +78,11 @@ export const worth: Builder = async (db, asked) => {
     period: day(asked.range.to),
     notes,
     needsCount,
-    headline: { label: t(notes?.length ? 'reports.worthAbout' : 'reports.worth'), amount: figures.worth, testID: 'worth' },
+    headline: {
+      label: t(notes?.length ? 'reports.worthAbout' : 'reports.worth'),
+      amount: figures.worth,
+      testID: 'worth',
+    },
     sections: [
       { title: t('reports.has'), lines: has },
       { title: t('reports.owes'), lines: owes },
@@ -53,8 +91,17 @@ export const worth: Builder = async (db, asked) => {
         lines: [
           { label: t('reports.broughtIn'), amount: figures.broughtIn },
           { label: t('reports.earnedSoFar'), amount: figures.earned, signed: true, link },
-          { label: t(figures.takenByOwner < 0 ? 'moves.putIn' : 'moves.tookHome'), amount: -figures.takenByOwner, signed: true, link },
-          { label: t('common.total'), amount: figures.broughtIn + figures.earned - figures.takenByOwner, strong: true },
+          {
+            label: t(figures.takenByOwner < 0 ? 'moves.putIn' : 'moves.tookHome'),
+            amount: -figures.takenByOwner,
+            signed: true,
+            link,
+          },
+          {
+            label: t('common.total'),
+            amount: figures.broughtIn + figures.earned - figures.takenByOwner,
+            strong: true,
+          },
         ],
       },
     ],
@@ -62,16 +109,34 @@ export const worth: Builder = async (db, asked) => {
 };
 
 export const people: Builder = async (db, { words, range }) => {
-  const all = (await accountsOn(db, range.to)).filter(({ kind }) => kind === 'customer' || kind === 'supplier');
+  const all = (await accountsOn(db, range.to)).filter(
+    ({ kind }) => kind === 'customer' || kind === 'supplier',
+  );
   const side = (sign: number): Line[] =>
-    all.filter(({ balance }) => sign * balance > 0).map((each) => ({ label: words.nameOf(each), amount: sign * each.balance, look: lookOf(each), link: { accountId: each.id } })).sort((a, b) => b.amount - a.amount);
-  return { period: words.day(range.to), sections: [{ title: words.t('common.owedToMe'), lines: side(1) }, { title: words.t('common.iOwe'), lines: side(-1) }] };
+    all
+      .filter(({ balance }) => sign * balance > 0)
+      .map((each) => ({
+        label: words.nameOf(each),
+        amount: sign * each.balance,
+        look: lookOf(each),
+        link: { accountId: each.id },
+      }))
+      .sort((a, b) => b.amount - a.amount);
+  return {
+    period: words.day(range.to),
+    sections: [
+      { title: words.t('common.owedToMe'), lines: side(1) },
+      { title: words.t('common.iOwe'), lines: side(-1) },
+    ],
+  };
 };
 
 export const cashFlow: Builder = async (db, { words, range }) => {
   const { t } = words;
   const flows = await totalsOver(db, 'flow', range);
-  const closing = sum((await accountsOn(db, range.to)).map(({ kind, balance }) => (kind === 'wallet' ? balance : 0)));
+  const closing = sum(
+    (await accountsOn(db, range.to)).map(({ kind, balance }) => (kind === 'wallet' ? balance : 0)),
+  );
   const side = (sign: number): Line[] =>
     flows
       .flatMap(({ key, amount }): Line[] => {
@@ -79,13 +144,29 @@ export const cashFlow: Builder = async (db, { words, range }) => {
         const [own, other] = sign > 0 ? [to, from] : [from, to];
         if (own !== 'wallet' || other === 'wallet') return [];
         const traded = isIncome(other) || isOutflow(other);
-        const title = traded ? t(`types.${other as TransactionType}`) : moveTitle(words, from as AccountKind, to as AccountKind);
+        const title = traded
+          ? t(`types.${other as TransactionType}`)
+          : moveTitle(words, from as AccountKind, to as AccountKind);
         const detail = other === 'customer' || other === 'supplier' ? t(`money.kind.${other}`) : undefined;
-        return [{ label: title, detail, amount: sign * amount, signed: true, look: lookOf(traded ? { type: other as TransactionType } : { kind: other as AccountKind }), link: { entries: { flows: [key] } } }];
+        return [
+          {
+            label: title,
+            detail,
+            amount: sign * amount,
+            signed: true,
+            look: lookOf(traded ? { type: other as TransactionType } : { kind: other as AccountKind }),
+            link: { entries: { flows: [key] } },
+          },
+        ];
       })
       .sort((a, b) => Math.abs(b.amount) - Math.abs(a.amount));
   const lines: Line[] = [
-    { label: t('reports.cashAtStart'), amount: closing - riseOf(flows, 'wallet'), strong: true, link: { report: 'worth', range: { from: addDays(range.from, -1), to: addDays(range.from, -1) } } },
+    {
+      label: t('reports.cashAtStart'),
+      amount: closing - riseOf(flows, 'wallet'),
+      strong: true,
+      link: { report: 'worth', range: { from: addDays(range.from, -1), to: addDays(range.from, -1) } },
+    },
     ...side(1),
     ...side(-1),
     { label: t('reports.cashAtEnd'), amount: closing, strong: true, link: { report: 'worth' } },
@@ -99,26 +180,67 @@ export const summary: Builder = async (db, asked) => {
   const { t, money, amount } = words;
   const { range: ever } = await sinceStart(db, asked);
   const months = monthsUpTo(monthOf(range.to), 6).filter((month) => month >= monthOf(ever.from));
-  const rangeOf = (month: string): Asked['range'] => ({ from: `${month}-01`, to: month === monthOf(range.to) ? range.to : monthRange(month).to });
+  const rangeOf = (month: string): Asked['range'] => ({
+    from: `${month}-01`,
+    to: month === monthOf(range.to) ? range.to : monthRange(month).to,
+  });
   const six = { from: `${months[0] ?? monthOf(range.to)}-01`, to: range.to };
   const total = await honestEarnings(db, { ...asked, range: six });
-  const monthly = await Promise.all(months.map(async (month) => ({ ...(await honestEarnings(db, { ...asked, range: rangeOf(month) })), month, label: capitalised(words.month(month, 'shortMonth')) })));
+  const monthly = await Promise.all(
+    months.map(async (month) => ({
+      ...(await honestEarnings(db, { ...asked, range: rangeOf(month) })),
+      month,
+      label: capitalised(words.month(month, 'shortMonth')),
+    })),
+  );
   const standing = await worthOn(db, range.to);
   const { has, owes } = hasAndOwes(asked, standing);
-  const cells = (label: string, each: typeof total): string[] => [label, ...[each.income, each.outflow, each.profit].map(amount), each.needsCount ? '–' : amount(each.earned), amount(each.takenByOwner)];
-  const rows = (lines: Line[]): { cells: string[]; strong?: boolean }[] => lines.map((line) => ({ cells: [line.label, money(line.amount)], strong: line.strong }));
-  const sales = monthly.map(({ label, income, month }): Line => ({ label, amount: income, tone: 'in', link: { report: 'story', range: rangeOf(month) } }));
-  const figures = [{ label: t('common.income'), amount: total.income }, ...(total.headline ? [total.headline] : []), { label: t('reports.worth'), amount: standing.worth }];
+  const cells = (label: string, each: typeof total): string[] => [
+    label,
+    ...[each.income, each.outflow, each.profit].map(amount),
+    each.needsCount ? '–' : amount(each.earned),
+    amount(each.takenByOwner),
+  ];
+  const rows = (lines: Line[]): { cells: string[]; strong?: boolean }[] =>
+    lines.map((line) => ({ cells: [line.label, money(line.amount)], strong: line.strong }));
+  const sales = monthly.map(({ label, income, month }): Line => ({
+    label,
+    amount: income,
+    tone: 'in',
+    link: { report: 'story', range: rangeOf(month) },
+  }));
+  const figures = [
+    { label: t('common.income'), amount: total.income },
+    ...(total.headline ? [total.headline] : []),
+    { label: t('reports.worth'), amount: standing.worth },
+  ];
   return {
     ...total,
     period: words.days(six),
-    sections: [{ title: t('common.income'), lines: sales }, { title: t('reports.has'), lines: has }, { title: t('reports.owes'), lines: owes }],
+    sections: [
+      { title: t('common.income'), lines: sales },
+      { title: t('reports.has'), lines: has },
+      { title: t('reports.owes'), lines: owes },
+    ],
     printed: [
       { figures: figures.map((figure) => ({ label: figure.label, value: money(figure.amount) })) },
-      { title: t('common.income'), bars: sales.map(({ label, amount: value }) => ({ label, value, tone: 'in' })) },
       {
-        columns: [words.currency, t('common.income'), t('common.expenses'), t('common.profit'), t('reports.earned'), t('moves.tookHome')],
-        rows: [...monthly.map((each) => ({ cells: cells(each.label, each) })), { cells: cells(t('common.total'), total), strong: true }],
+        title: t('common.income'),
+        bars: sales.map(({ label, amount: value }) => ({ label, value, tone: 'in' })),
+      },
+      {
+        columns: [
+          words.currency,
+          t('common.income'),
+          t('common.expenses'),
+          t('common.profit'),
+          t('reports.earned'),
+          t('moves.tookHome'),
+        ],
+        rows: [
+          ...monthly.map((each) => ({ cells: cells(each.label, each) })),
+          { cells: cells(t('common.total'), total), strong: true },
+        ],
       },
       { title: t('reports.has'), rows: rows(has) },
       { title: t('reports.owes'), rows: rows(owes) },

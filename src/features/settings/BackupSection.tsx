@@ -22,10 +22,33 @@ export function BackupSection(): ReactElement {
   const otherWay = USUAL_WAY === 'save' ? 'share' : 'save';
   return (
     <Section title={t('backup.title')}>
-      <Row title={t(`backup.${USUAL_WAY}`)} detail={t('backup.why')} look={{ shape: ICONS[USUAL_WAY] }} onPress={() => exportBackup(book)} testID="export-backup" />
-      <Row title={t(`backup.${otherWay}`)} look={{ shape: ICONS[otherWay] }} onPress={() => exportBackup(book, otherWay)} testID={`${otherWay}-backup`} />
-      <Row title={t('backup.restore')} look={{ shape: Upload }} onPress={() => pickAndRestore(book)} testID="restore-backup" />
-      {real && <Row title={t('backup.copies')} look={{ shape: History }} onPress={() => go.navigate('Copies')} testID="open-copies" />}
+      <Row
+        title={t(`backup.${USUAL_WAY}`)}
+        detail={t('backup.why')}
+        look={{ shape: ICONS[USUAL_WAY] }}
+        onPress={() => exportBackup(book)}
+        testID="export-backup"
+      />
+      <Row
+        title={t(`backup.${otherWay}`)}
+        look={{ shape: ICONS[otherWay] }}
+        onPress={() => exportBackup(book, otherWay)}
+        testID={`${otherWay}-backup`}
+      />
+      <Row
+        title={t('backup.restore')}
+        look={{ shape: Upload }}
+        onPress={() => pickAndRestore(book)}
+        testID="restore-backup"
+      />
+      {real && (
+        <Row
+          title={t('backup.copies')}
+          look={{ shape: History }}
+          onPress={() => go.navigate('Copies')}
+          testID="open-copies"
+        />
+      )}
     </Section>
   );
 }

@@ -20,12 +20,21 @@ function BusinessForm({ opening }: { opening: Thousandths }): ReactElement {
   const leave = useLeave(form.dirty);
   const { openingCash, ...fields } = form.values;
   async function save(): Promise<void> {
-    if (await form.save((writer) => saveBusiness(writer, fields, openingCash ?? 0), { done: t('common.saved') })) leave();
+    if (
+      await form.save((writer) => saveBusiness(writer, fields, openingCash ?? 0), { done: t('common.saved') })
+    )
+      leave();
   }
   return (
-    <Screen title={t('settings.business')} footer={<Button label={t('common.save')} onPress={save} testID="save" />}>
+    <Screen
+      title={t('settings.business')}
+      footer={<Button label={t('common.save')} onPress={save} testID="save" />}
+    >
       <TextField label={t('settings.businessName')} maxLength={60} {...form.field('name')} />
-      <ActivityField value={activityOf(fields.activityType)} onChange={(activity) => form.set({ activityType: activity })} />
+      <ActivityField
+        value={activityOf(fields.activityType)}
+        onChange={(activity) => form.set({ activityType: activity })}
+      />
       <NumberField kind="amount" label={t('settings.openingCash')} {...form.field('openingCash')} />
       <DateField label={t('settings.startDate')} {...form.field('startDate')} />
     </Screen>

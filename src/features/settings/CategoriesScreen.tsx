@@ -33,7 +33,10 @@ export default function CategoriesScreen(): ReactElement {
   const [type, setType] = useState<TransactionType>('sale');
   const [edited, setEdited] = useState<Category | 'new' | null>(null);
   const ofType = useLive(listCategories)?.filter((category) => category.type === type) ?? [];
-  const [usable, archived] = [ofType.filter((each) => !each.archived), ofType.filter((each) => each.archived)];
+  const [usable, archived] = [
+    ofType.filter((each) => !each.archived),
+    ofType.filter((each) => each.archived),
+  ];
 
   function move(from: number, to: number): void {
     const ids = usable.map(({ id }) => id);
@@ -56,29 +59,83 @@ export default function CategoriesScreen(): ReactElement {
             </Text>
           </Inline>
         </Touchable>
-        <IconButton icon={ChevronUp} label={t('categories.up', { name: nameOf(item) })} disabled={index === 0} onPress={() => move(index, index - 1)} testID={`up-${item.id}`} />
-        <IconButton icon={ChevronDown} label={t('categories.down', { name: nameOf(item) })} disabled={index === usable.length - 1} onPress={() => move(index, index + 1)} testID={`down-${item.id}`} />
+        <IconButton
+          icon={ChevronUp}
+          label={t('categories.up', { name: nameOf(item) })}
+          disabled={index === 0}
+          onPress={() => move(index, index - 1)}
+          testID={`up-${item.id}`}
+        />
+        <IconButton
+          icon={ChevronDown}
+          label={t('categories.down', { name: nameOf(item) })}
+          disabled={index === usable.length - 1}
+          onPress={() => move(index, index + 1)}
+          testID={`down-${item.id}`}
+        />
       </Inline>
     </Card>
   );
 
   return (
     <GestureHandlerRootView>
-      <Screen title={t('categories.title')} footer={<Button icon={Plus} label={t('categories.add')} onPress={() => setEdited('new')} testID="add-category" />}>
+      <Screen
+        title={t('categories.title')}
+        footer={
+          <Button
+            icon={Plus}
+            label={t('categories.add')}
+            onPress={() => setEdited('new')}
+            testID="add-category"
+          />
+        }
+      >
         <Strip>
           {TRANSACTION_TYPES.map((each) => (
-            <Chip key={each} icon={directionOf(each).shape} label={t(`types.${each}`)} selected={each === type} onPress={() => setType(each)} testID={`type-${each}`} />
+            <Chip
+              key={each}
+              icon={directionOf(each).shape}
+              label={t(`types.${each}`)}
+              selected={each === type}
+              onPress={() => setType(each)}
+              testID={`type-${each}`}
+            />
           ))}
         </Strip>
-        <Sortable.Grid key={type} customHandle columns={1} rowGap={space.s} dragActivationDelay={0} activeItemScale={1.03} itemEntering={null} itemExiting={null} data={usable} renderItem={renderItem} onDragEnd={({ fromIndex, toIndex }) => move(fromIndex, toIndex)} />
+        <Sortable.Grid
+          key={type}
+          customHandle
+          columns={1}
+          rowGap={space.s}
+          dragActivationDelay={0}
+          activeItemScale={1.03}
+          itemEntering={null}
+          itemExiting={null}
+          data={usable}
+          renderItem={renderItem}
+          onDragEnd={({ fromIndex, toIndex }) => move(fromIndex, toIndex)}
+        />
         {archived.length > 0 && (
           <Section title={t('common.archived')}>
             {archived.map((each) => (
-              <Row key={each.id} title={nameOf(each)} detail={t('common.unarchive')} look={{ ...lookOf(each), tint: 'neutral' }} onPress={() => act((writer) => archiveCategory(writer, each.id, false))} testID={`unarchive-${each.id}`} />
+              <Row
+                key={each.id}
+                title={nameOf(each)}
+                detail={t('common.unarchive')}
+                look={{ ...lookOf(each), tint: 'neutral' }}
+                onPress={() => act((writer) => archiveCategory(writer, each.id, false))}
+                testID={`unarchive-${each.id}`}
+              />
             ))}
           </Section>
         )}
-        {edited && <CategorySheet type={type} category={edited === 'new' ? undefined : edited} onClose={() => setEdited(null)} />}
+        {edited && (
+          <CategorySheet
+            type={type}
+            category={edited === 'new' ? undefined : edited}
+            onClose={() => setEdited(null)}
+          />
+        )}
       </Screen>
     </GestureHandlerRootView>
   );

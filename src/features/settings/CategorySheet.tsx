@@ -12,21 +12,49 @@ import { TextField } from '@/ui/TextField';
 import { FormSheet } from '@/widgets/FormSheet';
 import { useRecordForm } from '@/widgets/useRecordForm';
 
-export function CategorySheet({ type, category, onClose }: { type: TransactionType; category?: Category; onClose: () => void }): ReactElement {
+export function CategorySheet({
+  type,
+  category,
+  onClose,
+}: {
+  type: TransactionType;
+  category?: Category;
+  onClose: () => void;
+}): ReactElement {
   const { t, nameOf } = useWords();
   const shown = category ? nameOf(category) : '';
-  const form = useRecordForm({ id: category?.id ?? newId(), type, label: shown, icon: category?.icon ?? null, colour: category?.colour ?? null });
+  const form = useRecordForm({
+    id: category?.id ?? newId(),
+    type,
+    label: shown,
+    icon: category?.icon ?? null,
+    colour: category?.colour ?? null,
+  });
   const { values } = form;
   const save = (writer: Writer): Promise<void> =>
-    category ? writer.update('categories', category.id, { ...values, preset: values.label === shown ? category.preset : null }) : addCategory(writer, values);
+    category
+      ? writer.update('categories', category.id, {
+          ...values,
+          preset: values.label === shown ? category.preset : null,
+        })
+      : addCategory(writer, values);
   async function archive(id: string): Promise<void> {
-    if (await form.save((writer) => archiveCategory(writer, id, true), { done: t('common.archived') })) onClose();
+    if (await form.save((writer) => archiveCategory(writer, id, true), { done: t('common.archived') }))
+      onClose();
   }
   return (
     <FormSheet title={category ? shown : t('categories.add')} form={form} command={save} onClose={onClose}>
       <TextField label={t('common.name')} maxLength={40} {...form.field('label')} />
       <LookField thing={values} onChange={form.set} />
-      {category && <Button kind="soft" icon={Archive} label={t('common.archive')} onPress={() => archive(category.id)} testID="archive" />}
+      {category && (
+        <Button
+          kind="soft"
+          icon={Archive}
+          label={t('common.archive')}
+          onPress={() => archive(category.id)}
+          testID="archive"
+        />
+      )}
     </FormSheet>
   );
 }

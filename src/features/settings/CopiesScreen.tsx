@@ -61,8 +61,19 @@ export default function CopiesScreen(): ReactElement {
         <Card flush>
           {copies.map((copy) => {
             const { when, entries, cash } = describeCopy(words, copy);
-            const detail = copy.reason === 'auto' ? entries : `${entries} · ${t(`backup.before.${copy.reason}`)}`;
-            return <Row key={copy.name} title={when} detail={detail} figure={cash} look={{ shape: History }} onPress={() => restoreCopy(book, copy)} testID="copy" />;
+            const detail =
+              copy.reason === 'auto' ? entries : `${entries} · ${t(`backup.before.${copy.reason}`)}`;
+            return (
+              <Row
+                key={copy.name}
+                title={when}
+                detail={detail}
+                figure={cash}
+                look={{ shape: History }}
+                onPress={() => restoreCopy(book, copy)}
+                testID="copy"
+              />
+            );
           })}
         </Card>
       )}

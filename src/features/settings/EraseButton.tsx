@@ -25,11 +25,36 @@ export function EraseButton(): ReactElement {
   }
   return (
     <>
-      <Button kind="danger" icon={Trash} label={t('backup.erase')} onPress={() => setTyped('')} testID="erase" />
+      <Button
+        kind="danger"
+        icon={Trash}
+        label={t('backup.erase')}
+        onPress={() => setTyped('')}
+        testID="erase"
+      />
       {typed !== null && (
-        <Sheet title={t('backup.erase')} onClose={() => setTyped(null)} footer={<Button kind="out" label={t('backup.erase')} disabled={typed.trim().toUpperCase() !== WORD} onPress={() => once(erase)} testID="confirm" />}>
+        <Sheet
+          title={t('backup.erase')}
+          onClose={() => setTyped(null)}
+          footer={
+            <Button
+              kind="out"
+              label={t('backup.erase')}
+              disabled={typed.trim().toUpperCase() !== WORD}
+              onPress={() => once(erase)}
+              testID="confirm"
+            />
+          }
+        >
           <Callout tone="out" icon={TriangleAlert} text={t('backup.eraseWhat')} />
-          <TextField label={t('backup.typeWord', { word: WORD })} autoCapitalize="characters" autoCorrect={false} value={typed} onChange={setTyped} testID="erase-word" />
+          <TextField
+            label={t('backup.typeWord', { word: WORD })}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            value={typed}
+            onChange={setTyped}
+            testID="erase-word"
+          />
         </Sheet>
       )}
     </>

@@ -20,7 +20,11 @@ export function PinSection(): ReactElement {
   const [choosing, setChoosing] = useState<{ first?: string; differed?: boolean } | null>(null);
 
   async function turn(on: boolean): Promise<void> {
-    if (!on) return void ((await confirm({ title: t('pin.removeQuestion'), label: t('pin.remove'), danger: true })) && (await removePin()));
+    if (!on)
+      return void (
+        (await confirm({ title: t('pin.removeQuestion'), label: t('pin.remove'), danger: true })) &&
+        (await removePin())
+      );
     const backUp = await ask({
       title: t('pin.backupFirst'),
       message: t('pin.backupWhy'),
@@ -33,7 +37,8 @@ export function PinSection(): ReactElement {
   }
 
   async function entered(pin: string): Promise<void> {
-    if (pin !== choosing?.first) return setChoosing(choosing?.first === undefined ? { first: pin } : { differed: true });
+    if (pin !== choosing?.first)
+      return setChoosing(choosing?.first === undefined ? { first: pin } : { differed: true });
     const code = await setPin(pin, language);
     setChoosing(null);
     const content = (
@@ -43,15 +48,33 @@ export function PinSection(): ReactElement {
         </Fitted>
       </Sign>
     );
-    void ask({ title: t('pin.codeTitle'), message: t('pin.codeWhy'), content, options: [], dismiss: t('pin.written') });
+    void ask({
+      title: t('pin.codeTitle'),
+      message: t('pin.codeWhy'),
+      content,
+      options: [],
+      dismiss: t('pin.written'),
+    });
   }
 
   return (
     <Card flush>
-      <Toggle title={t('pin.title')} detail={t('pin.why')} look={{ shape: Lock }} value={hasPin} onChange={(on) => void turn(on).catch(notifyFailure)} testID="use-pin" />
+      <Toggle
+        title={t('pin.title')}
+        detail={t('pin.why')}
+        look={{ shape: Lock }}
+        value={hasPin}
+        onChange={(on) => void turn(on).catch(notifyFailure)}
+        testID="use-pin"
+      />
       {choosing && (
         <Sheet title={t('pin.title')} onClose={() => setChoosing(null)}>
-          <PinPad label={t(choosing.first === undefined ? 'pin.choose' : 'pin.again')} length={PIN_LENGTH} error={choosing.differed ? t('pin.differed') : undefined} onFull={(pin) => entered(pin).catch(notifyFailure)} />
+          <PinPad
+            label={t(choosing.first === undefined ? 'pin.choose' : 'pin.again')}
+            length={PIN_LENGTH}
+            error={choosing.differed ? t('pin.differed') : undefined}
+            onFull={(pin) => entered(pin).catch(notifyFailure)}
+          />
         </Sheet>
       )}
     </Card>

@@ -45,29 +45,80 @@ export default function SettingsScreen(): ReactElement {
   async function changeCurrency(currency: string): Promise<void> {
     if (currency === profile.currency) return;
     const message = t('settings.currencyOnlyLabel', { from: profile.currency, to: currency });
-    if (await confirm({ title: t('settings.changeCurrency'), message, label: t('settings.useCurrency', { to: currency }) })) change({ currency });
+    if (
+      await confirm({
+        title: t('settings.changeCurrency'),
+        message,
+        label: t('settings.useCurrency', { to: currency }),
+      })
+    )
+      change({ currency });
   }
 
   return (
     <Screen title={t('tabs.settings')}>
       <Card flush>
-        <Row title={profile.name} detail={t(`activities.${activity}`)} look={{ shape: PICTURES[KITS[activity].icon] }} onPress={() => go.navigate('Business')} testID="open-business" />
-        <Row title={t('money.title')} look={{ shape: PICTURES.wallet }} onPress={() => go.navigate('Money')} testID="open-money" />
-        <Row title={t('common.reports')} look={{ shape: ChartColumn }} onPress={() => go.navigate('Reports')} testID="open-reports" />
+        <Row
+          title={profile.name}
+          detail={t(`activities.${activity}`)}
+          look={{ shape: PICTURES[KITS[activity].icon] }}
+          onPress={() => go.navigate('Business')}
+          testID="open-business"
+        />
+        <Row
+          title={t('money.title')}
+          look={{ shape: PICTURES.wallet }}
+          onPress={() => go.navigate('Money')}
+          testID="open-money"
+        />
+        <Row
+          title={t('common.reports')}
+          look={{ shape: ChartColumn }}
+          onPress={() => go.navigate('Reports')}
+          testID="open-reports"
+        />
       </Card>
       <LanguageField onChange={(language) => change({ language })} />
-      <CurrencyField value={profile.currency} onChange={(code) => void changeCurrency(code)} testID="currency" />
+      <CurrencyField
+        value={profile.currency}
+        onChange={(code) => void changeCurrency(code)}
+        testID="currency"
+      />
       <BackupSection />
-      <ModulesField value={profile.modules} onChange={(modules) => change({ modules })} error={modulesError} />
+      <ModulesField
+        value={profile.modules}
+        onChange={(modules) => change({ modules })}
+        error={modulesError}
+      />
       <Section title={t('settings.entering')}>
-        <Toggle title={t('settings.askQuantity')} look={{ shape: PICTURES.boxes }} value={profile.askQuantity} onChange={(askQuantity) => change({ askQuantity })} testID="ask-quantity" />
-        <Row title={t('categories.title')} look={{ shape: PICTURES.tag }} onPress={() => go.navigate('Categories')} testID="open-categories" />
-        <Row title={t('deleted.title')} look={{ shape: Trash }} onPress={() => go.navigate('RecentlyDeleted')} testID="open-deleted" />
+        <Toggle
+          title={t('settings.askQuantity')}
+          look={{ shape: PICTURES.boxes }}
+          value={profile.askQuantity}
+          onChange={(askQuantity) => change({ askQuantity })}
+          testID="ask-quantity"
+        />
+        <Row
+          title={t('categories.title')}
+          look={{ shape: PICTURES.tag }}
+          onPress={() => go.navigate('Categories')}
+          testID="open-categories"
+        />
+        <Row
+          title={t('deleted.title')}
+          look={{ shape: Trash }}
+          onPress={() => go.navigate('RecentlyDeleted')}
+          testID="open-deleted"
+        />
       </Section>
       <Choice
         label={t('settings.defaultType')}
         value={profile.defaultType}
-        options={TRANSACTION_TYPES.map((value) => ({ value, label: t(`types.${value}`), icon: directionOf(value).shape }))}
+        options={TRANSACTION_TYPES.map((value) => ({
+          value,
+          label: t(`types.${value}`),
+          icon: directionOf(value).shape,
+        }))}
         onChange={(defaultType) => change({ defaultType })}
         testID="default-type"
       />
@@ -75,10 +126,16 @@ export default function SettingsScreen(): ReactElement {
       {real && <PinSection />}
       {real && (
         <Card flush>
-          <Row title={t('practice.open')} detail={t('practice.about')} look={{ shape: PICTURES.graduationCap }} onPress={() => switchBook('practice')} testID="open-practice" />
+          <Row
+            title={t('practice.open')}
+            detail={t('practice.about')}
+            look={{ shape: PICTURES.graduationCap }}
+            onPress={() => switchBook('practice')}
+            testID="open-practice"
+          />
         </Card>
       )}
-{real && <EraseButton />}
+      {real && <EraseButton />}
     </Screen>
   );
 }

@@ -16,8 +16,19 @@ export function CopyOffer(): ReactElement | null {
   if (!copy) return null;
   return (
     <Callout icon={History} text={words.t('backup.copyFound', describeCopy(words, copy))}>
-      <Button label={words.t('backup.restoreCopy')} onPress={() => restoreCopy(book, copy)} testID="restore-copy" />
-      {copies.length > 1 && <Button kind="plain" label={words.t('backup.olderCopy')} onPress={() => setPlace(place + 1)} testID="older-copy" />}
+      <Button
+        label={words.t('backup.restoreCopy')}
+        onPress={() => restoreCopy(book, copy)}
+        testID="restore-copy"
+      />
+      {copies.length > 1 && (
+        <Button
+          kind="plain"
+          label={words.t('backup.olderCopy')}
+          onPress={() => setPlace(place + 1)}
+          testID="older-copy"
+        />
+      )}
     </Callout>
   );
 }

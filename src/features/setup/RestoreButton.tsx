@@ -7,5 +7,14 @@ import { useBook } from '@/widgets/book';
 
 export function RestoreButton(): ReactElement {
   const book = useBook();
-  return <Button grow kind="soft" icon={Upload} label={useWords().t('backup.restore')} onPress={() => pickAndRestore(book)} testID="restore-backup" />;
+  return (
+    <Button
+      grow
+      kind="soft"
+      icon={Upload}
+      label={useWords().t('backup.restore')}
+      onPress={() => pickAndRestore(book)}
+      testID="restore-backup"
+    />
+  );
 }

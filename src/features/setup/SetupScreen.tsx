@@ -58,9 +58,15 @@ export default function SetupScreen(): ReactElement {
           {t('setup.promise')}
         </Text>
       </Sign>
-<CopyOffer />
+      <CopyOffer />
       <LanguageField onChange={(next) => speakIn(next)} />
-      <TextField label={t('settings.businessName')} maxLength={60} autoCapitalize="words" onSubmitEditing={save} {...form.field('name')} />
+      <TextField
+        label={t('settings.businessName')}
+        maxLength={60}
+        autoCapitalize="words"
+        onSubmitEditing={save}
+        {...form.field('name')}
+      />
       <CurrencyField
         {...currency}
         onChange={(code) => {
@@ -78,19 +84,37 @@ export default function SetupScreen(): ReactElement {
                 icon={lookOf(starterItem(words, name)).shape}
                 label={t(`goods.${name}`)}
                 selected={ticked.includes(name)}
-                onPress={() => form.set({ ticked: ticked.includes(name) ? ticked.filter((other) => other !== name) : [...ticked, name] })}
+                onPress={() =>
+                  form.set({
+                    ticked: ticked.includes(name)
+                      ? ticked.filter((other) => other !== name)
+                      : [...ticked, name],
+                  })
+                }
                 testID={`suggested-${name}`}
               />
             ))}
           </Inline>
         </Field>
       )}
-      <NumberField kind="amount" label={t('settings.openingCash')} placeholder="0" {...form.field('openingCash')} />
+      <NumberField
+        kind="amount"
+        label={t('settings.openingCash')}
+        placeholder="0"
+        {...form.field('openingCash')}
+      />
       <DateField label={t('settings.startDate')} {...form.field('startDate')} />
       <ModulesField {...form.field('modules')} />
       <Inline wrap>
         <RestoreButton />
-        <Button grow kind="soft" icon={PICTURES.graduationCap} label={t('practice.open')} onPress={() => switchBook('practice')} testID="open-practice" />
+        <Button
+          grow
+          kind="soft"
+          icon={PICTURES.graduationCap}
+          label={t('practice.open')}
+          onPress={() => switchBook('practice')}
+          testID="open-practice"
+        />
       </Inline>
     </Screen>
   );

@@ -15,7 +15,10 @@ import { useParams } from '@/widgets/navigation';
 
 async function saleOf(db: Db, entryId: string): Promise<Sale> {
   const group = await getEntryGroup(db, entryId);
-  const named = await withNames(db, group.map((entry) => ({ ...entry, lines: 1 })));
+  const named = await withNames(
+    db,
+    group.map((entry) => ({ ...entry, lines: 1 })),
+  );
   return group.flatMap((entry, place) => (named[place] ? { ...named[place], ...entry } : []));
 }
 

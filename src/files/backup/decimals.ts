@@ -11,7 +11,8 @@ export function isObject(value: unknown): value is Record<string, unknown> {
 /** Follows a record's schema to its thousandths, so that a field added to it needs no change here. */
 function converter(schema: z.core.$ZodType, number: (value: number) => number): Convert | null {
   if (thousandthsFields.has(schema)) return (value) => (typeof value === 'number' ? number(value) : value);
-  if (schema instanceof z.ZodDefault || schema instanceof z.ZodPrefault || schema instanceof z.ZodNullable) return converter(schema.unwrap(), number);
+  if (schema instanceof z.ZodDefault || schema instanceof z.ZodPrefault || schema instanceof z.ZodNullable)
+    return converter(schema.unwrap(), number);
   if (schema instanceof z.ZodArray) {
     const each = converter(schema.element, number);
     return each && ((value) => (Array.isArray(value) ? value.map(each) : value));
@@ -22,7 +23,9 @@ function converter(schema: z.core.$ZodType, number: (value: number) => number): 
     return convert ? [{ name, convert }] : [];
   });
   return (value) => {
-    if (isObject(value)) for (const { name, convert } of fields) if (value[name] !== undefined) value[name] = convert(value[name]);
+    if (isObject(value))
+      for (const { name, convert } of fields)
+        if (value[name] !== undefined) value[name] = convert(value[name]);
     return value;
   };
 }

@@ -1,6 +1,16 @@
 import { Problem } from '@/books/problem';
 
-type Cause = 'notABackup' | 'cutShort' | 'tooBig' | 'tooDeep' | 'newer' | 'missing' | 'badValue' | 'sameId' | 'noSuch' | 'inconsistent';
+type Cause =
+  | 'notABackup'
+  | 'cutShort'
+  | 'tooBig'
+  | 'tooDeep'
+  | 'newer'
+  | 'missing'
+  | 'badValue'
+  | 'sameId'
+  | 'noSuch'
+  | 'inconsistent';
 
 /** Why a file is not recognised. `where` names the key, record and field. */
 export class BadFile extends Problem {

@@ -56,7 +56,9 @@ class Links {
 }
 
 class Inspection {
-  readonly small = Object.fromEntries(Object.keys(SMALL_LISTS).map((name) => [name, []])) as unknown as SmallLists;
+  readonly small = Object.fromEntries(
+    Object.keys(SMALL_LISTS).map((name) => [name, []]),
+  ) as unknown as SmallLists;
   readonly links = new Links();
   readonly transactions: PlainTransaction[] = [];
   readonly movements: PlainMovement[] = [];
@@ -92,7 +94,8 @@ class Inspection {
 
   private addEntry(list: string, value: unknown): void {
     const { links } = this;
-    const entry = this.full || list === 'transfers' ? read.entry(value, list) : read.plainTransaction(value, list);
+    const entry =
+      this.full || list === 'transfers' ? read.entry(value, list) : read.plainTransaction(value, list);
     links.has('transactions', entry.id);
     links.needs(`categories (${entry.type})`, entry.categoryId);
     links.needs('items', entry.itemId);
@@ -107,7 +110,8 @@ class Inspection {
 }
 
 function checkVersion(rest: Record<string, unknown>): void {
-  if (typeof rest.version === 'number' && rest.version > BACKUP_VERSION && isObject(rest.profile)) throw new BadFile('newer');
+  if (typeof rest.version === 'number' && rest.version > BACKUP_VERSION && isObject(rest.profile))
+    throw new BadFile('newer');
   if (rest.version !== BACKUP_VERSION) throw new BadFile('notABackup');
 }
 
@@ -144,7 +148,11 @@ export async function inspectBackup(source: Source, onProgress?: Progress): Prom
   if (earliest.date < profile.startDate) throw new BadFile('badValue', `transactions ${earliest.id} date`);
   if (small.forecasts.length > MOST_FORECASTS) throw new BadFile('badValue', 'forecasts');
 
-  const stamps = { startDate: profile.startDate, digits: currencyDigits(profile.currency), now: new Date().toISOString() };
+  const stamps = {
+    startDate: profile.startDate,
+    digits: currencyDigits(profile.currency),
+    now: new Date().toISOString(),
+  };
   const needsPlan = small.forecasts.length + small.startupCosts.length > 0;
   return {
     ...small,

@@ -29,18 +29,25 @@ function grouped<T>(things: readonly T[], keyOf: (thing: T) => string | null): M
   return groups;
 }
 
-
 /** One item's transactions in entry order, with its other movements among them by date, the opening first. */
 function merge(item: FileItem, trades: readonly Placed[], movements: readonly PlainMovement[]): Happening[] {
   const places = new Map(movements.map((movement, place) => [movement.transactionId ?? movement.id, place]));
-  const loose: Loose[] = movements.filter(({ transactionId, delta }) => delta !== 0 && (transactionId === null || item.kind === 'asset'));
-  const earliest = movements.reduce<PlainMovement | undefined>((first, next) => (first && first.date <= next.date ? first : next), undefined);
+  const loose: Loose[] = movements.filter(
+    ({ transactionId, delta }) => delta !== 0 && (transactionId === null || item.kind === 'asset'),
+  );
+  const earliest = movements.reduce<PlainMovement | undefined>(
+    (first, next) => (first && first.date <= next.date ? first : next),
+    undefined,
+  );
   const opening = [movements[0], earliest].find((first) => first && loose.includes(first) && first.delta > 0);
   const merged: Happening[] = opening ? [{ ...opening, opening: true }] : [];
   let next = 0;
-  for (const movement of loose.filter((other) => other !== opening).sort((a, b) => compareDays(a.date, b.date))) {
+  for (const movement of loose
+    .filter((other) => other !== opening)
+    .sort((a, b) => compareDays(a.date, b.date))) {
     const isBefore = ({ transaction: { id, date } }: Placed): boolean =>
-      date < movement.date || (date === movement.date && (places.get(id) ?? 0) < (places.get(movement.id) ?? 0));
+      date < movement.date ||
+      (date === movement.date && (places.get(id) ?? 0) < (places.get(movement.id) ?? 0));
     for (let trade = trades[next]; trade && isBefore(trade); trade = trades[(next += 1)]) merged.push(trade);
     merged.push(movement);
   }
@@ -60,8 +67,11 @@ function withoutClamps(happenings: readonly Happening[]): Happening[] {
     } else {
       const { delta, date, opening } = happening;
       const after = happenings[place + 1];
-      const sale = after && 'transaction' in after && after.transaction.type === 'sale' ? after.transaction : undefined;
-      const clamps = (previous.date === date && previous.by === delta) || (sale?.date === date && (sale.quantity ?? 0) - quantity === delta);
+      const sale =
+        after && 'transaction' in after && after.transaction.type === 'sale' ? after.transaction : undefined;
+      const clamps =
+        (previous.date === date && previous.by === delta) ||
+        (sale?.date === date && (sale.quantity ?? 0) - quantity === delta);
       if (clamps && delta > 0 && !opening) return false;
       quantity += delta;
     }
@@ -76,18 +86,48 @@ export function plainStock(
   items: readonly FileItem[],
   { startDate, digits, now }: { startDate: Day; digits: number; now: string },
 ): PlainStock {
-  const ordered = [...transactions].sort((a, b) => compareDays(a.createdAt ?? now, b.createdAt ?? now)).map((transaction, place): Placed => ({ transaction, place }));
-  const trades = grouped(ordered, ({ transaction: { type, quantity, itemId } }) => (quantity !== null && (type === 'sale' || type === 'purchase') ? itemId : null));
+  const ordered = [...transactions]
+    .sort((a, b) => compareDays(a.createdAt ?? now, b.createdAt ?? now))
+    .map((transaction, place): Placed => ({ transaction, place }));
+  const trades = grouped(ordered, ({ transaction: { type, quantity, itemId } }) =>
+    quantity !== null && (type === 'sale' || type === 'purchase') ? itemId : null,
+  );
   const movementsOf = grouped(movements, ({ itemId }) => itemId);
   const before: { place: number; event: StockEvent }[] = [];
   let adjusted = 0;
 
   for (const item of items) {
-    const happenings = withoutClamps(merge(item, item.kind === 'asset' ? [] : (trades.get(item.id) ?? []), movementsOf.get(item.id) ?? []));
-    const blank = { itemId: item.id, unitCost: null, inputs: null, note: '', groupId: null, coversSameDay: null, digits, createdAt: now, updatedAt: now };
+    const happenings = withoutClamps(
+      merge(item, item.kind === 'asset' ? [] : (trades.get(item.id) ?? []), movementsOf.get(item.id) ?? []),
+    );
+    const blank = {
+      itemId: item.id,
+      unitCost: null,
+      inputs: null,
+      note: '',
+      groupId: null,
+      coversSameDay: null,
+      digits,
+      createdAt: now,
+      updatedAt: now,
+    };
     let [place, lastDate] = [0, startDate];
-    function event(id: string, kind: 'opening' | 'adjust', date: Day, quantity: number, sold = false): StockEvent {
-      const made: StockEvent = { ...blank, id, kind, quantity, seq: 0, date: date < startDate ? startDate : date, reason: sold ? 'soldUnnamed' : null };
+    function event(
+      id: string,
+      kind: 'opening' | 'adjust',
+      date: Day,
+      quantity: number,
+      sold = false,
+    ): StockEvent {
+      const made: StockEvent = {
+        ...blank,
+        id,
+        kind,
+        quantity,
+        seq: 0,
+        date: date < startDate ? startDate : date,
+        reason: sold ? 'soldUnnamed' : null,
+      };
       before.push({ place, event: made });
       return made;
     }
@@ -96,18 +136,35 @@ export function plainStock(
       if (date > lastDate) lastDate = date;
       if ('transaction' in happening) {
         place = happening.place + 1;
-        return entrySteps({ ...happening.transaction, seq: index + 1, digits, refundOf: null, coversSameDay: null }, null);
+        return entrySteps(
+          { ...happening.transaction, seq: index + 1, digits, refundOf: null, coversSameDay: null },
+          null,
+        );
       }
-      return eventSteps({ ...event(happening.id, happening.opening ? 'opening' : 'adjust', date, happening.delta, happening.reason === 'sale'), seq: index + 1 });
+      return eventSteps({
+        ...event(
+          happening.id,
+          happening.opening ? 'opening' : 'adjust',
+          date,
+          happening.delta,
+          happening.reason === 'sale',
+        ),
+        seq: index + 1,
+      });
     });
-    const missing = item.quantity - (foldStock(steps, new Map([[item.id, item]])).movements.pop()?.quantity ?? 0);
+    const missing =
+      item.quantity - (foldStock(steps, new Map([[item.id, item]])).movements.pop()?.quantity ?? 0);
     if (missing === 0) continue;
     event(newId(), steps.length === 0 ? 'opening' : 'adjust', lastDate, missing);
     adjusted += 1;
   }
 
   const seqs = new Map<string, number>();
-  const all = [...before, ...ordered].sort((a, b) => a.place - b.place || Number('transaction' in a) - Number('transaction' in b));
-  all.forEach((record, index) => ('event' in record ? (record.event.seq = index + 1) : seqs.set(record.transaction.id, index + 1)));
+  const all = [...before, ...ordered].sort(
+    (a, b) => a.place - b.place || Number('transaction' in a) - Number('transaction' in b),
+  );
+  all.forEach((record, index) =>
+    'event' in record ? (record.event.seq = index + 1) : seqs.set(record.transaction.id, index + 1),
+  );
   return { seqs, events: before.map(({ event }) => event), adjusted };
 }

@@ -3,21 +3,34 @@ import * as field from '@/books/fields';
 import { BUILT_IN, creditKind, TRANSACTION_TYPES } from '@/books/kinds';
 import { forecastSchema, planSchema, startupCostSchema } from '@/books/plan/records';
 import { Problem } from '@/books/problem';
-import { accountSchema, categorySchema, entrySchema, itemSchema, memoSchema, profileSchema, stockEventSchema } from '@/books/records';
+import {
+  accountSchema,
+  categorySchema,
+  entrySchema,
+  itemSchema,
+  memoSchema,
+  profileSchema,
+  stockEventSchema,
+} from '@/books/records';
 import { isObject, toThousandths } from './decimals';
 import { BadFile } from './fault';
 
 export const BACKUP_VERSION = 1;
 
 /** Checks one record of a file, and gives it in thousandths. Its defaults are those of fields that a file may leave out. */
-function reader<Schema extends z.ZodType>(schema: Schema, defaults: object = {}): (value: unknown, where: string) => z.output<Schema> {
+function reader<Schema extends z.ZodType>(
+  schema: Schema,
+  defaults: object = {},
+): (value: unknown, where: string) => z.output<Schema> {
   const convert = toThousandths(schema);
   return (value, where) => {
     if (!isObject(value)) throw new BadFile('badValue', where);
     try {
       return field.check(schema, convert({ ...defaults, ...value }));
     } catch (error) {
-      throw error instanceof Problem ? new BadFile('badValue', `${where} ${String(value.id ?? '')} ${error.field ?? ''}`) : error;
+      throw error instanceof Problem
+        ? new BadFile('badValue', `${where} ${String(value.id ?? '')} ${error.field ?? ''}`)
+        : error;
     }
   };
 }
@@ -58,7 +71,9 @@ const CURRENT_PLAN = '(current)';
 
 export const read = {
   profile: reader(profileSchema.extend({ ...stamps, openingCash: field.signed })),
-  plan: reader(planSchema.extend({ updatedAt: stamps.updatedAt, blank: z.boolean().default(false) }), { id: 'plan' }),
+  plan: reader(planSchema.extend({ updatedAt: stamps.updatedAt, blank: z.boolean().default(false) }), {
+    id: 'plan',
+  }),
   category: reader(categorySchema),
   account: reader(accountSchema),
   item: reader(fileItem),

@@ -14,7 +14,14 @@ type Row = Record<string, unknown>;
 
 const PAGE = 1000;
 /** Further fields of an entry that are left out while they hold what reading would give them anyway. */
-const USUAL: Row = { toAccountId: null, discount: 0, origin: 'transaction', groupId: null, refundOf: null, coversSameDay: null };
+const USUAL: Row = {
+  toAccountId: null,
+  discount: 0,
+  origin: 'transaction',
+  groupId: null,
+  refundOf: null,
+  coversSameDay: null,
+};
 
 /** The book changed while it was being read, so what was read so far holds two different books. */
 export class BookChanged extends Error {}
@@ -32,11 +39,19 @@ export function steadyReader(book: Book, revision: number): Book['read'] {
 async function* recordsOf(read: Book['read'], name: TableName, only: SQL = sql`true`): AsyncGenerator<Row[]> {
   const { table, schema } = RECORDS[name];
   const known: Record<string, SQLiteColumn> = getTableColumns(table);
-  const names = (await read((db) => db.values<[string]>(sql`select name from pragma_table_info(${getTableName(table)}) where name <> 'search'`))).flat();
-  const decoded = names.flatMap((column) => (known[column] && ['json', 'boolean'].includes(known[column].dataType) ? known[column] : []));
+  const names = (
+    await read((db) =>
+      db.values<[string]>(
+        sql`select name from pragma_table_info(${getTableName(table)}) where name <> 'search'`,
+      ),
+    )
+  ).flat();
+  const decoded = names.flatMap((column) =>
+    known[column] && ['json', 'boolean'].includes(known[column].dataType) ? known[column] : [],
+  );
   const list = sql.raw(names.map((column) => `'${column}', "${column}"`).join());
   const convert = toDecimals(schema);
-  for (let after = 0; names.length > 0; ) {
+  for (let after = 0; names.length > 0;) {
     // One text for the whole page crosses from SQLite far faster than thousands of values.
     const page = sql`select max(place), json_group_array(json(record)) from (select rowid as place, json_object(${list}) as record from ${table}
       where rowid > ${after} and ${only} order by rowid limit ${PAGE})`;
@@ -45,7 +60,8 @@ async function* recordsOf(read: Book['read'], name: TableName, only: SQL = sql`t
     after = last;
     const rows = JSON.parse(text) as Row[];
     for (const row of rows) {
-      for (const column of decoded) if (row[column.name] !== null) row[column.name] = column.mapFromDriverValue(row[column.name]);
+      for (const column of decoded)
+        if (row[column.name] !== null) row[column.name] = column.mapFromDriverValue(row[column.name]);
       convert(row);
     }
     yield rows;
@@ -53,8 +69,16 @@ async function* recordsOf(read: Book['read'], name: TableName, only: SQL = sql`t
 }
 
 async function* movementsOf(read: Book['read']): AsyncGenerator<Row[]> {
-  type Moved = [itemId: string, seq: number, step: number, date: string, delta: number, kind: string, transactionId: string | null];
-  for (let after: unknown[] = ['', 0, 0]; ; ) {
+  type Moved = [
+    itemId: string,
+    seq: number,
+    step: number,
+    date: string,
+    delta: number,
+    kind: string,
+    transactionId: string | null,
+  ];
+  for (let after: unknown[] = ['', 0, 0]; ;) {
     const page = sql`select json_group_array(json_array(itemId, seq, step, date, delta, kind, id)) from (
       select moved.*, entries.id from movements moved left join entries using (seq)
       where (moved.itemId, moved.seq, step) > (${after[0]}, ${after[1]}, ${after[2]}) and delta <> 0 order by moved.itemId, moved.seq, step limit ${PAGE})`;
@@ -64,7 +88,14 @@ async function* movementsOf(read: Book['read']): AsyncGenerator<Row[]> {
     after = last;
     yield rows.map(([itemId, seq, step, date, delta, kind, transactionId]) => {
       const reason = kind === 'sale' || kind === 'purchase' ? kind : 'adjustment';
-      return { id: `${seq}.${step}.${itemId}`.slice(0, 100), itemId, date, delta: toDecimal(delta), reason, transactionId };
+      return {
+        id: `${seq}.${step}.${itemId}`.slice(0, 100),
+        itemId,
+        date,
+        delta: toDecimal(delta),
+        reason,
+        transactionId,
+      };
     });
   }
 }
@@ -81,10 +112,16 @@ async function shelvesById(db: Db): Promise<Map<unknown, typeof shelves.$inferSe
 
 /** The text of a backup, in parts. It throws BookChanged rather than hold half of an action. */
 export async function* backupText(book: Book, onProgress?: Progress): AsyncGenerator<string> {
-  const [{ revision = 0, lastSeq = 0 } = {}] = await book.read((db) => db.select({ revision: state.revision, lastSeq: state.lastSeq }).from(state));
+  const [{ revision = 0, lastSeq = 0 } = {}] = await book.read((db) =>
+    db.select({ revision: state.revision, lastSeq: state.lastSeq }).from(state),
+  );
   const read = steadyReader(book, revision);
   let written = 0;
-  async function* list(key: string, pages: AsyncIterable<Row[]> | Row[][], adapt?: (row: Row) => void): AsyncGenerator<string> {
+  async function* list(
+    key: string,
+    pages: AsyncIterable<Row[]> | Row[][],
+    adapt?: (row: Row) => void,
+  ): AsyncGenerator<string> {
     let comma = '';
     yield `,\n"${key}":[`;
     for await (const page of pages) {
@@ -104,20 +141,41 @@ export async function* backupText(book: Book, onProgress?: Progress): AsyncGener
   const [profile] = await all(recordsOf(read, 'profiles'));
   const plans = await all(recordsOf(read, 'plans'));
   const exportedAt = new Date().toISOString();
-  const blank = { id: 'plan', product: '', customers: '', place: '', competitors: '', needs: '', updatedAt: exportedAt, blank: true };
+  const blank = {
+    id: 'plan',
+    product: '',
+    customers: '',
+    place: '',
+    competitors: '',
+    needs: '',
+    updatedAt: exportedAt,
+    blank: true,
+  };
   const plan = plans.find(({ closedOn }) => closedOn === null) ?? blank;
   const shelfOf = await read(shelvesById);
   function trim(entry: Row): void {
     for (const key in USUAL) if (entry[key] === USUAL[key]) entry[key] = undefined;
   }
 
-  yield JSON.stringify({ version: BACKUP_VERSION, exportedAt, profile: { ...profile, openingCash }, plan }).slice(0, -1);
+  yield JSON.stringify({
+    version: BACKUP_VERSION,
+    exportedAt,
+    profile: { ...profile, openingCash },
+    plan,
+  }).slice(0, -1);
   yield* list('categories', recordsOf(read, 'categories'));
   yield* list('accounts', [accounts]);
   yield* list('items', recordsOf(read, 'items'), (item) => {
     const shelf = shelfOf.get(item.id);
     Object.assign(item, item.kind === 'service' && { kind: 'stock', service: true });
-    Object.assign(item, shelf && { openingCost: item.unitCost, unitCost: toDecimal(unitCostOf(shelf)), quantity: toDecimal(shelf.quantity) });
+    Object.assign(
+      item,
+      shelf && {
+        openingCost: item.unitCost,
+        unitCost: toDecimal(unitCostOf(shelf)),
+        quantity: toDecimal(shelf.quantity),
+      },
+    );
   });
   yield* list('stockEvents', recordsOf(read, 'stockEvents'));
   yield* list('transactions', recordsOf(read, 'entries', sql`type <> 'transfer'`), (entry) => {

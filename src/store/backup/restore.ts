@@ -10,14 +10,31 @@ import type { Writer } from '../write/writer';
 const TABLE_OF = { transactions: 'entries', transfers: 'entries', stockEvents: 'stockEvents' } as const;
 
 /** Replaces the whole book with a file that `inspectBackup` has passed. */
-export async function restoreBackup(writer: Writer, source: Source, file: Inspected, onProgress?: Progress): Promise<void> {
+export async function restoreBackup(
+  writer: Writer,
+  source: Source,
+  file: Inspected,
+  onProgress?: Progress,
+): Promise<void> {
   const { profile, plan, plain } = file;
-  const ofPlan = <Row extends object>(rows: Row[]): (Row & { planId: string })[] => rows.map((row) => ({ ...row, planId: plan?.id ?? '' }));
+  const ofPlan = <Row extends object>(rows: Row[]): (Row & { planId: string })[] =>
+    rows.map((row) => ({ ...row, planId: plan?.id ?? '' }));
   await writer.replaceAll();
   await writer.put('profiles', [profile]);
   await writer.put('categories', file.categories);
   await writer.put('accounts', plain ? builtInAccounts(profile.openingCash) : file.accounts);
-  await writer.put('items', file.items.map((item) => (plain ? item : { ...item, unitCost: item.openingCost ?? item.unitCost, kind: item.service ? 'service' : item.kind })));
+  await writer.put(
+    'items',
+    file.items.map((item) =>
+      plain
+        ? item
+        : {
+            ...item,
+            unitCost: item.openingCost ?? item.unitCost,
+            kind: item.service ? 'service' : item.kind,
+          },
+    ),
+  );
   await writer.put('plans', [...file.oldPlans, ...(plan ? [plan] : [])]);
   await writer.put('startupCosts', [...file.oldStartupCosts, ...ofPlan(file.startupCosts)]);
   await writer.put('forecasts', [...file.oldForecasts, ...ofPlan(file.forecasts)]);
@@ -28,10 +45,16 @@ export async function restoreBackup(writer: Writer, source: Source, file: Inspec
     if ('rest' in part || !Object.hasOwn(TABLE_OF, part.list)) continue;
     const name = TABLE_OF[part.list as keyof typeof TABLE_OF];
     if (!plain) {
-      await writer.put(name, part.records.filter(isObject).map(toThousandths(RECORDS[name].schema)) as Draft<typeof name>[]);
+      await writer.put(
+        name,
+        part.records.filter(isObject).map(toThousandths(RECORDS[name].schema)) as Draft<typeof name>[],
+      );
     } else if (part.list === 'transactions') {
       const transactions = part.records.map((record) => read.plainTransaction(record, part.list));
-      await writer.put('entries', transactions.map((each) => ({ ...each, accountId: accountOf(each), seq: plain.seqs.get(each.id) })));
+      await writer.put(
+        'entries',
+        transactions.map((each) => ({ ...each, accountId: accountOf(each), seq: plain.seqs.get(each.id) })),
+      );
     }
   }
 }

@@ -13,7 +13,9 @@ export interface Summary {
 }
 
 export async function summaryOf(db: Db): Promise<Summary> {
-  const [[revision, lastSeq, entries, items, cash, currency] = []] = await db.values<[number, number, number, number, number, string | null]>(sql`select revision, lastSeq,
+  const [[revision, lastSeq, entries, items, cash, currency] = []] = await db.values<
+    [number, number, number, number, number, string | null]
+  >(sql`select revision, lastSeq,
     (select coalesce(sum(count), 0) from totals where measure = 'flow' and grain = 'year'), (select count(*) from items),
     (select coalesce(sum(balance), 0) from balances where kind = 'wallet'), (select currency from profiles) from state`);
   return { revision, lastSeq, entries, items, cash, currency } as Summary;
