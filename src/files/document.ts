@@ -1,5 +1,6 @@
 import { barPath, scaleOf, type Bar } from '@/books/chart';
 import type { Words } from '@/i18n/words';
+import { escaped } from './markup';
 
 /** A printed document is data. All its text is escaped here, so a user's text stays text. */
 export type Block = { title?: string } & (
@@ -41,10 +42,6 @@ th{font-size:8.5pt;color:#565B6B;vertical-align:bottom;overflow-wrap:normal}.fig
 .figures{display:flex;flex-wrap:wrap;gap:6pt}.figures div{flex:1 1 auto;padding:7pt 9pt;border-radius:5pt;background:#F1F4FC;color:#565B6B;font-size:8.5pt}
 .figures b{display:block;font-size:13pt;color:#191D2B;white-space:nowrap}.bars td{border:0;padding:1.5pt 5pt;vertical-align:middle}.bars svg{display:block;width:100%;height:9pt}
 footer{margin-top:16pt;font-size:8pt;color:#565B6B}`;
-
-function escaped(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
 
 function tag(name: string, text: string | undefined, kind = ''): string {
   return text === undefined ? '' : `<${name}${kind && ` class="${kind}"`}>${escaped(text)}</${name}>`;

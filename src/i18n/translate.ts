@@ -27,3 +27,8 @@ export function translate(language: string, key: string, values?: TextValues, ot
   const count = typeof values?.count === 'number' ? values.count : undefined;
   return translator.t(key, { lng: language, replace: values, count, defaultValue: otherwise });
 }
+
+/** What a bundled account or category is called, in every language. */
+export function presetNames(preset: string): string[] {
+  return Object.keys(LANGUAGES).map((language) => translate(language, `presets.${preset}`, undefined, preset));
+}

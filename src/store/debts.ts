@@ -19,7 +19,7 @@ const PAGE = 20;
  * Payments clear the oldest debt first, so what is still owed is the newest. This gives the day of the oldest
  * debt in it, for each account, by stepping back through its debts only as far as its balance reaches.
  */
-async function withAges(db: Db, people: readonly AccountWithBalance[]): Promise<Debt[]> {
+export async function withAges(db: Db, people: readonly AccountWithBalance[]): Promise<Debt[]> {
   const raises = sql`(iif(entry.type in ('sale', 'otherIncome'), 1, -1) = sign)`;
   const before = (
     side: ReturnType<typeof sql>,

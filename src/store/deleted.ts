@@ -1,4 +1,4 @@
-import { and, desc, eq, gte } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull } from 'drizzle-orm';
 import { addDays, type Day } from '@/books/day';
 import { sum, type Thousandths } from '@/books/money';
 import type { Entry, StockEvent } from '@/books/records';
@@ -10,7 +10,7 @@ import { KEPT_DAYS, type Earlier } from './write/undoLog';
 
 /** What an action took away: an entry, or something that is known by its name. */
 export type Deleted = { actionId: number; day: Day } & (
-  { entry: ListedEntry } | { name: string; amount?: Thousandths; event?: Pick<StockEvent, 'kind' | 'date'> }
+  { entry: ListedEntry } | { imported: true } | { name: string; amount?: Thousandths; event?: Pick<StockEvent, 'kind' | 'date'> }
 );
 
 async function asListed(db: Db, entries: readonly Entry[]): Promise<ListedEntry | undefined> {
@@ -46,16 +46,16 @@ async function describe(
   return event && { actionId, day, event, name: (await getItem(db, event.itemId))?.name ?? '' };
 }
 
-/** What was deleted in the last 30 days, the latest first. `undo` brings any of it back. */
+/** What was deleted or imported in the last 30 days, the latest first. `undo` takes any of it back. */
 export async function recentlyDeleted(db: Db, today: Day): Promise<Deleted[]> {
   const kept = await db
-    .select({ id: actions.id, day: actions.day, records: undoParts.records })
+    .select({ id: actions.id, day: actions.day, why: actions.kept, records: undoParts.records })
     .from(actions)
     .innerJoin(undoParts, and(eq(undoParts.actionId, actions.id), eq(undoParts.part, 0)))
-    .where(and(eq(actions.kept, 'deleted'), gte(actions.day, addDays(today, -KEPT_DAYS))))
+    .where(and(isNotNull(actions.kept), gte(actions.day, addDays(today, -KEPT_DAYS))))
     .orderBy(desc(actions.id));
   const described = await Promise.all(
-    kept.map(({ id, day, records }) => describe(db, JSON.parse(records) as Earlier[], id, day)),
+    kept.map(async ({ id, day, why, records }): Promise<Deleted | undefined> => why === 'imported' ? { actionId: id, day, imported: true } : describe(db, JSON.parse(records) as Earlier[], id, day)),
   );
   return described.filter((deleted) => deleted !== undefined);
 }

@@ -65,9 +65,11 @@ export async function saveBusiness(
   openingCash: Thousandths,
 ): Promise<void> {
   await writer.update('profiles', writer.profile.id, fields);
-  checkStart(writer, openingCash);
+  const before = await getOpeningCash(writer.db);
+  // An import can leave it below zero, which must not stop other changes.
+  checkStart(writer, openingCash === before ? 0 : openingCash);
   const { opening } = await writer.get('accounts', BUILT_IN.wallet);
   await writer.update('accounts', BUILT_IN.wallet, {
-    opening: opening + openingCash - (await getOpeningCash(writer.db)),
+    opening: opening + openingCash - before,
   });
 }

@@ -5,6 +5,7 @@ import type { Day, DayRange } from '@/books/day';
 import type { EntryType, ItemKind, Origin, TransactionType } from '@/books/kinds';
 import type { Thousandths } from '@/books/money';
 import type { Entry } from '@/books/records';
+import type { Subject } from '@/files/sheets/columns';
 
 export type TabName = 'Home' | 'Accounting' | 'Inventory' | 'Plan' | 'Settings';
 
@@ -54,6 +55,8 @@ export interface Routes {
   Story: undefined;
   Reports: undefined;
   RecentlyDeleted: undefined;
+  /** The preview of the file in `usePickedFile`. */
+  Import: { subject: Subject };
 }
 
 export type RouteParams = { [Name in keyof Routes]: Routes[Name] };

@@ -23,14 +23,15 @@ function DeletedCard({ deleted }: { deleted: Deleted }): ReactElement {
   const { t, money, day } = useWords();
   const act = useAction();
   const once = useOneAtATime();
+  const imported = 'imported' in deleted;
   const daysLeft = KEPT_DAYS - daysBetween(deleted.day, useToday());
   const bringBack = (): Promise<unknown> =>
     once(() =>
-      act((writer) => undo(writer, deleted.actionId), { done: t('deleted.back'), undoKeeps: 'deleted' }),
+      act((writer) => undo(writer, deleted.actionId), imported ? { done: t('common.undone') } : { done: t('deleted.back'), undoKeeps: 'deleted' }),
     );
   return (
     <Card flush style={{ marginHorizontal: space.l, marginBottom: space.s }}>
-      {'entry' in deleted ? (
+      {'imported' in deleted ? (<Row title={t('deleted.import', { day: day(deleted.day) })} look={{ shape: PICTURES.bookOpen }} />) : 'entry' in deleted ? (
         <EntryRow dated entry={deleted.entry} onPress={undefined} />
       ) : (
         <Row
@@ -47,7 +48,7 @@ function DeletedCard({ deleted }: { deleted: Deleted }): ReactElement {
         <Button
           kind="soft"
           icon={PICTURES.undo}
-          label={t('deleted.bringBack')}
+          label={t(imported ? 'common.undo' : 'deleted.bringBack')}
           onPress={bringBack}
           testID="bring-back"
         />

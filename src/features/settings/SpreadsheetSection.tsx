@@ -1,5 +1,59 @@
-import type { ReactNode } from 'react';
+import Spreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useState, type ReactElement } from 'react';
+import type { Subject } from '@/files/sheets/columns';
+import { useWords } from '@/i18n/useWords';
+import { pickFile } from '@/platform/files';
+import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
+import { PICTURES } from '@/ui/pictures';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
+import { useBook, useProfile } from '@/widgets/book';
+import { giveFile } from '@/widgets/giveFile';
+import { useGo } from '@/widgets/navigation';
+import { usePickedFile } from '@/widgets/pickedFile';
 
-export function SpreadsheetSection(): ReactNode {
-  return null;
+const SUBJECTS = { transactions: PICTURES.bookOpen, items: PICTURES.package, customers: PICTURES.users } satisfies Record<Subject, unknown>;
+const NAMES = Object.keys(SUBJECTS) as Subject[];
+
+export function SpreadsheetSection(): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const go = useGo();
+  const book = useBook();
+  const { name } = useProfile();
+  const [type, setType] = useState<'xlsx' | 'csv' | null>(null);
+
+  async function pick(subject: Subject): Promise<void> {
+    const source = await pickFile();
+    if (!source) return;
+    usePickedFile.setState({ source });
+    go.navigate('Import', { subject });
+  }
+  async function give(subject: Subject, as: 'xlsx' | 'csv'): Promise<void> {
+    setType(null);
+    const [{ sheetPages }, { writeCsv, writeXlsx }] = await Promise.all([import('@/store/sheets/export'), import('@/files/sheets/writeSheet')]);
+    await giveFile({
+      title: `${name} ${t(`sheets.subjects.${subject}`)}`,
+      type: as,
+      chunks: (report) => (as === 'csv' ? writeCsv : writeXlsx)(sheetPages(book, subject, words, report), words.decimalMark),
+    });
+  }
+  return (
+    <Section title={t('sheets.title')}>
+      {NAMES.map((subject) => (
+        <Row key={subject} title={t(`sheets.import.${subject}`)} look={{ shape: SUBJECTS[subject] }} onPress={() => pick(subject)} testID={`import-${subject}`} />
+      ))}
+      <Row title={t('sheets.export')} look={{ shape: Spreadsheet }} onPress={() => setType('xlsx')} testID="export-sheet" />
+      {type && (
+        <Sheet title={t('sheets.export')} onClose={() => setType(null)}>
+          <Choice label={t('sheets.format')} value={type} options={[{ value: 'xlsx', label: 'Excel (.xlsx)' }, { value: 'csv', label: 'CSV' }]} onChange={setType} testID="format" />
+          {NAMES.map((subject) => (
+            <Button key={subject} kind="soft" icon={SUBJECTS[subject]} label={t(`sheets.subjects.${subject}`)} onPress={() => give(subject, type)} testID={`export-${subject}`} />
+          ))}
+        </Sheet>
+      )}
+    </Section>
+  );
 }

@@ -1,3 +1,5 @@
 import type { Screens } from '@/widgets/navigation';
 
-export const spreadsheetsScreens: Screens = {};
+export const spreadsheetsScreens: Screens = {
+  Import: { load: () => import('./ImportScreen'), form: true },
+};

@@ -1,0 +1,59 @@
+import { CURRENCIES } from '@/books/currency';
+import { ONE, type Thousandths } from '@/books/money';
+import { allowedDecimals, readNumber, type NumberStyle } from '@/books/readNumber';
+import type { Cell } from './table';
+
+export type Mark = '.' | ',';
+
+const SIGNS = String.raw`(?:[a-z]{1,2}\s?)?[$€£¥₦₹₵₡₲৳](?:\s?(?:us|ca))?|f?\s?cfa|f|fr|[kut]shs?|rs|r|s/|bs|dh|dt|ar|q|l|${CURRENCIES.join('|')}`;
+const CURRENCY = new RegExp(String.raw`^(?:${SIGNS})\.?(?![a-z])|(?:${SIGNS})\.?$`, 'gi');
+const TWO_WAYS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+/** The digits of a cell, without its currency and its sign. */
+function bare(cell: string): { digits: string; sign: number } {
+  let [digits, sign] = [cell.trim(), 1];
+  for (let round = 0; round < 2 && /[^\d.,]/.test(digits); round += 1) {
+    const [, inner = digits.replace(/^\+/, ''), after = inner, before = after] = /^(?:\((.*)\)|[-−–](.*)|(.*)[-−–])$/.exec(digits) ?? [];
+    if (/^[(\-−–]|[-−–]$/.test(digits)) sign = -1;
+    digits = before.trim().replace(CURRENCY, '').trim();
+  }
+  return { digits, sign };
+}
+
+/** The decimal mark that a cell's own shape proves. */
+function provenMark(digits: string): Mark | undefined {
+  const marks = (digits.match(/[.,]/g) ?? []) as Mark[];
+  const last = marks[marks.length - 1];
+  if (TWO_WAYS.test(digits)) return undefined;
+  return marks.length > 1 && marks.every((mark) => mark === last) ? (last === '.' ? ',' : '.') : last;
+}
+
+export function markOf(cells: readonly Cell[]): Mark | undefined {
+  const marks = new Set([...new Set(cells)].flatMap((cell) => (typeof cell === 'string' ? (provenMark(bare(cell).digits) ?? []) : [])));
+  return marks.size === 1 ? [...marks][0] : undefined;
+}
+
+export interface NumberColumn {
+  /** With its sign; NaN if it is no number. */
+  read: (cell: Cell) => Thousandths;
+  doubt?: { text: string } & Record<Mark, Thousandths>;
+}
+
+/** `mark` is what the column, the rest of the file or the user has shown the decimal mark to be. */
+export function numberColumn(cells: readonly Cell[], style: NumberStyle, mark?: Mark): NumberColumn {
+  const step = 10 ** (3 - allowedDecimals(style));
+  function read(cell: Cell, known = mark): Thousandths {
+    // A spreadsheet shows a worked-out amount rounded, and that is the amount its user saw.
+    if (typeof cell === 'number') return Math.sign(cell) * Math.round(Number((Math.abs(cell * ONE) / step).toPrecision(15))) * step;
+    const { digits, sign } = bare(cell);
+    return sign * readNumber(digits, style, TWO_WAYS.test(digits) ? known : undefined);
+  }
+  // Where the currency has no cents, an amount such as 2.500 leaves no doubt.
+  const settled = mark !== undefined || (style.kind === 'amount' && style.digits === 0);
+  const twoWays = settled ? undefined : cells.find((cell) => typeof cell === 'string' && TWO_WAYS.test(bare(cell).digits) && !Number.isNaN(read(cell, '.') + read(cell, ',')));
+  const known = new Map<Cell, Thousandths>();
+  return {
+    read: (cell) => known.get(cell) ?? (known.set(cell, read(cell)).get(cell) as Thousandths),
+    doubt: twoWays === undefined ? undefined : { text: String(twoWays), '.': read(twoWays, '.'), ',': read(twoWays, ',') },
+  };
+}

@@ -1,0 +1,38 @@
+import type { Progress } from '@/books/bytes';
+import type { Day } from '@/books/day';
+import { sum } from '@/books/money';
+import { changeInBalance } from '@/books/totals';
+import { addItem } from '../items';
+import { breathe, inParts } from '../sql';
+import type { Writer } from '../write/writer';
+import type { ImportPlan } from './plan';
+
+export function firstDayOf({ entries }: ImportPlan): Day | undefined {
+  return entries.reduce<Day | undefined>((first, { date }) => (first && first < date ? first : date), undefined);
+}
+
+/** The opening cash was counted on the old start date, so it already holds what these earlier rows did. */
+async function keepTodaysCash(writer: Writer, { entries }: ImportPlan, oldStart: Day): Promise<void> {
+  const earlier = entries.filter(({ date }) => date < oldStart).map((entry) => ({ ...entry, toAccountId: entry.toAccountId ?? null }));
+  const touched = await writer.find('accounts', [...new Set(earlier.flatMap(({ accountId, toAccountId }) => [accountId, toAccountId ?? accountId]))]);
+  const wallets = touched.filter(({ kind }) => kind === 'wallet');
+  await writer.put('accounts', wallets.map((wallet) => ({ ...wallet, opening: wallet.opening - sum(earlier.map((entry) => changeInBalance(entry, wallet.id))) })));
+}
+
+/** `mark` is the memo that tells the same file again. Rows before the start date move it back. */
+export async function importPlan(writer: Writer, plan: ImportPlan, { mark, keepCash }: { mark: string; keepCash: boolean }, onProgress?: Progress): Promise<void> {
+  const { id, startDate } = writer.profile;
+  const first = firstDayOf(plan) ?? startDate;
+  await writer.put('accounts', plan.accounts);
+  await writer.put('categories', plan.categories);
+  if (first < startDate) await writer.update('profiles', id, { startDate: first });
+  if (first < startDate && keepCash) await keepTodaysCash(writer, plan, startDate);
+  for (const item of plan.items) await addItem(writer, item, plan.quantities.get(item.id) ?? 0);
+  const parts = inParts(plan.entries, 5000);
+  for (const [place, part] of parts.entries()) {
+    await writer.put('entries', part);
+    onProgress?.((place + 1) / parts.length);
+    await breathe();
+  }
+  await writer.put('memos', [{ id: mark, value: writer.today }]);
+}
