@@ -1,26 +1,41 @@
-const shared = {
-  moduleNameMapper: {
-    '^@/(.*)$': '<rootDir>/src/$1',
-    '^@test/(.*)$': '<rootDir>/test/$1',
-    '^expo-sqlite$': '<rootDir>/test/expoSqlite.ts',
-    '^expo-sqlite/kv-store$': '<rootDir>/test/keyValueStore.ts',
-  },
-  roots: ['<rootDir>/src', '<rootDir>/test'],
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+  '^expo-sqlite$': '<rootDir>/test/expoSqlite.ts',
+  '^expo-sqlite/kv-store$': '<rootDir>/test/keyValueStore.ts',
+};
+const roots = ['<rootDir>/src', '<rootDir>/test'];
+const ES_MODULES = 'd3-[a-z]+|@exodus|@noble|saxen|react-error-boundary';
+
+const phone = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots,
+    moduleNameMapper,
+    resolver: 'react-native-worklets/jest/resolver',
+    testMatch: ['**/*.phone.test.tsx'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES}|@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|lucide|nanoid|@tanstack|use-latest-callback))`],
+    setupFiles: ['<rootDir>/test/phoneSetup.ts'],
+  };
 };
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     {
-      ...shared,
       displayName: 'unit',
+      roots,
+      moduleNameMapper,
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts'],
-      transform: {
-        '\\.(m?js|tsx?)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', isNodeEnv: true } }],
-      },
-      transformIgnorePatterns: ['node_modules/(?!(d3-.*|expo/virtual)/)'],
+      transform: { '\\.(m?js|tsx?)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', isNodeEnv: true } }] },
+      transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES}|expo/virtual)/)`],
       setupFiles: ['<rootDir>/test/unitSetup.ts'],
     },
+    phone('ios'),
+    phone('android'),
   ],
 };

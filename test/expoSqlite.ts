@@ -1,7 +1,7 @@
 // Stands in for expo-sqlite's native module under Jest, with the real SQLite of sql.js behind it.
 import initSqlJs from 'sql.js';
 
-const engine = initSqlJs();
+const engine = initSqlJs({ useOldExtensionFunctions: false });
 
 /** The "files": a database lasts from one opening to the next. */
 export const databases = new Map();
@@ -40,3 +40,5 @@ export async function deleteDatabaseAsync(name: string) {
   databases.get(name)?.close();
   databases.delete(name);
 }
+
+export const defaultDatabaseDirectory = '/document/SQLite';

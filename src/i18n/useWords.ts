@@ -11,19 +11,19 @@ export function deviceWords(): Words {
   return new Words(language, regionCode, currencyOfRegion(regionCode) ?? 'USD');
 }
 
-const useStore = create<{ words: Words }>(() => ({ words: deviceWords() }));
+export const useWordsStore = create<{ words: Words }>(() => ({ words: deviceWords() }));
 
 export function useWords(): Words {
-  return useStore((store) => store.words);
+  return useWordsStore((store) => store.words);
 }
 
 /** For code that runs outside a render. */
 export function currentWords(): Words {
-  return useStore.getState().words;
+  return useWordsStore.getState().words;
 }
 
 export function speakIn(language: string, currency: string = currentWords().currency): void {
   const words = currentWords();
   if (language === words.language && currency === words.currency) return;
-  useStore.setState({ words: new Words(language, words.region, currency) });
+  useWordsStore.setState({ words: new Words(language, words.region, currency) });
 }

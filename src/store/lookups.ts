@@ -1,5 +1,5 @@
 import { and, asc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import type { AccountKind, ItemKind } from '@/books/kinds';
+import { BUILT_IN, type AccountKind, type ItemKind } from '@/books/kinds';
 import type { Thousandths } from '@/books/money';
 import type { Account, Category, Entry, Item, Profile } from '@/books/records';
 import { searchKey } from '@/books/search';
@@ -46,7 +46,7 @@ export function accountsWhere(db: Db, condition: SQL | undefined, limit = -1): P
     .from(accounts)
     .innerJoin(balances, eq(balances.accountId, accounts.id))
     .where(condition)
-    .orderBy(asc(accounts.search))
+    .orderBy(sql`${accounts.id} <> ${BUILT_IN.wallet}`, asc(accounts.search))
     .limit(limit);
 }
 

@@ -71,7 +71,7 @@ export function Piles({
 }): ReactElement {
   const { t, money } = useWords();
   return (
-    <Inline wrap gap="s" testID="piles">
+    <Inline wrap gap="s" testID="piles" style={{ columnGap: space.xl }}>
       {piles.map((pile) => {
         const label = `${pile.count} × ${money(pile.value)}`;
         return onTake ? (

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { textWide } from './font';
 import { Icon } from './Icon';
 import { Inline } from './Layout';
 import { useRevealOn } from './Scroll';
@@ -62,7 +63,7 @@ export function Field({
 
 export const useFieldStyles = themedStyles((colours) => ({
   field: { gap: space.xs },
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 130, alignSelf: 'flex-start' },
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: textWide(130), alignSelf: 'flex-start' },
   box: {
     minHeight: 50,
     paddingHorizontal: space.m,

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { textWide } from './font';
 import { Icon } from './Icon';
 import { Picture, type Look } from './Picture';
 import { Figure, Text } from './Text';
@@ -88,6 +89,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.s,
   },
   middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWide(110), gap: 1 },
   figures: { alignItems: 'flex-end', maxWidth: '100%' },
 });

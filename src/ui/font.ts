@@ -1,4 +1,4 @@
-import type { TextStyle, ViewStyle } from 'react-native';
+import { PixelRatio, type TextStyle, type ViewStyle } from 'react-native';
 
 /** The phone scales this by the user's text size. */
 export function font(family: string, size: number): TextStyle {
@@ -15,4 +15,9 @@ export function fitted(_size: number, _characters: number): TextStyle {
 /** A phone obeys `maxFontSizeMultiplier` by itself. */
 export function capped(_size: number, _most?: number | null): TextStyle | undefined {
   return undefined;
+}
+
+/** A width that grows with the user's text size. */
+export function textWide(width: number): number {
+  return width * PixelRatio.getFontScale();
 }

@@ -23,3 +23,7 @@ export function fitted(size: number, characters: number): TextStyle {
 export function capped(size: number, most?: number | null): TextStyle | undefined {
   return most ? ({ fontSize: `min(${size / 16}rem, ${size * most}px)` } as unknown as TextStyle) : undefined;
 }
+
+export function textWide(width: number): number {
+  return `${width / 16}rem` as unknown as number;
+}

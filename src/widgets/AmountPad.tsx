@@ -32,6 +32,8 @@ interface Props extends Bound<number | null> {
 /** The large amount with its keypad: the top of every form that records money. */
 export function AmountPad({ label, factors = [], ...amount }: Props): ReactElement {
   const { t, spoken, currency } = useWords();
+  // With a real keyboard, an empty amount can be typed at once.
+  const [focusFirst] = useState(Platform.OS === 'web' && amount.value === null);
   const [counting, setCounting] = useState(false);
   const known = amount.value !== null && amount.value > 0 && amount.value <= MAX_EXACT ? amount.value : 0;
   const [chosen, choose] = useState<Factor['kind'] | 'amount'>('amount');
@@ -54,7 +56,7 @@ export function AmountPad({ label, factors = [], ...amount }: Props): ReactEleme
           large
           kind="amount"
           label={`${label ?? t('common.amount')} (${currency})`}
-          autoFocus={Platform.OS === 'web'}
+          autoFocus={focusFirst}
         >
           <SpeakButton text={() => spoken(known)} />
           <IconButton

@@ -8,6 +8,7 @@ import { directionOf, lookOf } from '@/ui/looks';
 import type { Look } from '@/ui/Picture';
 import { Row, type RowProps } from '@/ui/Row';
 import { useOpenEntry } from './navigation';
+import { useToday } from './today';
 
 function lookOfEntry({ type, item, category, account, toAccount }: ListedEntry): Look {
   const other = [account, toAccount].find((side) => side && side.kind !== 'wallet');
@@ -33,6 +34,7 @@ export function EntryRow({
   ...row
 }: { entry: ListedEntry; dated?: boolean; without?: string } & Partial<RowProps>): ReactElement {
   const words = useWords();
+  const today = useToday();
   const open = useOpenEntry();
   const { title, detail } = describeEntry(words, entry, without);
   const { tint } = directionOf(entry.type);
@@ -43,7 +45,7 @@ export function EntryRow({
   return (
     <Row
       title={title}
-      detail={dated ? [words.day(entry.date), detail].filter(Boolean).join(' · ') : detail}
+      detail={dated ? [words.day(entry.date, entry.date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium'), detail].filter(Boolean).join(' · ') : detail}
       look={lookOfEntry(entry)}
       onPress={() => open(entry)}
       testID="entry"

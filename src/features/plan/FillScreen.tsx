@@ -8,6 +8,7 @@ import type { PlanNumbers } from '@/books/plan/records';
 import { usualMonth } from '@/books/plan/targets';
 import { Problem } from '@/books/problem';
 import { useWords } from '@/i18n/useWords';
+import { capitalised } from '@/i18n/words';
 import { recentMonth } from '@/store/outlook';
 import { changePlan, fillForecast, getPlan, openMonths } from '@/store/plan';
 import type { Writer } from '@/store/write/writer';
@@ -23,7 +24,6 @@ import { useOnce } from '@/widgets/book';
 import { useToday } from '@/widgets/today';
 import { useLeave } from '@/widgets/useLeave';
 import { useRecordForm } from '@/widgets/useRecordForm';
-import { monthName } from './sentences';
 
 type Source = 'answers' | 'recent';
 
@@ -114,7 +114,7 @@ function FillForm({
               : seasons.slowMonths.includes(number)
                 ? 'slow'
                 : undefined;
-            const name = monthName(words, month);
+            const name = capitalised(words.month(month, 'monthOnly'));
             return (
               <Chip
                 key={month}

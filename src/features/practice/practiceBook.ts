@@ -98,8 +98,8 @@ class Diary {
 
   /** Part of what has gone through an account since it was last settled. */
   settle(accountId: string, halves: 1 | 2): Thousandths {
-    const amount = share(this.owed[accountId] ?? 0, halves, 2, 0);
-    const settled = Math.min(amount, this.owed[accountId] ?? 0);
+    const [owed, unit] = [this.owed[accountId] ?? 0, this.money(1)];
+    const settled = halves === 2 ? owed : Math.floor(owed / 2 / unit) * unit;
     this.owed[accountId] = (this.owed[accountId] ?? 0) - settled;
     return settled;
   }

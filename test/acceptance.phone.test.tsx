@@ -1,0 +1,4 @@
+import { CHECKS } from './acceptance';
+import { PhoneApp } from './phoneApp';
+
+for (const [name, steps, locale] of CHECKS) test(name, () => steps(new PhoneApp(locale)));
