@@ -5,7 +5,7 @@ const moduleNameMapper = {
   '^expo-sqlite/kv-store$': '<rootDir>/test/keyValueStore.ts',
 };
 const roots = ['<rootDir>/src', '<rootDir>/test'];
-const ES_MODULES = 'd3-[a-z]+|@exodus|@noble|saxen|react-error-boundary';
+const ES_MODULES = 'd3-[a-z]+|@kayahr|@noble|saxen|react-error-boundary';
 
 const phone = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -17,13 +17,17 @@ const phone = (platform) => {
     resolver: 'react-native-worklets/jest/resolver',
     testMatch: ['**/*.phone.test.tsx'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES}|@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|lucide|nanoid|@tanstack|use-latest-callback))`],
+    transformIgnorePatterns: [
+      `node_modules/(?!(${ES_MODULES}|@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|lucide|nanoid|@tanstack|use-latest-callback))`,
+    ],
     setupFiles: ['<rootDir>/test/phoneSetup.ts'],
   };
 };
 
 module.exports = {
   testTimeout: 300_000,
+  // The app under the phone presets keeps timers, such as the one for midnight.
+  forceExit: true,
   projects: [
     {
       displayName: 'unit',
@@ -31,8 +35,30 @@ module.exports = {
       moduleNameMapper,
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts'],
-      transform: { '\\.(m?js|tsx?)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', isNodeEnv: true } }] },
-      transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES}|expo/virtual)/)`],
+      // Only the types and the module syntax are compiled: the phone's further steps make the simulation several times slower.
+      transform: {
+        '\\.(m?js|ts)$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: ['@babel/preset-typescript'],
+            plugins: ['@babel/plugin-transform-modules-commonjs'],
+          },
+        ],
+      },
+      sandboxInjectedGlobals: [
+        'Math',
+        'Object',
+        'Array',
+        'JSON',
+        'Map',
+        'Set',
+        'String',
+        'Number',
+        'Symbol',
+        'Promise',
+      ],
+      transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES})/)`],
       setupFiles: ['<rootDir>/test/unitSetup.ts'],
     },
     phone('ios'),

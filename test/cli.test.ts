@@ -5,7 +5,11 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
 const folder = mkdtempSync(join(tmpdir(), 'command-'));
-const command = (...values) => spawnSync(process.execPath, [join(folder, 'bin/cli.mjs'), ...values], { encoding: 'utf8', timeout: 20_000 });
+const command = (...values) =>
+  spawnSync(process.execPath, [join(folder, 'bin/cli.mjs'), ...values], {
+    encoding: 'utf8',
+    timeout: 20_000,
+  });
 
 beforeAll(() => {
   for (const file of ['bin', 'package.json']) cpSync(file, join(folder, file), { recursive: true });
@@ -17,7 +21,10 @@ afterAll(() => rmSync(folder, { recursive: true }));
 test('the command gives its help and version, and refuses a bad port', () => {
   expect(command('--help').stdout).toContain('--port NUMBER');
   expect(command('--version').stdout.trim()).toBe(JSON.parse(readFileSync('package.json', 'utf8')).version);
-  expect(command('--port', 'many')).toMatchObject({ status: 1, stderr: expect.stringContaining('from 1 to 65535') });
+  expect(command('--port', 'many')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('from 1 to 65535'),
+  });
 });
 
 test('a busy port is an error, not a reason to take another', async () => {

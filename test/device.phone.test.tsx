@@ -27,7 +27,10 @@ test('a failed write says so and keeps the form, which can then be heard, saved 
   hooks.beforeStatement = undefined;
   await app.holds('amount', '1,500');
   await app.tap('listen');
-  expect(speak).toHaveBeenLastCalledWith('1500 US dollars', expect.objectContaining({ voice: 'en-gb-x-rjs-local' }));
+  expect(speak).toHaveBeenLastCalledWith(
+    '1500 US dollars',
+    expect.objectContaining({ voice: 'en-gb-x-rjs-local' }),
+  );
   await app.save();
   await app.tap('tab-accounting', 'entry', 'receipt', 'print');
   expect(printAsync).toHaveBeenLastCalledWith({ html: expect.stringContaining('$1,500.00') });
@@ -41,13 +44,18 @@ test('leaving the app copies the books, on Android to a card as well, and erasin
   if (Platform.OS === 'android') await app.tap('copy-to-folder');
   await app.tap('back');
   await app.become('background');
-  await waitFor(() => expect(filesIn('/copies/')).toEqual([expect.stringMatching(/_auto_.*_100000_USD\.json\.gz$/)]));
+  await waitFor(() =>
+    expect(filesIn('/copies/')).toEqual([expect.stringMatching(/_auto_.*_100000_USD\.json\.gz$/)]),
+  );
   await app.become('active');
   await app.tap('erase');
   await app.fill({ 'erase-word': 'erase' });
   await app.tap('confirm');
   await app.counts('opening-cash', 1);
-  expect([filesIn('/copies/').length, filesIn('//card/').length]).toEqual([0, Number(Platform.OS === 'android')]);
+  expect([filesIn('/copies/').length, filesIn('//card/').length]).toEqual([
+    0,
+    Number(Platform.OS === 'android'),
+  ]);
 });
 
 test('a Windows spreadsheet imports, and the PIN hides the books after time away', async () => {

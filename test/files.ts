@@ -9,12 +9,17 @@ export const sample = (name: string) => readFileSync(`test/samples/${name}`);
 
 /** Small chunks, so that records and characters are cut in two. */
 export function sourceOf(content: Uint8Array | string | object, chunkBytes = 997): Source {
-  const bytes = Buffer.from(ArrayBuffer.isView(content) || typeof content === 'string' ? (content as string) : JSON.stringify(content));
+  const bytes = Buffer.from(
+    ArrayBuffer.isView(content) || typeof content === 'string'
+      ? (content as string)
+      : JSON.stringify(content),
+  );
   return {
     name: 'file.bin',
     size: bytes.length,
     async *chunks() {
-      for (let start = 0; start < bytes.length; start += chunkBytes) yield new Uint8Array(bytes.subarray(start, start + chunkBytes));
+      for (let start = 0; start < bytes.length; start += chunkBytes)
+        yield new Uint8Array(bytes.subarray(start, start + chunkBytes));
     },
   };
 }

@@ -7,10 +7,15 @@ const folder = mkdtempSync(join(tmpdir(), 'prebuild-'));
 const read = (file) => readFileSync(join(folder, file), 'utf8');
 
 beforeAll(() => {
-  for (const file of ['package.json', 'app.config.js', 'assets']) cpSync(file, join(folder, file), { recursive: true });
+  for (const file of ['package.json', 'app.config.js', 'assets'])
+    cpSync(file, join(folder, file), { recursive: true });
   symlinkSync(resolve('node_modules'), join(folder, 'node_modules'));
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
-  execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'prebuild', '--no-install'], { cwd: folder, env, stdio: 'pipe' });
+  execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'prebuild', '--no-install'], {
+    cwd: folder,
+    env,
+    stdio: 'pipe',
+  });
 });
 afterAll(() => rmSync(folder, { recursive: true }));
 
@@ -24,7 +29,11 @@ test('the Android app asks for no permission, and is not copied to the cloud', (
   const { dependencies } = JSON.parse(read('package.json'));
   const asked = Object.keys(dependencies).flatMap((name) => {
     try {
-      return read(`node_modules/${name}/android/src/main/AndroidManifest.xml`).match(/android\.permission\.\w+/g) ?? [];
+      return (
+        read(`node_modules/${name}/android/src/main/AndroidManifest.xml`).match(
+          /android\.permission\.\w+/g,
+        ) ?? []
+      );
     } catch {
       return [];
     }

@@ -16,7 +16,20 @@ import { stored } from './keyValueStore';
 configure({ asyncUtilTimeout: 30_000 });
 
 const settle = () => act(() => new Promise((resume) => setTimeout(resume, 20)));
-const TIMERS = ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask', 'hrtime', 'performance', 'requestAnimationFrame', 'cancelAnimationFrame'];
+const TIMERS = [
+  'setTimeout',
+  'clearTimeout',
+  'setInterval',
+  'clearInterval',
+  'setImmediate',
+  'clearImmediate',
+  'nextTick',
+  'queueMicrotask',
+  'hrtime',
+  'performance',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+];
 
 /** The whole app under a phone preset, freshly installed. */
 export class PhoneApp extends Driver {
@@ -61,12 +74,14 @@ export class PhoneApp extends Driver {
   }
 
   async fill(fields: Record<string, string | number>) {
-    for (const [testId, value] of Object.entries(fields)) fireEvent.changeText(await this.find(testId), String(value));
+    for (const [testId, value] of Object.entries(fields))
+      fireEvent.changeText(await this.find(testId), String(value));
     await settle();
   }
 
   async shows(figures: Record<string, string | RegExp>) {
-    for (const [testId, text] of Object.entries(figures)) await waitFor(() => expect(screen.getAllByTestId(testId)[0]).toHaveTextContent(text));
+    for (const [testId, text] of Object.entries(figures))
+      await waitFor(() => expect(screen.getAllByTestId(testId)[0]).toHaveTextContent(text));
   }
 
   async holds(field: string, value: string) {
@@ -90,7 +105,9 @@ export class PhoneApp extends Driver {
 
   async giveFile(testId: string, content: Buffer | string, name = 'file.bin') {
     disk.set('file:///picked', Buffer.from(content));
-    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///picked', name }] });
+    jest
+      .mocked(getDocumentAsync)
+      .mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///picked', name }] });
     await this.tap(testId);
   }
 
@@ -100,6 +117,10 @@ export class PhoneApp extends Driver {
   }
 
   async become(state: 'background' | 'active') {
-    await act(async () => jest.mocked(AppState.addEventListener).mock.calls.forEach(([event, listener]) => event === 'change' && listener(state)));
+    await act(async () =>
+      jest
+        .mocked(AppState.addEventListener)
+        .mock.calls.forEach(([event, listener]) => event === 'change' && listener(state)),
+    );
   }
 }

@@ -2,12 +2,16 @@ import 'react-native-gesture-handler/jestSetup';
 import './unitSetup';
 
 // What Hermes lacks is taken away, so that code which needs it fails here as it would on a phone.
-for (const name of ['PluralRules', 'DisplayNames', 'RelativeTimeFormat', 'ListFormat', 'Segmenter']) delete Intl[name];
+for (const name of ['PluralRules', 'DisplayNames', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'])
+  delete Intl[name];
 for (const format of [Intl.NumberFormat, Intl.DateTimeFormat]) delete format.prototype.formatToParts;
 delete Array.prototype.toSorted;
 delete Object.groupBy;
 const { getRandomValues } = require('node:crypto').webcrypto;
-Object.defineProperty(globalThis, 'crypto', { value: { getRandomValues: getRandomValues.bind(require('node:crypto').webcrypto) }, configurable: true });
+Object.defineProperty(globalThis, 'crypto', {
+  value: { getRandomValues: getRandomValues.bind(require('node:crypto').webcrypto) },
+  configurable: true,
+});
 for (const name of ['fetch', 'XMLHttpRequest', 'WebSocket']) {
   Object.defineProperty(globalThis, name, {
     configurable: true,
@@ -17,17 +21,36 @@ for (const name of ['fetch', 'XMLHttpRequest', 'WebSocket']) {
   });
 }
 
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+// The app's queries and animations end in their own time, as on a phone, and the tests wait for what is on screen.
+const { error } = console;
+console.error = (message, ...rest) =>
+  void (String(message).includes('not wrapped in act') || error(message, ...rest));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('expo-file-system', () => require('./expoFileSystem'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
-jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en', regionCode: 'US' }]) }));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageCode: 'en', regionCode: 'US' }]),
+}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
-jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: jest.fn(async () => []), speak: jest.fn(), stop: async () => undefined }));
+jest.mock('expo-speech', () => ({
+  getAvailableVoicesAsync: jest.fn(async () => []),
+  speak: jest.fn(),
+  stop: async () => undefined,
+}));
 // Nothing is laid out under Jest, so a list is told that it has a screen's worth of room.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 360, height });
-  return { ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'), measureParentSize: box(640), measureFirstChildLayout: box(640), measureItemLayout: box(60) };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(640),
+    measureFirstChildLayout: box(640),
+    measureItemLayout: box(60),
+  };
 });

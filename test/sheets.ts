@@ -7,14 +7,37 @@ import { planImport } from '@/store/sheets/plan';
 import { sourceOf } from './files';
 import type { TestBook } from './testBook';
 
-export async function planned(shop: TestBook, content: Uint8Array | string, subject: Subject = 'transactions', answers = {}) {
+export async function planned(
+  shop: TestBook,
+  content: Uint8Array | string,
+  subject: Subject = 'transactions',
+  answers = {},
+) {
   const [sheet] = await readSheets(sourceOf(content, 65536), subject);
   const digits = currencyDigits((await shop.read(getProfile))!.currency);
-  return shop.read(planImport, sheet, { subject, digits, presetNames, today: shop.today, plainType: 'sale', ...answers });
+  return shop.read(planImport, sheet, {
+    subject,
+    digits,
+    presetNames,
+    today: shop.today,
+    plainType: 'sale',
+    ...answers,
+  });
 }
 
-export async function imported(shop: TestBook, content: Uint8Array | string, subject: Subject = 'transactions', keepCash = true) {
+export async function imported(
+  shop: TestBook,
+  content: Uint8Array | string,
+  subject: Subject = 'transactions',
+  keepCash = true,
+) {
   const plan = await planned(shop, content, subject);
   const answers = { allowShortfall: true, coversSameDay: false };
-  return { plan, ...(await shop.act((writer) => importPlan(writer, plan, { mark: 'mark', keepCash }), { keep: 'imported', answers })) };
+  return {
+    plan,
+    ...(await shop.act((writer) => importPlan(writer, plan, { mark: 'mark', keepCash }), {
+      keep: 'imported',
+      answers,
+    })),
+  };
 }

@@ -2,8 +2,12 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { LANGUAGES } from './languages';
 import { translate } from './translate';
 
-const flat = (tree, prefix = '') => Object.entries(tree).flatMap(([name, value]) => (typeof value === 'string' ? [[prefix + name, value]] : flat(value, `${prefix}${name}.`)));
-const shape = (tree) => Object.fromEntries(flat(tree).map(([key, text]) => [key, [...new Set(text.match(/{{\w+}}/g))].sort()]));
+const flat = (tree, prefix = '') =>
+  Object.entries(tree).flatMap(([name, value]) =>
+    typeof value === 'string' ? [[prefix + name, value]] : flat(value, `${prefix}${name}.`),
+  );
+const shape = (tree) =>
+  Object.fromEntries(flat(tree).map(([key, text]) => [key, [...new Set(text.match(/{{\w+}}/g))].sort()]));
 const source = readdirSync('src', { recursive: true })
   .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
   .map((file) => readFileSync(`src/${file}`, 'utf8'))
@@ -14,8 +18,13 @@ test.each(Object.keys(LANGUAGES))('%s has every key of English, with the same pl
 });
 
 test('every key is used, whole or through a template whose last part the source names', () => {
-  const templates = [...source.matchAll(/`((?:\w+\.)+\$\{[^`]*|\$\{\w+\}\.\w+)`/g)].map(([, template]) => new RegExp(`^${template.replace(/\$\{[^}]*\}/g, '.+')}$`));
-  const used = (key) => source.includes(`'${key}'`) || (templates.some((template) => template.test(key)) && new RegExp(`\\b${key.split('.').pop()}\\b`).test(source));
+  const templates = [...source.matchAll(/`((?:\w+\.)+\$\{[^`]*|\$\{\w+\}\.\w+)`/g)].map(
+    ([, template]) => new RegExp(`^${template.replace(/\$\{[^}]*\}/g, '.+')}$`),
+  );
+  const used = (key) =>
+    source.includes(`'${key}'`) ||
+    (templates.some((template) => template.test(key)) &&
+      new RegExp(`\\b${key.split('.').pop()}\\b`).test(source));
   const keys = flat(LANGUAGES.en).map(([key]) => key.replace(/_(one|other)$/, ''));
   expect(keys.filter((key) => key !== 'languageName' && !used(key))).toEqual([]);
 });

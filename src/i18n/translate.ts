@@ -30,5 +30,7 @@ export function translate(language: string, key: string, values?: TextValues, ot
 
 /** What a bundled account or category is called, in every language. */
 export function presetNames(preset: string): string[] {
-  return Object.keys(LANGUAGES).map((language) => translate(language, `presets.${preset}`, undefined, preset));
+  return Object.keys(LANGUAGES).map((language) =>
+    translate(language, `presets.${preset}`, undefined, preset),
+  );
 }

@@ -10,7 +10,9 @@ import { KEPT_DAYS, type Earlier } from './write/undoLog';
 
 /** What an action took away: an entry, or something that is known by its name. */
 export type Deleted = { actionId: number; day: Day } & (
-  { entry: ListedEntry } | { imported: true } | { name: string; amount?: Thousandths; event?: Pick<StockEvent, 'kind' | 'date'> }
+  | { entry: ListedEntry }
+  | { imported: true }
+  | { name: string; amount?: Thousandths; event?: Pick<StockEvent, 'kind' | 'date'> }
 );
 
 async function asListed(db: Db, entries: readonly Entry[]): Promise<ListedEntry | undefined> {
@@ -55,7 +57,11 @@ export async function recentlyDeleted(db: Db, today: Day): Promise<Deleted[]> {
     .where(and(isNotNull(actions.kept), gte(actions.day, addDays(today, -KEPT_DAYS))))
     .orderBy(desc(actions.id));
   const described = await Promise.all(
-    kept.map(async ({ id, day, why, records }): Promise<Deleted | undefined> => why === 'imported' ? { actionId: id, day, imported: true } : describe(db, JSON.parse(records) as Earlier[], id, day)),
+    kept.map(async ({ id, day, why, records }): Promise<Deleted | undefined> =>
+      why === 'imported'
+        ? { actionId: id, day, imported: true }
+        : describe(db, JSON.parse(records) as Earlier[], id, day),
+    ),
   );
   return described.filter((deleted) => deleted !== undefined);
 }

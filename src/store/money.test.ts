@@ -10,23 +10,35 @@ import { getAccount } from './lookups';
 import { recordTransfer } from './transfers';
 import { undo } from './undo';
 
-const move = (shop, id, accountId, toAccountId, amount, more = {}) => shop.act((writer) => recordTransfer(writer, { id, date: shop.today, amount: k(amount), accountId, toAccountId, ...more }));
+const move = (shop, id, accountId, toAccountId, amount, more = {}) =>
+  shop.act((writer) =>
+    recordTransfer(writer, { id, date: shop.today, amount: k(amount), accountId, toAccountId, ...more }),
+  );
 const balance = async (shop, id) => (await shop.read(getAccount, id)).balance / 1000;
 
 test('with no transfers cash is the formula of the specification, and no transfer changes Profit', async () => {
   const places = ['cash', 'bank', 'unnamedCustomer', 'unnamedSupplier', 'loan', 'owner', 'writtenOff'];
   const cents = fc.integer({ min: 1, max: 99999 });
-  const transactions = fc.array(fc.tuple(fc.constantFrom(...TRANSACTION_TYPES), cents, fc.boolean()), { maxLength: 8 });
-  const transfers = fc.array(fc.tuple(fc.shuffledSubarray(places, { minLength: 2, maxLength: 2 }), cents), { maxLength: 8 });
+  const transactions = fc.array(fc.tuple(fc.constantFrom(...TRANSACTION_TYPES), cents, fc.boolean()), {
+    maxLength: 8,
+  });
+  const transfers = fc.array(fc.tuple(fc.shuffledSubarray(places, { minLength: 2, maxLength: 2 }), cents), {
+    maxLength: 8,
+  });
   await fc.assert(
     fc.asyncProperty(transactions, transfers, async (made, moved) => {
       const shop = await newBook();
       await shop.account('bank', 'wallet');
       await shop.account('loan', 'loan');
-      for (const [type, amount, paid] of made) await shop.record(type, amount / 100, { account: paid ? 'cash' : isIncome(type) ? 'unnamedCustomer' : 'unnamedSupplier' });
-      const net = (rows) => rows.reduce((total, [type, amount]) => total + (isIncome(type) ? amount : -amount) * 10, 0);
+      for (const [type, amount, paid] of made)
+        await shop.record(type, amount / 100, {
+          account: paid ? 'cash' : isIncome(type) ? 'unnamedCustomer' : 'unnamedSupplier',
+        });
+      const net = (rows) =>
+        rows.reduce((total, [type, amount]) => total + (isIncome(type) ? amount : -amount) * 10, 0);
       expect((await shop.home()).cash).toBe(k(100) + net(made.filter(([, , paid]) => paid)));
-      for (const [place, [[from, to], amount]] of moved.entries()) await move(shop, `t${place}`, from, to, amount / 100);
+      for (const [place, [[from, to], amount]] of moved.entries())
+        await move(shop, `t${place}`, from, to, amount / 100);
       expect((await shop.home()).month.profit).toBe(net(made));
     }),
     { seed: 2026, numRuns: 40 },
@@ -35,7 +47,11 @@ test('with no transfers cash is the formula of the specification, and no transfe
 
 test('payments clear the oldest debt first, and each line has its running balance', async () => {
   const shop = await newBook();
-  await shop.act((writer) => writer.put('accounts', [{ id: 'awa', kind: 'customer', name: 'Awa', opening: k(5), openingDate: '2025-11-01' }]));
+  await shop.act((writer) =>
+    writer.put('accounts', [
+      { id: 'awa', kind: 'customer', name: 'Awa', opening: k(5), openingDate: '2025-11-01' },
+    ]),
+  );
   await shop.record('sale', 10, { account: 'awa', date: '2026-02-01' });
   await shop.record('sale', 20, { account: 'awa', date: '2026-03-01' });
   const since = [];
@@ -44,7 +60,9 @@ test('payments clear the oldest debt first, and each line has its running balanc
     since.push((await shop.read(getDebt, 'awa')).since);
   }
   expect(since).toEqual(['2025-11-01', '2026-02-01', '2026-03-01', '2026-03-31']);
-  expect((await shop.read(statementPage, { accountId: 'awa' }, null)).rows.map((row) => row.balance / 1000)).toEqual([-5, 20, 30, 31, 35, 15]);
+  expect(
+    (await shop.read(statementPage, { accountId: 'awa' }, null)).rows.map((row) => row.balance / 1000),
+  ).toEqual([-5, 20, 30, 31, 35, 15]);
   expect(await shop.home()).toMatchObject({ owedToMe: 0, iOwe: k(5) });
 });
 
@@ -52,16 +70,28 @@ test('a later payment reverses a write-off, also when it is edited', async () =>
   const shop = await newBook();
   await shop.account('awa', 'customer', 30);
   await move(shop, 'off', 'awa', 'writtenOff', 20);
-  const after = async (amount) => (await move(shop, 'late', 'awa', 'cash', amount), [await balance(shop, 'awa'), await balance(shop, 'writtenOff')]);
-  expect([await after(25), await after(35), await after(4)]).toEqual([[0, 5], [-5, 0], [6, 20]]);
+  const after = async (amount) => (
+    await move(shop, 'late', 'awa', 'cash', amount),
+    [await balance(shop, 'awa'), await balance(shop, 'writtenOff')]
+  );
+  expect([await after(25), await after(35), await after(4)]).toEqual([
+    [0, 5],
+    [-5, 0],
+    [6, 20],
+  ]);
 });
 
 test('closing a savings group makes income of only what came out above what went in', async () => {
   const shop = await newBook();
   await shop.account('group', 'savings');
   await move(shop, 'in', 'cash', 'group', 60);
-  await move(shop, 'out', 'group', 'cash', 66, { closing: { type: 'otherIncome', preset: 'savingsGain', label: 'Gain' } });
-  expect([await shop.home(), await shop.read(getAccount, 'group')]).toMatchObject([{ cash: k(106), month: { income: k(6) } }, { balance: 0, archived: true }]);
+  await move(shop, 'out', 'group', 'cash', 66, {
+    closing: { type: 'otherIncome', preset: 'savingsGain', label: 'Gain' },
+  });
+  expect([await shop.home(), await shop.read(getAccount, 'group')]).toMatchObject([
+    { cash: k(106), month: { income: k(6) } },
+    { balance: 0, archived: true },
+  ]);
 });
 
 test('a debt gets its name later, two people become one, and that can be undone', async () => {
@@ -72,7 +102,9 @@ test('a debt gets its name later, two people become one, and that can be undone'
   await shop.act((writer) => nameEntry(writer, sale, 'unnamedCustomer', 'awa'));
   const before = await shop.contents();
   const { actionId } = await shop.act((writer) => mergePeople(writer, 'awa', 'Awa D'));
-  expect((await shop.read(debtPage, { side: 'owedToMe', search: '', everyone: false }, null)).rows).toMatchObject([{ id: 'Awa D', balance: k(13) }]);
+  expect(
+    (await shop.read(debtPage, { side: 'owedToMe', search: '', everyone: false }, null)).rows,
+  ).toMatchObject([{ id: 'Awa D', balance: k(13) }]);
   await shop.act((writer) => undo(writer, actionId));
   expect(await shop.contents()).toEqual(before);
 });
@@ -97,9 +129,14 @@ test('bad input changes nothing, and saving twice makes one record', async () =>
   await expect(shop.record('expense', 600_000_000_000)).rejects.toThrow('tooLarge');
   await expect(shop.record('sale', 0)).rejects.toMatchObject({ code: 'aboveZero', field: 'amount' });
   await expect(shop.record('sale', NaN)).rejects.toMatchObject({ code: 'notANumber', field: 'amount' });
-  await expect(shop.record('sale', 1, { date: '2026-04-02' })).rejects.toMatchObject({ code: 'inFuture', field: 'date' });
+  await expect(shop.record('sale', 1, { date: '2026-04-02' })).rejects.toMatchObject({
+    code: 'inFuture',
+    field: 'date',
+  });
   await expect(move(shop, 'same', 'cash', 'cash', 1)).rejects.toThrow('sameAccount');
   await expect(shop.act((writer) => archiveCategory(writer, 'sale', true))).rejects.toThrow('lastCategory');
-  await expect(shop.act((writer) => writer.update('profiles', 'profile', { startDate: '2026-04-01' }))).rejects.toThrow('afterFirstRecord');
+  await expect(
+    shop.act((writer) => writer.update('profiles', 'profile', { startDate: '2026-04-01' })),
+  ).rejects.toThrow('afterFirstRecord');
   expect(await shop.contents()).toEqual(before);
 });

@@ -8,22 +8,33 @@ import { worthOn } from './earnings';
 const BOOKS = 200;
 const ACTIONS_EACH = 50;
 
-test.each(Array.from({ length: BOOKS / 20 }, (_, part) => part * 20))(`the books hold after each of ${BOOKS * ACTIONS_EACH} mixed actions: from seed %d`, async (firstSeed) => {
-  for (let seed = firstSeed; seed < firstSeed + 20; seed += 1) {
-    const { shop, step, below } = await randomBook(seed);
-    for (let done = 0; done < ACTIONS_EACH; ) {
-      if (below(100) === 0) await restore(shop, await backupOf(shop));
-      else if (!(await step())) continue;
-      done += 1;
-      const day = addDays(shop.today, -below(2) * below(40));
-      const { worth, broughtIn, takenByOwner, earned } = await shop.read(worthOn, day);
-      const { kept, rebuilt } = await shop.keptAndRebuilt();
-      const negative = kept.shelves.filter(([, quantity, value]) => quantity < 0 || value < 0 || (quantity === 0 && value !== 0));
-      expect({ seed, done, worth, negative }).toEqual({ seed, done, worth: broughtIn - takenByOwner + earned, negative: [] });
-      if (JSON.stringify(kept) !== JSON.stringify(rebuilt)) expect({ seed, done, ...kept }).toEqual({ seed, done, ...rebuilt });
+test.each(Array.from({ length: BOOKS / 20 }, (_, part) => part * 20))(
+  `the books hold after each of ${BOOKS * ACTIONS_EACH} mixed actions: from seed %d`,
+  async (firstSeed) => {
+    for (let seed = firstSeed; seed < firstSeed + 20; seed += 1) {
+      const { shop, step, below } = await randomBook(seed);
+      for (let done = 0; done < ACTIONS_EACH;) {
+        if (below(100) === 0) await restore(shop, await backupOf(shop));
+        else if (!(await step())) continue;
+        done += 1;
+        const day = addDays(shop.today, -below(2) * below(40));
+        const { worth, broughtIn, takenByOwner, earned } = await shop.read(worthOn, day);
+        const { kept, rebuilt } = await shop.keptAndRebuilt();
+        const negative = kept.shelves.filter(
+          ([, quantity, value]) => quantity < 0 || value < 0 || (quantity === 0 && value !== 0),
+        );
+        expect({ seed, done, worth, negative }).toEqual({
+          seed,
+          done,
+          worth: broughtIn - takenByOwner + earned,
+          negative: [],
+        });
+        if (JSON.stringify(kept) !== JSON.stringify(rebuilt))
+          expect({ seed, done, ...kept }).toEqual({ seed, done, ...rebuilt });
+      }
     }
-  }
-});
+  },
+);
 
 /** Things really happen one a day. The shopkeeper writes them down late, and counts on the day. */
 async function lateShopkeeper(seed: number, salesInOrder: boolean) {
@@ -37,7 +48,10 @@ async function lateShopkeeper(seed: number, salesInOrder: boolean) {
     const { type, item } = unwritten[below(unwritten.length)];
     const alike = unwritten.filter((other) => other.type === type && other.item === item);
     const { amount, ...entry } = alike[type === 'sale' && salesInOrder ? 0 : below(alike.length)];
-    unwritten.splice(unwritten.findIndex(({ date }) => date === entry.date), 1);
+    unwritten.splice(
+      unwritten.findIndex(({ date }) => date === entry.date),
+      1,
+    );
     await shop.record(type, amount, { ...entry, allowShortfall: true });
   }
   for (let day = 0; day < 60; day += 1) {

@@ -45,7 +45,13 @@ export function EntryRow({
   return (
     <Row
       title={title}
-      detail={dated ? [words.day(entry.date, entry.date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium'), detail].filter(Boolean).join(' · ') : detail}
+      detail={
+        dated
+          ? [words.day(entry.date, entry.date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium'), detail]
+              .filter(Boolean)
+              .join(' · ')
+          : detail
+      }
       look={lookOfEntry(entry)}
       onPress={() => open(entry)}
       testID="entry"

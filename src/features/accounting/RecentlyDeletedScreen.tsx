@@ -27,11 +27,16 @@ function DeletedCard({ deleted }: { deleted: Deleted }): ReactElement {
   const daysLeft = KEPT_DAYS - daysBetween(deleted.day, useToday());
   const bringBack = (): Promise<unknown> =>
     once(() =>
-      act((writer) => undo(writer, deleted.actionId), imported ? { done: t('common.undone') } : { done: t('deleted.back'), undoKeeps: 'deleted' }),
+      act(
+        (writer) => undo(writer, deleted.actionId),
+        imported ? { done: t('common.undone') } : { done: t('deleted.back'), undoKeeps: 'deleted' },
+      ),
     );
   return (
     <Card flush style={{ marginHorizontal: space.l, marginBottom: space.s }}>
-      {'imported' in deleted ? (<Row title={t('deleted.import', { day: day(deleted.day) })} look={{ shape: PICTURES.bookOpen }} />) : 'entry' in deleted ? (
+      {'imported' in deleted ? (
+        <Row title={t('deleted.import', { day: day(deleted.day) })} look={{ shape: PICTURES.bookOpen }} />
+      ) : 'entry' in deleted ? (
         <EntryRow dated entry={deleted.entry} onPress={undefined} />
       ) : (
         <Row

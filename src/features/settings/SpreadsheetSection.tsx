@@ -14,7 +14,11 @@ import { giveFile } from '@/widgets/giveFile';
 import { useGo } from '@/widgets/navigation';
 import { usePickedFile } from '@/widgets/pickedFile';
 
-const SUBJECTS = { transactions: PICTURES.bookOpen, items: PICTURES.package, customers: PICTURES.users } satisfies Record<Subject, unknown>;
+const SUBJECTS = {
+  transactions: PICTURES.bookOpen,
+  items: PICTURES.package,
+  customers: PICTURES.users,
+} satisfies Record<Subject, unknown>;
 const NAMES = Object.keys(SUBJECTS) as Subject[];
 
 export function SpreadsheetSection(): ReactElement {
@@ -33,24 +37,55 @@ export function SpreadsheetSection(): ReactElement {
   }
   async function give(subject: Subject, as: 'xlsx' | 'csv'): Promise<void> {
     setType(null);
-    const [{ sheetPages }, { writeCsv, writeXlsx }] = await Promise.all([import('@/store/sheets/export'), import('@/files/sheets/writeSheet')]);
+    const [{ sheetPages }, { writeCsv, writeXlsx }] = await Promise.all([
+      import('@/store/sheets/export'),
+      import('@/files/sheets/writeSheet'),
+    ]);
     await giveFile({
       title: `${name} ${t(`sheets.subjects.${subject}`)}`,
       type: as,
-      chunks: (report) => (as === 'csv' ? writeCsv : writeXlsx)(sheetPages(book, subject, words, report), words.decimalMark),
+      chunks: (report) =>
+        (as === 'csv' ? writeCsv : writeXlsx)(sheetPages(book, subject, words, report), words.decimalMark),
     });
   }
   return (
     <Section title={t('sheets.title')}>
       {NAMES.map((subject) => (
-        <Row key={subject} title={t(`sheets.import.${subject}`)} look={{ shape: SUBJECTS[subject] }} onPress={() => pick(subject)} testID={`import-${subject}`} />
+        <Row
+          key={subject}
+          title={t(`sheets.import.${subject}`)}
+          look={{ shape: SUBJECTS[subject] }}
+          onPress={() => pick(subject)}
+          testID={`import-${subject}`}
+        />
       ))}
-      <Row title={t('sheets.export')} look={{ shape: Spreadsheet }} onPress={() => setType('xlsx')} testID="export-sheet" />
+      <Row
+        title={t('sheets.export')}
+        look={{ shape: Spreadsheet }}
+        onPress={() => setType('xlsx')}
+        testID="export-sheet"
+      />
       {type && (
         <Sheet title={t('sheets.export')} onClose={() => setType(null)}>
-          <Choice label={t('sheets.format')} value={type} options={[{ value: 'xlsx', label: 'Excel (.xlsx)' }, { value: 'csv', label: 'CSV' }]} onChange={setType} testID="format" />
+          <Choice
+            label={t('sheets.format')}
+            value={type}
+            options={[
+              { value: 'xlsx', label: 'Excel (.xlsx)' },
+              { value: 'csv', label: 'CSV' },
+            ]}
+            onChange={setType}
+            testID="format"
+          />
           {NAMES.map((subject) => (
-            <Button key={subject} kind="soft" icon={SUBJECTS[subject]} label={t(`sheets.subjects.${subject}`)} onPress={() => give(subject, type)} testID={`export-${subject}`} />
+            <Button
+              key={subject}
+              kind="soft"
+              icon={SUBJECTS[subject]}
+              label={t(`sheets.subjects.${subject}`)}
+              onPress={() => give(subject, type)}
+              testID={`export-${subject}`}
+            />
           ))}
         </Sheet>
       )}

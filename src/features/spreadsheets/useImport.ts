@@ -22,11 +22,14 @@ export function useSheets(subject: Subject): Sheet[] | undefined {
   useEffect(() => {
     const { source } = usePickedFile.getState();
     if (!source) return go.goBack();
-    longJob(currentWords().t('backup.checking'), (report) => readSheets(source, subject, report)).then(setSheets, (error: unknown) => {
-      go.goBack();
-      const problem = error instanceof Problem ? error : new Problem('sheet.unreadable');
-      if (problem.code !== 'stopped') void showBadFile(problem);
-    });
+    longJob(currentWords().t('backup.checking'), (report) => readSheets(source, subject, report)).then(
+      setSheets,
+      (error: unknown) => {
+        go.goBack();
+        const problem = error instanceof Problem ? error : new Problem('sheet.unreadable');
+        if (problem.code !== 'stopped') void showBadFile(problem);
+      },
+    );
   }, [go, subject]);
   return sheets;
 }
@@ -39,7 +42,10 @@ export function usePlan(sheet: Sheet, subject: Subject, answers: Answered): Impo
   useEffect(() => {
     const { t, digits } = currentWords();
     const choices = { ...answers, subject, digits, presetNames, today: currentDay() };
-    longJob(t('backup.checking'), (report) => book.read((db) => planImport(db, sheet, choices, report))).then((plan) => setPlanned({ sheet, answers, plan }), go.goBack);
+    longJob(t('backup.checking'), (report) => book.read((db) => planImport(db, sheet, choices, report))).then(
+      (plan) => setPlanned({ sheet, answers, plan }),
+      go.goBack,
+    );
   }, [book, go, sheet, subject, answers]);
   return planned?.sheet === sheet && planned.answers === answers ? planned.plan : undefined;
 }
@@ -49,7 +55,9 @@ const SAMPLED_ROWS = 2000;
 /** Tells a file by what it holds, so that the same rows saved again under another name or format are known too. */
 export function markOf({ entries, items, accounts }: ImportPlan): string {
   const every = Math.ceil(entries.length / SAMPLED_ROWS);
-  const rows = entries.filter((_, place) => place % every === 0).map(({ date, amount, note }) => [date, amount, note]);
+  const rows = entries
+    .filter((_, place) => place % every === 0)
+    .map(({ date, amount, note }) => [date, amount, note]);
   const names = entries.length > 0 ? [] : [...items, ...accounts].map(({ name }) => name);
   return `import ${bytesToHex(sha256(utf8ToBytes(JSON.stringify([entries.length, rows, names]))))}`;
 }

@@ -1,4 +1,4 @@
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { decoderFor } from '../text';
 import { BadFile } from './fault';
 
 // Cuts a JSON object into the batches of its top-level lists, and leaves the parsing to JSON.parse. A streaming
@@ -12,6 +12,9 @@ const STRING = String.raw`"[^"\\]*(?:\\[^][^"\\]*)*"`;
 const PLAIN = String.raw`[^"{}[\]]*`;
 /** An object with nothing nested, a string, a bracket, or the start of a string that is not all here yet. */
 const TOKENS = String.raw`\{${PLAIN}(?:${STRING}${PLAIN})*\}|${STRING}|[{}[\]"]`;
+
+/** JSON is UTF-8, unless an editor has saved it with the byte-order mark of UTF-16. */
+const BY_FIRST_BYTE: Record<number, string> = { 0xff: 'utf-16le', 0xfe: 'utf-16be' };
 
 export type Part = { list: string; records: unknown[] } | { rest: Record<string, unknown> };
 
@@ -80,9 +83,9 @@ class Splitter {
 /** Gives each list's records in batches, then all that is outside the lists, with the lists empty. */
 export async function* splitJson(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Part> {
   const splitter = new Splitter();
-  let decoder: InstanceType<typeof TextDecoder> | undefined;
+  let decoder: ReturnType<typeof decoderFor> | undefined;
   for await (const chunk of chunks) {
-    decoder ??= new TextDecoder(getBOMEncoding(chunk) ?? 'utf-8', { fatal: true });
+    decoder ??= decoderFor(BY_FIRST_BYTE[chunk[0] ?? 0] ?? 'utf-8', true);
     let text: string;
     try {
       text = decoder.decode(chunk, { stream: true });

@@ -1,7 +1,7 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { analyse } from 'chardet';
 import Papa from 'papaparse';
 import { decimalsIn, toDecimal } from '@/books/money';
+import { decoderFor } from '../text';
 import { badSheet, MOST_ROWS, type Written } from './table';
 
 /** What spreadsheets in our languages save, the surest first. */
@@ -10,9 +10,17 @@ const SURE = 80;
 const SAMPLE_BYTES = 8192;
 
 function textOf(bytes: Uint8Array): string {
-  const first = Math.max(0, bytes.findIndex((byte) => byte > 127));
+  const first = Math.max(
+    0,
+    bytes.findIndex((byte) => byte > 127),
+  );
   const guesses = analyse(bytes.subarray(first, first + SAMPLE_BYTES));
-  return new TextDecoder(ENCODINGS.find((wanted) => guesses.some(({ name, confidence }) => name === wanted && confidence >= SURE)) ?? 'windows-1252').decode(bytes);
+  return decoderFor(
+    ENCODINGS.find((wanted) =>
+      guesses.some(({ name, confidence }) => name === wanted && confidence >= SURE),
+    ) ?? 'windows-1252',
+    false,
+  ).decode(bytes);
 }
 
 /** A spreadsheet runs text that starts like this as a formula, so it is written with an apostrophe first. */
@@ -22,7 +30,10 @@ const FORMULA = /^'*[=+\-@\t\r]/;
 export function readCsv(bytes: Uint8Array, score: (rows: string[][]) => number): string[][] {
   const text = textOf(bytes).replace(/\r\n?/g, '\n');
   if (/[\0-\x08]/.test(text.slice(0, SAMPLE_BYTES))) throw badSheet('unreadable');
-  const scored = ['\t', ';', ',', '|'].map((delimiter) => ({ delimiter, score: score(Papa.parse<string[]>(text.slice(0, SAMPLE_BYTES), { delimiter, preview: 30 }).data) }));
+  const scored = ['\t', ';', ',', '|'].map((delimiter) => ({
+    delimiter,
+    score: score(Papa.parse<string[]>(text.slice(0, SAMPLE_BYTES), { delimiter, preview: 30 }).data),
+  }));
   const { delimiter } = scored.reduce((best, next) => (next.score > best.score ? next : best));
   const spaced = new RegExp(`("(?:[^"]|"")*")|([${delimiter}]) +(?=")`, 'g');
   const { data, errors } = Papa.parse<string[]>(text.includes(' "') ? text.replace(spaced, '$1$2') : text, {
@@ -41,7 +52,14 @@ export function csvRows(rows: readonly Written[][], decimalMark: string): string
     if (typeof cell === 'string') return FORMULA.test(cell) ? `'${cell}` : cell;
     if ('day' in cell) return cell.day;
     // Three decimals could be read as thousands, and four cannot.
-    return toDecimal(cell.thousandths).toFixed([0, 2, 2, 4][decimalsIn(cell.thousandths)]).replace('.', decimalMark);
+    return toDecimal(cell.thousandths)
+      .toFixed([0, 2, 2, 4][decimalsIn(cell.thousandths)])
+      .replace('.', decimalMark);
   };
-  return rows.length === 0 ? '' : `${Papa.unparse(rows.map((row) => row.map(text)), { delimiter: decimalMark === ',' ? ';' : ',' })}\r\n`;
+  return rows.length === 0
+    ? ''
+    : `${Papa.unparse(
+        rows.map((row) => row.map(text)),
+        { delimiter: decimalMark === ',' ? ';' : ',' },
+      )}\r\n`;
 }

@@ -13,7 +13,8 @@ const TWO_WAYS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 function bare(cell: string): { digits: string; sign: number } {
   let [digits, sign] = [cell.trim(), 1];
   for (let round = 0; round < 2 && /[^\d.,]/.test(digits); round += 1) {
-    const [, inner = digits.replace(/^\+/, ''), after = inner, before = after] = /^(?:\((.*)\)|[-−–](.*)|(.*)[-−–])$/.exec(digits) ?? [];
+    const [, inner = digits.replace(/^\+/, ''), after = inner, before = after] =
+      /^(?:\((.*)\)|[-−–](.*)|(.*)[-−–])$/.exec(digits) ?? [];
     if (/^[(\-−–]|[-−–]$/.test(digits)) sign = -1;
     digits = before.trim().replace(CURRENCY, '').trim();
   }
@@ -29,7 +30,11 @@ function provenMark(digits: string): Mark | undefined {
 }
 
 export function markOf(cells: readonly Cell[]): Mark | undefined {
-  const marks = new Set([...new Set(cells)].flatMap((cell) => (typeof cell === 'string' ? (provenMark(bare(cell).digits) ?? []) : [])));
+  const marks = new Set(
+    [...new Set(cells)].flatMap((cell) =>
+      typeof cell === 'string' ? (provenMark(bare(cell).digits) ?? []) : [],
+    ),
+  );
   return marks.size === 1 ? [...marks][0] : undefined;
 }
 
@@ -44,16 +49,27 @@ export function numberColumn(cells: readonly Cell[], style: NumberStyle, mark?: 
   const step = 10 ** (3 - allowedDecimals(style));
   function read(cell: Cell, known = mark): Thousandths {
     // A spreadsheet shows a worked-out amount rounded, and that is the amount its user saw.
-    if (typeof cell === 'number') return Math.sign(cell) * Math.round(Number((Math.abs(cell * ONE) / step).toPrecision(15))) * step;
+    if (typeof cell === 'number')
+      return Math.sign(cell) * Math.round(Number((Math.abs(cell * ONE) / step).toPrecision(15))) * step;
     const { digits, sign } = bare(cell);
     return sign * readNumber(digits, style, TWO_WAYS.test(digits) ? known : undefined);
   }
   // Where the currency has no cents, an amount such as 2.500 leaves no doubt.
   const settled = mark !== undefined || (style.kind === 'amount' && style.digits === 0);
-  const twoWays = settled ? undefined : cells.find((cell) => typeof cell === 'string' && TWO_WAYS.test(bare(cell).digits) && !Number.isNaN(read(cell, '.') + read(cell, ',')));
+  const twoWays = settled
+    ? undefined
+    : cells.find(
+        (cell) =>
+          typeof cell === 'string' &&
+          TWO_WAYS.test(bare(cell).digits) &&
+          !Number.isNaN(read(cell, '.') + read(cell, ',')),
+      );
   const known = new Map<Cell, Thousandths>();
   return {
     read: (cell) => known.get(cell) ?? (known.set(cell, read(cell)).get(cell) as Thousandths),
-    doubt: twoWays === undefined ? undefined : { text: String(twoWays), '.': read(twoWays, '.'), ',': read(twoWays, ',') },
+    doubt:
+      twoWays === undefined
+        ? undefined
+        : { text: String(twoWays), '.': read(twoWays, '.'), ',': read(twoWays, ',') },
   };
 }

@@ -6,7 +6,20 @@ import { markOf, numberColumn, type Mark, type NumberColumn } from './numbers';
 import type { Cell } from './table';
 import { wordKey } from './vocabulary';
 
-export type Cause = 'date' | 'future' | 'amount' | 'type' | 'sign' | 'bothWays' | 'tooLong' | 'cells' | 'name' | 'account' | 'refund' | 'total' | 'known';
+export type Cause =
+  | 'date'
+  | 'future'
+  | 'amount'
+  | 'type'
+  | 'sign'
+  | 'bothWays'
+  | 'tooLong'
+  | 'cells'
+  | 'name'
+  | 'account'
+  | 'refund'
+  | 'total'
+  | 'known';
 
 /** A row that is left out, and why. `line` counts from 1, as a spreadsheet does. */
 export class LeftOut {
@@ -24,7 +37,14 @@ export interface SheetAnswers {
 
 const DATES: readonly Column[] = ['date', 'purchaseDate', 'since'];
 const AMOUNTS: readonly Column[] = ['amount', 'moneyIn', 'moneyOut', 'discount', 'owes'];
-const MEASURES: readonly Column[] = ['quantity', 'unitPrice', 'unitCost', 'salePrice', 'reorderLevel', 'usefulLifeMonths'];
+const MEASURES: readonly Column[] = [
+  'quantity',
+  'unitPrice',
+  'unitCost',
+  'salePrice',
+  'reorderLevel',
+  'usefulLifeMonths',
+];
 const TOTAL = /^(grand |sub ?|sous )?tota(l|les|ux|ls)\b|^(solde|saldo|balance|sum|suma|somme)\b/;
 
 /** Reads the cells of a sheet's rows, each column in the one way that its cells, or the user, settle. */
@@ -45,8 +65,15 @@ export class Rows {
     const fileMark = markOf(used([...AMOUNTS, ...MEASURES]).flatMap((column) => this.cells(column)));
     for (const column of used(DATES)) this.dates.set(column, dateColumn(this.cells(column), answers.order));
     for (const column of used([...AMOUNTS, ...MEASURES])) {
-      const style = { kind: AMOUNTS.includes(column) ? 'amount' : 'measure', digits, decimalMark: '.' } as const;
-      this.numbers.set(column, numberColumn(this.cells(column), style, markOf(this.cells(column)) ?? fileMark ?? answers.mark));
+      const style = {
+        kind: AMOUNTS.includes(column) ? 'amount' : 'measure',
+        digits,
+        decimalMark: '.',
+      } as const;
+      this.numbers.set(
+        column,
+        numberColumn(this.cells(column), style, markOf(this.cells(column)) ?? fileMark ?? answers.mark),
+      );
     }
   }
 
@@ -86,7 +113,8 @@ export class Rows {
   /** The name of an item or person, which a row of totals does not have. */
   name(column: Column): string {
     const name = this.text(column, 60);
-    if (name === '' || /^(grand |sub|sous )?tota(l|les|ux|ls)$/.test(wordKey(name))) throw new LeftOut(name === '' ? 'name' : 'total');
+    if (name === '' || /^(grand |sub|sous )?tota(l|les|ux|ls)$/.test(wordKey(name)))
+      throw new LeftOut(name === '' ? 'name' : 'total');
     return name;
   }
 

@@ -12,6 +12,9 @@ export const MOST_UNPACKED_BYTES = 200_000_000;
 export const MOST_ROWS = 200_000;
 export const MOST_COLUMNS = 100;
 
-export function badSheet(cause: 'unreadable' | 'tooBig' | 'oldExcel' | 'empty' | 'quotes', line = 0): Problem {
+export function badSheet(
+  cause: 'unreadable' | 'tooBig' | 'oldExcel' | 'empty' | 'quotes',
+  line = 0,
+): Problem {
   return new Problem(`sheet.${cause}`, undefined, { line });
 }

@@ -21,7 +21,8 @@ const MAIN = `xmlns="${OPEN}/spreadsheetml/2006/main"`;
 const RELATION = `${OPEN}/officeDocument/2006/relationships`;
 const relations = (...links: [type: string, target: string][]): string =>
   `<Relationships xmlns="${OPEN}/package/2006/relationships">${links.map(([type, target], place) => `<Relationship Id="r${place}" Type="${RELATION}/${type}" Target="${target}"/>`).join('')}</Relationships>`;
-const part = (name: string, type: string): string => `<Override PartName="/xl/${name}.xml" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.${type}+xml"/>`;
+const part = (name: string, type: string): string =>
+  `<Override PartName="/xl/${name}.xml" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.${type}+xml"/>`;
 
 /** Style 1 is the reader's own short date, and style 2 the bold header. */
 const FIXED_PARTS = {
@@ -35,8 +36,14 @@ const FIXED_PARTS = {
 /** Text is an inline string, which is never a formula. XML cannot hold control characters as they are. */
 function cellXml(cell: Written, place: string, header: boolean): string {
   if (cell === null || cell === '') return '';
-  if (typeof cell !== 'string') return 'day' in cell ? `<c r="${place}" s="1"><v>${daysBetween('1899-12-30', cell.day)}</v></c>` : `<c r="${place}"><v>${toDecimal(cell.thousandths)}</v></c>`;
-  const text = escaped(cell).replace(/[\0-\x08\x0b-\x1f]|_(?=x[0-9A-F]{4}_)/g, (odd) => `_x${odd.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`);
+  if (typeof cell !== 'string')
+    return 'day' in cell
+      ? `<c r="${place}" s="1"><v>${daysBetween('1899-12-30', cell.day)}</v></c>`
+      : `<c r="${place}"><v>${toDecimal(cell.thousandths)}</v></c>`;
+  const text = escaped(cell).replace(
+    /[\0-\x08\x0b-\x1f]|_(?=x[0-9A-F]{4}_)/g,
+    (odd) => `_x${odd.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
+  );
   return `<c r="${place}" t="inlineStr"${header ? ' s="2"' : ''}><is><t xml:space="preserve">${text}</t></is></c>`;
 }
 
@@ -51,10 +58,17 @@ export async function* writeXlsx(pages: Pages): AsyncGenerator<Uint8Array> {
     return file;
   }
   for (const [name, text] of Object.entries(FIXED_PARTS)) add(name, text, true);
-  const sheet = add('xl/worksheets/sheet1.xml', `<worksheet ${MAIN}><cols><col min="1" max="26" width="18" customWidth="1"/></cols><sheetData>`, false);
+  const sheet = add(
+    'xl/worksheets/sheet1.xml',
+    `<worksheet ${MAIN}><cols><col min="1" max="26" width="18" customWidth="1"/></cols><sheetData>`,
+    false,
+  );
   let line = 0;
   for await (const rows of pages) {
-    const xml = rows.map((row) => `<row r="${(line += 1)}">${row.map((cell, column) => cellXml(cell, String.fromCharCode(65 + column) + line, line === 1)).join('')}</row>`);
+    const xml = rows.map(
+      (row) =>
+        `<row r="${(line += 1)}">${row.map((cell, column) => cellXml(cell, String.fromCharCode(65 + column) + line, line === 1)).join('')}</row>`,
+    );
     sheet.push(strToU8(xml.join('')));
     yield* ready.splice(0);
   }

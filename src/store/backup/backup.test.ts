@@ -16,7 +16,12 @@ const changed = (change) => {
   change(file);
   return file;
 };
-const SAMPLE_HOME = { cash: k(112.5), owedToMe: k(20), lowStock: 1, month: { income: k(35), outflow: k(2.5), profit: k(32.5) } };
+const SAMPLE_HOME = {
+  cash: k(112.5),
+  owedToMe: k(20),
+  lowStock: 1,
+  month: { income: k(35), outflow: k(2.5), profit: k(32.5) },
+};
 
 test.each([
   ['as it is', text],
@@ -41,9 +46,17 @@ test('any book comes back identical, and with only the keys of the specification
     expect(Object.keys(file.transactions[0])).toEqual(expect.arrayContaining(Object.keys(transactions[0])));
     expect(Object.keys(file.items[0])).toEqual(expect.arrayContaining(Object.keys(items[0])));
     expect(Object.keys(file.movements[0])).toEqual(Object.keys(movements[0]));
-    await restore(copy, Object.fromEntries([...Object.keys(shapes), 'transactions', 'items', 'movements'].map((key) => [key, file[key]])));
+    await restore(
+      copy,
+      Object.fromEntries(
+        [...Object.keys(shapes), 'transactions', 'items', 'movements'].map((key) => [key, file[key]]),
+      ),
+    );
     copy.today = shop.today;
-    expect([(await copy.home()).month, (await copy.shelf('bread')).quantity]).toEqual([(await shop.home()).month, (await shop.shelf('bread')).quantity]);
+    expect([(await copy.home()).month, (await copy.shelf('bread')).quantity]).toEqual([
+      (await shop.home()).month,
+      (await shop.shelf('bread')).quantity,
+    ]);
   }
 });
 
@@ -54,16 +67,38 @@ test.each([
   const shop = await newBook();
   const file = changed(({ transactions, movements, items }) => {
     [transactions[1].quantity, movements[3].delta, items[0].quantity] = [9, -9, 0];
-    movements.splice(place, 0, { id: 'clamp', itemId: 'i_soap', date: '2026-03-05', delta: 2, reason: 'adjustment', transactionId: null });
+    movements.splice(place, 0, {
+      id: 'clamp',
+      itemId: 'i_soap',
+      date: '2026-03-05',
+      delta: 2,
+      reason: 'adjustment',
+      transactionId: null,
+    });
   });
   expect((await restore(shop, file)).plain.adjusted).toBe(0);
-  expect((await shop.read(itemHistory, 'i_soap', null)).rows.map(({ kind }) => kind)).toEqual(['sale', 'shortfall', 'sale', 'opening']);
-  expect(await shop.read(earningsOver, { from: '2026-03-01', to: '2026-03-31' })).toMatchObject({ stockLost: 0, estimate: true });
+  expect((await shop.read(itemHistory, 'i_soap', null)).rows.map(({ kind }) => kind)).toEqual([
+    'sale',
+    'shortfall',
+    'sale',
+    'opening',
+  ]);
+  expect(await shop.read(earningsOver, { from: '2026-03-01', to: '2026-03-31' })).toMatchObject({
+    stockLost: 0,
+    estimate: true,
+  });
 });
 
 test('an item ends at the quantity in the file', async () => {
   const shop = await newBook();
-  expect((await restore(shop, changed(({ items }) => (items[0].quantity = 8)))).plain.adjusted).toBe(1);
+  expect(
+    (
+      await restore(
+        shop,
+        changed(({ items }) => (items[0].quantity = 8)),
+      )
+    ).plain.adjusted,
+  ).toBe(1);
   expect((await shop.shelf('i_soap')).quantity).toBe(8);
 });
 
@@ -87,18 +122,29 @@ test.each([
 });
 
 test('a file past the size limit is refused unread', async () => {
-  await expect(inspectBackup({ name: '', size: MOST_BACKUP_BYTES + 1, chunks: null })).rejects.toThrow('tooBig');
+  await expect(inspectBackup({ name: '', size: MOST_BACKUP_BYTES + 1, chunks: null })).rejects.toThrow(
+    'tooBig',
+  );
 });
 
 test('a damaged backup is either whole or refused, and a refusal changes nothing', async () => {
   const [shop, ours] = [await newBook(), (await backupOf(await livedIn(3, 25))).toString()];
-  const damage = fc.tuple(fc.constantFrom(text, ours), fc.nat(), fc.nat(30), fc.constantFrom('', '"', '}', ']', ',', '-', '9', 'null', 'e99', '\\'));
+  const damage = fc.tuple(
+    fc.constantFrom(text, ours),
+    fc.nat(),
+    fc.nat(30),
+    fc.constantFrom('', '"', '}', ']', ',', '-', '9', 'null', 'e99', '\\'),
+  );
   await fc.assert(
     fc.asyncProperty(damage, async ([whole, any, length, put]) => {
       const before = await shop.contents();
       const at = any % whole.length;
-      const refusal = await restore(shop, whole.slice(0, at) + put + whole.slice(at + length)).then(() => null, (error) => error);
-      if (refusal) expect([refusal instanceof Problem || refusal, await shop.contents()]).toEqual([true, before]);
+      const refusal = await restore(shop, whole.slice(0, at) + put + whole.slice(at + length)).then(
+        () => null,
+        (error) => error,
+      );
+      if (refusal)
+        expect([refusal instanceof Problem || refusal, await shop.contents()]).toEqual([true, before]);
     }),
     { seed: 2026, numRuns: 400 },
   );
@@ -114,7 +160,17 @@ test('a sale made during a backup does not wait for it, and the backup is given 
 
 test('copies thin to a few of today, one a day and one a month, within their share of storage', () => {
   const now = new Date(2026, 2, 31, 20).getTime();
-  const files = Array.from({ length: 4000 }, (_, place) => ({ size: 1000, name: copyName({ time: now - place * 3 * 3600_000, reason: place === 50 ? 'restore' : 'auto', revision: 1, entries: 2, cash: -5, currency: 'XOF' }) }));
+  const files = Array.from({ length: 4000 }, (_, place) => ({
+    size: 1000,
+    name: copyName({
+      time: now - place * 3 * 3600_000,
+      reason: place === 50 ? 'restore' : 'auto',
+      revision: 1,
+      entries: 2,
+      cash: -5,
+      currency: 'XOF',
+    }),
+  }));
   const kept = copiesToKeep(copiesAmong([...files, { name: 'unfinished', size: 9 }]), '2026-03-31', 1e9);
   expect(kept).toHaveLength(4 + 14 + 1 + 13);
   expect([200_000, 0].map((storage) => copiesToKeep(kept, '2026-03-31', storage).length)).toEqual([4, 2]);

@@ -15,41 +15,67 @@ import { accounts, balances, entries } from '../schema';
 import { isOneOf } from '../sql';
 import { seqWindows } from '../write/refold';
 
-
 type Row = Partial<Record<Column, Written>>;
 
 const figure = (thousandths: number | null): Written => (thousandths === null ? null : { thousandths });
 
-async function* transactionRows(read: Book['read'], { t, nameOf }: Words, lastSeq: number, onProgress?: Progress): AsyncGenerator<Row[]> {
+async function* transactionRows(
+  read: Book['read'],
+  { t, nameOf }: Words,
+  lastSeq: number,
+  onProgress?: Progress,
+): AsyncGenerator<Row[]> {
   const kindOf = (account?: ListedAccount): Written => (account ? t(`money.kind.${account.kind}`) : null);
   const groups = new Map<string, number>();
   for (const [first, last] of seqWindows(1, lastSeq)) {
-    const found = await read((db) => db.select().from(entries).where(between(entries.seq, first, last)));
-    const named = await read((db) => withNames(db, found.map((entry) => ({ ...entry, lines: 1 }))));
-    const sales = await read((db) => db.select().from(entries).where(isOneOf(entries.id, found.flatMap(({ refundOf }) => refundOf ?? []))));
-    yield named.map(({ seq, date, type, category, amount, quantity, item, account, toAccount, note, groupId }, place) => {
-      const { unitPrice = null, discount = 0, refundOf } = found[place] ?? {};
-      if (groupId !== null && !groups.has(groupId)) groups.set(groupId, seq);
-      const number = (value?: number): Written => figure(value === undefined ? null : value * ONE);
-      return {
-        date: { day: date },
-        type: t(`types.${type}`),
-        category: category ? nameOf(category) : null,
-        amount: figure(amount),
-        note,
-        item: item?.name ?? null,
-        quantity: figure(quantity),
-        unitPrice: figure(unitPrice),
-        account: nameOf(account),
-        accountKind: kindOf(account),
-        toAccount: toAccount ? nameOf(toAccount) : null,
-        toKind: kindOf(toAccount),
-        discount: figure(discount || null),
-        number: number(seq),
-        group: number(groups.get(groupId ?? '')),
-        refundOf: number(sales.find(({ id }) => id === refundOf)?.seq),
-      };
-    });
+    const found = await read((db) =>
+      db
+        .select()
+        .from(entries)
+        .where(between(entries.seq, first, last)),
+    );
+    const named = await read((db) =>
+      withNames(
+        db,
+        found.map((entry) => ({ ...entry, lines: 1 })),
+      ),
+    );
+    const sales = await read((db) =>
+      db
+        .select()
+        .from(entries)
+        .where(
+          isOneOf(
+            entries.id,
+            found.flatMap(({ refundOf }) => refundOf ?? []),
+          ),
+        ),
+    );
+    yield named.map(
+      ({ seq, date, type, category, amount, quantity, item, account, toAccount, note, groupId }, place) => {
+        const { unitPrice = null, discount = 0, refundOf } = found[place] ?? {};
+        if (groupId !== null && !groups.has(groupId)) groups.set(groupId, seq);
+        const number = (value?: number): Written => figure(value === undefined ? null : value * ONE);
+        return {
+          date: { day: date },
+          type: t(`types.${type}`),
+          category: category ? nameOf(category) : null,
+          amount: figure(amount),
+          note,
+          item: item?.name ?? null,
+          quantity: figure(quantity),
+          unitPrice: figure(unitPrice),
+          account: nameOf(account),
+          accountKind: kindOf(account),
+          toAccount: toAccount ? nameOf(toAccount) : null,
+          toKind: kindOf(toAccount),
+          discount: figure(discount || null),
+          number: number(seq),
+          group: number(groups.get(groupId ?? '')),
+          refundOf: number(sales.find(({ id }) => id === refundOf)?.seq),
+        };
+      },
+    );
     onProgress?.(last / lastSeq);
   }
 }
@@ -69,7 +95,12 @@ async function itemRows(read: Book['read'], { t }: Words): Promise<Row[]> {
 }
 
 async function debtRows(read: Book['read'], { t, nameOf }: Words): Promise<Row[]> {
-  const debts = await read(async (db) => withAges(db, await accountsWhere(db, and(isOneOf(accounts.kind, ['customer', 'supplier']), ne(balances.balance, 0)))));
+  const debts = await read(async (db) =>
+    withAges(
+      db,
+      await accountsWhere(db, and(isOneOf(accounts.kind, ['customer', 'supplier']), ne(balances.balance, 0))),
+    ),
+  );
   return debts.map((debt) => ({
     person: nameOf(debt),
     accountKind: t(`money.kind.${debt.kind}`),
@@ -86,6 +117,9 @@ export async function* sheetPages(book: Book, subject: Subject, words: Words, on
   const read = steadyReader(book, revision);
   const columns = COLUMNS[subject].filter((column) => !NOT_WRITTEN.includes(column));
   yield [columns.map((column) => words.t(`sheets.columns.${column}`))];
-  const pages = subject === 'transactions' ? transactionRows(read, words, lastSeq, onProgress) : [await (subject === 'items' ? itemRows : debtRows)(read, words)];
+  const pages =
+    subject === 'transactions'
+      ? transactionRows(read, words, lastSeq, onProgress)
+      : [await (subject === 'items' ? itemRows : debtRows)(read, words)];
   for await (const rows of pages) yield rows.map((row) => columns.map((column) => row[column] ?? null));
 }

@@ -8,19 +8,37 @@ import type { Writer } from '../write/writer';
 import type { ImportPlan } from './plan';
 
 export function firstDayOf({ entries }: ImportPlan): Day | undefined {
-  return entries.reduce<Day | undefined>((first, { date }) => (first && first < date ? first : date), undefined);
+  return entries.reduce<Day | undefined>(
+    (first, { date }) => (first && first < date ? first : date),
+    undefined,
+  );
 }
 
 /** The opening cash was counted on the old start date, so it already holds what these earlier rows did. */
 async function keepTodaysCash(writer: Writer, { entries }: ImportPlan, oldStart: Day): Promise<void> {
-  const earlier = entries.filter(({ date }) => date < oldStart).map((entry) => ({ ...entry, toAccountId: entry.toAccountId ?? null }));
-  const touched = await writer.find('accounts', [...new Set(earlier.flatMap(({ accountId, toAccountId }) => [accountId, toAccountId ?? accountId]))]);
+  const earlier = entries
+    .filter(({ date }) => date < oldStart)
+    .map((entry) => ({ ...entry, toAccountId: entry.toAccountId ?? null }));
+  const touched = await writer.find('accounts', [
+    ...new Set(earlier.flatMap(({ accountId, toAccountId }) => [accountId, toAccountId ?? accountId])),
+  ]);
   const wallets = touched.filter(({ kind }) => kind === 'wallet');
-  await writer.put('accounts', wallets.map((wallet) => ({ ...wallet, opening: wallet.opening - sum(earlier.map((entry) => changeInBalance(entry, wallet.id))) })));
+  await writer.put(
+    'accounts',
+    wallets.map((wallet) => ({
+      ...wallet,
+      opening: wallet.opening - sum(earlier.map((entry) => changeInBalance(entry, wallet.id))),
+    })),
+  );
 }
 
 /** `mark` is the memo that tells the same file again. Rows before the start date move it back. */
-export async function importPlan(writer: Writer, plan: ImportPlan, { mark, keepCash }: { mark: string; keepCash: boolean }, onProgress?: Progress): Promise<void> {
+export async function importPlan(
+  writer: Writer,
+  plan: ImportPlan,
+  { mark, keepCash }: { mark: string; keepCash: boolean },
+  onProgress?: Progress,
+): Promise<void> {
   const { id, startDate } = writer.profile;
   const first = firstDayOf(plan) ?? startDate;
   await writer.put('accounts', plan.accounts);

@@ -48,13 +48,23 @@ export interface ImportPlan {
 }
 
 async function knownIn(db: Db, { presetNames }: Choices): Promise<Known> {
-  const known: Known = { accounts: new Named(), categories: new Named(), items: new Named(), firstCategories: new Map() };
-  const namesOf = (own: string, preset: string | null): string[] => [own, ...(preset ? presetNames(preset) : [])];
-  for (const account of await accountsWhere(db, undefined)) known.accounts.know(account.kind, namesOf(account.name, account.preset), account);
+  const known: Known = {
+    accounts: new Named(),
+    categories: new Named(),
+    items: new Named(),
+    firstCategories: new Map(),
+  };
+  const namesOf = (own: string, preset: string | null): string[] => [
+    own,
+    ...(preset ? presetNames(preset) : []),
+  ];
+  for (const account of await accountsWhere(db, undefined))
+    known.accounts.know(account.kind, namesOf(account.name, account.preset), account);
   for (const item of await itemsWhere(db, undefined)) known.items.know('', [item.name], item);
   for (const category of await listCategories(db)) {
     known.categories.know(category.type, namesOf(category.label, category.preset), category);
-    if (!category.archived && !known.firstCategories.has(category.type)) known.firstCategories.set(category.type, category.id);
+    if (!category.archived && !known.firstCategories.has(category.type))
+      known.firstCategories.set(category.type, category.id);
   }
   return known;
 }
@@ -67,11 +77,26 @@ function itemReader(rows: Rows, { items }: Known, plan: ImportPlan, today: Day):
     const life = rows.number('usefulLifeMonths');
     if (items.find('', name)) throw new LeftOut('known', name);
     if (!kind) throw new LeftOut('type', rows.text('kind'));
-    if (life !== null && (life % ONE !== 0 || life === 0 || life > 1200 * ONE)) throw new LeftOut('amount', rows.text('usefulLifeMonths'));
-    const figures = { unitCost: rows.number('unitCost') ?? 0, salePrice: rows.number('salePrice'), reorderLevel: rows.number('reorderLevel') };
-    const item = { name, kind, ...figures, unit: rows.text('unit', 30), purchaseDate: rows.day('purchaseDate', today), usefulLifeMonths: life && life / ONE };
+    if (life !== null && (life % ONE !== 0 || life === 0 || life > 1200 * ONE))
+      throw new LeftOut('amount', rows.text('usefulLifeMonths'));
+    const figures = {
+      unitCost: rows.number('unitCost') ?? 0,
+      salePrice: rows.number('salePrice'),
+      reorderLevel: rows.number('reorderLevel'),
+    };
+    const item = {
+      name,
+      kind,
+      ...figures,
+      unit: rows.text('unit', 30),
+      purchaseDate: rows.day('purchaseDate', today),
+      usefulLifeMonths: life && life / ONE,
+    };
     const quantity = rows.number('quantity') ?? (kind === 'asset' ? ONE : 0);
-    plan.quantities.set(items.idOf('', name, (id) => ({ ...item, id })), quantity);
+    plan.quantities.set(
+      items.idOf('', name, (id) => ({ ...item, id })),
+      quantity,
+    );
   };
 }
 
@@ -82,14 +107,24 @@ function personReader(rows: Rows, { accounts }: Known, today: Day): () => void {
     const kind = rows.text('accountKind') === '' ? 'customer' : kindOf(rows.text('accountKind'));
     if (kind !== 'customer' && kind !== 'supplier') throw new LeftOut('type', rows.text('accountKind'));
     if (accounts.find(kind, name)) throw new LeftOut('known', name);
-    const person = { name, kind, opening: (kind === 'customer' ? 1 : -1) * (rows.number('owes', true) ?? 0) || 0, openingDate: rows.day('since', today) };
+    const person = {
+      name,
+      kind,
+      opening: (kind === 'customer' ? 1 : -1) * (rows.number('owes', true) ?? 0) || 0,
+      openingDate: rows.day('since', today),
+    };
     accounts.idOf(kind, name, (id) => ({ ...person, id }));
   };
 }
 
 const ROWS_AT_A_TIME = 5000;
 
-export async function planImport(db: Db, sheet: Sheet, choices: Choices, onProgress?: Progress): Promise<ImportPlan> {
+export async function planImport(
+  db: Db,
+  sheet: Sheet,
+  choices: Choices,
+  onProgress?: Progress,
+): Promise<ImportPlan> {
   const { subject, today } = choices;
   const known = await knownIn(db, choices);
   const rows = new Rows(sheet, choices.digits, choices);
@@ -105,7 +140,11 @@ export async function planImport(db: Db, sheet: Sheet, choices: Choices, onProgr
     numberDoubt: [...rows.numbers.values()].find(({ doubt }) => doubt)?.doubt,
   };
   const read =
-    subject === 'transactions' ? transactionReader(rows, known, plan, choices.plainType, latestEntryDay(today), newId()) : subject === 'items' ? itemReader(rows, known, plan, today) : personReader(rows, known, today);
+    subject === 'transactions'
+      ? transactionReader(rows, known, plan, choices.plainType, latestEntryDay(today), newId())
+      : subject === 'items'
+        ? itemReader(rows, known, plan, today)
+        : personReader(rows, known, today);
   for (let from = 0; from < sheet.table.length; from += ROWS_AT_A_TIME) {
     rows.each(read, from, from + ROWS_AT_A_TIME);
     onProgress?.(from / sheet.table.length);

@@ -11,14 +11,21 @@ import { undo } from '../undo';
 import { sheetPages } from './export';
 
 const clean = sample('clean.csv').toString();
-const rowsOf = ({ entries }) => entries.map(({ date, type, amount }) => `${date.slice(8)} ${(type === 'sale' ? amount : -amount) / 1000}`);
+const rowsOf = ({ entries }) =>
+  entries.map(({ date, type, amount }) => `${date.slice(8)} ${(type === 'sale' ? amount : -amount) / 1000}`);
 const CLEAN = ['05 12.5', '05 12.5', '14 -1200', '25 1480.75', '26 -3'];
 const dated = (spell) => clean.replace(/2026-03-(\d\d)/g, (_, day) => spell(day));
 
 test.each([
-  ...['clean.csv', 'french-excel.csv', 'spanish-unicode.txt', 'us-dates.csv'].map((name) => [name, sample(name)]),
+  ...['clean.csv', 'french-excel.csv', 'spanish-unicode.txt', 'us-dates.csv'].map((name) => [
+    name,
+    sample(name),
+  ]),
   ['Windows-1252', Buffer.from(clean, 'latin1')],
-  ['capitals, a title and old Mac line ends', `My shop, March\n\n${clean.toUpperCase()}`.replaceAll('\n', '\r')],
+  [
+    'capitals, a title and old Mac line ends',
+    `My shop, March\n\n${clean.toUpperCase()}`.replaceAll('\n', '\r'),
+  ],
   ['a sep= line', `sep=,\n${clean}`],
   ['spaces after commas', clean.replace(/,(?! )/g, ', ')],
   ['dotted dates with a time', dated((day) => `${day}.03.26 14:05`)],
@@ -30,7 +37,11 @@ test.each([
   const shop = await newBook();
   const { plan, actionId } = await imported(shop, content);
   expect(rowsOf(plan)).toEqual(CLEAN);
-  expect([plan.dateDoubt, plan.numberDoubt, plan.leftOut.filter(({ cause }) => cause !== 'total')]).toEqual([undefined, undefined, []]);
+  expect([plan.dateDoubt, plan.numberDoubt, plan.leftOut.filter(({ cause }) => cause !== 'total')]).toEqual([
+    undefined,
+    undefined,
+    [],
+  ]);
   expect(plan.entries.map(({ note }) => note).join()).toMatch(/Café/i);
   expect((await shop.home()).month).toMatchObject({ income: k(1505.75), outflow: k(1203) });
   await shop.act((writer) => undo(writer, actionId));
@@ -39,17 +50,40 @@ test.each([
 
 test('what could be read two ways is asked about', async () => {
   const shop = await newBook({ today: '2026-06-01' });
-  expect((await planned(shop, sample('ambiguous-dates.csv'))).dateDoubt).toEqual({ text: '03/04/2026', dayFirst: '2026-04-03', monthFirst: '2026-03-04' });
-  expect((await planned(shop, sample('ambiguous-dates.csv'), 'transactions', { order: 'monthFirst' })).entries[1].date).toBe('2026-05-04');
+  expect((await planned(shop, sample('ambiguous-dates.csv'))).dateDoubt).toEqual({
+    text: '03/04/2026',
+    dayFirst: '2026-04-03',
+    monthFirst: '2026-03-04',
+  });
+  expect(
+    (await planned(shop, sample('ambiguous-dates.csv'), 'transactions', { order: 'monthFirst' })).entries[1]
+      .date,
+  ).toBe('2026-05-04');
   const file = 'date;amount\n2026-03-01;2.500\n';
   expect((await planned(shop, file)).numberDoubt).toEqual({ text: '2.500', '.': k(2.5), ',': k(2500) });
-  expect(await planned(shop, `${file}2026-03-02;3,5`)).toMatchObject({ numberDoubt: undefined, entries: [{ amount: k(2500) }, { amount: k(3.5) }] });
-  expect(await planned(await newBook({ currency: 'XOF' }), file)).toMatchObject({ numberDoubt: undefined, entries: [{ amount: k(2500) }] });
+  expect(await planned(shop, `${file}2026-03-02;3,5`)).toMatchObject({
+    numberDoubt: undefined,
+    entries: [{ amount: k(2500) }, { amount: k(3.5) }],
+  });
+  expect(await planned(await newBook({ currency: 'XOF' }), file)).toMatchObject({
+    numberDoubt: undefined,
+    entries: [{ amount: k(2500) }],
+  });
 });
 
 test('every bad row is named with its line and cause', async () => {
-  const { entries, leftOut } = await planned(await newBook(), `${sample('bad-rows.csv')}27/03/2026,Bread,1,50\n28/03/2026,Bread,12abc\n28/03/2027,Bread,1`);
-  expect([entries.length, ...leftOut.map(({ line, cause }) => `${line} ${cause}`)]).toEqual([1, '3 date', '4 amount', '5 cells', '6 amount', '7 future']);
+  const { entries, leftOut } = await planned(
+    await newBook(),
+    `${sample('bad-rows.csv')}27/03/2026,Bread,1,50\n28/03/2026,Bread,12abc\n28/03/2027,Bread,1`,
+  );
+  expect([entries.length, ...leftOut.map(({ line, cause }) => `${line} ${cause}`)]).toEqual([
+    1,
+    '3 date',
+    '4 amount',
+    '5 cells',
+    '6 amount',
+    '7 future',
+  ]);
 });
 
 test.each([
@@ -58,7 +92,10 @@ test.each([
 ])('rows before the start date move it; keeping the cash %s gives %d', async (keepCash, cash) => {
   const shop = await newBook({ startDate: '2026-03-20' });
   await imported(shop, clean, 'transactions', keepCash);
-  expect([(await shop.read(getProfile)).startDate, (await shop.home()).cash]).toEqual(['2026-03-05', k(cash)]);
+  expect([(await shop.read(getProfile)).startDate, (await shop.home()).cash]).toEqual([
+    '2026-03-05',
+    k(cash),
+  ]);
 });
 
 test.each([1, 2, 3, 4, 5, 6])('what is exported imports back unchanged: seed %d', async (seed) => {
@@ -68,17 +105,25 @@ test.each([1, 2, 3, 4, 5, 6])('what is exported imports back unchanged: seed %d'
   // A record's number and the age of a debt belong to the book it is in.
   const table = async (book, subject) => {
     const rows = [];
-    for await (const page of sheetPages(book.book, subject, words)) rows.push(...page.map((row) => (subject === 'transactions' ? [...row.slice(0, -3), row.at(-1) !== null] : row)));
+    for await (const page of sheetPages(book.book, subject, words))
+      rows.push(
+        ...page.map((row) => (subject === 'transactions' ? [...row.slice(0, -3), row.at(-1) !== null] : row)),
+      );
     return rows;
   };
   for (const subject of ['transactions', 'items', 'customers']) {
     for (const write of [writeCsv, writeXlsx]) {
       const copy = await newBook({ currency, today: shop.today });
-      const { plan } = await imported(copy, await gathered(write(sheetPages(shop.book, subject, words), words.decimalMark)), subject);
+      const { plan } = await imported(
+        copy,
+        await gathered(write(sheetPages(shop.book, subject, words), words.decimalMark)),
+        subject,
+      );
       expect([plan.leftOut, plan.dateDoubt, plan.numberDoubt]).toEqual([[], undefined, undefined]);
       const [ours, theirs] = [await table(shop, subject), await table(copy, subject)];
       // Opening stock is rounded to the currency, which can move the last decimals of its unit cost.
-      const withoutCost = (rows) => (subject === 'items' ? rows.map((row) => row.filter((_, place) => place !== 3)) : rows);
+      const withoutCost = (rows) =>
+        subject === 'items' ? rows.map((row) => row.filter((_, place) => place !== 3)) : rows;
       expect(withoutCost(theirs)).toEqual(withoutCost(ours));
     }
   }
@@ -87,20 +132,40 @@ test.each([1, 2, 3, 4, 5, 6])('what is exported imports back unchanged: seed %d'
 test('text never becomes a formula', async () => {
   const shop = await newBook();
   await shop.record('sale', 1, { note: '=1+1' });
-  expect((await gathered(writeCsv(sheetPages(shop.book, 'transactions', new Words('en', null, 'USD')), '.'))).toString()).toContain(",'=1+1,");
+  expect(
+    (
+      await gathered(writeCsv(sheetPages(shop.book, 'transactions', new Words('en', null, 'USD')), '.'))
+    ).toString(),
+  ).toContain(",'=1+1,");
 });
 
 test('no damaged file crashes the reader or changes the book', async () => {
   const shop = await livedIn(2, 10);
   const before = await shop.contents();
   const xlsx = await gathered(writeXlsx(sheetPages(shop.book, 'transactions', new Words('en', null, 'USD'))));
-  const files = fc.constantFrom(xlsx, ...['clean.csv', 'french-excel.csv', 'spanish-unicode.txt'].map(sample));
+  const files = fc.constantFrom(
+    xlsx,
+    ...['clean.csv', 'french-excel.csv', 'spanish-unicode.txt'].map(sample),
+  );
   await fc.assert(
-    fc.asyncProperty(files, fc.nat(), fc.nat(40), fc.uint8Array({ maxLength: 6 }), async (whole, any, length, put) => {
-      const at = any % whole.length;
-      const outcome = await planned(shop, Buffer.concat([whole.subarray(0, at), put, whole.subarray(at + length)])).catch((error) => error);
-      expect(outcome instanceof Problem || outcome.entries?.every(({ amount }) => Number.isSafeInteger(amount) && amount > 0) || outcome).toBe(true);
-    }),
+    fc.asyncProperty(
+      files,
+      fc.nat(),
+      fc.nat(40),
+      fc.uint8Array({ maxLength: 6 }),
+      async (whole, any, length, put) => {
+        const at = any % whole.length;
+        const outcome = await planned(
+          shop,
+          Buffer.concat([whole.subarray(0, at), put, whole.subarray(at + length)]),
+        ).catch((error) => error);
+        expect(
+          outcome instanceof Problem ||
+            outcome.entries?.every(({ amount }) => Number.isSafeInteger(amount) && amount > 0) ||
+            outcome,
+        ).toBe(true);
+      },
+    ),
     { seed: 2026, numRuns: 300 },
   );
   expect(await shop.contents()).toEqual(before);

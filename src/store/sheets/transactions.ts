@@ -1,5 +1,16 @@
 import type { Day } from '@/books/day';
-import { ACCOUNT_KINDS, BUILT_IN, creditKind, ENTRY_TYPES, isIncome, TRANSACTION_TYPES, type AccountKind, type EntryType, type Origin, type TransactionType } from '@/books/kinds';
+import {
+  ACCOUNT_KINDS,
+  BUILT_IN,
+  creditKind,
+  ENTRY_TYPES,
+  isIncome,
+  TRANSACTION_TYPES,
+  type AccountKind,
+  type EntryType,
+  type Origin,
+  type TransactionType,
+} from '@/books/kinds';
 import { amountFor, fitsExactly, type Thousandths } from '@/books/money';
 import type { Column } from '@/files/sheets/columns';
 import { LeftOut, type Rows } from '@/files/sheets/rows';
@@ -7,11 +18,22 @@ import { vocabulary } from '@/files/sheets/vocabulary';
 import type { ImportPlan, Known } from './plan';
 
 /** Gives the function that turns the current row into an entry of the plan. Every id starts with `batch`. */
-export function transactionReader(rows: Rows, known: Known, plan: ImportPlan, plainType: TransactionType, latest: Day, batch: string): () => void {
+export function transactionReader(
+  rows: Rows,
+  known: Known,
+  plan: ImportPlan,
+  plainType: TransactionType,
+  latest: Day,
+  batch: string,
+): () => void {
   const typeOf = vocabulary(ENTRY_TYPES, (type) => `types.${type}`);
   const kindOf = vocabulary(ACCOUNT_KINDS, (kind) => `money.kind.${kind}`);
-  const paymentOf = vocabulary(['cash', 'credit'], (way) => (way === 'cash' ? 'presets.cash' : 'common.credit'));
-  const signed = !rows.has('amount') || rows.cells('amount').some((cell) => (rows.numbers.get('amount')?.read(cell) ?? 0) < 0);
+  const paymentOf = vocabulary(['cash', 'credit'], (way) =>
+    way === 'cash' ? 'presets.cash' : 'common.credit',
+  );
+  const signed =
+    !rows.has('amount') ||
+    rows.cells('amount').some((cell) => (rows.numbers.get('amount')?.read(cell) ?? 0) < 0);
   const sales = new Map<string, string>();
   const groups = new Map<string, Origin>();
 
@@ -20,7 +42,8 @@ export function transactionReader(rows: Rows, known: Known, plan: ImportPlan, pl
     const [came, went] = [rows.number('moneyIn', true), rows.number('moneyOut', true)];
     if (came && went) throw new LeftOut('bothWays');
     const [quantity, price] = [rows.number('quantity'), rows.number('unitPrice')];
-    const worked = quantity && price && fitsExactly(quantity, price) ? amountFor(quantity, price, rows.digits) : 0;
+    const worked =
+      quantity && price && fitsExactly(quantity, price) ? amountFor(quantity, price, rows.digits) : 0;
     const amount = came || (went ? -Math.abs(went) : (rows.number('amount', true) ?? worked));
     if (amount === 0) throw new LeftOut('amount', rows.text('amount'));
     return amount;
@@ -31,7 +54,11 @@ export function transactionReader(rows: Rows, known: Known, plan: ImportPlan, pl
     if (!named && rows.text('type') !== '') throw new LeftOut('type', rows.text('type'));
     if (named && isIncome(named) && amount < 0) throw new LeftOut('sign');
     const directed = amount < 0 || (signed && (rows.has('amount') || rows.has('moneyIn')));
-    const type = named ?? TRANSACTION_TYPES.find((each) => known.categories.find(each, category) && (!directed || isIncome(each) === amount > 0));
+    const type =
+      named ??
+      TRANSACTION_TYPES.find(
+        (each) => known.categories.find(each, category) && (!directed || isIncome(each) === amount > 0),
+      );
     plan.untyped ||= !type && !directed;
     return type ?? (directed ? (amount > 0 ? 'sale' : 'expense') : plainType);
   }
@@ -41,16 +68,26 @@ export function transactionReader(rows: Rows, known: Known, plan: ImportPlan, pl
     const name = rows.text(nameColumn, 60);
     const kind = rows.text(kindColumn) === '' ? usual : kindOf(rows.text(kindColumn));
     if (!kind || (name === '' && (kind === 'loan' || kind === 'savings'))) throw new LeftOut('account', name);
-    const builtIn = kind !== 'loan' && kind !== 'savings' && (name === '' || kind === 'owner' || kind === 'writtenOff');
+    const builtIn =
+      kind !== 'loan' && kind !== 'savings' && (name === '' || kind === 'owner' || kind === 'writtenOff');
     return () => (builtIn ? BUILT_IN[kind] : known.accounts.idOf(kind, name, (id) => ({ id, kind, name })));
   }
 
   return () => {
     const date = rows.day('date', latest);
     if (date === null) throw new LeftOut('date');
-    const [amount, label, itemName, note] = [amountOf(), rows.text('category', 40), rows.text('item', 60), rows.text('note', 200)];
+    const [amount, label, itemName, note] = [
+      amountOf(),
+      rows.text('category', 40),
+      rows.text('item', 60),
+      rows.text('note', 200),
+    ];
     const type = typeFor(amount, label);
-    const [quantity, unitPrice, discount] = [rows.number('quantity') || null, rows.number('unitPrice'), rows.number('discount') ?? 0];
+    const [quantity, unitPrice, discount] = [
+      rows.number('quantity') || null,
+      rows.number('unitPrice'),
+      rows.number('discount') ?? 0,
+    ];
     const onCredit = type !== 'transfer' && paymentOf(rows.text('payment')) === 'credit';
     const account = accountFor('account', 'accountKind', onCredit ? creditKind(type) : 'wallet');
     const toAccount = type === 'transfer' ? accountFor('toAccount', 'toKind', undefined) : null;
@@ -59,18 +96,29 @@ export function transactionReader(rows: Rows, known: Known, plan: ImportPlan, pl
 
     const id = `${batch}-${plan.entries.length.toString(36)}`;
     const group = rows.text('group', 60);
-    const origin = refundOf ? 'refund' : (groups.get(group) ?? (type === 'transfer' ? 'transfer' : 'transaction'));
+    const origin = refundOf
+      ? 'refund'
+      : (groups.get(group) ?? (type === 'transfer' ? 'transfer' : 'transaction'));
     if (group !== '') groups.set(group, origin);
     if (type === 'sale' && rows.has('refundOf')) sales.set(rows.text('number'), id);
     const filed = (under: TransactionType): string =>
-      (label === '' && known.firstCategories.get(under)) || known.categories.idOf(under, label, (newId) => ({ id: newId, type: under, label: label || under, order: 1000 + known.categories.added.length }));
+      (label === '' && known.firstCategories.get(under)) ||
+      known.categories.idOf(under, label, (newId) => ({
+        id: newId,
+        type: under,
+        label: label || under,
+        order: 1000 + known.categories.added.length,
+      }));
     plan.entries.push({
       ...{ id, type, date, note, origin, quantity, unitPrice, discount, refundOf },
       amount: Math.abs(amount),
       accountId: account(),
       toAccountId: toAccount?.() ?? null,
       categoryId: type === 'transfer' ? null : filed(type),
-      itemId: itemName === '' || type === 'transfer' ? null : known.items.idOf('', itemName, (newId) => ({ id: newId, name: itemName, kind: 'stock' })),
+      itemId:
+        itemName === '' || type === 'transfer'
+          ? null
+          : known.items.idOf('', itemName, (newId) => ({ id: newId, name: itemName, kind: 'stock' })),
       groupId: group === '' ? null : `${batch}-group-${group}`,
     });
   };
