@@ -49,11 +49,16 @@ const HEAVY_OR_MUTE = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.cache', '.expo', 'android', 'ios', 'test-results', '**/node_modules'] },
+  { ignores: ['dist', '**/.cache', '.expo', 'android', 'ios', 'test-results', '**/node_modules'] },
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },
-    rules: { 'import/no-unresolved': ['error', { ignore: ['^@test/'] }] },
+    rules: {
+      'import/no-unresolved': [
+        'error',
+        { ignore: ['^@test/', ...Object.keys(require('./bench/package.json').dependencies)] },
+      ],
+    },
   },
   // These three parse every package that is imported; the type checker and the tests find what they would.
   {
@@ -67,6 +72,8 @@ module.exports = defineConfig([
     files: ['*.js', '**/*.mjs'],
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
   },
+  // A Jest mock's factory cannot use an import.
+  { files: ['test/phoneSetup.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   // Playwright's fixtures call their argument `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   {

@@ -1,5 +1,7 @@
 import 'react-native-get-random-values';
 import { registerRootComponent } from 'expo';
+import { loadSharedCodeLate } from './src/platform/sharedCode';
 import { App } from './src/shell/App';
 
+loadSharedCodeLate();
 registerRootComponent(App);

@@ -47,7 +47,8 @@ test('a second wallet, a transfer with a fee that is edited and deleted, and clo
   await app.tap('close-day');
   await app.keys('150');
   await app.shows({ difference: '$30.00 more than the books. Why?' });
-  await app.tap('cause-sales', 'back', 'back');
+  await app.save('cause-sales');
+  await app.tap('back', 'back');
   await app.shows({ 'cash-balance': '$169.00', 'month-profit': '$29.00' });
   await app.tap('tab-accounting', 'filter-transfer');
   await app.counts('entry', 1);

@@ -156,7 +156,7 @@ test('what is not a number stays at its field, and Back asks before it is lost',
   }
   await page.goBack();
   await app.tap('cancel');
-  await app.holds('amount', '0');
+  await app.holds('amount', '0.00');
   await app.tap('back', 'confirm');
   await app.counts('home-empty', 1);
 });

@@ -171,7 +171,9 @@ test('a spreadsheet is previewed, asked about, imported and undone, and much uns
 });
 
 test.describe(() => {
-  test.use({ baseURL: ({}, use, { parallelIndex }) => use(`http://127.0.0.1:${4770 + parallelIndex}`) });
+  test.use({
+    baseURL: ({ locale: _ }, use, { parallelIndex }) => use(`http://127.0.0.1:${4770 + parallelIndex}`),
+  });
   test('an update waits for the next start, and with the server stopped every sale is still there', async ({
     app,
     page,

@@ -13,10 +13,11 @@ const files = readdirSync('dist', { recursive: true }).map((file) => `/${file.re
 const fonts = files
   .filter((file) => file.endsWith('.ttf'))
   .map((file) => `<link rel="preload" as="font" crossorigin href="${file}">`);
-writeFileSync(
-  'dist/index.html',
-  readFileSync('dist/index.html', 'utf8').replace('</head>', `${fonts.join('')}</head>`),
-);
+const shared = files.find((file) => file.includes('/__common-'));
+const page = readFileSync('dist/index.html', 'utf8')
+  .replace(`<script src="${shared}" defer></script>`, '')
+  .replace('</head>', `${fonts.join('')}<meta name="shared-code" content="${shared}"></head>`);
+writeFileSync('dist/index.html', page);
 
 const { count, size, warnings } = await generateSW({
   globDirectory: 'dist',

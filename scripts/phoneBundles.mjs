@@ -5,7 +5,8 @@ import { expo } from './run.mjs';
 const FOLDER = '.cache/phones';
 const MOST_BYTES = 6_000_000;
 
-expo(['export', '--platform', 'android', '--platform', 'ios', '--output-dir', FOLDER], {
+// With a source map the debug tables stay out of the bytecode, as they do in a release build.
+expo(['export', '--platform', 'android', '--platform', 'ios', '--source-maps', '--output-dir', FOLDER], {
   stdio: ['ignore', 'ignore', 'inherit'],
 });
 const bundles = readdirSync(FOLDER, { recursive: true }).filter((file) => file.endsWith('.hbc'));

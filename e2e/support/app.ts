@@ -28,11 +28,20 @@ export class App extends Driver {
     }).toPass({ intervals: [400, 100], timeout: 20_000 });
   }
 
+  /** A list uses its rows again, so the first in the page need not be the first on screen. */
+  private async topmost(testId: string) {
+    await this.id(testId).first().waitFor();
+    const tops = await this.id(testId).evaluateAll((all) =>
+      all.map((element) => element.getBoundingClientRect().top),
+    );
+    return this.id(testId).nth(Math.max(0, tops.indexOf(Math.min(...tops.filter((top) => top > -5000)))));
+  }
+
   /** A sheet comes last in the page, so its control is the one that is tapped. */
   protected async press(testId: string) {
     const inSheet = this.page.getByRole('dialog').getByTestId(testId);
-    await this.id(testId).first().waitFor();
-    await ((await inSheet.count()) > 0 ? inSheet.last() : this.id(testId).first()).click();
+    const onScreen = await this.topmost(testId);
+    await ((await inSheet.count()) > 0 ? inSheet.last() : onScreen).click();
   }
 
   protected async pressText(text: string) {
@@ -53,8 +62,11 @@ export class App extends Driver {
   }
 
   async shows(figures: Record<string, string | RegExp>) {
-    for (const [testId, text] of Object.entries(figures))
-      await expect(this.id(testId).first()).toHaveText(text);
+    for (const [testId, text] of Object.entries(figures)) {
+      await expect(async () => expect(await this.topmost(testId)).toHaveText(text, { timeout: 500 })).toPass({
+        timeout: 20_000,
+      });
+    }
   }
 
   async holds(field: string, value: string) {

@@ -53,7 +53,6 @@ export const STOCK_EVENT_KINDS = [
   'cost',
   'dispose',
 ] as const;
-export type StockEventKind = (typeof STOCK_EVENT_KINDS)[number];
 
 /** Why stock was adjusted. On a count, `soldUnnamed` makes what is missing cost of goods sold. */
 export const STOCK_REASONS = [
@@ -72,4 +71,3 @@ export const ACTIVITIES = ['shop', 'food', 'tailor', 'farm', 'services', 'transp
 export type Activity = (typeof ACTIVITIES)[number];
 
 export const MODULES = ['accounting', 'inventory', 'plan'] as const;
-export type Module = (typeof MODULES)[number];

@@ -188,4 +188,3 @@ export type StockEvent = z.output<typeof stockEventSchema>;
 
 /** A small fact that belongs with the book, such as a dismissed tip or the mark of an imported file. */
 export const memoSchema = z.object({ id: field.id, value: field.text(2000) });
-export type Memo = z.output<typeof memoSchema>;

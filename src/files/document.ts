@@ -31,12 +31,15 @@ export interface Printable {
 
 const INKS = { accent: '#1740A6', in: '#0A6A3E', out: '#AD3317' };
 
+/** A table of up to so many rows is not split over two pages. */
+const SHORT_TABLE = 15;
+
 const STYLE = `@page{margin:14mm}*{box-sizing:border-box}
 body{margin:0 auto;font:10pt/1.35 Roboto,"Helvetica Neue",Arial,sans-serif;color:#191D2B;overflow-wrap:anywhere;-webkit-print-color-adjust:exact;print-color-adjust:exact}
 body.narrow{max-width:90mm}header{border-bottom:2.5pt solid ${INKS.accent};padding-bottom:7pt}
 header p{margin:0;color:#565B6B}header .business{color:${INKS.accent};font-weight:700;font-size:12pt}h1{margin:1pt 0;font-size:20pt}
 section{margin-top:13pt}h2{margin:0 0 4pt;font-size:11.5pt;color:${INKS.accent};break-after:avoid}section p{margin:0;white-space:pre-line}
-table{width:100%;border-collapse:collapse}tr,.figures,.bars{break-inside:avoid}th,td{padding:3.5pt 5pt;text-align:left;vertical-align:top;border-bottom:.5pt solid #DAD5C6}
+table{width:100%;border-collapse:collapse}tr,.whole{break-inside:avoid}th,td{padding:3.5pt 5pt;text-align:left;vertical-align:top;border-bottom:.5pt solid #DAD5C6}
 th{font-size:8.5pt;color:#565B6B;vertical-align:bottom;overflow-wrap:normal}.figure{text-align:right;font-variant-numeric:tabular-nums}td.figure,td.short{white-space:nowrap}
 .strong td{font-weight:700;background:#F1F4FC;border-top:1pt solid ${INKS.accent}}
 .figures{display:flex;flex-wrap:wrap;gap:6pt}.figures div{flex:1 1 auto;padding:7pt 9pt;border-radius:5pt;background:#F1F4FC;color:#565B6B;font-size:8.5pt}
@@ -73,7 +76,10 @@ export function toHtml(
   words: Words,
 ): string {
   const sections = blocks
-    .map((block) => `<section>${tag('h2', block.title)}${bodyOf(block, words)}</section>`)
+    .map(
+      (block) =>
+        `<section${'rows' in block && block.rows.length > SHORT_TABLE ? '' : ' class="whole"'}>${tag('h2', block.title)}${bodyOf(block, words)}</section>`,
+    )
     .join('');
   return `<!doctype html><html lang="${escaped(words.language)}"><head><meta charset="utf-8">${tag('title', `${business} – ${title}`)}<style>${STYLE}</style></head>
 <body${narrow ? ' class="narrow"' : ''}><header>${tag('p', business, 'business')}${tag('h1', title)}${tag('p', subtitle)}</header>${sections}${tag('footer', footer)}</body></html>`;

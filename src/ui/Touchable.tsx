@@ -10,9 +10,16 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 
 /** Everything that can be tapped: large enough for a thumb, with a role, and showing that it was pressed. */
 export function Touchable({ style, onPress, role = 'button', ...rest }: TouchableProps): ReactElement {
+  // In a browser the space bar presses only a button by itself, and a switch, tab or chip should answer to it too.
+  function onKeyDown(event: { key: string; preventDefault(): void }): void {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    void onPress();
+  }
   return (
     <Pressable
       {...rest}
+      {...(role !== 'button' && { onKeyDown })}
       role={role}
       onPress={() => void onPress()}
       style={({ pressed }) => [

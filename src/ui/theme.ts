@@ -96,9 +96,6 @@ export function useColours(): Colours {
   return useColorScheme() === 'dark' ? dark : light;
 }
 
-/** Documents are printed on white, whatever the screen shows. */
-export const printColours: Colours = light;
-
 export interface Tint {
   ink: string;
   ground: string;

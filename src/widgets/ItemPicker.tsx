@@ -1,10 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { ItemKind } from '@/books/kinds';
 import { useWords } from '@/i18n/useWords';
-import { getItem, listItems, type ItemOnShelf } from '@/store/lookups';
-import type { Bound, Labelled } from '@/ui/Field';
+import { listItems, type ItemOnShelf } from '@/store/lookups';
 import { lookOf } from '@/ui/looks';
-import { PickerField } from '@/ui/PickerField';
 import { PickerSheet } from '@/ui/PickerSheet';
 import { useLive } from './book';
 
@@ -46,33 +44,5 @@ export function ItemSheet({ kinds, onPick, ...sheet }: SheetProps): ReactElement
         figure: item.salePrice === null ? undefined : money(item.salePrice),
       }))}
     />
-  );
-}
-
-type FieldProps = Omit<Bound<string>, 'value'> &
-  Labelled & { value: string | null; kinds: readonly ItemKind[] };
-
-export function ItemField({ kinds, value, onChange, ...field }: FieldProps): ReactElement {
-  const { t } = useWords();
-  const [open, setOpen] = useState(false);
-  const item = useLive(getItem, value ?? '');
-  return (
-    <>
-      <PickerField
-        {...field}
-        text={item?.name ?? t('common.choose')}
-        look={item ? lookOf(item) : undefined}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <ItemSheet
-          title={field.label}
-          kinds={kinds}
-          chosen={value}
-          onPick={({ id }) => onChange(id)}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
   );
 }

@@ -27,7 +27,7 @@ function hasAndOwes(
         label: nameOf(each),
         amount: sign * each.balance,
         look: lookOf(each),
-        link: { accountId: each.id },
+        link: each.id === '' ? { report: 'worth' as const } : { accountId: each.id },
       })),
     {
       label,
@@ -174,6 +174,30 @@ export const cashFlow: Builder = async (db, { words, range }) => {
   return { sections: [{ lines }] };
 };
 
+/** Several wallets, loans or savings groups become one line each, so that the summary keeps to its page. */
+function byKind({ words: { t } }: Asked, figures: Worth): Worth {
+  const names = {
+    wallet: t('common.cashBalance'),
+    loan: t('money.kind.loan'),
+    savings: t('money.kind.savings'),
+  };
+  const merged = Object.entries(names).flatMap(([kind, name]) => {
+    const [first, ...others] = figures.accounts.filter(
+      (account) => account.kind === kind && account.balance !== 0,
+    );
+    return !first || others.length === 0
+      ? (first ?? [])
+      : {
+          ...first,
+          id: '',
+          name,
+          preset: null,
+          balance: first.balance + sum(others.map(({ balance }) => balance)),
+        };
+  });
+  return { ...figures, accounts: [...merged, ...figures.accounts.filter(({ kind }) => !(kind in names))] };
+}
+
 /** One page for a lender or facilitator. */
 export const summary: Builder = async (db, asked) => {
   const { words, range } = asked;
@@ -194,7 +218,7 @@ export const summary: Builder = async (db, asked) => {
     })),
   );
   const standing = await worthOn(db, range.to);
-  const { has, owes } = hasAndOwes(asked, standing);
+  const { has, owes } = hasAndOwes(asked, byKind(asked, standing));
   const cells = (label: string, each: typeof total): string[] => [
     label,
     ...[each.income, each.outflow, each.profit].map(amount),
