@@ -11,7 +11,7 @@ const UNWANTED = [
 
 /** A development build loads its code from a computer, so it alone keeps the internet. */
 const development = process.env.APP_VARIANT === 'development';
-const id = process.env.APP_ID ?? 'org.microenterprise.bookkeeping';
+const id = 'org.microenterprise.bookkeeping';
 
 module.exports = {
   name: 'Bookkeeping',
@@ -24,6 +24,8 @@ module.exports = {
   ios: { bundleIdentifier: id, config: { usesNonExemptEncryption: false } },
   android: {
     package: id,
+    // Android takes a build as an update only if this number is not lower: 1.2.3 is 10203.
+    versionCode: version.split('.').reduce((code, part) => code * 100 + Number(part), 0),
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#1740A6' },
     blockedPermissions: UNWANTED.filter((name) => !development || name !== 'INTERNET').map(
