@@ -19,7 +19,9 @@ const PICTURES = {
 };
 
 needChromium();
-const server = spawn(process.execPath, ['bin/cli.mjs', '--port', PORT], { stdio: ['ignore', 'pipe', 'inherit'] });
+const server = spawn(process.execPath, ['bin/cli.mjs', '--port', PORT], {
+  stdio: ['ignore', 'pipe', 'inherit'],
+});
 await once(server.stdout, 'data');
 const browser = await chromium.launch({ executablePath: chromiumPath() });
 try {

@@ -21,7 +21,7 @@ export interface Book {
 
 // A browser has no shared memory for the write-ahead log, so the one connection holds the file alone.
 const SETTINGS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;
-  PRAGMA temp_store = MEMORY; PRAGMA journal_size_limit = 4194304`;
+  PRAGMA temp_store = MEMORY; PRAGMA cache_size = -8000; PRAGMA journal_size_limit = 4194304`;
 
 async function inTransaction<Result>(connection: Connection, work: () => Promise<Result>): Promise<Result> {
   await connection.exec('BEGIN IMMEDIATE');

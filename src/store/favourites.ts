@@ -1,32 +1,19 @@
-import { and, desc, eq, ne, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { addMonths, monthOf, type Day } from '@/books/day';
 import type { Db } from './book';
-import { ITEM_ON_SHELF, type ItemOnShelf } from './lookups';
-import { items, shelves } from './schema';
+import { getItems, type ItemOnShelf } from './lookups';
 
 const MOST_TILES = 12;
 
 /** The items sold most often this month and last, then others that have a price. */
-export function favouriteItems(db: Db, today: Day): Promise<ItemOnShelf[]> {
+export async function favouriteItems(db: Db, today: Day): Promise<ItemOnShelf[]> {
   const month = monthOf(today);
-  const sold = sql`(select key, sum(count) as sales from totals where measure = 'item' and grain = 'month'
-    and period between ${addMonths(month, -1)} and ${month} and count > 0 group by key
-    union all select * from (select id, 0 from items where salePrice is not null and not archived and kind <> 'asset'
-      order by search limit ${MOST_TILES})) sold`;
-  return db
-    .select(ITEM_ON_SHELF)
-    .from(sold)
-    .crossJoin(items)
-    .crossJoin(shelves)
-    .where(
-      and(
-        sql`${items.id} = sold.key`,
-        eq(shelves.itemId, items.id),
-        eq(items.archived, false),
-        ne(items.kind, 'asset'),
-      ),
-    )
-    .groupBy(sql`sold.key`)
-    .orderBy(desc(sql`max(sold.sales)`), items.search)
-    .limit(MOST_TILES);
+  const offered = sql`not archived and kind <> 'asset'`;
+  const ranked = await db.values<[string]>(sql`
+    select * from (select key from (select key, sum(count) as sales from totals where measure = 'item' and grain = 'month'
+        and period between ${addMonths(month, -1)} and ${month} and count > 0 group by key order by sales desc, key limit ${2 * MOST_TILES})
+      where exists (select 1 from items where id = key and ${offered}) order by sales desc, key)
+    union all select * from (select id from items where salePrice is not null and ${offered} order by search limit ${MOST_TILES})`);
+  const ids = [...new Set(ranked.flat())].slice(0, MOST_TILES);
+  return (await getItems(db, ids)).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }

@@ -72,7 +72,7 @@ export const IS_LOW: SQL = sql`(${items.kind} = 'stock' and not ${items.archived
 
 const { quantity, value, costValue, costQuantity } = shelves;
 /** For a query that joins items to their shelves. */
-export const ITEM_ON_SHELF = {
+const ITEM_ON_SHELF = {
   ...getTableColumns(items),
   quantity,
   value,

@@ -31,11 +31,13 @@ export async function insertRows<Table extends SQLiteTable>(
 ): Promise<void> {
   const names = Object.keys(getTableColumns(table));
   const columns = sql.raw(names.map((name) => `"${name}"`).join());
-  const values = sql.raw(names.map((_, place) => `value->>${place}`).join());
+  const values = sql.raw(names.map((_, place) => `json_extract(row, '$[${place}]')`).join());
   for (const part of inParts<Record<string, unknown>>(rows)) {
+    // Each row is parsed once, not once for each of its columns.
     const lists = each(part.map((row) => names.map((name) => row[name])));
     await db.run(
-      sql`insert into ${table} (${columns}) select ${values} from ${lists} where true ${sql.raw(onConflict)}`,
+      sql`with part as materialized (select jsonb(value) as row from ${lists})
+      insert into ${table} (${columns}) select ${values} from part where true ${sql.raw(onConflict)}`,
     );
   }
 }

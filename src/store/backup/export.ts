@@ -53,7 +53,7 @@ async function* recordsOf(read: Book['read'], name: TableName, only: SQL = sql`t
   const convert = toDecimals(schema);
   for (let after = 0; names.length > 0;) {
     // One text for the whole page crosses from SQLite far faster than thousands of values.
-    const page = sql`select max(place), json_group_array(json(record)) from (select rowid as place, json_object(${list}) as record from ${table}
+    const page = sql`select max(place), '[' || group_concat(record) || ']' from (select rowid as place, json_object(${list}) as record from ${table}
       where rowid > ${after} and ${only} order by rowid limit ${PAGE})`;
     const [[last, text] = []] = await read((db) => db.values<[number | null, string]>(page));
     if (!last || !text) return;
