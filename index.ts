@@ -3,5 +3,6 @@ import { registerRootComponent } from 'expo';
 import { loadSharedCodeLate } from './src/platform/sharedCode';
 import { App } from './src/shell/App';
 
-loadSharedCodeLate();
 registerRootComponent(App);
+// After Expo has set up its own loader.
+loadSharedCodeLate();

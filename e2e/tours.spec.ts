@@ -164,7 +164,9 @@ tour('plan', async (app, stop) => {
 });
 
 tour('settings', async (app, stop) => {
-  await app.restore();
+  const language = await app.page.evaluate(() => navigator.language.slice(0, 2));
+  const backup = String(sample('backup.json')).replace('"en"', `"${language}"`);
+  await app.restore(backup);
   await app.tap('tab-settings');
   await stop('settings', 'open-business');
   await app.tap('open-business');
@@ -174,7 +176,7 @@ tour('settings', async (app, stop) => {
   await app.tap('category');
   await stop('category', 'label');
   await app.tap('close-sheet', 'back');
-  await app.giveFile('restore-backup', sample('backup.json'));
+  await app.giveFile('restore-backup', backup);
   await stop('restore', 'confirm');
   await app.tap('confirm', 'close-notice', 'open-copies');
   await stop('copies', 'copy');

@@ -41,6 +41,13 @@ function layoutFaults(page: Page) {
       if ((box.right > innerWidth + 1 || box.left < -1) && !scrolls(element, 'overflowX'))
         faults.push(`off the side: ${label(element)}`);
       for (const node of words) {
+        const whole = new Range();
+        whole.selectNode(node);
+        if (
+          getComputedStyle(element).textOverflow === 'ellipsis' &&
+          whole.getBoundingClientRect().width > box.width + 0.05
+        )
+          faults.push(`shortened: ${node.data}`);
         for (const number of node.data.matchAll(/\d(?:[\d.,\u202f\u00a0]*\d)?/g)) {
           const range = new Range();
           range.setStart(node, number.index);

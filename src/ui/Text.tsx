@@ -52,7 +52,7 @@ export function Fitted({
         type={type}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={[styles.figure, fitted(typeScale[type].size, characters), style]}
+        style={[styles.figure, fitted(typeScale[type].size, characters, rest.maxFontSizeMultiplier), style]}
       >
         {children}
       </Text>

@@ -8,7 +8,7 @@ export function font(family: string, size: number): TextStyle {
 /** A phone shrinks text to fit by itself, with `adjustsFontSizeToFit`. */
 export const fittingBox: ViewStyle = {};
 
-export function fitted(_size: number, _characters: number): TextStyle {
+export function fitted(_size: number, _characters: number, _most?: number | null): TextStyle {
   return {};
 }
 

@@ -11,12 +11,14 @@ export function font(family: string, size: number): TextStyle {
 
 export const fittingBox = { containerType: 'inline-size' } as ViewStyle;
 
-const CHARACTER_WIDTH = 0.62;
+const CHARACTER_WIDTH = 0.66;
 
 /** No larger than lets so many characters stand on one line of the `fittingBox` around them. */
-export function fitted(size: number, characters: number): TextStyle {
+export function fitted(size: number, characters: number, most?: number | null): TextStyle {
   const widest = 100 / (CHARACTER_WIDTH * Math.max(1, characters));
-  return { fontSize: `min(${size / 16}rem, ${widest.toFixed(2)}cqw)` } as unknown as TextStyle;
+  return {
+    fontSize: `min(${size / 16}rem, ${most ? `${size * most}px, ` : ''}${widest.toFixed(2)}cqw)`,
+  } as unknown as TextStyle;
 }
 
 /** What `maxFontSizeMultiplier` does on a phone. */

@@ -48,7 +48,7 @@ export function BatchSheet({
       { id, kind: 'batch', itemId: item.id, date, quantity: makes as number, inputs: inputs as Ingredient[] },
     ]);
   return (
-    <FormSheet title={`${t('stock.make')}: ${item.name}`} form={form} command={save} onClose={onClose}>
+    <FormSheet title={`${t('stock.make')} · ${item.name}`} form={form} command={save} onClose={onClose}>
       <NumberField
         kind="quantity"
         unit={item.unit}

@@ -56,7 +56,7 @@ function DisposalForm({ item, event, entry }: Loaded): ReactElement {
     (await form.save((writer) => disposeOf(writer, disposal), { done: t('common.saved') })) && leave();
   return (
     <Screen
-      title={`${t('disposal.title')}: ${item.name}`}
+      title={`${t('disposal.title')} · ${item.name}`}
       footer={
         <Button label={t(disposal.amount ? 'common.save' : 'disposal.scrap')} onPress={save} testID="save" />
       }

@@ -28,7 +28,7 @@ function RecipeForm({ item }: { item: Item }): ReactElement {
   const save = async (): Promise<unknown> => (await form.save(write, { done: t('common.saved') })) && leave();
   return (
     <Screen
-      title={`${t('recipe.title')}: ${item.name}`}
+      title={`${t('recipe.title')} · ${item.name}`}
       footer={<Button label={t('common.save')} onPress={save} testID="save" />}
     >
       <Text colour="muted">{t('recipe.why')}</Text>
