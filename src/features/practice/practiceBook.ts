@@ -1,14 +1,14 @@
-import { addDays, addMonths, monthOf, type Day } from '@/books/day';
+import { addDays, addMonths, monthOf } from '@/books/day';
 import { piecesOf } from '@/books/denominations';
 import { BUILT_IN } from '@/books/kinds';
-import { amountFor, ONE, share, type Thousandths } from '@/books/money';
+import { ONE, share, type Thousandths } from '@/books/money';
 import { seededRandom } from '@/books/random';
 import type { Words } from '@/i18n/words';
 import { setUpBook } from '@/store/setUp';
-import type { Draft } from '@/store/write/tables';
 import type { Writer } from '@/store/write/writer';
 import { presetCategory } from '@/widgets/presetCategory';
 import { starterCategories, starterItem, type ItemName } from '@/widgets/starterKits';
+import { Diary } from './diary';
 
 // An invented corner shop that also bakes, with six months of records up to today.
 
@@ -37,77 +37,6 @@ const SOLD = [
 ] as const;
 const PRICES = { ...GOODS, bread: [0, 1.5], charging: [0, 1], flour: [2.5, null] } as const;
 const CUSTOMERS = { awa: 'Awa Diop', carlos: 'Carlos Peña', grace: 'Grace Otieno' };
-
-type Entry = Partial<Draft<'entries'>> & Pick<Draft<'entries'>, 'type' | 'amount'>;
-
-class Diary {
-  readonly entries: Draft<'entries'>[] = [];
-  readonly events: Draft<'stockEvents'>[] = [];
-  readonly stock: Record<string, number> = {};
-  readonly owed: Record<string, Thousandths> = {};
-  date: Day = '';
-  private seq = 0;
-
-  constructor(readonly money: (units: number) => Thousandths) {}
-
-  entry(entry: Entry): void {
-    this.seq += 1;
-    this.entries.push({
-      id: `e${this.seq}`,
-      seq: this.seq,
-      date: this.date,
-      accountId: BUILT_IN.wallet,
-      ...entry,
-    });
-  }
-
-  transfer(accountId: string, toAccountId: string, amount: Thousandths, groupId?: string): void {
-    if (amount > 0)
-      this.entry({ type: 'transfer', origin: 'transfer', accountId, toAccountId, amount, groupId });
-  }
-
-  event(event: Omit<Draft<'stockEvents'>, 'id' | 'date'>, change: number): void {
-    this.seq += 1;
-    this.events.push({ id: `s${this.seq}`, seq: this.seq, date: this.date, ...event });
-    this.move(event.itemId, change);
-  }
-
-  trade(
-    type: 'sale' | 'purchase',
-    itemId: string,
-    count: number,
-    units: number,
-    accountId: string,
-    groupId?: string,
-  ): void {
-    const [quantity, unitPrice] = [count * ONE, this.money(units)];
-    const amount = amountFor(quantity, unitPrice, 3);
-    this.entry({
-      type,
-      categoryId: type === 'sale' ? 'sales' : 'goods',
-      itemId,
-      quantity,
-      unitPrice,
-      amount,
-      accountId,
-      groupId,
-    });
-    this.move(itemId, type === 'sale' ? -count : count);
-    this.owed[accountId] = (this.owed[accountId] ?? 0) + amount;
-  }
-
-  /** Part of what has gone through an account since it was last settled. */
-  settle(accountId: string, halves: 1 | 2): Thousandths {
-    const [owed, unit] = [this.owed[accountId] ?? 0, this.money(1)];
-    const settled = halves === 2 ? owed : Math.floor(owed / 2 / unit) * unit;
-    this.owed[accountId] = (this.owed[accountId] ?? 0) - settled;
-    return settled;
-  }
-
-  move(itemId: string, change: number): void {
-    this.stock[itemId] = (this.stock[itemId] ?? 0) + change;
-  }
-}
 
 function restock(diary: Diary, daysLeft: number): void {
   for (const [itemId, [cost, , lot]] of Object.entries(GOODS)) {
@@ -188,7 +117,7 @@ export async function fillPracticeBook(writer: Writer, words: Words): Promise<vo
     id,
     unitCost: money(PRICES[id][0]),
     salePrice: PRICES[id][1] && money(PRICES[id][1]),
-    reorderLevel: id in GOODS ? 15 * ONE : null,
+    reorderLevel: id in GOODS ? 25 * ONE : null,
     pack: id === 'rice' ? { name: t('units.sack'), size: 50 * ONE } : null,
     recipe: id === 'bread' ? { makes: 20 * ONE, inputs: [{ itemId: 'flour', quantity: 4 * ONE }] } : null,
   }));

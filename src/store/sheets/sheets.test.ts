@@ -91,10 +91,16 @@ test.each([
   [false, 100 + 1505.75 - 1203],
 ])('rows before the start date move it; keeping the cash %s gives %d', async (keepCash, cash) => {
   const shop = await newBook({ startDate: '2026-03-20' });
-  await imported(shop, clean, 'transactions', keepCash);
+  const { actionId } = await imported(shop, clean, 'transactions', keepCash);
   expect([(await shop.read(getProfile)).startDate, (await shop.home()).cash]).toEqual([
     '2026-03-05',
     k(cash),
+  ]);
+  await shop.act((writer) => writer.update('profiles', 'profile', { name: 'Renamed' }));
+  await shop.act((writer) => undo(writer, actionId));
+  expect([await shop.read(getProfile), await shop.home()]).toMatchObject([
+    { name: 'Renamed', startDate: '2026-03-20' },
+    { cash: k(100) },
   ]);
 });
 
