@@ -17,10 +17,9 @@ const CLEAN = ['05 12.5', '05 12.5', '14 -1200', '25 1480.75', '26 -3'];
 const dated = (spell) => clean.replace(/2026-03-(\d\d)/g, (_, day) => spell(day));
 
 test.each([
-  ...['clean.csv', 'french-excel.csv', 'spanish-unicode.txt', 'us-dates.csv'].map((name) => [
-    name,
-    sample(name),
-  ]),
+  ...['clean.csv', 'french-excel.csv', 'spanish-unicode.txt', 'us-dates.csv', 'libreoffice.xlsx'].map(
+    (name) => [name, sample(name)],
+  ),
   ['Windows-1252', Buffer.from(clean, 'latin1')],
   [
     'capitals, a title and old Mac line ends',
