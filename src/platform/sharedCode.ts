@@ -2,3 +2,7 @@
 export function loadSharedCodeLate(): void {
   return undefined;
 }
+
+export function withSharedCode<Module>(load: () => Promise<Module>): Promise<Module> {
+  return load();
+}

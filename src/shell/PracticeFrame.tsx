@@ -3,6 +3,7 @@ import { useCallback, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { currentWords, useWords } from '@/i18n/useWords';
+import { withSharedCode } from '@/platform/sharedCode';
 import { Button, IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { confirm } from '@/ui/overlays';
@@ -19,7 +20,7 @@ export function PracticeFrame({ empty, children }: { empty: boolean; children: R
   const styles = useStyles();
   const act = useAction();
   const fill = useCallback(async () => {
-    const { fillPracticeBook } = await import('@/features/practice/practiceBook');
+    const { fillPracticeBook } = await withSharedCode(() => import('@/features/practice/practiceBook'));
     await act((writer) => fillPracticeBook(writer, currentWords()));
   }, [act]);
   useEffect(() => {

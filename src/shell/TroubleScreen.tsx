@@ -2,6 +2,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 import { Problem } from '@/books/problem';
 import { useWords } from '@/i18n/useWords';
+import { withSharedCode } from '@/platform/sharedCode';
 import { restartApp } from '@/platform/storage';
 import { isDamage, type Book } from '@/store/book';
 import { Button } from '@/ui/Button';
@@ -33,7 +34,9 @@ export function TroubleScreen({
   const name = useBookName();
   const trouble = troubleOf(error, book !== undefined);
   const exportBook = (opened: Book): Promise<unknown> =>
-    import('@/widgets/backups').then(({ exportBackup }) => exportBackup(opened)).catch(notifyFailure);
+    withSharedCode(() => import('@/widgets/backups'))
+      .then(({ exportBackup }) => exportBackup(opened))
+      .catch(notifyFailure);
   const footer = (
     <>
       {book && (

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { Problem } from '@/books/problem';
 import { preferences } from '@/platform/preferences';
+import { withSharedCode } from '@/platform/sharedCode';
 import { holdStorage, restartApp } from '@/platform/storage';
 import { takeUpdate } from '@/platform/updates';
 import { openBook, type Book } from '@/store/book';
@@ -8,14 +9,15 @@ import type { BookName } from '@/widgets/bookName';
 
 const SET_ASIDE_KEY = 'setAside';
 
-const copies = (): Promise<typeof import('@/store/backup/copies')> => import('@/store/backup/copies');
+const copies = (): Promise<typeof import('@/store/backup/copies')> =>
+  withSharedCode(() => import('@/store/backup/copies'));
 
 async function prepare(): Promise<void> {
   await takeUpdate();
   if (!(await holdStorage())) throw new Problem('otherTab');
   const damaged = await preferences.get(SET_ASIDE_KEY);
   if (damaged === null) return;
-  await (await import('@/platform/vault')).vault.setAside(`${damaged}.db`);
+  await (await withSharedCode(() => import('@/platform/vault'))).vault.setAside(`${damaged}.db`);
   await preferences.remove(SET_ASIDE_KEY);
 }
 

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { waitAfter } from '@/books/pin';
 import { preferences } from '@/platform/preferences';
+import { withSharedCode } from '@/platform/sharedCode';
 
 const KEY = 'lock';
 
@@ -16,7 +17,8 @@ interface Stored {
 /** `stored` is undefined until it has been read, and null when there is no PIN. */
 export const useLock = create<{ stored?: Stored | null; locked: boolean }>(() => ({ locked: false }));
 
-const secrets = (): Promise<typeof import('@/platform/secrets')> => import('@/platform/secrets');
+const secrets = (): Promise<typeof import('@/platform/secrets')> =>
+  withSharedCode(() => import('@/platform/secrets'));
 
 async function store(stored: Stored | null): Promise<void> {
   await (stored ? preferences.set(KEY, JSON.stringify(stored)) : preferences.remove(KEY));

@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useRef } from 'react';
 import { Problem, Question, type Answers, type Doubt } from '@/books/problem';
 import { currentWords } from '@/i18n/useWords';
+import { withSharedCode } from '@/platform/sharedCode';
 import type { Book } from '@/store/book';
 import type { ActionOptions, Command, Done } from '@/store/write/perform';
 import { PICTURES } from '@/ui/pictures';
@@ -61,7 +62,7 @@ async function act<Result>(
   const onProgress = (progress: number): void =>
     notify({ text: currentWords().t('common.working'), progress });
   try {
-    const { perform } = await import('@/store/write/perform');
+    const { perform } = await withSharedCode(() => import('@/store/write/perform'));
     const outcome = await perform(book, command, { onProgress, ...rest, today: currentDay() });
     const { result, actionId } = outcome;
     const text = typeof done === 'function' ? done(result) : done;
@@ -102,7 +103,7 @@ export function notifyFailure(error: unknown): void {
 
 async function takeBack(book: Book, actionId: number, keep?: 'deleted'): Promise<void> {
   notify(null);
-  const { undo } = await import('@/store/undo');
+  const { undo } = await withSharedCode(() => import('@/store/undo'));
   const undone = await act(book, (writer) => undo(writer, actionId), {
     keep,
     answers: { allowShortfall: true },

@@ -1,6 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
+import { withSharedCode } from '@/platform/sharedCode';
 import { unsentChanges } from '@/store/backup/sent';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
@@ -17,7 +18,7 @@ export function BackupReminder(): ReactElement | null {
   const unsent = useLive(unsentChanges) ?? 0;
   if (useBookName() !== 'book' || unsent < MUCH) return null;
   const send = async (way: 'save' | 'share'): Promise<unknown> =>
-    (await import('@/widgets/backups')).exportBackup(book, way);
+    (await withSharedCode(() => import('@/widgets/backups'))).exportBackup(book, way);
   return (
     <Callout
       icon={ShieldCheck}

@@ -3,6 +3,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useEffect, useState, type ReactElement } from 'react';
 import { monthOf } from '@/books/day';
 import { useWords } from '@/i18n/useWords';
+import { withSharedCode } from '@/platform/sharedCode';
 import type { Tip } from '@/store/tips';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
@@ -26,7 +27,7 @@ export function TipCard({ figures }: { figures: unknown }): ReactElement | null 
   const [tip, setTip] = useState<Tip | null>(null);
   useEffect(() => {
     const find = async (): Promise<void> => {
-      const { tipFor } = await import('@/store/tips');
+      const { tipFor } = await withSharedCode(() => import('@/store/tips'));
       setTip(await book.read((db) => tipFor(db, today)));
     };
     const timer = focused ? setTimeout(() => void find().catch(() => setTip(null)), STILL_MS) : undefined;
