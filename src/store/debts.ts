@@ -25,12 +25,16 @@ export async function withAges(db: Db, people: readonly AccountWithBalance[]): P
     side: ReturnType<typeof sql>,
   ): ReturnType<typeof sql> => sql`(select entry.seq from entries entry where ${side}
     and (entry.date, entry.seq) < (walk.date, walk.seq) order by entry.date desc, entry.seq desc limit 1)`;
-  const found = await db.values<[string, Day]>(sql`with recursive walk (id, sign, owed, date, seq) as (
-      select value->>0, sign(value->>1), abs(value->>1), '9999', 0 from ${each(people.map(({ id, balance }) => [id, balance]))}
+  const own = before(sql`entry.accountId = walk.id and ${raises}`);
+  // Few people have ever been paid into, and for the others one index gives the order with no sorting.
+  const found = await db.values<
+    [string, Day]
+  >(sql`with recursive walk (id, sign, paidInto, owed, date, seq) as (
+      select value->>0, sign(value->>1), value->>1 > 0 and exists (select 1 from entries where toAccountId = value->>0), abs(value->>1), '9999', 0
+      from ${each(people.map(({ id, balance }) => [id, balance]))}
       union all
-      select walk.id, sign, owed - debt.amount, debt.date, debt.seq from walk join entries debt on debt.seq = (
-        select seq from entries where seq in (${before(sql`entry.accountId = walk.id and ${raises}`)}, iif(sign > 0, ${before(sql`entry.toAccountId = walk.id`)}, null))
-        order by date desc, seq desc limit 1)
+      select walk.id, sign, paidInto, owed - debt.amount, debt.date, debt.seq from walk join entries debt on debt.seq = iif(paidInto,
+        (select seq from entries where seq in (${own}, ${before(sql`entry.toAccountId = walk.id`)}) order by date desc, seq desc limit 1), ${own})
       where owed > 0)
     select id, date from walk where owed <= 0 and seq > 0`);
   const since = new Map(found);

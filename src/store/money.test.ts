@@ -64,6 +64,8 @@ test('payments clear the oldest debt first, and each line has its running balanc
     (await shop.read(statementPage, { accountId: 'awa' }, null)).rows.map((row) => row.balance / 1000),
   ).toEqual([-5, 20, 30, 31, 35, 15]);
   expect(await shop.home()).toMatchObject({ owedToMe: 0, iOwe: k(5) });
+  await move(shop, 'lent', 'cash', 'awa', 6, { date: '2026-03-10' });
+  expect(await shop.read(getDebt, 'awa')).toMatchObject({ balance: k(1), since: '2026-03-10' });
 });
 
 test('a later payment reverses a write-off, also when it is edited', async () => {
