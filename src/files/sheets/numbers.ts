@@ -51,6 +51,10 @@ export function numberColumn(cells: readonly Cell[], style: NumberStyle, mark?: 
     // A spreadsheet shows a worked-out amount rounded, and that is the amount its user saw.
     if (typeof cell === 'number')
       return Math.sign(cell) * Math.round(Number((Math.abs(cell * ONE) / step).toPrecision(15))) * step;
+    // The scientific format drops digits, so it is taken only where it still reaches the currency's last one.
+    const [, fraction, power] = /^-?\d[.,](\d+)E([+-]\d+)$/i.exec(cell.trim()) ?? [];
+    if (fraction && fraction.length - Number(power) >= style.digits)
+      return read(Number(cell.replace(',', '.')));
     const { digits, sign } = bare(cell);
     return sign * readNumber(digits, style, TWO_WAYS.test(digits) ? known : undefined);
   }

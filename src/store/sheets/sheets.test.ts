@@ -31,6 +31,7 @@ test.each([
   ['French month names', dated((day) => `jeudi ${Number(day)} mars 2026`)],
   ['English month names', dated((day) => `"Mar ${day}, 2026"`)],
   ['serial dates', dated((day) => 46081 + Number(day))],
+  ['the scientific format', clean.replaceAll('12.50', '1.250E+01').replace('1480.75', '1.48075E+03')],
   ['currency codes', clean.replace(/,(\d+\.\d\d),/g, ',$1 USD,')],
 ])('%s gives the five transactions', async (_, content) => {
   const shop = await newBook();
