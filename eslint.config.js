@@ -40,7 +40,7 @@ const NOT_ON_PHONES = [
 ].map((rule) => ({ ...rule, message: 'Hermes lacks this, or is very slow at it.' }));
 
 const HEAVY_OR_MUTE = [
-  { name: 'lucide-react-native', allowTypeImports: true, message: 'Import each icon by itself.' },
+  { name: 'lucide', allowTypeImports: true, message: 'Import each icon by itself, as @icons/house.' },
   {
     name: 'react-native',
     importNames: ['Alert'],

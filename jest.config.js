@@ -1,11 +1,12 @@
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
+  '^@icons/(.*)$': '<rootDir>/node_modules/lucide/dist/esm/icons/$1.mjs',
   '^@test/(.*)$': '<rootDir>/test/$1',
   '^expo-sqlite$': '<rootDir>/test/expoSqlite.ts',
   '^expo-sqlite/kv-store$': '<rootDir>/test/keyValueStore.ts',
 };
 const roots = ['<rootDir>/src', '<rootDir>/test'];
-const ES_MODULES = 'd3-[a-z]+|@kayahr|@noble|saxen|react-error-boundary';
+const ES_MODULES = 'd3-[a-z]+|lucide|@kayahr|@noble|saxen|react-error-boundary';
 
 const phone = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -18,7 +19,7 @@ const phone = (platform) => {
     testMatch: ['**/*.phone.test.tsx'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
-      `node_modules/(?!(${ES_MODULES}|@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|lucide|nanoid|@tanstack|use-latest-callback))`,
+      `node_modules/(?!(${ES_MODULES}|@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|nanoid|@tanstack|use-latest-callback))`,
     ],
     setupFiles: ['<rootDir>/test/phoneSetup.ts'],
   };

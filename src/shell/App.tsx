@@ -1,10 +1,10 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardProvider } from '@/ui/KeyboardArea';
-import { COLUMN, fonts, themedStyles } from '@/ui/theme';
+import { COLUMN, DarkMode, fonts, themedStyles } from '@/ui/theme';
 import { watchToday } from '@/widgets/today';
 import { BookGate } from './BookGate';
 import { LockGate } from './LockGate';
@@ -15,7 +15,7 @@ const FONT_FILES = {
   [fonts.bold]: require('@expo-google-fonts/figtree/700Bold/Figtree_700Bold.ttf') as number,
 };
 
-export function App(): ReactElement {
+function Page(): ReactElement {
   const styles = useStyles();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   useEffect(watchToday, []);
@@ -33,6 +33,10 @@ export function App(): ReactElement {
       </KeyboardProvider>
     </SafeAreaProvider>
   );
+}
+
+export function App(): ReactElement {
+  return (<DarkMode value={useColorScheme() === 'dark'}><Page /></DarkMode>);
 }
 
 const useStyles = themedStyles((colours) => ({

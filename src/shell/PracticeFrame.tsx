@@ -1,4 +1,4 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import RotateCcw from '@icons/rotate-ccw';
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import House from 'lucide-react-native/icons/house';
-import Package from 'lucide-react-native/icons/package';
-import Settings from 'lucide-react-native/icons/settings';
-import Target from 'lucide-react-native/icons/target';
+import BookOpen from '@icons/book-open';
+import House from '@icons/house';
+import Package from '@icons/package';
+import Settings from '@icons/settings';
+import Target from '@icons/target';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import HomeScreen from '@/features/home/HomeScreen';

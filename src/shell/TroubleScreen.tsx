@@ -1,4 +1,4 @@
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import LifeBuoy from '@icons/life-buoy';
 import type { ReactElement } from 'react';
 import { Problem } from '@/books/problem';
 import { useWords } from '@/i18n/useWords';

@@ -1,4 +1,4 @@
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import ClockAlert from '@icons/clock-exclamation-point';
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
 import { Button } from '@/ui/Button';

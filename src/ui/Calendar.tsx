@@ -1,6 +1,6 @@
 import { getDayOfWeek, parseDate } from '@internationalized/date';
-import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
-import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import ChevronsLeft from '@icons/chevrons-left';
+import ChevronsRight from '@icons/chevrons-right';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { addDays, addMonths, monthOf, type Day } from '@/books/day';

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Icon, type IconShape } from './Icon';
+import { steady } from './steady';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -14,7 +15,7 @@ interface Props extends TouchableProps {
   maxFontSizeMultiplier?: number;
 }
 
-export function Chip({ label, icon, selected, maxFontSizeMultiplier, style, ...rest }: Props): ReactElement {
+export const Chip = steady(function Chip({ label, icon, selected, maxFontSizeMultiplier, style, ...rest }: Props): ReactElement {
   const styles = useStyles();
   const colour = selected ? 'onAccent' : 'text';
   return (
@@ -30,7 +31,7 @@ export function Chip({ label, icon, selected, maxFontSizeMultiplier, style, ...r
       </Text>
     </Touchable>
   );
-}
+});
 
 /** A line of chips or tiles that scrolls sideways, from one edge of the screen to the other. */
 export function Strip({ children }: { children: ReactNode }): ReactElement {

@@ -1,4 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
+import Check from '@icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip } from './Chip';

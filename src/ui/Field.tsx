@@ -1,4 +1,4 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleAlert from '@icons/circle-exclamation-point';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { textWide } from './font';

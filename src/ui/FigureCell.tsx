@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Inline } from './Layout';
 import { Picture, type Look } from './Picture';
+import { steady } from './steady';
 import { Figure, Text } from './Text';
 import { space, type Colours } from './theme';
 import { Touchable } from './Touchable';
@@ -17,7 +18,7 @@ interface Props {
 }
 
 /** Half the width of a wrapping `Inline`, or all of it if the figure needs that: a picture and word, and their figure. */
-export function FigureCell({ label, look, figure, colour, onPress, testID }: Props): ReactElement {
+export const FigureCell = steady(function FigureCell({ label, look, figure, colour, onPress, testID }: Props): ReactElement {
   const content = (
     <>
       <Inline gap="s">
@@ -38,7 +39,7 @@ export function FigureCell({ label, look, figure, colour, onPress, testID }: Pro
   ) : (
     <View style={styles.cell}>{content}</View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: {

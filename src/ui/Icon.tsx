@@ -1,10 +1,9 @@
-import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { IconNode } from 'lucide';
+import { createElement, memo, type ReactElement } from 'react';
+import { SHAPES } from './shapes';
 import { useColours, type Colours } from './theme';
 
-/** Import each icon by itself, as `lucide-react-native/icons/house`: the package's root holds them all. */
-export type IconShape = LucideIcon;
+export type IconShape = IconNode;
 
 interface Props {
   shape: IconShape;
@@ -14,11 +13,15 @@ interface Props {
   ink?: string;
 }
 
-export function Icon({ shape: Shape, size = 22, colour = 'text', ink }: Props): ReactElement {
+const PEN = { fill: 'none', strokeWidth: 2, strokeLinecap: 'round', strokeLinejoin: 'round' };
+const WHOLE = { flexShrink: 0, pointerEvents: 'none' };
+
+export const Icon = memo(function Icon({ shape, size = 22, colour = 'text', ink }: Props): ReactElement {
   const colours = useColours();
-  return (
-    <View aria-hidden>
-      <Shape size={size} color={ink ?? colours[colour]} strokeWidth={2} />
-    </View>
+  const stroke = ink ?? colours[colour];
+  return createElement(
+    SHAPES.svg,
+    { ...PEN, width: size, height: size, viewBox: '0 0 24 24', stroke, color: stroke, style: WHOLE, 'aria-hidden': true },
+    ...shape.map(([tag, attributes]) => createElement(SHAPES[tag as keyof typeof SHAPES], attributes)),
   );
-}
+});

@@ -1,4 +1,4 @@
-import Delete from 'lucide-react-native/icons/delete';
+import Delete from '@icons/delete';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Key } from '@/books/keypad';

@@ -1,4 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
+import Check from '@icons/check';
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
 import { Button } from './Button';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
 import type { Bound, Labelled } from './Field';
+import { steady } from './steady';
 import { TextField, type InputProps } from './TextField';
 import { useNumberText, type NumberKind } from './useNumberText';
 
@@ -10,7 +11,7 @@ interface Props extends Bound<number | null>, Labelled, InputProps {
 }
 
 /** Shows under the field how a long or marked number was read, before the user saves it. */
-export function NumberField({ kind, unit, value, onChange, hint, ...rest }: Props): ReactElement {
+export const NumberField = steady(function NumberField({ kind, unit, value, onChange, hint, ...rest }: Props): ReactElement {
   const { t, money, quantity } = useWords();
   const [text, type, typed] = useNumberText(value, onChange, kind);
   const worthShowing = typed && value !== null && kind !== 'whole' && !/^\d{1,3}$/.test(text);
@@ -29,4 +30,4 @@ export function NumberField({ kind, unit, value, onChange, hint, ...rest }: Prop
       hint={worthShowing ? asRead(value) : hint}
     />
   );
-}
+});

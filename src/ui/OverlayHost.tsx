@@ -1,7 +1,7 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Volume from 'lucide-react-native/icons/volume-2';
-import X from 'lucide-react-native/icons/x';
+import CircleAlert from '@icons/circle-exclamation-point';
+import CircleCheck from '@icons/circle-check';
+import Volume from '@icons/volume-2';
+import X from '@icons/x';
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWords } from '@/i18n/useWords';

@@ -5,6 +5,7 @@ import { allowedDecimals } from '@/books/readNumber';
 import { useWords } from '@/i18n/useWords';
 import type { Bound } from './Field';
 import { fitted, fittingBox } from './font';
+import { steady } from './steady';
 import { Text, typeStyles } from './Text';
 import { radius, space, themedStyles, typeScale, useColours, type Colours } from './theme';
 import { useNumberText, type NumberKind } from './useNumberText';
@@ -29,7 +30,7 @@ interface Props extends Bound<number | null> {
 }
 
 /** A number that the keypad writes to. A real keyboard works in it too, and the phone's own stays away. */
-export function PadInput(props: Props): ReactElement {
+export const PadInput = steady(function PadInput(props: Props): ReactElement {
   const {
     label,
     kind,
@@ -116,7 +117,7 @@ export function PadInput(props: Props): ReactElement {
       {children}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   box: {

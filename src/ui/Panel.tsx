@@ -1,4 +1,4 @@
-import X from 'lucide-react-native/icons/x';
+import X from '@icons/x';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

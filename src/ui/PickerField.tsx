@@ -1,8 +1,9 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronDown from '@icons/chevron-down';
 import type { ReactElement } from 'react';
 import { Field, useFieldStyles, type Labelled } from './Field';
 import { Icon } from './Icon';
 import { Picture, type Look } from './Picture';
+import { steady } from './steady';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,7 +17,7 @@ interface Props extends Labelled {
 }
 
 /** A field that opens a sheet to choose from. */
-export function PickerField({ text, look, onPress, ...field }: Props): ReactElement {
+export const PickerField = steady(function PickerField({ text, look, onPress, ...field }: Props): ReactElement {
   const styles = useFieldStyles();
   return (
     <Field {...field}>
@@ -32,4 +33,4 @@ export function PickerField({ text, look, onPress, ...field }: Props): ReactElem
       </Touchable>
     </Field>
   );
-}
+});

@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
-import SearchX from 'lucide-react-native/icons/search-x';
+import Check from '@icons/check';
+import SearchX from '@icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useWords } from '@/i18n/useWords';
 import { Icon } from './Icon';

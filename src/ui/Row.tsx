@@ -1,9 +1,10 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronRight from '@icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { textWide } from './font';
 import { Icon } from './Icon';
 import { Picture, type Look } from './Picture';
+import { steady } from './steady';
 import { Figure, Text } from './Text';
 import { space, type Colours } from './theme';
 import { Touchable } from './Touchable';
@@ -25,7 +26,7 @@ export interface RowProps {
 }
 
 /** The line of every list and menu. With large text the figure drops under the title, whole. */
-export function Row(props: RowProps): ReactElement {
+export const Row = steady(function Row(props: RowProps): ReactElement {
   const {
     title,
     detail,
@@ -77,7 +78,7 @@ export function Row(props: RowProps): ReactElement {
       {content}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

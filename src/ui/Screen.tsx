@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowLeft from '@icons/arrow-left';
 import {
   createContext,
   useCallback,

@@ -1,5 +1,5 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronLeft from '@icons/chevron-left';
+import ChevronRight from '@icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
 import { IconButton } from './Button';

@@ -1,11 +1,12 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
+import Search from '@icons/search';
+import X from '@icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useWords } from '@/i18n/useWords';
 import { IconButton } from './Button';
 import { Field, useFieldStyles, type Bound, type Labelled } from './Field';
 import { Icon } from './Icon';
+import { steady } from './steady';
 import { typeStyles } from './Text';
 import { space, TARGET, useColours } from './theme';
 
@@ -32,7 +33,7 @@ function Input({ style, wrong, ...rest }: TextInputProps & { wrong?: boolean }):
   );
 }
 
-export function TextField({
+export const TextField = steady(function TextField({
   label,
   hint,
   grow,
@@ -46,7 +47,7 @@ export function TextField({
       <Input {...rest} aria-label={label} wrong={!!error} value={value} onChangeText={onChange} />
     </Field>
   );
-}
+});
 
 export function SearchBox({
   value,

@@ -1,7 +1,7 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Ban from 'lucide-react-native/icons/ban';
+import ArrowDown from '@icons/arrow-down';
+import ArrowLeftRight from '@icons/arrow-left-right';
+import ArrowUp from '@icons/arrow-up';
+import Ban from '@icons/ban';
 import { isIncome, type AccountKind, type EntryType, type ItemKind } from '@/books/kinds';
 import type { IconShape } from './Icon';
 import type { Look } from './Picture';

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 // The values of LOOK.md. Every text colour keeps a contrast of 4.5 on the grounds it is used on.
 
@@ -92,8 +93,11 @@ export const typeScale = {
 } as const;
 export type TypeStyle = keyof typeof typeScale;
 
+/** The root reads the device's setting, so that each text and icon need not listen to it. */
+export const DarkMode = createContext(false);
+
 export function useColours(): Colours {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useContext(DarkMode) ? dark : light;
 }
 
 export interface Tint {

@@ -1,4 +1,4 @@
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserPlus from '@icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { newId } from '@/books/id';
 import type { AccountKind } from '@/books/kinds';

@@ -1,4 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
+import Check from '@icons/check';
 import { useState, type ReactElement } from 'react';
 import { asPiles, piecesOf, type Piece } from '@/books/denominations';
 import { sum, type Thousandths } from '@/books/money';

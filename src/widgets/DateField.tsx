@@ -1,4 +1,4 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarDays from '@icons/calendar-days';
 import { useState, type ReactElement } from 'react';
 import { addDays, type Day } from '@/books/day';
 import { useWords } from '@/i18n/useWords';

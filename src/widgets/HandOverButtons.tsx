@@ -1,4 +1,4 @@
-import Share from 'lucide-react-native/icons/share-2';
+import Share from '@icons/share-2';
 import type { ReactElement } from 'react';
 import type { Printable } from '@/files/document';
 import { useWords } from '@/i18n/useWords';

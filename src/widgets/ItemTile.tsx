@@ -5,6 +5,7 @@ import type { Item } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
 import { lookOf } from '@/ui/looks';
 import { Picture } from '@/ui/Picture';
+import { steady } from '@/ui/steady';
 import { Figure, Text } from '@/ui/Text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
@@ -18,7 +19,7 @@ interface Props {
 }
 
 /** One tap sells one. */
-export function ItemTile({ item, taken = 0, onPress, testID }: Props): ReactElement {
+export const ItemTile = steady(function ItemTile({ item, taken = 0, onPress, testID }: Props): ReactElement {
   const { money, quantity } = useWords();
   const styles = useStyles();
   return (
@@ -41,7 +42,7 @@ export function ItemTile({ item, taken = 0, onPress, testID }: Props): ReactElem
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   tile: {

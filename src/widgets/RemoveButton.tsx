@@ -1,5 +1,5 @@
-import Archive from 'lucide-react-native/icons/archive';
-import Trash from 'lucide-react-native/icons/trash';
+import Archive from '@icons/archive';
+import Trash from '@icons/trash';
 import type { ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
 import type { Command } from '@/store/write/perform';

@@ -1,4 +1,4 @@
-import FileX from 'lucide-react-native/icons/file-x';
+import FileX from '@icons/file-x';
 import type { Source } from '@/books/bytes';
 import type { CopyReason } from '@/books/copies';
 import { Problem } from '@/books/problem';

@@ -1,4 +1,4 @@
-import Volume from 'lucide-react-native/icons/volume-2';
+import Volume from '@icons/volume-2';
 import { useEffect, type ReactElement } from 'react';
 import { create } from 'zustand';
 import { currentWords, useWords } from '@/i18n/useWords';

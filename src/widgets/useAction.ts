@@ -1,4 +1,4 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleAlert from '@icons/triangle-exclamation-point';
 import { useCallback, useRef } from 'react';
 import { Problem, Question, type Answers, type Doubt } from '@/books/problem';
 import { currentWords } from '@/i18n/useWords';

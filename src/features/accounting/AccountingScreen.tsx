@@ -1,7 +1,7 @@
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
+import ChartColumn from '@icons/chart-column';
+import Plus from '@icons/plus';
+import Search from '@icons/search';
+import X from '@icons/x';
 import { useState, type ReactElement } from 'react';
 import { addMonths, latestEntryDay, monthOf, monthRange } from '@/books/day';
 import { readNumber } from '@/books/readNumber';

@@ -1,5 +1,5 @@
-import ListFilter from 'lucide-react-native/icons/list-filter';
-import X from 'lucide-react-native/icons/x';
+import ListFilter from '@icons/list-filter';
+import X from '@icons/x';
 import { useState, type ReactElement } from 'react';
 import { ENTRY_TYPES, type EntryType } from '@/books/kinds';
 import type { Category } from '@/books/records';

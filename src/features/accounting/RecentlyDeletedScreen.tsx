@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@icons/trash';
 import type { ReactElement } from 'react';
 import { daysBetween } from '@/books/day';
 import { useWords } from '@/i18n/useWords';

@@ -1,6 +1,6 @@
-import Ban from 'lucide-react-native/icons/ban';
-import Merge from 'lucide-react-native/icons/merge';
-import Message from 'lucide-react-native/icons/message-circle';
+import Ban from '@icons/ban';
+import Merge from '@icons/merge';
+import Message from '@icons/message-circle';
 import { useState, type ReactElement } from 'react';
 import { BUILT_IN } from '@/books/kinds';
 import { useWords } from '@/i18n/useWords';

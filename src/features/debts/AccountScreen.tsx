@@ -1,4 +1,4 @@
-import Pencil from 'lucide-react-native/icons/pencil';
+import Pencil from '@icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
 import { nameEntry } from '@/store/accounts';

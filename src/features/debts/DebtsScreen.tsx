@@ -1,4 +1,4 @@
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserPlus from '@icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
 import { debtPage, type Debt } from '@/store/debts';

@@ -1,6 +1,6 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Calculator from 'lucide-react-native/icons/calculator';
-import Plus from 'lucide-react-native/icons/plus';
+import ArrowLeftRight from '@icons/arrow-left-right';
+import Calculator from '@icons/calculator';
+import Plus from '@icons/plus';
 import { useState, type ReactElement } from 'react';
 import { BUILT_IN } from '@/books/kinds';
 import { sum } from '@/books/money';

@@ -1,4 +1,4 @@
-import Repeat from 'lucide-react-native/icons/repeat';
+import Repeat from '@icons/repeat';
 import type { ReactElement } from 'react';
 import type { Day } from '@/books/day';
 import { newId } from '@/books/id';

@@ -1,4 +1,4 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldCheck from '@icons/shield-check';
 import type { ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
 import { withSharedCode } from '@/platform/sharedCode';

@@ -1,4 +1,4 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronRight from '@icons/chevron-right';
 import type { ReactElement } from 'react';
 import type { Thousandths } from '@/books/money';
 import { useWords } from '@/i18n/useWords';

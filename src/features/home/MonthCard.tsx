@@ -1,4 +1,4 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronRight from '@icons/chevron-right';
 import type { ReactElement } from 'react';
 import { monthOf, monthRange } from '@/books/day';
 import { isIncome, isOutflow, TRANSACTION_TYPES } from '@/books/kinds';

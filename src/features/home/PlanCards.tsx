@@ -1,4 +1,4 @@
-import Target from 'lucide-react-native/icons/target';
+import Target from '@icons/target';
 import type { ReactElement } from 'react';
 import { BUILT_IN } from '@/books/kinds';
 import type { Thousandths } from '@/books/money';

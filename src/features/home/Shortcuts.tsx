@@ -1,6 +1,6 @@
-import Calculator from 'lucide-react-native/icons/calculator';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Calculator from '@icons/calculator';
+import ChartColumn from '@icons/chart-column';
+import CalendarCheck from '@icons/calendar-check';
 import type { ReactElement } from 'react';
 import { BUILT_IN } from '@/books/kinds';
 import { useWords } from '@/i18n/useWords';

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Lightbulb from '@icons/lightbulb';
 import { useEffect, useState, type ReactElement } from 'react';
 import { monthOf } from '@/books/day';
 import { useWords } from '@/i18n/useWords';

@@ -1,5 +1,5 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
+import Minus from '@icons/minus';
+import Plus from '@icons/plus';
 import type { ReactElement } from 'react';
 import { newId } from '@/books/id';
 import type { StockReason } from '@/books/kinds';

@@ -1,4 +1,4 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleCheck from '@icons/circle-check';
 import { useRef, useState, type ReactElement } from 'react';
 import { newId } from '@/books/id';
 import type { StockReason } from '@/books/kinds';

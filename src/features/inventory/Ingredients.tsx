@@ -1,5 +1,5 @@
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
+import Plus from '@icons/plus';
+import X from '@icons/x';
 import { useState, type ReactElement } from 'react';
 import { fitsExactly, ONE, share, sum, type Thousandths } from '@/books/money';
 import { atUnitCost, unitCostOf } from '@/books/stock/movement';

@@ -1,5 +1,5 @@
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import Plus from 'lucide-react-native/icons/plus';
+import ClipboardCheck from '@icons/clipboard-check';
+import Plus from '@icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
 import { inventoryValue, itemPage, SHELF_VIEWS, type ShelfView } from '@/store/inventory';

@@ -1,4 +1,4 @@
-import Diff from 'lucide-react-native/icons/diff';
+import Diff from '@icons/diff';
 import { useState, type ReactElement } from 'react';
 import type { StockEvent } from '@/books/records';
 import { useWords } from '@/i18n/useWords';

@@ -1,6 +1,6 @@
-import Info from 'lucide-react-native/icons/info';
-import Down from 'lucide-react-native/icons/trending-down';
-import Up from 'lucide-react-native/icons/trending-up';
+import Info from '@icons/info';
+import Down from '@icons/trending-down';
+import Up from '@icons/trending-up';
 import type { ReactElement } from 'react';
 import type { Month } from '@/books/day';
 import { fillMonths, SEASON_PERCENT, type Base } from '@/books/plan/forecast';

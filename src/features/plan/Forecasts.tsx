@@ -1,5 +1,5 @@
-import Plus from 'lucide-react-native/icons/plus';
-import Wand from 'lucide-react-native/icons/wand-sparkles';
+import Plus from '@icons/plus';
+import Wand from '@icons/wand-sparkles';
 import { useState, type ReactElement } from 'react';
 import { addMonths, monthOf } from '@/books/day';
 import { newId } from '@/books/id';

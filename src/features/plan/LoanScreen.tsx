@@ -1,4 +1,4 @@
-import Scale from 'lucide-react-native/icons/scale';
+import Scale from '@icons/scale';
 import { useState, type ReactElement } from 'react';
 import { addMonthsToDay } from '@/books/day';
 import { check } from '@/books/fields';

@@ -1,5 +1,5 @@
-import Archive from 'lucide-react-native/icons/archive';
-import Info from 'lucide-react-native/icons/info';
+import Archive from '@icons/archive';
+import Info from '@icons/info';
 import type { ReactElement } from 'react';
 import { sum } from '@/books/money';
 import { cashByMonth } from '@/books/plan/forecast';

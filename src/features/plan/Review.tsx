@@ -1,4 +1,4 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarCheck from '@icons/calendar-check';
 import type { ReactElement } from 'react';
 import { addMonths, monthOf } from '@/books/day';
 import { adjustedBy } from '@/books/plan/forecast';

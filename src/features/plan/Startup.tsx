@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
+import Check from '@icons/check';
+import Plus from '@icons/plus';
 import { useState, type ReactElement } from 'react';
 import { newId } from '@/books/id';
 import { BUILT_IN } from '@/books/kinds';

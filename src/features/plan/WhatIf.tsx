@@ -1,5 +1,5 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
+import Minus from '@icons/minus';
+import Plus from '@icons/plus';
 import { useState, type ReactElement } from 'react';
 import { ONE } from '@/books/money';
 import type { PlanNumbers } from '@/books/plan/records';

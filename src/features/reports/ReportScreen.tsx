@@ -1,4 +1,4 @@
-import Info from 'lucide-react-native/icons/info';
+import Info from '@icons/info';
 import type { ReactElement } from 'react';
 import { scaleOf, type Scale } from '@/books/chart';
 import { monthOf, monthRange, type DayRange } from '@/books/day';

@@ -1,8 +1,8 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChartBar from 'lucide-react-native/icons/chart-bar';
-import FileText from 'lucide-react-native/icons/file-text';
-import Scale from 'lucide-react-native/icons/scale';
-import Trend from 'lucide-react-native/icons/trending-up';
+import CalendarDays from '@icons/calendar-days';
+import ChartBar from '@icons/chart-bar';
+import FileText from '@icons/file-text';
+import Scale from '@icons/scale';
+import Trend from '@icons/trending-up';
 import { useState, type ReactElement } from 'react';
 import { periodAround, PERIODS, type Period } from '@/books/period';
 import { encoded } from '@/files/streams';

@@ -1,4 +1,4 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
+import Hourglass from '@icons/hourglass';
 import { riseOf, type Earnings } from '@/books/earnings';
 import { BUILT_IN, isIncome, isOutflow, TRANSACTION_TYPES, type AccountKind } from '@/books/kinds';
 import { sum } from '@/books/money';

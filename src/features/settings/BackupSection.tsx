@@ -1,7 +1,7 @@
-import History from 'lucide-react-native/icons/archive-restore';
-import Download from 'lucide-react-native/icons/download';
-import Share from 'lucide-react-native/icons/share-2';
-import Upload from 'lucide-react-native/icons/upload';
+import History from '@icons/archive-arrow-up';
+import Download from '@icons/download';
+import Share from '@icons/share-2';
+import Upload from '@icons/upload';
 import type { ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
 import { USUAL_WAY } from '@/platform/files';

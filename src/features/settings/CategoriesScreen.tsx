@@ -1,7 +1,7 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Grip from 'lucide-react-native/icons/grip-vertical';
-import Plus from 'lucide-react-native/icons/plus';
+import ChevronDown from '@icons/chevron-down';
+import ChevronUp from '@icons/chevron-up';
+import Grip from '@icons/grip-vertical';
+import Plus from '@icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';

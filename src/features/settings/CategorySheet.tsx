@@ -1,4 +1,4 @@
-import Archive from 'lucide-react-native/icons/archive';
+import Archive from '@icons/archive';
 import type { ReactElement } from 'react';
 import { newId } from '@/books/id';
 import type { TransactionType } from '@/books/kinds';

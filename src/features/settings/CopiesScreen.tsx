@@ -1,5 +1,5 @@
-import History from 'lucide-react-native/icons/archive-restore';
-import Folder from 'lucide-react-native/icons/folder';
+import History from '@icons/archive-arrow-up';
+import Folder from '@icons/folder';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
 import { outsideFolder } from '@/platform/folder';

@@ -1,5 +1,5 @@
-import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Trash from '@icons/trash';
+import TriangleAlert from '@icons/triangle-exclamation-point';
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
 import { eraseBook } from '@/store/backup/erase';

@@ -1,4 +1,4 @@
-import Lock from 'lucide-react-native/icons/lock';
+import Lock from '@icons/lock';
 import { useState, type ReactElement } from 'react';
 import { PIN_LENGTH } from '@/books/pin';
 import { useWords } from '@/i18n/useWords';

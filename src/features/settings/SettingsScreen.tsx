@@ -1,5 +1,5 @@
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Trash from 'lucide-react-native/icons/trash';
+import ChartColumn from '@icons/chart-column';
+import Trash from '@icons/trash';
 import { useState, type ReactElement } from 'react';
 import { TRANSACTION_TYPES } from '@/books/kinds';
 import type { Profile } from '@/books/records';

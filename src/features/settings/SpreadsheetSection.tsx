@@ -1,4 +1,4 @@
-import Spreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Spreadsheet from '@icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
 import type { Subject } from '@/files/sheets/columns';
 import { useWords } from '@/i18n/useWords';

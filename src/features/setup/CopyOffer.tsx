@@ -1,4 +1,4 @@
-import History from 'lucide-react-native/icons/archive-restore';
+import History from '@icons/archive-arrow-up';
 import { useState, type ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
 import { Button } from '@/ui/Button';

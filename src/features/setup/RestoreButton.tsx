@@ -1,4 +1,4 @@
-import Upload from 'lucide-react-native/icons/upload';
+import Upload from '@icons/upload';
 import type { ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
 import { Button } from '@/ui/Button';

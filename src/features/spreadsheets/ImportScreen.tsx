@@ -1,4 +1,4 @@
-import Info from 'lucide-react-native/icons/info';
+import Info from '@icons/info';
 import { useState, type ReactElement } from 'react';
 import { TRANSACTION_TYPES } from '@/books/kinds';
 import type { Column, Sheet, Subject } from '@/files/sheets/columns';

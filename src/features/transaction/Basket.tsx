@@ -1,5 +1,5 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Trash from 'lucide-react-native/icons/trash';
+import Minus from '@icons/minus';
+import Trash from '@icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ONE } from '@/books/money';
 import { useWords } from '@/i18n/useWords';

@@ -1,5 +1,5 @@
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Info from '@icons/info';
+import TriangleAlert from '@icons/triangle-exclamation-point';
 import type { ReactElement } from 'react';
 import { fitsExactly } from '@/books/money';
 import { atUnitCost, unitCostOf } from '@/books/stock/movement';

@@ -1,4 +1,4 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronDown from '@icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { BUILT_IN, creditKind } from '@/books/kinds';
 import { useWords } from '@/i18n/useWords';

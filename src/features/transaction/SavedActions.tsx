@@ -1,5 +1,5 @@
-import Repeat from 'lucide-react-native/icons/repeat';
-import Trash from 'lucide-react-native/icons/trash';
+import Repeat from '@icons/repeat';
+import Trash from '@icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '@/i18n/useWords';

@@ -1,4 +1,4 @@
-import Search from 'lucide-react-native/icons/search';
+import Search from '@icons/search';
 import { useState, type ReactElement } from 'react';
 import type { Category } from '@/books/records';
 import { useWords } from '@/i18n/useWords';

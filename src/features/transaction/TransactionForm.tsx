@@ -1,4 +1,4 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarDays from '@icons/calendar-days';
 import { useState, type ReactElement } from 'react';
 import { TRANSACTION_TYPES } from '@/books/kinds';
 import type { Category } from '@/books/records';
