@@ -32,10 +32,6 @@ export interface Total extends Figures {
   key: string;
 }
 
-export function noFigures(): Figures {
-  return { amount: 0, count: 0, quantity: 0, cost: 0, shelfQuantity: 0, shelfValue: 0 };
-}
-
 export type FlowEnd = TransactionType | AccountKind;
 
 /** Where money came from and went to: `sale>wallet`, `supplier>purchase`, `loan>wallet`. */
@@ -81,7 +77,7 @@ export type TalliedEntry = Pick<
 
 /** Changes to the running totals. A sign of 1 adds a record, and −1 takes it away. */
 export class Tally {
-  private readonly days = new Map<string, Total>();
+  private readonly days = new Totals('day');
 
   addEntry(entry: TalliedEntry, sign: number, kindOf: (accountId: string) => AccountKind): void {
     const { type, date, accountId, toAccountId, categoryId, itemId, quantity } = entry;
@@ -122,37 +118,63 @@ export class Tally {
 
   /** Gives the changes so far, by day, month and year, and forgets them. */
   drain(): Total[] {
-    const days = [...this.days.values()].filter((total) => FIGURES.some((figure) => total[figure] !== 0));
-    this.days.clear();
+    const days = this.days.takeAll();
     const months = rollUp(days, 'month');
     return [...days, ...months, ...rollUp(months, 'year')];
   }
 
   private at(measure: Measure, day: Day, key: string): Total {
-    return totalIn(this.days, measure, 'day', day, key);
+    return this.days.at(measure, day, key);
   }
 }
 
-function totalIn(
-  totals: Map<string, Total>,
-  measure: Measure,
-  grain: Grain,
-  period: string,
-  key: string,
-): Total {
-  const place = measure + period + key;
-  let total = totals.get(place);
-  if (!total) totals.set(place, (total = { measure, grain, period, key, ...noFigures() }));
-  return total;
+/** The totals of one grain. Maps within maps spare a bulk write a million joined keys. */
+class Totals {
+  private readonly periods = new Map<string, Partial<Record<Measure, Map<string, Total>>>>();
+  private readonly all: Total[] = [];
+
+  constructor(private readonly grain: Grain) {}
+
+  at(measure: Measure, period: string, key: string): Total {
+    let measures = this.periods.get(period);
+    if (!measures) this.periods.set(period, (measures = {}));
+    const keys = (measures[measure] ??= new Map<string, Total>());
+    let total = keys.get(key);
+    if (!total) {
+      keys.set(
+        key,
+        (total = {
+          measure,
+          grain: this.grain,
+          period,
+          key,
+          amount: 0,
+          count: 0,
+          quantity: 0,
+          cost: 0,
+          shelfQuantity: 0,
+          shelfValue: 0,
+        }),
+      );
+      this.all.push(total);
+    }
+    return total;
+  }
+
+  /** Those that hold anything. */
+  takeAll(): Total[] {
+    this.periods.clear();
+    return this.all.splice(0).filter((total) => FIGURES.some((figure) => total[figure] !== 0));
+  }
 }
 
 function rollUp(parts: readonly Total[], grain: Grain): Total[] {
-  const totals = new Map<string, Total>();
+  const totals = new Totals(grain);
   for (const part of parts) {
-    const total = totalIn(totals, part.measure, grain, part.period.slice(0, PERIOD_LENGTH[grain]), part.key);
+    const total = totals.at(part.measure, part.period.slice(0, PERIOD_LENGTH[grain]), part.key);
     for (const figure of FIGURES) total[figure] += part[figure];
   }
-  return [...totals.values()];
+  return totals.takeAll();
 }
 
 export type Span = [grain: Grain, first: string, last: string];

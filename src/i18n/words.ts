@@ -35,6 +35,7 @@ export class Words {
   // Making a formatter is slow on a phone, so each is made once.
   private readonly numberFormats = new Map<string, Intl.NumberFormat>();
   private readonly dayFormats = new Map<string, Intl.DateTimeFormat>();
+  private readonly plainTexts = new Map<TextKey, string>();
 
   constructor(
     readonly language: string,
@@ -47,7 +48,12 @@ export class Words {
     this.decimalMark = this.format(1500, 1, false).includes(',') ? ',' : '.';
   }
 
-  readonly t = (key: TextKey, values?: TextValues): string => translate(this.language, key, values);
+  readonly t = (key: TextKey, values?: TextValues): string => {
+    if (values) return translate(this.language, key, values);
+    const text = this.plainTexts.get(key) ?? translate(this.language, key);
+    this.plainTexts.set(key, text);
+    return text;
+  };
 
   /** An amount or a price with its currency. A fraction that is not zero is always shown. */
   readonly money = (value: Thousandths): string => this.format(value, this.moneyDecimals(value), true);

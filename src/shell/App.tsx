@@ -36,7 +36,11 @@ function Page(): ReactElement {
 }
 
 export function App(): ReactElement {
-  return (<DarkMode value={useColorScheme() === 'dark'}><Page /></DarkMode>);
+  return (
+    <DarkMode value={useColorScheme() === 'dark'}>
+      <Page />
+    </DarkMode>
+  );
 }
 
 const useStyles = themedStyles((colours) => ({

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { connect, type Connection } from '@/platform/database';
 import { MIGRATIONS, upgradeFrom, versionOf, type Migration } from './migrate';
 
-export type Db = SqliteRemoteDatabase;
+export type Db = SqliteRemoteDatabase & Pick<Connection, 'rows'>;
 
 export interface Book {
   readonly name: string;
@@ -72,15 +72,16 @@ function bookOn(name: string, connection: Connection): Book {
   const statements = pLimit(1);
   let reportDamage: (error: unknown) => void;
   const damaged = new Promise((resolve) => (reportDamage = resolve));
-  const db = drizzle(async (source, values, method) => {
-    try {
-      const rows = await statements(() => connection.rows(source, values));
-      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
-    } catch (error) {
+  const rows: Db['rows'] = (source, values) =>
+    statements(() => connection.rows(source, values)).catch((error: unknown) => {
       if (isDamage(error)) reportDamage(error);
       throw error;
-    }
+    });
+  const records = drizzle(async (source, values, method) => {
+    const found = await rows(source, values);
+    return { rows: method === 'get' ? (found[0] as unknown[]) : found };
   });
+  const db = Object.assign(records, { rows });
   const cache = new QueryClient({
     defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 60_000, retry: false } },
   });

@@ -143,6 +143,24 @@ test('Earned waits for a count where stock is bought by item and sold as plain a
   ]);
 });
 
+test.each([
+  ['a cheap item', ['soap'], 'count'],
+  ['all but a cheap item', ['rice'], 'estimate'],
+  ['everything', ['rice', 'soap'], null],
+])('after plain sales, a count of %s', async (_, counted, verdict) => {
+  const shop = await newBook();
+  for (const [item, amount] of [
+    ['rice', 100],
+    ['soap', 10],
+  ]) {
+    await shop.item(item);
+    await shop.record('purchase', amount, { item, quantity: 10 });
+  }
+  await shop.record('sale', 150);
+  for (const item of counted) await shop.event('count', item, 8, { reason: 'soldUnnamed' });
+  expect(await shop.read(unnamedSales, MARCH, await shop.read(earningsOver, MARCH))).toBe(verdict);
+});
+
 test.each(['kiosk', 'bakery', 1, 2, 3, 4, 5, 6])(
   'hledger reads the journal of %s and gives the same figures',
   async (which) => {

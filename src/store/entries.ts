@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { getEntryGroup } from './lookups';
+import { prepared, type Given } from './prepared';
 import { entries, stockEvents } from './schema';
 import { isOneOf } from './sql';
 import type { Draft } from './write/tables';
@@ -14,6 +15,10 @@ async function removeWithRefunds(writer: Writer, ids: readonly string[]): Promis
   await writer.remove('entries', [...ids, ...refunds.map(({ id }) => id)]);
 }
 
+const inGroup = prepared((db, groupId: Given<string>) =>
+  db.select({ id: entries.id }).from(entries).where(eq(entries.groupId, groupId)),
+);
+
 /**
  * Saves entries that belong together under one id, and removes those of the group that are no longer among
  * them. An entry that stands alone and has that id needs no group.
@@ -24,10 +29,7 @@ export async function saveGroup(
   drafts: readonly Draft<'entries'>[],
 ): Promise<void> {
   const kept = new Set(drafts.map(({ id }) => id));
-  const grouped = await writer.db
-    .select({ id: entries.id })
-    .from(entries)
-    .where(eq(entries.groupId, groupId));
+  const grouped = await inGroup(writer.db, groupId);
   const earlier = kept.has(groupId) ? grouped : [...grouped, { id: groupId }];
   await removeWithRefunds(
     writer,

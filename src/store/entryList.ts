@@ -5,7 +5,9 @@ import type { Thousandths } from '@/books/money';
 import type { Account, Category, Entry, Item } from '@/books/records';
 import { flowEnds } from '@/books/totals';
 import type { Db } from './book';
-import { accounts, categories, entries, items } from './schema';
+import { listCategories } from './lookups';
+import { prepared, type Given } from './prepared';
+import { accounts, dayNotes, entries, items } from './schema';
 import { isOneOf } from './sql';
 
 export interface EntryFilter {
@@ -58,7 +60,9 @@ export type EntryLine = Pick<
 };
 
 /** An entry with all that its row shows. */
-export interface ListedEntry extends EntryLine {
+export type ListedEntry = EntryLine & Names;
+
+interface Names {
   account: ListedAccount;
   toAccount?: ListedAccount;
   category?: Pick<Category, 'type' | 'label' | 'preset' | Looks>;
@@ -68,6 +72,9 @@ export interface ListedEntry extends EntryLine {
 export const PAGE_SIZE = 50;
 
 const SAME_BASKET = sql`entries line where line.groupId = entries.groupId and line.type = entries.type`;
+
+/** What an entry's row shows: its own amount, or its whole basket's. */
+export const SHOWN_AMOUNT: SQL<number> = sql`iif(entries.groupId is null, entries.amount, (select sum(line.amount) from ${SAME_BASKET}))`;
 
 /** Keeps one line of each basket. */
 export const FIRST_LINE: SQL = sql`(entries.groupId is null or not exists (select 1 from ${SAME_BASKET} and line.seq < entries.seq))`;
@@ -104,75 +111,69 @@ export function matches({
   );
 }
 
-/** The next lines after the cursor that the filter and the condition hold for, and one more if there is one. */
+/**
+ * The next lines after the cursor that the filter and the condition hold for, and one more if there is one.
+ * A condition on `dayNotes` is tried first, a day at a time, until the page is full.
+ */
 export function linesWhere(
   db: Db,
   filter: EntryFilter,
   after: EntryCursor | null,
   condition: SQL | undefined,
-  size = PAGE_SIZE,
+  { size = PAGE_SIZE, onDay }: { size?: number; onDay?: SQL } = {},
 ): Promise<EntryLine[]> {
   const { id, seq, type, date, accountId, toAccountId, categoryId, itemId, quantity, note, origin, groupId } =
     entries;
-  const alone = sql`entries.groupId is null or ${Number(filter.itemId !== undefined)}`;
-  const amount = sql<number>`iif(${alone}, entries.amount, (select sum(line.amount) from ${SAME_BASKET}))`;
-  const lines = sql<number>`iif(${alone}, 1, (select count(*) from ${SAME_BASKET}))`;
-  const range = { from: filter.range?.from ?? FIRST_DAY, to: after?.date ?? filter.range?.to ?? LAST_DAY };
-  return db
-    .select({
-      id,
-      seq,
-      type,
-      date,
-      accountId,
-      toAccountId,
-      categoryId,
-      itemId,
-      quantity,
-      note,
-      origin,
-      groupId,
-      amount,
-      lines,
-    })
-    .from(entries)
+  const alone = filter.itemId !== undefined;
+  const amount = alone ? sql<number>`entries.amount` : SHOWN_AMOUNT;
+  const lines = alone
+    ? sql<number>`1`
+    : sql<number>`iif(entries.groupId is null, 1, (select count(*) from ${SAME_BASKET}))`;
+  const day = onDay ? dayNotes.date : date;
+  const selected = db.select({
+    ...{ id, seq, type, date, accountId, toAccountId, categoryId, itemId, quantity, note, origin, groupId },
+    amount,
+    lines,
+  });
+  const source = onDay
+    ? selected.from(dayNotes).crossJoin(entries).$dynamic()
+    : selected.from(entries).$dynamic();
+  return source
     .where(
       and(
-        matches({ ...filter, range }),
+        between(day, filter.range?.from ?? FIRST_DAY, after?.date ?? filter.range?.to ?? LAST_DAY),
+        onDay && and(onDay, eq(date, day)),
+        matches({ ...filter, range: undefined }),
         condition,
         after ? sql`(${date} < ${after.date} or ${seq} < ${after.seq})` : undefined,
       ),
     )
-    .orderBy(desc(date), desc(seq))
+    .orderBy(desc(day), desc(seq))
     .limit(size + 1);
 }
 
+const accountLooks = prepared((db, ids: Given<Set<string>>) => {
+  const { id, kind, name, preset, icon, colour } = accounts;
+  return db.select({ id, kind, name, preset, icon, colour }).from(accounts).where(isOneOf(id, ids));
+});
+
+const itemLooks = prepared((db, ids: Given<Set<string>>) => {
+  const { id, kind, name, unit, icon, colour } = items;
+  return db.select({ id, kind, name, unit, icon, colour }).from(items).where(isOneOf(id, ids));
+});
+
 /** Gives each line its account, category and item. */
-export async function withNames(db: Db, lines: readonly EntryLine[]): Promise<ListedEntry[]> {
+export async function withNames<
+  Line extends Pick<Entry, 'accountId' | 'toAccountId' | 'categoryId' | 'itemId'>,
+>(db: Db, lines: readonly Line[]): Promise<(Line & Names)[]> {
   if (lines.length === 0) return [];
-  const used = (...fields: ('accountId' | 'toAccountId' | 'categoryId' | 'itemId')[]): Set<string> =>
+  const used = (...fields: ('accountId' | 'toAccountId' | 'itemId')[]): Set<string> =>
     new Set(lines.flatMap((line) => fields.flatMap((field) => line[field] ?? [])));
   const byId = <Row extends { id: string }>(rows: Row[]): Map<string | null, Row> =>
     new Map(rows.map((row) => [row.id, row]));
-  const account = byId(
-    await db
-      .select()
-      .from(accounts)
-      .where(isOneOf(accounts.id, used('accountId', 'toAccountId'))),
-  );
-  const category = byId(
-    await db
-      .select()
-      .from(categories)
-      .where(isOneOf(categories.id, used('categoryId'))),
-  );
-  const { id, kind, name, unit, icon, colour } = items;
-  const item = byId(
-    await db
-      .select({ id, kind, name, unit, icon, colour })
-      .from(items)
-      .where(isOneOf(id, used('itemId'))),
-  );
+  const account = byId(await accountLooks(db, used('accountId', 'toAccountId')));
+  const category = byId(await listCategories(db));
+  const item = byId(await itemLooks(db, used('itemId')));
   return lines.map((line) => ({
     ...line,
     account: account.get(line.accountId) as ListedAccount,
@@ -208,7 +209,7 @@ export async function entryPage(
       : [eq(entries.accountId, accountId), eq(entries.toAccountId, accountId)];
   return pageOf(
     db,
-    await Promise.all(sides.map((side) => linesWhere(db, rest, after, and(side, once), size))),
+    await Promise.all(sides.map((side) => linesWhere(db, rest, after, and(side, once), { size }))),
     size,
   );
 }

@@ -6,6 +6,7 @@ import {
   FIRST_LINE,
   linesWhere,
   pageOf,
+  SHOWN_AMOUNT,
   type EntryCursor,
   type EntryFilter,
   type EntryPage,
@@ -23,11 +24,11 @@ export interface EntrySearch extends Omit<EntryFilter, 'itemId'> {
 }
 
 /** GLOB is many times faster than `instr` on a long text. Brackets make its special characters plain. */
-function daysWithWords(search: string): SQL {
+function dayHasWords(search: string): SQL | undefined {
   const patterns = searchKey(search)
     .split(' ')
     .map((word) => `*${word.replace(/[*?[]/g, '[$&]')}*`);
-  return sql`entries.date in (select date from dayNotes where ${and(...patterns.map((pattern) => sql`dayNotes.search glob ${pattern}`))})`;
+  return and(...patterns.map((pattern) => sql`dayNotes.search glob ${pattern}`));
 }
 
 /** A page of the entries whose note, item, person, category or amount is what was searched for. */
@@ -44,15 +45,17 @@ export async function searchEntries(
   const [itemIds, accountIds] = [idsOf('item'), idsOf('account')];
 
   const ways = [
-    and(daysWithWords(search), hasWords(entries.search, search)),
     accountIds.length > 0 && isOneOf(entries.accountId, accountIds),
     accountIds.length > 0 && isOneOf(entries.toAccountId, accountIds),
     categoryIds.length > 0 && isOneOf(entries.categoryId, categoryIds),
-    amount !== undefined && eq(entries.amount, amount),
+    amount !== undefined && eq(SHOWN_AMOUNT, amount),
     itemIds.length > 0 &&
       sql`entries.seq in (select coalesce((select min(seq) from entries line where line.groupId = sold.groupId and line.type = sold.type), sold.seq)
         from entries sold where ${isOneOf(sql`sold.itemId`, itemIds)})`,
   ];
   const found = ways.flatMap((way) => (way ? [linesWhere(db, filter, after, and(way, FIRST_LINE))] : []));
-  return pageOf(db, await Promise.all(found));
+  const noted = linesWhere(db, filter, after, and(hasWords(entries.search, search), FIRST_LINE), {
+    onDay: dayHasWords(search),
+  });
+  return pageOf(db, await Promise.all([noted, ...found]));
 }

@@ -91,7 +91,7 @@ test.each(Object.keys(ACTIONS))(
       for (let round = 0; round < 1000; round += 1)
         await shop.record('expense', 1, { note: `${round}${NOTE}`.slice(0, 200) });
     };
-    await expect(filling()).rejects.toMatchObject({ cause: { message: expect.stringContaining('full') } });
+    await expect(filling().catch((error) => Promise.reject(error.cause ?? error))).rejects.toThrow('full');
     const before = await shop.contents();
     const error = await ACTIONS[name](shop, 1).then(
       () => null,

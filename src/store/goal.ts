@@ -1,18 +1,20 @@
 import { and, eq, isNotNull, lt } from 'drizzle-orm';
-import { compareDays, monthOf, type Day } from '@/books/day';
+import { compareDays, monthOf, type Day, type Month } from '@/books/day';
 import { nextInstalment, type Instalment } from '@/books/loan';
 import { sum, type Thousandths } from '@/books/money';
 import type { Db } from './book';
-import { accountsWhere, type AccountWithBalance } from './lookups';
+import { accountsWhere } from './lookups';
+import { prepared, type Given } from './prepared';
 import { accounts, balances, forecasts } from './schema';
 
 /** The loans with a schedule that are not yet paid off. */
-export function openLoans(db: Db): Promise<AccountWithBalance[]> {
-  return accountsWhere(
-    db,
-    and(eq(accounts.kind, 'loan'), isNotNull(accounts.terms), lt(balances.balance, 0)),
-  );
-}
+export const openLoans = prepared((db) =>
+  accountsWhere(db, and(eq(accounts.kind, 'loan'), isNotNull(accounts.terms), lt(balances.balance, 0))),
+);
+
+const forecastFor = prepared((db, month: Given<Month>) =>
+  db.select({ income: forecasts.expectedIncome }).from(forecasts).where(eq(forecasts.month, month)),
+);
 
 export interface Goal {
   expectedIncome?: Thousandths;
@@ -23,11 +25,7 @@ export interface Goal {
 
 /** What Home shows of the plan: this month's goal, and the loan payment that is due first. */
 export async function goalOf(db: Db, today: Day): Promise<Goal> {
-  const forecast = await db
-    .select({ income: forecasts.expectedIncome })
-    .from(forecasts)
-    .where(eq(forecasts.month, monthOf(today)))
-    .get();
+  const [forecast] = await forecastFor(db, monthOf(today));
   const payments = (await openLoans(db)).flatMap(({ id, name, terms, balance }) => {
     const next = terms && nextInstalment(terms, -balance);
     return next ? { ...next, loanId: id, name } : [];

@@ -1,10 +1,10 @@
-import { count, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { monthOf, monthRange, type Day } from '@/books/day';
 import type { Thousandths } from '@/books/money';
 import type { Result } from '@/books/totals';
 import type { Db } from './book';
 import { IS_LOW } from './lookups';
-import { items, shelves } from './schema';
+import { statement } from './prepared';
 import { resultOver } from './totals';
 
 export interface HomeFigures {
@@ -19,19 +19,18 @@ export interface HomeFigures {
   hasEntries: boolean;
 }
 
+const PEOPLE = sql`select coalesce(sum(balance), 0) from balances where kind in ('customer', 'supplier')`;
+
+const standing = statement(
+  () => sql`select (select coalesce(sum(balance), 0) from balances where kind = 'wallet'),
+    (${PEOPLE} and balance > 0), (${PEOPLE} and balance < 0),
+    (select count(*) from items join shelves on itemId = id where ${IS_LOW}), exists (select 1 from entries),
+    exists (select 1 from totals where measure = 'flow' and grain = 'year' and (key like '%customer%' or key like '%supplier%'))`,
+);
+
 export async function homeFigures(db: Db, today: Day): Promise<HomeFigures> {
-  const people = sql`select coalesce(sum(balance), 0) from balances where kind in ('customer', 'supplier')`;
-  const low = db
-    .select({ count: count() })
-    .from(items)
-    .innerJoin(shelves, eq(shelves.itemId, items.id))
-    .where(IS_LOW);
-  const [[cash = 0, owedToMe = 0, owed = 0, lowStock = 0, any = 0, credit = 0] = []] = await db.values<
-    number[]
-  >(sql`select
-    (select coalesce(sum(balance), 0) from balances where kind = 'wallet'),
-    (${people} and balance > 0), (${people} and balance < 0), ${low}, exists (select 1 from entries),
-    exists (select 1 from totals where measure = 'flow' and grain = 'year' and (key like '%customer%' or key like '%supplier%'))`);
+  const [[cash = 0, owedToMe = 0, owed = 0, lowStock = 0, any = 0, credit = 0] = []] =
+    await standing<number[]>(db);
   const month = await resultOver(db, monthRange(monthOf(today)));
   return {
     cash,

@@ -5,16 +5,20 @@ import type { Account, Category, Entry, Item, Profile } from '@/books/records';
 import { searchKey } from '@/books/search';
 import type { Shelf } from '@/books/stock/movement';
 import type { Db } from './book';
+import { prepared, type Given, type Preparable } from './prepared';
 import { accounts, balances, categories, entries, items, memos, profiles, shelves, state } from './schema';
 import { isOneOf } from './sql';
 
 // The small queries that many screens share.
 
+type Selection<Row> = Promise<Row[]> & Preparable<Row[]>;
 export type AccountWithBalance = Account & { balance: Thousandths };
 export type ItemOnShelf = Item & Omit<Shelf, 'countSeq'> & { low: boolean };
 
+const allProfiles = prepared((db) => db.select().from(profiles));
+
 export async function getProfile(db: Db): Promise<Profile | null> {
-  return (await db.select().from(profiles).get()) ?? null;
+  return (await allProfiles(db))[0] ?? null;
 }
 
 /** Rises with every change to the book. */
@@ -27,9 +31,9 @@ export async function getMemo(db: Db, id: string): Promise<string | null> {
 }
 
 /** Archived ones included. */
-export function listCategories(db: Db): Promise<Category[]> {
-  return db.select().from(categories).orderBy(asc(categories.order), asc(categories.id));
-}
+export const listCategories: (db: Db) => Promise<Category[]> = prepared((db) =>
+  db.select().from(categories).orderBy(asc(categories.order), asc(categories.id)),
+);
 
 /** Holds where a `search` column has every word of the search. */
 export function hasWords(
@@ -40,7 +44,7 @@ export function hasWords(
   return and(...words.map((word) => sql`instr(${column}, ${word})`));
 }
 
-export function accountsWhere(db: Db, condition: SQL | undefined, limit = -1): Promise<AccountWithBalance[]> {
+export function accountsWhere(db: Db, condition: SQL | undefined, limit = -1): Selection<AccountWithBalance> {
   return db
     .select({ ...getTableColumns(accounts), balance: balances.balance })
     .from(accounts)
@@ -64,8 +68,12 @@ export function listAccounts(
   );
 }
 
+export const getAccounts = prepared((db, ids: Given<Iterable<string>>) =>
+  accountsWhere(db, isOneOf(accounts.id, ids)),
+);
+
 export async function getAccount(db: Db, id: string): Promise<AccountWithBalance | null> {
-  return (await accountsWhere(db, eq(accounts.id, id)))[0] ?? null;
+  return (await getAccounts(db, [id]))[0] ?? null;
 }
 
 export const IS_LOW: SQL = sql`(${items.kind} = 'stock' and not ${items.archived} and ${shelves.quantity} <= ${items.reorderLevel})`;
@@ -81,7 +89,7 @@ const ITEM_ON_SHELF = {
   low: sql`coalesce(${IS_LOW}, 0)`.mapWith(Boolean),
 };
 
-export function itemsWhere(db: Db, condition: SQL | undefined, limit = -1): Promise<ItemOnShelf[]> {
+export function itemsWhere(db: Db, condition: SQL | undefined, limit = -1): Selection<ItemOnShelf> {
   return db
     .select(ITEM_ON_SHELF)
     .from(items)
@@ -105,9 +113,9 @@ export function listItems(
   );
 }
 
-export function getItems(db: Db, ids: readonly string[]): Promise<ItemOnShelf[]> {
-  return itemsWhere(db, isOneOf(items.id, ids));
-}
+export const getItems = prepared((db, ids: Given<Iterable<string>>) =>
+  itemsWhere(db, isOneOf(items.id, ids)),
+);
 
 export async function getItem(db: Db, id: string): Promise<ItemOnShelf | null> {
   return (await getItems(db, [id]))[0] ?? null;

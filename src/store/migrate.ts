@@ -4,9 +4,14 @@ import firstMigration from './schema/migration.generated.json';
 
 export type Migration = readonly string[];
 
+/** A total that has come back to nothing goes, as a rebuild would never have made it. */
+const DROP_EMPTY_TOTALS = `CREATE TRIGGER dropEmptyTotal AFTER UPDATE ON totals
+  WHEN NOT (new.amount OR new.count OR new.quantity OR new.cost OR new.shelfQuantity OR new.shelfValue) BEGIN
+  DELETE FROM totals WHERE (measure, grain, period, key) = (new.measure, new.grain, new.period, new.key); END`;
+
 /** A database at version N has had the first N of these. A released migration never changes. */
 export const MIGRATIONS: readonly Migration[] = [
-  [...firstMigration, 'INSERT INTO state VALUES (1, 0, 0, 0)'],
+  [...firstMigration, DROP_EMPTY_TOTALS, 'INSERT INTO state VALUES (1, 0, 0, 0)'],
 ];
 
 /** 0 for a new file. One from a newer version is refused before anything is written to it. */

@@ -37,7 +37,7 @@ test.each(Array.from({ length: BOOKS / 20 }, (_, part) => part * 20))(
 );
 
 /** Things really happen one a day. The shopkeeper writes them down late, and counts on the day. */
-async function lateShopkeeper(seed: number, salesInOrder: boolean) {
+async function lateShopkeeper(seed: number, lastCount: boolean) {
   const below = seededRandom(seed);
   const shop = await newBook({ today: '2026-01-01' });
   const truth = { till: k(100), shelf: Object.fromEntries(GOODS.map((item) => [item, 0])) };
@@ -45,13 +45,7 @@ async function lateShopkeeper(seed: number, salesInOrder: boolean) {
   for (const item of GOODS) await shop.item(item);
 
   async function writeOne() {
-    const { type, item } = unwritten[below(unwritten.length)];
-    const alike = unwritten.filter((other) => other.type === type && other.item === item);
-    const { amount, ...entry } = alike[type === 'sale' && salesInOrder ? 0 : below(alike.length)];
-    unwritten.splice(
-      unwritten.findIndex(({ date }) => date === entry.date),
-      1,
-    );
+    const [{ type, amount, ...entry }] = unwritten.splice(below(unwritten.length), 1);
     await shop.record(type, amount, { ...entry, allowShortfall: true });
   }
   for (let day = 0; day < 60; day += 1) {
@@ -70,7 +64,7 @@ async function lateShopkeeper(seed: number, salesInOrder: boolean) {
     while (unwritten.length > 0 && below(5) < 2) await writeOne();
   }
   shop.today = addDays(shop.today, 1);
-  if (!salesInOrder) for (const item of GOODS) await shop.event('count', item, truth.shelf[item]);
+  if (lastCount) for (const item of GOODS) await shop.event('count', item, truth.shelf[item]);
   while (unwritten.length > 0) await writeOne();
   const shelf = {};
   for (const item of GOODS) shelf[item] = (await shop.shelf(item)).quantity;
@@ -78,11 +72,11 @@ async function lateShopkeeper(seed: number, salesInOrder: boolean) {
 }
 
 test.each([
-  ['purchases in any order and sales in theirs', true],
-  ['everything in any order, around a last count', false],
-])('books written late end at the true shelf and till: %s', async (_, salesInOrder) => {
-  for (let seed = 1; seed <= 20; seed += 1) {
-    const { truth, books } = await lateShopkeeper(seed, salesInOrder);
+  ['everything in any order', false],
+  ['everything in any order, around a last count', true],
+])('books written late end at the true shelf and till: %s', async (_, lastCount) => {
+  for (let seed = 1; seed <= 60; seed += 1) {
+    const { truth, books } = await lateShopkeeper(seed, lastCount);
     expect({ seed, ...books }).toEqual({ seed, ...truth });
   }
 });

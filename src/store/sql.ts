@@ -1,6 +1,7 @@
-import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Db } from './book';
+import type { Given } from './prepared';
 
 // Lists go to SQLite as one JSON value. The statement is then the same for any length, so it is prepared
 // once, and a phone or browser binds one value in place of thousands.
@@ -13,12 +14,14 @@ export function inParts<T>(things: readonly T[], size = ROWS_PER_STATEMENT): T[]
   );
 }
 
+type List<Value> = Iterable<Value> | Given<unknown>;
+
 /** A table with a `value` column, one row for each of the values. */
-export function each(values: Iterable<unknown>): SQL {
-  return sql`json_each(${JSON.stringify([...values])})`;
+export function each(values: List<unknown>): SQL {
+  return sql`json_each(${Symbol.iterator in values ? JSON.stringify([...values]) : values})`;
 }
 
-export function isOneOf(column: SQLWrapper, values: Iterable<string | number>): SQL {
+export function isOneOf(column: SQLWrapper, values: List<string | number>): SQL {
   return sql`${column} in (select value from ${each(values)})`;
 }
 
@@ -30,16 +33,12 @@ export async function insertRows<Table extends SQLiteTable>(
   onConflict = '',
 ): Promise<void> {
   const names = Object.keys(getTableColumns(table));
-  const columns = sql.raw(names.map((name) => `"${name}"`).join());
-  const values = sql.raw(names.map((_, place) => `json_extract(row, '$[${place}]')`).join());
-  for (const part of inParts<Record<string, unknown>>(rows)) {
-    // Each row is parsed once, not once for each of its columns.
-    const lists = each(part.map((row) => names.map((name) => row[name])));
-    await db.run(
-      sql`with part as materialized (select jsonb(value) as row from ${lists})
-      insert into ${table} (${columns}) select ${values} from part where true ${sql.raw(onConflict)}`,
-    );
-  }
+  // Each row is parsed once, not once for each of its columns.
+  const source = `with part as materialized (select jsonb(value) as row from json_each(?))
+    insert into ${getTableName(table)} (${names.map((name) => `"${name}"`).join()})
+    select ${names.map((_, place) => `json_extract(row, '$[${place}]')`).join()} from part where true ${onConflict}`;
+  for (const part of inParts<Record<string, unknown>>(rows))
+    await db.rows(source, [JSON.stringify(part.map((row) => names.map((name) => row[name])))]);
 }
 
 /** The `onConflict` that gives a row with the same key all the other values. */

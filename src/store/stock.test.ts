@@ -66,6 +66,23 @@ describe('2 in stock; sell 5', () => {
   });
 });
 
+test('two sales entered the wrong way round, and then the purchase between them, end at the true shelf', async () => {
+  await start(2);
+  await sell(5, { date: '2026-03-20', ...ANYWAY });
+  await expect(sell(2, { date: '2026-03-01' })).rejects.toMatchObject({ doubt: { left: 0, missing: k(2) } });
+  await sell(2, { date: '2026-03-01', ...ANYWAY });
+  await buy(10, 20, { date: '2026-03-10' });
+  expect([await left(), await valueOf('shortfall')]).toEqual([5, 0]);
+});
+
+test('goods that were missing before a late purchase are not covered by it', async () => {
+  await start(2);
+  await sell(2, { date: '2026-03-20' });
+  await sell(5, { date: '2026-03-01', ...ANYWAY });
+  await buy(10, 20, { date: '2026-03-10' });
+  expect([await left(), await valueOf('shortfall')]).toEqual([8, 3]);
+});
+
 test('10 in stock; sell 8; sell 5; deleting the 8 gives 5, and undoing that gives 0', async () => {
   await start(10);
   const sale = await sell(8);

@@ -9,9 +9,11 @@ import {
   type Grain,
   type Measure,
   type Result,
+  type Span,
   type Total,
 } from '@/books/totals';
 import type { Db } from './book';
+import { prepared, type Given, type Preparable } from './prepared';
 import { totals } from './schema';
 import { each } from './sql';
 
@@ -22,21 +24,32 @@ const SUMS = Object.fromEntries(FIGURES.map((figure) => [figure, sql`sum(${total
   SQL<number>
 >;
 
-/** A measure's figures for any range of days, by key; or for one key only. Keys with nothing are left out. */
-export function totalsOver(db: Db, measure: Measure, range: DayRange, key?: string): Promise<KeyTotal[]> {
+function summed(db: Db, measure: Given<Measure>, spans: Given<Span[]>, only?: SQL): Preparable<KeyTotal[]> {
   const { grain, period } = totals;
   return db
     .select({ key: totals.key, ...SUMS })
-    .from(sql`${each(spansOf(range))} span`)
+    .from(sql`${each(spans)} span`)
     .crossJoin(totals)
     .where(
       and(
         eq(totals.measure, measure),
         sql`${grain} = span.value->>0 and ${period} between span.value->>1 and span.value->>2`,
-        key === undefined ? undefined : eq(totals.key, key),
+        only,
       ),
     )
     .groupBy(totals.key);
+}
+
+const ofAllKeys = prepared((db, measure: Given<Measure>, spans: Given<Span[]>) => summed(db, measure, spans));
+const ofOneKey = prepared((db, measure: Given<Measure>, spans: Given<Span[]>, key: Given<string>) =>
+  summed(db, measure, spans, eq(totals.key, key)),
+);
+
+/** A measure's figures for any range of days, by key; or for one key only. Keys with nothing are left out. */
+export function totalsOver(db: Db, measure: Measure, range: DayRange, key?: string): Promise<KeyTotal[]> {
+  return key === undefined
+    ? ofAllKeys(db, measure, spansOf(range))
+    : ofOneKey(db, measure, spansOf(range), key);
 }
 
 /** A measure's figures for each day, month or year that a range touches, in order. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { barPath, scaleOf, type Bar, type Scale } from '@/books/chart';
 import { useWords } from '@/i18n/useWords';
 import { Inline, Stack } from './Layout';
+import { SHAPES } from './shapes';
 import { Figure, Text } from './Text';
 import { useColours } from './theme';
 
@@ -20,22 +20,21 @@ export function BarShape({ bar, scale }: { bar: Omit<Bar, 'label'>; scale: Scale
         backgroundColor: colours.sunken,
       }}
     >
-      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-        <Path d={barPath(bar.value, scale)} fill={colours[bar.tone]} fillOpacity={bar.planned ? 0.4 : 1} />
-      </Svg>
+      <SHAPES.svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+        <SHAPES.path
+          d={barPath(bar.value, scale)}
+          fill={colours[bar.tone]}
+          fillOpacity={bar.planned ? 0.4 : 1}
+        />
+      </SHAPES.svg>
     </View>
   );
 }
 
 /** Bars lie on their side, so that each has room for its words and its whole figure. */
-export function Bars({
-  bars,
-  scale = scaleOf(bars.map(({ value }) => value)),
-}: {
-  bars: readonly Bar[];
-  scale?: Scale;
-}): ReactElement {
+export function Bars({ bars }: { bars: readonly Bar[] }): ReactElement {
   const { money } = useWords();
+  const scale = scaleOf(bars.map(({ value }) => value));
   return (
     <Stack gap="s">
       {bars.map((bar, place) => (

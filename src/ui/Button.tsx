@@ -27,7 +27,15 @@ interface Props extends TouchableProps {
   small?: boolean;
 }
 
-export const Button = steady(function Button({ label, kind = 'main', icon, grow, small, style, ...rest }: Props): ReactElement {
+export const Button = steady(function Button({
+  label,
+  kind = 'main',
+  icon,
+  grow,
+  small,
+  style,
+  ...rest
+}: Props): ReactElement {
   const colours = useColours();
   const look = KINDS[kind];
   return (
@@ -60,7 +68,13 @@ interface IconProps extends TouchableProps {
   colour?: keyof Colours;
 }
 
-export const IconButton = steady(function IconButton({ icon, label, colour, style, ...rest }: IconProps): ReactElement {
+export const IconButton = steady(function IconButton({
+  icon,
+  label,
+  colour,
+  style,
+  ...rest
+}: IconProps): ReactElement {
   return (
     <Touchable {...rest} aria-label={label} style={[styles.icon, style]}>
       <Icon shape={icon} colour={colour} size={24} />

@@ -15,7 +15,14 @@ interface Props extends TouchableProps {
   maxFontSizeMultiplier?: number;
 }
 
-export const Chip = steady(function Chip({ label, icon, selected, maxFontSizeMultiplier, style, ...rest }: Props): ReactElement {
+export const Chip = steady(function Chip({
+  label,
+  icon,
+  selected,
+  maxFontSizeMultiplier,
+  style,
+  ...rest
+}: Props): ReactElement {
   const styles = useStyles();
   const colour = selected ? 'onAccent' : 'text';
   return (

@@ -18,7 +18,14 @@ interface Props {
 }
 
 /** Half the width of a wrapping `Inline`, or all of it if the figure needs that: a picture and word, and their figure. */
-export const FigureCell = steady(function FigureCell({ label, look, figure, colour, onPress, testID }: Props): ReactElement {
+export const FigureCell = steady(function FigureCell({
+  label,
+  look,
+  figure,
+  colour,
+  onPress,
+  testID,
+}: Props): ReactElement {
   const content = (
     <>
       <Inline gap="s">

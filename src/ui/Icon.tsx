@@ -21,7 +21,16 @@ export const Icon = memo(function Icon({ shape, size = 22, colour = 'text', ink 
   const stroke = ink ?? colours[colour];
   return createElement(
     SHAPES.svg,
-    { ...PEN, width: size, height: size, viewBox: '0 0 24 24', stroke, color: stroke, style: WHOLE, 'aria-hidden': true },
+    {
+      ...PEN,
+      width: size,
+      height: size,
+      viewBox: '0 0 24 24',
+      stroke,
+      color: stroke,
+      style: WHOLE,
+      'aria-hidden': true,
+    },
     ...shape.map(([tag, attributes]) => createElement(SHAPES[tag as keyof typeof SHAPES], attributes)),
   );
 });

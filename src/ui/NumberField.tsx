@@ -11,7 +11,14 @@ interface Props extends Bound<number | null>, Labelled, InputProps {
 }
 
 /** Shows under the field how a long or marked number was read, before the user saves it. */
-export const NumberField = steady(function NumberField({ kind, unit, value, onChange, hint, ...rest }: Props): ReactElement {
+export const NumberField = steady(function NumberField({
+  kind,
+  unit,
+  value,
+  onChange,
+  hint,
+  ...rest
+}: Props): ReactElement {
   const { t, money, quantity } = useWords();
   const [text, type, typed] = useNumberText(value, onChange, kind);
   const worthShowing = typed && value !== null && kind !== 'whole' && !/^\d{1,3}$/.test(text);

@@ -17,7 +17,12 @@ interface Props extends Labelled {
 }
 
 /** A field that opens a sheet to choose from. */
-export const PickerField = steady(function PickerField({ text, look, onPress, ...field }: Props): ReactElement {
+export const PickerField = steady(function PickerField({
+  text,
+  look,
+  onPress,
+  ...field
+}: Props): ReactElement {
   const styles = useFieldStyles();
   return (
     <Field {...field}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, View, type TextProps, type TextStyle } from 'react-native';
 import { capped, fitted, fittingBox, font } from './font';
 import { typeScale, useColours, type Colours, type TypeStyle } from './theme';
@@ -15,7 +15,13 @@ interface Props extends TextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({ type = 'body', colour = 'text', align, style, ...rest }: Props): ReactElement {
+export const Text = memo(function Text({
+  type = 'body',
+  colour = 'text',
+  align,
+  style,
+  ...rest
+}: Props): ReactElement {
   const colours = useColours();
   return (
     <NativeText
@@ -29,7 +35,7 @@ export function Text({ type = 'body', colour = 'text', align, style, ...rest }: 
       ]}
     />
   );
-}
+});
 
 interface FittedProps extends Props {
   children: string;

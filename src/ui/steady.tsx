@@ -9,7 +9,9 @@ const HANDLER = /^on[A-Z]/;
  * Draws a part again only when what it shows has changed, so that a key press does not draw a whole form.
  * Its `on…` props may be new functions each time: the latest one is called.
  */
-export function steady<Props extends object>(Part: (props: Props) => ReactNode): (props: Props) => ReactElement {
+export function steady<Props extends object>(
+  Part: (props: Props) => ReactNode,
+): (props: Props) => ReactElement {
   const Kept = memo(Part, isEqual);
   return function Steady(props) {
     const given = props as Handlers;

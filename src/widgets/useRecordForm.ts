@@ -22,8 +22,6 @@ export interface RecordForm<Values extends FieldValues> {
   field<Name extends Path<Values>>(name: Name): Bound<PathValue<Values, Name>>;
   set(values: Partial<Values>): void;
   reset(values: Values): void;
-  /** Shows a refusal beside its field, and says whether that field is in the form. */
-  refuse(problem: Problem): boolean;
   /** Runs the command as one action. If it fails, the form stays filled. */
   save<Result>(command: Command<Result>, options?: ActOptions<Result>): Promise<Done<Result> | null>;
 }
@@ -46,9 +44,14 @@ export function useRecordForm<Values extends FieldValues>(
   function change(name: Path<Values>, value: PathValue<Values, Path<Values>>): void {
     form.setValue(name, value, { shouldDirty: true });
     // Fields depend on one another, so any change may have mended the fault.
+    clearErrors();
+  }
+
+  function clearErrors(): void {
     if (Object.keys(errors).length > 0) form.clearErrors();
   }
 
+  /** Shows a refusal beside its field, and says whether that field is in the form. */
   function refuse(problem: Problem): boolean {
     // A record may hold the form's values inside one of its fields, as `recipe.makes`.
     const field = problem.field ?? '';
@@ -75,10 +78,9 @@ export function useRecordForm<Values extends FieldValues>(
     set: (some) =>
       Object.entries(some).forEach(([name, value]) => change(name as Path<Values>, value as never)),
     reset: (next) => form.reset(next),
-    refuse,
     save: (command, options) =>
       once(() => {
-        form.clearErrors();
+        clearErrors();
         return act(command, { onProblem: refuse, ...options });
       }),
   };

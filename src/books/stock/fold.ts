@@ -1,3 +1,4 @@
+import type { Day } from '../day';
 import type { Thousandths } from '../money';
 import type { Item } from '../records';
 import { ItemMemory } from './memory';
@@ -6,6 +7,14 @@ import type { Step } from './steps';
 import { partOf, Turn } from './turn';
 
 export type FoldedItem = Pick<Item, 'kind' | 'unitCost'>;
+
+/** What was folded before. It need not be all of it: `recall` in the store says what matters. */
+export interface Past {
+  /** In entry order. */
+  movements: readonly Movement[];
+  /** By how much each item's quantity changed on the days after its earliest step. */
+  days: readonly [itemId: string, day: Day, delta: Thousandths][];
+}
 
 export interface Folded {
   movements: Movement[];
@@ -56,14 +65,11 @@ function take(step: Step, turn: Turn, memory: ItemMemory, batchCost: Thousandths
   }
 }
 
-/**
- * Works out the movements of steps that are in entry order. `past` holds earlier movements, in entry order.
- * It need not hold them all: `recall` in the store says which ones matter.
- */
+/** Works out the movements of steps that are in entry order. */
 export function foldStock(
   steps: readonly Step[],
   items: ReadonlyMap<string, FoldedItem>,
-  past: readonly Movement[] = [],
+  past: Past = { movements: [], days: [] },
 ): Folded {
   const memories = new Map<string, ItemMemory>();
   const batchCosts = new Map<number, Thousandths>();
@@ -77,7 +83,8 @@ export function foldStock(
       batchCosts.set(movement.seq, (batchCosts.get(movement.seq) ?? 0) - movement.valueDelta);
   }
 
-  past.forEach(remember);
+  past.movements.forEach(remember);
+  for (const [itemId, day, delta] of past.days) memories.get(itemId)?.changeOn(day, delta);
   for (const step of steps) {
     const item = items.get(step.itemId);
     const memory = memories.get(step.itemId);
@@ -86,6 +93,7 @@ export function foldStock(
     take(step, turn, memory, batchCosts.get(step.seq) ?? 0);
     for (const movement of turn.finish()) {
       remember(movement);
+      memory.changeOn(movement.date, movement.delta);
       folded.movements.push(movement);
     }
     if (turn.inDoubt) folded.doubts.push(step);

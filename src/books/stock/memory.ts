@@ -1,5 +1,5 @@
-import type { Day } from '../day';
-import type { Thousandths } from '../money';
+import { compareDays, type Day } from '../day';
+import { sum, type Thousandths } from '../money';
 import type { Effect, Movement, Shelf } from './movement';
 
 export interface Goods {
@@ -17,8 +17,11 @@ export interface OpenShortfall extends Goods {
 export class ItemMemory {
   /** False until the item's first movement. */
   moved = false;
-  /** Shortfalls since the last count that nothing has covered, by the record that ran short. */
-  readonly shortfalls = new Map<number, OpenShortfall>();
+  /** Shortfalls since the last count that nothing has covered, by their day and the record that ran short. */
+  private readonly shortfalls = new Map<string, OpenShortfall>();
+  /** By how much the quantity changed on each day. */
+  private readonly days = new Map<Day, Thousandths>();
+  private lastDay: Day = '';
   /** What can still come back from each sale, and at what cost. */
   readonly sales = new Map<number, Goods>();
   private readonly counts: Movement[] = [];
@@ -35,14 +38,46 @@ export class ItemMemory {
       this.counts.push(movement);
       if (date > this.lastCounted) this.lastCounted = date;
     } else if (kind === 'shortfall' && leftAs) {
-      this.shortfalls.set(seq, { seq, date, leftAs, quantity: delta, value: valueDelta });
+      this.shortfalls.set(date + seq, { seq, date, leftAs, quantity: delta, value: valueDelta });
     } else if (kind === 'sale') {
       this.sales.set(seq, { quantity: -delta, value: -valueDelta });
     } else if (about !== null && kind === 'cover') {
-      if (add(this.shortfalls.get(about), delta, valueDelta) === 0) this.shortfalls.delete(about);
+      if (add(this.shortfalls.get(date + about), delta, valueDelta) === 0)
+        this.shortfalls.delete(date + about);
     } else if (about !== null && (kind === 'return' || kind === 'realCost')) {
       add(this.sales.get(about), -delta, -valueDelta);
     }
+  }
+
+  changeOn(day: Day, delta: Thousandths): void {
+    this.days.set(day, (this.days.get(day) ?? 0) + delta);
+    if (day > this.lastDay) this.lastDay = day;
+  }
+
+  /** The shortfalls of this day and later, the earliest first: fewer purchases can have come before those. */
+  shortfallsFrom(day: Day): OpenShortfall[] {
+    return [...this.shortfalls.values()]
+      .filter(({ date }) => date >= day)
+      .sort((a, b) => compareDays(a.date, b.date) || a.seq - b.seq);
+  }
+
+  /**
+   * How much is missing on which day, if more leaves on this day than there is now. Goods that were still there
+   * then, and that a later day's record has taken, are missing on that later day.
+   */
+  runsOut(day: Day, leaving: Thousandths): [Day, Thousandths][] {
+    let missing = leaving - this.shelf.quantity;
+    if (missing <= 0) return [];
+    const later = day < this.lastDay ? [...this.days].filter(([date]) => date > day) : [];
+    let level = -missing - sum(later.map(([, delta]) => delta));
+    const parts: [Day, Thousandths][] = [];
+    for (const [date, delta] of [[day, 0] as const, ...later.sort(([a], [b]) => compareDays(a, b))]) {
+      const part = Math.min(missing, Math.max(0, -(level + delta)));
+      if (part > 0) parts.push([date, part]);
+      level += delta + part;
+      missing -= part;
+    }
+    return parts;
   }
 
   /** The count that already held whatever happened on this day. */

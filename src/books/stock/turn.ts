@@ -38,10 +38,15 @@ export class Turn {
     const { kind, date, seq } = this.step;
     const about = kind === 'use' ? seq : null;
     const count = this.memory.countAfter(date);
-    const missing = count ? 0 : Math.max(0, quantity - this.shelf.quantity);
-    const unknownCost = kind === 'sale' && this.shelf.costValue === 0 ? quantity - missing : 0;
-    if (missing > 0)
-      this.move('shortfall', 'shortfall', missing, this.atUnitCost(missing), { about: seq, leftAs: effect });
+    const missing = count ? [] : this.memory.runsOut(date, quantity);
+    const wasThere = count ? quantity : Math.min(quantity, this.shelf.quantity);
+    const unknownCost = kind === 'sale' && this.shelf.costValue === 0 ? wasThere : 0;
+    for (const [day, part] of missing)
+      this.move('shortfall', 'shortfall', part, this.atUnitCost(part), {
+        date: day,
+        about: seq,
+        leftAs: effect,
+      });
     const value = count ? this.atCountCost(count, quantity) : this.costOfLeaving(quantity);
     if (count) this.move('alreadyCounted', count.effect, quantity, value, { date: count.date });
     this.move(kind, effect, -quantity, opposite(value), { about, unknownCost });
@@ -82,10 +87,10 @@ export class Turn {
     const { date: arrival, coversSameDay, digits } = this.step;
     let left = arrived;
     this.noteUnitCost();
-    for (const { seq: about, date, leftAs, quantity: open, value } of this.memory.shortfalls.values()) {
+    for (const { seq: about, date, leftAs, quantity: open, value } of this.memory.shortfallsFrom(arrival)) {
       if (left === 0) return;
       if (date === arrival && coversSameDay === null) this.inDoubt = true;
-      if (date < arrival || (date === arrival && !coversSameDay)) continue;
+      if (date === arrival && !coversSameDay) continue;
       const quantity = Math.min(left, open);
       const estimate = partOf(value, quantity, open, digits);
       const correction = estimate - this.costOfLeaving(quantity);

@@ -1,4 +1,13 @@
-import { addDays, addMonths, daysBetween, monthOf, monthRange, type Month } from '@/books/day';
+import {
+  addDays,
+  addMonths,
+  daysBetween,
+  monthOf,
+  monthRange,
+  type Day,
+  type DayRange,
+  type Month,
+} from '@/books/day';
 import { equipmentEvents, valueOn } from '@/books/equipment';
 import { isIncome, isOutflow, TRANSACTION_TYPES } from '@/books/kinds';
 import { share, sum, type Thousandths } from '@/books/money';
@@ -9,7 +18,7 @@ import type { Db } from '@/store/book';
 import { stockByItem, stockOn } from '@/store/earnings';
 import { equipmentHistories } from '@/store/inventory';
 import { getItems, listCategories } from '@/store/lookups';
-import { monthlyResults, totalsBy, totalsOver } from '@/store/totals';
+import { monthlyResults, resultOver, totalsBy, totalsOver } from '@/store/totals';
 import { lookOf } from '@/ui/looks';
 import { nonZero, type Asked, type Builder, type Line } from './report';
 
@@ -49,9 +58,19 @@ export function monthsUpTo(last: Month, count: number): Month[] {
   return Array.from({ length: count }, (_, place) => addMonths(last, place + 1 - count));
 }
 
+/** The days of a month, up to the last day of a report. */
+export function monthWithin(month: Month, last: Day): DayRange {
+  return month === monthOf(last) ? { from: `${month}-01`, to: last } : monthRange(month);
+}
+
 export const trend: Builder = async (db, { words, range }) => {
   const months = monthsUpTo(monthOf(range.to), 12);
-  const results = await monthlyResults(db, months);
+  const rangeOf = (month: Month): DayRange => monthWithin(month, range.to);
+  const last = monthOf(range.to);
+  const results = [
+    ...(await monthlyResults(db, months.slice(0, -1))),
+    { month: last, ...(await resultOver(db, rangeOf(last))) },
+  ];
   const first = Math.max(
     0,
     results.findIndex(({ income, outflow }) => income + outflow > 0),
@@ -65,7 +84,7 @@ export const trend: Builder = async (db, { words, range }) => {
       label: capitalised(words.month(result.month, 'shortMonth')),
       amount: result[figure],
       tone: result[figure] < 0 ? 'out' : tone,
-      link: { entries: { range: monthRange(result.month), types: TRANSACTION_TYPES.filter(wanted) } },
+      link: { entries: { range: rangeOf(result.month), types: TRANSACTION_TYPES.filter(wanted) } },
     }));
   return {
     period: words.days({ from: `${months[0]}-01`, to: range.to }),
@@ -198,10 +217,11 @@ export const shelf: Builder = async (db, asked) => {
 };
 
 export const stock: Builder = async (db, asked) => {
-  const lines = (await stockOn(db, asked.range.to)).map((item) => ({
+  const then = new Map((await stockOn(db, asked.range.to)).map((goods) => [goods.id, goods]));
+  const lines = (await getItems(db, then.keys())).map((item) => ({
     label: item.name,
-    detail: asked.words.quantity(item.quantity, item.unit),
-    amount: item.value,
+    detail: asked.words.quantity(then.get(item.id)?.quantity ?? 0, item.unit),
+    amount: then.get(item.id)?.value ?? 0,
     look: lookOf(item),
     link: { itemId: item.id },
   }));

@@ -1,6 +1,6 @@
+import { latestEntryDay } from '@/books/day';
 import type { Db } from '@/store/book';
 import { resultOver } from '@/store/totals';
-import { addDays } from '@/books/day';
 import { behindStock, categories, equipment, items, shelf, stock, trend, weekdays } from './breakdowns';
 import { profitAndLoss, story } from './earned';
 import { soFar, type Asked, type Report } from './report';
@@ -20,7 +20,7 @@ const BUILDERS = {
 export type ReportName = keyof typeof BUILDERS;
 
 export async function buildReport(db: Db, name: ReportName, asked: Asked): Promise<Report> {
-  const tomorrow = addDays(asked.today, 1);
+  const tomorrow = latestEntryDay(asked.today);
   const { income, outflow } = await resultOver(db, { from: tomorrow, to: tomorrow });
   return BUILDERS[name](db, { ...asked, range: soFar(asked, income + outflow > 0) });
 }

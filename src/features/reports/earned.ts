@@ -1,23 +1,23 @@
 import Hourglass from '@icons/hourglass';
-import { riseOf, type Earnings } from '@/books/earnings';
+import { riseOf } from '@/books/earnings';
 import { BUILT_IN, isIncome, isOutflow, TRANSACTION_TYPES, type AccountKind } from '@/books/kinds';
 import { sum } from '@/books/money';
 import { flowEnds } from '@/books/totals';
 import type { Db } from '@/store/book';
-import { earningsOver, stockOn, unnamedSales } from '@/store/earnings';
+import { guardedEarnings, stockOn, type GuardedEarnings } from '@/store/earnings';
 import { totalsOver } from '@/store/totals';
 import { lookOf } from '@/ui/looks';
 import { PICTURES } from '@/ui/pictures';
 import { categoryLines } from './breakdowns';
-import { nonZero, type Asked, type Builder, type Line, type Report } from './report';
+import { nonZero, type Asked, type Builder, type Line, type Link, type Report } from './report';
 
 /** Earned, with all that has to be said beside it. */
 export async function honestEarnings(
   db: Db,
   { words: { t }, range }: Asked,
-): Promise<Earnings & Pick<Report, 'notes' | 'needsCount' | 'headline'>> {
-  const earnings = await earningsOver(db, range);
-  const unnamed = await unnamedSales(db, range, earnings);
+): Promise<GuardedEarnings & Pick<Report, 'notes' | 'needsCount' | 'headline'>> {
+  const earnings = await guardedEarnings(db, range);
+  const { unnamed } = earnings;
   if (unnamed === 'count') return { ...earnings, needsCount: true, notes: [t('reports.notes.count')] };
   const belowZero = (await stockOn(db, range.to)).some(({ quantity }) => quantity < 0);
   const notes = [
@@ -153,6 +153,10 @@ export const story: Builder = async (db, asked) => {
   };
 };
 
+const entriesOf = (wanted: (type: string) => boolean): Link => ({
+  entries: { types: TRANSACTION_TYPES.filter(wanted) },
+});
+
 export const profitAndLoss: Builder = async (db, asked) => {
   const { t } = asked.words;
   const all = await honestEarnings(db, asked);
@@ -171,18 +175,18 @@ export const profitAndLoss: Builder = async (db, asked) => {
       link: { entries: { accountId: BUILT_IN.writtenOff } },
     },
   ];
-  const total = (label: string, lines: Line[]): Line[] => [
+  const total = (lines: Line[], link: Link): Line[] => [
     ...nonZero(lines).map((line) => ({ ...line, look: undefined })),
-    { label, amount: sum(lines.map(({ amount }) => amount)), strong: true },
+    { label: t('common.total'), amount: sum(lines.map(({ amount }) => amount)), strong: true, link },
   ];
   return {
     ...all,
     sections: [
       {
         title: t('common.income'),
-        lines: total(t('common.total'), await categoryLines(db, asked, isIncome)),
+        lines: total(await categoryLines(db, asked, isIncome), entriesOf(isIncome)),
       },
-      { title: t('reports.costs'), lines: total(t('common.total'), all.needsCount ? paid : costs) },
+      { title: t('reports.costs'), lines: total(all.needsCount ? paid : costs, entriesOf(isOutflow)) },
     ],
   };
 };

@@ -1,4 +1,4 @@
-import { addDays, monthOf, monthRange } from '@/books/day';
+import { addDays, monthOf } from '@/books/day';
 import { riseOf } from '@/books/earnings';
 import { isIncome, isOutflow, type AccountKind, type TransactionType } from '@/books/kinds';
 import { sum } from '@/books/money';
@@ -6,23 +6,46 @@ import { flowEnds } from '@/books/totals';
 import { moveTitle } from '@/i18n/describeEntry';
 import { capitalised } from '@/i18n/words';
 import type { Db } from '@/store/book';
-import { accountsOn, worthOn, type Worth } from '@/store/earnings';
-import { getProfile } from '@/store/lookups';
+import {
+  accountsOn,
+  guardedEarnings,
+  worthOn,
+  type Balance,
+  type GuardedEarnings,
+  type Worth,
+} from '@/store/earnings';
+import { equipmentHistories } from '@/store/inventory';
+import { getAccounts, getProfile, type AccountWithBalance } from '@/store/lookups';
 import { totalsOver } from '@/store/totals';
 import { lookOf } from '@/ui/looks';
-import { monthsUpTo } from './breakdowns';
+import { monthsUpTo, monthWithin } from './breakdowns';
 import { honestEarnings } from './earned';
 import { nonZero, type Asked, type Builder, type Line } from './report';
 
+const isPerson = ({ kind }: Balance): boolean => kind === 'customer' || kind === 'supplier';
+
+/** These accounts by name, each with the balance that it is given. */
+async function named(db: Db, balances: readonly Balance[]): Promise<AccountWithBalance[]> {
+  const byId = new Map(balances.filter(({ balance }) => balance !== 0).map((each) => [each.id, each]));
+  return (await getAccounts(db, byId.keys())).map((account) => ({ ...account, ...byId.get(account.id) }));
+}
+
 /** What the business has and what it owes. People are one line, which opens their list. */
-function hasAndOwes(
-  { words: { t, nameOf } }: Asked,
+async function hasAndOwes(
+  db: Db,
+  { words: { t, nameOf }, range }: Asked,
   { accounts, stock, equipment }: Worth,
-): { has: Line[]; owes: Line[] } {
-  const isPerson = ({ kind }: { kind: AccountKind }): boolean => kind === 'customer' || kind === 'supplier';
+  arrange = (own: AccountWithBalance[]): AccountWithBalance[] => own,
+): Promise<{ has: Line[]; owes: Line[] }> {
+  const own = arrange(
+    await named(
+      db,
+      accounts.filter((each) => !isPerson(each)),
+    ),
+  );
   const side = (sign: number, label: string): Line[] => [
-    ...accounts
-      .filter((each) => !isPerson(each) && sign * each.balance > 0)
+    ...own
+      .filter((each) => sign * each.balance > 0)
       .map((each) => ({
         label: nameOf(each),
         amount: sign * each.balance,
@@ -50,13 +73,21 @@ function hasAndOwes(
       link: { report: 'equipment' },
     },
   ];
-  const total = (lines: Line[]): Line[] => [
+  const total = (lines: Line[], flows?: string[]): Line[] => [
     ...nonZero(lines),
-    { label: t('common.total'), amount: sum(lines.map(({ amount }) => amount)), strong: true },
+    {
+      label: t('common.total'),
+      amount: sum(lines.map(({ amount }) => amount)),
+      strong: true,
+      link: { entries: { range, flows } },
+    },
   ];
+  const borrowing = (await totalsOver(db, 'flow', range))
+    .map(({ key }) => key)
+    .filter((key) => flowEnds(key).some((end) => end === 'supplier' || end === 'loan'));
   return {
     has: total([...side(1, t('common.owedToMe')), ...things]),
-    owes: total(side(-1, t('common.iOwe'))),
+    owes: total(side(-1, t('common.iOwe')), borrowing),
   };
 }
 
@@ -70,8 +101,8 @@ async function sinceStart(db: Db, asked: Asked): Promise<Asked> {
 export const worth: Builder = async (db, asked) => {
   const { t, day } = asked.words;
   const figures = await worthOn(db, asked.range.to);
-  const { has, owes } = hasAndOwes(asked, figures);
   const whole = await sinceStart(db, asked);
+  const { has, owes } = await hasAndOwes(db, whole, figures);
   const { notes, needsCount } = await honestEarnings(db, whole);
   const link = { report: 'story', range: whole.range } as const;
   return {
@@ -101,6 +132,7 @@ export const worth: Builder = async (db, asked) => {
             label: t('common.total'),
             amount: figures.broughtIn + figures.earned - figures.takenByOwner,
             strong: true,
+            link: { entries: { range: whole.range } },
           },
         ],
       },
@@ -109,9 +141,7 @@ export const worth: Builder = async (db, asked) => {
 };
 
 export const people: Builder = async (db, { words, range }) => {
-  const all = (await accountsOn(db, range.to)).filter(
-    ({ kind }) => kind === 'customer' || kind === 'supplier',
-  );
+  const all = await named(db, (await accountsOn(db, range.to)).filter(isPerson));
   const side = (sign: number): Line[] =>
     all
       .filter(({ balance }) => sign * balance > 0)
@@ -175,16 +205,14 @@ export const cashFlow: Builder = async (db, { words, range }) => {
 };
 
 /** Several wallets, loans or savings groups become one line each, so that the summary keeps to its page. */
-function byKind({ words: { t } }: Asked, figures: Worth): Worth {
+function byKind({ words: { t } }: Asked, own: AccountWithBalance[]): AccountWithBalance[] {
   const names = {
     wallet: t('common.cashBalance'),
     loan: t('money.kind.loan'),
     savings: t('money.kind.savings'),
   };
-  const merged = Object.entries(names).flatMap(([kind, name]) => {
-    const [first, ...others] = figures.accounts.filter(
-      (account) => account.kind === kind && account.balance !== 0,
-    );
+  return Object.entries(names).flatMap(([kind, name]) => {
+    const [first, ...others] = own.filter((account) => account.kind === kind);
     return !first || others.length === 0
       ? (first ?? [])
       : {
@@ -195,34 +223,31 @@ function byKind({ words: { t } }: Asked, figures: Worth): Worth {
           balance: first.balance + sum(others.map(({ balance }) => balance)),
         };
   });
-  return { ...figures, accounts: [...merged, ...figures.accounts.filter(({ kind }) => !(kind in names))] };
 }
 
 /** One page for a lender or facilitator. */
 export const summary: Builder = async (db, asked) => {
   const { words, range } = asked;
   const { t, money, amount } = words;
-  const { range: ever } = await sinceStart(db, asked);
-  const months = monthsUpTo(monthOf(range.to), 6).filter((month) => month >= monthOf(ever.from));
-  const rangeOf = (month: string): Asked['range'] => ({
-    from: `${month}-01`,
-    to: month === monthOf(range.to) ? range.to : monthRange(month).to,
-  });
+  const whole = await sinceStart(db, asked);
+  const months = monthsUpTo(monthOf(range.to), 6).filter((month) => month >= monthOf(whole.range.from));
+  const rangeOf = (month: string): Asked['range'] => monthWithin(month, range.to);
   const six = { from: `${months[0] ?? monthOf(range.to)}-01`, to: range.to };
   const total = await honestEarnings(db, { ...asked, range: six });
+  const assets = await equipmentHistories(db);
   const monthly = await Promise.all(
     months.map(async (month) => ({
-      ...(await honestEarnings(db, { ...asked, range: rangeOf(month) })),
+      ...(await guardedEarnings(db, rangeOf(month), assets)),
       month,
       label: capitalised(words.month(month, 'shortMonth')),
     })),
   );
   const standing = await worthOn(db, range.to);
-  const { has, owes } = hasAndOwes(asked, byKind(asked, standing));
-  const cells = (label: string, each: typeof total): string[] => [
+  const { has, owes } = await hasAndOwes(db, whole, standing, (own) => byKind(asked, own));
+  const cells = (label: string, each: GuardedEarnings): string[] => [
     label,
     ...[each.income, each.outflow, each.profit].map(amount),
-    each.needsCount ? '–' : amount(each.earned),
+    each.unnamed === 'count' ? '–' : amount(each.earned),
     amount(each.takenByOwner),
   ];
   const rows = (lines: Line[]): { cells: string[]; strong?: boolean }[] =>

@@ -13,7 +13,7 @@ import { Figure, Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import type { RecordForm } from '@/widgets/useRecordForm';
-import { changeLine, isNumber, stepLine, type Draft, type DraftLine } from './draft';
+import { changeLine, isNumber, withoutOne, type Draft, type DraftLine } from './draft';
 
 export function Basket({ form }: { form: RecordForm<Draft> }): ReactElement {
   const { t, money, quantity, digits } = useWords();
@@ -21,10 +21,8 @@ export function Basket({ form }: { form: RecordForm<Draft> }): ReactElement {
   const [editedId, setEditedId] = useState<string>();
   const edited = lines.find(({ id }) => id === editedId);
   const nameOf = (line: DraftLine): string => line.item?.name ?? t(`types.${type}`);
-  const replace = (id: string, next: DraftLine[]): void =>
-    form.set({ lines: lines.flatMap((line) => (line.id === id ? next : line)) });
   const change = (line: DraftLine, fields: Partial<DraftLine>): void =>
-    replace(line.id, [changeLine(line, fields, digits)]);
+    form.set({ lines: lines.map((each) => (each.id === line.id ? changeLine(line, fields, digits) : each)) });
   const close = (): void => setEditedId(undefined);
 
   return (
@@ -55,7 +53,7 @@ export function Basket({ form }: { form: RecordForm<Draft> }): ReactElement {
               icon={several ? Minus : Trash}
               colour="muted"
               label={t('form.oneFewer', { item: nameOf(line) })}
-              onPress={() => replace(line.id, several ? [stepLine(line, -1, digits)] : [])}
+              onPress={() => form.set(withoutOne(form.values, line, digits))}
               testID={`fewer-${line.item?.id}`}
             />
           </Inline>

@@ -63,8 +63,11 @@ export function PackChoice({ form }: { form: RecordForm<Draft> }): ReactElement 
 }
 
 /** What most entries leave as it is. Each change of `calls` scrolls it into view. */
-export function Details({ calls, ...props }: CategoryProps & { calls: number }): ReactElement {
-  const { form } = props;
+export function Details({
+  calls,
+  form,
+  ...props
+}: CategoryProps & { calls: number; form: RecordForm<Draft> }): ReactElement {
   const { t } = useWords();
   const draft = form.values;
   const startsFromItems = useStartsFromItems(draft);

@@ -1,27 +1,48 @@
 import ChevronDown from '@icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { BUILT_IN, creditKind } from '@/books/kinds';
+import type { Account } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
+import type { Db } from '@/store/book';
 import { getAccount, listAccounts } from '@/store/lookups';
 import { Chip, Strip } from '@/ui/Chip';
 import { Inline, Stack } from '@/ui/Layout';
 import { lookOf } from '@/ui/looks';
+import { steady } from '@/ui/steady';
 import { AccountSheet } from '@/widgets/AccountPicker';
 import { useLive } from '@/widgets/book';
-import type { RecordForm } from '@/widgets/useRecordForm';
 import type { Draft } from './draft';
 
+async function payers(
+  db: Db,
+  personId: string | null,
+): Promise<{ wallets: Account[]; person?: Account | null }> {
+  return {
+    wallets: await listAccounts(db, ['wallet']),
+    person: personId === null ? null : await getAccount(db, personId),
+  };
+}
+
+interface Props extends Pick<Draft, 'type' | 'walletId' | 'personId'> {
+  onChange: (change: Partial<Draft>) => void;
+  onMore: () => void;
+}
+
 /** A wallet, or credit. Naming the person is optional: closing the list leaves the debt unnamed. */
-export function Payment({ form, onMore }: { form: RecordForm<Draft>; onMore: () => void }): ReactElement {
+export const Payment = steady(function Payment({
+  type,
+  walletId,
+  personId,
+  onChange,
+  onMore,
+}: Props): ReactElement {
   const { t, nameOf } = useWords();
-  const { type, walletId, personId } = form.values;
   const kind = creditKind(type);
-  const wallets = useLive(listAccounts, ['wallet']) ?? [];
-  const person = useLive(getAccount, personId ?? '');
+  const { wallets = [], person } = useLive(payers, personId) ?? {};
   const [naming, setNaming] = useState(false);
 
   function onCredit(): void {
-    form.set({ personId: personId ?? BUILT_IN[kind] });
+    onChange({ personId: personId ?? BUILT_IN[kind] });
     setNaming(true);
   }
   const credit = (
@@ -44,7 +65,7 @@ export function Payment({ form, onMore }: { form: RecordForm<Draft>; onMore: () 
       icon={lookOf(wallet).shape}
       label={nameOf(wallet)}
       selected={personId === null && wallet.id === walletId}
-      onPress={() => form.set({ walletId: wallet.id, personId: null })}
+      onPress={() => onChange({ walletId: wallet.id, personId: null })}
       testID={`pay-${wallet.id}`}
     />
   ));
@@ -68,10 +89,10 @@ export function Payment({ form, onMore }: { form: RecordForm<Draft>; onMore: () 
           kinds={[kind]}
           adds={kind}
           chosen={personId}
-          onPick={(id) => form.set({ personId: id })}
+          onPick={(id) => onChange({ personId: id })}
           onClose={() => setNaming(false)}
         />
       )}
     </>
   );
-}
+});

@@ -1,31 +1,36 @@
 import Search from '@icons/search';
 import { useState, type ReactElement } from 'react';
+import type { Thousandths } from '@/books/money';
 import type { Category } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
 import { favouriteItems } from '@/store/favourites';
 import type { ItemOnShelf } from '@/store/lookups';
 import { Chip, Strip } from '@/ui/Chip';
 import { lookOf } from '@/ui/looks';
+import { steady } from '@/ui/steady';
 import { useLive, useProfile } from '@/widgets/book';
 import { ItemSheet } from '@/widgets/ItemPicker';
 import { ItemTile } from '@/widgets/ItemTile';
 import { useToday } from '@/widgets/today';
-import type { RecordForm } from '@/widgets/useRecordForm';
-import { addItem, type Draft } from './draft';
+import type { Draft } from './draft';
 import { linkableKinds } from './LinkedItem';
 
 export interface CategoryProps {
-  form: RecordForm<Draft>;
   categories: readonly Category[];
   category: Category | undefined;
+  onCategory: (categoryId: string) => void;
 }
 
 /** A sale or a purchase starts from its items, and any other type from its category. */
-export function useStartsFromItems({ type, dayTotal }: Draft): boolean {
+export function useStartsFromItems({ type, dayTotal }: Pick<Draft, 'type' | 'dayTotal'>): boolean {
   return useProfile().modules.inventory && !dayTotal && (type === 'sale' || type === 'purchase');
 }
 
-export function CategoryChips({ form, categories, category }: CategoryProps): ReactElement[] {
+export const CategoryChips = steady(function CategoryChips({
+  categories,
+  category,
+  onCategory,
+}: CategoryProps): ReactElement[] {
   const { nameOf } = useWords();
   return categories.map((each) => (
     <Chip
@@ -33,22 +38,31 @@ export function CategoryChips({ form, categories, category }: CategoryProps): Re
       icon={lookOf(each).shape}
       label={nameOf(each)}
       selected={each === category}
-      onPress={() => form.set({ categoryId: each.id })}
+      onPress={() => onCategory(each.id)}
       testID={`category-${each.preset ?? each.id}`}
     />
   ));
+});
+
+interface Props extends CategoryProps, Pick<Draft, 'type' | 'dayTotal'> {
+  /** How many of each item are in the form. */
+  taken: Record<string, Thousandths | null>;
+  onItem: (item: ItemOnShelf) => void;
 }
 
-export function Tiles(props: CategoryProps): ReactElement | null {
-  const { form } = props;
-  const { t, digits } = useWords();
-  const { type, lines, dayTotal } = form.values;
+export const Tiles = steady(function Tiles({
+  type,
+  dayTotal,
+  taken,
+  onItem,
+  ...choice
+}: Props): ReactElement | null {
+  const { t } = useWords();
   const favourites = useLive(favouriteItems, useToday()) ?? [];
   const [searching, setSearching] = useState(false);
-  const add = (item: ItemOnShelf): void => form.set({ lines: addItem(lines, item, type, digits) });
 
-  if (!useStartsFromItems(form.values))
-    return dayTotal ? null : <Strip>{<CategoryChips {...props} />}</Strip>;
+  if (!useStartsFromItems({ type, dayTotal }))
+    return dayTotal ? null : <Strip>{<CategoryChips {...choice} />}</Strip>;
   const tiles = type === 'sale' ? favourites : [];
   return (
     <>
@@ -63,8 +77,8 @@ export function Tiles(props: CategoryProps): ReactElement | null {
           <ItemTile
             key={item.id}
             item={item}
-            taken={lines.find((line) => line.item?.id === item.id)?.quantity ?? 0}
-            onPress={() => add(item)}
+            taken={taken[item.id] ?? 0}
+            onPress={() => onItem(item)}
             testID={`tile-${item.id}`}
           />
         ))}
@@ -73,10 +87,10 @@ export function Tiles(props: CategoryProps): ReactElement | null {
         <ItemSheet
           title={t('form.addItem')}
           kinds={linkableKinds(type)}
-          onPick={add}
+          onPick={onItem}
           onClose={() => setSearching(false)}
         />
       )}
     </>
   );
-}
+});

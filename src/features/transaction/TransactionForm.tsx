@@ -1,6 +1,6 @@
 import CalendarDays from '@icons/calendar-days';
 import { useState, type ReactElement } from 'react';
-import { TRANSACTION_TYPES } from '@/books/kinds';
+import { TRANSACTION_TYPES, type TransactionType } from '@/books/kinds';
 import type { Category } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
 import { Button } from '@/ui/Button';
@@ -9,6 +9,7 @@ import { FieldError } from '@/ui/Field';
 import { Inline, Stack } from '@/ui/Layout';
 import { directionOf } from '@/ui/looks';
 import { Screen } from '@/ui/Screen';
+import { steady } from '@/ui/steady';
 import { space } from '@/ui/theme';
 import { DateSheet } from '@/widgets/DateField';
 import { useToday } from '@/widgets/today';
@@ -16,7 +17,7 @@ import { useLeave } from '@/widgets/useLeave';
 import { useRecordForm } from '@/widgets/useRecordForm';
 import { Amounts } from './Amounts';
 import { Details, PackChoice } from './Details';
-import { changeType, newDraft, type Draft } from './draft';
+import { addItem, changeType, newDraft, type Draft } from './draft';
 import { BelowCost, DayTotalHint } from './Hints';
 import { Payment } from './Payment';
 import { SavedActions } from './SavedActions';
@@ -36,6 +37,30 @@ const FIELD_FOR = {
   unitPrice: 'lines.0.unitPrice',
 } as const;
 
+const TypeChips = steady(function TypeChips({
+  chosen,
+  onPick,
+}: {
+  chosen: TransactionType;
+  onPick: (type: TransactionType) => void;
+}): ReactElement {
+  const { t } = useWords();
+  return (
+    <Strip>
+      {TRANSACTION_TYPES.map((type) => (
+        <Chip
+          key={type}
+          icon={directionOf(type).shape}
+          label={t(`types.${type}`)}
+          selected={type === chosen}
+          onPress={() => onPick(type)}
+          testID={`type-${type}`}
+        />
+      ))}
+    </Strip>
+  );
+});
+
 export function TransactionForm({ initial, categories: all, saved }: Props): ReactElement {
   const { t, digits, nearDay } = useWords();
   const today = useToday();
@@ -50,6 +75,7 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
     ({ id, type, archived }) => type === draft.type && (!archived || (saved && id === initial.categoryId)),
   );
   const category = categories.find(({ id }) => id === draft.categoryId) ?? categories[0];
+  const choice = { categories, category, onCategory: (categoryId: string) => form.set({ categoryId }) };
 
   const record = useSave(form, initial, saved, category);
 
@@ -94,27 +120,28 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
         <FieldError {...date} />
         {saved && <SavedActions draft={initial} leave={leave} />}
         {!draft.dayTotal && (
-          <Strip>
-            {TRANSACTION_TYPES.map((type) => (
-              <Chip
-                key={type}
-                icon={directionOf(type).shape}
-                label={t(`types.${type}`)}
-                selected={type === draft.type}
-                onPress={() => form.set(changeType(draft, type, digits))}
-                testID={`type-${type}`}
-              />
-            ))}
-          </Strip>
+          <TypeChips chosen={draft.type} onPick={(type) => form.set(changeType(draft, type, digits))} />
         )}
-        <Tiles form={form} categories={categories} category={category} />
+        <Tiles
+          {...choice}
+          type={draft.type}
+          dayTotal={draft.dayTotal}
+          taken={Object.fromEntries(draft.lines.map(({ item, quantity }) => [item?.id ?? '', quantity]))}
+          onItem={(item) => form.set({ lines: addItem(draft.lines, item, draft.type, digits) })}
+        />
         {draft.dayTotal && !saved && <DayTotalHint draft={draft} />}
         <PackChoice form={form} />
         <Amounts key={draft.id} form={form} onSubmit={() => save(false)} />
-        <Payment form={form} onMore={() => setDetailCalls(detailCalls + 1)} />
+        <Payment
+          type={draft.type}
+          walletId={draft.walletId}
+          personId={draft.personId}
+          onChange={form.set}
+          onMore={() => setDetailCalls(detailCalls + 1)}
+        />
         <BelowCost draft={draft} />
       </Stack>
-      <Details calls={detailCalls} form={form} categories={categories} category={category} />
+      <Details calls={detailCalls} form={form} {...choice} />
 
       {pickingDate && (
         <DateSheet

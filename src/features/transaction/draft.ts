@@ -84,6 +84,10 @@ function usualPrice(item: ItemOnShelf, type: TransactionType, inPacks: boolean):
     : share(item.costValue, item.pack.size, item.costQuantity, 2);
 }
 
+function hasItemsPrice({ item, unitPrice, inPacks }: DraftLine, type: TransactionType): boolean {
+  return item !== null && unitPrice !== null && unitPrice === usualPrice(item, type, inPacks);
+}
+
 /** Links a line to an item. What the user has typed stays; the item fills in the rest. */
 export function withItem(
   line: DraftLine,
@@ -91,13 +95,14 @@ export function withItem(
   type: TransactionType,
   digits: number,
 ): DraftLine {
+  if (line.item?.id === item.id) return line;
   const counts = type === 'sale' || type === 'purchase';
   const quantity = line.quantity ?? (counts ? (item.kind === 'asset' ? item.quantity || ONE : ONE) : null);
-  const inPacks = line.quantity === null && type === 'purchase' && item.pack !== null;
+  const inPacks = item.pack !== null && (line.inPacks || (line.quantity === null && type === 'purchase'));
   const linked = { ...line, item, quantity, inPacks };
-  return line.amount !== null
-    ? linked
-    : changeLine(linked, { unitPrice: usualPrice(item, type, inPacks) }, digits);
+  const filledIn = hasItemsPrice(line, type) && line.amount === changeLine(line, {}, digits).amount;
+  if (line.amount !== null && !filledIn) return linked;
+  return changeLine({ ...linked, amount: null }, { unitPrice: usualPrice(item, type, inPacks) }, digits);
 }
 
 export function inPacksOrNot(
@@ -132,6 +137,12 @@ export function addItem(
   return [...lines, withItem(emptyLine(), item, type, digits)];
 }
 
+/** A price that was haggled for a basket does not hold for a smaller one. */
+export function withoutOne({ lines }: Draft, line: DraftLine, digits: number): Partial<Draft> {
+  const left = isNumber(line.quantity) && line.quantity > ONE ? [stepLine(line, -1, digits)] : [];
+  return { lines: lines.flatMap((each) => (each.id === line.id ? left : each)), discount: null };
+}
+
 export function subtotalOf({ lines }: Draft): Thousandths {
   return sum(lines.map(({ amount }) => (isNumber(amount) ? amount : 0)));
 }
@@ -158,11 +169,8 @@ export function changeType(draft: Draft, type: TransactionType, digits: number):
   const personId = draft.personId === null || sameSide ? draft.personId : BUILT_IN[creditKind(type)];
   // An item's selling price is not its buying price, so a price that the item filled in follows the type.
   const lines = draft.lines.map((line) => {
-    const filledIn =
-      line.item &&
-      line.unitPrice !== null &&
-      line.unitPrice === usualPrice(line.item, draft.type, line.inPacks);
-    const unitPrice = filledIn && line.item ? usualPrice(line.item, type, line.inPacks) : null;
+    const unitPrice =
+      line.item && hasItemsPrice(line, draft.type) ? usualPrice(line.item, type, line.inPacks) : null;
     return unitPrice === null ? line : changeLine(line, { unitPrice }, digits);
   });
   return { type, categoryId: null, personId, lines };

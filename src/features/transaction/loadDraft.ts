@@ -2,9 +2,10 @@ import type { Day } from '@/books/day';
 import { newId } from '@/books/id';
 import { BUILT_IN, isIncome, type TransactionType } from '@/books/kinds';
 import { sum } from '@/books/money';
-import type { Entry } from '@/books/records';
+import type { Account, Entry } from '@/books/records';
 import type { Db } from '@/store/book';
 import { getAccount, getEntryGroup, getItem, getItems, listAccounts } from '@/store/lookups';
+import { otherSalesOn } from '@/store/recent';
 import type { Routes } from '@/widgets/navigation';
 import { newDraft, withItem, type Draft } from './draft';
 
@@ -55,11 +56,18 @@ async function fromEntries(db: Db, group: readonly Entry[], blank: Draft): Promi
   };
 }
 
-/** The same transaction as a new one, dated today. */
-export function again(draft: Draft, today: Day): Draft {
-  const id = newId();
-  const lines = draft.lines.map((line, place) => ({ ...line, id: place === 0 ? id : newId() }));
-  return { ...draft, id, lines, date: today, paidId: newId() };
+/** The same transaction as a new one, dated today, and through a wallet that is still in use. */
+async function again(db: Db, draft: Draft, blank: Draft, wallets: readonly Account[]): Promise<Draft> {
+  const { id, date, paidId } = blank;
+  // The entry of a day's total holds only what the day's other sales left over.
+  const others = draft.dayTotal ? await otherSalesOn(db, draft.date, draft.id) : 0;
+  const lines = draft.lines.map((line, place) => ({
+    ...line,
+    id: place === 0 ? id : newId(),
+    amount: line.amount && line.amount + others,
+  }));
+  const walletId = wallets.find((wallet) => wallet.id === draft.walletId)?.id ?? blank.walletId;
+  return { ...draft, id, date, paidId, lines, walletId };
 }
 
 /** What the form starts from; null if the entry to edit is gone. */
@@ -74,7 +82,7 @@ export async function loadDraft(
   const entryId = params.entryId ?? params.againId;
   if (entryId !== undefined) {
     const draft = await fromEntries(db, await getEntryGroup(db, entryId), blank);
-    return draft && params.againId ? again(draft, today) : draft;
+    return draft && params.againId ? again(db, draft, blank, wallets) : draft;
   }
   const item = params.itemId === undefined ? null : await getItem(db, params.itemId);
   const lines = blank.lines.map((line) =>

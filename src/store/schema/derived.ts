@@ -70,9 +70,12 @@ export const movements = sqliteTable(
     index('movementsByRecord')
       .on(table.about)
       .where(sql`about is not null`),
-    index('movementsRecalled')
+    index('movementsCounted')
       .on(table.itemId, table.date)
-      .where(sql`kind in ('count', 'shortfall', 'cover')`),
+      .where(sql`kind = 'count'`),
+    index('movementsShort')
+      .on(table.itemId, table.date)
+      .where(sql`kind in ('shortfall', 'cover')`),
   ],
 );
 

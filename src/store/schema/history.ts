@@ -27,7 +27,9 @@ export const actions = sqliteTable('actions', {
 export const undoParts = sqliteTable(
   'undoParts',
   {
-    actionId: integer().notNull(),
+    actionId: integer()
+      .notNull()
+      .references(() => actions.id, { onDelete: 'cascade' }),
     part: integer().notNull(),
     records: text().notNull(),
   },

@@ -26,7 +26,7 @@ function kindsOf(known: readonly { id: string; kind: AccountKind }[]): (id: stri
 function refoldsFor(changes: Changes): Refolds {
   const refolds: Refolds = new Map();
   function compare(before: Step[], after: Step[]): void {
-    if (JSON.stringify(before) === JSON.stringify(after)) return;
+    if (before.length === after.length && JSON.stringify(before) === JSON.stringify(after)) return;
     for (const { itemId, seq } of [...before, ...after])
       refolds.set(itemId, Math.min(seq, refolds.get(itemId) ?? seq));
   }
@@ -86,11 +86,7 @@ export async function derive(writer: Writer, onProgress?: Progress): Promise<num
   const notedDays = new Set(entrySides.flatMap(([{ note, date }]) => (note === '' ? [] : date)));
   if (notedDays.size > 0) await storeNotes(db, isOneOf(sql`date`, notedDays));
   await askAboutStock(writer, await refold(db, refoldsFor(changes), writer.lastSeq, tally, onProgress));
-  await storeTally(
-    db,
-    tally,
-    entrySides.every(([, sign]) => sign > 0),
-  );
+  await storeTally(db, tally);
   return turnover;
 }
 
@@ -116,7 +112,7 @@ export async function rebuild(db: Db, lastSeq: number, onProgress?: Progress): P
       tally.addEntry(entry, 1, kindOf);
       turnover += entry.amount;
     }
-    await storeTally(db, tally, true);
+    await storeTally(db, tally);
     onProgress?.((0.4 * last) / lastSeq);
     await breathe();
   }
@@ -124,6 +120,6 @@ export async function rebuild(db: Db, lastSeq: number, onProgress?: Progress): P
     (await db.select({ id: items.id }).from(items)).map(({ id }) => [id, 1]),
   );
   await refold(db, everyItem, lastSeq, tally, (done) => onProgress?.(0.4 + 0.6 * done));
-  await storeTally(db, tally, true);
+  await storeTally(db, tally);
   return turnover;
 }

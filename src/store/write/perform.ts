@@ -1,7 +1,9 @@
+import { sql } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
 import { localDay, type Day } from '@/books/day';
 import { Problem, Question, type Answers } from '@/books/problem';
 import type { Book } from '../book';
+import { prepared, statement, type Given } from '../prepared';
 import { EXACT_RANGE, profiles, state } from '../schema';
 import { checkBook, checkChanges } from './checks';
 import { derive, rebuild } from './derive';
@@ -26,6 +28,12 @@ export interface Done<Result> {
   actionId: number | null;
 }
 
+const readState = prepared((db) => db.select().from(state).leftJoin(profiles, undefined));
+const storeState = statement(
+  (lastSeq: Given<number>, revision: Given<number>, turnover: Given<number>) =>
+    sql`update state set lastSeq = ${lastSeq}, revision = ${revision}, turnover = ${turnover}`,
+);
+
 /** SQLite's own refusals, as Problems. Any other error is a failed write. */
 function explain(error: unknown): unknown {
   if (error instanceof Problem || error instanceof Question || !(error instanceof Error)) return error;
@@ -45,7 +53,7 @@ export async function perform<Result>(
   const { today = localDay(), answers = {}, keep, onProgress } = options;
   try {
     return await book.transact(async (db) => {
-      const [start] = await db.select().from(state).leftJoin(profiles, undefined);
+      const [start] = await readState(db);
       if (!start) throw new Error('The book has no state');
       const writer = new Writer(db, today, answers, start.state.lastSeq, start.profiles ?? undefined);
       const result = await command(writer);
@@ -58,7 +66,7 @@ export async function perform<Result>(
       const turnover = replacingAll
         ? await rebuild(db, lastSeq, onProgress)
         : start.state.turnover + (await derive(writer, onProgress));
-      await db.update(state).set({ lastSeq, revision, turnover });
+      await storeState(db, lastSeq, revision, turnover);
       if (!replacingAll) await keepUndo(writer, revision, keep);
       return { result, actionId: replacingAll ? null : revision };
     });

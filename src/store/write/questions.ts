@@ -1,4 +1,5 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { opposite, sum } from '@/books/money';
 import { Question } from '@/books/problem';
 import { movements } from '../schema';
 import type { Refolded } from './refold';
@@ -25,17 +26,17 @@ export async function askAboutStock(writer: Writer, { shortfalls, doubts }: Refo
   const own = grown.find(({ movement }) => movement.kind === 'shortfall' && saved.has(movement.seq));
   const { movement } = own ?? grown[0] ?? {};
   if (!movement || answers.allowShortfall) return;
-  const { itemId, seq, delta } = movement;
-  const [leaving] = await db
+  const { itemId, seq } = movement;
+  const moved = await db
     .select()
     .from(movements)
-    .where(and(eq(movements.itemId, itemId), eq(movements.seq, seq), lt(movements.delta, 0)));
+    .where(and(eq(movements.itemId, itemId), eq(movements.seq, seq)));
   throw new Question({
     kind: 'shortfall',
     itemId,
     itemName: (await writer.get('items', itemId)).name,
     direct: own !== undefined,
-    left: own && leaving ? Math.abs(leaving.delta) - delta : 0,
+    left: own ? opposite(sum(moved.map(({ delta }) => delta))) : 0,
     missing: grown.reduce((total, other) => total + (other.movement.itemId === itemId ? other.growth : 0), 0),
   });
 }

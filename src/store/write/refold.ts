@@ -5,6 +5,7 @@ import type { Movement } from '@/books/stock/movement';
 import { entrySteps, eventSteps, type Step } from '@/books/stock/steps';
 import type { Tally } from '@/books/totals';
 import type { Db } from '../book';
+import { prepared, statement, type Given } from '../prepared';
 import { entries, items, movements, stockEvents } from '../schema';
 import { breathe, each, insertRows, isOneOf } from '../sql';
 import { recall } from './recall';
@@ -26,66 +27,88 @@ export function* seqWindows(from: number, to: number): Generator<[first: number,
   for (let first = from; first <= to; first += WINDOW) yield [first, Math.min(to, first + WINDOW - 1)];
 }
 
-/** What was made from a refolded item is refolded too, from that batch on. */
-async function followBatches(db: Db, refolds: Refolds, from: number): Promise<void> {
+const batchesFrom = prepared((db, from: Given<number>) => {
   const { seq, itemId, inputs, kind } = stockEvents;
-  const batches = await db
+  return db
     .select({ seq, itemId, inputs })
     .from(stockEvents)
     .where(and(gte(seq, from), eq(kind, 'batch')))
     .orderBy(asc(seq));
+});
+
+/** What was made from a refolded item is refolded too, from that batch on. */
+async function followBatches(db: Db, refolds: Refolds, from: number): Promise<void> {
+  const batches = await batchesFrom(db, from);
   for (const batch of batches) {
     const touched = batch.inputs?.some((input) => (refolds.get(input.itemId) ?? Infinity) <= batch.seq);
     if (touched) refolds.set(batch.itemId, Math.min(batch.seq, refolds.get(batch.itemId) ?? Infinity));
   }
 }
 
-async function stepsIn(db: Db, refolds: Refolds, first: number, last: number): Promise<Step[]> {
+type Ids = Given<Iterable<string>>;
+
+const entriesIn = prepared((db, ids: Ids, first: Given<number>, last: Given<number>) => {
   const { seq, type, date, digits, itemId, quantity, amount, refundOf, coversSameDay } = entries;
   const saleSeq = sql<number | null>`(select sale.seq from entries sale where sale.id = entries.refundOf)`;
-  const bought = await db
+  return db
     .select({ seq, type, date, digits, itemId, quantity, amount, refundOf, coversSameDay, saleSeq })
     .from(entries)
-    .where(and(between(seq, first, last), isOneOf(itemId, refolds.keys())));
-  const events = await db
+    .where(and(between(seq, first, last), isOneOf(itemId, ids)));
+});
+
+const eventsIn = prepared((db, ids: Ids, first: Given<number>, last: Given<number>) =>
+  db
     .select()
     .from(stockEvents)
     .where(
       and(
         between(stockEvents.seq, first, last),
-        or(isOneOf(stockEvents.itemId, refolds.keys()), eq(stockEvents.kind, 'batch')),
+        or(isOneOf(stockEvents.itemId, ids), eq(stockEvents.kind, 'batch')),
       ),
-    );
+    ),
+);
+
+async function stepsIn(db: Db, refolds: Refolds, first: number, last: number): Promise<Step[]> {
+  const bought = await entriesIn(db, refolds.keys(), first, last);
+  const events = await eventsIn(db, refolds.keys(), first, last);
   return [...bought.flatMap((entry) => entrySteps(entry, entry.saleSeq)), ...events.flatMap(eventSteps)]
     .filter((step) => step.seq >= (refolds.get(step.itemId) ?? Infinity))
     .sort((a, b) => a.seq - b.seq || Number(a.kind === 'make') - Number(b.kind === 'make'));
 }
 
-function removeMovements(db: Db, refolds: Refolds, first: number, last: number): Promise<Movement[]> {
-  const starts = each(
-    [...refolds].flatMap(([id, from]) => (from > last ? [] : [[id, Math.max(from, first)]])),
-  );
-  return db
+const removeMovements = prepared((db, starts: Given<[itemId: string, seq: number][]>, last: Given<number>) =>
+  db
     .delete(movements)
     .where(
-      sql`(itemId, seq, step) in (select old.itemId, old.seq, old.step from ${starts} start
+      sql`(itemId, seq, step) in (select old.itemId, old.seq, old.step from ${each(starts)} start
         cross join movements old on old.itemId = start.value->>0 and old.seq between start.value->>1 and ${last})`,
     )
-    .returning();
-}
+    .returning(),
+);
+
+const foldedItems = prepared((db, ids: Ids) =>
+  db
+    .select({ id: items.id, kind: items.kind, unitCost: items.unitCost })
+    .from(items)
+    .where(isOneOf(items.id, ids)),
+);
+
+const replaceShelves = statement(
+  (ids: Ids) => sql`replace into shelves (itemId, quantity, value, costValue, costQuantity)
+    select item.id, coalesce(last.quantity, 0), coalesce(last.value, 0),
+      iif(item.kind = 'stock', coalesce(last.costValue, item.unitCost), item.unitCost),
+      iif(item.kind = 'stock', coalesce(last.costQuantity, 1000), 1000)
+    from items item left join movements last on last.itemId = item.id and last.step = 0
+      and last.seq = (select max(seq) from movements where itemId = item.id)
+    where ${isOneOf(sql`item.id`, ids)}`,
+);
 
 async function storeShelves(
   db: Db,
   ids: readonly string[],
   known: ReadonlyMap<string, FoldedItem>,
 ): Promise<void> {
-  await db.run(sql`replace into shelves (itemId, quantity, value, costValue, costQuantity)
-    select item.id, coalesce(last.quantity, 0), coalesce(last.value, 0),
-      iif(item.kind = 'stock', coalesce(last.costValue, item.unitCost), item.unitCost),
-      iif(item.kind = 'stock', coalesce(last.costQuantity, 1000), 1000)
-    from items item left join movements last on last.itemId = item.id and last.step = 0
-      and last.seq = (select max(seq) from movements where itemId = item.id)
-    where ${isOneOf(sql`item.id`, ids)}`);
+  await replaceShelves(db, ids);
   const gone = ids.filter((id) => !known.has(id));
   if (gone.length > 0) await db.run(sql`delete from shelves where ${isOneOf(sql`itemId`, gone)}`);
 }
@@ -102,10 +125,7 @@ export async function refold(
   if (refolds.size === 0) return refolded;
   const from = [...refolds.values()].reduce((least, seq) => Math.min(least, seq));
   if (from <= lastSeq) await followBatches(db, refolds, from);
-  const rows = await db
-    .select({ id: items.id, kind: items.kind, unitCost: items.unitCost })
-    .from(items)
-    .where(isOneOf(items.id, refolds.keys()));
+  const rows = await foldedItems(db, refolds.keys());
   const known = new Map(rows.map((item) => [item.id, item]));
 
   function account(movement: Movement, sign: number): void {
@@ -118,14 +138,17 @@ export async function refold(
   }
 
   for (const [first, last] of seqWindows(from, lastSeq)) {
-    for (const movement of await removeMovements(db, refolds, first, last)) account(movement, -1);
+    const starts = [...refolds]
+      .map(([id, start]): [string, number] => [id, Math.max(start, first)])
+      .filter(([, start]) => start <= last);
+    for (const movement of await removeMovements(db, starts, last)) account(movement, -1);
     const steps = await stepsIn(db, refolds, first, last);
     const folded = foldStock(steps, known, await recall(db, steps, last));
     for (const movement of folded.movements) account(movement, 1);
     refolded.doubts.push(...folded.doubts);
     await insertRows(db, movements, folded.movements);
     if (last === lastSeq) break;
-    await storeTally(db, tally, false);
+    await storeTally(db, tally);
     onProgress?.((last - from) / (lastSeq - from));
     await breathe();
   }

@@ -1,8 +1,9 @@
-import { asc, eq, isNull, lt, or, sql } from 'drizzle-orm';
-import { addDays } from '@/books/day';
+import { asc, eq, sql } from 'drizzle-orm';
+import { addDays, type Day } from '@/books/day';
 import type { Db } from '../book';
+import { statement, type Given } from '../prepared';
 import { actions, undoParts } from '../schema';
-import { inParts, isOneOf } from '../sql';
+import { inParts, insertRows, isOneOf } from '../sql';
 import { TABLE_NAMES, type RecordOf, type TableName } from './tables';
 import type { Writer } from './writer';
 
@@ -17,20 +18,25 @@ export const KEPT_DAYS = 30;
 
 export async function forgetActions(db: Db, ids: readonly number[]): Promise<void> {
   await db.delete(actions).where(isOneOf(actions.id, ids));
-  await db.delete(undoParts).where(isOneOf(undoParts.actionId, ids));
 }
+
+const forgetOver = statement(
+  (oldest: Given<Day>) => sql`delete from actions where kept is null or day < ${oldest}`,
+);
+const addPart = statement(
+  (actionId: Given<number>, part: Given<number>, records: Given<string>) =>
+    sql`insert into undoParts (actionId, part, records) values (${actionId}, ${part}, ${records})`,
+);
 
 /** Stores what undoes this action, and forgets the actions that can no longer be undone. */
 export async function keepUndo({ db, changes, today }: Writer, id: number, kept?: Kept): Promise<void> {
-  const over = or(isNull(actions.kept), lt(actions.day, addDays(today, -KEPT_DAYS)));
-  await db.delete(undoParts).where(sql`actionId in (select id from actions where ${over})`);
-  await db.delete(actions).where(over);
-  await db.insert(actions).values({ id, day: today, kept });
+  await forgetOver(db, addDays(today, -KEPT_DAYS));
+  await insertRows(db, actions, [{ id, day: today, kept: kept ?? null }]);
   const earlier = TABLE_NAMES.flatMap((name) =>
     [...changes[name].values()].map((change) => [name, change.id, change.before]),
   );
   for (const [part, records] of inParts(earlier).entries()) {
-    await db.insert(undoParts).values({ actionId: id, part, records: JSON.stringify(records) });
+    await addPart(db, id, part, JSON.stringify(records));
   }
 }
 

@@ -5,7 +5,8 @@ import { Problem, type Answers } from '@/books/problem';
 import type { Profile } from '@/books/records';
 import { searchKey } from '@/books/search';
 import type { Db } from '../book';
-import { actions, undoParts } from '../schema';
+import { prepared, type Given } from '../prepared';
+import { actions } from '../schema';
 import { inParts, insertRows, isOneOf, replacing } from '../sql';
 import {
   noChanges,
@@ -19,6 +20,16 @@ import {
 
 type Row = { id: string } & Record<string, unknown>;
 type RowChanges = Map<string, { id: string; before: Row | null; after: Row | null }>;
+
+const FINDERS = new Map(
+  TABLE_NAMES.map((name) => {
+    const { table } = RECORDS[name];
+    return [
+      name,
+      prepared((db, ids: Given<readonly string[]>) => db.select().from(table).where(isOneOf(table.id, ids))),
+    ];
+  }),
+);
 
 function sameRecord(before: Row, after: Row): boolean {
   return Object.keys(after).every(
@@ -54,10 +65,7 @@ export class Writer {
   }
 
   async find<Name extends TableName>(name: Name, ids: readonly string[]): Promise<RecordOf<Name>[]> {
-    const { table } = RECORDS[name as TableName];
-    return ids.length === 0
-      ? []
-      : ((await this.db.select().from(table).where(isOneOf(table.id, ids))) as RecordOf<Name>[]);
+    return ids.length === 0 ? [] : ((await FINDERS.get(name)?.(this.db, ids)) as RecordOf<Name>[]);
   }
 
   /** The record with this id, which must still exist. */
@@ -101,7 +109,7 @@ export class Writer {
     this.replacingAll = true;
     this.lastSeq = 0;
     this.currentProfile = undefined;
-    const tables = [undoParts, actions, ...TABLE_NAMES.map((name) => RECORDS[name].table).reverse()];
+    const tables = [actions, ...TABLE_NAMES.map((name) => RECORDS[name].table).reverse()];
     for (const table of tables) await this.db.delete(table);
   }
 
