@@ -158,7 +158,7 @@ test('a spreadsheet is previewed, asked about, imported and undone, and much uns
   await app.tap('confirm');
   await app.sees('Imported before');
   await app.tap('cancel', 'back', 'undo');
-  await app.shows({ notice: 'Undone' });
+  await app.shows({ notice: 'Undone: Rows imported: 5' });
 
   await app.giveFile('import-transactions', `When;How much\n${'2026-05-01;2\n'.repeat(60)}`);
   await app.tap('column-0', 'option-date', 'column-1', 'option-amount');

@@ -164,9 +164,7 @@ tour('plan', async (app, stop) => {
 });
 
 tour('settings', async (app, stop) => {
-  const language = await app.page.evaluate(() => navigator.language.slice(0, 2));
-  const backup = String(sample('backup.json')).replace('"en"', `"${language}"`);
-  await app.restore(backup);
+  const backup = await app.restoreInOwnLanguage();
   await app.tap('tab-settings');
   await stop('settings', 'open-business');
   await app.tap('open-business');

@@ -1,8 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { Driver } from '../../test/driver';
 
 export class App extends Driver {
+  /** Works every control with Tab and Enter, in place of the mouse. */
+  byKeyboard = false;
+
   constructor(readonly page: Page) {
     super();
   }
@@ -28,20 +31,27 @@ export class App extends Driver {
     }).toPass({ intervals: [400, 100], timeout: 20_000 });
   }
 
-  /** A list uses its rows again, so the first in the page need not be the first on screen. */
-  private async topmost(testId: string) {
-    await this.id(testId).first().waitFor();
-    const tops = await this.id(testId).evaluateAll((all) =>
-      all.map((element) => element.getBoundingClientRect().top),
-    );
-    return this.id(testId).nth(Math.max(0, tops.indexOf(Math.min(...tops.filter((top) => top > -5000)))));
-  }
-
   /** A sheet comes last in the page, so its control is the one that is tapped. */
   protected async press(testId: string) {
+    await this.id(testId).first().waitFor();
     const inSheet = this.page.getByRole('dialog').getByTestId(testId);
-    const onScreen = await this.topmost(testId);
-    await ((await inSheet.count()) > 0 ? inSheet.last() : onScreen).click();
+    const target = (await inSheet.count()) > 0 ? inSheet.last() : this.id(testId).first();
+    await (this.byKeyboard ? this.tabAndEnter(target) : target.click());
+  }
+
+  /** Fails unless the Tab key comes back to the control from its neighbour. */
+  private async tabAndEnter(target: Locator) {
+    const control = target.locator(
+      'xpath=ancestor-or-self::*[self::button or self::input or @tabindex="0"][1]',
+    );
+    const keys = ['Shift+Tab', 'Tab'];
+    await expect(async () => {
+      await control.focus();
+      // The first and last controls of a sheet have a neighbour on one side only.
+      for (const key of keys.reverse()) await this.page.keyboard.press(key);
+      await expect(control).toBeFocused({ timeout: 200 });
+    }).toPass({ timeout: 10_000 });
+    await this.page.keyboard.press('Enter');
   }
 
   protected async pressText(text: string) {
@@ -62,11 +72,8 @@ export class App extends Driver {
   }
 
   async shows(figures: Record<string, string | RegExp>) {
-    for (const [testId, text] of Object.entries(figures)) {
-      await expect(async () => expect(await this.topmost(testId)).toHaveText(text, { timeout: 500 })).toPass({
-        timeout: 20_000,
-      });
-    }
+    for (const [testId, text] of Object.entries(figures))
+      await expect(this.id(testId).first()).toHaveText(text);
   }
 
   async holds(field: string, value: string) {
@@ -105,6 +112,14 @@ export class App extends Driver {
     await this.counts('cash-balance', 1);
     await this.tap('close-notice');
     this.taps = 0;
+  }
+
+  /** The sample backup, in the browser's language. */
+  async restoreInOwnLanguage(today?: string) {
+    const language = await this.page.evaluate(() => navigator.language.slice(0, 2));
+    const backup = String(sample('backup.json')).replace('"en"', `"${language}"`);
+    await this.restore(backup, today);
+    return backup;
   }
 
   async practise(today = '2026-03-20') {

@@ -5,7 +5,7 @@ import { expect, test } from './test';
 
 const WAYS = [
   { name: 'en-light', use: { locale: 'en-US' }, textSize: 100 },
-  { name: 'es-dark', use: { locale: 'es-CO', colorScheme: 'dark' }, textSize: 100 },
+  { name: 'es-dark-keyboard', use: { locale: 'es-CO', colorScheme: 'dark' }, textSize: 100 },
   { name: 'fr-large', use: { locale: 'fr-SN', viewport: { width: 320, height: 568 } }, textSize: 200 },
 ] as const;
 
@@ -83,6 +83,7 @@ export function tour(
       test.use(way.use);
       test(`${title}, ${way.name}`, async ({ app, page }) => {
         test.slow();
+        app.byKeyboard = way.name.endsWith('keyboard');
         await page.addInitScript((size) => {
           addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = `${size}%`));
         }, way.textSize);

@@ -58,6 +58,10 @@ export class Words {
   /** An amount or a price with its currency. A fraction that is not zero is always shown. */
   readonly money = (value: Thousandths): string => this.format(value, this.moneyDecimals(value), true);
 
+  /** A change in money, with its plus or minus. */
+  readonly signed = (value: Thousandths): string =>
+    `${['−', '', '+'][Math.sign(value) + 1]}${this.money(Math.abs(value))}`;
+
   /** An amount for a voice to read: no grouping, no needless decimals, and the currency by name. */
   readonly spoken = (value: Thousandths): string => {
     const decimals = decimalsIn(value) === 0 ? 0 : this.moneyDecimals(value);

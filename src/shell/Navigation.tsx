@@ -12,6 +12,8 @@ import { settingsScreens } from '@/features/settings/screens';
 import { spreadsheetsScreens } from '@/features/spreadsheets/screens';
 import { transactionScreens } from '@/features/transaction/screens';
 import { useWords } from '@/i18n/useWords';
+import { withSharedCode } from '@/platform/sharedCode';
+import { InForm } from '@/ui/Screen';
 import { useColours } from '@/ui/theme';
 import type { RouteParams } from '@/widgets/navigation';
 import { lazyScreen } from './lazyScreen';
@@ -39,17 +41,23 @@ const BROWSER_HISTORY: LinkingOptions<RouteParams> = {
   getPathFromState: ({ routes }) => (routes.length > 1 ? `/?screen=${routes.length - 1}` : '/'),
 };
 
-const PRELOAD_MS = 300;
+const asForm = ({ children }: { children: ReactElement }): ReactElement => <InForm>{children}</InForm>;
+
+/** Home is on show by then, even on a slow phone. */
+const PRELOAD_MS = 1000;
+
+/** Gets ready the next thing that the user will do: the transaction form, and all that saves it. */
+async function preload(): Promise<void> {
+  await SCREENS.find(({ name }) => name === 'TransactionForm')?.component.preload();
+  await withSharedCode(() => Promise.all([import('@/store/write/perform'), import('@/store/write/writer')]));
+}
 
 export function Navigation(): ReactElement {
   const { t } = useWords();
   const colours = useColours();
   useEffect(() => {
-    // Once Home is on show, get the next thing that the user will do ready.
-    const timer = setTimeout(
-      () => void SCREENS.find(({ name }) => name === 'TransactionForm')?.component.preload(),
-      PRELOAD_MS,
-    );
+    // A failure shows when the code is really needed.
+    const timer = setTimeout(() => void preload().catch(() => undefined), PRELOAD_MS);
     return () => clearTimeout(timer);
   }, []);
   return (
@@ -69,6 +77,7 @@ export function Navigation(): ReactElement {
             key={name}
             name={name}
             component={component}
+            layout={form ? asForm : undefined}
             options={{
               presentation: 'card',
               animation: form ? 'slide_from_bottom' : 'default',

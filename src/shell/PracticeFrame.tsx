@@ -6,7 +6,7 @@ import { currentWords, useWords } from '@/i18n/useWords';
 import { withSharedCode } from '@/platform/sharedCode';
 import { Button, IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
-import { confirm } from '@/ui/overlays';
+import { confirm, notify } from '@/ui/overlays';
 import { PICTURES } from '@/ui/pictures';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -21,6 +21,7 @@ export function PracticeFrame({ empty, children }: { empty: boolean; children: R
   const act = useAction();
   const fill = useCallback(async () => {
     const { fillPracticeBook } = await withSharedCode(() => import('@/features/practice/practiceBook'));
+    notify(null);
     await act((writer) => fillPracticeBook(writer, currentWords()));
   }, [act]);
   useEffect(() => {

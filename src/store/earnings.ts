@@ -10,6 +10,7 @@ import type { Figures } from '@/books/totals';
 import type { Db } from './book';
 import { equipmentHistories } from './inventory';
 import { statement, type Given } from './prepared';
+import { isOneOf } from './sql';
 import { totalsOver } from './totals';
 
 export async function earningsOver(
@@ -160,16 +161,16 @@ export async function worthOn(db: Db, day: Day): Promise<Worth> {
   };
 }
 
-/** The value that each item gained or lost in one way. */
+/** The value that each item gained or lost in these ways. */
 export async function stockByItem(
   db: Db,
-  effect: Effect,
+  effects: readonly Effect[],
   { from, to }: DayRange,
 ): Promise<Map<string, Thousandths>> {
   return new Map(
     await db.values<
       [string, number]
     >(sql`select item.id, sum(valueDelta) from items item cross join movements indexed by movementsByDate
-      on itemId = item.id and date between ${from} and ${to} where effect = ${effect} group by item.id`),
+      on itemId = item.id and date between ${from} and ${to} where ${isOneOf(sql`effect`, effects)} group by item.id`),
   );
 }

@@ -83,6 +83,15 @@ test('goods that were missing before a late purchase are not covered by it', asy
   expect([await left(), await valueOf('shortfall')]).toEqual([8, 3]);
 });
 
+test('the first count of an item that was only ever sold is its opening stock, not earnings', async () => {
+  await start(0);
+  await sell(1, ANYWAY);
+  await shop.event('count', 'soap', 49);
+  expect([await valueOf('broughtIn'), await valueOf('lost')]).toEqual([49, 0]);
+  await shop.event('count', 'soap', 50);
+  expect(await valueOf('lost')).toBe(1);
+});
+
 test('10 in stock; sell 8; sell 5; deleting the 8 gives 5, and undoing that gives 0', async () => {
   await start(10);
   const sale = await sell(8);

@@ -3,9 +3,10 @@ import { discountsFor } from '@/books/basket';
 import type { Day } from '@/books/day';
 import { aboveZero, check, zeroOrMore } from '@/books/fields';
 import { isIncome, type Origin, type TransactionType } from '@/books/kinds';
-import { sum, type Thousandths } from '@/books/money';
+import { ONE, share, sum, type Thousandths } from '@/books/money';
 import { Problem } from '@/books/problem';
 import { saveGroup } from './entries';
+import { otherSalesOn } from './recent';
 import type { Draft } from './write/tables';
 import type { Writer } from './write/writer';
 
@@ -42,7 +43,32 @@ const lineFigures = z.object({
   amount: aboveZero,
 });
 
-export async function recordTransaction(writer: Writer, transaction: Transaction): Promise<void> {
+/** An item with no price takes the first one that it is sold at, so that its tile sells it from then on. */
+export async function learnPrices(writer: Writer, lines: readonly Line[]): Promise<void> {
+  const sold = await writer.find(
+    'items',
+    lines.flatMap(({ itemId }) => itemId ?? []),
+  );
+  const priced = sold.flatMap((item) => {
+    const { quantity, amount = 0 } = lines.find(({ itemId }) => itemId === item.id) ?? {};
+    return item.salePrice === null && quantity ? { ...item, salePrice: share(amount, ONE, quantity, 3) } : [];
+  });
+  await writer.put('items', priced);
+}
+
+/** The user gives all that a day brought in. The sales that are in the books already must not count twice. */
+export async function lessRecordedSales(writer: Writer, total: Transaction): Promise<Transaction> {
+  const recorded = await otherSalesOn(writer.db, total.date, total.id);
+  const lines = total.lines.map((line) => {
+    if (!line.amount || recorded === 0) return line;
+    if (line.amount <= recorded) throw new Problem('belowRecorded', 'amount', { amount: recorded });
+    return { ...line, amount: line.amount - recorded };
+  });
+  return { ...total, lines };
+}
+
+/** Gives what it comes to. */
+export async function recordTransaction(writer: Writer, transaction: Transaction): Promise<Thousandths> {
   const { id, lines, discount = 0, paid, ...shared } = transaction;
   if (lines.length === 0) throw new Problem('required', 'amount');
   const amounts = lines.map((line) => check(lineFigures, line).amount);
@@ -67,4 +93,5 @@ export async function recordTransaction(writer: Writer, transaction: Transaction
     });
   }
   await saveGroup(writer, id, drafts);
+  return sum(amounts) - discount;
 }

@@ -1,17 +1,16 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { Rows, type RowsProps } from './Rows';
 import { space } from './theme';
 
+const PADDED = { paddingBottom: space.l };
+
 /** The one list for anything that can be long. Its rows bring their own padding. */
-export function List<Thing>(props: FlashListProps<Thing>): ReactElement {
+export function List<Thing>(props: RowsProps<Thing>): ReactElement {
   return (
-    <FlashList
+    <Rows
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={2}
-      drawDistance={600}
-      // Or a new first row would arrive above the top, out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: space.l }}
+      contentContainerStyle={PADDED}
       {...props}
     />
   );

@@ -2,13 +2,13 @@ import CircleAlert from '@icons/circle-exclamation-point';
 import CircleCheck from '@icons/circle-check';
 import Volume from '@icons/volume-2';
 import X from '@icons/x';
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWords } from '@/i18n/useWords';
 import { Button, IconButton } from './Button';
 import { Icon } from './Icon';
 import { Inline, Stack } from './Layout';
-import { notify, useOverlays } from './overlays';
+import { notify, useOverlays, type Notice } from './overlays';
 import { Panel } from './Panel';
 import { Picture } from './Picture';
 import { ProgressBar } from './Status';
@@ -19,7 +19,12 @@ import { Touchable } from './Touchable';
 /** Long enough for a slow reader to reach Undo. */
 const NOTICE_MS = 60_000;
 
-function NoticeBar(): ReactElement | null {
+interface Props {
+  /** A notice that does not belong here. */
+  except: Notice | null;
+}
+
+function NoticeBar({ except }: Props): ReactElement | null {
   const { t } = useWords();
   const styles = useStyles();
   const notice = useOverlays((overlays) => overlays.notice);
@@ -28,7 +33,7 @@ function NoticeBar(): ReactElement | null {
     const timer = setTimeout(() => notify(null), NOTICE_MS);
     return () => clearTimeout(timer);
   }, [notice]);
-  if (!notice) return null;
+  if (!notice || notice === except) return null;
 
   const { text, failed, progress, action, listen } = notice;
   const ink = failed ? 'out' : 'onInverse';
@@ -110,14 +115,14 @@ function DialogPanel(): ReactElement | null {
 }
 
 /** The current notice and question. The screen or sheet in front shows them. */
-export function OverlayHost(): ReactElement {
+export const OverlayHost = memo(function OverlayHost({ except }: Props): ReactElement {
   return (
     <>
-      <NoticeBar />
+      <NoticeBar except={except} />
       <DialogPanel />
     </>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   notice: {
@@ -130,7 +135,7 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.inverse,
   },
   failed: { backgroundColor: colours.outSoft, borderWidth: 1, borderColor: colours.out },
-  noticeBody: { minHeight: 48 },
+  noticeBody: { minHeight: 48, alignContent: 'center' },
   noticeText: {
     flexGrow: 1,
     flexShrink: 1,

@@ -14,13 +14,20 @@ import { useWords } from '@/i18n/useWords';
 import { IconButton } from './Button';
 import { KeyboardArea } from './KeyboardArea';
 import { OverlayHost } from './OverlayHost';
-import { useIsFront } from './overlays';
+import { useEarlierNotice, useIsFront, type Notice } from './overlays';
 import { Scroll } from './Scroll';
 import { Text } from './Text';
 import { space, themedStyles } from './theme';
 
 /** Inside a tab, whether it is the chosen one; null on any other screen. */
 export const TabContext = createContext<{ chosen: boolean } | null>(null);
+
+const EarlierNotice = createContext<Notice | null>(null);
+
+/** Around the screens of one form. */
+export function InForm({ children }: { children: ReactNode }): ReactElement {
+  return <EarlierNotice value={useEarlierNotice()}>{children}</EarlierNotice>;
+}
 
 interface Props {
   title: string;
@@ -56,6 +63,7 @@ export function Screen({ title, actions, footer, list, bare, onBack, children }:
   const navigation = useContext(NavigationContext);
   const inTab = useContext(TabContext) !== null;
   const front = useIsFront(useIsFocused() && !bare);
+  const earlier = useContext(EarlierNotice);
   const back = onBack ?? (navigation && !inTab ? navigation.goBack : undefined);
   return (
     <SafeAreaView role="main" edges={inTab ? ['top', 'left', 'right'] : undefined} style={styles.screen}>
@@ -74,7 +82,7 @@ export function Screen({ title, actions, footer, list, bare, onBack, children }:
           {actions}
         </View>
         <View style={styles.body}>{list ? children : <Scroll>{children}</Scroll>}</View>
-        {front && <OverlayHost />}
+        {front && <OverlayHost except={earlier} />}
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardArea>
     </SafeAreaView>

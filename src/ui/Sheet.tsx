@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Stack } from './Layout';
-import { useIsFront } from './overlays';
+import { useEarlierNotice, useIsFront } from './overlays';
 import { OverlayHost } from './OverlayHost';
 import { Panel, type PanelProps } from './Panel';
 import { Scroll } from './Scroll';
@@ -9,10 +9,11 @@ import { space } from './theme';
 /** A small form or picker over the screen; render it only while it is open. A `tall` one scrolls by itself. */
 export function Sheet({ children, footer, ...panel }: PanelProps & { footer?: ReactNode }): ReactElement {
   const front = useIsFront(true);
+  const earlier = useEarlierNotice();
   return (
     <Panel {...panel}>
       {panel.tall ? children : <Scroll>{children}</Scroll>}
-      {front && <OverlayHost />}
+      {front && <OverlayHost except={earlier} />}
       {footer && (
         <Stack gap="s" style={{ padding: space.l, paddingTop: space.s }}>
           {footer}

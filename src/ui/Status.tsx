@@ -8,16 +8,14 @@ import { radius, space, themedStyles, useTint, type Tone } from './theme';
 export function Badge({
   label,
   icon,
-  tone = 'warning',
   testID,
 }: {
   label: string;
   icon?: IconShape;
-  tone?: Tone;
   testID?: string;
 }): ReactElement {
   const styles = useStyles();
-  const { ink, ground } = useTint(tone);
+  const { ink, ground } = useTint('warning');
   return (
     <View testID={testID} style={[styles.badge, { backgroundColor: ground }]}>
       {icon && <Icon shape={icon} ink={ink} size={14} />}
@@ -84,22 +82,13 @@ export function ProgressBar({
 }
 
 /** What an empty list says, with what to do next. */
-export function EmptyState({
-  text,
-  look,
-  children,
-}: {
-  text: string;
-  look: Look;
-  children?: ReactNode;
-}): ReactElement {
+export function EmptyState({ text, look }: { text: string; look: Look }): ReactElement {
   return (
     <View style={useStyles().empty}>
       <Picture {...look} size={64} />
       <Text colour="muted" align="center">
         {text}
       </Text>
-      {children}
     </View>
   );
 }

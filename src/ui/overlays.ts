@@ -1,4 +1,4 @@
-import { createContext, useEffect, useId, type ReactNode } from 'react';
+import { createContext, useEffect, useId, useState, type ReactNode } from 'react';
 import { create } from 'zustand';
 import type { ButtonKind } from './Button';
 import type { IconShape } from './Icon';
@@ -72,6 +72,11 @@ export async function confirm({
 /** Says what happened, above the main action of whichever screen is in front. */
 export function notify(notice: Notice | null): void {
   useOverlays.setState({ notice });
+}
+
+/** The notice that was up when a form or sheet opened. Its Undo would there be taken for the form's Cancel. */
+export function useEarlierNotice(): Notice | null {
+  return useState(() => useOverlays.getState().notice)[0];
 }
 
 /** iOS shows a sheet only from the screen or sheet that is in front, so that one hosts the overlays. */

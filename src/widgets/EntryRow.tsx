@@ -17,11 +17,11 @@ function lookOfEntry({ type, item, category, account, toAccount }: ListedEntry):
 
 /** Money in with a plus and money out with a minus, in their colours. */
 export function signedFigure(
-  { money }: Words,
+  { signed }: Words,
   change: Thousandths,
 ): Pick<RowProps, 'figure' | 'figureColour'> {
   return {
-    figure: `${change < 0 ? '−' : '+'}${money(Math.abs(change))}`,
+    figure: signed(change),
     figureColour: change < 0 ? 'out' : 'in',
   };
 }

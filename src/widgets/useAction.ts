@@ -46,7 +46,14 @@ async function settle(doubt: Doubt, deleting: boolean): Promise<Answers | null> 
   const values = { item, left: quantity(doubt.left), missing: quantity(doubt.missing) };
   const agreed = await confirm({
     title: t(doubt.direct ? 'stockDoubt.onlyLeft' : 'stockDoubt.notEnough', values),
-    message: t(doubt.direct ? 'stockDoubt.goesToZero' : 'stockDoubt.othersShort', values),
+    message: t(
+      !doubt.direct
+        ? 'stockDoubt.othersShort'
+        : doubt.left > 0
+          ? 'stockDoubt.goesToZero'
+          : 'stockDoubt.noneNoted',
+      values,
+    ),
     look: { shape: TriangleAlert, tint: 'warning' },
     label: t(deleting ? 'stockDoubt.deleteAnyway' : 'stockDoubt.saveAnyway'),
   });
@@ -72,7 +79,7 @@ async function act<Result>(
         : {
             label: currentWords().t('common.undo'),
             testID: 'undo',
-            onPress: () => takeBack(book, actionId, undoKeeps),
+            onPress: () => takeBack(book, actionId, text ?? '', undoKeeps),
           };
     const listen =
       text !== undefined && canSpeak() ? (): void => readAloud(spoken?.(result) ?? text) : undefined;
@@ -101,14 +108,14 @@ export function notifyFailure(error: unknown): void {
   });
 }
 
-async function takeBack(book: Book, actionId: number, keep?: 'deleted'): Promise<void> {
+async function takeBack(book: Book, actionId: number, what: string, keep?: 'deleted'): Promise<void> {
   notify(null);
   const { undo } = await withSharedCode(() => import('@/store/undo'));
   const undone = await act(book, (writer) => undo(writer, actionId), {
     keep,
     answers: { allowShortfall: true },
   });
-  if (undone) notify({ text: currentWords().t('common.undone') });
+  if (undone) notify({ text: currentWords().t('common.undoneWhat', { what }) });
 }
 
 /** Runs a command as one user action: asks what it needs to, says how it went and offers Undo. */

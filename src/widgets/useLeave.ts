@@ -1,5 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { currentWords } from '@/i18n/useWords';
 import { confirm } from '@/ui/overlays';
 import { useGo } from './navigation';
@@ -18,10 +17,16 @@ export function confirmDiscard(): Promise<boolean> {
 export function useLeave(dirty: boolean): (how?: () => void) => void {
   const go = useGo();
   const free = useRef(false);
-  usePreventRemove(dirty, ({ data }) => {
-    if (free.current) go.dispatch(data.action);
-    else void confirmDiscard().then((agreed) => agreed && go.dispatch(data.action));
-  });
+  // A form cannot be swiped away, so every way back passes here.
+  useEffect(
+    () =>
+      go.addListener('beforeRemove', (event) => {
+        if (!dirty || free.current) return;
+        event.preventDefault();
+        void confirmDiscard().then((agreed) => agreed && go.dispatch(event.data.action));
+      }),
+    [go, dirty],
+  );
   return (how = go.goBack) => {
     if (free.current) return;
     free.current = true;

@@ -1,6 +1,6 @@
 import { compareDays, type Day } from '../day';
 import { sum, type Thousandths } from '../money';
-import type { Effect, Movement, Shelf } from './movement';
+import { STOCKING, type Effect, type Movement, type Shelf } from './movement';
 
 export interface Goods {
   quantity: Thousandths;
@@ -15,8 +15,8 @@ export interface OpenShortfall extends Goods {
 
 /** What the fold knows of one item. It is all read from the item's movements, stored or new. */
 export class ItemMemory {
-  /** False until the item's first movement. */
-  moved = false;
+  /** False until the books know of goods on the shelf: sales alone say nothing of what was there. */
+  stocked = false;
   /** Shortfalls since the last count that nothing has covered, by their day and the record that ran short. */
   private readonly shortfalls = new Map<string, OpenShortfall>();
   /** By how much the quantity changed on each day. */
@@ -33,7 +33,7 @@ export class ItemMemory {
     const { kind, seq, date, delta, valueDelta, about, leftAs } = movement;
     if (movement.countSeq !== this.shelf.countSeq) this.shortfalls.clear();
     this.shelf = movement;
-    this.moved ||= kind !== 'cost';
+    this.stocked ||= STOCKING.includes(kind);
     if (kind === 'count') {
       this.counts.push(movement);
       if (date > this.lastCounted) this.lastCounted = date;

@@ -17,6 +17,9 @@ export type StepKind =
 /** A record's own movement has its step's kind. The other four are adjustments that the fold adds. */
 export type MovementKind = StepKind | 'shortfall' | 'cover' | 'alreadyCounted' | 'realCost';
 
+/** After one of these, a count finds a gain or a loss. Before, it finds the opening stock. */
+export const STOCKING: readonly MovementKind[] = ['opening', 'purchase', 'make', 'count'];
+
 /** Where a movement's value counts in Earned and Worth. A `shortfall` is brought in, as an estimate. */
 export type Effect = 'broughtIn' | 'shortfall' | 'purchased' | 'sold' | 'lost' | 'takenHome' | 'batch';
 

@@ -57,7 +57,12 @@ export class Turn {
     const value = delta < 0 ? opposite(this.costOfLeaving(-delta)) : this.atUnitCost(delta);
     const sold = delta <= 0 && this.step.soldUnnamed;
     this.shelf.countSeq = this.step.seq;
-    this.move('count', !this.memory.moved ? 'broughtIn' : sold ? 'sold' : 'lost', delta, value);
+    this.move(
+      'count',
+      !this.memory.stocked && delta >= 0 ? 'broughtIn' : sold ? 'sold' : 'lost',
+      delta,
+      value,
+    );
   }
 
   revalue(unitCost: Thousandths): void {

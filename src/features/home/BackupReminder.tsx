@@ -6,13 +6,14 @@ import { unsentChanges } from '@/store/backup/sent';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
 import { Callout } from '@/ui/Status';
+import { steady } from '@/ui/steady';
 import { useBook, useLive } from '@/widgets/book';
 import { useBookName } from '@/widgets/bookName';
 
 /** About a week of a small shop's work. */
 const MUCH = 50;
 
-export function BackupReminder(): ReactElement | null {
+export const BackupReminder = steady(function BackupReminder(): ReactElement | null {
   const { t, whole } = useWords();
   const book = useBook();
   const unsent = useLive(unsentChanges) ?? 0;
@@ -31,4 +32,4 @@ export function BackupReminder(): ReactElement | null {
       </Inline>
     </Callout>
   );
-}
+});

@@ -5,11 +5,12 @@ import { useWords } from '@/i18n/useWords';
 import { Icon } from '@/ui/Icon';
 import { Inline, Sign } from '@/ui/Layout';
 import { PICTURES } from '@/ui/pictures';
+import { steady } from '@/ui/steady';
 import { Fitted, Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { useGo } from '@/widgets/navigation';
 
-export function CashSign({ cash }: { cash: Thousandths }): ReactElement {
+export const CashSign = steady(function CashSign({ cash }: { cash: Thousandths }): ReactElement {
   const { t, money } = useWords();
   const go = useGo();
   return (
@@ -28,4 +29,4 @@ export function CashSign({ cash }: { cash: Thousandths }): ReactElement {
       </Sign>
     </Touchable>
   );
-}
+});

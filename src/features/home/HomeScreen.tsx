@@ -3,18 +3,19 @@ import { useWords } from '@/i18n/useWords';
 import { favouriteItems } from '@/store/favourites';
 import { homeFigures } from '@/store/home';
 import { Button } from '@/ui/Button';
-import { Strip } from '@/ui/Chip';
+import { Later } from '@/ui/Later';
 import { Inline } from '@/ui/Layout';
 import { MONEY_IN, MONEY_OUT } from '@/ui/looks';
 import { PICTURES } from '@/ui/pictures';
 import { Screen } from '@/ui/Screen';
 import { Callout } from '@/ui/Status';
 import { useLive, useProfile } from '@/widgets/book';
-import { ItemTile } from '@/widgets/ItemTile';
 import { useGo } from '@/widgets/navigation';
 import { useToday } from '@/widgets/today';
 import { BackupReminder } from './BackupReminder';
+import { BelowZero } from './BelowZero';
 import { CashSign } from './CashSign';
+import { Favourites } from './Favourites';
 import { MonthCard } from './MonthCard';
 import { PlanCards } from './PlanCards';
 import { SeeAndHear } from './SeeAndHear';
@@ -55,27 +56,25 @@ export default function HomeScreen(): ReactElement {
       {figures && favourites && (
         <>
           <CashSign cash={figures.cash} />
-          {modules.inventory && favourites.length > 0 && (
-            <Strip>
-              {favourites.map((item) => (
-                <ItemTile
-                  key={item.id}
-                  item={item}
-                  onPress={() => go.navigate('TransactionForm', { type: 'sale', itemId: item.id })}
-                  testID={`tile-${item.id}`}
-                />
-              ))}
-            </Strip>
-          )}
+          {figures.cash < 0 && <BelowZero cash={figures.cash} />}
+          {modules.inventory && favourites.length > 0 && <Favourites items={favourites} />}
           <MonthCard result={figures.month} />
           {!figures.hasEntries && (
             <Callout icon={PICTURES.shoppingBag} text={t('home.empty')} testID="home-empty" />
           )}
-          <Standing figures={figures} />
-          <PlanCards income={figures.month.income} />
-          <Shortcuts />
-          {modules.plan && <TipCard figures={figures} />}
-          <BackupReminder />
+          <Standing
+            hasDebts={figures.hasDebts}
+            owedToMe={figures.owedToMe}
+            iOwe={figures.iOwe}
+            loans={figures.loans}
+            lowStock={figures.lowStock}
+          />
+          <Later>
+            <Shortcuts />
+            <PlanCards income={figures.month.income} />
+            {modules.plan && <TipCard figures={figures} />}
+            <BackupReminder />
+          </Later>
         </>
       )}
     </Screen>

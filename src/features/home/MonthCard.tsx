@@ -4,17 +4,18 @@ import { monthOf, monthRange } from '@/books/day';
 import { isIncome, isOutflow, TRANSACTION_TYPES } from '@/books/kinds';
 import type { Result } from '@/books/totals';
 import { useWords } from '@/i18n/useWords';
+import { FigureCell } from '@/ui/FigureCell';
 import { Icon } from '@/ui/Icon';
 import { Card, Divider, Inline } from '@/ui/Layout';
 import { MONEY_IN, MONEY_OUT } from '@/ui/looks';
+import { steady } from '@/ui/steady';
 import { Figure, Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useGo } from '@/widgets/navigation';
 import { useToday } from '@/widgets/today';
-import { FigureCell } from '@/ui/FigureCell';
 
-export function MonthCard({ result }: { result: Result }): ReactElement {
+export const MonthCard = steady(function MonthCard({ result }: { result: Result }): ReactElement {
   const words = useWords();
   const { t, money } = words;
   const go = useGo();
@@ -30,7 +31,11 @@ export function MonthCard({ result }: { result: Result }): ReactElement {
       >
         <Inline gap="xs">
           <Inline grow wrap apart>
-            <Text type="strong">{t('home.profitIn', { month: words.month(month, 'monthName') })}</Text>
+            <Text type="strong">
+              {t(result.profit < 0 ? 'home.lossIn' : 'home.profitIn', {
+                month: words.month(month, 'monthName'),
+              })}
+            </Text>
             <Figure type="heading" colour={result.profit < 0 ? 'out' : 'text'} testID="month-profit">
               {money(result.profit)}
             </Figure>
@@ -59,4 +64,4 @@ export function MonthCard({ result }: { result: Result }): ReactElement {
       </Inline>
     </Card>
   );
-}
+});

@@ -9,12 +9,13 @@ import { Card } from '@/ui/Layout';
 import { lookOf } from '@/ui/looks';
 import { Row } from '@/ui/Row';
 import { ProgressBar } from '@/ui/Status';
+import { steady } from '@/ui/steady';
 import { useLive, useProfile } from '@/widgets/book';
 import { useGo } from '@/widgets/navigation';
 import { useToday } from '@/widgets/today';
 
 /** This month's goal, and the next loan payment. */
-export function PlanCards({ income }: { income: Thousandths }): ReactElement | null {
+export const PlanCards = steady(function PlanCards({ income }: { income: Thousandths }): ReactElement | null {
   const { t, money, day, digits } = useWords();
   const { modules } = useProfile();
   const go = useGo();
@@ -68,4 +69,4 @@ export function PlanCards({ income }: { income: Thousandths }): ReactElement | n
       )}
     </Card>
   );
-}
+});

@@ -7,9 +7,10 @@ import { useWords } from '@/i18n/useWords';
 import { Chip } from '@/ui/Chip';
 import { Inline } from '@/ui/Layout';
 import { PICTURES } from '@/ui/pictures';
+import { steady } from '@/ui/steady';
 import { useGo } from '@/widgets/navigation';
 
-export function Shortcuts(): ReactElement {
+export const Shortcuts = steady(function Shortcuts(): ReactElement {
   const { t } = useWords();
   const go = useGo();
   const style = { flexGrow: 1, minWidth: '45%', justifyContent: 'flex-start' } as const;
@@ -45,4 +46,4 @@ export function Shortcuts(): ReactElement {
       />
     </Inline>
   );
-}
+});

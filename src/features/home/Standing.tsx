@@ -2,20 +2,28 @@ import TriangleAlert from '@icons/triangle-exclamation-point';
 import type { ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
 import type { HomeFigures } from '@/store/home';
+import { FigureCell } from '@/ui/FigureCell';
 import { Card, Divider, Inline } from '@/ui/Layout';
 import { lookOf } from '@/ui/looks';
 import { Row } from '@/ui/Row';
+import { steady } from '@/ui/steady';
 import { useProfile } from '@/widgets/book';
 import { useGo } from '@/widgets/navigation';
-import { FigureCell } from '@/ui/FigureCell';
+
+type Props = Pick<HomeFigures, 'hasDebts' | 'owedToMe' | 'iOwe' | 'loans' | 'lowStock'>;
 
 /** Debts, from the first one on, and the stock that runs low. */
-export function Standing({ figures }: { figures: HomeFigures }): ReactElement | null {
+export const Standing = steady(function Standing({
+  hasDebts,
+  owedToMe,
+  iOwe,
+  loans,
+  lowStock,
+}: Props): ReactElement | null {
   const { t, money, whole } = useWords();
   const { modules } = useProfile();
   const go = useGo();
-  const { owedToMe, iOwe, hasDebts, lowStock } = figures;
-  if (!hasDebts && !modules.inventory) return null;
+  if (!hasDebts && loans === 0 && !modules.inventory) return null;
   return (
     <Card flush>
       {hasDebts && (
@@ -36,7 +44,17 @@ export function Standing({ figures }: { figures: HomeFigures }): ReactElement | 
           />
         </Inline>
       )}
-      {hasDebts && modules.inventory && <Divider />}
+      {loans > 0 && (
+        <Row
+          title={t('home.loans')}
+          look={lookOf({ kind: 'loan' })}
+          figure={money(loans)}
+          figureTestID="loans"
+          onPress={() => go.navigate('Money')}
+          testID="open-loans"
+        />
+      )}
+      {(hasDebts || loans > 0) && modules.inventory && <Divider />}
       {modules.inventory && (
         <Row
           title={t('home.lowStock')}
@@ -51,4 +69,4 @@ export function Standing({ figures }: { figures: HomeFigures }): ReactElement | 
       )}
     </Card>
   );
-}
+});

@@ -8,21 +8,15 @@ import {
   type DayRange,
   type Month,
 } from '@/books/day';
-import { equipmentEvents, valueOn } from '@/books/equipment';
 import { isIncome, isOutflow, TRANSACTION_TYPES } from '@/books/kinds';
-import { share, sum, type Thousandths } from '@/books/money';
-import type { Effect } from '@/books/stock/movement';
+import { share } from '@/books/money';
 import { flowEnds } from '@/books/totals';
 import { capitalised } from '@/i18n/words';
 import type { Db } from '@/store/book';
-import { stockByItem, stockOn } from '@/store/earnings';
-import { equipmentHistories } from '@/store/inventory';
 import { getItems, listCategories } from '@/store/lookups';
 import { monthlyResults, resultOver, totalsBy, totalsOver } from '@/store/totals';
 import { lookOf } from '@/ui/looks';
-import { nonZero, type Asked, type Builder, type Line } from './report';
-
-const largestFirst = (a: Line, b: Line): number => b.amount - a.amount;
+import { largestFirst, nonZero, type Asked, type Builder, type Line } from './report';
 
 export async function categoryLines(
   db: Db,
@@ -153,115 +147,4 @@ export const weekdays: Builder = async (db, { words, range }) => {
     link: { entries: { types: ['sale'], weekdayOf: addDays(range.from, place) } },
   }));
   return { sections: [{ title: words.t('reports.averageSales'), lines: nonZero(lines).sort(largestFirst) }] };
-};
-
-async function itemLines(
-  db: Db,
-  amounts: Map<string, Thousandths>,
-  sign: number,
-  link: (itemId: string) => Line['link'],
-): Promise<Line[]> {
-  const known = await getItems(db, [...amounts.keys()]);
-  return nonZero(
-    known.map((item) => ({
-      label: item.name,
-      amount: sign * (amounts.get(item.id) ?? 0),
-      look: lookOf(item),
-      link: link(item.id),
-    })),
-  ).sort(largestFirst);
-}
-
-function totalled({ words }: Asked, lines: Line[], title?: string): { title?: string; lines: Line[] } {
-  return {
-    title,
-    lines:
-      lines.length > 1
-        ? [
-            ...lines,
-            { label: words.t('common.total'), amount: sum(lines.map(({ amount }) => amount)), strong: true },
-          ]
-        : lines,
-  };
-}
-
-/** The items behind one figure of stock. */
-export function behindStock(effect: Effect): Builder {
-  const link = (itemId: string): Line['link'] =>
-    effect === 'purchased' || effect === 'sold'
-      ? { entries: { itemId, types: effect === 'sold' ? ['sale', 'otherOutflow'] : ['purchase'] } }
-      : { itemId };
-  return async (db, asked) => ({
-    sections: [
-      totalled(
-        asked,
-        await itemLines(
-          db,
-          await stockByItem(db, effect, asked.range),
-          effect === 'purchased' ? 1 : -1,
-          link,
-        ),
-      ),
-    ],
-  });
-}
-
-export const shelf: Builder = async (db, asked) => {
-  const [bought, sold] = [await behindStock('purchased')(db, asked), await behindStock('sold')(db, asked)];
-  return {
-    sections: [
-      { ...totalled(asked, []), ...bought.sections[0], title: asked.words.t('reports.names.bought') },
-      { ...totalled(asked, []), ...sold.sections[0], title: asked.words.t('reports.names.sold') },
-    ],
-  };
-};
-
-export const stock: Builder = async (db, asked) => {
-  const then = new Map((await stockOn(db, asked.range.to)).map((goods) => [goods.id, goods]));
-  const lines = (await getItems(db, then.keys())).map((item) => ({
-    label: item.name,
-    detail: asked.words.quantity(then.get(item.id)?.quantity ?? 0, item.unit),
-    amount: then.get(item.id)?.value ?? 0,
-    look: lookOf(item),
-    link: { itemId: item.id },
-  }));
-  return {
-    period: asked.words.day(asked.range.to),
-    sections: [totalled(asked, nonZero(lines).sort(largestFirst))],
-  };
-};
-
-export const equipment: Builder = async (db, asked) => {
-  const { words, range } = asked;
-  const assets = await equipmentHistories(db);
-  const section = (
-    title: string,
-    amountOf: (asset: (typeof assets)[number]) => Thousandths,
-  ): ReturnType<typeof totalled> =>
-    totalled(
-      asked,
-      nonZero(
-        assets.map((asset) => ({
-          label: asset.name,
-          amount: amountOf(asset),
-          look: lookOf({ kind: 'asset' }),
-          link: { itemId: asset.id },
-        })),
-      ),
-      title,
-    );
-  const happened = (wanted: string) => (asset: (typeof assets)[number]) =>
-    sum(
-      equipmentEvents(asset, range.to).map(({ kind, date, amount }) =>
-        kind === wanted && date >= range.from ? amount : 0,
-      ),
-    );
-  return {
-    sections: [
-      section(words.t('reports.equipmentBought'), happened('paid')),
-      section(words.t('reports.wear'), happened('worn')),
-      section(words.t('reports.equipmentGone'), happened('disposed')),
-      section(words.t('reports.valueOn', { day: words.day(range.to) }), (asset) => valueOn(asset, range.to)),
-    ],
-  };
 };

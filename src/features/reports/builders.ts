@@ -1,15 +1,18 @@
 import { latestEntryDay } from '@/books/day';
 import type { Db } from '@/store/book';
 import { resultOver } from '@/store/totals';
-import { behindStock, categories, equipment, items, shelf, stock, trend, weekdays } from './breakdowns';
+import { categories, items, trend, weekdays } from './breakdowns';
+import { cashFlow } from './cashFlow';
 import { profitAndLoss, story } from './earned';
+import { behindStock, equipment, shelf, stock } from './goods';
 import { soFar, type Asked, type Report } from './report';
-import { cashFlow, people, summary, worth } from './standing';
+import { broughtIn, people, worth } from './standing';
+import { summary } from './summary';
 
 const BUILDERS = {
   ...{ story, profitAndLoss, worth, cashFlow, categories, trend, items, weekdays, summary },
   // These open from a figure of another report.
-  ...{ shelf, stock, equipment, people },
+  ...{ shelf, stock, equipment, people, broughtIn },
   ...{
     bought: behindStock('purchased'),
     sold: behindStock('sold'),

@@ -58,9 +58,9 @@ export const story: Builder = async (db, asked) => {
       link: { report: 'shelf' },
     },
     {
-      label: t('reports.names.lost'),
+      label: t(all.stockLost < 0 ? 'reports.stockFound' : 'reports.names.lost'),
       amount: -all.stockLost,
-      look: { shape: PICTURES.egg, tint: 'out' },
+      look: all.stockLost < 0 ? lookOf({ kind: 'stock' }) : { shape: PICTURES.egg, tint: 'out' },
       link: { report: 'lost' },
     },
     {
@@ -166,7 +166,11 @@ export const profitAndLoss: Builder = async (db, asked) => {
     { label: t('reports.lessIntoStock'), amount: -all.intoStock, link: { report: 'bought' } },
     { label: t('reports.lessIntoEquipment'), amount: -all.intoEquipment, link: { report: 'equipment' } },
     { label: t('reports.names.sold'), amount: all.costOfGoodsSold, link: { report: 'sold' } },
-    { label: t('reports.names.lost'), amount: all.stockLost, link: { report: 'lost' } },
+    {
+      label: t(all.stockLost < 0 ? 'reports.stockFound' : 'reports.names.lost'),
+      amount: all.stockLost,
+      link: { report: 'lost' },
+    },
     { label: t('reports.wear'), amount: all.depreciation, link: { report: 'equipment' } },
     { label: t('reports.equipmentGone'), amount: all.equipmentGone, link: { report: 'equipment' } },
     {

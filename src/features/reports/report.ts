@@ -56,12 +56,14 @@ export function soFar({ range, today }: Omit<Asked, 'words'>, hasTomorrow: boole
   return { from: range.from, to: range.to < last || range.from > last ? range.to : last };
 }
 
+export const largestFirst = (a: Line, b: Line): number => b.amount - a.amount;
+
 export function nonZero(lines: Line[]): Line[] {
   return lines.filter(({ amount, strong }) => strong || amount !== 0);
 }
 
-export function figureOf({ money }: Words, { amount, signed }: Line): string {
-  return signed && amount !== 0 ? `${amount < 0 ? '−' : '+'}${money(Math.abs(amount))}` : money(amount);
+export function figureOf(words: Words, { amount, signed }: Line): string {
+  return signed ? words.signed(amount) : words.money(amount);
 }
 
 export function toPrintable(

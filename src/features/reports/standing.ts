@@ -1,25 +1,14 @@
-import { addDays, monthOf } from '@/books/day';
-import { riseOf } from '@/books/earnings';
-import { isIncome, isOutflow, type AccountKind, type TransactionType } from '@/books/kinds';
+import { FIRST_DAY } from '@/books/day';
 import { sum } from '@/books/money';
 import { flowEnds } from '@/books/totals';
-import { moveTitle } from '@/i18n/describeEntry';
-import { capitalised } from '@/i18n/words';
 import type { Db } from '@/store/book';
-import {
-  accountsOn,
-  guardedEarnings,
-  worthOn,
-  type Balance,
-  type GuardedEarnings,
-  type Worth,
-} from '@/store/earnings';
+import { accountsOn, stockByItem, worthOn, type Balance, type Worth } from '@/store/earnings';
 import { equipmentHistories } from '@/store/inventory';
 import { getAccounts, getProfile, type AccountWithBalance } from '@/store/lookups';
 import { totalsOver } from '@/store/totals';
 import { lookOf } from '@/ui/looks';
-import { monthsUpTo, monthWithin } from './breakdowns';
 import { honestEarnings } from './earned';
+import { equipmentLines, happened, itemLines, totalled } from './goods';
 import { nonZero, type Asked, type Builder, type Line } from './report';
 
 const isPerson = ({ kind }: Balance): boolean => kind === 'customer' || kind === 'supplier';
@@ -31,7 +20,7 @@ async function named(db: Db, balances: readonly Balance[]): Promise<AccountWithB
 }
 
 /** What the business has and what it owes. People are one line, which opens their list. */
-async function hasAndOwes(
+export async function hasAndOwes(
   db: Db,
   { words: { t, nameOf }, range }: Asked,
   { accounts, stock, equipment }: Worth,
@@ -91,7 +80,7 @@ async function hasAndOwes(
   };
 }
 
-async function sinceStart(db: Db, asked: Asked): Promise<Asked> {
+export async function sinceStart(db: Db, asked: Asked): Promise<Asked> {
   return {
     ...asked,
     range: { from: (await getProfile(db))?.startDate ?? asked.range.from, to: asked.range.to },
@@ -120,7 +109,12 @@ export const worth: Builder = async (db, asked) => {
       {
         title: t('reports.cameFrom'),
         lines: [
-          { label: t('reports.broughtIn'), amount: figures.broughtIn },
+          {
+            label: t('reports.broughtIn'),
+            amount: figures.broughtIn,
+            link: { report: 'broughtIn' },
+            testID: 'brought-in',
+          },
           { label: t('reports.earnedSoFar'), amount: figures.earned, signed: true, link },
           {
             label: t(figures.takenByOwner < 0 ? 'moves.putIn' : 'moves.tookHome'),
@@ -161,138 +155,32 @@ export const people: Builder = async (db, { words, range }) => {
   };
 };
 
-export const cashFlow: Builder = async (db, { words, range }) => {
-  const { t } = words;
-  const flows = await totalsOver(db, 'flow', range);
-  const closing = sum(
-    (await accountsOn(db, range.to)).map(({ kind, balance }) => (kind === 'wallet' ? balance : 0)),
+/** What the business had before its books paid for anything. */
+export const broughtIn: Builder = async (db, asked) => {
+  const { t, nameOf, day } = asked.words;
+  const ever = { from: FIRST_DAY, to: asked.range.to };
+  const { accounts } = await worthOn(db, ever.to);
+  const opened = await named(
+    db,
+    accounts.map((each) => ({ ...each, balance: each.opening })),
   );
-  const side = (sign: number): Line[] =>
-    flows
-      .flatMap(({ key, amount }): Line[] => {
-        const [from, to] = flowEnds(key);
-        const [own, other] = sign > 0 ? [to, from] : [from, to];
-        if (own !== 'wallet' || other === 'wallet') return [];
-        const traded = isIncome(other) || isOutflow(other);
-        const title = traded
-          ? t(`types.${other as TransactionType}`)
-          : moveTitle(words, from as AccountKind, to as AccountKind);
-        const detail = other === 'customer' || other === 'supplier' ? t(`money.kind.${other}`) : undefined;
-        return [
-          {
-            label: title,
-            detail,
-            amount: sign * amount,
-            signed: true,
-            look: lookOf(traded ? { type: other as TransactionType } : { kind: other as AccountKind }),
-            link: { entries: { flows: [key] } },
-          },
-        ];
-      })
-      .sort((a, b) => Math.abs(b.amount) - Math.abs(a.amount));
-  const lines: Line[] = [
-    {
-      label: t('reports.cashAtStart'),
-      amount: closing - riseOf(flows, 'wallet'),
-      strong: true,
-      link: { report: 'worth', range: { from: addDays(range.from, -1), to: addDays(range.from, -1) } },
-    },
-    ...side(1),
-    ...side(-1),
-    { label: t('reports.cashAtEnd'), amount: closing, strong: true, link: { report: 'worth' } },
-  ];
-  return { sections: [{ lines }] };
-};
-
-/** Several wallets, loans or savings groups become one line each, so that the summary keeps to its page. */
-function byKind({ words: { t } }: Asked, own: AccountWithBalance[]): AccountWithBalance[] {
-  const names = {
-    wallet: t('common.cashBalance'),
-    loan: t('money.kind.loan'),
-    savings: t('money.kind.savings'),
-  };
-  return Object.entries(names).flatMap(([kind, name]) => {
-    const [first, ...others] = own.filter((account) => account.kind === kind);
-    return !first || others.length === 0
-      ? (first ?? [])
-      : {
-          ...first,
-          id: '',
-          name,
-          preset: null,
-          balance: first.balance + sum(others.map(({ balance }) => balance)),
-        };
-  });
-}
-
-/** One page for a lender or facilitator. */
-export const summary: Builder = async (db, asked) => {
-  const { words, range } = asked;
-  const { t, money, amount } = words;
-  const whole = await sinceStart(db, asked);
-  const months = monthsUpTo(monthOf(range.to), 6).filter((month) => month >= monthOf(whole.range.from));
-  const rangeOf = (month: string): Asked['range'] => monthWithin(month, range.to);
-  const six = { from: `${months[0] ?? monthOf(range.to)}-01`, to: range.to };
-  const total = await honestEarnings(db, { ...asked, range: six });
-  const assets = await equipmentHistories(db);
-  const monthly = await Promise.all(
-    months.map(async (month) => ({
-      ...(await guardedEarnings(db, rangeOf(month), assets)),
-      month,
-      label: capitalised(words.month(month, 'shortMonth')),
-    })),
-  );
-  const standing = await worthOn(db, range.to);
-  const { has, owes } = await hasAndOwes(db, whole, standing, (own) => byKind(asked, own));
-  const cells = (label: string, each: GuardedEarnings): string[] => [
-    label,
-    ...[each.income, each.outflow, each.profit].map(amount),
-    each.unnamed === 'count' ? '–' : amount(each.earned),
-    amount(each.takenByOwner),
-  ];
-  const rows = (lines: Line[]): { cells: string[]; strong?: boolean }[] =>
-    lines.map((line) => ({ cells: [line.label, money(line.amount)], strong: line.strong }));
-  const sales = monthly.map(({ label, income, month }): Line => ({
-    label,
-    amount: income,
-    tone: 'in',
-    link: { report: 'story', range: rangeOf(month) },
+  const money = opened.map((each) => ({
+    label: nameOf(each),
+    amount: each.opening,
+    look: lookOf(each),
+    link: { accountId: each.id },
   }));
-  const figures = [
-    { label: t('common.income'), amount: total.income },
-    ...(total.headline ? [total.headline] : []),
-    { label: t('reports.worth'), amount: standing.worth },
-  ];
+  const goods = await stockByItem(db, ['broughtIn', 'shortfall'], ever);
   return {
-    ...total,
-    period: words.days(six),
+    period: day(ever.to),
     sections: [
-      { title: t('common.income'), lines: sales },
-      { title: t('reports.has'), lines: has },
-      { title: t('reports.owes'), lines: owes },
-    ],
-    printed: [
-      { figures: figures.map((figure) => ({ label: figure.label, value: money(figure.amount) })) },
-      {
-        title: t('common.income'),
-        bars: sales.map(({ label, amount: value }) => ({ label, value, tone: 'in' })),
-      },
-      {
-        columns: [
-          words.currency,
-          t('common.income'),
-          t('common.expenses'),
-          t('common.profit'),
-          t('reports.earned'),
-          t('moves.tookHome'),
-        ],
-        rows: [
-          ...monthly.map((each) => ({ cells: cells(each.label, each) })),
-          { cells: cells(t('common.total'), total), strong: true },
-        ],
-      },
-      { title: t('reports.has'), rows: rows(has) },
-      { title: t('reports.owes'), rows: rows(owes) },
+      totalled(asked, money, t('money.title')),
+      totalled(asked, await itemLines(db, goods, 1, (itemId) => ({ itemId })), t('reports.names.stock')),
+      totalled(
+        asked,
+        equipmentLines(await equipmentHistories(db), happened('broughtIn', ever)),
+        t('reports.names.equipment'),
+      ),
     ],
   };
 };

@@ -4,7 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { ONE } from '@/books/money';
 import { useWords } from '@/i18n/useWords';
 import { Button, IconButton } from '@/ui/Button';
-import { Card, Inline } from '@/ui/Layout';
+import { Fact } from '@/ui/Fact';
+import { Card, Inline, Stack } from '@/ui/Layout';
 import { lookOf } from '@/ui/looks';
 import { NumberField } from '@/ui/NumberField';
 import { Picture } from '@/ui/Picture';
@@ -16,9 +17,16 @@ import type { RecordForm } from '@/widgets/useRecordForm';
 import { changeLine, isNumber, withoutOne, type Draft, type DraftLine } from './draft';
 
 export function Basket({ form }: { form: RecordForm<Draft> }): ReactElement {
-  const { t, money, quantity, digits } = useWords();
-  const { lines, type } = form.values;
+  const { t, money, signed, quantity, digits } = useWords();
+  const { lines, type, discount } = form.values;
   const [editedId, setEditedId] = useState<string>();
+  // A save that is refused for want of a price opens that line.
+  const { error } = form.field('lines.0.amount');
+  const [seen, setSeen] = useState(error);
+  if (error !== seen) {
+    setSeen(error);
+    if (error) setEditedId(lines.find(({ amount }) => !amount)?.id);
+  }
   const edited = lines.find(({ id }) => id === editedId);
   const nameOf = (line: DraftLine): string => line.item?.name ?? t(`types.${type}`);
   const change = (line: DraftLine, fields: Partial<DraftLine>): void =>
@@ -59,6 +67,11 @@ export function Basket({ form }: { form: RecordForm<Draft> }): ReactElement {
           </Inline>
         );
       })}
+      {isNumber(discount) && discount > 0 && (
+        <Stack style={{ paddingHorizontal: space.m, paddingBottom: space.s }}>
+          <Fact label={t('form.discount')} figure={signed(-discount)} testID="basket-discount" />
+        </Stack>
+      )}
       {edited && (
         <Sheet
           title={nameOf(edited)}

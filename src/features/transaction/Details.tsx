@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useWords } from '@/i18n/useWords';
 import { AsCash } from '@/ui/Cash';
 import { Choice } from '@/ui/Choice';
+import { Fact } from '@/ui/Fact';
 import { Field } from '@/ui/Field';
 import { Card, Inline, Stack } from '@/ui/Layout';
 import { NumberField } from '@/ui/NumberField';
@@ -23,6 +24,7 @@ function Change({ draft }: { draft: Draft }): ReactElement | null {
   const label = t(change < 0 ? 'form.stillToPay' : 'form.change');
   return (
     <Card gap="s">
+      <Fact label={t('common.total')} figure={money(totalOf(draft))} />
       <Inline>
         <Inline grow wrap apart>
           <Text type="strong">{label}</Text>

@@ -5,8 +5,8 @@ import type { Account } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
 import type { Db } from '@/store/book';
 import { getAccount, listAccounts } from '@/store/lookups';
-import { Chip, Strip } from '@/ui/Chip';
-import { Inline, Stack } from '@/ui/Layout';
+import { Chip } from '@/ui/Chip';
+import { Inline } from '@/ui/Layout';
 import { lookOf } from '@/ui/looks';
 import { steady } from '@/ui/steady';
 import { AccountSheet } from '@/widgets/AccountPicker';
@@ -51,7 +51,7 @@ export const Payment = steady(function Payment({
       icon={lookOf({ kind }).shape}
       label={
         personId !== null && person && !person.preset
-          ? `${t('common.credit')}: ${person.name}`
+          ? t('common.labelled', { label: t('common.credit'), value: person.name })
           : t('common.credit')
       }
       selected={personId !== null}
@@ -71,16 +71,15 @@ export const Payment = steady(function Payment({
   ));
   return (
     <>
-      <Inline gap="xl">
-        <Stack grow>
-          <Strip>{[...paidAtOnce.slice(0, 1), credit, ...paidAtOnce.slice(1)]}</Strip>
-        </Stack>
+      <Inline wrap>
+        {[...paidAtOnce.slice(0, 1), credit, ...paidAtOnce.slice(1)]}
         <Chip
           icon={ChevronDown}
           label={t('form.more')}
           maxFontSizeMultiplier={1.15}
           onPress={onMore}
           testID="more"
+          style={{ marginLeft: 'auto' }}
         />
       </Inline>
       {naming && (

@@ -6,6 +6,7 @@ import { useWords } from '@/i18n/useWords';
 import { Button } from '@/ui/Button';
 import { Chip, Strip } from '@/ui/Chip';
 import { FieldError } from '@/ui/Field';
+import { Later } from '@/ui/Later';
 import { Inline, Stack } from '@/ui/Layout';
 import { directionOf } from '@/ui/looks';
 import { Screen } from '@/ui/Screen';
@@ -141,7 +142,9 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
         />
         <BelowCost draft={draft} />
       </Stack>
-      <Details calls={detailCalls} form={form} {...choice} />
+      <Later>
+        <Details calls={detailCalls} form={form} {...choice} />
+      </Later>
 
       {pickingDate && (
         <DateSheet

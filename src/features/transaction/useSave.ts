@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { Problem } from '@/books/problem';
 import type { Category } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
 import { presetCategoryId } from '@/store/categories';
-import { otherSalesOn } from '@/store/recent';
-import { recordTransaction } from '@/store/transactions';
+import { learnPrices, lessRecordedSales, recordTransaction } from '@/store/transactions';
 import type { Writer } from '@/store/write/writer';
 import { useBook } from '@/widgets/book';
 import { useGo } from '@/widgets/navigation';
@@ -12,18 +10,7 @@ import { presetCategory } from '@/widgets/presetCategory';
 import { useOneAtATime } from '@/widgets/useAction';
 import type { RecordForm } from '@/widgets/useRecordForm';
 import { amountKey, amountsAreMeant, askAboutEquipment } from './doubts';
-import { totalOf, toTransaction, type Draft } from './draft';
-
-/** The user types all that the day brought in. The sales that are in the books already must not count twice. */
-async function lessRecordedSales(writer: Writer, draft: Draft): Promise<Draft> {
-  const recorded = await otherSalesOn(writer.db, draft.date, draft.id);
-  const lines = draft.lines.map((line) => {
-    if (!line.amount || recorded === 0) return line;
-    if (line.amount <= recorded) throw new Problem('belowRecorded', 'amount', { amount: recorded });
-    return { ...line, amount: line.amount - recorded };
-  });
-  return { ...draft, lines };
-}
+import { toTransaction, type Draft } from './draft';
 
 /** Asks what has to be asked, then saves. Gives true once the entry is in the book. */
 export function useSave(
@@ -55,12 +42,16 @@ export function useSave(
       const repair = answer === 'repair' && draft.lines.length === 1;
       const type = repair ? 'expense' : draft.type;
       async function record(writer: Writer): Promise<number> {
-        const final = draft.dayTotal && !saved ? await lessRecordedSales(writer, draft) : { ...draft, type };
         const categoryId = repair
           ? await presetCategoryId(writer, presetCategory(words, 'expense', 'repairs', 'wrench'))
           : category?.id;
-        await recordTransaction(writer, toTransaction(final, categoryId));
-        return totalOf(final);
+        const typed = toTransaction({ ...draft, type }, categoryId);
+        const total = await recordTransaction(
+          writer,
+          draft.dayTotal && !saved ? await lessRecordedSales(writer, typed) : typed,
+        );
+        if (type === 'sale' && !saved) await learnPrices(writer, typed.lines);
+        return total;
       }
       const done = await form.save(record, {
         done: (total) => words.t(`form.saved.${type}`, { amount: words.money(total) }),

@@ -1,11 +1,12 @@
 import { asc, sql } from 'drizzle-orm';
 import type { Day } from '@/books/day';
 import type { Past } from '@/books/stock/fold';
+import { STOCKING } from '@/books/stock/movement';
 import type { Step } from '@/books/stock/steps';
 import type { Db } from '../book';
 import { prepared, statement, type Given } from '../prepared';
 import { movements } from '../schema';
-import { each } from '../sql';
+import { each, isOneOf } from '../sql';
 
 /** For each item, the day of its earliest step. */
 type Earliest = Map<string, Day>;
@@ -22,13 +23,15 @@ const recalled = prepared(
     db,
     all: Given<Earliest>,
     arriving: Given<Earliest>,
+    counted: Given<string[]>,
     sales: Given<unknown[]>,
     concerned: Given<number[]>,
     last: Given<number>,
   ) => {
     const wanted = sql`with item as (select value->>0 as id, value->>1 as since from ${each(all)})
       select id, (select max(seq) from movements where itemId = item.id and seq <= ${last}) from item
-      union all select id, (select seq from movements where itemId = item.id and kind <> 'cost' order by seq limit 1) from item
+      union all select counted.value, (select seq from movements where itemId = counted.value and ${isOneOf(movements.kind, STOCKING)} order by seq limit 1)
+        from ${each(counted)} counted
       union all select itemId, seq from item cross join movements indexed by movementsCounted
         on itemId = item.id and date >= item.since and kind = 'count'
       union all select itemId, seq from ${each(arriving)} arrival cross join movements indexed by movementsShort
@@ -51,18 +54,19 @@ const laterDays = statement(
 
 /**
  * What the fold needs to know of the stored movements, up to a place in entry order, for these steps: each item's
- * last one and its first real one; its counts since the earliest step's day, and its shortfalls and covers if
- * goods arrive; what a batch used; and what became of a sale that is returned. For a sale of today that is two
- * rows, in any book.
+ * last one, and its first stocking if it is counted; its counts since the earliest step's day, and its shortfalls
+ * and covers if goods arrive; what a batch used; and what became of a sale that is returned. For a sale of today
+ * that is one row, in any book.
  */
 export async function recall(db: Db, steps: readonly Step[], last: number): Promise<Past> {
   if (steps.length === 0) return { movements: [], days: [] };
   const all = earliestOf(steps);
   const arriving = earliestOf(steps.filter(({ kind }) => kind === 'purchase' || kind === 'make'));
+  const counted = steps.flatMap(({ kind, itemId }) => (kind === 'count' ? itemId : []));
   const sales = steps.flatMap(({ itemId, saleSeq }) => (saleSeq === null ? [] : [[itemId, saleSeq]]));
   const concerned = steps.flatMap(({ kind, seq, saleSeq }) => (kind === 'make' ? seq : (saleSeq ?? [])));
   return {
-    movements: await recalled(db, all, arriving, sales, concerned, last),
+    movements: await recalled(db, all, arriving, counted, sales, concerned, last),
     days: await laterDays(db, all, last),
   };
 }
