@@ -39,8 +39,13 @@ export function totalInterest(schedule: readonly Instalment[]): Thousandths {
   return sum(schedule.map(({ interest }) => interest));
 }
 
-/** The first instalment that what is still owed shows to be unpaid, less any part of it that was paid. */
+/** The instalments that what is still owed shows to be unpaid, the first less any part of it that was paid. */
+export function instalmentsLeft(terms: LoanTerms, owed: Thousandths): Instalment[] {
+  return scheduleOf(terms)
+    .filter(({ left }) => left < owed)
+    .map((due) => ({ ...due, principal: Math.min(due.principal, owed - due.left) }));
+}
+
 export function nextInstalment(terms: LoanTerms, owed: Thousandths): Instalment | null {
-  const next = scheduleOf(terms).find(({ left }) => left < owed);
-  return next ? { ...next, principal: Math.min(next.principal, owed - next.left) } : null;
+  return instalmentsLeft(terms, owed)[0] ?? null;
 }

@@ -1,29 +1,30 @@
 import { addMonths, monthOf, monthRange, type Day } from '@/books/day';
 import { riseOf } from '@/books/earnings';
-import { scheduleOf } from '@/books/loan';
-import { share, type Thousandths } from '@/books/money';
+import { instalmentsLeft } from '@/books/loan';
+import { share, sum, type Thousandths } from '@/books/money';
 import type { Base, CashOutlook } from '@/books/plan/forecast';
 import { flowEnds } from '@/books/totals';
 import type { Db } from './book';
 import { earningsOver, unnamedSales } from './earnings';
 import { openLoans } from './goal';
 import { homeFigures } from './home';
+import { scheduledInterest } from './interest';
 import { getProfile } from './lookups';
 import { totalsOver } from './totals';
 
 export async function cashOutlook(db: Db, today: Day): Promise<Omit<CashOutlook, 'ownerPay'>> {
   const { cash, month: result } = await homeFigures(db, today);
   const instalments = (await openLoans(db)).flatMap(({ terms, balance }) =>
-    (terms ? scheduleOf(terms) : [])
-      .filter(({ left }) => left < -balance)
-      .map((due) => ({ ...due, principal: Math.min(due.principal, -balance - due.left) })),
+    terms ? instalmentsLeft(terms, -balance) : [],
   );
+  const range = monthRange(monthOf(today));
+  const interest = (await scheduledInterest(db, range)).get(monthOf(today)) ?? 0;
   return {
     cash,
     today,
-    result,
+    result: { income: result.income, outflow: result.outflow - interest },
     instalments,
-    takenHome: riseOf(await totalsOver(db, 'flow', monthRange(monthOf(today))), 'owner'),
+    takenHome: riseOf(await totalsOver(db, 'flow', range), 'owner'),
   };
 }
 
@@ -32,12 +33,11 @@ const RECENT_MONTHS = 3;
 const LATEST_START = '07';
 
 export interface RecentMonth extends Base {
-  months: number;
   earned: Thousandths;
   takenHome: Thousandths;
 }
 
-/** The average of the last whole months, without equipment bought in them; null if there has been none with income. */
+/** The average of the last whole months, without equipment or scheduled interest; null if there has been none with income. */
 export async function recentMonth(db: Db, today: Day, digits: number): Promise<RecentMonth | null> {
   const startDate = (await getProfile(db))?.startDate ?? today;
   const first = addMonths(monthOf(startDate), startDate.slice(8) > LATEST_START ? 1 : 0);
@@ -54,13 +54,13 @@ export async function recentMonth(db: Db, today: Day, digits: number): Promise<R
   // Until the shelf is counted Earned is too high, and Profit is the safer figure.
   const earned =
     (await unnamedSales(db, range, all)) === 'count' ? all.profit + all.intoEquipment : all.earned;
+  const interest = sum([...(await scheduledInterest(db, range)).values()]);
   const average = (amount: Thousandths): Thousandths => share(amount, 1, months.length, digits);
   return {
-    months: months.length,
     income: average(all.income),
     goods: average(purchases - all.intoEquipment),
-    costs: average(all.outflow - all.intoEquipment),
-    earned: average(earned),
+    costs: average(all.outflow - all.intoEquipment - interest),
+    earned: average(earned + interest),
     takenHome: average(all.takenByOwner),
   };
 }

@@ -1,5 +1,5 @@
 import { asc, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
-import { addMonths, monthOf, type Day, type Month } from '@/books/day';
+import { addMonths, monthOf, monthRange, type Day, type Month } from '@/books/day';
 import { newId } from '@/books/id';
 import { share, type Thousandths } from '@/books/money';
 import {
@@ -13,6 +13,7 @@ import {
 import { Problem } from '@/books/problem';
 import type { Result } from '@/books/totals';
 import type { Db } from './book';
+import { scheduledInterest } from './interest';
 import { forecasts, plans, startupCosts } from './schema';
 import { isOneOf } from './sql';
 import { monthlyResults } from './totals';
@@ -22,7 +23,8 @@ import type { Writer } from './write/writer';
 export interface WholePlan {
   plan: Plan;
   costs: (StartupCost & { bought: boolean })[];
-  months: (Forecast & Result)[];
+  /** `runningCosts` is the outflow without scheduled interest, which expected costs leave out too. */
+  months: (Forecast & Result & { runningCosts: Thousandths })[];
 }
 
 const UNWRITTEN: Plan = planSchema.parse({ id: 'plan', updatedAt: '' });
@@ -53,10 +55,20 @@ export async function getPlan(db: Db, id?: string): Promise<WholePlan> {
     db,
     rows.map(({ month }) => month),
   );
+  const [first, last] = [rows[0], rows[rows.length - 1]];
+  const interest =
+    first &&
+    last &&
+    (await scheduledInterest(db, { from: `${first.month}-01`, to: monthRange(last.month).to }));
   return {
     plan,
     costs: costs.map((row) => ({ ...row.cost, bought: row.bought })),
-    months: rows.flatMap((row, place) => (results[place] ? { ...row, ...results[place] } : [])),
+    months: rows.flatMap((row, place) => {
+      const result = results[place];
+      return result
+        ? { ...row, ...result, runningCosts: result.outflow - (interest?.get(row.month) ?? 0) }
+        : [];
+    }),
   };
 }
 
@@ -90,8 +102,6 @@ export async function saveForecast(writer: Writer, forecast: Expected & { id: st
   const planId = await changePlan(writer);
   const others = (await writer.db.select().from(forecasts)).filter(({ id }) => id !== forecast.id);
   if (others.some(({ month }) => month === forecast.month)) throw new Problem('monthTaken', 'month');
-  if (others.filter((other) => other.planId === planId).length >= MOST_FORECASTS)
-    throw new Problem('twelveMonths', 'month');
   await writer.put('forecasts', [{ ...forecast, planId }]);
 }
 
@@ -103,7 +113,7 @@ export async function openMonths(db: Db, today: Day): Promise<Month[]> {
   const ahead = Array.from({ length: 2 * MOST_FORECASTS }, (_, place) => addMonths(monthOf(today), place));
   return ahead
     .filter((month) => !all.some((row) => row.month === month && row.planId !== planId))
-    .slice(0, MOST_FORECASTS - past.length);
+    .slice(0, Math.max(0, MOST_FORECASTS - past.length));
 }
 
 /** Replaces the plan's rows from this month on. */
@@ -159,7 +169,7 @@ export async function startNextPlan(writer: Writer): Promise<void> {
       ? {
           month,
           expectedIncome: lived ? old.income : old.expectedIncome,
-          expectedCosts: lived ? old.outflow : old.expectedCosts,
+          expectedCosts: lived ? old.runningCosts : old.expectedCosts,
         }
       : [];
   });

@@ -68,8 +68,8 @@ export function adjustedBy(planned: Thousandths, actual: Thousandths): number {
 export interface CashOutlook {
   cash: Thousandths;
   today: Day;
-  /** This month so far. */
-  result: Result;
+  /** This month so far, without the interest of instalments. */
+  result: Pick<Result, 'income' | 'outflow'>;
   takenHome: Thousandths;
   ownerPay: Thousandths;
   /** Those still to pay. One that is overdue is paid this month. */

@@ -28,7 +28,7 @@ export function Review({ months }: Pick<WholePlan, 'months'>): ReactElement | nu
   if (last && reviewed !== undefined && reviewed !== last.month) {
     const [income, costs] = [
       adjustedBy(last.expectedIncome, last.income),
-      adjustedBy(last.expectedCosts, last.outflow),
+      adjustedBy(last.expectedCosts, last.runningCosts),
     ];
     const values = {
       month: words.month(last.month, 'monthName'),
@@ -66,7 +66,7 @@ export function Review({ months }: Pick<WholePlan, 'months'>): ReactElement | nu
       </Callout>
     );
   }
-  const over = months.length > 0 && ahead.length <= (months.length === MOST_FORECASTS ? 1 : 0);
+  const over = months.length > 0 && ahead.length <= (months.length >= MOST_FORECASTS ? 1 : 0);
   return over ? (
     <Callout icon={CalendarCheck} text={t('review.yearOver')}>
       <Button

@@ -146,7 +146,8 @@ export async function inspectBackup(source: Source, onProgress?: Progress): Prom
   for (const { month } of [...small.forecasts, ...small.oldForecasts]) links.has('forecasts (month)', month);
   links.check();
   if (earliest.date < profile.startDate) throw new BadFile('badValue', `transactions ${earliest.id} date`);
-  if (small.forecasts.length > MOST_FORECASTS) throw new BadFile('badValue', 'forecasts');
+  // A file of our own may be someone's only copy, and a month too many harms no figure.
+  if (!full && small.forecasts.length > MOST_FORECASTS) throw new BadFile('badValue', 'forecasts');
 
   const stamps = {
     startDate: profile.startDate,

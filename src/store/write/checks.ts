@@ -1,4 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
+import { MOST_FORECASTS } from '@/books/plan/records';
 import { Problem } from '@/books/problem';
 import { isOneOf } from '../sql';
 import type { Writer } from './writer';
@@ -11,6 +12,7 @@ const FIELD_OF: Record<string, string> = {
   refundTooLarge: 'amount',
   returnTooLarge: 'quantity',
   refundBeforeSale: 'date',
+  twelveMonths: 'month',
 };
 
 async function refuseIf(writer: Writer, faults: SQL): Promise<void> {
@@ -49,6 +51,12 @@ function batchFaults(scope: SQL): SQL {
     where ${scope} and not exists (select 1 from items where id = input.value->>'itemId' and kind = 'stock')`;
 }
 
+/** Only a plan that has grown is checked, so one that was restored with too many months can still be edited. */
+function planFaults(grown: readonly string[]): SQL {
+  return sql`select 'twelveMonths' as fault from forecasts
+    where ${isOneOf(sql`planId`, grown)} group by planId having count(*) > ${MOST_FORECASTS}`;
+}
+
 async function checkStartDate(writer: Writer, field: string): Promise<void> {
   const startDate = writer.currentProfile?.startDate ?? '';
   const [[first] = []] = await writer.db.values<[string | null]>(
@@ -61,12 +69,15 @@ async function checkStartDate(writer: Writer, field: string): Promise<void> {
 }
 
 export async function checkChanges(writer: Writer): Promise<void> {
-  const { entries, stockEvents, profiles, items } = writer.changes;
+  const { entries, stockEvents, profiles, items, forecasts } = writer.changes;
   const saved = [...entries.values()].flatMap(({ before, after }) =>
     after ? [{ ...after, edited: before !== null }] : [],
   );
   const sales = saved.flatMap((entry) => entry.refundOf ?? (entry.edited ? entry.id : []));
   const batches = [...stockEvents.values()].flatMap(({ after }) => (after?.inputs ? after.seq : []));
+  const grownPlans = [...forecasts.values()].flatMap(({ before, after }) =>
+    after && !before ? after.planId : [],
+  );
   const stockGone = [...items.values()].some(
     ({ before, after }) => before?.kind === 'stock' && after?.kind !== 'stock',
   );
@@ -84,6 +95,7 @@ export async function checkChanges(writer: Writer): Promise<void> {
   if (sales.length > 0) await refuseIf(writer, refundFaults(isOneOf(sql`refund.refundOf`, sales)));
   if (stockGone || batches.length > 0)
     await refuseIf(writer, batchFaults(stockGone ? sql`true` : isOneOf(sql`batch.seq`, batches)));
+  if (grownPlans.length > 0) await refuseIf(writer, planFaults(grownPlans));
   if (profiles.size > 0 || writer.undoing)
     await checkStartDate(writer, profiles.size > 0 ? 'startDate' : 'date');
 }
