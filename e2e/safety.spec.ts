@@ -208,3 +208,17 @@ test.describe(() => {
     await app.shows({ 'actual-income': '$40.00' });
   });
 });
+
+test('a slow import goes on after its question about stock', async ({ app }) => {
+  await app.setUp({ startDate: '2026-03-01' });
+  await app.tap('tab-settings');
+  const rows = '2026-03-20,Sale,Soap,1,2\n'.repeat(10_000);
+  await app.giveFile('import-transactions', `Date,Type,Item,Quantity,Amount\n${rows}`);
+  await app.tap('confirm');
+  await app.counts('job-progress', 1);
+  await app.sees('Save anyway');
+  await app.tap('confirm');
+  await app.shows({ notice: /10,000/ });
+  await app.tap('tab-home');
+  await app.shows({ 'cash-balance': '$20,100.00' });
+});

@@ -19,16 +19,22 @@ export async function longJob<Result>(
   title: string,
   work: (report: Progress) => Promise<Result>,
 ): Promise<Result> {
-  let stopped = false;
+  let [slow, stopped] = [false, false];
   const content = <JobBar title={title} />;
+  function show(): void {
+    if (useOverlays.getState().dialog) return;
+    // A question from the job closes the bar too, but takes its place. The bar returns with the next report.
+    void ask({ title, content, options: [] }).then(() => (stopped = !useOverlays.getState().dialog));
+  }
   useDone.setState({ done: 0 });
   const timer = setTimeout(() => {
-    if (!useOverlays.getState().dialog)
-      void ask({ title, content, options: [] }).then(() => (stopped = true));
+    slow = true;
+    show();
   }, QUIET_MS);
   try {
     return await work((done) => {
       if (stopped) throw new Problem('stopped');
+      if (slow) show();
       if (Math.abs(done - useDone.getState().done) >= 0.01) useDone.setState({ done });
     });
   } finally {
