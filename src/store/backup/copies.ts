@@ -55,11 +55,7 @@ export async function copyToFolder(book: Book): Promise<void> {
   if (folder === null) return;
   const mark = await book.read(summaryOf);
   await preferences.set(FOLDER_FAILED_KEY, 'yes');
-  await outsideFolder.write(
-    folder,
-    new Date().toISOString().slice(0, 19).replace(/\D/g, '-'),
-    encoded(backupText(book)),
-  );
+  await outsideFolder.write(folder, encoded(backupText(book)));
   await preferences.remove(FOLDER_FAILED_KEY);
   await markSent(mark);
 }
