@@ -1,17 +1,27 @@
 import { eq } from 'drizzle-orm';
 import { Problem } from '@/books/problem';
 import { actions } from './schema';
+import { movedBy } from './sheets/moved';
 import { TABLE_NAMES, type Draft, type TableName } from './write/tables';
 import { earlierRecords, forgetActions, type Earlier } from './write/undoLog';
 import type { Writer } from './write/writer';
 
 /** An import may have moved the start date and the wallets' openings. What the user has changed in those records since stays. */
-async function sinceImport(writer: Writer, record: Earlier): Promise<Earlier> {
-  const [table, id, before] = record;
-  if (table === 'profiles' && before) return [table, id, { ...writer.profile, startDate: before.startDate }];
-  if (table === 'accounts' && before)
-    return [table, id, { ...(await writer.get(table, id)), opening: before.opening }];
-  return record;
+async function sinceImport(writer: Writer, records: readonly Earlier[]): Promise<Earlier[]> {
+  const moved = await movedBy(writer, records);
+  const since: Earlier[] = [];
+  for (const record of records) {
+    const [table, id, before] = record;
+    if (table === 'profiles' && before) {
+      const untouched = moved.some(({ startDate }) => startDate === writer.profile.startDate);
+      if (untouched) since.push([table, id, { ...writer.profile, startDate: before.startDate }]);
+    } else if (table === 'accounts' && before) {
+      const by = moved.find((each) => each.id === id)?.openingBy ?? 0;
+      const now = await writer.get(table, id);
+      since.push([table, id, { ...now, opening: now.opening - by }]);
+    } else since.push(record);
+  }
+  return since;
 }
 
 /** Takes back the last action, or a deletion or import of the last 30 days. */
@@ -19,10 +29,7 @@ export async function undo(writer: Writer, actionId: number): Promise<void> {
   const [action] = await writer.db.select().from(actions).where(eq(actions.id, actionId));
   if (!action) throw new Problem('tooLateToUndo');
   const stored = await earlierRecords(writer.db, actionId);
-  const earlier =
-    action.kept === 'imported'
-      ? await Promise.all(stored.map((record) => sinceImport(writer, record)))
-      : stored;
+  const earlier = action.kept === 'imported' ? await sinceImport(writer, stored) : stored;
   writer.undoing = true;
   for (const name of TABLE_NAMES) {
     const records = earlier.filter(([table]) => table === name);

@@ -12,6 +12,7 @@ export type Cause =
   | 'amount'
   | 'type'
   | 'sign'
+  | 'costCameIn'
   | 'bothWays'
   | 'tooLong'
   | 'cells'

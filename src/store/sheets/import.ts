@@ -5,6 +5,7 @@ import { changeInBalance } from '@/books/totals';
 import { addItem } from '../items';
 import { breathe, inParts } from '../sql';
 import type { Writer } from '../write/writer';
+import { noteMoved } from './moved';
 import type { ImportPlan } from './plan';
 
 export function firstDayOf({ entries }: ImportPlan): Day | undefined {
@@ -22,13 +23,17 @@ async function keepTodaysCash(writer: Writer, { entries }: ImportPlan, oldStart:
   const touched = await writer.find('accounts', [
     ...new Set(earlier.flatMap(({ accountId, toAccountId }) => [accountId, toAccountId ?? accountId])),
   ]);
-  const wallets = touched.filter(({ kind }) => kind === 'wallet');
-  await writer.put(
-    'accounts',
-    wallets.map((wallet) => ({
-      ...wallet,
-      opening: wallet.opening - sum(earlier.map((entry) => changeInBalance(entry, wallet.id))),
-    })),
+  const moved = touched
+    .filter(({ kind }) => kind === 'wallet')
+    .map(({ id, opening }) => ({
+      id,
+      opening,
+      by: -sum(earlier.map((entry) => changeInBalance(entry, id))),
+    }));
+  for (const { id, opening, by } of moved) await writer.update('accounts', id, { opening: opening + by });
+  await noteMoved(
+    writer,
+    moved.map(({ id, by }) => ({ id, openingBy: by })),
   );
 }
 
@@ -43,8 +48,11 @@ export async function importPlan(
   const first = firstDayOf(plan) ?? startDate;
   await writer.put('accounts', plan.accounts);
   await writer.put('categories', plan.categories);
-  if (first < startDate) await writer.update('profiles', id, { startDate: first });
-  if (first < startDate && keepCash) await keepTodaysCash(writer, plan, startDate);
+  if (first < startDate) {
+    await writer.update('profiles', id, { startDate: first });
+    await noteMoved(writer, [{ id, startDate: first }]);
+    if (keepCash) await keepTodaysCash(writer, plan, startDate);
+  }
   for (const item of plan.items) await addItem(writer, item, plan.quantities.get(item.id) ?? 0);
   const parts = inParts(plan.entries, 5000);
   for (const [place, part] of parts.entries()) {

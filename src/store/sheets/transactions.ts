@@ -5,17 +5,28 @@ import {
   creditKind,
   ENTRY_TYPES,
   isIncome,
+  isOutflow,
   TRANSACTION_TYPES,
   type AccountKind,
   type EntryType,
   type Origin,
   type TransactionType,
 } from '@/books/kinds';
-import { amountFor, fitsExactly, type Thousandths } from '@/books/money';
+import { amountFor, fitsExactly, sum, type Thousandths } from '@/books/money';
 import type { Column } from '@/files/sheets/columns';
 import { LeftOut, type Rows } from '@/files/sheets/rows';
+import type { Cell } from '@/files/sheets/table';
 import { vocabulary } from '@/files/sheets/vocabulary';
 import type { ImportPlan, Known } from './plan';
+
+/** The sign that most costs have in the Amount column; 0 if neither has more. */
+function usualSignOfCosts(rows: Rows, isCost: (type: Cell) => boolean): number {
+  const [types, column] = [rows.cells('type'), rows.numbers.get('amount')];
+  const signs = rows
+    .cells('amount')
+    .map((cell, place) => (isCost(types[place] ?? '') && Math.sign(column?.read(cell) ?? 0)) || 0);
+  return Math.sign(sum(signs));
+}
 
 /** Gives the function that turns the current row into an entry of the plan. Every id starts with `batch`. */
 export function transactionReader(
@@ -34,6 +45,7 @@ export function transactionReader(
   const signed =
     !rows.has('amount') ||
     rows.cells('amount').some((cell) => (rows.numbers.get('amount')?.read(cell) ?? 0) < 0);
+  const costSign = signed ? usualSignOfCosts(rows, (cell) => isOutflow(typeOf(cell) ?? '')) : 1;
   const sales = new Map<string, string>();
   const groups = new Map<string, Origin>();
 
@@ -49,11 +61,20 @@ export function transactionReader(
     return amount;
   }
 
+  /** A cost under Money in, or with the other sign than the file's costs have, is money that came back. */
+  function costCameIn(): boolean {
+    if (rows.number('moneyOut', true)) return false;
+    const came = rows.number('moneyIn', true);
+    return came ? came > 0 : (rows.number('amount', true) ?? 0) * costSign < 0;
+  }
+
   function typeFor(amount: Thousandths, category: string): EntryType {
     const named = typeOf(rows.text('type'));
     if (!named && rows.text('type') !== '') throw new LeftOut('type', rows.text('type'));
     if (named && isIncome(named) && amount < 0) throw new LeftOut('sign');
-    const directed = amount < 0 || (signed && (rows.has('amount') || rows.has('moneyIn')));
+    if (named && isOutflow(named) && costCameIn()) throw new LeftOut('costCameIn');
+    const directed =
+      amount < 0 || !!rows.number('moneyIn', true) || (signed && (rows.has('amount') || rows.has('moneyIn')));
     const type =
       named ??
       TRANSACTION_TYPES.find(

@@ -1,0 +1,28 @@
+import type { Day } from '@/books/day';
+import { newId } from '@/books/id';
+import type { Thousandths } from '@/books/money';
+import type { Earlier } from '../write/undoLog';
+import type { Writer } from '../write/writer';
+
+/** What an import did to a record that was there before it: to the start date, or to a wallet's opening. */
+export interface Moved {
+  id: string;
+  startDate?: Day;
+  openingBy?: Thousandths;
+}
+
+const PREFIX = 'moved ';
+
+/** The undo log holds only what records were before, so these go into memos of the same action. */
+export function noteMoved(writer: Writer, moved: readonly Moved[]): Promise<void> {
+  return writer.put(
+    'memos',
+    moved.map((each) => ({ id: PREFIX + newId(), value: JSON.stringify(each) })),
+  );
+}
+
+/** What the import with these undo records moved. */
+export async function movedBy(writer: Writer, records: readonly Earlier[]): Promise<Moved[]> {
+  const ids = records.flatMap(([table, id]) => (table === 'memos' && id.startsWith(PREFIX) ? id : []));
+  return (await writer.find('memos', ids)).map(({ value }) => JSON.parse(value) as Moved);
+}
