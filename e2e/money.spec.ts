@@ -74,3 +74,19 @@ test('an unnamed debt gets a name, and a refund brings goods back', async ({ app
   await app.tap('back', 'back', 'tab-inventory');
   await app.shows({ 'item-quantity': '4 bar' });
 });
+
+test('an opening that an import took below zero keeps its sign until another is typed', async ({ app }) => {
+  await app.setUp();
+  await app.tap('tab-settings');
+  await app.giveFile('import-transactions', 'Date,Type,Amount\n2026-03-20,Sale,500');
+  await app.save('confirm');
+  await app.tap('open-money', 'account-cash', 'edit');
+  await app.holds('opening', '-400.00');
+  await app.fill({ name: 'Till' });
+  await app.save('sheet-save');
+  await app.shows({ 'account-balance': '$100.00' });
+  await app.tap('edit');
+  await app.fill({ opening: 1000 });
+  await app.save('sheet-save');
+  await app.shows({ 'account-balance': '$1,500.00' });
+});

@@ -5,6 +5,7 @@ import type { AccountKind } from '@/books/kinds';
 import { searchKey } from '@/books/search';
 import { useWords } from '@/i18n/useWords';
 import { getAccount, listAccounts } from '@/store/lookups';
+import { walletsWith } from '@/store/wallets';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import type { Bound, Labelled } from '@/ui/Field';
@@ -119,10 +120,11 @@ export function AccountField({
   );
 }
 
-/** Appears only with the second wallet. */
+/** Appears only with the second wallet. An archived one is among them if the form opened with it. */
 export function WalletField(props: FieldProps): ReactElement | null {
   const { nameOf } = useWords();
-  const wallets = useLive(listAccounts, ['wallet']) ?? [];
+  const [first] = useState(props.value ?? '');
+  const wallets = useLive(walletsWith, first) ?? [];
   if (wallets.length < 2) return null;
   return (
     <Choice

@@ -21,7 +21,7 @@ import { useToday } from '@/widgets/today';
 import { useAction } from '@/widgets/useAction';
 import { AccountActions, MainMove } from './AccountActions';
 import { EditAccountSheet } from './EditAccountSheet';
-import { ageOf, sizeOf, standingOf } from './wording';
+import { ageOf, signOf, sizeOf, standingOf } from './wording';
 
 export default function AccountScreen(): ReactElement {
   const words = useWords();
@@ -38,8 +38,7 @@ export default function AccountScreen(): ReactElement {
   const { kind, since, opening } = account;
   const person = kind === 'customer' || kind === 'supplier' ? kind : undefined;
   const unnamed = person && account.preset !== null;
-  // What the business owes grows as the balance falls, and is shown as it grows.
-  const sign = kind === 'supplier' || kind === 'loan' ? -1 : 1;
+  const sign = signOf(kind);
   const renderItem = ({ item: line }: { item: StatementLine }): ReactElement => (
     <>
       <EntryRow

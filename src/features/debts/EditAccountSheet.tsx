@@ -12,6 +12,7 @@ import { useProfile } from '@/widgets/book';
 import { DateField } from '@/widgets/DateField';
 import { FormSheet } from '@/widgets/FormSheet';
 import { useRecordForm } from '@/widgets/useRecordForm';
+import { signOf } from './wording';
 
 export type OwnKind = Exclude<AccountKind, 'owner' | 'writtenOff'>;
 
@@ -28,12 +29,13 @@ export function EditAccountSheet({
   const { t, nameOf } = useWords();
   const { startDate } = useProfile();
   const shown = account ? nameOf(account) : '';
-  const sign = Math.sign(account?.opening ?? 0) || (kind === 'supplier' || kind === 'loan' ? -1 : 1);
+  // The field means what its label says, so an opening that runs the other way shows its minus.
+  const sign = signOf(kind);
   const form = useRecordForm({
     id: account?.id ?? newId(),
     kind,
     name: shown,
-    opening: Math.abs(account?.opening ?? 0) || null,
+    opening: sign * (account?.opening ?? 0) || null,
     openingDate: account?.openingDate ?? startDate,
     icon: account?.icon ?? null,
     colour: account?.colour ?? null,

@@ -1,4 +1,3 @@
-import Repeat from '@icons/repeat';
 import type { ReactElement } from 'react';
 import type { Day } from '@/books/day';
 import { newId } from '@/books/id';
@@ -11,6 +10,7 @@ import type { Db } from '@/store/book';
 import { deleteEntry } from '@/store/entries';
 import { getAccount, getEntryGroup } from '@/store/lookups';
 import { recordTransfer, type Transfer } from '@/store/transfers';
+import { stillInUse } from '@/store/wallets';
 import { Button } from '@/ui/Button';
 import { Toggle } from '@/ui/Choice';
 import { Card } from '@/ui/Layout';
@@ -18,6 +18,7 @@ import { NumberField } from '@/ui/NumberField';
 import { Screen } from '@/ui/Screen';
 import { TextField } from '@/ui/TextField';
 import { AccountField, WalletField } from '@/widgets/AccountPicker';
+import { AgainButton } from '@/widgets/AgainButton';
 import { AmountPad } from '@/widgets/AmountPad';
 import { useOnce } from '@/widgets/book';
 import { DateField } from '@/widgets/DateField';
@@ -48,13 +49,15 @@ async function load(db: Db, params: Routes['TransferForm'], today: Day): Promise
   if (!from || !to) return null;
   const due = !main && to.terms ? nextInstalment(to.terms, -to.balance) : null;
   const edited = params.entryId === undefined ? undefined : main;
+  const source = edited ? from : await stillInUse(db, from, to.id);
+  const target = edited ? to : await stillInUse(db, to, source.id);
   return {
     kinds: { accountId: from.kind, toAccountId: to.kind },
     values: {
       id: edited?.id ?? newId(),
       date: edited?.date ?? today,
-      accountId: from.id,
-      toAccountId: to.id,
+      accountId: source.id,
+      toAccountId: target.id,
       amount: main?.amount ?? params.amount ?? due?.principal ?? null,
       cost: group.find(({ type }) => type === 'expense')?.amount ?? (due?.interest || null),
       note: main?.note ?? '',
@@ -118,15 +121,7 @@ function TransferForm({ kinds, values, saved }: Loaded & { saved: boolean }): Re
       {from !== to && side(other === 'accountId' ? 'toAccountId' : 'accountId')}
       <DateField label={t('common.date')} {...form.field('date')} />
       <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
-      {saved && (
-        <Button
-          kind="soft"
-          icon={Repeat}
-          label={t('form.again')}
-          onPress={() => go.replace('TransferForm', { againId: values.id })}
-          testID="again"
-        />
-      )}
+      {saved && <AgainButton onPress={() => go.replace('TransferForm', { againId: values.id })} />}
       {saved && <DeleteButton command={(writer) => deleteEntry(writer, values.id)} onGone={leave} />}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { daysBetween, type Day } from '@/books/day';
-import { BUILT_IN } from '@/books/kinds';
+import { BUILT_IN, type AccountKind } from '@/books/kinds';
 import type { Words } from '@/i18n/words';
 import type { AccountWithBalance } from '@/store/lookups';
 import type { Routes } from '@/widgets/navigation';
@@ -33,4 +33,9 @@ export function settling({ id, kind, balance }: AccountWithBalance): Routes['Tra
     toId: incoming ? BUILT_IN.wallet : id,
     amount: Math.abs(balance) || undefined,
   };
+}
+
+/** What the business owes grows as the balance falls, and is shown as it grows. */
+export function signOf(kind: AccountKind): number {
+  return kind === 'supplier' || kind === 'loan' ? -1 : 1;
 }
