@@ -10,6 +10,7 @@ import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import type { Bound, Labelled } from '@/ui/Field';
 import { lookOf } from '@/ui/looks';
+import { notify, useOverlays } from '@/ui/overlays';
 import { PickerField } from '@/ui/PickerField';
 import { PickerSheet } from '@/ui/PickerSheet';
 import { useLive } from './book';
@@ -20,17 +21,29 @@ const MOST_LISTED = 200;
 
 interface Kinds {
   kinds: readonly AccountKind[];
+}
+
+interface SheetProps extends Kinds {
   /** A name that is not in the list can be added, as an account of this kind. */
   adds?: 'customer' | 'supplier';
   /** An account that is not offered. */
   except?: string;
-}
-
-interface SheetProps extends Kinds {
   title: string;
   chosen?: string | null;
   onPick: (id: string) => void;
   onClose: () => void;
+}
+
+/** Adds a step to the Undo on show, so that a form does not keep a person who is gone. */
+function beforeUndo(step: () => void): void {
+  const { notice } = useOverlays.getState();
+  const action = notice?.action;
+  if (!action) return;
+  function onPress(): unknown {
+    step();
+    return action?.onPress();
+  }
+  notify({ ...notice, action: { ...action, onPress } });
 }
 
 export function AccountSheet({ kinds, adds, except, onPick, ...sheet }: SheetProps): ReactElement {
@@ -48,7 +61,11 @@ export function AccountSheet({ kinds, adds, except, onPick, ...sheet }: SheetPro
   }
   async function add(kind: AccountKind): Promise<void> {
     const id = newId();
-    if (await act((writer) => writer.put('accounts', [{ id, kind, name }]))) pick(id);
+    const done = t('pickers.added', { name });
+    if (!(await act((writer) => writer.put('accounts', [{ id, kind, name }]), { done }))) return;
+    const { chosen } = sheet;
+    if (chosen) beforeUndo(() => onPick(chosen));
+    pick(id);
   }
 
   return (
@@ -86,14 +103,7 @@ export function AccountSheet({ kinds, adds, except, onPick, ...sheet }: SheetPro
 
 type FieldProps = Omit<Bound<string>, 'value'> & Labelled & { value: string | null };
 
-export function AccountField({
-  kinds,
-  adds,
-  except,
-  value,
-  onChange,
-  ...field
-}: FieldProps & Kinds): ReactElement {
+export function AccountField({ kinds, value, onChange, ...field }: FieldProps & Kinds): ReactElement {
   const { t, nameOf } = useWords();
   const [open, setOpen] = useState(false);
   const account = useLive(getAccount, value ?? '');
@@ -109,8 +119,6 @@ export function AccountField({
         <AccountSheet
           title={field.label}
           kinds={kinds}
-          adds={adds}
-          except={except}
           chosen={value}
           onPick={onChange}
           onClose={() => setOpen(false)}

@@ -7,15 +7,15 @@ import { inspectBackup, type Inspected } from '@/files/backup/inspect';
 import { encoded } from '@/files/streams';
 import { currentWords } from '@/i18n/useWords';
 import { pickFile, type ReadyFile } from '@/platform/files';
-import { makeCopy } from '@/store/backup/copies';
+import { listCopies, makeCopy, openCopy } from '@/store/backup/copies';
 import { backupText } from '@/store/backup/export';
 import { restoreBackup } from '@/store/backup/restore';
-import { markSent } from '@/store/backup/sent';
+import { lastSent, markSent, type Revision } from '@/store/backup/sent';
 import { summaryOf } from '@/store/backup/summary';
 import type { Book } from '@/store/book';
 import { getProfile } from '@/store/lookups';
 import { perform } from '@/store/write/perform';
-import { ask, confirm, notify } from '@/ui/overlays';
+import { ask, confirm, notify, type Notice } from '@/ui/overlays';
 import { giveFile } from './giveFile';
 import { longJob, stage } from './longJob';
 import { currentDay } from './today';
@@ -26,7 +26,7 @@ const isReal = (book: Book): boolean => book.name !== 'practice';
 
 export async function exportBackup(book: Book, way?: keyof ReadyFile): Promise<boolean> {
   const { t } = currentWords();
-  const mark = await book.read(summaryOf);
+  const revision = await book.read(summaryOf);
   const title = `${isReal(book) ? '' : t('practice.title')} ${(await book.read(getProfile))?.name ?? ''} ${t('backup.fileName')}`;
   const left = await giveFile({
     title,
@@ -39,15 +39,15 @@ export async function exportBackup(book: Book, way?: keyof ReadyFile): Promise<b
   const action = {
     label: t('backup.itWent'),
     testID: 'it-went',
-    onPress: () => noteSent(book, mark).then(() => notify(null)),
+    onPress: () => noteSent(book, revision).then(() => notify(null)),
   };
   if (left === 'share') notify({ text: t('backup.didItGo'), action });
-  else await noteSent(book, mark);
+  else await noteSent(book, revision);
   return true;
 }
 
-async function noteSent(book: Book, mark: Parameters<typeof markSent>[0]): Promise<void> {
-  await markSent(mark);
+async function noteSent(book: Book, revision: Revision): Promise<void> {
+  await markSent(revision);
   await book.cache.invalidateQueries();
 }
 
@@ -98,20 +98,54 @@ async function confirmRestore(book: Book, file: Inspected): Promise<boolean> {
   });
 }
 
+const inspect = (source: Source): Promise<Inspected> =>
+  longJob(currentWords().t('backup.checking'), (report) => inspectBackup(source, report));
+
+async function replaceBook(book: Book, source: Source, file: Inspected): Promise<void> {
+  await longJob(currentWords().t('backup.restoring'), (report) =>
+    perform(book, (writer) => restoreBackup(writer, source, file, stage(report, 0, 0.5)), {
+      today: currentDay(),
+      onProgress: stage(report, 0.5, 1),
+    }),
+  );
+}
+
+/** Waits a turn, by when the restored book's language is on show. */
+function notifyRestored(key: 'backup.restored' | 'common.undone', undo?: () => unknown): void {
+  setTimeout(() => {
+    const { t } = currentWords();
+    const action: Notice['action'] = undo && { label: t('common.undo'), testID: 'undo', onPress: undo };
+    notify({ text: t(key), action });
+  });
+}
+
+/** Gives what brings the book back as it is now, if the newest copy holds that. */
+async function wayBack(book: Book): Promise<(() => Promise<void>) | undefined> {
+  const { revision, currency } = await book.read(summaryOf);
+  const [copy] = isReal(book) && currency !== null ? await listCopies().catch(() => []) : [];
+  if (copy?.revision !== revision) return undefined;
+  const sent = await lastSent();
+  return async () => {
+    notify(null);
+    try {
+      const source = await openCopy(copy.name);
+      await replaceBook(book, source, await inspect(source));
+      await noteSent(book, sent);
+      notifyRestored('common.undone');
+    } catch (error) {
+      notifyFailure(error);
+    }
+  };
+}
+
 /** Checks a backup, asks, copies the present books and replaces them. Gives true if it did. */
 export async function restoreFrom(book: Book, source: Source): Promise<boolean> {
-  const { t } = currentWords();
   try {
-    const file = await longJob(t('backup.checking'), (report) => inspectBackup(source, report));
+    const file = await inspect(source);
     if (!(await confirmRestore(book, file)) || !(await copyFirst(book, 'restore'))) return false;
-    await longJob(t('backup.restoring'), (report) =>
-      perform(book, (writer) => restoreBackup(writer, source, file, stage(report, 0, 0.5)), {
-        today: currentDay(),
-        onProgress: stage(report, 0.5, 1),
-      }),
-    );
-    // By now the restored book's language may be on show.
-    setTimeout(() => notify({ text: currentWords().t('backup.restored') }));
+    const undo = await wayBack(book);
+    await replaceBook(book, source, file);
+    notifyRestored('backup.restored', undo);
     return true;
   } catch (error) {
     if (!(error instanceof Problem) || error.code === 'stopped') notifyFailure(error);

@@ -44,11 +44,11 @@ export interface Routes {
   Debts: { side: 'owedToMe' | 'iOwe' };
   Account: { accountId: string };
   TransferForm: { entryId?: string; againId?: string; fromId?: string; toId?: string; amount?: Thousandths };
-  RefundForm: { entryId: string } | { saleId: string };
+  RefundForm: { entryId: string } | { againId: string } | { saleId: string };
   CloseDay: { walletId: string } | undefined;
   Item: { itemId: string };
   ItemForm: { itemId?: string; kind?: ItemKind; name?: string } | undefined;
-  DisposalForm: { entryId: string } | { itemId: string };
+  DisposalForm: { entryId: string } | { againId: string } | { itemId: string };
   StockCount: undefined;
   ShoppingList: undefined;
   /** What was really earned this month: where Home's Profit leads. */

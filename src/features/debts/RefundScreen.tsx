@@ -4,17 +4,10 @@ import { share, sum } from '@/books/money';
 import type { Entry } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
 import type { Db } from '@/store/book';
-import { presetCategoryId } from '@/store/categories';
-import { refundsOf } from '@/store/debts';
 import { deleteEntry } from '@/store/entries';
-import {
-  getAccount,
-  getEntryGroup,
-  getItems,
-  listAccounts,
-  type AccountWithBalance,
-  type ItemOnShelf,
-} from '@/store/lookups';
+import { getAccount, getEntryGroup, type AccountWithBalance } from '@/store/lookups';
+import { recordRefund, refundableLines, type Refund, type Refundable } from '@/store/refunds';
+import { stillInUse, walletsWith } from '@/store/wallets';
 import type { Writer } from '@/store/write/writer';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
@@ -23,101 +16,80 @@ import { NumberField } from '@/ui/NumberField';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
+import { AgainButton } from '@/widgets/AgainButton';
 import { AmountPad } from '@/widgets/AmountPad';
 import { useOnce } from '@/widgets/book';
 import { DateField } from '@/widgets/DateField';
-import { useParams, type Routes } from '@/widgets/navigation';
+import { useGo, useParams, type Routes } from '@/widgets/navigation';
 import { presetCategory } from '@/widgets/presetCategory';
 import { DeleteButton } from '@/widgets/RemoveButton';
 import { useToday } from '@/widgets/today';
 import { useLeave } from '@/widgets/useLeave';
 import { useRecordForm } from '@/widgets/useRecordForm';
 
-/** A line of the sale, less what has been refunded of it already. */
-type Refundable = Entry & { item?: ItemOnShelf };
-
 interface Loaded {
+  /** The refund that is edited. */
   refund?: Entry;
+  /** The refund that is made again. */
+  model?: Entry;
   first: Refundable;
   lines: Refundable[];
+  accountId: string;
   accounts: AccountWithBalance[];
 }
 
 async function load(db: Db, params: Routes['RefundForm']): Promise<Loaded | null> {
   const [refund] = 'entryId' in params ? await getEntryGroup(db, params.entryId) : [];
-  const sales = (
-    await getEntryGroup(db, 'saleId' in params ? params.saleId : (refund?.refundOf ?? ''))
-  ).filter(({ type }) => type === 'sale');
-  const others = (
-    await refundsOf(
-      db,
-      sales.map(({ id }) => id),
-    )
-  ).filter(({ id }) => id !== refund?.id);
-  const items = await getItems(
+  const [model] = 'againId' in params ? await getEntryGroup(db, params.againId) : [];
+  const earlier = refund ?? model;
+  const lines = await refundableLines(
     db,
-    sales.flatMap(({ itemId }) => itemId ?? []),
+    'saleId' in params ? params.saleId : (earlier?.refundOf ?? ''),
+    refund?.id,
   );
-  const lines = sales.map((sale) => {
-    const gone = (field: 'amount' | 'quantity'): number =>
-      sum(others.map((other) => (other.refundOf === sale.id ? (other[field] ?? 0) : 0)));
-    return {
-      ...sale,
-      amount: sale.amount - gone('amount'),
-      quantity: sale.quantity && sale.quantity - gone('quantity'),
-      item: items.find(({ id }) => id === sale.itemId),
-    };
-  });
-  const first = lines.find(({ id }) => id === refund?.refundOf) ?? lines[0];
+  const open = lines.filter(({ amount }) => amount > 0);
+  const first = open.find(({ id }) => id === earlier?.refundOf) ?? open[0] ?? lines[0];
   const buyer = first && (await getAccount(db, first.accountId));
-  const wallets = (await listAccounts(db, ['wallet'])).filter(({ id }) => id !== buyer?.id);
-  return first && buyer ? { refund, first, lines, accounts: [buyer, ...wallets] } : null;
+  const paidFrom = earlier ? await getAccount(db, earlier.accountId) : buyer;
+  if (!first || !buyer || !paidFrom) return null;
+  const accountId = (refund ? paidFrom : await stillInUse(db, paidFrom)).id;
+  const accounts = [...(buyer.kind === 'wallet' ? [] : [buyer]), ...(await walletsWith(db, accountId))];
+  return { refund, model, first, lines, accountId, accounts };
 }
 
-function RefundForm({ refund, first, lines, accounts }: Loaded): ReactElement {
+/** All that is left of a line, or no more of it than an earlier refund took. */
+function partOf(
+  line: Refundable,
+  model?: Entry,
+): { refundOf: string } & Record<'amount' | 'quantity', number | null> {
+  const most = model?.refundOf === line.id ? model : line;
+  return {
+    refundOf: line.id,
+    amount: Math.min(line.amount, most.amount) || null,
+    quantity: (line.item?.kind === 'stock' && Math.min(line.quantity ?? 0, most.quantity ?? 0)) || null,
+  };
+}
+
+function RefundForm({ refund, model, first, lines, accountId, accounts }: Loaded): ReactElement {
   const words = useWords();
   const { t, money, day, nameOf, digits } = words;
   const today = useToday();
-  const whole = ({
-    id,
-    amount,
-    quantity,
-    item,
-  }: Refundable): { refundOf: string } & Record<'amount' | 'quantity', number | null> => ({
-    refundOf: id,
-    amount: amount || null,
-    quantity: (item?.kind === 'stock' && quantity) || null,
-  });
+  const go = useGo();
   const form = useRecordForm({
     ...(refund
       ? { refundOf: first.id, amount: refund.amount as number | null, quantity: refund.quantity }
-      : whole(first)),
+      : partOf(first, model)),
     id: refund?.id ?? newId(),
     date: refund?.date ?? (first.date > today ? first.date : today),
-    accountId: refund?.accountId ?? first.accountId,
-    note: refund?.note ?? '',
+    accountId,
+    note: (refund ?? model)?.note ?? '',
   });
   const leave = useLeave(form.dirty);
   const { values } = form;
   const sale = lines.find(({ id }) => id === values.refundOf) ?? first;
 
-  async function write(writer: Writer): Promise<void> {
-    const categoryId =
-      refund?.categoryId ??
-      (await presetCategoryId(writer, presetCategory(words, 'otherOutflow', 'refunds', 'undo')));
-    const quantity = values.quantity === 0 ? null : values.quantity;
-    await writer.put('entries', [
-      {
-        ...values,
-        quantity,
-        amount: values.amount as number,
-        type: 'otherOutflow',
-        origin: 'refund',
-        categoryId,
-        itemId: sale.itemId,
-      },
-    ]);
-  }
+  const write = (writer: Writer): Promise<void> =>
+    recordRefund(writer, values as Refund, presetCategory(words, 'otherOutflow', 'refunds', 'undo'));
   function comeBack(quantity: number | null): void {
     const part = quantity && sale.quantity && quantity <= sale.quantity;
     form.set(
@@ -140,7 +112,7 @@ function RefundForm({ refund, first, lines, accounts }: Loaded): ReactElement {
           label={t('common.item')}
           value={sale.id}
           options={lines.map(({ id, item }) => ({ value: id, label: item?.name ?? t('types.sale') }))}
-          onChange={(id) => form.set(whole(lines.find((line) => line.id === id) ?? first))}
+          onChange={(id) => form.set(partOf(lines.find((line) => line.id === id) ?? first))}
         />
       )}
       {sale.item?.kind === 'stock' && sale.quantity !== null && (
@@ -167,6 +139,9 @@ function RefundForm({ refund, first, lines, accounts }: Loaded): ReactElement {
       )}
       <DateField label={t('common.date')} {...form.field('date')} />
       <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
+      {refund && sum(lines.map(({ amount }) => amount)) > refund.amount && (
+        <AgainButton onPress={() => go.replace('RefundForm', { againId: refund.id })} />
+      )}
       {refund && <DeleteButton command={(writer) => deleteEntry(writer, refund.id)} onGone={leave} />}
     </Screen>
   );

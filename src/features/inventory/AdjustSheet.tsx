@@ -9,6 +9,7 @@ import type { Writer } from '@/store/write/writer';
 import { Choice } from '@/ui/Choice';
 import { NumberField } from '@/ui/NumberField';
 import { TextField } from '@/ui/TextField';
+import { AgainButton } from '@/widgets/AgainButton';
 import { DateField } from '@/widgets/DateField';
 import { FormSheet } from '@/widgets/FormSheet';
 import { DeleteButton } from '@/widgets/RemoveButton';
@@ -43,10 +44,11 @@ export function AdjustSheet({
     note: event?.note ?? '',
   });
   const { way, reason, quantity, ...shared } = form.values;
+  const saved = event?.id === shared.id ? event : undefined;
   const adjusting = !event || event.kind === 'adjust' || event.kind === 'takenHome';
 
   function save(writer: Writer): Promise<void> {
-    const record = { ...event, ...shared, itemId: item.id, quantity: quantity as number };
+    const record = { ...saved, ...shared, itemId: item.id, quantity: quantity as number };
     if (event && !adjusting) return writer.put('stockEvents', [{ ...record, kind: event.kind }]);
     if (reason === 'home') return writer.put('stockEvents', [{ ...record, kind: 'takenHome', reason: null }]);
     return writer.put('stockEvents', [
@@ -104,8 +106,11 @@ export function AdjustSheet({
         <DateField label={t('common.date')} {...form.field('date')} />
       )}
       <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
-      {event && (
-        <DeleteButton command={(writer) => writer.remove('stockEvents', [event.id])} onGone={onClose} />
+      {saved && adjusting && (
+        <AgainButton onPress={() => form.reset({ ...form.values, id: newId(), date: today })} />
+      )}
+      {saved && (
+        <DeleteButton command={(writer) => writer.remove('stockEvents', [saved.id])} onGone={onClose} />
       )}
     </FormSheet>
   );

@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { newId } from '@/books/id';
 import { fitsExactly, ONE, share } from '@/books/money';
 import type { Ingredient, Item, StockEvent } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
 import type { Writer } from '@/store/write/writer';
 import { NumberField } from '@/ui/NumberField';
+import { AgainButton } from '@/widgets/AgainButton';
 import { DateField } from '@/widgets/DateField';
 import { FormSheet } from '@/widgets/FormSheet';
 import { DeleteButton } from '@/widgets/RemoveButton';
@@ -24,15 +25,15 @@ export function BatchSheet({
 }): ReactElement {
   const { t } = useWords();
   const today = useToday();
-  const [id] = useState(() => event?.id ?? newId());
   const base = event
     ? { makes: event.quantity, inputs: event.inputs ?? [] }
     : (item.recipe ?? { makes: ONE, inputs: [] });
-  const form = useRecordForm<Mix & { date: string }>(
-    { ...base, date: event?.date ?? today },
+  const form = useRecordForm<Mix & { id: string; date: string }>(
+    { ...base, id: event?.id ?? newId(), date: event?.date ?? today },
     { quantity: 'makes' },
   );
-  const { makes, inputs, date } = form.values;
+  const { id, makes, inputs, date } = form.values;
+  const saved = id === event?.id;
 
   function scale(next: number | null): void {
     const scaled = inputs.map((input) => {
@@ -58,7 +59,8 @@ export function BatchSheet({
       />
       <Ingredients form={form as never} />
       <DateField label={t('common.date')} {...form.field('date')} />
-      {event && <DeleteButton command={(writer) => writer.remove('stockEvents', [id])} onGone={onClose} />}
+      {saved && <AgainButton onPress={() => form.reset({ ...form.values, id: newId(), date: today })} />}
+      {saved && <DeleteButton command={(writer) => writer.remove('stockEvents', [id])} onGone={onClose} />}
     </FormSheet>
   );
 }

@@ -1,21 +1,24 @@
 import type { ReactElement } from 'react';
+import type { Day } from '@/books/day';
 import { newId } from '@/books/id';
 import { BUILT_IN } from '@/books/kinds';
-import type { Entry, StockEvent } from '@/books/records';
+import { share, type Thousandths } from '@/books/money';
 import { useWords } from '@/i18n/useWords';
 import type { Db } from '@/store/book';
 import { deleteEntry } from '@/store/entries';
 import { disposeOf, getDisposal, type Disposal } from '@/store/items';
-import { getEntryGroup, getItem, type ItemOnShelf } from '@/store/lookups';
+import { getAccount, getEntryGroup, getItem, type ItemOnShelf } from '@/store/lookups';
+import { stillInUse } from '@/store/wallets';
 import { Button } from '@/ui/Button';
 import { NumberField } from '@/ui/NumberField';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { WalletField } from '@/widgets/AccountPicker';
+import { AgainButton } from '@/widgets/AgainButton';
 import { AmountPad } from '@/widgets/AmountPad';
 import { useOnce } from '@/widgets/book';
 import { DateField } from '@/widgets/DateField';
-import { useParams, type Routes } from '@/widgets/navigation';
+import { useGo, useParams, type Routes } from '@/widgets/navigation';
 import { presetCategory } from '@/widgets/presetCategory';
 import { DeleteButton } from '@/widgets/RemoveButton';
 import { useToday } from '@/widgets/today';
@@ -24,28 +27,42 @@ import { useRecordForm } from '@/widgets/useRecordForm';
 
 interface Loaded {
   item: ItemOnShelf;
-  event: StockEvent | null;
-  entry?: Entry;
+  saved: boolean;
+  values: { id: string; date: Day; accountId: string } & Record<'quantity' | 'amount', Thousandths | null>;
 }
 
-async function load(db: Db, params: Routes['DisposalForm']): Promise<Loaded | null> {
-  const id = 'entryId' in params ? params.entryId : '';
+async function load(db: Db, params: Routes['DisposalForm'], today: Day): Promise<Loaded | null> {
+  const id = 'entryId' in params ? params.entryId : 'againId' in params ? params.againId : '';
   const [event, [entry]] = [await getDisposal(db, id), await getEntryGroup(db, id)];
   const item = await getItem(db, 'itemId' in params ? params.itemId : (event?.itemId ?? entry?.itemId ?? ''));
-  return item && { item, event, entry };
+  const wallet = await getAccount(db, entry?.accountId ?? BUILT_IN.wallet);
+  if (!item || !wallet) return null;
+  const [had, amount] = [event?.quantity ?? item.quantity, entry?.amount ?? null];
+  if ('entryId' in params)
+    return {
+      item,
+      saved: true,
+      values: { id, date: event?.date ?? today, quantity: had, amount, accountId: wallet.id },
+    };
+  const quantity = Math.min(had, item.quantity);
+  return {
+    item,
+    saved: false,
+    values: {
+      id: newId(),
+      date: today,
+      quantity,
+      amount: entry && quantity < had ? share(entry.amount, quantity, had, entry.digits) : amount,
+      accountId: (await stillInUse(db, wallet)).id,
+    },
+  };
 }
 
-function DisposalForm({ item, event, entry }: Loaded): ReactElement {
+function DisposalForm({ item, saved, values }: Loaded): ReactElement {
   const words = useWords();
   const { t } = words;
-  const today = useToday();
-  const form = useRecordForm({
-    id: event?.groupId ?? entry?.id ?? newId(),
-    date: event?.date ?? today,
-    quantity: (event?.quantity ?? item.quantity) as number | null,
-    amount: entry?.amount ?? null,
-    accountId: entry?.accountId ?? BUILT_IN.wallet,
-  });
+  const go = useGo();
+  const form = useRecordForm(values);
   const leave = useLeave(form.dirty);
   const disposal = {
     ...form.values,
@@ -71,14 +88,15 @@ function DisposalForm({ item, event, entry }: Loaded): ReactElement {
       />
       {!!disposal.amount && <WalletField label={t('common.wallet')} {...form.field('accountId')} />}
       <DateField label={t('common.date')} {...form.field('date')} />
-      {(event ?? entry) && (
-        <DeleteButton command={(writer) => deleteEntry(writer, disposal.id)} onGone={leave} />
+      {saved && item.quantity > 0 && (
+        <AgainButton onPress={() => go.replace('DisposalForm', { againId: values.id })} />
       )}
+      {saved && <DeleteButton command={(writer) => deleteEntry(writer, disposal.id)} onGone={leave} />}
     </Screen>
   );
 }
 
 export default function DisposalScreen(): ReactElement | null {
-  const loaded = useOnce(load, useParams<'DisposalForm'>());
+  const loaded = useOnce(load, useParams<'DisposalForm'>(), useToday());
   return loaded ? <DisposalForm {...loaded} /> : null;
 }

@@ -62,7 +62,7 @@ function Question({
     });
   }
   const thenSaved = async (next: () => void): Promise<unknown> =>
-    (!form.dirty || (await form.save(write))) && next();
+    (!form.dirty || (await form.save(write, { done: t('common.saved') }))) && next();
   const place = STEPS.indexOf(step);
   const progress = t('count.progress', { place: place + 1, all: STEPS.length });
   const footer = (

@@ -50,7 +50,7 @@ export function Review({ months }: Pick<WholePlan, 'months'>): ReactElement | nu
               );
             await writer.put('memos', [{ id: REVIEWED, value: last.month }]);
           },
-          { done: adjust ? t('review.adjusted') : undefined },
+          { done: t(adjust ? 'review.adjusted' : 'review.kept') },
         ),
       );
     const change = (percent: number): string =>

@@ -39,9 +39,10 @@ export default function CategoriesScreen(): ReactElement {
   ];
 
   function move(from: number, to: number): void {
+    if (from === to) return;
     const ids = usable.map(({ id }) => id);
     ids.splice(to, 0, ...ids.splice(from, 1));
-    void act((writer) => orderCategories(writer, ids));
+    void act((writer) => orderCategories(writer, ids), { done: t('common.saved') });
   }
   const renderItem = ({ item, index }: { item: Category; index: number }): ReactElement => (
     <Card flush>
@@ -123,7 +124,9 @@ export default function CategoriesScreen(): ReactElement {
                 title={nameOf(each)}
                 detail={t('common.unarchive')}
                 look={{ ...lookOf(each), tint: 'neutral' }}
-                onPress={() => act((writer) => archiveCategory(writer, each.id, false))}
+                onPress={() =>
+                  act((writer) => archiveCategory(writer, each.id, false), { done: t('common.saved') })
+                }
                 testID={`unarchive-${each.id}`}
               />
             ))}

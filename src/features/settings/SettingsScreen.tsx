@@ -3,7 +3,7 @@ import Trash from '@icons/trash';
 import { useState, type ReactElement } from 'react';
 import { TRANSACTION_TYPES } from '@/books/kinds';
 import type { Profile } from '@/books/records';
-import { useWords } from '@/i18n/useWords';
+import { currentWords, speakIn, useWords } from '@/i18n/useWords';
 import { Choice, Toggle } from '@/ui/Choice';
 import { Card } from '@/ui/Layout';
 import { directionOf } from '@/ui/looks';
@@ -36,6 +36,11 @@ export default function SettingsScreen(): ReactElement {
   function change(fields: Partial<Profile>): void {
     setModulesError(undefined);
     void act((writer) => writer.update('profiles', profile.id, fields), {
+      done: () => {
+        // The notice and its Undo are worded before the new profile reaches the screen.
+        if (fields.language) speakIn(fields.language);
+        return currentWords().t('common.saved');
+      },
       onProblem: (problem) => {
         if (problem.field === 'modules') setModulesError(words.problem(problem));
         return problem.field === 'modules';

@@ -53,11 +53,11 @@ export function makeCopy(book: Book, reason: CopyReason, onProgress?: Progress):
 export async function copyToFolder(book: Book): Promise<void> {
   const folder = await preferences.get(FOLDER_KEY);
   if (folder === null) return;
-  const mark = await book.read(summaryOf);
+  const revision = await book.read(summaryOf);
   await preferences.set(FOLDER_FAILED_KEY, 'yes');
   await outsideFolder.write(folder, encoded(backupText(book)));
   await preferences.remove(FOLDER_FAILED_KEY);
-  await markSent(mark);
+  await markSent(revision);
 }
 
 /** What has been saved outside the app is the user's own, and stays. */
