@@ -9,7 +9,7 @@ const LAYERS = {
   platform: ['books'],
   files: ['books', 'i18n'],
   ui: ['books', 'i18n'],
-  store: ['books', 'files', 'platform'],
+  store: ['books', 'i18n', 'files', 'platform'],
   widgets: ['books', 'i18n', 'platform', 'files', 'ui', 'store'],
   features: ['books', 'i18n', 'platform', 'files', 'ui', 'store', 'widgets'],
 };
@@ -86,6 +86,25 @@ module.exports = defineConfig([
       '@typescript-eslint/no-restricted-imports': ['error', { paths: HEAVY_OR_MUTE }],
       'no-restricted-properties': ['error', ...NOT_ON_PHONES],
       'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'],
+    },
+  },
+  {
+    files: ['src/store/**/*.ts'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: HEAVY_OR_MUTE,
+          patterns: [
+            {
+              group: ['**/i18n/*'],
+              allowTypeImports: true,
+              message: 'The store is given its words: import only their type.',
+            },
+          ],
+        },
+      ],
     },
   },
   {

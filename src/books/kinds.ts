@@ -27,6 +27,12 @@ export const ACCOUNT_KINDS = [
 ] as const;
 export type AccountKind = (typeof ACCOUNT_KINDS)[number];
 
+export type PersonKind = Extract<AccountKind, 'customer' | 'supplier'>;
+
+export function isPerson(kind: string | undefined): kind is PersonKind {
+  return kind === 'customer' || kind === 'supplier';
+}
+
 /** The ids of the accounts that every book has. `customer` and `supplier` stand in where nobody is named. */
 export const BUILT_IN = {
   wallet: 'cash',
@@ -37,7 +43,7 @@ export const BUILT_IN = {
 } as const;
 
 /** Who a transaction on credit is with, unless it is a refund. */
-export function creditKind(type: TransactionType): 'customer' | 'supplier' {
+export function creditKind(type: TransactionType): PersonKind {
   return isIncome(type) ? 'customer' : 'supplier';
 }
 

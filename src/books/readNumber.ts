@@ -14,6 +14,8 @@ export interface NumberStyle {
 const GAPS = /[\s\u00a0\u2007\u2009\u202f'’]+/g;
 /** Threes, or the twos and a last three of South Asia. */
 const GROUPED = /^(\d*|[1-9]\d{0,2}( \d{3})+|[1-9]\d?( \d{2})+ \d{3})$/;
+/** Such as 1,234, whose mark may group thousands or start the decimals. */
+export const TWO_WAYS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 export function allowedDecimals({ kind, digits }: Pick<NumberStyle, 'kind' | 'digits'>): number {
   return kind === 'measure' ? 3 : typedDigits(digits);
@@ -23,7 +25,7 @@ function decimalMarkIn(text: string, style: NumberStyle): string | undefined {
   const marks = text.match(/[.,]/g) ?? [];
   const last = marks[marks.length - 1];
   if (marks.length > 1) return marks.every((mark) => mark === last) ? undefined : last;
-  if (!/^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) return last;
+  if (!TWO_WAYS.test(text)) return last;
   const isDecimal = style.kind === 'amount' ? style.digits === 3 : last === style.decimalMark;
   return isDecimal ? last : undefined;
 }

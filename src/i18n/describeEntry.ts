@@ -1,4 +1,4 @@
-import type { AccountKind } from '@/books/kinds';
+import { isPerson, type AccountKind } from '@/books/kinds';
 import type { Account, Category, Entry, Item } from '@/books/records';
 import type { Words } from './words';
 
@@ -55,7 +55,7 @@ export function describeEntry(
   }
   const filed =
     entry.origin === 'dayTotal' ? t('entries.dayTotal') : category ? nameOf(category) : t(`types.${type}`);
-  const onCredit = account.kind === 'customer' || account.kind === 'supplier';
+  const onCredit = isPerson(account.kind);
   const through =
     account.id === without
       ? false

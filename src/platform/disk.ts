@@ -1,5 +1,6 @@
 import { Directory, FileMode, type File } from 'expo-file-system';
 import { CHUNK_BYTES, type Chunks, type Source } from '@/books/bytes';
+import { breathe } from './breathe';
 
 // Reading and writing a phone's files a part at a time.
 
@@ -17,7 +18,7 @@ export function sourceOf(file: File): Source {
         ) {
           yield part;
           // Reading is synchronous, so the screen needs a turn.
-          await new Promise((resume) => setTimeout(resume, 0));
+          await breathe();
         }
       } finally {
         handle.close();

@@ -7,6 +7,7 @@ import { amountFor, type Thousandths } from '@/books/money';
 import { Problem } from '@/books/problem';
 import type { Entry, Item } from '@/books/records';
 import { unitCostOf } from '@/books/stock/movement';
+import type { Mix } from '@/books/stock/recipe';
 import type { Db } from './book';
 import { firstCategoryId, presetCategoryId, type PresetCategory } from './categories';
 import { saveGroup } from './entries';
@@ -29,24 +30,25 @@ function firstDay({ kind, purchaseDate }: Item, writer: Writer): Day {
   return day < writer.profile.startDate ? writer.profile.startDate : day;
 }
 
+/** Gives the id of the purchase that it recorded, if it recorded one. */
 export async function addItem(
   writer: Writer,
   draft: Draft<'items'>,
   quantity: Thousandths,
   arrival: Arrival = { had: true },
-): Promise<void> {
+): Promise<string | null> {
   await writer.put('items', [draft]);
   check(figures, { quantity });
   const item = await writer.get('items', draft.id);
   const { id: itemId, kind } = item;
   const date = firstDay(item, writer);
-  if (kind === 'service' || (quantity === 0 && 'had' in arrival)) return;
+  if (kind === 'service' || (quantity === 0 && 'had' in arrival)) return null;
   if (quantity === 0) throw new Problem('aboveZero', 'quantity');
   if (kind === 'asset' || 'had' in arrival)
     await writer.put('stockEvents', [{ id: `${itemId}-opening`, kind: 'opening', itemId, date, quantity }]);
   if ('entryId' in arrival)
     await writer.update('entries', arrival.entryId, { itemId, quantity, unitPrice: null });
-  if (!('walletId' in arrival)) return;
+  if (!('walletId' in arrival)) return null;
 
   const amount = amountFor(quantity, item.unitCost, writer.digits);
   if (amount === 0) throw new Problem('aboveZero', 'unitCost');
@@ -55,9 +57,10 @@ export async function addItem(
   const categoryId = await (arrival.category
     ? presetCategoryId(writer, arrival.category)
     : firstCategoryId(writer, 'purchase'));
+  const id = `${itemId}-bought`;
   await writer.put('entries', [
     {
-      id: `${itemId}-bought`,
+      id,
       type: 'purchase',
       date,
       amount,
@@ -68,6 +71,7 @@ export async function addItem(
       unitPrice: item.unitCost,
     },
   ]);
+  return id;
 }
 
 /** While nothing has been bought or made, a new cost corrects the opening cost. After that it holds from now on. */
@@ -120,6 +124,14 @@ export async function editItem(
     await writer.put('stockEvents', [
       { id: newId(), kind: 'count', itemId: item.id, date: writer.today, quantity },
     ]);
+}
+
+/** A recipe with no inputs is removed. */
+export async function saveRecipe(writer: Writer, itemId: string, recipe: Mix): Promise<void> {
+  if (recipe.inputs.some((input) => input.itemId === itemId)) throw new Problem('sameItemTwice', 'inputs');
+  await writer.update('items', itemId, {
+    recipe: recipe.inputs.length > 0 ? (recipe as Item['recipe']) : null,
+  });
 }
 
 export async function deleteItem(writer: Writer, id: string): Promise<void> {

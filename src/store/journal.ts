@@ -3,18 +3,19 @@ import type { Progress } from '@/books/bytes';
 import type { Day } from '@/books/day';
 import { equipmentEvents } from '@/books/equipment';
 import { Journal } from '@/files/journal';
-import { steadyReader } from './backup/export';
+import type { Words } from '@/i18n/words';
 import { summaryOf } from './backup/summary';
 import type { Book } from './book';
 import { equipmentHistories } from './inventory';
 import { accountsWhere, getProfile, itemsWhere, listCategories } from './lookups';
+import { steadyReader } from './paging';
 import { entries, movements } from './schema';
 import { seqWindows } from './write/refold';
 
 /** The whole book as a journal, in parts. Equipment wears up to `until`. */
 export async function* journalText(
   book: Book,
-  words: ConstructorParameters<typeof Journal>[0],
+  words: Words,
   until: Day,
   onProgress?: Progress,
 ): AsyncGenerator<string> {

@@ -3,7 +3,8 @@ import { cashByMonth, fillMonths } from '@/books/plan/forecast';
 import { backupOf, restore } from '@test/files';
 import { k, newBook } from '@test/testBook';
 import { cashOutlook, recentMonth } from './outlook';
-import { getPlan, openMonths, saveForecast, startNextPlan } from './plan';
+import { fillFromUsual, getPlan, openMonths, saveForecast, startNextPlan } from './plan';
+import { buyStartupCost } from './startup';
 import { recordTransfer } from './transfers';
 import { undo } from './undo';
 
@@ -95,4 +96,32 @@ test('interest that a schedule charges is counted once in the plan', async () =>
 test('interest on a loan with no schedule stays among the costs', async () => {
   const shop = await withLoan(false);
   expect(await shop.read(recentMonth, shop.today, 2)).toMatchObject({ costs: k(109), earned: k(391) });
+});
+
+test.each([
+  [{ income: null }, 'income', 'required'],
+  [{ income: 0 }, 'income', 'aboveZero'],
+  [{ costs: NaN }, 'costs', 'notANumber'],
+])('filling from %p is refused at its field', async (given, field, code) => {
+  const usual = { income: k(5), costs: 0, goods: 0, ...given };
+  const seasons = { goodMonths: [], slowMonths: [] };
+  const filled = (await newBook()).act((writer) => fillFromUsual(writer, ['2026-03'], usual, seasons));
+  await expect(filled).rejects.toMatchObject({ field, code });
+});
+
+test('a start-up cost that is bought as equipment is paid for, and counts as bought', async () => {
+  const shop = await newBook();
+  const equipment = {
+    usefulLifeMonths: 24,
+    category: { type: 'purchase', preset: 'equipment', label: 'Equipment' },
+  };
+  await shop.act((writer) =>
+    buyStartupCost(
+      writer,
+      { id: 'cost', label: 'Oven', amount: k(60) },
+      { id: 'oven', walletId: 'cash', equipment },
+    ),
+  );
+  expect((await shop.read(getPlan)).costs).toMatchObject([{ label: 'Oven', bought: true }]);
+  expect([(await shop.home()).cash, (await shop.shelf('oven')).quantity]).toEqual([k(40), 1]);
 });

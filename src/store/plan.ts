@@ -1,7 +1,10 @@
 import { asc, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { z } from 'zod';
 import { addMonths, monthOf, monthRange, type Day, type Month } from '@/books/day';
+import { aboveZero, check, zeroOrMore } from '@/books/fields';
 import { newId } from '@/books/id';
 import { share, type Thousandths } from '@/books/money';
+import { fillMonths, type Base } from '@/books/plan/forecast';
 import {
   MOST_FORECASTS,
   planSchema,
@@ -117,7 +120,7 @@ export async function openMonths(db: Db, today: Day): Promise<Month[]> {
 }
 
 /** Replaces the plan's rows from this month on. */
-export async function fillForecast(writer: Writer, rows: readonly Expected[]): Promise<void> {
+async function fillForecast(writer: Writer, rows: readonly Expected[]): Promise<void> {
   const planId = await changePlan(writer);
   const ahead = (await writer.db.select().from(forecasts).where(eq(forecasts.planId, planId))).filter(
     ({ month }) => month >= monthOf(writer.today),
@@ -134,6 +137,21 @@ export async function fillForecast(writer: Writer, rows: readonly Expected[]): P
       id: ahead.find(({ month }) => month === row.month)?.id ?? newId(),
     })),
   );
+}
+
+const usualFigures = z.object({ income: aboveZero, costs: zeroOrMore });
+
+/** Fills these months from a usual one, and keeps the seasons for next time. */
+export async function fillFromUsual(
+  writer: Writer,
+  months: readonly Month[],
+  usual: Base,
+  seasons: Pick<PlanNumbers, 'goodMonths' | 'slowMonths'>,
+): Promise<void> {
+  const { income, costs } = check(usualFigures, usual);
+  await changePlan(writer, { numbers: seasons });
+  const base = { income, costs, goods: Math.min(costs, usual.goods) };
+  await fillForecast(writer, fillMonths(months, base, seasons, writer.digits));
 }
 
 export async function scaleForecasts(

@@ -4,7 +4,7 @@ import type { Day } from '@/books/day';
 import { check, zeroOrMore } from '@/books/fields';
 import { BUILT_IN } from '@/books/kinds';
 import { sum, type Thousandths } from '@/books/money';
-import type { Entry } from '@/books/records';
+import type { Entry, LoanTerms } from '@/books/records';
 import { changeInBalance } from '@/books/totals';
 import type { Db } from './book';
 import { presetCategoryId, type PresetCategory } from './categories';
@@ -84,4 +84,19 @@ export async function recordTransfer(
   await saveGroup(writer, earlier[0]?.groupId ?? id, drafts);
   if (from?.kind === 'savings' && (closing || earlier.length > 0))
     await writer.update('accounts', accountId, { archived: closing !== undefined });
+}
+
+/** Opens a loan's account, and pays what was borrowed into a wallet today. */
+export async function takeLoan(
+  writer: Writer,
+  { id, name, terms, walletId }: { id: string; name: string; terms: LoanTerms; walletId: string },
+): Promise<void> {
+  await writer.put('accounts', [{ id, kind: 'loan', name, terms }]);
+  await recordTransfer(writer, {
+    id,
+    date: writer.today,
+    amount: terms.amount,
+    accountId: id,
+    toAccountId: walletId,
+  });
 }

@@ -1,7 +1,7 @@
 import UserPlus from '@icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { newId } from '@/books/id';
-import type { AccountKind } from '@/books/kinds';
+import type { AccountKind, PersonKind } from '@/books/kinds';
 import { searchKey } from '@/books/search';
 import { useWords } from '@/i18n/useWords';
 import { getAccount, listAccounts } from '@/store/lookups';
@@ -25,7 +25,7 @@ interface Kinds {
 
 interface SheetProps extends Kinds {
   /** A name that is not in the list can be added, as an account of this kind. */
-  adds?: 'customer' | 'supplier';
+  adds?: PersonKind;
   /** An account that is not offered. */
   except?: string;
   title: string;

@@ -1,17 +1,20 @@
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import type { Copy } from '@/books/copies';
 import { localDay } from '@/books/day';
 import { Words } from '@/i18n/words';
 import { listCopies, openCopy } from '@/store/backup/copies';
 import type { Book } from '@/store/book';
 import { restoreFrom } from './backups';
+import { useBook } from './book';
 import { notifyFailure } from './useAction';
 
-/** The automatic copies, read again whenever `version` changes. */
-export function useCopies(version?: unknown): Copy[] | undefined {
-  const [copies, setCopies] = useState<Copy[]>();
-  useEffect(() => void listCopies().then(setCopies, () => setCopies([])), [version]);
-  return copies;
+/** The automatic copies, read when a screen opens and after every action. */
+export function useCopies(): { copies: Copy[] | undefined; failed: boolean } {
+  const { data, isError } = useQuery(
+    { queryKey: ['copies'], queryFn: listCopies, gcTime: 0 },
+    useBook().cache,
+  );
+  return { copies: data, failed: isError };
 }
 
 export function describeCopy(words: Words, copy: Copy): { when: string; entries: string; cash: string } {

@@ -19,3 +19,7 @@ export function presetCategory(
 ): PresetCategory {
   return { type, preset, icon, label: t(`presets.${preset}`) };
 }
+
+export function equipmentCategory(words: Words): PresetCategory {
+  return presetCategory(words, 'purchase', 'equipment', 'hammer');
+}

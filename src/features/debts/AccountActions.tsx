@@ -2,7 +2,7 @@ import Ban from '@icons/ban';
 import Merge from '@icons/merge';
 import Message from '@icons/message-circle';
 import { useState, type ReactElement } from 'react';
-import { BUILT_IN } from '@/books/kinds';
+import { BUILT_IN, isPerson } from '@/books/kinds';
 import { useWords } from '@/i18n/useWords';
 import { deleteAccount, mergePeople } from '@/store/accounts';
 import { getAccount } from '@/store/lookups';
@@ -35,7 +35,7 @@ export function MainMove({ account }: { account: Debt }): ReactElement {
         testID="close-day"
       />
     );
-  if (kind === 'customer' || kind === 'supplier') {
+  if (isPerson(kind)) {
     const move = settling(account);
     return (
       <Button
@@ -118,9 +118,7 @@ export function AccountActions({ account }: { account: Debt }): ReactElement {
         )}
       {(kind === 'savings' || kind === 'owner' || (kind === 'loan' && balance < 0)) &&
         chip('money-in', MONEY_IN.shape, t(`money.in.${kind}`), incoming)}
-      {(kind === 'customer' || kind === 'supplier') &&
-        named &&
-        chip('merge', Merge, t('money.merge'), () => setSheet('merge'))}
+      {isPerson(kind) && named && chip('merge', Merge, t('money.merge'), () => setSheet('merge'))}
       {named && <RemoveButton table="accounts" record={account} remove={deleteAccount} onGone={go.goBack} />}
       {sheet === 'merge' && (
         <AccountSheet

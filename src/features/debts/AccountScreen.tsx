@@ -1,5 +1,6 @@
 import Pencil from '@icons/pencil';
 import { useState, type ReactElement } from 'react';
+import { isPerson } from '@/books/kinds';
 import { useWords } from '@/i18n/useWords';
 import { nameEntry } from '@/store/accounts';
 import { getDebt, statementPage, type StatementLine } from '@/store/debts';
@@ -36,7 +37,7 @@ export default function AccountScreen(): ReactElement {
   if (!account) return <Screen title={t('money.title')} />;
 
   const { kind, since, opening } = account;
-  const person = kind === 'customer' || kind === 'supplier' ? kind : undefined;
+  const person = isPerson(kind) ? kind : undefined;
   const unnamed = person && account.preset !== null;
   const sign = signOf(kind);
   const renderItem = ({ item: line }: { item: StatementLine }): ReactElement => (

@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { newId } from '@/books/id';
 import { BUILT_IN } from '@/books/kinds';
 import { useWords } from '@/i18n/useWords';
-import { firstCategoryId, presetCategoryId } from '@/store/categories';
 import { getAccount } from '@/store/lookups';
-import { recordTransfer } from '@/store/transfers';
-import type { Writer } from '@/store/write/writer';
+import { settleTill, type TillCause } from '@/store/till';
 import { Button } from '@/ui/Button';
 import { Fact } from '@/ui/Fact';
 import { Card, Inline } from '@/ui/Layout';
@@ -18,8 +16,6 @@ import { useParams } from '@/widgets/navigation';
 import { presetCategory } from '@/widgets/presetCategory';
 import { useLeave } from '@/widgets/useLeave';
 import { useRecordForm } from '@/widgets/useRecordForm';
-
-type Cause = 'sales' | 'putIn' | 'tookHome' | 'expense';
 
 /** Count the till, see the difference, and settle it in one tap. */
 export default function CloseDayScreen(): ReactElement {
@@ -37,24 +33,17 @@ export default function CloseDayScreen(): ReactElement {
     counted === null || Number.isNaN(counted) || expected === undefined ? null : counted - expected;
   const amount = Math.abs(difference ?? 0);
 
-  async function write(writer: Writer, cause: Cause): Promise<void> {
-    const entry = { id, amount, date: writer.today, note: t('close.note') };
-    if (cause === 'tookHome')
-      return recordTransfer(writer, { ...entry, accountId: walletId, toAccountId: BUILT_IN.owner });
-    if (cause === 'putIn')
-      return recordTransfer(writer, { ...entry, accountId: BUILT_IN.owner, toAccountId: walletId });
-    const categoryId = await (cause === 'sales'
-      ? firstCategoryId(writer, 'sale')
-      : presetCategoryId(writer, presetCategory(words, 'expense', 'otherCosts', 'receipt')));
-    await writer.put('entries', [
-      { ...entry, type: cause === 'sales' ? 'sale' : 'expense', accountId: walletId, categoryId },
-    ]);
-  }
-  const settle = async (cause: Cause): Promise<unknown> =>
-    (await form.save((writer) => write(writer, cause), {
+  const entry = { id, walletId, amount, note: t('close.note') };
+  const category = presetCategory(words, 'expense', 'otherCosts', 'receipt');
+  const settle = async (cause: TillCause): Promise<unknown> =>
+    (await form.save((writer) => settleTill(writer, { ...entry, cause, category }), {
       done: `${t(`close.causes.${cause}`)}: ${money(amount)}`,
     })) && leave();
-  const causes: Cause[] = !difference ? [] : difference > 0 ? ['sales', 'putIn'] : ['tookHome', 'expense'];
+  const causes: TillCause[] = !difference
+    ? []
+    : difference > 0
+      ? ['sales', 'putIn']
+      : ['tookHome', 'expense'];
   const footer = difference !== null && (
     <>
       <Text

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { newId } from '@/books/id';
 import { fitsExactly, ONE, share } from '@/books/money';
 import type { Ingredient, Item, StockEvent } from '@/books/records';
+import type { Mix } from '@/books/stock/recipe';
 import { useWords } from '@/i18n/useWords';
 import type { Writer } from '@/store/write/writer';
 import { NumberField } from '@/ui/NumberField';
@@ -11,7 +12,7 @@ import { FormSheet } from '@/widgets/FormSheet';
 import { DeleteButton } from '@/widgets/RemoveButton';
 import { useToday } from '@/widgets/today';
 import { useRecordForm } from '@/widgets/useRecordForm';
-import { Ingredients, type Mix } from './Ingredients';
+import { Ingredients } from './Ingredients';
 
 /** Starts as the recipe. Making more or fewer scales what goes in, which can then still be corrected. */
 export function BatchSheet({

@@ -1,8 +1,7 @@
 import Plus from '@icons/plus';
 import X from '@icons/x';
 import { useState, type ReactElement } from 'react';
-import { fitsExactly, ONE, share, sum, type Thousandths } from '@/books/money';
-import { atUnitCost, unitCostOf } from '@/books/stock/movement';
+import { recipeCost, type Mix } from '@/books/stock/recipe';
 import { useWords } from '@/i18n/useWords';
 import { getItems } from '@/store/lookups';
 import { Button, IconButton } from '@/ui/Button';
@@ -14,11 +13,6 @@ import { useLive } from '@/widgets/book';
 import { ItemSheet } from '@/widgets/ItemPicker';
 import type { RecordForm } from '@/widgets/useRecordForm';
 
-export interface Mix {
-  makes: Thousandths | null;
-  inputs: { itemId: string; quantity: Thousandths | null }[];
-}
-
 /** What goes into a recipe or a batch, and what one unit then costs. */
 export function Ingredients({
   form,
@@ -27,21 +21,14 @@ export function Ingredients({
 }): ReactElement {
   const { t, money, digits } = useWords();
   const [adding, setAdding] = useState(false);
-  const { makes, inputs } = form.values;
+  const { inputs } = form.values;
   const items = useLive(
     getItems,
     inputs.map(({ itemId }) => itemId),
   );
   const itemOf = (id: string): NonNullable<typeof items>[number] | undefined =>
     items?.find((item) => item.id === id);
-  const cost = sum(
-    inputs.map(({ itemId, quantity }) => {
-      const item = itemOf(itemId);
-      return item && quantity && fitsExactly(quantity, unitCostOf(item))
-        ? atUnitCost(item, quantity, digits)
-        : 0;
-    }),
-  );
+  const cost = recipeCost(form.values, items ?? [], digits);
   return (
     <>
       {inputs.map(({ itemId }, place) => {
@@ -72,13 +59,9 @@ export function Ingredients({
         onPress={() => setAdding(true)}
         testID="add-ingredient"
       />
-      {cost > 0 && !!makes && fitsExactly(cost, (ONE * ONE) / makes) && (
+      {cost !== null && (
         <Card>
-          <Fact
-            label={t('recipe.oneCosts')}
-            figure={money(share(cost, ONE, makes, Math.max(2, digits)))}
-            testID="one-costs"
-          />
+          <Fact label={t('recipe.oneCosts')} figure={money(cost)} testID="one-costs" />
         </Card>
       )}
       {adding && (

@@ -18,7 +18,7 @@ import { TextField } from '@/ui/TextField';
 import { useOnce } from '@/widgets/book';
 import { DateField } from '@/widgets/DateField';
 import { useParams } from '@/widgets/navigation';
-import { presetCategory } from '@/widgets/presetCategory';
+import { equipmentCategory } from '@/widgets/presetCategory';
 import { useToday } from '@/widgets/today';
 import { useLeave } from '@/widgets/useLeave';
 import { useRecordForm } from '@/widgets/useRecordForm';
@@ -57,7 +57,7 @@ function ItemForm({ item }: { item: ItemOnShelf | null }): ReactElement {
   const { quantity, packName, packSize, arrival, ...values } = form.values;
   const [stock, asset] = [values.kind === 'stock', values.kind === 'asset'];
 
-  function write(writer: Writer): Promise<void> {
+  function write(writer: Writer): Promise<unknown> {
     const draft = {
       ...values,
       unitCost: values.unitCost ?? 0,
@@ -73,7 +73,7 @@ function ItemForm({ item }: { item: ItemOnShelf | null }): ReactElement {
     if (item) return editItem(writer, draft, quantity ?? 0);
     const bought = {
       walletId: arrival.walletId,
-      category: asset ? presetCategory(words, 'purchase', 'equipment', 'hammer') : undefined,
+      category: asset ? equipmentCategory(words) : undefined,
     };
     const came: Arrival =
       arrival.how === 'had'

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Problem } from '@/books/problem';
 import type { Item } from '@/books/records';
+import type { Mix } from '@/books/stock/recipe';
 import { useWords } from '@/i18n/useWords';
+import { saveRecipe } from '@/store/items';
 import { getItem } from '@/store/lookups';
 import type { Writer } from '@/store/write/writer';
 import { Button } from '@/ui/Button';
@@ -12,19 +13,13 @@ import { useOnce } from '@/widgets/book';
 import { useParams } from '@/widgets/navigation';
 import { useLeave } from '@/widgets/useLeave';
 import { useRecordForm } from '@/widgets/useRecordForm';
-import { Ingredients, type Mix } from './Ingredients';
+import { Ingredients } from './Ingredients';
 
 function RecipeForm({ item }: { item: Item }): ReactElement {
   const { t } = useWords();
   const form = useRecordForm<Mix>(item.recipe ?? { makes: null, inputs: [] });
   const leave = useLeave(form.dirty);
-  const { inputs } = form.values;
-  function write(writer: Writer): Promise<void> {
-    if (inputs.some(({ itemId }) => itemId === item.id)) throw new Problem('sameItemTwice', 'inputs');
-    return writer.update('items', item.id, {
-      recipe: inputs.length > 0 ? (form.values as Item['recipe']) : null,
-    });
-  }
+  const write = (writer: Writer): Promise<void> => saveRecipe(writer, item.id, form.values);
   const save = async (): Promise<unknown> => (await form.save(write, { done: t('common.saved') })) && leave();
   return (
     <Screen

@@ -3,14 +3,13 @@ import Down from '@icons/trending-down';
 import Up from '@icons/trending-up';
 import type { ReactElement } from 'react';
 import type { Month } from '@/books/day';
-import { fillMonths, SEASON_PERCENT, type Base } from '@/books/plan/forecast';
+import { SEASON_PERCENT, type Base } from '@/books/plan/forecast';
 import type { PlanNumbers } from '@/books/plan/records';
 import { usualMonth } from '@/books/plan/targets';
-import { Problem } from '@/books/problem';
 import { useWords } from '@/i18n/useWords';
 import { capitalised } from '@/i18n/words';
 import { recentMonth } from '@/store/outlook';
-import { changePlan, fillForecast, getPlan, openMonths } from '@/store/plan';
+import { fillFromUsual, getPlan, openMonths } from '@/store/plan';
 import type { Writer } from '@/store/write/writer';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
@@ -61,20 +60,8 @@ function FillForm({
       slowMonths: good ? [...seasons.slowMonths, number] : without(seasons.slowMonths),
     });
   }
-  async function write(writer: Writer): Promise<void> {
-    if (!income)
-      throw new Problem(
-        income === null ? 'required' : Number.isNaN(income) ? 'notANumber' : 'aboveZero',
-        'income',
-      );
-    if (Number.isNaN(costs)) throw new Problem('notANumber', 'costs');
-    const goods = Math.min(costs ?? 0, (source && bases[source]?.goods) || 0);
-    await changePlan(writer, { numbers: seasons });
-    await fillForecast(
-      writer,
-      fillMonths(months, { income, costs: costs ?? 0, goods }, seasons, writer.digits),
-    );
-  }
+  const usual = { income, costs: costs ?? 0, goods: (source && bases[source]?.goods) || 0 } as Base;
+  const write = (writer: Writer): Promise<void> => fillFromUsual(writer, months, usual, seasons);
   const save = async (): Promise<unknown> =>
     (await form.save(write, { done: t('fill.done', { count: months.length }) })) && leave();
   if (months.length === 0) {

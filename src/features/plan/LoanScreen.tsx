@@ -13,7 +13,7 @@ import { useWords } from '@/i18n/useWords';
 import { goalOf } from '@/store/goal';
 import { recentMonth } from '@/store/outlook';
 import { getPlan } from '@/store/plan';
-import { recordTransfer } from '@/store/transfers';
+import { takeLoan } from '@/store/transfers';
 import type { Writer } from '@/store/write/writer';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
@@ -84,17 +84,9 @@ function TakeSheet({
     walletId: BUILT_IN.wallet as string,
     firstPayment: terms.firstPayment,
   });
-  const { id, name, walletId, firstPayment } = form.values;
-  async function take(writer: Writer): Promise<void> {
-    await writer.put('accounts', [{ id, kind: 'loan', name, terms: { ...terms, firstPayment } }]);
-    await recordTransfer(writer, {
-      id,
-      date: writer.today,
-      amount: terms.amount,
-      accountId: id,
-      toAccountId: walletId,
-    });
-  }
+  const { firstPayment, ...loan } = form.values;
+  const take = (writer: Writer): Promise<void> =>
+    takeLoan(writer, { ...loan, terms: { ...terms, firstPayment } });
   return (
     <FormSheet title={t('loan.take')} form={form} command={take} onClose={onClose} onSaved={onTaken}>
       <TextField label={t('loan.lender')} maxLength={60} {...form.field('name')} />

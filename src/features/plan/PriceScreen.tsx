@@ -1,9 +1,11 @@
 import Plus from '@icons/plus';
 import X from '@icons/x';
 import { useState, type ReactElement } from 'react';
-import { ONE, share, sum } from '@/books/money';
+import { typedDigits } from '@/books/currency';
+import { ONE } from '@/books/money';
 import { MOST_PRODUCTS, type PlanNumbers, type Product } from '@/books/plan/records';
 import { atUnitCost } from '@/books/stock/movement';
+import { recipeCost } from '@/books/stock/recipe';
 import { useWords } from '@/i18n/useWords';
 import { getItems, type ItemOnShelf } from '@/store/lookups';
 import { changePlan, getPlan } from '@/store/plan';
@@ -37,29 +39,12 @@ function PriceForm({ saved }: { saved: PlanNumbers }): ReactElement {
 
   /** What is made costs what its recipe costs today. */
   async function addItem(item: ItemOnShelf): Promise<void> {
-    const { makes = ONE, inputs = [{ itemId: item.id, quantity: ONE }] } = item.recipe ?? {};
-    const used = await book.read((db) =>
-      getItems(
-        db,
-        inputs.map(({ itemId }) => itemId),
-      ),
-    );
-    const total = sum(
-      inputs.flatMap(({ itemId, quantity }) =>
-        used.flatMap((each) => (each.id === itemId ? atUnitCost(each, quantity, 3) : [])),
-      ),
-    );
-    form.set({
-      products: [
-        ...products.filter(isFilled),
-        {
-          name: item.name,
-          price: item.salePrice,
-          cost: share(total, ONE, makes, Math.max(2, digits)),
-          perDay: null,
-        },
-      ],
-    });
+    const { name, salePrice: price, recipe } = item;
+    const used = await book.read((db) => getItems(db, recipe?.inputs.map(({ itemId }) => itemId) ?? []));
+    const cost = recipe
+      ? (recipeCost(recipe, used, digits) ?? 0)
+      : atUnitCost(item, ONE, typedDigits(digits));
+    form.set({ products: [...products.filter(isFilled), { name, price, cost, perDay: null }] });
   }
   const save = async (): Promise<unknown> =>
     (await form.save((writer) => changePlan(writer, { numbers: form.values }), {

@@ -3,13 +3,11 @@ import Plus from '@icons/plus';
 import { useState, type ReactElement } from 'react';
 import { newId } from '@/books/id';
 import { BUILT_IN } from '@/books/kinds';
-import { ONE } from '@/books/money';
 import type { PlanNumbers } from '@/books/plan/records';
 import { fundingOf } from '@/books/plan/targets';
 import { useWords } from '@/i18n/useWords';
-import { firstCategoryId } from '@/store/categories';
-import { addItem } from '@/store/items';
 import { changePlan, saveStartupCost, type WholePlan } from '@/store/plan';
+import { buyStartupCost } from '@/store/startup';
 import type { Writer } from '@/store/write/writer';
 import { Choice } from '@/ui/Choice';
 import type { Bound } from '@/ui/Field';
@@ -21,7 +19,7 @@ import { Section } from '@/ui/Section';
 import { TextField } from '@/ui/TextField';
 import { WalletField } from '@/widgets/AccountPicker';
 import { FormSheet } from '@/widgets/FormSheet';
-import { presetCategory } from '@/widgets/presetCategory';
+import { equipmentCategory } from '@/widgets/presetCategory';
 import { DeleteButton } from '@/widgets/RemoveButton';
 import { useRecordForm } from '@/widgets/useRecordForm';
 import { fundingSentence } from './sentences';
@@ -48,34 +46,11 @@ function CostSheet({ cost, onClose }: { cost?: Cost; onClose: () => void }): Rea
   const { id, label, state, walletId, usefulLifeMonths, boughtId } = form.values;
   const amount = form.values.amount as number;
 
-  async function save(writer: Writer): Promise<void> {
-    const entryId = { notYet: cost?.entryId, purchase: boughtId, equipment: `${boughtId}-bought` }[state];
-    await saveStartupCost(writer, { id, label, amount, entryId });
-    if (state === 'purchase')
-      await writer.put('entries', [
-        {
-          id: boughtId,
-          type: 'purchase',
-          date: writer.today,
-          amount,
-          accountId: walletId,
-          note: label,
-          categoryId: await firstCategoryId(writer, 'purchase'),
-        },
-      ]);
-    if (state !== 'equipment') return;
-    const item = {
-      id: boughtId,
-      kind: 'asset',
-      name: label.trim().slice(0, 60),
-      unitCost: amount,
-      purchaseDate: writer.today,
-      usefulLifeMonths,
-    } as const;
-    await addItem(writer, item, ONE, {
-      walletId,
-      category: presetCategory(words, 'purchase', 'equipment', 'hammer'),
-    });
+  function save(writer: Writer): Promise<void> {
+    if (state === 'notYet') return saveStartupCost(writer, { id, label, amount, entryId: cost?.entryId });
+    const equipment =
+      state === 'equipment' ? { usefulLifeMonths, category: equipmentCategory(words) } : undefined;
+    return buyStartupCost(writer, { id, label, amount }, { id: boughtId, walletId, equipment });
   }
   return (
     <FormSheet title={cost?.label ?? t('plan.addCost')} form={form} command={save} onClose={onClose}>

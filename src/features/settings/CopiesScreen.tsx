@@ -1,18 +1,18 @@
 import History from '@icons/archive-arrow-up';
 import Folder from '@icons/folder';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
 import { outsideFolder } from '@/platform/folder';
 import { preferences } from '@/platform/preferences';
 import { copyToFolder, FOLDER_FAILED_KEY, FOLDER_KEY } from '@/store/backup/copies';
-import { getRevision } from '@/store/lookups';
 import { Toggle } from '@/ui/Choice';
 import { Card } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
-import { EmptyState } from '@/ui/Status';
+import { Callout, EmptyState } from '@/ui/Status';
 import { Text } from '@/ui/Text';
-import { useBook, useLive } from '@/widgets/book';
+import { useBook } from '@/widgets/book';
 import { describeCopy, restoreCopy, useCopies } from '@/widgets/copies';
 import { longJob } from '@/widgets/longJob';
 import { notifyFailure } from '@/widgets/useAction';
@@ -25,13 +25,15 @@ async function folderState(): Promise<'off' | 'on' | 'failed'> {
 function FolderToggle(): ReactElement {
   const { t } = useWords();
   const book = useBook();
-  const [state, setState] = useState<'off' | 'on' | 'failed'>('off');
-  useEffect(() => void folderState().then(setState), []);
+  const { data: state = 'off', refetch } = useQuery(
+    { queryKey: ['folder'], queryFn: folderState, gcTime: 0 },
+    book.cache,
+  );
   async function turn(on: boolean): Promise<void> {
     const folder = on ? await outsideFolder.pick() : null;
     await (folder === null ? preferences.remove(FOLDER_KEY) : preferences.set(FOLDER_KEY, folder));
     await longJob(t('backup.copying'), () => copyToFolder(book)).catch(notifyFailure);
-    setState(await folderState());
+    await refetch();
   }
   return (
     <Card flush>
@@ -51,11 +53,12 @@ export default function CopiesScreen(): ReactElement {
   const words = useWords();
   const { t } = words;
   const book = useBook();
-  const copies = useCopies(useLive(getRevision));
+  const { copies, failed } = useCopies();
   return (
     <Screen title={t('backup.copies')}>
       <Text colour="muted">{t('backup.copiesWhy')}</Text>
       {outsideFolder.available && <FolderToggle />}
+      {failed && <Callout tone="warning" icon={History} text={t('backup.copiesUnread')} />}
       {copies?.length === 0 && <EmptyState look={{ shape: History }} text={t('backup.noCopies')} />}
       {!!copies?.length && (
         <Card flush>

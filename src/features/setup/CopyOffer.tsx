@@ -11,8 +11,9 @@ export function CopyOffer(): ReactElement | null {
   const words = useWords();
   const book = useBook();
   const [place, setPlace] = useState(0);
-  const copies = useCopies() ?? [];
+  const { copies = [], failed } = useCopies();
   const copy = copies[place % copies.length];
+  if (failed) return <Callout tone="warning" icon={History} text={words.t('backup.copiesUnread')} />;
   if (!copy) return null;
   return (
     <Callout icon={History} text={words.t('backup.copyFound', describeCopy(words, copy))}>

@@ -19,7 +19,7 @@ import { useGo, useParams } from '@/widgets/navigation';
 import { useAction, useOneAtATime } from '@/widgets/useAction';
 import { ColumnFields } from './ColumnFields';
 import { Preview } from './Preview';
-import { markOf, usePlan, useSheets, type Answered } from './useImport';
+import { fingerprintOf, usePlan, useSheets, type Answered } from './useImport';
 
 /** One column of each list must be in the file. */
 const NEEDED: Record<Subject, Column[][]> = {
@@ -57,8 +57,8 @@ function ImportForm({
   const firstDay = ready && firstDayOf(ready);
 
   async function bringIn(planned: ImportPlan): Promise<void> {
-    const mark = markOf(planned);
-    const before = await book.read((db) => getMemo(db, mark));
+    const fingerprint = fingerprintOf(planned);
+    const before = await book.read((db) => getMemo(db, fingerprint));
     if (
       before !== null &&
       !(await confirm({
@@ -70,7 +70,7 @@ function ImportForm({
       return;
     if (!(await copyFirst(book, 'import'))) return;
     const done = await longJob(t('sheets.importing'), (report) =>
-      act((writer) => importPlan(writer, planned, { mark, keepCash }, stage(report, 0, 0.5)), {
+      act((writer) => importPlan(writer, planned, { mark: fingerprint, keepCash }, stage(report, 0, 0.5)), {
         keep: 'imported',
         done: t('sheets.imported', { number: whole(count) }),
         onProgress: stage(report, 0.5, 1),

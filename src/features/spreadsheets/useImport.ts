@@ -1,6 +1,8 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useId } from 'react';
+import type { Progress } from '@/books/bytes';
 import { Problem } from '@/books/problem';
 import { readSheets, type Sheet, type Subject } from '@/files/sheets/columns';
 import { presetNames } from '@/i18n/translate';
@@ -15,45 +17,43 @@ import { currentDay } from '@/widgets/today';
 
 export type Answered = Pick<Choices, 'order' | 'mark' | 'plainType'>;
 
-/** Reads the picked file. If that fails, it says why and leaves the screen. */
-export function useSheets(subject: Subject): Sheet[] | undefined {
+/** A job's result for this screen and key; undefined until it is there. A job that fails or is stopped leaves the screen. */
+function useChecked<Result>(key: unknown[], work: (report: Progress) => Promise<Result>): Result | undefined {
   const go = useGo();
-  const [sheets, setSheets] = useState<Sheet[]>();
-  useEffect(() => {
-    const { source } = usePickedFile.getState();
-    if (!source) return go.goBack();
-    longJob(currentWords().t('backup.checking'), (report) => readSheets(source, subject, report)).then(
-      setSheets,
-      (error: unknown) => {
-        go.goBack();
-        const problem = error instanceof Problem ? error : new Problem('sheet.unreadable');
-        if (problem.code !== 'stopped') void showBadFile(problem);
-      },
-    );
-  }, [go, subject]);
-  return sheets;
+  const queryFn = (): Promise<Result> =>
+    longJob(currentWords().t('backup.checking'), work).catch((error: unknown) => {
+      go.goBack();
+      const problem = error instanceof Problem ? error : new Problem('sheet.unreadable');
+      if (problem.code !== 'stopped') void showBadFile(problem);
+      throw error;
+    });
+  // A file is large, and is neither read again after an action, compared with the last result, nor kept.
+  const once = { staleTime: 'static', structuralSharing: false, gcTime: 0 } as const;
+  return useQuery({ queryKey: [useId(), ...key], queryFn, ...once }, useBook().cache).data;
 }
 
-/** The plan for exactly this sheet and these answers; undefined while it is being worked out. */
+/** Reads the picked file. */
+export function useSheets(subject: Subject): Sheet[] | undefined {
+  return useChecked([subject], async (report) => {
+    const { source } = usePickedFile.getState();
+    if (!source) throw new Problem('stopped');
+    return readSheets(source, subject, report);
+  });
+}
+
+/** The plan for exactly this sheet and these answers. */
 export function usePlan(sheet: Sheet, subject: Subject, answers: Answered): ImportPlan | undefined {
   const book = useBook();
-  const go = useGo();
-  const [planned, setPlanned] = useState<{ sheet: Sheet; answers: Answered; plan: ImportPlan }>();
-  useEffect(() => {
-    const { t, digits } = currentWords();
-    const choices = { ...answers, subject, digits, presetNames, today: currentDay() };
-    longJob(t('backup.checking'), (report) => book.read((db) => planImport(db, sheet, choices, report))).then(
-      (plan) => setPlanned({ sheet, answers, plan }),
-      go.goBack,
-    );
-  }, [book, go, sheet, subject, answers]);
-  return planned?.sheet === sheet && planned.answers === answers ? planned.plan : undefined;
+  return useChecked([sheet.name, sheet.columns, subject, answers], (report) => {
+    const choices = { ...answers, subject, digits: currentWords().digits, presetNames, today: currentDay() };
+    return book.read((db) => planImport(db, sheet, choices, report));
+  });
 }
 
 const SAMPLED_ROWS = 2000;
 
 /** Tells a file by what it holds, so that the same rows saved again under another name or format are known too. */
-export function markOf({ entries, items, accounts }: ImportPlan): string {
+export function fingerprintOf({ entries, items, accounts }: ImportPlan): string {
   const every = Math.ceil(entries.length / SAMPLED_ROWS);
   const rows = entries
     .filter((_, place) => place % every === 0)

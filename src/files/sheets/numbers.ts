@@ -1,13 +1,12 @@
 import { CURRENCIES } from '@/books/currency';
 import { ONE, type Thousandths } from '@/books/money';
-import { allowedDecimals, readNumber, type NumberStyle } from '@/books/readNumber';
+import { allowedDecimals, readNumber, TWO_WAYS, type NumberStyle } from '@/books/readNumber';
 import type { Cell } from './table';
 
-export type Mark = '.' | ',';
+export type DecimalMark = '.' | ',';
 
 const SIGNS = String.raw`(?:[a-z]{1,2}\s?)?[$€£¥₦₹₵₡₲৳](?:\s?(?:us|ca))?|f?\s?cfa|f|fr|[kut]shs?|rs|r|s/|bs|dh|dt|ar|q|l|${CURRENCIES.join('|')}`;
 const CURRENCY = new RegExp(String.raw`^(?:${SIGNS})\.?(?![a-z])|(?:${SIGNS})\.?$`, 'gi');
-const TWO_WAYS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** The digits of a cell, without its currency and its sign. */
 function bare(cell: string): { digits: string; sign: number } {
@@ -22,14 +21,14 @@ function bare(cell: string): { digits: string; sign: number } {
 }
 
 /** The decimal mark that a cell's own shape proves. */
-function provenMark(digits: string): Mark | undefined {
-  const marks = (digits.match(/[.,]/g) ?? []) as Mark[];
+function provenMark(digits: string): DecimalMark | undefined {
+  const marks = (digits.match(/[.,]/g) ?? []) as DecimalMark[];
   const last = marks[marks.length - 1];
   if (TWO_WAYS.test(digits)) return undefined;
   return marks.length > 1 && marks.every((mark) => mark === last) ? (last === '.' ? ',' : '.') : last;
 }
 
-export function markOf(cells: readonly Cell[]): Mark | undefined {
+export function decimalMarkOf(cells: readonly Cell[]): DecimalMark | undefined {
   const marks = new Set(
     [...new Set(cells)].flatMap((cell) =>
       typeof cell === 'string' ? (provenMark(bare(cell).digits) ?? []) : [],
@@ -41,11 +40,11 @@ export function markOf(cells: readonly Cell[]): Mark | undefined {
 export interface NumberColumn {
   /** With its sign; NaN if it is no number. */
   read: (cell: Cell) => Thousandths;
-  doubt?: { text: string } & Record<Mark, Thousandths>;
+  doubt?: { text: string } & Record<DecimalMark, Thousandths>;
 }
 
 /** `mark` is what the column, the rest of the file or the user has shown the decimal mark to be. */
-export function numberColumn(cells: readonly Cell[], style: NumberStyle, mark?: Mark): NumberColumn {
+export function numberColumn(cells: readonly Cell[], style: NumberStyle, mark?: DecimalMark): NumberColumn {
   const step = 10 ** (3 - allowedDecimals(style));
   function read(cell: Cell, known = mark): Thousandths {
     // A spreadsheet shows a worked-out amount rounded, and that is the amount its user saw.

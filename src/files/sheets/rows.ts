@@ -2,7 +2,7 @@ import type { Day } from '@/books/day';
 import { MAX_EXACT, type Thousandths } from '@/books/money';
 import { isBlank, type Column, type Sheet } from './columns';
 import { dateColumn, type DateColumn, type DateOrder } from './dates';
-import { markOf, numberColumn, type Mark, type NumberColumn } from './numbers';
+import { decimalMarkOf, numberColumn, type DecimalMark, type NumberColumn } from './numbers';
 import type { Cell } from './table';
 import { wordKey } from './vocabulary';
 
@@ -33,7 +33,7 @@ export class LeftOut {
 
 export interface SheetAnswers {
   order?: DateOrder;
-  mark?: Mark;
+  mark?: DecimalMark;
 }
 
 const DATES: readonly Column[] = ['date', 'purchaseDate', 'since'];
@@ -63,7 +63,7 @@ export class Rows {
   ) {
     sheet.columns.forEach((column, place) => column && (this.places[column] = place));
     const used = (columns: readonly Column[]): Column[] => columns.filter((column) => this.has(column));
-    const fileMark = markOf(used([...AMOUNTS, ...MEASURES]).flatMap((column) => this.cells(column)));
+    const fileMark = decimalMarkOf(used([...AMOUNTS, ...MEASURES]).flatMap((column) => this.cells(column)));
     for (const column of used(DATES)) this.dates.set(column, dateColumn(this.cells(column), answers.order));
     for (const column of used([...AMOUNTS, ...MEASURES])) {
       const style = {
@@ -73,7 +73,11 @@ export class Rows {
       } as const;
       this.numbers.set(
         column,
-        numberColumn(this.cells(column), style, markOf(this.cells(column)) ?? fileMark ?? answers.mark),
+        numberColumn(
+          this.cells(column),
+          style,
+          decimalMarkOf(this.cells(column)) ?? fileMark ?? answers.mark,
+        ),
       );
     }
   }

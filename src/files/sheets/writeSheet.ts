@@ -5,9 +5,6 @@ import { escaped } from '../markup';
 import { csvRows } from './csv';
 import type { Written } from './table';
 
-/** The store writes sheets in the user's words, and knows of languages only through this. */
-export type { Words } from '@/i18n/words';
-
 export type Pages = AsyncIterable<Written[][]>;
 
 /** The byte-order mark is what tells Excel that the file is UTF-8. */

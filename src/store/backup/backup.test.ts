@@ -8,7 +8,8 @@ import { livedIn } from '@test/randomBook';
 import { k, newBook } from '@test/testBook';
 import { earningsOver } from '../earnings';
 import { itemHistory } from '../inventory';
-import { backupText, BookChanged } from './export';
+import { BookChanged } from '../paging';
+import { backupText } from './export';
 
 const text = sample('backup.json').toString();
 const changed = (change) => {

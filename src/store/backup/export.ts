@@ -6,7 +6,7 @@ import { unitCostOf } from '@/books/stock/movement';
 import { toDecimals } from '@/files/backup/decimals';
 import { BACKUP_VERSION } from '@/files/backup/records';
 import type { Book, Db } from '../book';
-import { getRevision } from '../lookups';
+import { steadyReader } from '../paging';
 import { shelves, state } from '../schema';
 import { RECORDS, type TableName } from '../write/tables';
 
@@ -22,18 +22,6 @@ const USUAL: Row = {
   refundOf: null,
   coversSameDay: null,
 };
-
-/** The book changed while it was being read, so what was read so far holds two different books. */
-export class BookChanged extends Error {}
-
-/** Reads a page at a time, each in its own turn, so that a sale never waits for more than one. */
-export function steadyReader(book: Book, revision: number): Book['read'] {
-  return (query) =>
-    book.read(async (db) => {
-      if ((await getRevision(db)) !== revision) throw new BookChanged();
-      return query(db);
-    });
-}
 
 /** Takes the columns that the table really has, so that a database can be copied before it is migrated. */
 async function* recordsOf(read: Book['read'], name: TableName, only: SQL = sql`true`): AsyncGenerator<Row[]> {

@@ -1,7 +1,7 @@
 import type { Progress } from '@/books/bytes';
 import { compareDays, latestEntryDay, type Day } from '@/books/day';
 import { newId } from '@/books/id';
-import { ACCOUNT_KINDS, ITEM_KINDS, type TransactionType } from '@/books/kinds';
+import { ACCOUNT_KINDS, isPerson, ITEM_KINDS, type TransactionType } from '@/books/kinds';
 import { ONE, type Thousandths } from '@/books/money';
 import type { Account, Category, Item } from '@/books/records';
 import type { Sheet, Subject } from '@/files/sheets/columns';
@@ -9,9 +9,9 @@ import type { DateColumn } from '@/files/sheets/dates';
 import type { NumberColumn } from '@/files/sheets/numbers';
 import { LeftOut, Rows, type SheetAnswers } from '@/files/sheets/rows';
 import { vocabulary } from '@/files/sheets/vocabulary';
+import { breathe } from '@/platform/breathe';
 import type { Db } from '../book';
 import { accountsWhere, itemsWhere, listCategories } from '../lookups';
-import { breathe } from '../sql';
 import type { Draft } from '../write/tables';
 import { Named } from './names';
 import { transactionReader } from './transactions';
@@ -105,7 +105,7 @@ function personReader(rows: Rows, { accounts }: Known, today: Day): () => void {
   return () => {
     const name = rows.name('person');
     const kind = rows.text('accountKind') === '' ? 'customer' : kindOf(rows.text('accountKind'));
-    if (kind !== 'customer' && kind !== 'supplier') throw new LeftOut('type', rows.text('accountKind'));
+    if (!isPerson(kind)) throw new LeftOut('type', rows.text('accountKind'));
     if (accounts.find(kind, name)) throw new LeftOut('known', name);
     const person = {
       name,

@@ -1,0 +1,12 @@
+import { recipeCost } from './recipe';
+
+const items = ['salt', 'yeast'].map((id) => ({ id, costValue: 10_000, costQuantity: 3000 }));
+const inputs = items.map(({ id }) => ({ itemId: id, quantity: 1000 }));
+
+test('a recipe costs what its batch would: each input is rounded to the currency', () => {
+  expect([0, 2].map((digits) => recipeCost({ makes: 2000, inputs }, items, digits))).toEqual([3000, 3330]);
+});
+
+test.each([null, 0, NaN])('a recipe that makes %p has no cost yet', (makes) => {
+  expect(recipeCost({ makes, inputs }, items, 2)).toBeNull();
+});

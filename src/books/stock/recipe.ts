@@ -1,0 +1,29 @@
+import { typedDigits } from '../currency';
+import { fitsExactly, ONE, share, sum, type Thousandths } from '../money';
+import { atUnitCost, unitCostOf, type Shelf } from './movement';
+
+/** A recipe or a batch, perhaps still being typed. */
+export interface Mix {
+  makes: Thousandths | null;
+  inputs: { itemId: string; quantity: Thousandths | null }[];
+}
+
+type Costed = Pick<Shelf, 'costValue' | 'costQuantity'> & { id: string };
+
+/** What one unit costs today, with each input rounded as a batch rounds it. Null if that cannot be told. */
+export function recipeCost(
+  { makes, inputs }: Mix,
+  items: readonly Costed[],
+  digits: number,
+): Thousandths | null {
+  const cost = sum(
+    inputs.map(({ itemId, quantity }) => {
+      const item = items.find(({ id }) => id === itemId);
+      return item && quantity && fitsExactly(quantity, unitCostOf(item))
+        ? atUnitCost(item, quantity, digits)
+        : 0;
+    }),
+  );
+  if (cost === 0 || !makes || !fitsExactly(cost, (ONE * ONE) / makes)) return null;
+  return share(cost, ONE, makes, typedDigits(digits));
+}
