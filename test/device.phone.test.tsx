@@ -52,9 +52,10 @@ test('leaving the app copies the books, on Android to a card as well, and erasin
   await app.fill({ 'erase-word': 'erase' });
   await app.tap('confirm');
   await app.counts('opening-cash', 1);
+  // The card has the copy made on choosing it and the one made on leaving, even within one second.
   expect([filesIn('/copies/').length, filesIn('//card/').length]).toEqual([
     0,
-    Number(Platform.OS === 'android'),
+    Platform.OS === 'android' ? 2 : 0,
   ]);
 });
 
