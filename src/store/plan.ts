@@ -1,7 +1,10 @@
 import { asc, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
-import { addMonths, monthOf, type Day, type Month } from '@/books/day';
+import { z } from 'zod';
+import { addMonths, monthOf, monthRange, type Day, type Month } from '@/books/day';
+import { aboveZero, check, zeroOrMore } from '@/books/fields';
 import { newId } from '@/books/id';
 import { share, type Thousandths } from '@/books/money';
+import { fillMonths, type Base } from '@/books/plan/forecast';
 import {
   MOST_FORECASTS,
   planSchema,
@@ -13,6 +16,7 @@ import {
 import { Problem } from '@/books/problem';
 import type { Result } from '@/books/totals';
 import type { Db } from './book';
+import { scheduledInterest } from './interest';
 import { forecasts, plans, startupCosts } from './schema';
 import { isOneOf } from './sql';
 import { monthlyResults } from './totals';
@@ -22,7 +26,8 @@ import type { Writer } from './write/writer';
 export interface WholePlan {
   plan: Plan;
   costs: (StartupCost & { bought: boolean })[];
-  months: (Forecast & Result)[];
+  /** `runningCosts` is the outflow without scheduled interest, which expected costs leave out too. */
+  months: (Forecast & Result & { runningCosts: Thousandths })[];
 }
 
 const UNWRITTEN: Plan = planSchema.parse({ id: 'plan', updatedAt: '' });
@@ -53,10 +58,20 @@ export async function getPlan(db: Db, id?: string): Promise<WholePlan> {
     db,
     rows.map(({ month }) => month),
   );
+  const [first, last] = [rows[0], rows[rows.length - 1]];
+  const interest =
+    first &&
+    last &&
+    (await scheduledInterest(db, { from: `${first.month}-01`, to: monthRange(last.month).to }));
   return {
     plan,
     costs: costs.map((row) => ({ ...row.cost, bought: row.bought })),
-    months: rows.flatMap((row, place) => (results[place] ? { ...row, ...results[place] } : [])),
+    months: rows.flatMap((row, place) => {
+      const result = results[place];
+      return result
+        ? { ...row, ...result, runningCosts: result.outflow - (interest?.get(row.month) ?? 0) }
+        : [];
+    }),
   };
 }
 
@@ -90,8 +105,6 @@ export async function saveForecast(writer: Writer, forecast: Expected & { id: st
   const planId = await changePlan(writer);
   const others = (await writer.db.select().from(forecasts)).filter(({ id }) => id !== forecast.id);
   if (others.some(({ month }) => month === forecast.month)) throw new Problem('monthTaken', 'month');
-  if (others.filter((other) => other.planId === planId).length >= MOST_FORECASTS)
-    throw new Problem('twelveMonths', 'month');
   await writer.put('forecasts', [{ ...forecast, planId }]);
 }
 
@@ -103,11 +116,11 @@ export async function openMonths(db: Db, today: Day): Promise<Month[]> {
   const ahead = Array.from({ length: 2 * MOST_FORECASTS }, (_, place) => addMonths(monthOf(today), place));
   return ahead
     .filter((month) => !all.some((row) => row.month === month && row.planId !== planId))
-    .slice(0, MOST_FORECASTS - past.length);
+    .slice(0, Math.max(0, MOST_FORECASTS - past.length));
 }
 
 /** Replaces the plan's rows from this month on. */
-export async function fillForecast(writer: Writer, rows: readonly Expected[]): Promise<void> {
+async function fillForecast(writer: Writer, rows: readonly Expected[]): Promise<void> {
   const planId = await changePlan(writer);
   const ahead = (await writer.db.select().from(forecasts).where(eq(forecasts.planId, planId))).filter(
     ({ month }) => month >= monthOf(writer.today),
@@ -124,6 +137,21 @@ export async function fillForecast(writer: Writer, rows: readonly Expected[]): P
       id: ahead.find(({ month }) => month === row.month)?.id ?? newId(),
     })),
   );
+}
+
+const usualFigures = z.object({ income: aboveZero, costs: zeroOrMore });
+
+/** Fills these months from a usual one, and keeps the seasons for next time. */
+export async function fillFromUsual(
+  writer: Writer,
+  months: readonly Month[],
+  usual: Base,
+  seasons: Pick<PlanNumbers, 'goodMonths' | 'slowMonths'>,
+): Promise<void> {
+  const { income, costs } = check(usualFigures, usual);
+  await changePlan(writer, { numbers: seasons });
+  const base = { income, costs, goods: Math.min(costs, usual.goods) };
+  await fillForecast(writer, fillMonths(months, base, seasons, writer.digits));
 }
 
 export async function scaleForecasts(
@@ -159,7 +187,7 @@ export async function startNextPlan(writer: Writer): Promise<void> {
       ? {
           month,
           expectedIncome: lived ? old.income : old.expectedIncome,
-          expectedCosts: lived ? old.outflow : old.expectedCosts,
+          expectedCosts: lived ? old.runningCosts : old.expectedCosts,
         }
       : [];
   });

@@ -1,5 +1,6 @@
 import Pencil from '@icons/pencil';
 import { useState, type ReactElement } from 'react';
+import { isPerson } from '@/books/kinds';
 import { useWords } from '@/i18n/useWords';
 import { nameEntry } from '@/store/accounts';
 import { getDebt, statementPage, type StatementLine } from '@/store/debts';
@@ -21,7 +22,7 @@ import { useToday } from '@/widgets/today';
 import { useAction } from '@/widgets/useAction';
 import { AccountActions, MainMove } from './AccountActions';
 import { EditAccountSheet } from './EditAccountSheet';
-import { ageOf, sizeOf, standingOf } from './wording';
+import { ageOf, signOf, sizeOf, standingOf } from './wording';
 
 export default function AccountScreen(): ReactElement {
   const words = useWords();
@@ -36,10 +37,9 @@ export default function AccountScreen(): ReactElement {
   if (!account) return <Screen title={t('money.title')} />;
 
   const { kind, since, opening } = account;
-  const person = kind === 'customer' || kind === 'supplier' ? kind : undefined;
+  const person = isPerson(kind) ? kind : undefined;
   const unnamed = person && account.preset !== null;
-  // What the business owes grows as the balance falls, and is shown as it grows.
-  const sign = kind === 'supplier' || kind === 'loan' ? -1 : 1;
+  const sign = signOf(kind);
   const renderItem = ({ item: line }: { item: StatementLine }): ReactElement => (
     <>
       <EntryRow
