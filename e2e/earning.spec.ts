@@ -44,6 +44,34 @@ test('buy flour by the sack, bake, sell, count, and read the story', async ({ ap
   await app.shows({ line: 'Bread$2.00' });
 });
 
+test('a count with a slipped digit asks first', async ({ app }) => {
+  await app.restore();
+  await app.tap('tab-inventory', 'open-count');
+  await app.keys('300');
+  await app.tap('save');
+  await app.sees('That is 297 bar more than the books say (3 bar).');
+  await app.tap('cancel', 'key-erase', 'key-erase', 'save');
+  await app.shows({ notice: 'Soap: 3 bar counted' });
+});
+
+test('every figure of the statements opens what is behind it, and Brought in adds up', async ({ app }) => {
+  await app.restore();
+  await app.tap('open-reports');
+  for (const name of ['story', 'profitAndLoss', 'cashFlow', 'summary', 'worth']) {
+    await app.tap(`report-${name}`);
+    await app.id('line').first().waitFor();
+    await expect(app.id('line').and(app.page.locator(':not(button)'))).toHaveCount(0);
+    if (name !== 'worth') await app.tap('back');
+  }
+  const dollars = (text) => Number(text.split('$').at(-1));
+  const total = dollars(await app.id('brought-in').innerText());
+  await app.tap('brought-in');
+  await app.sees('Brought in at the start');
+  await expect
+    .poll(async () => (await app.id('line').allInnerTexts()).reduce((all, text) => all + dollars(text), 0))
+    .toBe(total);
+});
+
 test('an item with movements is archived, not deleted, and equipment wears and is sold', async ({ app }) => {
   await app.restore();
   await app.tap('tab-inventory', 'item-i_soap', 'adjust-stock', 'reason-home');

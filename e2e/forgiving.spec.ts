@@ -3,7 +3,7 @@ import { expect, test } from './support/test';
 
 async function undo(app) {
   await app.tap('undo');
-  await app.shows({ notice: /Undone|annulé/ });
+  await app.shows({ notice: /^Undone/ });
 }
 
 test('a setting is undone, and a new language says so in that language', async ({ app }) => {
@@ -13,7 +13,7 @@ test('a setting is undone, and a new language says so in that language', async (
   await undo(app);
   await app.counts('tab-plan', 1);
   await app.tap('language-fr');
-  await app.shows({ notice: 'Enregistré', undo: 'Annuler' });
+  await app.shows({ notice: 'Enregistré', undo: 'Défaire' });
   await undo(app);
   await app.shows({ 'tab-home': 'Home' });
 });

@@ -1,4 +1,4 @@
-import type { Thousandths } from './money';
+import { ONE, type Thousandths } from './money';
 
 /** Fewer entries than this say nothing of what is normal. */
 const LEAST_SEEN = 5;
@@ -16,4 +16,11 @@ export function usualIfFarFrom(amount: Thousandths, recent: readonly Thousandths
   const tooHigh = amount >= usual * FAR && amount > most * 2;
   const tooLow = amount * FAR <= usual && amount * FAR <= least;
   return tooHigh || tooLow ? usual : null;
+}
+
+/** A few more than the books say is an everyday surplus, however few those are. */
+const LEAST_SURPLUS = 20 * ONE;
+
+export function looksLikeSlippedCount(found: Thousandths, expected: Thousandths): boolean {
+  return expected > 0 && found >= expected * FAR && found - expected >= LEAST_SURPLUS;
 }

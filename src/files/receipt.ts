@@ -5,7 +5,7 @@ import type { Words } from '@/i18n/words';
 import type { Printable, TableRow } from './document';
 
 /** The lines of a sale, with any part payment. */
-export type Sale = readonly (Entry & DescribedEntry)[];
+export type Sale = readonly (Entry & Omit<DescribedEntry, 'lines'>)[];
 
 /** The owner's own note stays out of it. */
 export function receiptOf(

@@ -22,7 +22,7 @@ export function currentWords(): Words {
   return useWordsStore.getState().words;
 }
 
-export function speakIn(language: string, currency: string = currentWords().currency): void {
+export function setWords(language: string, currency: string = currentWords().currency): void {
   const words = currentWords();
   if (language === words.language && currency === words.currency) return;
   useWordsStore.setState({ words: new Words(language, words.region, currency) });

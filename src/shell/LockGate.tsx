@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState, Modal, View } from 'react-native';
-import { speakIn, useWords } from '@/i18n/useWords';
+import { setWords, useWords } from '@/i18n/useWords';
 import { Hidden } from '@/ui/overlays';
 import { COLUMN, themedStyles } from '@/ui/theme';
 import { changeLock, readLock, useLock } from '@/widgets/lock';
@@ -34,7 +34,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     void readLock().then(() => {
       const spoken = useLock.getState().stored?.language;
-      if (spoken) speakIn(spoken);
+      if (spoken) setWords(spoken);
     });
     return lockAfterTimeAway();
   }, []);

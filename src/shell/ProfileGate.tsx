@@ -1,5 +1,5 @@
 import { useLayoutEffect, type ReactNode } from 'react';
-import { speakIn, useWords } from '@/i18n/useWords';
+import { setWords, useWords } from '@/i18n/useWords';
 import { getProfile } from '@/store/lookups';
 import { ProfileContext, useLive } from '@/widgets/book';
 import { useBookName } from '@/widgets/bookName';
@@ -18,7 +18,7 @@ export function ProfileGate(): ReactNode {
   const today = useToday();
   const { language } = useWords();
   useLayoutEffect(() => {
-    if (profile) speakIn(profile.language, profile.currency);
+    if (profile) setWords(profile.language, profile.currency);
   }, [profile]);
   useLayoutEffect(() => {
     globalThis.document?.documentElement.setAttribute('lang', language);

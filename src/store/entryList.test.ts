@@ -41,6 +41,13 @@ test('a basket is one row, and its line alone behind an item', async () => {
   });
 });
 
+test('a basket is found by the amount that its row shows', async () => {
+  const shop = await withBasket();
+  const found = async (amount) =>
+    (await shop.read(searchEntries, { search: '#', amount }, null)).rows.map(({ id }) => id);
+  expect([await found(k(29)), await found(k(9.67))]).toEqual([['basket'], []]);
+});
+
 test('a basket is deleted and brought back as one, for 30 days', async () => {
   const shop = await withBasket();
   const before = await shop.contents();

@@ -8,9 +8,8 @@ import { summaryOf } from './backup/summary';
 import type { Book } from './book';
 import { equipmentHistories } from './inventory';
 import { accountsWhere, getProfile, itemsWhere, listCategories } from './lookups';
-import { steadyReader } from './paging';
+import { seqWindows, steadyReader } from './paging';
 import { entries, movements } from './schema';
-import { seqWindows } from './write/refold';
 
 /** The whole book as a journal, in parts. Equipment wears up to `until`. */
 export async function* journalText(

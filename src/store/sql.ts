@@ -48,8 +48,3 @@ export function replacing(table: SQLiteTable, key: string): string {
   );
   return `on conflict (${key}) do update set ${others.map(([name]) => `"${name}" = excluded."${name}"`).join()}`;
 }
-
-/** Lets the screen draw between the parts of a long job. */
-export function breathe(): Promise<void> {
-  return new Promise((resume) => setTimeout(resume, 0));
-}

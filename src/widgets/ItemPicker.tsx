@@ -12,13 +12,15 @@ const MOST_LISTED = 200;
 interface SheetProps {
   title: string;
   kinds: readonly ItemKind[];
+  /** Items that are not offered. */
+  except?: readonly string[];
   chosen?: string | null;
   onPick: (item: ItemOnShelf) => void;
   onClose: () => void;
   footer?: ReactNode;
 }
 
-export function ItemSheet({ kinds, onPick, ...sheet }: SheetProps): ReactElement {
+export function ItemSheet({ kinds, except, onPick, ...sheet }: SheetProps): ReactElement {
   const { t, money, quantity } = useWords();
   const [search, setSearch] = useState('');
   const items = useLive(listItems, kinds, search, MOST_LISTED);
@@ -33,16 +35,18 @@ export function ItemSheet({ kinds, onPick, ...sheet }: SheetProps): ReactElement
       onPick={pick}
       search={{ value: search, onChange: setSearch }}
       empty={search === '' ? t('pickers.noItems') : undefined}
-      options={items?.map((item) => ({
-        id: item.id,
-        title: item.name,
-        look: lookOf(item),
-        detail:
-          item.kind === 'stock'
-            ? t('pickers.left', { quantity: quantity(item.quantity, item.unit) })
-            : undefined,
-        figure: item.salePrice === null ? undefined : money(item.salePrice),
-      }))}
+      options={items
+        ?.filter(({ id }) => !except?.includes(id))
+        .map((item) => ({
+          id: item.id,
+          title: item.name,
+          look: lookOf(item),
+          detail:
+            item.kind === 'stock'
+              ? t('pickers.left', { quantity: quantity(item.quantity, item.unit) })
+              : undefined,
+          figure: item.salePrice === null ? undefined : money(item.salePrice),
+        }))}
     />
   );
 }

@@ -2,6 +2,7 @@ import TriangleAlert from '@icons/triangle-exclamation-point';
 import { useCallback, useRef } from 'react';
 import { Problem, Question, type Answers, type Doubt } from '@/books/problem';
 import { currentWords } from '@/i18n/useWords';
+import { breathe } from '@/platform/breathe';
 import { withSharedCode } from '@/platform/sharedCode';
 import type { Book } from '@/store/book';
 import type { ActionOptions, Command, Done } from '@/store/write/perform';
@@ -115,6 +116,8 @@ async function takeBack(book: Book, actionId: number, what: string, keep?: 'dele
     keep,
     answers: { allowShortfall: true },
   });
+  // An undone change of language takes a turn to reach the words.
+  await breathe();
   if (undone) notify({ text: currentWords().t('common.undoneWhat', { what }) });
 }
 

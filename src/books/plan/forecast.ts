@@ -36,7 +36,7 @@ export function fillMonths(
 
 export interface Pace {
   percent: number;
-  /** Against the share of the goal for the days before today; below zero is behind. */
+  /** Against the share of the goal for the days of the books before today; below zero is behind. */
   ahead: Thousandths;
   /** To reach the goal, today included; 0 once it is reached. */
   neededPerDay: Thousandths;
@@ -46,16 +46,16 @@ export interface Pace {
 export function paceOf(
   expectedIncome: Thousandths | undefined,
   income: Thousandths,
-  today: Day,
+  { startDate, today }: { startDate: Day; today: Day },
   digits: number,
 ): Pace | null {
   if (!expectedIncome) return null;
   const { from, to } = monthRange(monthOf(today));
-  const [gone, left] = [daysBetween(from, today), daysBetween(today, to) + 1];
+  const [gone, left] = [daysBetween(startDate > from ? startDate : from, today), daysBetween(today, to) + 1];
   const step = smallestAmount(digits);
   return {
     percent: Number((BigInt(income) * 100n) / BigInt(expectedIncome)),
-    ahead: income - share(expectedIncome, gone, gone + left, digits),
+    ahead: income - share(expectedIncome, gone, daysBetween(from, to) + 1, digits),
     neededPerDay: Math.ceil(Math.max(0, expectedIncome - income) / left / step) * step,
   };
 }

@@ -85,8 +85,10 @@ test('nothing that can be typed gives NaN or Infinity', () => {
 });
 
 test('progress rounds down, and there is none without a goal', () => {
-  expect(paceOf(k(300), k(107), '2026-04-11', 2)).toEqual({ percent: 35, ahead: k(7), neededPerDay: 9650 });
-  expect([paceOf(0, k(5), '2026-04-11', 2), paceOf(undefined, 0, '2026-04-11', 2)]).toEqual([null, null]);
+  const days = { startDate: '2026-01-01', today: '2026-04-11' };
+  expect(paceOf(k(300), 0, { ...days, startDate: days.today }, 2).ahead).toBe(0);
+  expect(paceOf(k(300), k(107), days, 2)).toEqual({ percent: 35, ahead: k(7), neededPerDay: 9650 });
+  expect([paceOf(0, k(5), days, 2), paceOf(undefined, 0, days, 2)]).toEqual([null, null]);
 });
 
 test('seasons move sales and goods but not fixed costs, and cash follows month by month', () => {

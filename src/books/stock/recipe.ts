@@ -27,3 +27,8 @@ export function recipeCost(
   if (cost === 0 || !makes || !fitsExactly(cost, (ONE * ONE) / makes)) return null;
   return share(cost, ONE, makes, typedDigits(digits));
 }
+
+/** A cost that was worked out has more decimals than anyone needs, unless the item is very cheap. */
+export function shownCost(cost: Thousandths, digits: number): Thousandths {
+  return cost < ONE ? cost : share(cost, 1, 1, Math.max(digits, cost < 100 * ONE ? 2 : 0));
+}

@@ -17,13 +17,13 @@ import { useToday } from '@/widgets/today';
 /** This month's goal, and the next loan payment. */
 export const PlanCards = steady(function PlanCards({ income }: { income: Thousandths }): ReactElement | null {
   const { t, money, day, digits } = useWords();
-  const { modules } = useProfile();
+  const { modules, startDate } = useProfile();
   const go = useGo();
   const today = useToday();
   const goal = useLive(goalOf, today);
   if (!goal || (!modules.plan && !goal.payment)) return null;
   const { payment, expectedIncome = 0 } = goal;
-  const pace = paceOf(expectedIncome, income, today, digits);
+  const pace = paceOf(expectedIncome, income, { startDate, today }, digits);
   const title = t('plan.goal', { amount: money(expectedIncome) });
   const openPlan = (): void => go.navigate('Tabs', { screen: 'Plan' });
   return (

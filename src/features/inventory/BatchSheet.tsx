@@ -58,7 +58,7 @@ export function BatchSheet({
         {...form.field('makes')}
         onChange={scale}
       />
-      <Ingredients form={form as never} />
+      <Ingredients makingId={item.id} form={form as never} />
       <DateField label={t('common.date')} {...form.field('date')} />
       {saved && <AgainButton onPress={() => form.reset({ ...form.values, id: newId(), date: today })} />}
       {saved && <DeleteButton command={(writer) => writer.remove('stockEvents', [id])} onGone={onClose} />}

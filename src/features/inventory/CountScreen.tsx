@@ -2,6 +2,7 @@ import CircleCheck from '@icons/circle-check';
 import { useRef, useState, type ReactElement } from 'react';
 import { newId } from '@/books/id';
 import type { StockReason } from '@/books/kinds';
+import { looksLikeSlippedCount } from '@/books/usual';
 import { useWords } from '@/i18n/useWords';
 import { listItems, type ItemOnShelf } from '@/store/lookups';
 import { Button } from '@/ui/Button';
@@ -10,6 +11,7 @@ import { FieldError } from '@/ui/Field';
 import { Keypad } from '@/ui/Keypad';
 import { Card, Inline, Stack } from '@/ui/Layout';
 import { lookOf } from '@/ui/looks';
+import { confirm } from '@/ui/overlays';
 import { PadInput, type PadTarget } from '@/ui/PadInput';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -38,7 +40,21 @@ function CountOne({ item, place, all, missing, onNext }: Props): ReactElement {
   const { id, quantity: found, reason } = form.values;
   const short = found !== null && found < item.quantity;
   const counted = form.field('quantity');
+  const isMeant = async (): Promise<boolean> =>
+    !found ||
+    !looksLikeSlippedCount(found, item.quantity) ||
+    confirm({
+      title: t('count.reallyFound', { quantity: quantity(found, item.unit) }),
+      message: t('count.surplus', {
+        extra: quantity(found - item.quantity, item.unit),
+        quantity: quantity(item.quantity, item.unit),
+      }),
+      look: lookOf(item),
+      label: t('form.unusual.yes'),
+      dismiss: t('form.unusual.no'),
+    });
   async function save(): Promise<void> {
+    if (!(await isMeant())) return;
     const event = {
       id,
       kind: 'count',

@@ -1,7 +1,8 @@
+import Info from '@icons/info';
 import Plus from '@icons/plus';
 import X from '@icons/x';
 import { useState, type ReactElement } from 'react';
-import { recipeCost, type Mix } from '@/books/stock/recipe';
+import { recipeCost, shownCost, type Mix } from '@/books/stock/recipe';
 import { useWords } from '@/i18n/useWords';
 import { getItems } from '@/store/lookups';
 import { Button, IconButton } from '@/ui/Button';
@@ -9,6 +10,7 @@ import { Fact } from '@/ui/Fact';
 import { FieldError } from '@/ui/Field';
 import { Card, Inline, Stack } from '@/ui/Layout';
 import { NumberField } from '@/ui/NumberField';
+import { Callout } from '@/ui/Status';
 import { useLive } from '@/widgets/book';
 import { ItemSheet } from '@/widgets/ItemPicker';
 import type { RecordForm } from '@/widgets/useRecordForm';
@@ -16,7 +18,9 @@ import type { RecordForm } from '@/widgets/useRecordForm';
 /** What goes into a recipe or a batch, and what one unit then costs. */
 export function Ingredients({
   form,
+  makingId,
 }: {
+  makingId: string;
   form: Pick<RecordForm<Mix>, 'values' | 'field' | 'set'>;
 }): ReactElement {
   const { t, money, digits } = useWords();
@@ -29,6 +33,7 @@ export function Ingredients({
   const itemOf = (id: string): NonNullable<typeof items>[number] | undefined =>
     items?.find((item) => item.id === id);
   const cost = recipeCost(form.values, items ?? [], digits);
+  const uncosted = items?.find((item) => item.costValue === 0);
   return (
     <>
       {inputs.map(({ itemId }, place) => {
@@ -61,17 +66,23 @@ export function Ingredients({
       />
       {cost !== null && (
         <Card>
-          <Fact label={t('recipe.oneCosts')} figure={money(cost)} testID="one-costs" />
+          <Fact label={t('recipe.oneCosts')} figure={money(shownCost(cost, digits))} testID="one-costs" />
         </Card>
+      )}
+      {uncosted && (
+        <Callout
+          tone="warning"
+          icon={Info}
+          text={t('recipe.noCost', { item: uncosted.name })}
+          testID="no-cost"
+        />
       )}
       {adding && (
         <ItemSheet
           title={t('recipe.add')}
           kinds={['stock']}
-          onPick={({ id }) =>
-            inputs.some(({ itemId }) => itemId === id) ||
-            form.set({ inputs: [...inputs, { itemId: id, quantity: null }] })
-          }
+          except={[makingId, ...inputs.map(({ itemId }) => itemId)]}
+          onPick={({ id }) => form.set({ inputs: [...inputs, { itemId: id, quantity: null }] })}
           onClose={() => setAdding(false)}
         />
       )}

@@ -1,8 +1,8 @@
 import TriangleAlert from '@icons/triangle-exclamation-point';
 import type { ReactElement } from 'react';
 import { monthsLeft } from '@/books/equipment';
-import { share } from '@/books/money';
 import { unitCostOf } from '@/books/stock/movement';
+import { shownCost } from '@/books/stock/recipe';
 import { useWords } from '@/i18n/useWords';
 import type { ItemOnShelf } from '@/store/lookups';
 import { Fact, SignFigure } from '@/ui/Fact';
@@ -15,10 +15,7 @@ export function ItemFacts({ item }: { item: ItemOnShelf }): ReactElement {
   const { t, money, quantity, day, whole, digits } = useWords();
   const today = useToday();
   const { kind, salePrice, purchaseDate } = item;
-  const exactCost = unitCostOf(item);
-  // A cost worked out from purchases has more decimals than anyone needs, unless the item is very cheap.
-  const cost =
-    exactCost < 1000 ? exactCost : share(exactCost, 1, 1, Math.max(digits, exactCost < 100_000 ? 2 : 0));
+  const cost = shownCost(unitCostOf(item), digits);
   const margin = kind === 'stock' && salePrice && cost > 0 ? salePrice - cost : null;
   const months = kind === 'asset' ? monthsLeft(item, today) : null;
   const headline = {

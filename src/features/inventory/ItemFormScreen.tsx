@@ -154,7 +154,7 @@ function ItemForm({ item }: { item: ItemOnShelf | null }): ReactElement {
           <TextField
             grow
             label={t('stock.pack')}
-            placeholder={t('units.sack')}
+            placeholder={t('common.forExample', { example: t('units.sack') })}
             maxLength={30}
             {...form.field('packName')}
           />

@@ -28,7 +28,7 @@ function RecipeForm({ item }: { item: Item }): ReactElement {
     >
       <Text colour="muted">{t('recipe.why')}</Text>
       <NumberField kind="quantity" unit={item.unit} label={t('recipe.makes')} {...form.field('makes')} />
-      <Ingredients form={form} />
+      <Ingredients makingId={item.id} form={form} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { linePath, scaleOf } from '@/books/chart';
 import { monthOf } from '@/books/day';
 import { paceOf } from '@/books/plan/forecast';
@@ -10,9 +9,11 @@ import type { WholePlan } from '@/store/plan';
 import { Bars } from '@/ui/Bars';
 import { Inline } from '@/ui/Layout';
 import { Section } from '@/ui/Section';
+import { SHAPES } from '@/ui/shapes';
 import { Stepper } from '@/ui/Stepper';
 import { Text } from '@/ui/Text';
 import { space, useColours } from '@/ui/theme';
+import { useProfile } from '@/widgets/book';
 import { useToday } from '@/widgets/today';
 import { comparisonBars } from './sentences';
 
@@ -21,7 +22,8 @@ function YearLines({ months, chosen }: { months: WholePlan['months']; chosen: nu
   const colours = useColours();
   const now = monthOf(useToday());
   const planned = months.map(({ expectedIncome }) => expectedIncome);
-  const actual = months.map(({ month, income }) => (month <= now ? income : null));
+  // A month that has only begun would look like a collapse.
+  const actual = months.map(({ month, income }) => (month < now ? income : null));
   const scale = scaleOf([...planned, ...actual.map((value) => value ?? 0)]);
   const stroke = {
     fill: 'none',
@@ -45,10 +47,10 @@ function YearLines({ months, chosen }: { months: WholePlan['months']; chosen: nu
         ))}
       </Inline>
       <View style={{ flex: 1 }}>
-        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-          <Path {...stroke} d={linePath(planned, scale)} strokeWidth={3} strokeOpacity={0.4} />
-          <Path {...stroke} d={linePath(actual, scale)} strokeWidth={3} />
-        </Svg>
+        <SHAPES.svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+          <SHAPES.path {...stroke} d={linePath(planned, scale)} strokeWidth={3} strokeOpacity={0.4} />
+          <SHAPES.path {...stroke} d={linePath(actual, scale)} strokeWidth={3} />
+        </SHAPES.svg>
       </View>
     </View>
   );
@@ -58,12 +60,15 @@ export function Comparison({ months }: Pick<WholePlan, 'months'>): ReactElement 
   const words = useWords();
   const { t, money } = words;
   const today = useToday();
+  const { startDate } = useProfile();
   const [picked, pick] = useState<number>();
   const latest = Math.max(0, months.filter(({ month }) => month <= monthOf(today)).length - 1);
   const place = Math.min(picked ?? latest, months.length - 1);
   const shown = months[place];
   const pace =
-    shown?.month === monthOf(today) ? paceOf(shown.expectedIncome, shown.income, today, words.digits) : null;
+    shown?.month === monthOf(today)
+      ? paceOf(shown.expectedIncome, shown.income, { startDate, today }, words.digits)
+      : null;
   return (
     <Section padded title={t('plan.versus')}>
       {!shown && <Text colour="muted">{t('plan.noForecast')}</Text>}
@@ -79,6 +84,11 @@ export function Comparison({ months }: Pick<WholePlan, 'months'>): ReactElement 
             />
           </View>
           {months.length > 1 && <YearLines months={months} chosen={place} />}
+          {months.length > 1 && (
+            <Text type="caption" colour="muted">
+              {t('plan.linesMean')}
+            </Text>
+          )}
           <Bars bars={comparisonBars(words, shown)} />
         </>
       )}

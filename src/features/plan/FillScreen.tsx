@@ -76,7 +76,7 @@ function FillForm({
       title={t('fill.title')}
       footer={<Button label={t('fill.go', { count: months.length })} onPress={save} testID="save" />}
     >
-      {sources.length > 0 && (
+      {sources.length > 1 && (
         <Choice
           label={t('fill.from')}
           value={source}

@@ -50,6 +50,7 @@ function Verdict({ instalment }: { instalment: number }): ReactElement | null {
     (planned && { earned: planned.income - planned.costs, takenHome: whole.plan.numbers.ownerPay ?? 0 });
   if (!month) return <Callout icon={Scale} text={t('loan.cannotTell')} testID="loan-verdict" />;
   const verdict = affordability(instalment + goal.monthlyPayments, month.earned, month.takenHome);
+  const left = month.earned - Math.max(0, month.takenHome) - instalment - goal.monthlyPayments;
   const sentences = [
     t(`loan.verdicts.${verdict}`),
     t(recent ? 'loan.youEarn' : 'loan.youPlan', {
@@ -57,6 +58,7 @@ function Verdict({ instalment }: { instalment: number }): ReactElement | null {
       home: money(Math.max(0, month.takenHome)),
     }),
     goal.monthlyPayments > 0 && t('loan.already', { amount: money(goal.monthlyPayments) }),
+    left > 0 && t('loan.leaves', { left: money(left) }),
   ];
   return (
     <Callout

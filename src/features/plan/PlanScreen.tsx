@@ -100,6 +100,14 @@ export default function PlanScreen(): ReactElement {
           onPress={() => go.navigate('PlanLoan')}
           testID="plan-loan"
         />
+        {done === 100 && (
+          <Row
+            title={t('guide.again')}
+            look={{ shape: PICTURES.graduationCap }}
+            onPress={() => go.navigate('PlanGuide')}
+            testID="plan-guide"
+          />
+        )}
       </Card>
       <Idea plan={plan} />
       <Startup whole={whole} />

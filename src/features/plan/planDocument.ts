@@ -90,13 +90,15 @@ function forecastBlocks(words: Words, { months }: WholePlan, today: Day): Block[
       { cells: cells(t('common.total'), months, begun.length > 0), strong: true },
     ],
   };
-  const [first] = begun;
+  // A month that has only begun would be set against all that was planned for it.
+  const over = begun.filter(({ month }) => month < monthOf(today));
+  const [first] = over;
   const soFar = first && {
     ...first,
-    expectedIncome: total(begun, 'expectedIncome'),
-    expectedCosts: total(begun, 'expectedCosts'),
-    income: total(begun, 'income'),
-    outflow: total(begun, 'outflow'),
+    expectedIncome: total(over, 'expectedIncome'),
+    expectedCosts: total(over, 'expectedCosts'),
+    income: total(over, 'income'),
+    outflow: total(over, 'outflow'),
   };
   return soFar
     ? [table, { title: `${t('plan.versus')} · ${t('plan.soFar')}`, bars: comparisonBars(words, soFar) }]

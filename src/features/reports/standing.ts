@@ -1,4 +1,5 @@
 import { FIRST_DAY } from '@/books/day';
+import { isPerson } from '@/books/kinds';
 import { sum } from '@/books/money';
 import { flowEnds } from '@/books/totals';
 import type { Db } from '@/store/book';
@@ -11,7 +12,7 @@ import { honestEarnings } from './earned';
 import { equipmentLines, happened, itemLines, totalled } from './goods';
 import { nonZero, type Asked, type Builder, type Line } from './report';
 
-const isPerson = ({ kind }: Balance): boolean => kind === 'customer' || kind === 'supplier';
+const ofPerson = ({ kind }: Balance): boolean => isPerson(kind);
 
 /** These accounts by name, each with the balance that it is given. */
 async function named(db: Db, balances: readonly Balance[]): Promise<AccountWithBalance[]> {
@@ -29,7 +30,7 @@ export async function hasAndOwes(
   const own = arrange(
     await named(
       db,
-      accounts.filter((each) => !isPerson(each)),
+      accounts.filter((each) => !ofPerson(each)),
     ),
   );
   const side = (sign: number, label: string): Line[] => [
@@ -43,7 +44,7 @@ export async function hasAndOwes(
       })),
     {
       label,
-      amount: sum(accounts.filter(isPerson).map(({ balance }) => Math.max(0, sign * balance))),
+      amount: sum(accounts.filter(ofPerson).map(({ balance }) => Math.max(0, sign * balance))),
       look: lookOf({ kind: sign > 0 ? 'customer' : 'supplier' }),
       link: { report: 'people' },
     },
@@ -135,7 +136,7 @@ export const worth: Builder = async (db, asked) => {
 };
 
 export const people: Builder = async (db, { words, range }) => {
-  const all = await named(db, (await accountsOn(db, range.to)).filter(isPerson));
+  const all = await named(db, (await accountsOn(db, range.to)).filter(ofPerson));
   const side = (sign: number): Line[] =>
     all
       .filter(({ balance }) => sign * balance > 0)

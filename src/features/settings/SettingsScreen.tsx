@@ -3,7 +3,7 @@ import Trash from '@icons/trash';
 import { useState, type ReactElement } from 'react';
 import { TRANSACTION_TYPES } from '@/books/kinds';
 import type { Profile } from '@/books/records';
-import { currentWords, speakIn, useWords } from '@/i18n/useWords';
+import { currentWords, setWords, useWords } from '@/i18n/useWords';
 import { Choice, Toggle } from '@/ui/Choice';
 import { Card } from '@/ui/Layout';
 import { directionOf } from '@/ui/looks';
@@ -38,7 +38,7 @@ export default function SettingsScreen(): ReactElement {
     void act((writer) => writer.update('profiles', profile.id, fields), {
       done: () => {
         // The notice and its Undo are worded before the new profile reaches the screen.
-        if (fields.language) speakIn(fields.language);
+        if (fields.language) setWords(fields.language);
         return currentWords().t('common.saved');
       },
       onProblem: (problem) => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { currencyOfRegion } from '@/books/currency';
 import { newId } from '@/books/id';
 import type { Activity } from '@/books/kinds';
-import { speakIn, useWords } from '@/i18n/useWords';
+import { setWords, useWords } from '@/i18n/useWords';
 import { setUpBook } from '@/store/setUp';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
@@ -59,7 +59,7 @@ export default function SetupScreen(): ReactElement {
         </Text>
       </Sign>
       <CopyOffer />
-      <LanguageField onChange={(next) => speakIn(next)} />
+      <LanguageField onChange={(next) => setWords(next)} />
       <TextField
         label={t('settings.businessName')}
         maxLength={60}
@@ -71,9 +71,20 @@ export default function SetupScreen(): ReactElement {
         {...currency}
         onChange={(code) => {
           currency.onChange(code);
-          speakIn(language, code);
+          setWords(language, code);
         }}
       />
+      <Inline wrap>
+        <RestoreButton />
+        <Button
+          grow
+          kind="soft"
+          icon={PICTURES.graduationCap}
+          label={t('practice.open')}
+          onPress={() => switchBook('practice')}
+          testID="open-practice"
+        />
+      </Inline>
       <ActivityField {...form.field('activityType')} />
       {suggested.length > 0 && (
         <Field label={t('setup.items')} hint={t('setup.itemsHint')}>
@@ -105,17 +116,6 @@ export default function SetupScreen(): ReactElement {
       />
       <DateField label={t('settings.startDate')} {...form.field('startDate')} />
       <ModulesField {...form.field('modules')} />
-      <Inline wrap>
-        <RestoreButton />
-        <Button
-          grow
-          kind="soft"
-          icon={PICTURES.graduationCap}
-          label={t('practice.open')}
-          onPress={() => switchBook('practice')}
-          testID="open-practice"
-        />
-      </Inline>
     </Screen>
   );
 }

@@ -14,12 +14,7 @@ import { HandOverButtons } from '@/widgets/HandOverButtons';
 import { useParams } from '@/widgets/navigation';
 
 async function saleOf(db: Db, entryId: string): Promise<Sale> {
-  const group = await getEntryGroup(db, entryId);
-  const named = await withNames(
-    db,
-    group.map((entry) => ({ ...entry, lines: 1 })),
-  );
-  return group.flatMap((entry, place) => (named[place] ? { ...named[place], ...entry } : []));
+  return withNames(db, await getEntryGroup(db, entryId));
 }
 
 export default function ReceiptScreen(): ReactElement {

@@ -11,10 +11,9 @@ import type { Book } from '../book';
 import { withAges } from '../debts';
 import { withNames, type ListedAccount } from '../entryList';
 import { accountsWhere, itemsWhere } from '../lookups';
-import { steadyReader } from '../paging';
+import { seqWindows, steadyReader } from '../paging';
 import { accounts, balances, entries } from '../schema';
 import { isOneOf } from '../sql';
-import { seqWindows } from '../write/refold';
 
 type Row = Partial<Record<Column, Written>>;
 
@@ -35,12 +34,7 @@ async function* transactionRows(
         .from(entries)
         .where(between(entries.seq, first, last)),
     );
-    const named = await read((db) =>
-      withNames(
-        db,
-        found.map((entry) => ({ ...entry, lines: 1 })),
-      ),
-    );
+    const named = await read((db) => withNames(db, found));
     const sales = await read((db) =>
       db
         .select()
@@ -52,31 +46,30 @@ async function* transactionRows(
           ),
         ),
     );
-    yield named.map(
-      ({ seq, date, type, category, amount, quantity, item, account, toAccount, note, groupId }, place) => {
-        const { unitPrice = null, discount = 0, refundOf } = found[place] ?? {};
-        if (groupId !== null && !groups.has(groupId)) groups.set(groupId, seq);
-        const number = (value?: number): Written => figure(value === undefined ? null : value * ONE);
-        return {
-          date: { day: date },
-          type: t(`types.${type}`),
-          category: category ? nameOf(category) : null,
-          amount: figure(amount),
-          note,
-          item: item?.name ?? null,
-          quantity: figure(quantity),
-          unitPrice: figure(unitPrice),
-          account: nameOf(account),
-          accountKind: kindOf(account),
-          toAccount: toAccount ? nameOf(toAccount) : null,
-          toKind: kindOf(toAccount),
-          discount: figure(discount || null),
-          number: number(seq),
-          group: number(groups.get(groupId ?? '')),
-          refundOf: number(sales.find(({ id }) => id === refundOf)?.seq),
-        };
-      },
-    );
+    yield named.map((entry) => {
+      const { seq, date, type, category, amount, quantity, item, account, toAccount } = entry;
+      const { note, groupId, unitPrice, discount, refundOf } = entry;
+      if (groupId !== null && !groups.has(groupId)) groups.set(groupId, seq);
+      const number = (value?: number): Written => figure(value === undefined ? null : value * ONE);
+      return {
+        date: { day: date },
+        type: t(`types.${type}`),
+        category: category ? nameOf(category) : null,
+        amount: figure(amount),
+        note,
+        item: item?.name ?? null,
+        quantity: figure(quantity),
+        unitPrice: figure(unitPrice),
+        account: nameOf(account),
+        accountKind: kindOf(account),
+        toAccount: toAccount ? nameOf(toAccount) : null,
+        toKind: kindOf(toAccount),
+        discount: figure(discount || null),
+        number: number(seq),
+        group: number(groups.get(groupId ?? '')),
+        refundOf: number(sales.find(({ id }) => id === refundOf)?.seq),
+      };
+    });
     onProgress?.(last / lastSeq);
   }
 }

@@ -4,10 +4,12 @@ import { foldStock, type FoldedItem } from '@/books/stock/fold';
 import type { Movement } from '@/books/stock/movement';
 import { entrySteps, eventSteps, type Step } from '@/books/stock/steps';
 import type { Tally } from '@/books/totals';
+import { breathe } from '@/platform/breathe';
 import type { Db } from '../book';
+import { seqWindows } from '../paging';
 import { prepared, statement, type Given } from '../prepared';
 import { entries, items, movements, stockEvents } from '../schema';
-import { breathe, each, insertRows, isOneOf } from '../sql';
+import { each, insertRows, isOneOf } from '../sql';
 import { recall } from './recall';
 import { storeTally } from './tally';
 
@@ -18,13 +20,6 @@ export interface Refolded {
   /** By how much each record's shortfall of an item grew, with the shortfall or cover that tells of it. */
   shortfalls: Map<string, { growth: number; movement: Movement }>;
   doubts: Step[];
-}
-
-/** So many places in entry order are worked on at once, which bounds memory and the time between two frames. */
-const WINDOW = 4000;
-
-export function* seqWindows(from: number, to: number): Generator<[first: number, last: number]> {
-  for (let first = from; first <= to; first += WINDOW) yield [first, Math.min(to, first + WINDOW - 1)];
 }
 
 const batchesFrom = prepared((db, from: Given<number>) => {
