@@ -34,6 +34,7 @@ tour('questions while recording', async (app, stop) => {
   await app.fill({ amount: 90_000_000 });
   await app.save();
   await app.tap('close-notice');
+  await app.id('cash-balance').scrollIntoViewIfNeeded();
   await stop('home-below-zero', 'put-in-missing');
   await app.tap('practice-afresh');
   await stop('practice-afresh', 'confirm');

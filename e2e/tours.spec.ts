@@ -141,7 +141,7 @@ tour('reports', async (app, stop) => {
     await app.tap('back');
   }
   await app.tap('cash-book-cash');
-  await stop('cash-book', 'closing-balance');
+  await stop('cash-book', 'entry');
 });
 
 tour('plan', async (app, stop) => {

@@ -62,7 +62,7 @@ export function describeEntry(
       : onCredit
         ? account.preset
           ? t('common.credit')
-          : `${t('common.credit')}: ${account.name}`
+          : words.labelled(t('common.credit'), account.name)
         : account.preset !== 'cash' && nameOf(account);
   if (!item) return { title: filed, detail: detail(through) };
   const title = lines > 1 ? t('entries.andMore', { item: item.name, count: lines - 1 }) : item.name;

@@ -29,6 +29,15 @@ test('every key is used, whole or through a template whose last part the source 
   expect(keys.filter((key) => key !== 'languageName' && !used(key))).toEqual([]);
 });
 
+test.each(['en', 'fr', 'es'])('the %s guide names buttons as the app does', (language) => {
+  const texts = flat(LANGUAGES[language]).map(([, text]) => text);
+  const named = [...readFileSync(`docs/guide.${language}.md`, 'utf8').matchAll(/\*\*(.+?)\*\*/g)].map(
+    ([, name]) => name,
+  );
+  expect(named.length).toBeGreaterThan(10);
+  expect(named.filter((name) => !texts.includes(name))).toEqual([]);
+});
+
 test('every refusal has its message', () => {
   const codes = [...source.matchAll(/(?:new Problem\(|error: |then )'(\w+)'/g)].map(([, code]) => code);
   expect(codes.filter((code) => !(code in LANGUAGES.en.problems))).toEqual(['otherTab', 'newerDatabase']);

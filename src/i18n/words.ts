@@ -55,6 +55,9 @@ export class Words {
     return text;
   };
 
+  /** `Label: value`, with the space that French puts before a colon. */
+  readonly labelled = (label: string, value: string): string => this.t('common.labelled', { label, value });
+
   /** An amount or a price with its currency. A fraction that is not zero is always shown. */
   readonly money = (value: Thousandths): string => this.format(value, this.moneyDecimals(value), true);
 

@@ -21,7 +21,8 @@ export const NumberField = steady(function NumberField({
 }: Props): ReactElement {
   const { t, money, quantity } = useWords();
   const [text, type, typed] = useNumberText(value, onChange, kind);
-  const worthShowing = typed && value !== null && kind !== 'whole' && !/^\d{1,3}$/.test(text);
+  const worthShowing =
+    value !== null && kind !== 'whole' && (typed ? !/^\d{1,3}$/.test(text) : /^\d{5}/.test(text));
   const asRead = (read: number): string =>
     Number.isNaN(read)
       ? t('problems.notANumber')

@@ -37,7 +37,7 @@ export default function CloseDayScreen(): ReactElement {
   const category = presetCategory(words, 'expense', 'otherCosts', 'receipt');
   const settle = async (cause: TillCause): Promise<unknown> =>
     (await form.save((writer) => settleTill(writer, { ...entry, cause, category }), {
-      done: `${t(`close.causes.${cause}`)}: ${money(amount)}`,
+      done: words.labelled(t(`close.causes.${cause}`), money(amount)),
     })) && leave();
   const causes: TillCause[] = !difference
     ? []

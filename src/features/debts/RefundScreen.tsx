@@ -99,8 +99,9 @@ function RefundForm({ refund, model, first, lines, accountId, accounts }: Loaded
     );
   }
   const save = async (): Promise<unknown> =>
-    (await form.save(write, { done: () => `${t('presets.refunds')}: ${money(values.amount ?? 0)}` })) &&
-    leave();
+    (await form.save(write, {
+      done: () => words.labelled(t('presets.refunds'), money(values.amount ?? 0)),
+    })) && leave();
   return (
     <Screen
       title={t('form.refund')}

@@ -86,7 +86,7 @@ function TransferForm({ kinds, values, saved }: Loaded & { saved: boolean }): Re
           : undefined,
       closing: closing ? presetCategory(words, 'otherIncome', 'savingsGain', 'piggyBank') : undefined,
     } as Transfer;
-    const said = (show: typeof money) => (): string => `${title}: ${show(transfer.amount)}`;
+    const said = (show: typeof money) => (): string => words.labelled(title, show(transfer.amount));
     if (
       await form.save((writer) => recordTransfer(writer, transfer), {
         done: said(money),

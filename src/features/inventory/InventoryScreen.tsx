@@ -91,7 +91,7 @@ export default function InventoryScreen(): ReactElement {
       footer={
         <Button
           icon={Plus}
-          label={t('form.addItem')}
+          label={t('stock.addItem')}
           onPress={() => go.navigate('ItemForm')}
           testID="add-item"
         />

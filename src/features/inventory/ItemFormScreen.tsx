@@ -89,7 +89,7 @@ function ItemForm({ item }: { item: ItemOnShelf | null }): ReactElement {
 
   return (
     <Screen
-      title={item?.name ?? t('form.addItem')}
+      title={item?.name ?? t('stock.addItem')}
       footer={<Button label={t('common.save')} onPress={save} testID="save" />}
     >
       {!item && (

@@ -7,6 +7,7 @@ import { setUpBook } from '@/store/setUp';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
+import { textWide } from '@/ui/font';
 import { Inline, Sign } from '@/ui/Layout';
 import { lookOf } from '@/ui/looks';
 import { NumberField } from '@/ui/NumberField';
@@ -22,6 +23,8 @@ import { useToday } from '@/widgets/today';
 import { useRecordForm } from '@/widgets/useRecordForm';
 import { CopyOffer } from './CopyOffer';
 import { RestoreButton } from './RestoreButton';
+
+const HALF = { flexGrow: 1, flexBasis: textWide(140) };
 
 export default function SetupScreen(): ReactElement {
   const words = useWords();
@@ -60,6 +63,18 @@ export default function SetupScreen(): ReactElement {
       </Sign>
       <CopyOffer />
       <LanguageField onChange={(next) => setWords(next)} />
+      <Inline wrap style={{ alignItems: 'stretch' }}>
+        <RestoreButton style={HALF} />
+        <Button
+          small
+          kind="soft"
+          icon={PICTURES.graduationCap}
+          label={t('practice.open')}
+          onPress={() => switchBook('practice')}
+          testID="open-practice"
+          style={HALF}
+        />
+      </Inline>
       <TextField
         label={t('settings.businessName')}
         maxLength={60}
@@ -74,17 +89,6 @@ export default function SetupScreen(): ReactElement {
           setWords(language, code);
         }}
       />
-      <Inline wrap>
-        <RestoreButton />
-        <Button
-          grow
-          kind="soft"
-          icon={PICTURES.graduationCap}
-          label={t('practice.open')}
-          onPress={() => switchBook('practice')}
-          testID="open-practice"
-        />
-      </Inline>
       <ActivityField {...form.field('activityType')} />
       {suggested.length > 0 && (
         <Field label={t('setup.items')} hint={t('setup.itemsHint')}>

@@ -36,7 +36,7 @@ export const Payment = steady(function Payment({
   onChange,
   onMore,
 }: Props): ReactElement {
-  const { t, nameOf } = useWords();
+  const { t, labelled, nameOf } = useWords();
   const kind = creditKind(type);
   const { wallets = [], person } = useLive(payers, personId) ?? {};
   const [naming, setNaming] = useState(false);
@@ -51,7 +51,7 @@ export const Payment = steady(function Payment({
       icon={lookOf({ kind }).shape}
       label={
         personId !== null && person && !person.preset
-          ? t('common.labelled', { label: t('common.credit'), value: person.name })
+          ? labelled(t('common.credit'), person.name)
           : t('common.credit')
       }
       selected={personId !== null}
