@@ -17,6 +17,7 @@ import { InForm } from '@/ui/Screen';
 import { useColours } from '@/ui/theme';
 import type { RouteParams } from '@/widgets/navigation';
 import { lazyScreen } from './lazyScreen';
+import { PRESENTATION, Stacked } from './stacking';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -41,7 +42,13 @@ const BROWSER_HISTORY: LinkingOptions<RouteParams> = {
   getPathFromState: ({ routes }) => (routes.length > 1 ? `/?screen=${routes.length - 1}` : '/'),
 };
 
-const asForm = ({ children }: { children: ReactElement }): ReactElement => <InForm>{children}</InForm>;
+type Layout = (screen: { children: ReactElement }) => ReactElement;
+const asScreen: Layout = ({ children }) => <Stacked>{children}</Stacked>;
+const asForm: Layout = ({ children }) => (
+  <Stacked>
+    <InForm>{children}</InForm>
+  </Stacked>
+);
 
 /** Home is on show by then, even on a slow phone. */
 const PRELOAD_MS = 1000;
@@ -69,9 +76,11 @@ export function Navigation(): ReactElement {
         colors: { ...DefaultTheme.colors, background: colours.ground, card: colours.surface },
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, presentation: PRESENTATION }}
+        screenLayout={asScreen}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
-        {/* A form rises like a modal screen but is not presented as one, which would stand above the lock and the practice banner. */}
         {SCREENS.map(({ name, form, component }) => (
           <Stack.Screen
             key={name}
@@ -79,7 +88,6 @@ export function Navigation(): ReactElement {
             component={component}
             layout={form ? asForm : undefined}
             options={{
-              presentation: 'card',
               animation: form ? 'slide_from_bottom' : 'default',
               gestureEnabled: !form,
             }}

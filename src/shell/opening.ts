@@ -5,6 +5,7 @@ import { withSharedCode } from '@/platform/sharedCode';
 import { holdStorage, restartApp } from '@/platform/storage';
 import { takeUpdate } from '@/platform/updates';
 import { openBook, type Book } from '@/store/book';
+import { untilStill } from '@/ui/stillness';
 import type { BookName } from '@/widgets/bookName';
 
 const SET_ASIDE_KEY = 'setAside';
@@ -40,6 +41,11 @@ export async function setAsideAndRestart(name: BookName): Promise<void> {
   await restartApp();
 }
 
+/** Each page of a copy waits for a pause, so that it never slows a key press. */
+function patient(book: Book): Book {
+  return { ...book, read: (query) => untilStill().then(() => book.read(query)) };
+}
+
 /** A copy that leaving the app cut short is made up for, once the app has been open this long. */
 const CATCH_UP_MS = 45_000;
 
@@ -48,7 +54,7 @@ export function keepCopying(book: Book): () => void {
   // A copy that fails, or that a new sale overtakes, is simply made the next time.
   const copy = (): void =>
     void copies()
-      .then(({ makeCopy }) => makeCopy(book, 'auto'))
+      .then(({ makeCopy }) => makeCopy(patient(book), 'auto'))
       .catch(() => undefined);
   const timer = setTimeout(copy, CATCH_UP_MS);
   const subscription = AppState.addEventListener('change', (state) => state === 'background' && copy());

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
 import { connect, type Connection } from '@/platform/database';
@@ -67,9 +67,14 @@ export async function openBook(
   }
 }
 
+/** An action does not wait for a minor query, which is read once the action's result is on show. */
+const isMinor = (query: Query): boolean => query.meta?.minor === true;
+const MINOR_DELAY_MS = 150;
+
 function bookOn(name: string, connection: Connection): Book {
   const queue = pLimit(1);
   const statements = pLimit(1);
+  let minorTimer: ReturnType<typeof setTimeout> | undefined;
   let reportDamage: (error: unknown) => void;
   const damaged = new Promise((resolve) => (reportDamage = resolve));
   const rows: Db['rows'] = (source, values) =>
@@ -97,10 +102,13 @@ function bookOn(name: string, connection: Connection): Book {
       cache.removeQueries({
         predicate: (query) => query.getObserversCount() === 0 && query.meta?.tab !== true,
       });
-      await cache.invalidateQueries();
+      await cache.invalidateQueries({ predicate: (query) => !isMinor(query) });
+      clearTimeout(minorTimer);
+      minorTimer = setTimeout(() => void cache.invalidateQueries({ predicate: isMinor }), MINOR_DELAY_MS);
       return result;
     },
     close() {
+      clearTimeout(minorTimer);
       cache.clear();
       return queue(() => connection.close());
     },

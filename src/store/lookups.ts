@@ -72,6 +72,10 @@ export const getAccounts = prepared((db, ids: Given<Iterable<string>>) =>
   accountsWhere(db, isOneOf(accounts.id, ids)),
 );
 
+export const walletsInUse = prepared((db) =>
+  accountsWhere(db, and(eq(accounts.kind, 'wallet'), eq(accounts.archived, false))),
+);
+
 export async function getAccount(db: Db, id: string): Promise<AccountWithBalance | null> {
   return (await getAccounts(db, [id]))[0] ?? null;
 }

@@ -1,8 +1,9 @@
-import { and, count, desc, eq, isNull, notInArray, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { Day } from '@/books/day';
 import type { Origin, TransactionType } from '@/books/kinds';
 import type { Thousandths } from '@/books/money';
 import type { Db } from './book';
+import { prepared, type Given, type Preparable } from './prepared';
 import { entries } from './schema';
 
 // What the transaction form looks up before it saves.
@@ -18,25 +19,43 @@ export interface Alike {
   itemId: string | null;
 }
 
+function latest(
+  db: Db,
+  type: Given<TransactionType>,
+  origin: Given<Origin>,
+  within: number,
+  alike?: SQL,
+): Preparable<{ amount: Thousandths }[]> {
+  return db
+    .select({ amount: entries.amount })
+    .from(entries)
+    .where(
+      and(
+        alike,
+        sql`seq > (select lastSeq from state) - ${within}`,
+        eq(entries.type, type),
+        eq(entries.origin, origin),
+      ),
+    )
+    .orderBy(desc(entries.seq))
+    .limit(MOST_COMPARED);
+}
+
+const ofCategory = prepared((db, type: Given<TransactionType>, origin: Given<Origin>, id: Given<string>) =>
+  latest(db, type, origin, LOOK_BACK, and(eq(entries.categoryId, id), isNull(entries.itemId))),
+);
+const ofItem = prepared((db, type: Given<TransactionType>, origin: Given<Origin>, id: Given<string>) =>
+  latest(db, type, origin, LOOK_BACK * 10, eq(entries.itemId, id)),
+);
+
 /** The latest amounts for this item, or for this category with no item. */
 export async function recentAmounts(
   db: Db,
   { type, origin, categoryId, itemId }: Alike,
 ): Promise<Thousandths[]> {
-  const alike =
-    itemId === null
-      ? and(
-          sql`seq > (select lastSeq from state) - ${LOOK_BACK}`,
-          eq(entries.categoryId, categoryId),
-          isNull(entries.itemId),
-        )
-      : and(eq(entries.itemId, itemId), sql`seq > (select lastSeq from state) - ${LOOK_BACK * 10}`);
-  const rows = await db
-    .select({ amount: entries.amount })
-    .from(entries)
-    .where(and(alike, eq(entries.type, type), eq(entries.origin, origin)))
-    .orderBy(desc(entries.seq))
-    .limit(MOST_COMPARED);
+  const rows = await (itemId === null
+    ? ofCategory(db, type, origin, categoryId)
+    : ofItem(db, type, origin, itemId));
   return rows.map(({ amount }) => amount);
 }
 

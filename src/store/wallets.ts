@@ -1,6 +1,6 @@
 import { and, eq, or } from 'drizzle-orm';
 import type { Db } from './book';
-import { accountsWhere, listAccounts, type AccountWithBalance } from './lookups';
+import { accountsWhere, walletsInUse, type AccountWithBalance } from './lookups';
 import { accounts } from './schema';
 
 /** The wallets in use, and this one even if it is archived. */
@@ -18,5 +18,5 @@ export async function stillInUse(
   except?: string,
 ): Promise<AccountWithBalance> {
   if (account.kind !== 'wallet' || !account.archived) return account;
-  return (await listAccounts(db, ['wallet'])).find(({ id }) => id !== except) ?? account;
+  return (await walletsInUse(db)).find(({ id }) => id !== except) ?? account;
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { noteTap } from './stillness';
 import { TARGET } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -10,18 +11,22 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 
 /** Everything that can be tapped: large enough for a thumb, with a role, and showing that it was pressed. */
 export function Touchable({ style, onPress, role = 'button', ...rest }: TouchableProps): ReactElement {
+  function press(): void {
+    noteTap();
+    void onPress();
+  }
   // In a browser the space bar presses only a button by itself, and a switch, tab or chip should answer to it too.
   function onKeyDown(event: { key: string; preventDefault(): void }): void {
     if (event.key !== ' ') return;
     event.preventDefault();
-    void onPress();
+    press();
   }
   return (
     <Pressable
       {...rest}
       {...(role !== 'button' && { onKeyDown })}
       role={role}
-      onPress={() => void onPress()}
+      onPress={press}
       style={({ pressed }) => [
         styles.target,
         style,

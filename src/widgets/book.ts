@@ -30,9 +30,13 @@ function keyOf(query: unknown, values: unknown[]): unknown[] {
 }
 
 /** A tab that is not the chosen one reads nothing until it is chosen again. */
-function useLiveOptions(): { subscribed: boolean; meta: { tab: boolean }; throwOnError: true } {
+function useLiveOptions(minor = false): {
+  subscribed: boolean;
+  meta: Record<string, boolean>;
+  throwOnError: true;
+} {
   const tab = useContext(TabContext);
-  return { subscribed: tab?.chosen ?? true, meta: { tab: tab !== null }, throwOnError: true };
+  return { subscribed: tab?.chosen ?? true, meta: { tab: tab !== null, minor }, throwOnError: true };
 }
 
 /**
@@ -43,10 +47,27 @@ export function useLive<Values extends unknown[], Result>(
   query: Query<Values, Result>,
   ...values: Values
 ): Result | undefined {
+  return useResult(query, values, false);
+}
+
+/** The same for what a sale hardly changes: it follows a moment later, so that Save need not wait for it. */
+export function useLiveSoon<Values extends unknown[], Result>(
+  query: Query<Values, Result>,
+  ...values: Values
+): Result | undefined {
+  return useResult(query, values, true);
+}
+
+function useResult<Values extends unknown[], Result>(
+  query: Query<Values, Result>,
+  values: Values,
+  minor: boolean,
+): Result | undefined {
   const book = useBook();
   const queryFn = (): Promise<Result> => book.read((db) => query(db, ...values));
+  const queryKey = keyOf(query, [...values, minor]);
   return useQuery(
-    { queryKey: keyOf(query, values), queryFn, placeholderData: keepPreviousData, ...useLiveOptions() },
+    { queryKey, queryFn, placeholderData: keepPreviousData, ...useLiveOptions(minor) },
     book.cache,
   ).data;
 }

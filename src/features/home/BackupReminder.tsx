@@ -7,7 +7,7 @@ import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
 import { Callout } from '@/ui/Status';
 import { steady } from '@/ui/steady';
-import { useBook, useLive } from '@/widgets/book';
+import { useBook, useLiveSoon } from '@/widgets/book';
 import { useBookName } from '@/widgets/bookName';
 
 /** About a week of a small shop's work. */
@@ -16,7 +16,7 @@ const MUCH = 50;
 export const BackupReminder = steady(function BackupReminder(): ReactElement | null {
   const { t, whole } = useWords();
   const book = useBook();
-  const unsent = useLive(unsentChanges) ?? 0;
+  const unsent = useLiveSoon(unsentChanges) ?? 0;
   if (useBookName() !== 'book' || unsent < MUCH) return null;
   const send = async (way: 'save' | 'share'): Promise<unknown> =>
     (await withSharedCode(() => import('@/widgets/backups'))).exportBackup(book, way);

@@ -9,7 +9,7 @@ import { MONEY_IN, MONEY_OUT } from '@/ui/looks';
 import { PICTURES } from '@/ui/pictures';
 import { Screen } from '@/ui/Screen';
 import { Callout } from '@/ui/Status';
-import { useLive, useProfile } from '@/widgets/book';
+import { useLive, useLiveSoon, useProfile } from '@/widgets/book';
 import { useGo } from '@/widgets/navigation';
 import { useToday } from '@/widgets/today';
 import { BackupReminder } from './BackupReminder';
@@ -29,7 +29,7 @@ export default function HomeScreen(): ReactElement {
   const go = useGo();
   const today = useToday();
   const figures = useLive(homeFigures, today);
-  const favourites = useLive(favouriteItems, today);
+  const favourites = useLiveSoon(favouriteItems, today);
 
   const footer = (
     <Inline wrap>

@@ -10,7 +10,7 @@ import { lookOf } from '@/ui/looks';
 import { Row } from '@/ui/Row';
 import { ProgressBar } from '@/ui/Status';
 import { steady } from '@/ui/steady';
-import { useLive, useProfile } from '@/widgets/book';
+import { useLiveSoon, useProfile } from '@/widgets/book';
 import { useGo } from '@/widgets/navigation';
 import { useToday } from '@/widgets/today';
 
@@ -20,7 +20,7 @@ export const PlanCards = steady(function PlanCards({ income }: { income: Thousan
   const { modules, startDate } = useProfile();
   const go = useGo();
   const today = useToday();
-  const goal = useLive(goalOf, today);
+  const goal = useLiveSoon(goalOf, today);
   if (!goal || (!modules.plan && !goal.payment)) return null;
   const { payment, expectedIncome = 0 } = goal;
   const pace = paceOf(expectedIncome, income, { startDate, today }, digits);

@@ -4,13 +4,13 @@ import { BUILT_IN, creditKind } from '@/books/kinds';
 import type { Account } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
 import type { Db } from '@/store/book';
-import { getAccount, listAccounts } from '@/store/lookups';
+import { getAccount, walletsInUse } from '@/store/lookups';
 import { Chip } from '@/ui/Chip';
 import { Inline } from '@/ui/Layout';
 import { lookOf } from '@/ui/looks';
 import { steady } from '@/ui/steady';
 import { AccountSheet } from '@/widgets/AccountPicker';
-import { useLive } from '@/widgets/book';
+import { useLiveSoon } from '@/widgets/book';
 import type { Draft } from './draft';
 
 async function payers(
@@ -18,7 +18,7 @@ async function payers(
   personId: string | null,
 ): Promise<{ wallets: Account[]; person?: Account | null }> {
   return {
-    wallets: await listAccounts(db, ['wallet']),
+    wallets: await walletsInUse(db),
     person: personId === null ? null : await getAccount(db, personId),
   };
 }
@@ -38,7 +38,7 @@ export const Payment = steady(function Payment({
 }: Props): ReactElement {
   const { t, labelled, nameOf } = useWords();
   const kind = creditKind(type);
-  const { wallets = [], person } = useLive(payers, personId) ?? {};
+  const { wallets = [], person } = useLiveSoon(payers, personId) ?? {};
   const [naming, setNaming] = useState(false);
 
   function onCredit(): void {

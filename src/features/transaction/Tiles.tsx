@@ -8,7 +8,7 @@ import type { ItemOnShelf } from '@/store/lookups';
 import { Chip, Strip } from '@/ui/Chip';
 import { lookOf } from '@/ui/looks';
 import { steady } from '@/ui/steady';
-import { useLive, useProfile } from '@/widgets/book';
+import { useLiveSoon, useProfile } from '@/widgets/book';
 import { ItemSheet } from '@/widgets/ItemPicker';
 import { ItemTile } from '@/widgets/ItemTile';
 import { useToday } from '@/widgets/today';
@@ -58,7 +58,7 @@ export const Tiles = steady(function Tiles({
   ...choice
 }: Props): ReactElement | null {
   const { t } = useWords();
-  const favourites = useLive(favouriteItems, useToday()) ?? [];
+  const favourites = useLiveSoon(favouriteItems, useToday()) ?? [];
   const [searching, setSearching] = useState(false);
 
   if (!useStartsFromItems({ type, dayTotal }))

@@ -4,7 +4,7 @@ import { listCategories } from '@/store/lookups';
 import { lookOf } from '@/ui/looks';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
-import { useLive, useOnce, useProfile } from '@/widgets/book';
+import { useOnce, useProfile } from '@/widgets/book';
 import { useParams } from '@/widgets/navigation';
 import { useToday } from '@/widgets/today';
 import { loadDraft } from './loadDraft';
@@ -14,7 +14,7 @@ export default function TransactionScreen(): ReactElement | null {
   const { t, digits } = useWords();
   const params = useParams<'TransactionForm'>() ?? {};
   const draft = useOnce(loadDraft, params, { type: useProfile().defaultType, today: useToday(), digits });
-  const categories = useLive(listCategories);
+  const categories = useOnce(listCategories);
   if (draft === undefined || categories === undefined) return null;
   if (draft === null) {
     return (

@@ -4,7 +4,7 @@ import { BUILT_IN, isIncome, type TransactionType } from '@/books/kinds';
 import { sum } from '@/books/money';
 import type { Account, Entry } from '@/books/records';
 import type { Db } from '@/store/book';
-import { getAccount, getEntryGroup, getItem, getItems, listAccounts } from '@/store/lookups';
+import { getAccount, getEntryGroup, getItem, getItems, walletsInUse } from '@/store/lookups';
 import { otherSalesOn } from '@/store/recent';
 import type { Routes } from '@/widgets/navigation';
 import { newDraft, withItem, type Draft } from './draft';
@@ -76,7 +76,7 @@ export async function loadDraft(
   params: NonNullable<Routes['TransactionForm']>,
   { type, today, digits }: Defaults,
 ): Promise<Draft | null> {
-  const wallets = await listAccounts(db, ['wallet']);
+  const wallets = await walletsInUse(db);
   const wallet = wallets.find(({ id }) => id === BUILT_IN.wallet) ?? wallets[0];
   const blank = newDraft(params.type ?? type, today, wallet?.id ?? BUILT_IN.wallet);
   const entryId = params.entryId ?? params.againId;

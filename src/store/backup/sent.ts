@@ -1,8 +1,10 @@
 import { preferences } from '@/platform/preferences';
 import type { Db } from '../book';
+import { prepared } from '../prepared';
 import { state } from '../schema';
 
 const KEY = 'sent';
+const stateNow = prepared((db) => db.select().from(state));
 
 export interface Revision {
   revision: number;
@@ -22,6 +24,6 @@ export async function lastSent(): Promise<Revision> {
 /** How many changes exist only in the app. An import is one action but many records, so the larger count is taken. */
 export async function unsentChanges(db: Db): Promise<number> {
   const { revision, lastSeq } = await lastSent();
-  const now = await db.select().from(state).get();
+  const [now] = await stateNow(db);
   return Math.max((now?.revision ?? 0) - revision, (now?.lastSeq ?? 0) - lastSeq);
 }
