@@ -44,6 +44,29 @@ test('buy flour by the sack, bake, sell, count, and read the story', async ({ ap
   await app.shows({ line: 'Bread$2.00' });
 });
 
+test('an ingredient that is not an item yet is added without leaving the recipe', async ({ app }) => {
+  await app.setUp();
+  await app.addItem({ name: 'Bread' });
+  await app.tapText('Bread');
+  await app.tap('recipe');
+  await app.fill({ makes: 40 });
+  for (const name of ['Flour', 'Sugar']) {
+    await app.tap('add-ingredient', 'new-ingredient');
+    await app.fill({ name, unit: 'kg', 'unit-cost': 2 });
+    await app.tap('save');
+    await app.sees(`${name} (kg)`);
+  }
+  await app.tap('undo');
+  await app.counts('inputs-1-quantity', 0);
+  await app.tap('add-ingredient', 'new-ingredient', 'back');
+  await app.fill({ 'inputs-0-quantity': 10 });
+  await app.shows({ 'one-costs': '$0.50' });
+  await app.save();
+  await app.tap('recipe');
+  await app.sees('Flour (kg)');
+  await app.counts('inputs-1-quantity', 0);
+});
+
 test('a count with a slipped digit asks first', async ({ app }) => {
   await app.restore();
   await app.tap('tab-inventory', 'open-count');

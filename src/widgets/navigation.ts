@@ -47,7 +47,8 @@ export interface Routes {
   RefundForm: { entryId: string } | { againId: string } | { saleId: string };
   CloseDay: { walletId: string } | undefined;
   Item: { itemId: string };
-  ItemForm: { itemId?: string; kind?: ItemKind; name?: string } | undefined;
+  /** Edits `itemId`, or adds an item, as `newId` if that is given. */
+  ItemForm: { itemId?: string; newId?: string; kind?: ItemKind; name?: string } | undefined;
   DisposalForm: { entryId: string } | { againId: string } | { itemId: string };
   StockCount: undefined;
   ShoppingList: undefined;

@@ -19,8 +19,11 @@ import type { RecordForm } from '@/widgets/useRecordForm';
 export function Ingredients({
   form,
   makingId,
+  onNew,
 }: {
   makingId: string;
+  /** Offers an ingredient that is not an item yet. */
+  onNew?: () => void;
   form: Pick<RecordForm<Mix>, 'values' | 'field' | 'set'>;
 }): ReactElement {
   const { t, money, digits } = useWords();
@@ -84,6 +87,20 @@ export function Ingredients({
           except={[makingId, ...inputs.map(({ itemId }) => itemId)]}
           onPick={({ id }) => form.set({ inputs: [...inputs, { itemId: id, quantity: null }] })}
           onClose={() => setAdding(false)}
+          footer={
+            onNew && (
+              <Button
+                kind="soft"
+                icon={Plus}
+                label={t('stock.addItem')}
+                onPress={() => {
+                  setAdding(false);
+                  onNew();
+                }}
+                testID="new-ingredient"
+              />
+            )
+          }
         />
       )}
     </>

@@ -31,7 +31,7 @@ function ItemForm({ item }: { item: ItemOnShelf | null }): ReactElement {
   const today = useToday();
   const form = useRecordForm(
     {
-      id: item?.id ?? newId(),
+      id: item?.id ?? params?.newId ?? newId(),
       name: item?.name ?? params?.name ?? '',
       kind: item?.kind ?? params?.kind ?? 'stock',
       unit: item?.unit ?? '',

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { newId } from '@/books/id';
 import type { Item } from '@/books/records';
 import type { Mix } from '@/books/stock/recipe';
 import { useWords } from '@/i18n/useWords';
@@ -9,16 +10,37 @@ import { Button } from '@/ui/Button';
 import { NumberField } from '@/ui/NumberField';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { useOnce } from '@/widgets/book';
-import { useParams } from '@/widgets/navigation';
+import { useLive, useOnce } from '@/widgets/book';
+import { useGo, useParams } from '@/widgets/navigation';
 import { useLeave } from '@/widgets/useLeave';
-import { useRecordForm } from '@/widgets/useRecordForm';
+import { useRecordForm, type RecordForm } from '@/widgets/useRecordForm';
 import { Ingredients } from './Ingredients';
+
+/** Gives the function that opens the item form. What is saved there joins the recipe, and leaves it on Undo. */
+function useNewIngredient(form: RecordForm<Mix>): () => void {
+  const go = useGo();
+  const [itemId, setItemId] = useState('');
+  const item = useLive(getItem, itemId);
+  const exists = item?.id === itemId && item.kind === 'stock';
+  const follow = useEffectEvent((wanted: boolean) => {
+    const { inputs } = form.values;
+    const others = inputs.filter((input) => input.itemId !== itemId);
+    if (wanted) form.set({ inputs: [...others, { itemId, quantity: null }] });
+    else if (others.length < inputs.length) form.set({ inputs: others });
+  });
+  useEffect(() => follow(exists), [exists]);
+  return () => {
+    const id = newId();
+    setItemId(id);
+    go.navigate('ItemForm', { newId: id });
+  };
+}
 
 function RecipeForm({ item }: { item: Item }): ReactElement {
   const { t } = useWords();
   const form = useRecordForm<Mix>(item.recipe ?? { makes: null, inputs: [] });
   const leave = useLeave(form.dirty);
+  const addNew = useNewIngredient(form);
   const write = (writer: Writer): Promise<void> => saveRecipe(writer, item.id, form.values);
   const save = async (): Promise<unknown> => (await form.save(write, { done: t('common.saved') })) && leave();
   return (
@@ -28,7 +50,7 @@ function RecipeForm({ item }: { item: Item }): ReactElement {
     >
       <Text colour="muted">{t('recipe.why')}</Text>
       <NumberField kind="quantity" unit={item.unit} label={t('recipe.makes')} {...form.field('makes')} />
-      <Ingredients makingId={item.id} form={form} />
+      <Ingredients makingId={item.id} form={form} onNew={addNew} />
     </Screen>
   );
 }
