@@ -15,7 +15,7 @@ import {
 import type { Db } from './book';
 import { prepared, type Given, type Preparable } from './prepared';
 import { totals } from './schema';
-import { each } from './sql';
+import { each, isOneOf } from './sql';
 
 export type KeyTotal = Figures & { key: string };
 
@@ -52,8 +52,14 @@ export function totalsOver(db: Db, measure: Measure, range: DayRange, key?: stri
     : ofOneKey(db, measure, spansOf(range), key);
 }
 
-/** A measure's figures for each day, month or year that a range touches, in order. */
-export function totalsBy(db: Db, measure: Measure, grain: Grain, { from, to }: DayRange): Promise<Total[]> {
+/** A measure's figures for each day, month or year that a range touches, in order; of all keys, or only these. */
+export function totalsBy(
+  db: Db,
+  measure: Measure,
+  grain: Grain,
+  { from, to }: DayRange,
+  keys?: readonly string[],
+): Promise<Total[]> {
   const length = PERIOD_LENGTH[grain];
   return db
     .select()
@@ -63,6 +69,7 @@ export function totalsBy(db: Db, measure: Measure, grain: Grain, { from, to }: D
         eq(totals.measure, measure),
         eq(totals.grain, grain),
         between(totals.period, from.slice(0, length), to.slice(0, length)),
+        keys && isOneOf(totals.key, keys),
       ),
     )
     .orderBy(totals.period);

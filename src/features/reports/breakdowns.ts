@@ -8,9 +8,9 @@ import {
   type DayRange,
   type Month,
 } from '@/books/day';
-import { isIncome, isOutflow, TRANSACTION_TYPES } from '@/books/kinds';
+import { ACCOUNT_KINDS, isIncome, isOutflow, TRANSACTION_TYPES } from '@/books/kinds';
 import { share } from '@/books/money';
-import { flowEnds } from '@/books/totals';
+import { flowKey } from '@/books/totals';
 import { capitalised } from '@/i18n/words';
 import type { Db } from '@/store/book';
 import { getItems, listCategories } from '@/store/lookups';
@@ -133,8 +133,9 @@ export const items: Builder = async (db, { words: { t, quantity, money }, range 
 /** The average is over the days that had a sale, so that a day off does not count as a bad one. */
 export const weekdays: Builder = async (db, { words, range }) => {
   const week = Array.from({ length: 7 }, () => ({ days: new Set<string>(), amount: 0 }));
-  for (const { period, key, amount } of await totalsBy(db, 'flow', 'day', range)) {
-    const weekday = flowEnds(key)[0] === 'sale' ? week[daysBetween(range.from, period) % 7] : undefined;
+  const sales = ACCOUNT_KINDS.map((kind) => flowKey('sale', kind));
+  for (const { period, amount } of await totalsBy(db, 'flow', 'day', range, sales)) {
+    const weekday = week[daysBetween(range.from, period) % 7];
     if (!weekday) continue;
     weekday.days.add(period);
     weekday.amount += amount;
