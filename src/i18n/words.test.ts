@@ -18,6 +18,14 @@ test.each([
   expect(plain(new Words(language, region, currency).money(value))).toBe(shown);
 });
 
+test.each([
+  ['fr', 'SN', 'XOF', 'F CFA'],
+  ['en', 'KE', 'KES', 'Ksh'],
+  ['es', 'ES', 'EUR', '€'],
+])('%s-%s names %s as its amounts do: %s', (language, region, currency, symbol) => {
+  expect(plain(new Words(language, region, currency).symbol)).toBe(symbol);
+});
+
 test('a value put in a field reads back the same, in every language and currency', () => {
   const all = ['en', 'fr', 'es'].flatMap((language) =>
     ['US', 'SN', 'CO', 'MX'].flatMap((region) =>

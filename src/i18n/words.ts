@@ -48,6 +48,11 @@ export class Words {
     this.decimalMark = this.format(1500, 1, false).includes(',') ? ',' : '.';
   }
 
+  /** The currency as amounts show it, such as F CFA for XOF. */
+  get symbol(): string {
+    return this.format(0, 0, true).replace('0', '').trim();
+  }
+
   readonly t = (key: TextKey, values?: TextValues): string => {
     if (values) return translate(this.language, key, values);
     const text = this.plainTexts.get(key) ?? translate(this.language, key);

@@ -1,15 +1,21 @@
-import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, space, themedStyles } from './theme';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';
   /** Takes the room that is left in its parent. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
+const GAPS = StyleSheet.create(
+  Object.fromEntries(Object.entries({ ...space, none: 0 }).map(([name, gap]) => [name, { gap }])),
+);
+const { growing } = StyleSheet.create({ growing: { flex: 1 } });
+
 function spacing({ gap = 'm', grow }: Props): ViewProps['style'] {
-  return [{ gap: gap === 'none' ? 0 : space[gap] }, grow && { flex: 1 }];
+  return [GAPS[gap], grow && growing];
 }
 
 export function Stack({ gap, grow, style, ...rest }: Props): ReactElement {

@@ -16,6 +16,7 @@ import { KeyboardArea } from './KeyboardArea';
 import { OverlayHost } from './OverlayHost';
 import { useEarlierNotice, useIsFront, type Notice } from './overlays';
 import { Scroll } from './Scroll';
+import { steady } from './steady';
 import { Text } from './Text';
 import { space, themedStyles } from './theme';
 
@@ -57,7 +58,16 @@ function useIsFocused(): boolean {
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
-export function Screen({ title, actions, footer, list, bare, onBack, children }: Props): ReactElement {
+type Filling = Pick<Props, 'actions' | 'footer' | 'children'>;
+type FrameProps = Omit<Props, keyof Filling> & { withFooter: boolean };
+
+const FillingContext = createContext<Filling>({});
+
+function Slot({ name }: { name: keyof Filling }): ReactNode {
+  return useContext(FillingContext)[name];
+}
+
+const Frame = steady(function Frame({ title, withFooter, list, bare, onBack }: FrameProps): ReactElement {
   const { t } = useWords();
   const styles = useStyles();
   const navigation = useContext(NavigationContext);
@@ -65,6 +75,7 @@ export function Screen({ title, actions, footer, list, bare, onBack, children }:
   const front = useIsFront(useIsFocused() && !bare);
   const earlier = useContext(EarlierNotice);
   const back = onBack ?? (navigation && !inTab ? navigation.goBack : undefined);
+  const body = <Slot name="children" />;
   return (
     <SafeAreaView role="main" edges={inTab ? ['top', 'left', 'right'] : undefined} style={styles.screen}>
       <KeyboardArea>
@@ -79,13 +90,26 @@ export function Screen({ title, actions, footer, list, bare, onBack, children }:
           >
             {title}
           </Text>
-          {actions}
+          <Slot name="actions" />
         </View>
-        <View style={styles.body}>{list ? children : <Scroll>{children}</Scroll>}</View>
+        <View style={styles.body}>{list ? body : <Scroll>{body}</Scroll>}</View>
         {front && <OverlayHost except={earlier} />}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {withFooter && (
+          <View style={styles.footer}>
+            <Slot name="footer" />
+          </View>
+        )}
       </KeyboardArea>
     </SafeAreaView>
+  );
+});
+
+/** What fills a screen reaches it through slots, so that a key press does not draw the frame again. */
+export function Screen({ actions, footer, children, ...frame }: Props): ReactElement {
+  return (
+    <FillingContext value={{ actions, footer, children }}>
+      <Frame {...frame} withFooter={!!footer} />
+    </FillingContext>
   );
 }
 

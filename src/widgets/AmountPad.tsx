@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import type { Key } from '@/books/keypad';
 import { MAX_EXACT } from '@/books/money';
 import { useWords } from '@/i18n/useWords';
@@ -31,7 +31,7 @@ interface Props extends Bound<number | null> {
 
 /** The large amount with its keypad: the top of every form that records money. */
 export function AmountPad({ label, factors = [], ...amount }: Props): ReactElement {
-  const { t, spoken, currency } = useWords();
+  const { t, spoken, symbol } = useWords();
   // With a real keyboard, an empty amount can be typed at once.
   const [focusFirst] = useState(Platform.OS === 'web' && amount.value === null);
   const [counting, setCounting] = useState(false);
@@ -47,15 +47,15 @@ export function AmountPad({ label, factors = [], ...amount }: Props): ReactEleme
   });
 
   return (
-    <View ref={useRevealOn(wrong?.error)} collapsable={false}>
-      <Stack gap="s">
+    <>
+      <Stack ref={useRevealOn(wrong?.error)} collapsable={false} gap="s">
         <PadInput
           {...amount}
           {...aim('amount')}
           ref={active === 'amount' ? target : null}
           large
           kind="amount"
-          label={`${label ?? t('common.amount')} (${currency})`}
+          label={`${label ?? t('common.amount')} (${symbol})`}
           autoFocus={focusFirst}
         >
           <SpeakButton text={() => spoken(known)} />
@@ -90,6 +90,6 @@ export function AmountPad({ label, factors = [], ...amount }: Props): ReactEleme
         <Keypad onKey={onKey} />
       </Stack>
       {counting && <CashSheet value={known} onChange={amount.onChange} onClose={() => setCounting(false)} />}
-    </View>
+    </>
   );
 }

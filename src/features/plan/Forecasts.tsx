@@ -86,7 +86,7 @@ export function Forecasts({ whole: { months } }: { whole: WholePlan }): ReactEle
     <Section title={t('plan.forecast')}>
       {months.length > 0 && (
         <Inline wrap gap="xs" style={[LINE, { paddingTop: space.m }]}>
-          {[words.currency, t('common.income'), t('reports.costs')].map((heading, place) => (
+          {[words.symbol, t('common.income'), t('reports.costs')].map((heading, place) => (
             <Text
               key={place}
               type="label"

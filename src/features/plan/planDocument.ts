@@ -79,7 +79,7 @@ function forecastBlocks(words: Words, { months }: WholePlan, today: Day): Block[
   const table: Block = {
     title: t('plan.forecast'),
     columns: [
-      words.currency,
+      words.symbol,
       t('plan.plannedIncome'),
       t('plan.actualIncome'),
       t('plan.plannedCosts'),

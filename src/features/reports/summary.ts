@@ -85,7 +85,7 @@ export const summary: Builder = async (db, asked) => {
       },
       {
         columns: [
-          words.currency,
+          words.symbol,
           t('common.income'),
           t('common.expenses'),
           t('common.profit'),

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useWords } from '@/i18n/useWords';
 import { AsCash } from '@/ui/Cash';
 import { Choice } from '@/ui/Choice';
@@ -8,6 +7,7 @@ import { Field } from '@/ui/Field';
 import { Card, Inline, Stack } from '@/ui/Layout';
 import { NumberField } from '@/ui/NumberField';
 import { useRevealOn } from '@/ui/Scroll';
+import { steady } from '@/ui/steady';
 import { Figure, Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { WalletField } from '@/widgets/AccountPicker';
@@ -64,6 +64,16 @@ export function PackChoice({ form }: { form: RecordForm<Draft> }): ReactElement 
   );
 }
 
+const CategoryField = steady(function CategoryField(props: CategoryProps): ReactElement {
+  return (
+    <Field label={useWords().t('common.category')}>
+      <Inline wrap>
+        <CategoryChips {...props} />
+      </Inline>
+    </Field>
+  );
+});
+
 /** What most entries leave as it is. Each change of `calls` scrolls it into view. */
 export function Details({
   calls,
@@ -77,31 +87,23 @@ export function Details({
   const haggled =
     !draft.dayTotal && (draft.type === 'sale' || draft.type === 'purchase' || draft.discount !== null);
   return (
-    <View ref={useRevealOn(calls > 0 ? String(calls) : undefined)} collapsable={false}>
-      <Stack gap="l">
-        {(haggled || onCredit) && (
-          <Inline wrap>
-            {onCredit && <NumberField grow kind="amount" label={t('form.paidNow')} {...form.field('paid')} />}
-            {haggled && !onCredit && draft.type === 'sale' && (
-              <NumberField grow kind="amount" label={t('form.received')} {...form.field('received')} />
-            )}
-            {haggled && (
-              <NumberField grow kind="amount" label={t('form.discount')} {...form.field('discount')} />
-            )}
-          </Inline>
-        )}
-        <Change draft={draft} />
-        {onCredit && !!draft.paid && <WalletField label={t('common.wallet')} {...form.field('walletId')} />}
-        <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
-        {(startsFromItems || draft.dayTotal) && (
-          <Field label={t('common.category')}>
-            <Inline wrap>
-              <CategoryChips {...props} />
-            </Inline>
-          </Field>
-        )}
-        <LinkedItem form={form} />
-      </Stack>
-    </View>
+    <Stack ref={useRevealOn(calls > 0 ? String(calls) : undefined)} collapsable={false} gap="l">
+      {(haggled || onCredit) && (
+        <Inline wrap>
+          {onCredit && <NumberField grow kind="amount" label={t('form.paidNow')} {...form.field('paid')} />}
+          {haggled && !onCredit && draft.type === 'sale' && (
+            <NumberField grow kind="amount" label={t('form.received')} {...form.field('received')} />
+          )}
+          {haggled && (
+            <NumberField grow kind="amount" label={t('form.discount')} {...form.field('discount')} />
+          )}
+        </Inline>
+      )}
+      <Change draft={draft} />
+      {onCredit && !!draft.paid && <WalletField label={t('common.wallet')} {...form.field('walletId')} />}
+      <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
+      {(startsFromItems || draft.dayTotal) && <CategoryField {...props} />}
+      <LinkedItem form={form} />
+    </Stack>
   );
 }

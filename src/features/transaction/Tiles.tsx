@@ -26,23 +26,19 @@ export function useStartsFromItems({ type, dayTotal }: Pick<Draft, 'type' | 'day
   return useProfile().modules.inventory && !dayTotal && (type === 'sale' || type === 'purchase');
 }
 
-export const CategoryChips = steady(function CategoryChips({
-  categories,
-  category,
-  onCategory,
-}: CategoryProps): ReactElement[] {
+export function CategoryChips({ categories, category, onCategory }: CategoryProps): ReactElement[] {
   const { nameOf } = useWords();
   return categories.map((each) => (
     <Chip
       key={each.id}
       icon={lookOf(each).shape}
       label={nameOf(each)}
-      selected={each === category}
+      selected={each.id === category?.id}
       onPress={() => onCategory(each.id)}
       testID={`category-${each.preset ?? each.id}`}
     />
   ));
-});
+}
 
 interface Props extends CategoryProps, Pick<Draft, 'type' | 'dayTotal'> {
   /** How many of each item are in the form. */

@@ -62,6 +62,31 @@ const TypeChips = steady(function TypeChips({
   );
 });
 
+const SaveButtons = steady(function SaveButtons({
+  withAnother,
+  onSave,
+}: {
+  withAnother: boolean;
+  onSave: (another: boolean) => unknown;
+}): ReactElement {
+  const { t } = useWords();
+  return (
+    <Inline style={{ alignItems: 'stretch' }}>
+      {withAnother && (
+        <Button
+          small
+          kind="soft"
+          label={t('form.saveAndAdd')}
+          onPress={() => onSave(true)}
+          testID="save-and-add"
+          style={{ flex: 1 }}
+        />
+      )}
+      <Button label={t('common.save')} onPress={() => onSave(false)} testID="save" style={{ flex: 1.3 }} />
+    </Inline>
+  );
+});
+
 export function TransactionForm({ initial, categories: all, saved }: Props): ReactElement {
   const { t, digits, nearDay } = useWords();
   const today = useToday();
@@ -87,21 +112,6 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
     else leave();
   }
 
-  const footer = (
-    <Inline style={{ alignItems: 'stretch' }}>
-      {!saved && !draft.dayTotal && (
-        <Button
-          small
-          kind="soft"
-          label={t('form.saveAndAdd')}
-          onPress={() => save(true)}
-          testID="save-and-add"
-          style={{ flex: 1 }}
-        />
-      )}
-      <Button label={t('common.save')} onPress={() => save(false)} testID="save" style={{ flex: 1.3 }} />
-    </Inline>
-  );
   return (
     <Screen
       title={t(draft.dayTotal ? 'form.dayTotal' : `types.${draft.type}`)}
@@ -115,7 +125,7 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
           style={{ marginRight: space.m }}
         />
       }
-      footer={footer}
+      footer={<SaveButtons withAnother={!saved && !draft.dayTotal} onSave={save} />}
     >
       <Stack gap="s">
         <FieldError {...date} />
