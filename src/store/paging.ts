@@ -16,6 +16,10 @@ export function steadyReader(book: Book, revision: number): Book['read'] {
 /** So many places in entry order are worked on at once, which bounds memory and the time between two frames. */
 const WINDOW = 4000;
 
-export function* seqWindows(from: number, to: number): Generator<[first: number, last: number]> {
-  for (let first = from; first <= to; first += WINDOW) yield [first, Math.min(to, first + WINDOW - 1)];
+export function* seqWindows(
+  from: number,
+  to: number,
+  size = WINDOW,
+): Generator<[first: number, last: number]> {
+  for (let first = from; first <= to; first += size) yield [first, Math.min(to, first + size - 1)];
 }

@@ -47,9 +47,9 @@ const recalled = prepared(
 );
 
 const laterDays = statement(
-  (all: Given<Earliest>, last: Given<number>) => sql`select itemId, date, sum(delta) from ${each(all)} item
+  (all: Given<Earliest>) => sql`select itemId, date, sum(delta) from ${each(all)} item
     cross join movements indexed by movementsByDate on itemId = item.value->>0 and date > item.value->>1
-    where seq <= ${last} group by itemId, date`,
+    group by itemId, date`,
 );
 
 /**
@@ -67,6 +67,6 @@ export async function recall(db: Db, steps: readonly Step[], last: number): Prom
   const concerned = steps.flatMap(({ kind, seq, saleSeq }) => (kind === 'make' ? seq : (saleSeq ?? [])));
   return {
     movements: await recalled(db, all, arriving, counted, sales, concerned, last),
-    days: await laterDays(db, all, last),
+    days: await laterDays(db, all),
   };
 }

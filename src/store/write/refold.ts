@@ -108,6 +108,9 @@ async function storeShelves(
   if (gone.length > 0) await db.run(sql`delete from shelves where ${isOneOf(sql`itemId`, gone)}`);
 }
 
+/** The share of the time that goes to removing the old movements. */
+const REMOVING = 0.3;
+
 /** Replaces the movements of these items from the given places on, and adds the difference to the tally. */
 export async function refold(
   db: Db,
@@ -132,21 +135,35 @@ export async function refold(
     else refolded.shortfalls.set(key, { growth, movement });
   }
 
-  for (const [first, last] of seqWindows(from, lastSeq)) {
+  async function inWindows(
+    work: (first: number, last: number) => Promise<void>,
+    [start, end]: [number, number],
+  ): Promise<void> {
+    for (const [first, last] of seqWindows(from, lastSeq)) {
+      await work(first, last);
+      if (last === lastSeq) break;
+      await storeTally(db, tally);
+      onProgress?.(start + ((end - start) * (last - from)) / (lastSeq - from));
+      await breathe();
+    }
+  }
+  async function remove(first: number, last: number): Promise<void> {
     const starts = [...refolds]
       .map(([id, start]): [string, number] => [id, Math.max(start, first)])
       .filter(([, start]) => start <= last);
     for (const movement of await removeMovements(db, starts, last)) account(movement, -1);
+  }
+  async function fold(first: number, last: number): Promise<void> {
     const steps = await stepsIn(db, refolds, first, last);
     const folded = foldStock(steps, known, await recall(db, steps, last));
     for (const movement of folded.movements) account(movement, 1);
     refolded.doubts.push(...folded.doubts);
     await insertRows(db, movements, folded.movements);
-    if (last === lastSeq) break;
-    await storeTally(db, tally);
-    onProgress?.((last - from) / (lastSeq - from));
-    await breathe();
   }
+
+  // All the old movements go first. `recall` looks by date, and would pass over those still to go in every window.
+  await inWindows(remove, [0, REMOVING]);
+  await inWindows(fold, [REMOVING, 1]);
   await storeShelves(db, [...refolds.keys()], known);
   return refolded;
 }
