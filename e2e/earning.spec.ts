@@ -1,3 +1,4 @@
+import { REPORTS } from '../test/reports';
 import { expect, test } from './support/test';
 
 test('buy flour by the sack, bake, sell, count, and read the story', async ({ app }) => {
@@ -120,17 +121,7 @@ test.describe(() => {
     await app.fill({ name });
     await app.save();
     await app.tap('open-reports');
-    for (const report of [
-      'story',
-      'categories',
-      'items',
-      'weekdays',
-      'trend',
-      'summary',
-      'profitAndLoss',
-      'worth',
-      'cashFlow',
-    ]) {
+    for (const report of REPORTS) {
       await app.tap(`report-${report}`);
       await app.id('line').first().waitFor();
       expect(await app.printed(report)).toEqual({
@@ -139,7 +130,11 @@ test.describe(() => {
       });
       await app.tap('back');
     }
-    await app.tap('cash-book-cash');
+    await app.tap('report-summary');
+    await app.id('line').first().waitFor();
+    const { text } = await app.printed('summary');
+    expect(text.match(/^\S+ 202[56](\t[-\d\u202f]+){5}$/gm)).toHaveLength(6);
+    await app.tap('back', 'cash-book-cash');
     expect((await app.printed('cashBook')).text).toContain(await app.id('closing-balance').innerText());
     await app.tap('back');
     expect(String(await app.takeFile('export-journal'))).toContain('assets:customers:Carlos Peña');

@@ -1,3 +1,4 @@
+import { REPORTS } from '../test/reports';
 import { sample } from './support/app';
 import { tour } from './support/tour';
 
@@ -110,7 +111,9 @@ tour('inventory', async (app, stop) => {
   await stop('adjust', 'way-more');
   await app.tap('close-sheet', 'recipe');
   await stop('recipe', 'one-costs');
-  await app.tap('back', 'back');
+  await app.tap('add-ingredient');
+  await stop('ingredients', 'new-ingredient');
+  await app.tap('close-sheet', 'back', 'back');
   await app.fill({ search: 'o' });
   await app.reach('item-oven');
   await app.tap('item-oven');
@@ -125,17 +128,7 @@ tour('reports', async (app, stop) => {
   await stop('entries', 'list-income');
   await app.tap('back', 'open-reports');
   await stop('reports', 'report-story');
-  for (const name of [
-    'story',
-    'categories',
-    'items',
-    'weekdays',
-    'trend',
-    'summary',
-    'profitAndLoss',
-    'worth',
-    'cashFlow',
-  ]) {
+  for (const name of REPORTS) {
     await app.tap(`report-${name}`);
     await stop(`report-${name}`, 'print');
     await app.tap('back');

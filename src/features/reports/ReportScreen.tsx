@@ -14,7 +14,7 @@ import { Screen } from '@/ui/Screen';
 import { Callout, EmptyState } from '@/ui/Status';
 import { Heading, Text } from '@/ui/Text';
 import { space, themedStyles } from '@/ui/theme';
-import { useLive, useProfile } from '@/widgets/book';
+import { useBook, useLive, useProfile } from '@/widgets/book';
 import { print } from '@/widgets/handOver';
 import { useGo, useParams, type Routes } from '@/widgets/navigation';
 import { useToday } from '@/widgets/today';
@@ -58,6 +58,7 @@ export default function ReportScreen(): ReactElement {
   const words = useWords();
   const { t } = words;
   const styles = useStyles();
+  const book = useBook();
   const go = useGo();
   const today = useToday();
   const { name: business } = useProfile();
@@ -91,13 +92,12 @@ export default function ReportScreen(): ReactElement {
       ))}
     </Stack>
   );
+  async function printIt(): Promise<void> {
+    const whole = await book.read((db) => buildReport(db, name, { words, range, today, forPaper: true }));
+    await print(toPrintable(words, whole, { business, title, subtitle: period }, today));
+  }
   const footer = (
-    <Button
-      icon={PICTURES.printer}
-      label={t('common.print')}
-      onPress={() => print(toPrintable(words, report, { business, title, subtitle: period }, today))}
-      testID="print"
-    />
+    <Button icon={PICTURES.printer} label={t('common.print')} onPress={printIt} testID="print" />
   );
   return (
     <Screen list title={title} footer={footer}>

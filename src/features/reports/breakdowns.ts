@@ -57,14 +57,17 @@ export function monthWithin(month: Month, last: Day): DayRange {
   return month === monthOf(last) ? { from: `${month}-01`, to: last } : monthRange(month);
 }
 
+/** The result of each of these months, the last of them only up to the last day of a report. */
+export async function resultsWithin(db: Db, months: Month[], last: Day): ReturnType<typeof monthlyResults> {
+  const results = await monthlyResults(db, months);
+  const part = await resultOver(db, monthWithin(monthOf(last), last));
+  return results.map((result) => (result.month === monthOf(last) ? { ...result, ...part } : result));
+}
+
 export const trend: Builder = async (db, { words, range }) => {
   const months = monthsUpTo(monthOf(range.to), 12);
   const rangeOf = (month: Month): DayRange => monthWithin(month, range.to);
-  const last = monthOf(range.to);
-  const results = [
-    ...(await monthlyResults(db, months.slice(0, -1))),
-    { month: last, ...(await resultOver(db, rangeOf(last))) },
-  ];
+  const results = await resultsWithin(db, months, range.to);
   const first = Math.max(
     0,
     results.findIndex(({ income, outflow }) => income + outflow > 0),

@@ -46,6 +46,8 @@ export interface Asked {
   words: Words;
   range: DayRange;
   today: Day;
+  /** Also works out what only the printed page shows. */
+  forPaper?: boolean;
 }
 
 export type Builder = (db: Db, asked: Asked) => Promise<Report>;
