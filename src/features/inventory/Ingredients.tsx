@@ -92,7 +92,7 @@ export function Ingredients({
               <Button
                 kind="soft"
                 icon={Plus}
-                label={t('stock.addItem')}
+                label={t('recipe.new')}
                 onPress={() => {
                   setAdding(false);
                   onNew();
