@@ -1,9 +1,7 @@
 // Builds the browser app into dist/, with the service worker that keeps all of it for offline use.
 import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { generateSW } from 'workbox-build';
 import { expo } from './run.mjs';
-
-if (process.env.SKIP_BUILD) process.exit(0);
-const { generateSW } = await import('workbox-build');
 
 expo(['export', '--platform', 'web'], { stdio: ['ignore', 'ignore', 'inherit'] });
 rmSync('dist/metadata.json');
