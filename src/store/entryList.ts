@@ -1,4 +1,4 @@
-import { and, between, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, or, sql, type SQL } from 'drizzle-orm';
 import { FIRST_DAY, LAST_DAY, type Day, type DayRange } from '@/books/day';
 import { isIncome, isOutflow, type EntryType } from '@/books/kinds';
 import type { Thousandths } from '@/books/money';
@@ -7,7 +7,7 @@ import { flowEnds } from '@/books/totals';
 import type { Db } from './book';
 import { listCategories } from './lookups';
 import { prepared, type Given } from './prepared';
-import { accounts, dayNotes, entries, items } from './schema';
+import { accounts, entries, items } from './schema';
 import { isOneOf } from './sql';
 
 export interface EntryFilter {
@@ -38,21 +38,12 @@ export interface EntryPage {
 type Looks = 'icon' | 'colour';
 export type ListedAccount = Pick<Account, 'id' | 'kind' | 'name' | 'preset' | Looks>;
 
-export type EntryLine = Pick<
-  Entry,
-  | 'id'
-  | 'seq'
-  | 'type'
-  | 'date'
-  | 'accountId'
-  | 'toAccountId'
-  | 'categoryId'
-  | 'itemId'
-  | 'quantity'
-  | 'note'
-  | 'origin'
-  | 'groupId'
-> & {
+const LINE_FIELDS = [
+  ...(['id', 'seq', 'type', 'date', 'accountId', 'toAccountId', 'categoryId'] as const),
+  ...(['itemId', 'quantity', 'note', 'origin', 'groupId'] as const),
+];
+
+export type EntryLine = Pick<Entry, (typeof LINE_FIELDS)[number]> & {
   /** The whole basket's. */
   amount: Thousandths;
   /** How many lines the basket has. */
@@ -71,6 +62,7 @@ interface Names {
 
 export const PAGE_SIZE = 50;
 
+const LINE = sql.raw(LINE_FIELDS.map((field) => `'${field}', entries.${field}`).join());
 const SAME_BASKET = sql`entries line where line.groupId = entries.groupId and line.type = entries.type`;
 
 /** What an entry's row shows: its own amount, or its whole basket's. */
@@ -115,41 +107,31 @@ export function matches({
  * The next lines after the cursor that the filter and the condition hold for, and one more if there is one.
  * A condition on `dayNotes` is tried first, a day at a time, until the page is full.
  */
-export function linesWhere(
+export async function linesWhere(
   db: Db,
   filter: EntryFilter,
   after: EntryCursor | null,
   condition: SQL | undefined,
   { size = PAGE_SIZE, onDay }: { size?: number; onDay?: SQL } = {},
 ): Promise<EntryLine[]> {
-  const { id, seq, type, date, accountId, toAccountId, categoryId, itemId, quantity, note, origin, groupId } =
-    entries;
   const alone = filter.itemId !== undefined;
-  const amount = alone ? sql<number>`entries.amount` : SHOWN_AMOUNT;
-  const lines = alone
-    ? sql<number>`1`
-    : sql<number>`iif(entries.groupId is null, 1, (select count(*) from ${SAME_BASKET}))`;
-  const day = onDay ? dayNotes.date : date;
-  const selected = db.select({
-    ...{ id, seq, type, date, accountId, toAccountId, categoryId, itemId, quantity, note, origin, groupId },
-    amount,
-    lines,
-  });
-  const source = onDay
-    ? selected.from(dayNotes).crossJoin(entries).$dynamic()
-    : selected.from(entries).$dynamic();
-  return source
-    .where(
-      and(
-        between(day, filter.range?.from ?? FIRST_DAY, after?.date ?? filter.range?.to ?? LAST_DAY),
-        onDay && and(onDay, eq(date, day)),
-        matches({ ...filter, range: undefined }),
-        condition,
-        after ? sql`(${date} < ${after.date} or ${seq} < ${after.seq})` : undefined,
-      ),
-    )
-    .orderBy(desc(day), desc(seq))
-    .limit(size + 1);
+  const amount = alone ? sql`entries.amount` : SHOWN_AMOUNT;
+  const lines = alone ? sql`1` : sql`iif(entries.groupId is null, 1, (select count(*) from ${SAME_BASKET}))`;
+  const day = onDay ? sql`dayNotes.date` : sql`entries.date`;
+  const where = and(
+    between(day, filter.range?.from ?? FIRST_DAY, after?.date ?? filter.range?.to ?? LAST_DAY),
+    onDay && sql`${onDay} and entries.date = dayNotes.date`,
+    matches({ ...filter, range: undefined }),
+    condition,
+    after ? sql`(entries.date < ${after.date} or entries.seq < ${after.seq})` : undefined,
+  );
+  // One text a line is read far faster than its fields one by one.
+  const found = await db.values<
+    [string]
+  >(sql`select json_object(${LINE}, 'amount', ${amount}, 'lines', ${lines})
+    from ${onDay ? sql`dayNotes cross join entries` : entries}
+    where ${where} order by ${day} desc, entries.seq desc limit ${size + 1}`);
+  return found.map(([line]) => JSON.parse(line) as EntryLine);
 }
 
 const accountLooks = prepared((db, ids: Given<Set<string>>) => {

@@ -102,7 +102,8 @@ export const entries = sqliteTable(
     search: text().notNull(),
   },
   (table) => [
-    index('entriesByDate').on(table.date),
+    // With the note in it, a search reads no entry that does not match.
+    index('entriesByDate').on(table.date, table.seq, table.search),
     index('entriesByAccount').on(table.accountId, table.date),
     index('entriesByDestination')
       .on(table.toAccountId, table.date)
