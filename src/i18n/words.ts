@@ -32,6 +32,8 @@ export class Words {
   readonly locale: string;
   readonly digits: number;
   readonly decimalMark: string;
+  /** The currency as amounts show it, such as F CFA for XOF. */
+  readonly symbol: string;
   // Making a formatter is slow on a phone, so each is made once.
   private readonly numberFormats = new Map<string, Intl.NumberFormat>();
   private readonly dayFormats = new Map<string, Intl.DateTimeFormat>();
@@ -46,11 +48,9 @@ export class Words {
     this.locale = region ? `${language}-${region}` : language;
     this.digits = currencyDigits(currency);
     this.decimalMark = this.format(1500, 1, false).includes(',') ? ',' : '.';
-  }
-
-  /** The currency as amounts show it, such as F CFA for XOF. */
-  get symbol(): string {
-    return this.format(0, 0, true).replace('0', '').trim();
+    this.symbol = this.money(0)
+      .replace(/0([.,]0+)?/, '')
+      .trim();
   }
 
   readonly t = (key: TextKey, values?: TextValues): string => {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import isEqual from 'react-fast-compare';
 import {
   get,
   useForm,
@@ -36,17 +37,12 @@ export function useRecordForm<Values extends FieldValues>(
 ): RecordForm<Values> {
   const form = useForm<Values>({ defaultValues: initial as DefaultValues<Values> });
   const values = useWatch({ control: form.control }) as Values;
-  const { errors, isDirty } = form.formState;
+  const { errors, defaultValues } = form.formState;
   const [shown] = useState(() => new Set<string>());
   const act = useAction();
   const once = useOneAtATime();
 
-  function change(name: Path<Values>, value: PathValue<Values, Path<Values>>): void {
-    form.setValue(name, value, { shouldDirty: true });
-    // Fields depend on one another, so any change may have mended the fault.
-    clearErrors();
-  }
-
+  // Fields depend on one another, so any change may have mended a fault.
   function clearErrors(): void {
     if (Object.keys(errors).length > 0) form.clearErrors();
   }
@@ -65,18 +61,24 @@ export function useRecordForm<Values extends FieldValues>(
   shown.clear();
   return {
     values,
-    dirty: isDirty,
+    // The library's own `isDirty` goes through every nested field on each key.
+    dirty: !isEqual(values, defaultValues),
     field(name) {
       shown.add(name);
       return {
         value: get(values, name) as never,
-        onChange: (value) => change(name, value),
+        onChange(value) {
+          form.setValue(name, value);
+          clearErrors();
+        },
         error: (get(errors, name) as FieldError | undefined)?.message,
         testID: name.replace(/\.|(?=[A-Z])/g, '-').toLowerCase(),
       };
     },
-    set: (some) =>
-      Object.entries(some).forEach(([name, value]) => change(name as Path<Values>, value as never)),
+    set(some) {
+      form.setValues(some);
+      clearErrors();
+    },
     reset: (next) => form.reset(next),
     save: (command, options) =>
       once(() => {
