@@ -90,7 +90,7 @@ test('first run to first sale needs only the name, and works by keyboard alone',
 test('the Tab key goes down a long list row by row', async ({ app, page }) => {
   await app.practise();
   await app.tap('tab-accounting', 'month-previous');
-  await app.shows({ month: 'February 2026' });
+  await app.sees('Saturday, February 28');
   await app.id('entry').first().focus();
   const places = [];
   for (let presses = 0; presses < 80; presses += 1) {

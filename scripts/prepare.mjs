@@ -2,11 +2,12 @@
 import { existsSync } from 'node:fs';
 import { run } from './run.mjs';
 
-const { SKIP_BUILD, npm_config_global, npm_config_install_links, _PACOTE_NO_PREPARE_: fromGit } = process.env;
-if (SKIP_BUILD) process.exit(0);
+const { env } = process;
+if (env.SKIP_BUILD) process.exit(0);
 
+const fromGit = env._PACOTE_NO_PREPARE_ !== undefined;
 // npm would link the command to its temporary clone, delete the clone, and report success.
-if (fromGit && npm_config_global === 'true' && npm_config_install_links !== 'true') {
+if (fromGit && env.npm_config_global === 'true' && env.npm_config_install_links !== 'true') {
   console.error('To install from a git URL, use: npm install --global --install-links URL');
   process.exit(1);
 }
