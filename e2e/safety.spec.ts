@@ -53,6 +53,27 @@ test('the sample backup gives its figures; a restore shows both counts and can b
   await app.shows({ 'cash-balance': '$112.50' });
 });
 
+test("the browser's SQLite writes amounts of every length into a backup exactly", async ({ app }) => {
+  const file = JSON.parse(String(sample('backup.json')));
+  // Without those of 14 digits, they add up to less than a book can hold.
+  const amounts = ['700000000000001', '199999999999999'].flatMap((digits) =>
+    [...digits].map((_, last) => Number(digits.slice(0, last + 1)) / 1000).filter((_, last) => last !== 13),
+  );
+  const sale = { ...file.transactions[0], itemId: null, quantity: null, unitPrice: null };
+  await app.restore(
+    JSON.stringify({
+      ...file,
+      profile: { ...file.profile, currency: 'TND' },
+      transactions: amounts.map((amount, place) => ({ ...sale, id: `t${place}`, amount })),
+      items: [],
+      movements: [],
+    }),
+  );
+  await app.tap('tab-settings');
+  const { transactions } = JSON.parse(String(await app.takeFile('export-backup')));
+  expect(transactions.map(({ amount }) => amount)).toEqual(amounts);
+});
+
 test('a damaged database is set aside, and the copy made on leaving is offered', async ({ app, page }) => {
   await app.restore();
   await leaveApp(page);

@@ -30,6 +30,12 @@ function converter(schema: z.core.$ZodType, number: (value: number) => number): 
   };
 }
 
+export function decimalFieldsOf(schema: z.ZodObject): string[] {
+  return Object.entries<z.ZodType>(schema.shape).flatMap(([name, field]) =>
+    converter(field, Number) ? name : [],
+  );
+}
+
 export function fromDecimal(value: number): number {
   return Math.round(value * ONE);
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { copiesAmong, copiesToKeep, copyName } from '@/books/copies';
+import { MAX_EXACT } from '@/books/money';
 import { Problem } from '@/books/problem';
 import { inspectBackup, MOST_BACKUP_BYTES } from '@/files/backup/inspect';
 import { gunzipped, gzipped } from '@/files/streams';
@@ -59,6 +60,22 @@ test('any book comes back identical, and with only the keys of the specification
       (await shop.shelf('bread')).quantity,
     ]);
   }
+});
+
+test('an amount of any size and a note of any characters are written exactly', async () => {
+  const shop = await newBook({ currency: 'TND', openingCash: 0 });
+  const amounts = fc
+    .integer({ min: 1, max: 15 })
+    .chain((digits) => fc.integer({ min: 1, max: 10 ** digits - 1 }));
+  const notes = fc.string({ unit: fc.constantFrom(...'}{"\'\\,\né🍞') }).map((note) => note.trim());
+  await fc.assert(
+    fc.asyncProperty(amounts, notes, async (amount, note) => {
+      await shop.record('sale', amount / 1000, { id: 'one', note });
+      const { transactions } = JSON.parse((await backupOf(shop)).toString());
+      expect(transactions).toMatchObject([{ amount: amount / 1000, note, payment: 'cash', quantity: null }]);
+    }),
+    { seed: 2026, numRuns: 200, examples: [[MAX_EXACT, '}']] },
+  );
 });
 
 test.each([

@@ -1,60 +1,12 @@
-import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
 import { sum, toDecimal } from '@/books/money';
 import { unitCostOf } from '@/books/stock/movement';
-import { toDecimals } from '@/files/backup/decimals';
 import { BACKUP_VERSION } from '@/files/backup/records';
 import type { Book, Db } from '../book';
 import { steadyReader } from '../paging';
 import { shelves, state } from '../schema';
-import { RECORDS, type TableName } from '../write/tables';
-
-type Row = Record<string, unknown>;
-
-const PAGE = 1000;
-/** Further fields of an entry that are left out while they hold what reading would give them anyway. */
-const USUAL: Row = {
-  toAccountId: null,
-  discount: 0,
-  origin: 'transaction',
-  groupId: null,
-  refundOf: null,
-  coversSameDay: null,
-};
-
-/** Takes the columns that the table really has, so that a database can be copied before it is migrated. */
-async function* recordsOf(read: Book['read'], name: TableName, only: SQL = sql`true`): AsyncGenerator<Row[]> {
-  const { table, schema } = RECORDS[name];
-  const known: Record<string, SQLiteColumn> = getTableColumns(table);
-  const names = (
-    await read((db) =>
-      db.values<[string]>(
-        sql`select name from pragma_table_info(${getTableName(table)}) where name <> 'search'`,
-      ),
-    )
-  ).flat();
-  const decoded = names.flatMap((column) =>
-    known[column] && ['json', 'boolean'].includes(known[column].dataType) ? known[column] : [],
-  );
-  const list = sql.raw(names.map((column) => `'${column}', "${column}"`).join());
-  const convert = toDecimals(schema);
-  for (let after = 0; names.length > 0;) {
-    // One text for the whole page crosses from SQLite far faster than thousands of values.
-    const page = sql`select max(place), '[' || group_concat(record) || ']' from (select rowid as place, json_object(${list}) as record from ${table}
-      where rowid > ${after} and ${only} order by rowid limit ${PAGE})`;
-    const [[last, text] = []] = await read((db) => db.values<[number | null, string]>(page));
-    if (!last || !text) return;
-    after = last;
-    const rows = JSON.parse(text) as Row[];
-    for (const row of rows) {
-      for (const column of decoded)
-        if (row[column.name] !== null) row[column.name] = column.mapFromDriverValue(row[column.name]);
-      convert(row);
-    }
-    yield rows;
-  }
-}
+import { entriesOf, PAGE, recordsOf, type Row, type Written } from './pages';
 
 async function* movementsOf(read: Book['read']): AsyncGenerator<Row[]> {
   type Moved = [
@@ -107,15 +59,15 @@ export async function* backupText(book: Book, onProgress?: Progress): AsyncGener
   let written = 0;
   async function* list(
     key: string,
-    pages: AsyncIterable<Row[]> | Row[][],
+    pages: AsyncIterable<Row[] | Written> | Row[][],
     adapt?: (row: Row) => void,
   ): AsyncGenerator<string> {
     let comma = '';
     yield `,\n"${key}":[`;
     for await (const page of pages) {
       if (page.length === 0) continue;
-      if (adapt) page.forEach(adapt);
-      yield `${comma}\n${JSON.stringify(page).slice(1, -1)}`;
+      if (adapt && Array.isArray(page)) page.forEach(adapt);
+      yield `${comma}\n${Array.isArray(page) ? JSON.stringify(page).slice(1, -1) : page.text}`;
       comma = ',';
       onProgress?.(Math.min(0.99, (written += page.length) / (2 * lastSeq + PAGE)));
     }
@@ -124,7 +76,6 @@ export async function* backupText(book: Book, onProgress?: Progress): AsyncGener
 
   const accounts = await all(recordsOf(read, 'accounts'));
   const wallets = accounts.filter(({ kind }) => kind === 'wallet');
-  const walletIds = new Set(wallets.map(({ id }) => id));
   const openingCash = toDecimal(sum(wallets.map(({ opening }) => Math.round(Number(opening) * 1000))));
   const [profile] = await all(recordsOf(read, 'profiles'));
   const plans = await all(recordsOf(read, 'plans'));
@@ -141,9 +92,6 @@ export async function* backupText(book: Book, onProgress?: Progress): AsyncGener
   };
   const plan = plans.find(({ closedOn }) => closedOn === null) ?? blank;
   const shelfOf = await read(shelvesById);
-  function trim(entry: Row): void {
-    for (const key in USUAL) if (entry[key] === USUAL[key]) entry[key] = undefined;
-  }
 
   yield JSON.stringify({
     version: BACKUP_VERSION,
@@ -166,11 +114,8 @@ export async function* backupText(book: Book, onProgress?: Progress): AsyncGener
     );
   });
   yield* list('stockEvents', recordsOf(read, 'stockEvents'));
-  yield* list('transactions', recordsOf(read, 'entries', sql`type <> 'transfer'`), (entry) => {
-    entry.payment = walletIds.has(entry.accountId) ? 'cash' : 'credit';
-    trim(entry);
-  });
-  yield* list('transfers', recordsOf(read, 'entries', sql`type = 'transfer'`), trim);
+  yield* list('transactions', entriesOf(read, 'transactions'));
+  yield* list('transfers', entriesOf(read, 'transfers'));
   yield* list('movements', movementsOf(read));
   yield* list('startupCosts', recordsOf(read, 'startupCosts', sql`planId = ${plan.id}`));
   yield* list('forecasts', recordsOf(read, 'forecasts', sql`planId = ${plan.id}`));
