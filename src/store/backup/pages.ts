@@ -91,7 +91,7 @@ export async function* entriesOf(
     if (decimals.includes(column))
       return `iif("${column}" % ${ONE}, "${column}" / ${ONE}.0, "${column}" / ${ONE})`;
     if (known[column]?.dataType === 'boolean')
-      return `json(case "${column}" when 1 then 'true' when 0 then 'false' end)`;
+      return `json(iif("${column}" is null, 'null', iif("${column}", 'true', 'false')))`;
     return `"${column}"`;
   }
 
