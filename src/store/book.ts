@@ -1,4 +1,4 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
 import { connect, type Connection } from '@/platform/database';
@@ -18,6 +18,9 @@ export interface Book {
   transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
+
+// By default a new result reaches its screen on a timer, which leaves the old figure on show for a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 // A browser has no shared memory for the write-ahead log, so the one connection holds the file alone.
 const SETTINGS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;
