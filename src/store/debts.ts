@@ -91,9 +91,11 @@ export function moneyAccounts(db: Db): Promise<AccountWithBalance[]> {
 export type StatementLine = ListedEntry & { change: Thousandths; balance: Thousandths };
 export type StatementCursor = EntryCursor & { balance: Thousandths };
 
-export async function balanceOn(db: Db, accountId: string, day: Day): Promise<Thousandths> {
+/** An account with its balance at the end of a day. */
+export async function accountOn(db: Db, accountId: string, day: Day): Promise<AccountWithBalance | null> {
   const [total] = await totalsOver(db, 'account', { from: FIRST_DAY, to: day }, accountId);
-  return ((await getAccount(db, accountId))?.opening ?? 0) + (total?.amount ?? 0);
+  const account = await getAccount(db, accountId);
+  return account && { ...account, balance: account.opening + (total?.amount ?? 0) };
 }
 
 /** An account's entries, the newest first, each with the balance after it. */
@@ -106,7 +108,8 @@ export async function statementPage(
   const { accountId, range } = filter;
   let balance =
     after?.balance ??
-    (range ? await balanceOn(db, accountId, range.to) : ((await getAccount(db, accountId))?.balance ?? 0));
+    (await (range ? accountOn(db, accountId, range.to) : getAccount(db, accountId)))?.balance ??
+    0;
   const page = await entryPage(db, filter, after, size);
   const rows = page.rows.map((entry) => {
     const line = { ...entry, change: changeInBalance(entry, accountId), balance };

@@ -1,4 +1,11 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type FetchQueryOptions,
+  type InfiniteData,
+  type UseInfiniteQueryOptions,
+} from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import type { Profile } from '@/books/records';
 import type { Book, Db } from '@/store/book';
@@ -58,16 +65,30 @@ export function useLiveSoon<Values extends unknown[], Result>(
   return useResult(query, values, true);
 }
 
+export function resultQuery<Values extends unknown[], Result>(
+  book: Book,
+  query: Query<Values, Result>,
+  values: Values,
+  minor = false,
+): FetchQueryOptions<Result> {
+  return {
+    queryKey: keyOf(query, [...values, minor]),
+    queryFn: () => book.read((db) => query(db, ...values)),
+  };
+}
+
 function useResult<Values extends unknown[], Result>(
   query: Query<Values, Result>,
   values: Values,
   minor: boolean,
 ): Result | undefined {
   const book = useBook();
-  const queryFn = (): Promise<Result> => book.read((db) => query(db, ...values));
-  const queryKey = keyOf(query, [...values, minor]);
   return useQuery(
-    { queryKey, queryFn, placeholderData: keepPreviousData, ...useLiveOptions(minor) },
+    {
+      ...resultQuery(book, query, values, minor),
+      placeholderData: keepPreviousData,
+      ...useLiveOptions(minor),
+    },
     book.cache,
   ).data;
 }
@@ -98,18 +119,31 @@ export interface Page<Row, Cursor> {
   next: Cursor | null;
 }
 
-/** A live list that is read a page at a time. The query gets a null cursor for the first page. */
+/** It gets a null cursor for the first page. */
+type PageQuery<Filter, Row, Cursor> = Query<[filter: Filter, after: Cursor | null], Page<Row, Cursor>>;
+
+export function pagesQuery<Filter, Row, Cursor>(
+  book: Book,
+  query: PageQuery<Filter, Row, Cursor>,
+  filter: Filter,
+): UseInfiniteQueryOptions<Page<Row, Cursor>, Error, InfiniteData<Page<Row, Cursor>>> {
+  return {
+    queryKey: keyOf(query, [filter, 'pages']),
+    queryFn: ({ pageParam }) => book.read((db) => query(db, filter, pageParam as Cursor | null)),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next,
+  };
+}
+
+/** A live list that is read a page at a time. */
 export function usePages<Filter, Row, Cursor>(
-  query: (db: Db, filter: Filter, after: Cursor | null) => Promise<Page<Row, Cursor>>,
+  query: PageQuery<Filter, Row, Cursor>,
   filter: Filter,
 ): { rows: Row[] | undefined; more: () => void } {
   const book = useBook();
   const { data, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery(
     {
-      queryKey: keyOf(query, [filter, 'pages']),
-      queryFn: ({ pageParam }) => book.read((db) => query(db, filter, pageParam as Cursor | null)),
-      initialPageParam: null as Cursor | null,
-      getNextPageParam: (page) => page.next,
+      ...pagesQuery(book, query, filter),
       placeholderData: keepPreviousData,
       ...useLiveOptions(),
     },

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { ledgerTable } from '@/files/statement';
 import { useWords } from '@/i18n/useWords';
-import { balanceOn, statementPage } from '@/store/debts';
-import { getAccount } from '@/store/lookups';
+import { accountOn, statementPage } from '@/store/debts';
 import { Button } from '@/ui/Button';
 import { SignFigure } from '@/ui/Fact';
 import { Stack } from '@/ui/Layout';
@@ -23,17 +22,16 @@ import { toPrintable } from './report';
 /** Over a hundred pages, which is as much as a cheap phone can lay out. */
 const MOST_PRINTED = 5000;
 
-export default function CashBookScreen(): ReactElement {
+export function CashBookScreen(): ReactElement {
   const words = useWords();
   const { t, money } = words;
   const book = useBook();
   const today = useToday();
   const { name: business } = useProfile();
   const filter = useParams<'CashBook'>();
-  const wallet = useLive(getAccount, filter.accountId);
-  const closing = useLive(balanceOn, filter.accountId, filter.range.to);
+  const wallet = useLive(accountOn, filter.accountId, filter.range.to);
   const { rows, more } = usePages(statementPage, filter);
-  if (!wallet || closing === undefined) return <Screen title={t('reports.cashBook')} />;
+  if (!wallet) return <Screen list title={t('reports.cashBook')} />;
   const subtitle = `${words.nameOf(wallet)} · ${words.days(filter.range)}`;
 
   async function printAll(balance: number): Promise<void> {
@@ -52,7 +50,7 @@ export default function CashBookScreen(): ReactElement {
   const header = (
     <Stack gap="s" style={{ paddingHorizontal: space.l, paddingBottom: space.s }}>
       <Text colour="muted">{subtitle}</Text>
-      <SignFigure label={t('reports.cashAtEnd')} figure={money(closing)} testID="closing-balance" />
+      <SignFigure label={t('reports.cashAtEnd')} figure={money(wallet.balance)} testID="closing-balance" />
     </Stack>
   );
   return (
@@ -63,7 +61,7 @@ export default function CashBookScreen(): ReactElement {
         <Button
           icon={PICTURES.printer}
           label={t('common.print')}
-          onPress={() => printAll(closing)}
+          onPress={() => printAll(wallet.balance)}
           testID="print"
         />
       }

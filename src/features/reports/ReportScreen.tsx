@@ -20,15 +20,17 @@ import { useGo, useParams, type Routes } from '@/widgets/navigation';
 import { useToday } from '@/widgets/today';
 import { buildReport } from './builders';
 import { figureOf, toPrintable, type Line, type Link } from './report';
+import { useOpen } from './useOpen';
 
 function LineRow({ line, scale, range }: { line: Line; scale: Scale; range: DayRange }): ReactElement {
   const words = useWords();
   const styles = useStyles();
   const go = useGo();
+  const { report } = useOpen();
   const { label, detail, look, amount, signed, strong, tone, link, testID } = line;
   function open(to: Link): void {
     if ('entries' in to) go.push('Entries', { title: label, range, ...to.entries });
-    else if ('report' in to) go.push('Report', { name: to.report, range: to.range ?? range });
+    else if ('report' in to) void report(to.report, to.range ?? range);
     else if ('itemId' in to) go.push('Item', to);
     else go.push('Account', to);
   }
@@ -54,7 +56,7 @@ function LineRow({ line, scale, range }: { line: Line; scale: Scale; range: DayR
 }
 
 /** Any report. With none named, it is the story of this month's Profit. */
-export default function ReportScreen(): ReactElement {
+export function ReportScreen(): ReactElement {
   const words = useWords();
   const { t } = words;
   const styles = useStyles();
@@ -68,7 +70,7 @@ export default function ReportScreen(): ReactElement {
   };
   const report = useLive(buildReport, name, { words, range, today });
   const title = t(`reports.names.${name}`);
-  if (!report) return <Screen title={title} />;
+  if (!report) return <Screen list title={title} />;
 
   const { headline, notes, needsCount, sections, period = words.days(range) } = report;
   const rows = sections.flatMap(({ title: heading, lines }) => {

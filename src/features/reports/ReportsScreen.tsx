@@ -21,14 +21,14 @@ import { Stepper } from '@/ui/Stepper';
 import { useBook, useLive, useProfile } from '@/widgets/book';
 import { DateField } from '@/widgets/DateField';
 import { giveFile } from '@/widgets/giveFile';
-import { useGo } from '@/widgets/navigation';
 import { useToday } from '@/widgets/today';
 import type { ReportName } from './builders';
+import { useOpen } from './useOpen';
 
-export default function ReportsScreen(): ReactElement {
+export function ReportsScreen(): ReactElement {
   const words = useWords();
   const { t } = words;
-  const go = useGo();
+  const open = useOpen();
   const book = useBook();
   const today = useToday();
   const { name: business, startDate } = useProfile();
@@ -44,7 +44,7 @@ export default function ReportsScreen(): ReactElement {
     <Row
       title={t(`reports.names.${name}`)}
       look={{ shape }}
-      onPress={() => go.push('Report', { name, range })}
+      onPress={() => open.report(name, range)}
       testID={`report-${name}`}
     />
   );
@@ -114,7 +114,7 @@ export default function ReportsScreen(): ReactElement {
             title={t('reports.cashBook')}
             detail={words.nameOf(wallet)}
             look={lookOf(wallet)}
-            onPress={() => go.push('CashBook', { accountId: wallet.id, range })}
+            onPress={() => open.cashBook(wallet.id, range)}
             testID={`cash-book-${wallet.id}`}
           />
         ))}

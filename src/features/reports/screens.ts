@@ -1,5 +1,5 @@
 import type { DayRange } from '@/books/day';
-import type { Screens } from '@/widgets/navigation';
+import type { Loader, Screens } from '@/widgets/navigation';
 import type { ReportName } from './builders';
 
 declare module '@/widgets/navigation' {
@@ -9,9 +9,13 @@ declare module '@/widgets/navigation' {
   }
 }
 
+function loader(name: keyof typeof import('./together')): Loader {
+  return async () => ({ default: (await import('./together'))[name] });
+}
+
 export const reportsScreens: Screens = {
-  Story: { load: () => import('./ReportScreen') },
-  Report: { load: () => import('./ReportScreen') },
-  Reports: { load: () => import('./ReportsScreen') },
-  CashBook: { load: () => import('./CashBookScreen') },
+  Story: { load: loader('ReportScreen') },
+  Report: { load: loader('ReportScreen') },
+  Reports: { load: loader('ReportsScreen') },
+  CashBook: { load: loader('CashBookScreen') },
 };

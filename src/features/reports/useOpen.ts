@@ -1,0 +1,47 @@
+import type { DayRange } from '@/books/day';
+import { currentWords } from '@/i18n/useWords';
+import { accountOn, statementPage } from '@/store/debts';
+import { pagesQuery, resultQuery, useBook } from '@/widgets/book';
+import { useGo } from '@/widgets/navigation';
+import { useToday } from '@/widgets/today';
+import { buildReport, type ReportName } from './builders';
+
+/** After this long the tap has to show, so the screen opens empty. */
+const MOST_WAIT_MS = 300;
+
+interface Opener {
+  report(name: ReportName, range: DayRange): Promise<void>;
+  cashBook(accountId: string, range: DayRange): Promise<void>;
+}
+
+/** Reads a report before it opens it, so that the screen is drawn once, with its figures. */
+export function useOpen(): Opener {
+  const book = useBook();
+  const go = useGo();
+  const today = useToday();
+
+  async function after(reads: Promise<void>[], open: () => void): Promise<void> {
+    await Promise.race([Promise.all(reads), new Promise((late) => setTimeout(late, MOST_WAIT_MS))]);
+    // The user may have gone back, or tapped twice.
+    if (go.isFocused()) open();
+  }
+  return {
+    report: (name, range) =>
+      after(
+        [
+          book.cache.prefetchQuery(
+            resultQuery(book, buildReport, [name, { words: currentWords(), range, today }]),
+          ),
+        ],
+        () => go.push('Report', { name, range }),
+      ),
+    cashBook: (accountId, range) =>
+      after(
+        [
+          book.cache.prefetchQuery(resultQuery(book, accountOn, [accountId, range.to])),
+          book.cache.prefetchInfiniteQuery(pagesQuery(book, statementPage, { accountId, range })),
+        ],
+        () => go.push('CashBook', { accountId, range }),
+      ),
+  };
+}
