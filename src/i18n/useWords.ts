@@ -14,7 +14,7 @@ export function deviceWords(): Words {
 export const useWordsStore = create<{ words: Words }>(() => ({ words: deviceWords() }));
 
 export function useWords(): Words {
-  return useWordsStore((store) => store.words);
+  return useWordsStore().words;
 }
 
 /** For code that runs outside a render. */

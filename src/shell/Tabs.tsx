@@ -6,10 +6,10 @@ import Package from '@icons/package';
 import Settings from '@icons/settings';
 import Target from '@icons/target';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import HomeScreen from '@/features/home/HomeScreen';
 import { useWords } from '@/i18n/useWords';
 import { Icon } from '@/ui/Icon';
+import { Box } from '@/ui/primitives';
 import { TabContext } from '@/ui/Screen';
 import { Fitted } from '@/ui/Text';
 import { radius, space, themedStyles } from '@/ui/theme';
@@ -51,8 +51,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   const { t } = useWords();
   const styles = useStyles();
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <Box role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <Box role="tablist" style={styles.tabs}>
         {TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, id, icon }) => {
           const chosen = state.routes[state.index]?.name === name;
           const colour = chosen ? 'accent' : 'muted';
@@ -65,17 +65,17 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
               testID={`tab-${id}`}
               style={styles.tab}
             >
-              <View style={[styles.plate, chosen && styles.chosen]}>
+              <Box style={[styles.plate, chosen && styles.chosen]}>
                 <Icon shape={icon} colour={colour} />
-              </View>
+              </Box>
               <Fitted type="small" colour={colour} align="center" characters={8.6}>
                 {t(`tabs.${id}`)}
               </Fitted>
             </Touchable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -85,7 +85,7 @@ function TabFrame({ name, children }: { name: string; children: ReactNode }): Re
   return (
     <TabContext value={tab}>
       {/* In a browser, the tabs behind would otherwise take the keyboard's focus. */}
-      <View style={{ flex: 1, display: chosen ? 'flex' : 'none' }}>{children}</View>
+      <Box style={{ flex: 1, display: chosen ? 'flex' : 'none' }}>{children}</Box>
     </TabContext>
   );
 }

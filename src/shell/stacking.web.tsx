@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { Box } from '@/ui/primitives';
 import type { PRESENTATION as ON_PHONES } from './stacking';
 
 // The navigator takes a covered screen out of the layout, so going back lays it all out again. Told that every
@@ -8,7 +9,7 @@ import type { PRESENTATION as ON_PHONES } from './stacking';
 export const PRESENTATION: typeof ON_PHONES = 'transparentModal';
 
 export function Stacked({ children }: { children: ReactElement }): ReactElement {
-  return <View style={[styles.screen, !useIsFocused() && styles.covered]}>{children}</View>;
+  return <Box style={[styles.screen, !useIsFocused() && styles.covered]}>{children}</Box>;
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { barPath, scaleOf, type Bar, type Scale } from '@/books/chart';
 import { useWords } from '@/i18n/useWords';
 import { Inline, Stack } from './Layout';
+import { Box } from './primitives';
 import { SHAPES } from './shapes';
 import { Figure, Text } from './Text';
 import { useColours } from './theme';
@@ -10,7 +10,7 @@ import { useColours } from './theme';
 export function BarShape({ bar, scale }: { bar: Omit<Bar, 'label'>; scale: Scale }): ReactElement {
   const colours = useColours();
   return (
-    <View
+    <Box
       aria-hidden
       style={{
         height: 10,
@@ -27,7 +27,7 @@ export function BarShape({ bar, scale }: { bar: Omit<Bar, 'label'>; scale: Scale
           fillOpacity={bar.planned ? 0.4 : 1}
         />
       </SHAPES.svg>
-    </View>
+    </Box>
   );
 }
 
@@ -38,7 +38,7 @@ export function Bars({ bars }: { bars: readonly Bar[] }): ReactElement {
   return (
     <Stack gap="s">
       {bars.map((bar, place) => (
-        <View key={place}>
+        <Box key={place}>
           <Inline wrap apart gap="xs">
             <Text type="caption" colour="muted">
               {bar.label}
@@ -48,7 +48,7 @@ export function Bars({ bars }: { bars: readonly Bar[] }): ReactElement {
             </Figure>
           </Inline>
           <BarShape bar={bar} scale={scale} />
-        </View>
+        </Box>
       ))}
     </Stack>
   );

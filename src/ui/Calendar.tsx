@@ -2,12 +2,12 @@ import { getDayOfWeek, parseDate } from '@internationalized/date';
 import ChevronsLeft from '@icons/chevrons-left';
 import ChevronsRight from '@icons/chevrons-right';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { addDays, addMonths, monthOf, type Day } from '@/books/day';
 import { useWords } from '@/i18n/useWords';
 import { capitalised } from '@/i18n/words';
 import { IconButton } from './Button';
 import { Inline, Stack } from './Layout';
+import { Box } from './primitives';
 import { Stepper } from './Stepper';
 import { Fitted } from './Text';
 import { radius, space, themedStyles } from './theme';
@@ -33,7 +33,7 @@ export function Calendar({
   const start = addDays(`${month}-01`, -getDayOfWeek(parseDate(`${month}-01`), words.locale));
 
   function cell(day: Day): ReactElement {
-    if (monthOf(day) !== month) return <View key={day} style={styles.day} />;
+    if (monthOf(day) !== month) return <Box key={day} style={styles.day} />;
     return (
       <Touchable
         key={day}

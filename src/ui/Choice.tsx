@@ -1,10 +1,10 @@
 import Check from '@icons/check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Chip } from './Chip';
 import { Field, type Bound, type Labelled } from './Field';
 import { Icon, type IconShape } from './Icon';
 import { Inline } from './Layout';
+import { Box } from './primitives';
 import { Row, type RowProps } from './Row';
 import { radius, themedStyles } from './theme';
 import { Touchable } from './Touchable';
@@ -52,9 +52,9 @@ export function Toggle({
 }: Bound<boolean> & Pick<RowProps, 'title' | 'detail' | 'look'>): ReactElement {
   const styles = useStyles();
   const track = (
-    <View style={[styles.track, value && styles.on]}>
-      <View style={styles.knob}>{value && <Icon shape={Check} colour="accent" size={16} />}</View>
-    </View>
+    <Box style={[styles.track, value && styles.on]}>
+      <Box style={styles.knob}>{value && <Icon shape={Check} colour="accent" size={16} />}</Box>
+    </Box>
   );
   return (
     <Touchable role="switch" aria-checked={value} onPress={() => onChange(!value)} testID={testID}>

@@ -1,10 +1,9 @@
 import CircleAlert from '@icons/circle-exclamation-point';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { textWide } from './font';
 import { Icon } from './Icon';
 import { Inline } from './Layout';
-import { useRevealOn } from './Scroll';
+import { Revealed } from './Scroll';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
 
@@ -46,7 +45,7 @@ export function Field({
 }: Labelled & { error?: string; testID?: string; children: ReactNode }): ReactElement {
   const styles = useFieldStyles();
   return (
-    <View ref={useRevealOn(error)} collapsable={false} style={[styles.field, grow && styles.grow]}>
+    <Revealed on={error} style={[styles.field, grow && styles.grow]}>
       <Text type="label" colour="muted">
         {label}
       </Text>
@@ -57,7 +56,7 @@ export function Field({
           {hint}
         </Text>
       )}
-    </View>
+    </Revealed>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Inline } from './Layout';
 import { Picture, type Look } from './Picture';
+import { Box } from './primitives';
 import { steady } from './steady';
 import { Figure, Text } from './Text';
 import { space, type Colours } from './theme';
@@ -44,7 +45,7 @@ export const FigureCell = steady(function FigureCell({
       {content}
     </Touchable>
   ) : (
-    <View style={styles.cell}>{content}</View>
+    <Box style={styles.cell}>{content}</Box>
   );
 });
 

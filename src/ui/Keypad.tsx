@@ -1,9 +1,9 @@
 import Delete from '@icons/delete';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Key } from '@/books/keypad';
 import { useWords } from '@/i18n/useWords';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
@@ -26,11 +26,11 @@ export const Keypad = memo(function Keypad({
   const { t, decimalMark } = useWords();
   const styles = useStyles();
   return (
-    <View style={styles.pad}>
+    <Box style={styles.pad}>
       {ROWS.map((row) => (
-        <View key={row[0]} style={styles.row}>
+        <Box key={row[0]} style={styles.row}>
           {row.map((key) => {
-            if (digitsOnly && key === 'decimal') return <View key={key} style={styles.gap} />;
+            if (digitsOnly && key === 'decimal') return <Box key={key} style={styles.gap} />;
             const plain = key === 'decimal' || key === 'erase';
             return (
               <Touchable
@@ -50,9 +50,9 @@ export const Keypad = memo(function Keypad({
               </Touchable>
             );
           })}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 });
 

@@ -1,25 +1,25 @@
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Box, type BoxProps } from './primitives';
 import { radius, space, themedStyles } from './theme';
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   gap?: keyof typeof space | 'none';
   /** Takes the room that is left in its parent. */
   grow?: boolean;
-  ref?: Ref<View>;
 }
 
-const GAPS = StyleSheet.create(
+export const GAPS = StyleSheet.create(
   Object.fromEntries(Object.entries({ ...space, none: 0 }).map(([name, gap]) => [name, { gap }])),
 );
 const { growing } = StyleSheet.create({ growing: { flex: 1 } });
 
-function spacing({ gap = 'm', grow }: Props): ViewProps['style'] {
+function spacing({ gap = 'm', grow }: Props): BoxProps['style'] {
   return [GAPS[gap], grow && growing];
 }
 
 export function Stack({ gap, grow, style, ...rest }: Props): ReactElement {
-  return <View {...rest} style={[spacing({ gap, grow }), style]} />;
+  return <Box {...rest} style={[spacing({ gap, grow }), style]} />;
 }
 
 /** Side by side. With `wrap`, what does not fit goes to the next line; `apart` pushes the ends to the edges. */
@@ -33,7 +33,7 @@ export function Inline({
 }: Props & { wrap?: boolean; apart?: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <View
+    <Box
       {...rest}
       style={[styles.inline, wrap && styles.wrap, apart && styles.apart, spacing({ gap, grow }), style]}
     />
@@ -43,21 +43,21 @@ export function Inline({
 /** A white panel. A `flush` one holds rows, which bring their own padding. */
 export function Card({ gap, flush, style, ...rest }: Props & { flush?: boolean }): ReactElement {
   const styles = useStyles();
-  return <View {...rest} style={[styles.card, flush ? styles.flush : spacing({ gap }), style]} />;
+  return <Box {...rest} style={[styles.card, flush ? styles.flush : spacing({ gap }), style]} />;
 }
 
 /** The enamel sign that holds a screen's main figure. Its text is `onSign` or `onSignMuted`. */
 export function Sign({ gap = 'xs', children, ...rest }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View {...rest} style={styles.sign}>
-      <View style={[styles.keyline, spacing({ gap })]}>{children}</View>
-    </View>
+    <Box {...rest} style={styles.sign}>
+      <Box style={[styles.keyline, spacing({ gap })]}>{children}</Box>
+    </Box>
   );
 }
 
 export function Divider(): ReactElement {
-  return <View style={useStyles().divider} />;
+  return <Box style={useStyles().divider} />;
 }
 
 const useStyles = themedStyles((colours) => ({

@@ -3,7 +3,7 @@ import CircleCheck from '@icons/circle-check';
 import Volume from '@icons/volume-2';
 import X from '@icons/x';
 import { memo, useEffect, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useWords } from '@/i18n/useWords';
 import { Button, IconButton } from './Button';
 import { Icon } from './Icon';
@@ -11,6 +11,7 @@ import { Inline, Stack } from './Layout';
 import { notify, useOverlays, type Notice } from './overlays';
 import { Panel } from './Panel';
 import { Picture } from './Picture';
+import { Box } from './primitives';
 import { ProgressBar } from './Status';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
@@ -38,7 +39,7 @@ function NoticeBar({ except }: Props): ReactElement | null {
   const { text, failed, progress, action, listen } = notice;
   const ink = failed ? 'out' : 'onInverse';
   return (
-    <View role="alert" aria-live="polite" style={[styles.notice, failed && styles.failed]}>
+    <Box role="alert" aria-live="polite" style={[styles.notice, failed && styles.failed]}>
       <Inline grow wrap gap="none" style={styles.noticeBody}>
         <Inline style={styles.noticeText}>
           {listen && (
@@ -78,7 +79,7 @@ function NoticeBar({ except }: Props): ReactElement | null {
           testID="close-notice"
         />
       )}
-    </View>
+    </Box>
   );
 }
 

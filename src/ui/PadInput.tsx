@@ -1,10 +1,11 @@
 import { useImperativeHandle, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { pressKey, type Key } from '@/books/keypad';
 import { allowedDecimals } from '@/books/readNumber';
 import { useWords } from '@/i18n/useWords';
 import type { Bound } from './Field';
 import { fitted, fittingBox } from './font';
+import { Box } from './primitives';
 import { steady } from './steady';
 import { Text, typeStyles } from './Text';
 import { radius, space, themedStyles, typeScale, useColours, type Colours } from './theme';
@@ -75,8 +76,8 @@ export const PadInput = steady(function PadInput(props: Props): ReactElement {
 
   const style = large ? 'amount' : 'strong';
   return (
-    <View style={[styles.box, active && styles.active, !!error && styles.wrong]}>
-      <View style={[styles.words, fittingBox]}>
+    <Box style={[styles.box, active && styles.active, !!error && styles.wrong]}>
+      <Box style={[styles.words, fittingBox]}>
         <Text type="small" colour="muted" style={styles.label}>
           {label}
         </Text>
@@ -113,9 +114,9 @@ export const PadInput = steady(function PadInput(props: Props): ReactElement {
             { color: colours[colour] },
           ]}
         />
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 });
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
+import { Box } from './primitives';
 import { useTint, type Paint, type Tone } from './theme';
 
 export interface Look {
@@ -12,7 +12,7 @@ export interface Look {
 export function Picture({ shape, tint = 'accent', size = 42 }: Look & { size?: number }): ReactElement {
   const { ink, ground } = useTint(tint);
   return (
-    <View
+    <Box
       style={{
         width: size,
         height: size,
@@ -23,6 +23,6 @@ export function Picture({ shape, tint = 'accent', size = 42 }: Look & { size?: n
       }}
     >
       <Icon shape={shape} size={Math.round(size * 0.56)} ink={ink} />
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,10 @@
 import ChevronRight from '@icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { textWide } from './font';
 import { Icon } from './Icon';
 import { Picture, type Look } from './Picture';
+import { Box } from './primitives';
 import { steady } from './steady';
 import { Figure, Text } from './Text';
 import { space, type Colours } from './theme';
@@ -43,8 +44,8 @@ export const Row = steady(function Row(props: RowProps): ReactElement {
   const content = (
     <>
       {look && <Picture {...look} />}
-      <View style={styles.middle}>
-        <View style={styles.words}>
+      <Box style={styles.middle}>
+        <Box style={styles.words}>
           <Text type="strong">{title}</Text>
           {!!detail && (
             <Text type="caption" colour="muted">
@@ -52,9 +53,9 @@ export const Row = steady(function Row(props: RowProps): ReactElement {
             </Text>
           )}
           {children}
-        </View>
+        </Box>
         {figure !== undefined && (
-          <View style={styles.figures}>
+          <Box style={styles.figures}>
             <Figure colour={figureColour} testID={figureTestID}>
               {figure}
             </Figure>
@@ -63,9 +64,9 @@ export const Row = steady(function Row(props: RowProps): ReactElement {
                 {figureDetail}
               </Figure>
             )}
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
       {end ?? (onPress && figure === undefined && <Icon shape={ChevronRight} colour="muted" size={20} />)}
     </>
   );
@@ -74,9 +75,9 @@ export const Row = steady(function Row(props: RowProps): ReactElement {
       {content}
     </Touchable>
   ) : (
-    <View testID={testID} style={styles.row}>
+    <Box testID={testID} style={styles.row}>
       {content}
-    </View>
+    </Box>
   );
 });
 

@@ -8,13 +8,13 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useWords } from '@/i18n/useWords';
 import { IconButton } from './Button';
 import { KeyboardArea } from './KeyboardArea';
 import { OverlayHost } from './OverlayHost';
 import { useEarlierNotice, useIsFront, type Notice } from './overlays';
+import { Box } from './primitives';
 import { Scroll } from './Scroll';
 import { steady } from './steady';
 import { Text } from './Text';
@@ -58,6 +58,12 @@ function useIsFocused(): boolean {
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
+/** A part of its own, so that covering a screen does not draw its frame again. */
+function OverlaysInFront(): ReactNode {
+  const earlier = useContext(EarlierNotice);
+  return useIsFront(useIsFocused()) && <OverlayHost except={earlier} />;
+}
+
 type Filling = Pick<Props, 'actions' | 'footer' | 'children'>;
 type FrameProps = Omit<Props, keyof Filling> & { withFooter: boolean };
 
@@ -72,14 +78,12 @@ const Frame = steady(function Frame({ title, withFooter, list, bare, onBack }: F
   const styles = useStyles();
   const navigation = useContext(NavigationContext);
   const inTab = useContext(TabContext) !== null;
-  const front = useIsFront(useIsFocused() && !bare);
-  const earlier = useContext(EarlierNotice);
   const back = onBack ?? (navigation && !inTab ? navigation.goBack : undefined);
   const body = <Slot name="children" />;
   return (
     <SafeAreaView role="main" edges={inTab ? ['top', 'left', 'right'] : undefined} style={styles.screen}>
       <KeyboardArea>
-        <View style={styles.header}>
+        <Box style={styles.header}>
           {back && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={back} testID="back" />}
           <Text
             role="heading"
@@ -91,13 +95,13 @@ const Frame = steady(function Frame({ title, withFooter, list, bare, onBack }: F
             {title}
           </Text>
           <Slot name="actions" />
-        </View>
-        <View style={styles.body}>{list ? body : <Scroll>{body}</Scroll>}</View>
-        {front && <OverlayHost except={earlier} />}
+        </Box>
+        <Box style={styles.body}>{list ? body : <Scroll>{body}</Scroll>}</Box>
+        {!bare && <OverlaysInFront />}
         {withFooter && (
-          <View style={styles.footer}>
+          <Box style={styles.footer}>
             <Slot name="footer" />
-          </View>
+          </Box>
         )}
       </KeyboardArea>
     </SafeAreaView>

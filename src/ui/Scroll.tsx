@@ -6,9 +6,9 @@ import {
   useRef,
   type ReactElement,
   type ReactNode,
-  type RefObject,
 } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import type { BoxProps } from './primitives';
 import { space } from './theme';
 
 const Reveal = createContext<(view: View) => void>(() => undefined);
@@ -38,14 +38,14 @@ export function Scroll({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** Scrolls a view into sight whenever it is given a new error. */
-export function useRevealOn(error: string | undefined): RefObject<View | null> {
+/** Scrolls into sight whenever `on` is something new, such as an error. */
+export function Revealed({ on, ...box }: BoxProps & { on: string | number | undefined }): ReactElement {
   const view = useRef<View>(null);
   const reveal = useContext(Reveal);
   useEffect(() => {
-    if (error && view.current) reveal(view.current);
-  }, [error, reveal]);
-  return view;
+    if (on && view.current) reveal(view.current);
+  }, [on, reveal]);
+  return <View {...box} ref={view} collapsable={false} />;
 }
 
 const styles = StyleSheet.create({

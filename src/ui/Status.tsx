@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { Picture, type Look } from './Picture';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { radius, space, themedStyles, useTint, type Tone } from './theme';
 
@@ -17,12 +18,12 @@ export function Badge({
   const styles = useStyles();
   const { ink, ground } = useTint('warning');
   return (
-    <View testID={testID} style={[styles.badge, { backgroundColor: ground }]}>
+    <Box testID={testID} style={[styles.badge, { backgroundColor: ground }]}>
       {icon && <Icon shape={icon} ink={ink} size={14} />}
       <Text type="small" style={{ color: ink }}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -40,13 +41,13 @@ export function Callout({ text, icon, tone = 'accent', children, testID }: Callo
   const styles = useStyles();
   const { ink, ground } = useTint(tone);
   return (
-    <View testID={testID} style={[styles.callout, { backgroundColor: ground }]}>
-      <View style={styles.calloutText}>
+    <Box testID={testID} style={[styles.callout, { backgroundColor: ground }]}>
+      <Box style={styles.calloutText}>
         <Icon shape={icon} ink={ink} />
         <Text>{text}</Text>
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -76,7 +77,7 @@ export function ProgressBar({
       testID={testID}
       style={styles.track}
     >
-      <View style={[styles.bar, { width: `${shown}%`, backgroundColor: ink }]} />
+      <Box style={[styles.bar, { width: `${shown}%`, backgroundColor: ink }]} />
     </View>
   );
 }
@@ -84,12 +85,12 @@ export function ProgressBar({
 /** What an empty list says, with what to do next. */
 export function EmptyState({ text, look }: { text: string; look: Look }): ReactElement {
   return (
-    <View style={useStyles().empty}>
+    <Box style={useStyles().empty}>
       <Picture {...look} size={64} />
       <Text colour="muted" align="center">
         {text}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, View, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { capped, fitted, fittingBox, font } from './font';
-import { typeScale, useColours, type Colours, type TypeStyle } from './theme';
+import { Box, Letters, type LettersProps } from './primitives';
+import { themedStyles, typeScale, type Colours, type TypeStyle } from './theme';
 
 export const typeStyles = StyleSheet.create(
   Object.fromEntries(
@@ -9,7 +10,7 @@ export const typeStyles = StyleSheet.create(
   ) as Record<TypeStyle, TextStyle>,
 );
 
-interface Props extends TextProps {
+interface Props extends LettersProps {
   type?: TypeStyle;
   colour?: keyof Colours;
   align?: 'center' | 'right';
@@ -22,15 +23,16 @@ export const Text = memo(function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const colours = useColours();
+  const inks = useInks();
   return (
-    <NativeText
+    <Letters
       {...rest}
       style={[
         typeStyles[type],
         capped(typeScale[type].size, rest.maxFontSizeMultiplier),
         styles.text,
-        { color: colours[colour], textAlign: align },
+        inks[colour],
+        align && styles[align],
         style,
       ]}
     />
@@ -52,17 +54,16 @@ export function Fitted({
   ...rest
 }: FittedProps): ReactElement {
   return (
-    <View style={[styles.box, fittingBox]}>
+    <Box style={[styles.box, fittingBox]}>
       <Text
         {...rest}
         type={type}
-        numberOfLines={1}
-        adjustsFontSizeToFit
+        oneLine
         style={[styles.figure, fitted(typeScale[type].size, characters, rest.maxFontSizeMultiplier), style]}
       >
         {children}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -75,8 +76,14 @@ export function Heading(props: Props): ReactElement {
   return <Text type="heading" role="heading" aria-level={2} {...props} />;
 }
 
+const useInks = themedStyles((colours) =>
+  Object.fromEntries(Object.entries(colours).map(([name, color]) => [name, { color }])),
+);
+
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   box: { alignSelf: 'stretch' },
   figure: { fontVariant: ['tabular-nums'] },
 });

@@ -6,10 +6,10 @@ import { useWords } from '@/i18n/useWords';
 import { IconButton } from '@/ui/Button';
 import { FieldError, type Bound } from '@/ui/Field';
 import { Keypad } from '@/ui/Keypad';
-import { Inline, Stack } from '@/ui/Layout';
+import { GAPS, Inline, Stack } from '@/ui/Layout';
 import { PadInput, type PadTarget } from '@/ui/PadInput';
 import { PICTURES } from '@/ui/pictures';
-import { useRevealOn } from '@/ui/Scroll';
+import { Revealed } from '@/ui/Scroll';
 import { Text } from '@/ui/Text';
 import type { Colours } from '@/ui/theme';
 import { CashSheet } from './CashSheet';
@@ -48,7 +48,7 @@ export function AmountPad({ label, factors = [], ...amount }: Props): ReactEleme
 
   return (
     <>
-      <Stack ref={useRevealOn(wrong?.error)} collapsable={false} gap="s">
+      <Revealed on={wrong?.error} style={GAPS.s}>
         <PadInput
           {...amount}
           {...aim('amount')}
@@ -88,7 +88,7 @@ export function AmountPad({ label, factors = [], ...amount }: Props): ReactEleme
         )}
         <FieldError error={wrong?.error} testID={wrong?.testID} />
         <Keypad onKey={onKey} />
-      </Stack>
+      </Revealed>
       {counting && <CashSheet value={known} onChange={amount.onChange} onClose={() => setCounting(false)} />}
     </>
   );

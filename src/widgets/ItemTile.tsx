@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Thousandths } from '@/books/money';
 import type { Item } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
 import { lookOf } from '@/ui/looks';
 import { Picture } from '@/ui/Picture';
+import { Box } from '@/ui/primitives';
 import { steady } from '@/ui/steady';
 import { Figure, Text } from '@/ui/Text';
 import { radius, space, themedStyles } from '@/ui/theme';
@@ -25,20 +25,20 @@ export const ItemTile = steady(function ItemTile({ item, taken = 0, onPress, tes
   return (
     <Touchable onPress={onPress} testID={testID} style={[styles.tile, taken > 0 && styles.taken]}>
       <Picture {...lookOf(item)} size={40} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text type="label">{item.name}</Text>
         {item.salePrice !== null && (
           <Figure type="caption" colour="muted">
             {money(item.salePrice)}
           </Figure>
         )}
-      </View>
+      </Box>
       {taken > 0 && (
-        <View style={styles.count}>
+        <Box style={styles.count}>
           <Figure type="small" colour="onAccent" maxFontSizeMultiplier={1.3}>
             {quantity(taken)}
           </Figure>
-        </View>
+        </Box>
       )}
     </Touchable>
   );
@@ -46,6 +46,7 @@ export const ItemTile = steady(function ItemTile({ item, taken = 0, onPress, tes
 
 const useStyles = themedStyles((colours) => ({
   tile: {
+    position: 'relative',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,

@@ -4,9 +4,9 @@ import { AsCash } from '@/ui/Cash';
 import { Choice } from '@/ui/Choice';
 import { Fact } from '@/ui/Fact';
 import { Field } from '@/ui/Field';
-import { Card, Inline, Stack } from '@/ui/Layout';
+import { Card, GAPS, Inline } from '@/ui/Layout';
 import { NumberField } from '@/ui/NumberField';
-import { useRevealOn } from '@/ui/Scroll';
+import { Revealed } from '@/ui/Scroll';
 import { steady } from '@/ui/steady';
 import { Figure, Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
@@ -87,7 +87,7 @@ export function Details({
   const haggled =
     !draft.dayTotal && (draft.type === 'sale' || draft.type === 'purchase' || draft.discount !== null);
   return (
-    <Stack ref={useRevealOn(calls > 0 ? String(calls) : undefined)} collapsable={false} gap="l">
+    <Revealed on={calls} style={GAPS.l}>
       {(haggled || onCredit) && (
         <Inline wrap>
           {onCredit && <NumberField grow kind="amount" label={t('form.paidNow')} {...form.field('paid')} />}
@@ -104,6 +104,6 @@ export function Details({
       <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
       {(startsFromItems || draft.dayTotal) && <CategoryField {...props} />}
       <LinkedItem form={form} />
-    </Stack>
+    </Revealed>
   );
 }
