@@ -51,6 +51,7 @@ tour('smaller sheets', async (app, stop) => {
   await app.tap('close-sheet', 'back', 'open-reports', 'report-worth');
   await app.reach('brought-in');
   await app.tap('brought-in');
+  await app.counts('brought-in', 0);
   await stop('report-brought-in', 'line');
   await app.tap('back', 'back', 'back', 'tab-accounting', 'filter-category');
   await stop('filter-category', 'option-rent');

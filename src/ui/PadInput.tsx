@@ -136,6 +136,8 @@ const useStyles = themedStyles((colours) => ({
   label: { paddingTop: 3, pointerEvents: 'none' },
   // Reaches up behind its label, so that the whole box can be tapped.
   input: {
+    display: 'flex',
+    width: '100%',
     minHeight: 48,
     marginTop: -19,
     paddingTop: 17,

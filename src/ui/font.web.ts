@@ -9,7 +9,8 @@ export function font(family: string, size: number): TextStyle {
   } as unknown as TextStyle;
 }
 
-export const fittingBox = { containerType: 'inline-size' } as ViewStyle;
+/** A block, because typing in a field that is a flex item lays out everything around it again. */
+export const fittingBox = { containerType: 'inline-size', display: 'block' } as unknown as ViewStyle;
 
 const CHARACTER_WIDTH = 0.66;
 

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
 import { useWords } from '@/i18n/useWords';
 import type { Command } from '@/store/write/perform';
 import { Button } from '@/ui/Button';
@@ -7,7 +6,7 @@ import { Sheet } from '@/ui/Sheet';
 import { confirmDiscard } from './useLeave';
 import type { RecordForm } from './useRecordForm';
 
-interface Props<Values extends FieldValues> {
+interface Props<Values> {
   title: string;
   form: RecordForm<Values>;
   command: Command<unknown>;
@@ -18,7 +17,7 @@ interface Props<Values extends FieldValues> {
 }
 
 /** A small form over the screen, with Save at the bottom. It asks before typed values are lost. */
-export function FormSheet<Values extends FieldValues>({
+export function FormSheet<Values>({
   title,
   form,
   command,
@@ -31,7 +30,7 @@ export function FormSheet<Values extends FieldValues>({
     if (await form.save(command, { done: t('common.saved') })) onSaved();
   }
   async function close(): Promise<void> {
-    if (!form.dirty || (await confirmDiscard())) onClose();
+    if (!form.isDirty() || (await confirmDiscard())) onClose();
   }
   return (
     <Sheet

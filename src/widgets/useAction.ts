@@ -19,6 +19,8 @@ export interface ActOptions<Result> extends Pick<ActionOptions, 'keep' | 'answer
   spoken?: (result: Result) => string;
   /** Undoing this action deletes something again, which is then kept like any deletion. */
   undoKeeps?: 'deleted';
+  /** Called with the notice, so that a form which closes does not first draw that itself. */
+  onDone?: () => void;
   /** Shows a refusal beside its field, and says whether it could. */
   onProblem?: (problem: Problem) => boolean;
 }
@@ -66,7 +68,7 @@ async function act<Result>(
   command: Command<Result>,
   options: ActOptions<Result>,
 ): Promise<Done<Result> | null> {
-  const { done, spoken, onProblem, undoKeeps, ...rest } = options;
+  const { done, spoken, onDone, onProblem, undoKeeps, ...rest } = options;
   const onProgress = (progress: number): void =>
     notify({ text: currentWords().t('common.working'), progress });
   try {
@@ -87,6 +89,7 @@ async function act<Result>(
     // Any earlier notice goes too: its Undo is no longer the last action's.
     if (text !== undefined || actionId !== null || useOverlays.getState().notice?.progress !== undefined)
       notify(text === undefined ? null : { text, action, listen });
+    onDone?.();
     return outcome;
   } catch (error) {
     const shown = useOverlays.getState().notice;

@@ -14,18 +14,18 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 /** Asks before typed values are lost by going back. Gives the function that leaves without asking, after a save. */
-export function useLeave(dirty: boolean): (how?: () => void) => void {
+export function useLeave(isDirty: () => boolean): (how?: () => void) => void {
   const go = useGo();
   const free = useRef(false);
   // A form cannot be swiped away, so every way back passes here.
   useEffect(
     () =>
       go.addListener('beforeRemove', (event) => {
-        if (!dirty || free.current) return;
+        if (free.current || !isDirty()) return;
         event.preventDefault();
         void confirmDiscard().then((agreed) => agreed && go.dispatch(event.data.action));
       }),
-    [go, dirty],
+    [go, isDirty],
   );
   return (how = go.goBack) => {
     if (free.current) return;

@@ -27,7 +27,7 @@ export default function CloseDayScreen(): ReactElement {
     amount: null as number | null,
   });
   const { id, walletId, amount: counted } = form.values;
-  const leave = useLeave(counted !== null);
+  const leave = useLeave(() => counted !== null);
   const expected = useLive(getAccount, walletId)?.balance;
   const difference =
     counted === null || Number.isNaN(counted) || expected === undefined ? null : counted - expected;

@@ -84,7 +84,7 @@ function RefundForm({ refund, model, first, lines, accountId, accounts }: Loaded
     accountId,
     note: (refund ?? model)?.note ?? '',
   });
-  const leave = useLeave(form.dirty);
+  const leave = useLeave(form.isDirty);
   const { values } = form;
   const sale = lines.find(({ id }) => id === values.refundOf) ?? first;
 

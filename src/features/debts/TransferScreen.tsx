@@ -71,7 +71,7 @@ function TransferForm({ kinds, values, saved }: Loaded & { saved: boolean }): Re
   const { t, money, spoken } = words;
   const go = useGo();
   const form = useRecordForm(values);
-  const leave = useLeave(form.dirty);
+  const leave = useLeave(form.isDirty);
   const { accountId: from, toAccountId: to } = kinds;
   const title = moveTitle(words, from, to);
   const costName = from !== 'wallet' ? null : to === 'loan' ? 'interest' : to === 'wallet' ? 'fees' : null;

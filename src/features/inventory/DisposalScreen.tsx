@@ -63,7 +63,7 @@ function DisposalForm({ item, saved, values }: Loaded): ReactElement {
   const { t } = words;
   const go = useGo();
   const form = useRecordForm(values);
-  const leave = useLeave(form.dirty);
+  const leave = useLeave(form.isDirty);
   const disposal = {
     ...form.values,
     itemId: item.id,

@@ -53,7 +53,7 @@ function ItemForm({ item }: { item: ItemOnShelf | null }): ReactElement {
     },
     { 'pack.name': 'packName', 'pack.size': 'packSize' },
   );
-  const leave = useLeave(form.dirty);
+  const leave = useLeave(form.isDirty);
   const { quantity, packName, packSize, arrival, ...values } = form.values;
   const [stock, asset] = [values.kind === 'stock', values.kind === 'asset'];
 

@@ -39,7 +39,7 @@ function useNewIngredient(form: RecordForm<Mix>): () => void {
 function RecipeForm({ item }: { item: Item }): ReactElement {
   const { t } = useWords();
   const form = useRecordForm<Mix>(item.recipe ?? { makes: null, inputs: [] });
-  const leave = useLeave(form.dirty);
+  const leave = useLeave(form.isDirty);
   const addNew = useNewIngredient(form);
   const write = (writer: Writer): Promise<void> => saveRecipe(writer, item.id, form.values);
   const save = async (): Promise<unknown> => (await form.save(write, { done: t('common.saved') })) && leave();

@@ -48,7 +48,7 @@ function FillForm({
     goodMonths: numbers.goodMonths,
     slowMonths: numbers.slowMonths,
   });
-  const leave = useLeave(form.dirty);
+  const leave = useLeave(form.isDirty);
   const { source, income, costs, ...seasons } = form.values;
 
   /** A tap goes from usual to good to slow, and round again. */

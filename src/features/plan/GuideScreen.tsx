@@ -48,7 +48,7 @@ function Question({
     },
     { [`numbers.products.0.${step}`]: 'figure', [`numbers.${step}`]: 'figure' },
   );
-  const leave = useLeave(form.dirty);
+  const leave = useLeave(form.isDirty);
   const { answer, figure, ...sources } = form.values;
 
   function write(writer: Writer): Promise<unknown> {
@@ -62,7 +62,7 @@ function Question({
     });
   }
   const thenSaved = async (next: () => void): Promise<unknown> =>
-    (!form.dirty || (await form.save(write, { done: t('common.saved') }))) && next();
+    (!form.isDirty() || (await form.save(write, { done: t('common.saved') }))) && next();
   const place = STEPS.indexOf(step);
   const progress = t('count.progress', { place: place + 1, all: STEPS.length });
   const footer = (

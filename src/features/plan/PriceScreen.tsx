@@ -34,7 +34,7 @@ function PriceForm({ saved }: { saved: PlanNumbers }): ReactElement {
     ...saved,
     products: saved.products.length > 0 ? saved.products : [NO_PRODUCT],
   });
-  const leave = useLeave(form.dirty);
+  const leave = useLeave(form.isDirty);
   const { products } = form.values;
 
   /** What is made costs what its recipe costs today. */

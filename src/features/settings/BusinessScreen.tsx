@@ -17,7 +17,7 @@ function BusinessForm({ opening }: { opening: Thousandths }): ReactElement {
   const { t } = useWords();
   const { name, activityType, startDate } = useProfile();
   const form = useRecordForm({ name, activityType, startDate, openingCash: opening as number | null });
-  const leave = useLeave(form.dirty);
+  const leave = useLeave(form.isDirty);
   const { openingCash, ...fields } = form.values;
   async function save(): Promise<void> {
     if (

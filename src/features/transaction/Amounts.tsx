@@ -3,7 +3,8 @@ import { useWords } from '@/i18n/useWords';
 import { directionOf } from '@/ui/looks';
 import { AmountPad, type Factor } from '@/widgets/AmountPad';
 import { useProfile } from '@/widgets/book';
-import type { RecordForm } from '@/widgets/useRecordForm';
+import type { FormStore } from '@/widgets/useFormStore';
+import { useFields } from '@/widgets/useRecordForm';
 import { Basket } from './Basket';
 import { changeLine, subtotalOf, type Draft, type DraftLine } from './draft';
 
@@ -12,16 +13,16 @@ export function Amounts({
   form,
   onSubmit,
 }: {
-  form: RecordForm<Draft>;
+  form: FormStore<Draft>;
   onSubmit: () => unknown;
 }): ReactElement | null {
   const { t, digits } = useWords();
   const { askQuantity } = useProfile();
-  const draft = form.values;
+  const { values: draft, field } = useFields(form);
   const [line] = draft.lines;
   if (!line) return null;
   const pad = {
-    error: form.field('lines.0.amount').error,
+    error: field('lines.0.amount').error,
     testID: 'amount',
     colour: directionOf(draft.type).tint,
     onSubmit,
@@ -51,14 +52,14 @@ export function Amounts({
   const asked = !draft.dayTotal && (draft.type !== 'sale' || askQuantity);
   const factors = (): Factor[] => [
     {
-      ...form.field('lines.0.quantity'),
+      ...field('lines.0.quantity'),
       kind: 'quantity',
       label: unit ? `${t('common.quantity')} (${unit})` : t('common.quantity'),
       onChange: (quantity) => change({ quantity }),
       testID: 'quantity',
     },
     {
-      ...form.field('lines.0.unitPrice'),
+      ...field('lines.0.unitPrice'),
       kind: 'price',
       label: t('common.unitPrice'),
       onChange: (unitPrice) => change({ unitPrice }),

@@ -13,15 +13,17 @@ import { Sheet } from '@/ui/Sheet';
 import { Figure, Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import type { RecordForm } from '@/widgets/useRecordForm';
+import type { FormStore } from '@/widgets/useFormStore';
+import { useFields } from '@/widgets/useRecordForm';
 import { changeLine, isNumber, withoutOne, type Draft, type DraftLine } from './draft';
 
-export function Basket({ form }: { form: RecordForm<Draft> }): ReactElement {
+export function Basket({ form }: { form: FormStore<Draft> }): ReactElement {
   const { t, money, signed, quantity, digits } = useWords();
-  const { lines, type, discount } = form.values;
+  const { values, field } = useFields(form);
+  const { lines, type, discount } = values;
   const [editedId, setEditedId] = useState<string>();
   // A save that is refused for want of a price opens that line.
-  const { error } = form.field('lines.0.amount');
+  const { error } = field('lines.0.amount');
   const [seen, setSeen] = useState(error);
   if (error !== seen) {
     setSeen(error);
@@ -61,7 +63,7 @@ export function Basket({ form }: { form: RecordForm<Draft> }): ReactElement {
               icon={several ? Minus : Trash}
               colour="muted"
               label={t('form.oneFewer', { item: nameOf(line) })}
-              onPress={() => form.set(withoutOne(form.values, line, digits))}
+              onPress={() => form.set(withoutOne(values, line, digits))}
               testID={`fewer-${line.item?.id}`}
             />
           </Inline>

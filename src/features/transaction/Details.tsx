@@ -12,12 +12,14 @@ import { Figure, Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { WalletField } from '@/widgets/AccountPicker';
 import { SpeakButton } from '@/widgets/speech';
-import type { RecordForm } from '@/widgets/useRecordForm';
+import type { FormStore } from '@/widgets/useFormStore';
+import { useFields } from '@/widgets/useRecordForm';
 import { inPacksOrNot, isNumber, totalOf, type Draft } from './draft';
 import { LinkedItem } from './LinkedItem';
 import { CategoryChips, useStartsFromItems, type CategoryProps } from './Tiles';
 
-function Change({ draft }: { draft: Draft }): ReactElement | null {
+function Change({ form }: { form: FormStore<Draft> }): ReactElement | null {
+  const draft = useFields(form).values;
   const { t, money, spoken } = useWords();
   if (!isNumber(draft.received) || draft.personId !== null) return null;
   const change = draft.received - totalOf(draft);
@@ -44,9 +46,9 @@ function Change({ draft }: { draft: Draft }): ReactElement | null {
   );
 }
 
-export function PackChoice({ form }: { form: RecordForm<Draft> }): ReactElement | null {
+export function PackChoice({ form }: { form: FormStore<Draft> }): ReactElement | null {
   const { t, quantity, digits } = useWords();
-  const { lines, type } = form.values;
+  const { lines, type } = useFields(form).values;
   const [line, second] = lines;
   if (!line?.item?.pack || second) return null;
   const { pack, unit } = line.item;
@@ -74,14 +76,16 @@ const CategoryField = steady(function CategoryField(props: CategoryProps): React
   );
 });
 
+const DETAILS = ['type', 'dayTotal', 'personId', 'walletId', 'paid', 'received', 'discount', 'note'] as const;
+
 /** What most entries leave as it is. Each change of `calls` scrolls it into view. */
 export function Details({
   calls,
   form,
   ...props
-}: CategoryProps & { calls: number; form: RecordForm<Draft> }): ReactElement {
+}: CategoryProps & { calls: number; form: FormStore<Draft> }): ReactElement {
   const { t } = useWords();
-  const draft = form.values;
+  const { values: draft, field } = useFields(form, DETAILS);
   const startsFromItems = useStartsFromItems(draft);
   const onCredit = draft.personId !== null;
   const haggled =
@@ -90,18 +94,16 @@ export function Details({
     <Revealed on={calls} style={GAPS.l}>
       {(haggled || onCredit) && (
         <Inline wrap>
-          {onCredit && <NumberField grow kind="amount" label={t('form.paidNow')} {...form.field('paid')} />}
+          {onCredit && <NumberField grow kind="amount" label={t('form.paidNow')} {...field('paid')} />}
           {haggled && !onCredit && draft.type === 'sale' && (
-            <NumberField grow kind="amount" label={t('form.received')} {...form.field('received')} />
+            <NumberField grow kind="amount" label={t('form.received')} {...field('received')} />
           )}
-          {haggled && (
-            <NumberField grow kind="amount" label={t('form.discount')} {...form.field('discount')} />
-          )}
+          {haggled && <NumberField grow kind="amount" label={t('form.discount')} {...field('discount')} />}
         </Inline>
       )}
-      <Change draft={draft} />
-      {onCredit && !!draft.paid && <WalletField label={t('common.wallet')} {...form.field('walletId')} />}
-      <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
+      {draft.received !== null && <Change form={form} />}
+      {onCredit && !!draft.paid && <WalletField label={t('common.wallet')} {...field('walletId')} />}
+      <TextField label={t('common.note')} maxLength={200} {...field('note')} />
       {(startsFromItems || draft.dayTotal) && <CategoryField {...props} />}
       <LinkedItem form={form} />
     </Revealed>

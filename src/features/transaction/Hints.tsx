@@ -7,9 +7,11 @@ import { useWords } from '@/i18n/useWords';
 import { otherSalesOn } from '@/store/recent';
 import { Callout } from '@/ui/Status';
 import { useLive } from '@/widgets/book';
+import type { FormStore } from '@/widgets/useFormStore';
+import { useFields } from '@/widgets/useRecordForm';
 import { isNumber, subtotalOf, toLine, totalOf, type Draft } from './draft';
 
-export function DayTotalHint({ draft }: { draft: Draft }): ReactElement {
+export function DayTotalHint({ draft }: { draft: Pick<Draft, 'id' | 'date'> }): ReactElement {
   const { t, money } = useWords();
   const recorded = useLive(otherSalesOn, draft.date, draft.id);
   return (
@@ -21,7 +23,8 @@ export function DayTotalHint({ draft }: { draft: Draft }): ReactElement {
 }
 
 /** Warns of the first line that brings in less than its goods cost, its share of the discount counted. */
-export function BelowCost({ draft }: { draft: Draft }): ReactElement | null {
+export function BelowCost({ form }: { form: FormStore<Draft> }): ReactElement | null {
+  const draft = useFields(form).values;
   const { t, money, digits } = useWords();
   if (draft.type !== 'sale') return null;
   const kept = totalOf(draft) / subtotalOf(draft);

@@ -6,7 +6,8 @@ import { lookOf } from '@/ui/looks';
 import { PickerField } from '@/ui/PickerField';
 import { useProfile } from '@/widgets/book';
 import { ItemSheet } from '@/widgets/ItemPicker';
-import type { RecordForm } from '@/widgets/useRecordForm';
+import type { FormStore } from '@/widgets/useFormStore';
+import { useFields } from '@/widgets/useRecordForm';
 import { withItem, type Draft } from './draft';
 
 /** Equipment is sold from its own page, where its remaining value goes with it. */
@@ -16,11 +17,11 @@ export function linkableKinds(type: TransactionType): ItemKind[] {
 }
 
 /** Swaps or unlinks the item of an entry of one line. A linked item shows even while Inventory is off. */
-export function LinkedItem({ form }: { form: RecordForm<Draft> }): ReactElement | null {
+export function LinkedItem({ form }: { form: FormStore<Draft> }): ReactElement | null {
   const { t, digits } = useWords();
   const { modules } = useProfile();
   const [open, setOpen] = useState(false);
-  const { lines, type, dayTotal } = form.values;
+  const { lines, type, dayTotal } = useFields(form).values;
   const [line, second] = lines;
   if (!line || second || dayTotal || (!modules.inventory && !line.item)) return null;
   const unlink = (): void => {

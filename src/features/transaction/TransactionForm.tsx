@@ -1,5 +1,7 @@
 import CalendarDays from '@icons/calendar-days';
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 import { TRANSACTION_TYPES, type TransactionType } from '@/books/kinds';
 import type { Category } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
@@ -14,8 +16,9 @@ import { steady } from '@/ui/steady';
 import { space } from '@/ui/theme';
 import { DateSheet } from '@/widgets/DateField';
 import { useToday } from '@/widgets/today';
+import { useFormStore } from '@/widgets/useFormStore';
 import { useLeave } from '@/widgets/useLeave';
-import { useRecordForm } from '@/widgets/useRecordForm';
+import { useFields } from '@/widgets/useRecordForm';
 import { Amounts } from './Amounts';
 import { Details, PackChoice } from './Details';
 import { addItem, changeType, newDraft, type Draft } from './draft';
@@ -37,6 +40,9 @@ const FIELD_FOR = {
   quantity: 'lines.0.quantity',
   unitPrice: 'lines.0.unitPrice',
 } as const;
+
+/** No amount is among these, so a key press draws only the parts that show one. */
+const HEADING = ['id', 'type', 'date', 'dayTotal', 'categoryId', 'walletId', 'personId'] as const;
 
 const TypeChips = steady(function TypeChips({
   chosen,
@@ -90,12 +96,19 @@ const SaveButtons = steady(function SaveButtons({
 export function TransactionForm({ initial, categories: all, saved }: Props): ReactElement {
   const { t, digits, nearDay } = useWords();
   const today = useToday();
-  const form = useRecordForm(initial, FIELD_FOR);
-  const leave = useLeave(form.dirty);
+  const form = useFormStore(initial, FIELD_FOR);
+  const leave = useLeave(form.isDirty);
   const [pickingDate, setPickingDate] = useState(false);
   const [detailCalls, setDetailCalls] = useState(0);
-  const draft = form.values;
-  const date = form.field('date');
+  const { values: draft, field } = useFields(form, HEADING);
+  const taken = useStore(
+    form.state,
+    useShallow(({ values }) =>
+      Object.fromEntries(values.lines.flatMap(({ item, quantity }) => (item ? [[item.id, quantity]] : []))),
+    ),
+  );
+  const hasItems = Object.keys(taken).length > 0;
+  const date = field('date');
   // An entry keeps its category after that is archived.
   const categories = all.filter(
     ({ id, type, archived }) => type === draft.type && (!archived || (saved && id === initial.categoryId)),
@@ -105,12 +118,9 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
 
   const record = useSave(form, initial, saved, category);
 
-  async function save(another: boolean): Promise<void> {
-    if (!(await record())) return;
-    if (another)
-      form.reset({ ...newDraft(draft.type, draft.date, draft.walletId), categoryId: draft.categoryId });
-    else leave();
-  }
+  const startNext = (): void =>
+    form.reset({ ...newDraft(draft.type, draft.date, draft.walletId), categoryId: draft.categoryId });
+  const save = (another: boolean): Promise<unknown> => record(another ? startNext : leave);
 
   return (
     <Screen
@@ -131,17 +141,17 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
         <FieldError {...date} />
         {saved && <SavedActions draft={initial} leave={leave} />}
         {!draft.dayTotal && (
-          <TypeChips chosen={draft.type} onPick={(type) => form.set(changeType(draft, type, digits))} />
+          <TypeChips chosen={draft.type} onPick={(type) => form.set(changeType(form.now(), type, digits))} />
         )}
         <Tiles
           {...choice}
           type={draft.type}
           dayTotal={draft.dayTotal}
-          taken={Object.fromEntries(draft.lines.map(({ item, quantity }) => [item?.id ?? '', quantity]))}
-          onItem={(item) => form.set({ lines: addItem(draft.lines, item, draft.type, digits) })}
+          taken={taken}
+          onItem={(item) => form.set({ lines: addItem(form.now().lines, item, draft.type, digits) })}
         />
         {draft.dayTotal && !saved && <DayTotalHint draft={draft} />}
-        <PackChoice form={form} />
+        {hasItems && <PackChoice form={form} />}
         <Amounts key={draft.id} form={form} onSubmit={() => save(false)} />
         <Payment
           type={draft.type}
@@ -150,7 +160,7 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
           onChange={form.set}
           onMore={() => setDetailCalls(detailCalls + 1)}
         />
-        <BelowCost draft={draft} />
+        {hasItems && <BelowCost form={form} />}
       </Stack>
       <Later>
         <Details calls={detailCalls} form={form} {...choice} />

@@ -8,26 +8,26 @@ import { useBook } from '@/widgets/book';
 import { useGo } from '@/widgets/navigation';
 import { presetCategory } from '@/widgets/presetCategory';
 import { useOneAtATime } from '@/widgets/useAction';
-import type { RecordForm } from '@/widgets/useRecordForm';
+import type { FormStore } from '@/widgets/useFormStore';
 import { amountKey, amountsAreMeant, askAboutEquipment } from './doubts';
 import { toTransaction, type Draft } from './draft';
 
-/** Asks what has to be asked, then saves. Gives true once the entry is in the book. */
+/** Asks what has to be asked, then saves. */
 export function useSave(
-  form: RecordForm<Draft>,
+  form: FormStore<Draft>,
   initial: Draft,
   saved: boolean,
   category: Category | undefined,
-): () => Promise<boolean | null> {
+): (onDone: () => void) => Promise<unknown> {
   const words = useWords();
   const book = useBook();
   const go = useGo();
   const once = useOneAtATime();
   const [accepted] = useState(() => new Set(saved ? initial.lines.map(amountKey) : []));
-  const draft = form.values;
 
-  return () =>
+  return (onDone) =>
     once(async () => {
+      const draft = form.now();
       const sameItems =
         saved &&
         draft.type === initial.type &&
@@ -36,8 +36,8 @@ export function useSave(
         ? { answer: 'first', name: '' }
         : await askAboutEquipment(book, draft);
       if (answer === 'another') go.navigate('ItemForm', { kind: 'asset', name });
-      if (answer === 'another' || answer === null) return false;
-      if (category && !(await amountsAreMeant(book, draft, category.id, accepted))) return false;
+      if (answer === 'another' || answer === null) return;
+      if (category && !(await amountsAreMeant(book, draft, category.id, accepted))) return;
 
       const repair = answer === 'repair' && draft.lines.length === 1;
       const type = repair ? 'expense' : draft.type;
@@ -53,10 +53,10 @@ export function useSave(
         if (type === 'sale' && !saved) await learnPrices(writer, typed.lines);
         return total;
       }
-      const done = await form.save(record, {
+      await form.save(record, {
+        onDone,
         done: (total) => words.t(`form.saved.${type}`, { amount: words.money(total) }),
         spoken: (total) => words.t(`form.saved.${type}`, { amount: words.spoken(total) }),
       });
-      return done !== null;
     });
 }
