@@ -108,23 +108,18 @@ export const items: Builder = async (db, { words: { t, quantity, money }, range 
     [...best, ...worst].map(({ key }) => key),
   );
   const linesOf = (totals: typeof ranked): Line[] =>
-    totals.flatMap(({ key, amount, cost, quantity: sold }) =>
-      known.flatMap((item): Line[] => {
-        const detail = t('reports.soldFor', { quantity: quantity(sold, item.unit), amount: money(amount) });
-        return item.id === key
-          ? [
-              {
-                label: item.name,
-                detail,
-                amount: amount - cost,
-                look: lookOf(item),
-                tone: amount < cost ? 'out' : 'in',
-                link: { entries: { itemId: key, types: ['sale', 'otherOutflow'] } },
-              },
-            ]
-          : [];
-      }),
-    );
+    totals.flatMap(({ key, amount, cost, quantity: sold }): Line | [] => {
+      const item = known.find(({ id }) => id === key);
+      if (!item) return [];
+      return {
+        label: item.name,
+        detail: t('reports.soldFor', { quantity: quantity(sold, item.unit), amount: money(amount) }),
+        amount: amount - cost,
+        look: lookOf(item),
+        tone: amount < cost ? 'out' : 'in',
+        link: { entries: { itemId: key, types: ['sale', 'otherOutflow'] } },
+      };
+    });
   return {
     sections: [
       { title: t('reports.bestItems'), lines: linesOf(best) },

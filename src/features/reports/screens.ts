@@ -1,6 +1,7 @@
 import type { DayRange } from '@/books/day';
 import type { Loader, Screens } from '@/widgets/navigation';
 import type { ReportName } from './builders';
+import type { TOGETHER } from './together';
 
 declare module '@/widgets/navigation' {
   interface Routes {
@@ -9,8 +10,8 @@ declare module '@/widgets/navigation' {
   }
 }
 
-function loader(name: keyof typeof import('./together')): Loader {
-  return async () => ({ default: (await import('./together'))[name] });
+function loader(name: keyof typeof TOGETHER): Loader {
+  return async () => ({ default: (await import('./together')).TOGETHER[name] });
 }
 
 export const reportsScreens: Screens = {

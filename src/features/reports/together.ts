@@ -1,4 +1,6 @@
-// These load as one file, since each reads the figures of the next before it opens it.
-export { CashBookScreen } from './CashBookScreen';
-export { ReportScreen } from './ReportScreen';
-export { ReportsScreen } from './ReportsScreen';
+import { CashBookScreen } from './CashBookScreen';
+import { ReportScreen } from './ReportScreen';
+import { ReportsScreen } from './ReportsScreen';
+
+/** These load as one file, since each reads the figures of the next before it opens it. */
+export const TOGETHER = { CashBookScreen, ReportScreen, ReportsScreen };
