@@ -57,7 +57,8 @@ export const Keypad = memo(function Keypad({
 });
 
 const useStyles = themedStyles((colours) => ({
-  pad: { gap: space.xs },
+  // With a zIndex, a browser keeps the keys as painted when the amount changes.
+  pad: { gap: space.xs, zIndex: 0 },
   row: { flexDirection: 'row', gap: space.xs },
   key: {
     flex: 1,

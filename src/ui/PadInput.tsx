@@ -4,7 +4,7 @@ import { pressKey, type Key } from '@/books/keypad';
 import { allowedDecimals } from '@/books/readNumber';
 import { useWords } from '@/i18n/useWords';
 import type { Bound } from './Field';
-import { fitted, fittingBox } from './font';
+import { fitted, fittingBox, oneLineHigh } from './font';
 import { Box } from './primitives';
 import { steady } from './steady';
 import { Text, typeStyles } from './Text';
@@ -120,6 +120,8 @@ export const PadInput = steady(function PadInput(props: Props): ReactElement {
   );
 });
 
+const UNDER_LABEL = 17;
+
 const useStyles = themedStyles((colours) => ({
   box: {
     flexGrow: 1,
@@ -136,11 +138,10 @@ const useStyles = themedStyles((colours) => ({
   label: { paddingTop: 3, pointerEvents: 'none' },
   // Reaches up behind its label, so that the whole box can be tapped.
   input: {
-    display: 'flex',
-    width: '100%',
+    ...oneLineHigh(UNDER_LABEL),
     minHeight: 48,
     marginTop: -19,
-    paddingTop: 17,
+    paddingTop: UNDER_LABEL,
     paddingBottom: 0,
     paddingHorizontal: 0,
     outlineWidth: 0,

@@ -8,6 +8,10 @@ export function font(family: string, size: number): TextStyle {
 /** A phone shrinks text to fit by itself, with `adjustsFontSizeToFit`. */
 export const fittingBox: ViewStyle = {};
 
+export function oneLineHigh(_padding: number): TextStyle {
+  return {};
+}
+
 export function fitted(_size: number, _characters: number, _most?: number | null): TextStyle {
   return {};
 }

@@ -1,16 +1,23 @@
 import type { TextStyle, ViewStyle } from 'react-native';
 
+const LINE_HEIGHT = '1.3em';
+
 /** In rem, so that the browser's text size setting works as a phone's does. */
 export function font(family: string, size: number): TextStyle {
   return {
     fontFamily: `${family}, system-ui, sans-serif`,
     fontSize: `${size / 16}rem`,
-    lineHeight: '1.3em',
+    lineHeight: LINE_HEIGHT,
   } as unknown as TextStyle;
 }
 
-/** A block, because typing in a field that is a flex item lays out everything around it again. */
 export const fittingBox = { containerType: 'inline-size', display: 'block' } as unknown as ViewStyle;
+
+/** For a field in a `fittingBox`: its size is settled, so typing lays out nothing around it. */
+export function oneLineHigh(padding: number): TextStyle {
+  const height = `calc(${LINE_HEIGHT} + ${padding}px)`;
+  return { display: 'block', width: '100%', height, contain: 'strict' } as unknown as TextStyle;
+}
 
 const CHARACTER_WIDTH = 0.66;
 

@@ -29,6 +29,12 @@ interface Props extends Bound<number | null> {
   onSubmit?: () => unknown;
 }
 
+const TIMES = (
+  <Text key="times" colour="muted" aria-hidden style={{ alignSelf: 'center', flexShrink: 0 }}>
+    ×
+  </Text>
+);
+
 /** The large amount with its keypad: the top of every form that records money. */
 export function AmountPad({ label, factors = [], ...amount }: Props): ReactElement {
   const { t, spoken, symbol } = useWords();
@@ -70,11 +76,7 @@ export function AmountPad({ label, factors = [], ...amount }: Props): ReactEleme
         {factors.length > 0 && (
           <Inline gap="xs" style={{ alignItems: 'stretch' }}>
             {factors.flatMap((factor, place) => [
-              place > 0 && (
-                <Text key="times" colour="muted" aria-hidden style={{ alignSelf: 'center', flexShrink: 0 }}>
-                  ×
-                </Text>
-              ),
+              place > 0 && TIMES,
               <Stack key={factor.kind} grow>
                 <PadInput
                   {...factor}

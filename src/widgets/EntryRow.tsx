@@ -7,6 +7,7 @@ import type { ListedEntry } from '@/store/entryList';
 import { directionOf, lookOf } from '@/ui/looks';
 import type { Look } from '@/ui/Picture';
 import { Row, type RowProps } from '@/ui/Row';
+import { steady } from '@/ui/steady';
 import { useOpenEntry } from './navigation';
 import { useToday } from './today';
 
@@ -27,7 +28,7 @@ export function signedFigure(
 }
 
 /** An entry in any list; tapping opens its form. A list may give its own figure, such as a running balance. */
-export function EntryRow({
+export const EntryRow = steady(function EntryRow({
   entry,
   dated,
   without,
@@ -59,4 +60,4 @@ export function EntryRow({
       {...row}
     />
   );
-}
+});

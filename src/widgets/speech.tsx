@@ -1,5 +1,5 @@
 import Volume from '@icons/volume-2';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { create } from 'zustand';
 import { currentWords, useWords } from '@/i18n/useWords';
 import type { Words } from '@/i18n/words';
@@ -41,7 +41,8 @@ export function SpeakButton({
   testID?: string;
 }): ReactElement | null {
   const words = useWords();
-  const able = useVoices(({ voices }) => voiceFor(voices, words) !== undefined);
+  const installed = useVoices(({ voices }) => voices);
+  const able = useMemo(() => voiceFor(installed, words) !== undefined, [installed, words]);
   useEffect(() => {
     if (useVoices.getState().asked) return;
     useVoices.setState({ asked: true });

@@ -5,6 +5,7 @@ import type { ListedEntry } from '@/store/entryList';
 import type { ListTotal } from '@/store/entryTotals';
 import { Inline } from '@/ui/Layout';
 import { List } from '@/ui/List';
+import { steady } from '@/ui/steady';
 import { Figure, Heading } from '@/ui/Text';
 import { space, themedStyles } from '@/ui/theme';
 import { EntryRow, signedFigure } from '@/widgets/EntryRow';
@@ -18,7 +19,7 @@ interface Props {
   empty: ReactElement;
 }
 
-function DayHeading({ day, total }: { day: Day; total?: ListTotal }): ReactElement {
+const DayHeading = steady(function DayHeading({ day, total }: { day: Day; total?: ListTotal }): ReactElement {
   const words = useWords();
   const today = useToday();
   const changes = total ? [total.income, -total.outflow].filter((change) => change !== 0) : [];
@@ -36,7 +37,7 @@ function DayHeading({ day, total }: { day: Day; total?: ListTotal }): ReactEleme
       </Inline>
     </Inline>
   );
-}
+});
 
 /** Entries under a heading for each day. */
 export function DayList({ rows, more, totals, header, empty }: Props): ReactElement {

@@ -13,6 +13,7 @@ import { PICTURES } from '@/ui/pictures';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
+import { steady } from '@/ui/steady';
 import { SearchBox } from '@/ui/TextField';
 import { space } from '@/ui/theme';
 import { useLive, usePages } from '@/widgets/book';
@@ -21,7 +22,7 @@ import { useToday } from '@/widgets/today';
 import { EditAccountSheet } from './EditAccountSheet';
 import { ageOf, settling, sizeOf, standingOf } from './wording';
 
-function DebtCard({ debt }: { debt: Debt }): ReactElement {
+const DebtCard = steady(function DebtCard({ debt }: { debt: Debt }): ReactElement {
   const words = useWords();
   const go = useGo();
   const today = useToday();
@@ -49,7 +50,7 @@ function DebtCard({ debt }: { debt: Debt }): ReactElement {
       )}
     </Card>
   );
-}
+});
 
 export default function DebtsScreen(): ReactElement {
   const { t, money } = useWords();

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import type { ItemKind, TransactionType } from '@/books/kinds';
 import { useWords } from '@/i18n/useWords';
 import { Button } from '@/ui/Button';
@@ -8,7 +9,7 @@ import { useProfile } from '@/widgets/book';
 import { ItemSheet } from '@/widgets/ItemPicker';
 import type { FormStore } from '@/widgets/useFormStore';
 import { useFields } from '@/widgets/useRecordForm';
-import { withItem, type Draft } from './draft';
+import { withItem, type Draft, type DraftLine } from './draft';
 
 /** Equipment is sold from its own page, where its remaining value goes with it. */
 export function linkableKinds(type: TransactionType): ItemKind[] {
@@ -21,19 +22,23 @@ export function LinkedItem({ form }: { form: FormStore<Draft> }): ReactElement |
   const { t, digits } = useWords();
   const { modules } = useProfile();
   const [open, setOpen] = useState(false);
-  const { lines, type, dayTotal } = useFields(form).values;
-  const [line, second] = lines;
-  if (!line || second || dayTotal || (!modules.inventory && !line.item)) return null;
+  const { type, dayTotal } = useFields(form, ['type', 'dayTotal']).values;
+  const linked = useStore(form.state, ({ values: { lines } }) =>
+    lines.length === 1 ? lines[0]?.item : undefined,
+  );
+  if (linked === undefined || dayTotal || (!modules.inventory && !linked)) return null;
+  const change = (how: (line: DraftLine) => DraftLine): void =>
+    form.set({ lines: form.now().lines.map(how) });
   const unlink = (): void => {
     setOpen(false);
-    form.set({ lines: [{ ...line, item: null, inPacks: false }] });
+    change((line) => ({ ...line, item: null, inPacks: false }));
   };
   return (
     <>
       <PickerField
         label={t('common.item')}
-        text={line.item?.name ?? t('form.noItem')}
-        look={line.item ? lookOf(line.item) : undefined}
+        text={linked?.name ?? t('form.noItem')}
+        look={linked ? lookOf(linked) : undefined}
         onPress={() => setOpen(true)}
         testID="linked-item"
       />
@@ -41,12 +46,10 @@ export function LinkedItem({ form }: { form: FormStore<Draft> }): ReactElement |
         <ItemSheet
           title={t('common.item')}
           kinds={linkableKinds(type)}
-          chosen={line.item?.id}
-          onPick={(item) => form.set({ lines: [withItem(line, item, type, digits)] })}
+          chosen={linked?.id}
+          onPick={(item) => change((line) => withItem(line, item, type, digits))}
           onClose={() => setOpen(false)}
-          footer={
-            line.item && <Button kind="soft" label={t('form.noItem')} onPress={unlink} testID="no-item" />
-          }
+          footer={linked && <Button kind="soft" label={t('form.noItem')} onPress={unlink} testID="no-item" />}
         />
       )}
     </>
