@@ -11,7 +11,6 @@ import { reportsScreens } from '@/features/reports/screens';
 import { settingsScreens } from '@/features/settings/screens';
 import { spreadsheetsScreens } from '@/features/spreadsheets/screens';
 import { transactionScreens } from '@/features/transaction/screens';
-import { useWords } from '@/i18n/useWords';
 import { withSharedCode } from '@/platform/sharedCode';
 import { InForm } from '@/ui/Screen';
 import { useColours } from '@/ui/theme';
@@ -60,7 +59,6 @@ async function preload(): Promise<void> {
 }
 
 export function Navigation(): ReactElement {
-  const { t } = useWords();
   const colours = useColours();
   useEffect(() => {
     // A failure shows when the code is really needed.
@@ -70,7 +68,7 @@ export function Navigation(): ReactElement {
   return (
     <NavigationContainer
       linking={BROWSER_HISTORY}
-      documentTitle={{ formatter: () => t('appName') }}
+      documentTitle={{ enabled: false }}
       theme={{
         ...DefaultTheme,
         colors: { ...DefaultTheme.colors, background: colours.ground, card: colours.surface },

@@ -16,13 +16,15 @@ export function ProfileGate(): ReactNode {
   const profile = useLive(getProfile);
   const practice = useBookName() === 'practice';
   const today = useToday();
-  const { language } = useWords();
+  const { language, t } = useWords();
   useLayoutEffect(() => {
     if (profile) setWords(profile.language, profile.currency);
   }, [profile]);
   useLayoutEffect(() => {
-    globalThis.document?.documentElement.setAttribute('lang', language);
-  }, [language]);
+    if (!globalThis.document) return;
+    document.documentElement.lang = language;
+    document.title = t('appName');
+  }, [language, t]);
 
   if (profile === undefined) return null;
   const app = profile && (

@@ -11,6 +11,7 @@ import { lookOf } from '@/ui/looks';
 import { PICTURES } from '@/ui/pictures';
 import { Row } from '@/ui/Row';
 import { Badge } from '@/ui/Status';
+import { steady } from '@/ui/steady';
 import { space } from '@/ui/theme';
 import { useGo } from '@/widgets/navigation';
 import { useToday } from '@/widgets/today';
@@ -24,7 +25,13 @@ export function LowBadge({ item }: { item: ItemOnShelf }): ReactElement | null {
   return item.low ? <Badge icon={TriangleAlert} label={t('stock.low')} testID="low-badge" /> : null;
 }
 
-export function ItemRow({ item, onMake }: { item: ItemOnShelf; onMake: () => void }): ReactElement {
+export const ItemRow = steady(function ItemRow({
+  item,
+  onMake,
+}: {
+  item: ItemOnShelf;
+  onMake: () => void;
+}): ReactElement {
   const { t, money, quantity } = useWords();
   const go = useGo();
   const worth = worthOf(item, useToday());
@@ -64,4 +71,4 @@ export function ItemRow({ item, onMake }: { item: ItemOnShelf; onMake: () => voi
       )}
     </Stack>
   );
-}
+});
