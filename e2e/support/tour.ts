@@ -57,6 +57,13 @@ function layoutFaults(page: Page) {
         }
       }
     }
+    const ruler = new OffscreenCanvas(1, 1).getContext('2d')!;
+    for (const field of [...front.querySelectorAll<HTMLInputElement>('input[placeholder]')].filter(onShow)) {
+      const { fontSize, fontFamily, paddingLeft, paddingRight } = getComputedStyle(field);
+      ruler.font = `${fontSize} ${fontFamily}`;
+      const room = field.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+      if (ruler.measureText(field.placeholder).width > room + 1) faults.push(`cut: ${field.placeholder}`);
+    }
     for (const control of [
       ...front.querySelectorAll('button, input, [role=checkbox], [role=radio], [role=switch], [role=tab]'),
     ].filter(onShow)) {

@@ -7,7 +7,7 @@ import { IconButton } from './Button';
 import { Field, useFieldStyles, type Bound, type Labelled } from './Field';
 import { Icon } from './Icon';
 import { steady } from './steady';
-import { typeStyles } from './Text';
+import { Text, typeStyles } from './Text';
 import { space, TARGET, useColours } from './theme';
 
 export type InputProps = Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText'>;
@@ -63,14 +63,17 @@ export function SearchBox({
       <Input
         {...rest}
         aria-label={name}
-        placeholder={name}
         inputMode="search"
         autoCorrect={false}
         value={value}
         onChangeText={onChange}
         testID={testID}
-        style={styles.searchInput}
+        style={[StyleSheet.absoluteFill, styles.searchInput]}
       />
+      {/* A placeholder would be cut off in large text. This wraps, and gives the field its height. */}
+      <View aria-hidden style={styles.prompt}>
+        <Text colour="muted">{value === '' ? name : ' '}</Text>
+      </View>
       <View style={styles.searchIcon}>
         <Icon shape={Search} colour="muted" size={20} />
       </View>
@@ -83,8 +86,9 @@ export function SearchBox({
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 104, textAlignVertical: 'top' },
-  search: { justifyContent: 'center' },
-  searchInput: { paddingLeft: 40, paddingRight: TARGET },
+  search: { minHeight: 50, justifyContent: 'center' },
+  searchInput: { width: '100%', paddingLeft: 40, paddingRight: TARGET },
+  prompt: { padding: space.s, paddingLeft: 42, pointerEvents: 'none' },
   searchIcon: { position: 'absolute', left: space.m, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

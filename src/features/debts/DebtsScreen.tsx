@@ -6,6 +6,7 @@ import { homeFigures } from '@/store/home';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { SignFigure } from '@/ui/Fact';
+import { textWide } from '@/ui/font';
 import { Card, Inline, Stack } from '@/ui/Layout';
 import { List } from '@/ui/List';
 import { lookOf } from '@/ui/looks';
@@ -69,7 +70,7 @@ export default function DebtsScreen(): ReactElement {
         testID="debts-total"
       />
       <Inline wrap>
-        <Stack style={{ flexGrow: 1, flexBasis: 180 }}>
+        <Stack style={{ flexGrow: 1, flexShrink: 1, flexBasis: textWide(180) }}>
           <SearchBox value={search} onChange={setSearch} />
         </Stack>
         <Chip

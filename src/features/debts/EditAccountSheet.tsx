@@ -54,9 +54,7 @@ export function EditAccountSheet({
     <FormSheet title={account ? shown : t(`money.add.${kind}`)} form={form} command={save} onClose={onClose}>
       <TextField
         label={t('common.name')}
-        placeholder={
-          kind === 'wallet' ? t('common.forExample', { example: t('money.mobileMoney') }) : undefined
-        }
+        hint={kind === 'wallet' ? t('common.forExample', { example: t('money.mobileMoney') }) : undefined}
         maxLength={60}
         {...form.field('name')}
       />

@@ -69,8 +69,10 @@ export function MessageSheet({
         onChange={setLanguage}
         testID="message-language"
       />
-      <Card>
-        <Text testID="message">{text}</Text>
+      <Card gap="s" testID="message">
+        {text.split(/\n+/).map((line, place) => (
+          <Text key={place}>{line}</Text>
+        ))}
       </Card>
     </Sheet>
   );
