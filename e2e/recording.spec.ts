@@ -79,7 +79,7 @@ test("notes and coins make an amount, and today's total adds only what is not ye
   await app.shows({ notice: 'Sale of $29.75 saved', 'month-income': '$50.00' });
 });
 
-test('no frame after Save shows the old balance', async ({ app, page }) => {
+test('after Save, Home comes back with the new balance already in it', async ({ app, page }) => {
   await app.open();
   await app.fill({ name: 'Kiosk' });
   await app.tap('save');
@@ -88,7 +88,10 @@ test('no frame after Save shows the old balance', async ({ app, page }) => {
     await app.keys('7');
     const firstShown = page.evaluate(async () => {
       const figure = document.querySelector('[data-testid=cash-balance]');
-      while (!figure.checkVisibility()) await new Promise(requestAnimationFrame);
+      while (!figure.checkVisibility())
+        await new Promise((changed) =>
+          new MutationObserver(changed).observe(document.body, { subtree: true, attributes: true }),
+        );
       return figure.textContent;
     });
     await app.tap('save');
