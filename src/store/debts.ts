@@ -4,8 +4,10 @@ import type { Thousandths } from '@/books/money';
 import type { Entry } from '@/books/records';
 import { changeInBalance } from '@/books/totals';
 import type { Db } from './book';
+import { openingBy } from './earnings';
 import { entryPage, type EntryCursor, type ListedEntry } from './entryList';
 import { accountsWhere, getAccount, getProfile, hasWords, type AccountWithBalance } from './lookups';
+import { statement, type Given } from './prepared';
 import { accounts, entries } from './schema';
 import { each, isOneOf } from './sql';
 import { totalsOver } from './totals';
@@ -91,11 +93,16 @@ export function moneyAccounts(db: Db): Promise<AccountWithBalance[]> {
 export type StatementLine = ListedEntry & { change: Thousandths; balance: Thousandths };
 export type StatementCursor = EntryCursor & { balance: Thousandths };
 
+const openingOf = statement(
+  (id: Given<string>, day: Given<Day>) => sql`select ${openingBy(day)} from accounts where id = ${id}`,
+);
+
 /** An account with its balance at the end of a day. */
 export async function accountOn(db: Db, accountId: string, day: Day): Promise<AccountWithBalance | null> {
   const [total] = await totalsOver(db, 'account', { from: FIRST_DAY, to: day }, accountId);
   const account = await getAccount(db, accountId);
-  return account && { ...account, balance: account.opening + (total?.amount ?? 0) };
+  const [[opening = 0] = []] = await openingOf<number[]>(db, accountId, day);
+  return account && { ...account, balance: opening + (total?.amount ?? 0) };
 }
 
 /** An account's entries, the newest first, each with the balance after it. */

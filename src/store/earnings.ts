@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { addDays, FIRST_DAY, LAST_DAY, type Day, type DayRange } from '@/books/day';
 import { earningsOf, type Earnings } from '@/books/earnings';
 import { equipmentEvents, valueOn, type EquipmentHistory } from '@/books/equipment';
@@ -90,12 +90,17 @@ export interface Balance {
   balance: Thousandths;
 }
 
+/** An account's opening balance counts from its own day, or else from the start date. */
+export function openingBy(day: Given<Day>): SQL {
+  return sql`iif(coalesce(openingDate, (select startDate from profiles)) <= ${day}, opening, 0)`;
+}
+
 // A book may have thousands of people and items, so these read no more than the figures, as one text.
 const balancesNow = statement(
   (
     day: Given<Day>,
   ) => sql`select json_group_array(json_object('id', id, 'kind', kind, 'opening', opened, 'balance', balance - opening + opened))
-    from (select id, accounts.kind, opening, balance, iif(coalesce(openingDate, (select startDate from profiles)) <= ${day}, opening, 0) as opened
+    from (select id, accounts.kind, opening, balance, ${openingBy(day)} as opened
       from accounts join balances on accountId = id)`,
 );
 const shelvesNow = statement(

@@ -4,7 +4,8 @@ import { MAX_EXACT } from '@/books/money';
 import { k, newBook } from '@test/testBook';
 import { deleteAccount, mergePeople, nameEntry } from './accounts';
 import { archiveCategory } from './categories';
-import { debtPage, getDebt, statementPage } from './debts';
+import { accountOn, debtPage, getDebt, statementPage } from './debts';
+import { accountsOn } from './earnings';
 import { deleteItem } from './items';
 import { getAccount } from './lookups';
 import { recordTransfer } from './transfers';
@@ -66,6 +67,22 @@ test('payments clear the oldest debt first, and each line has its running balanc
   expect(await shop.home()).toMatchObject({ owedToMe: 0, iOwe: k(5) });
   await move(shop, 'lent', 'cash', 'awa', 6, { date: '2026-03-10' });
   expect(await shop.read(getDebt, 'awa')).toMatchObject({ balance: k(1), since: '2026-03-10' });
+});
+
+test('the cash book and the statements agree on a wallet, also before the start date', async () => {
+  const shop = await newBook();
+  await shop.act((writer) =>
+    writer.put('accounts', [{ id: 'bank', kind: 'wallet', name: 'Bank', opening: k(50) }]),
+  );
+  await shop.record('sale', 10, { account: 'bank', date: '2026-03-10' });
+  for (const [day, held] of [
+    ['2020-01-01', 0],
+    ['2026-03-09', 50],
+    ['2026-03-10', 60],
+  ]) {
+    expect((await shop.read(accountsOn, day)).find(({ id }) => id === 'bank').balance).toBe(k(held));
+    expect((await shop.read(accountOn, 'bank', day)).balance).toBe(k(held));
+  }
 });
 
 test('a later payment reverses a write-off, also when it is edited', async () => {
