@@ -12,7 +12,7 @@ export function receiptOf(
   { t, money, quantity, day, nameOf }: Words,
   business: string,
   sale: Sale,
-): { receipt: Printable; rows: TableRow[] } {
+): Printable {
   const lines = sale.filter(({ type }) => type !== 'transfer');
   const [first] = lines;
   const [total, discount] = [sum(lines.map(({ amount }) => amount)), sum(lines.map((line) => line.discount))];
@@ -38,14 +38,11 @@ export function receiptOf(
     .filter(Boolean)
     .join(' · ');
   return {
-    rows,
-    receipt: {
-      business,
-      title: t('receipt.title'),
-      subtitle,
-      blocks: [{ rows }],
-      footer: t('receipt.thanks'),
-      narrow: true,
-    },
+    business,
+    title: t('receipt.title'),
+    subtitle,
+    blocks: [{ rows }],
+    footer: t('receipt.thanks'),
+    narrow: true,
   };
 }

@@ -10,6 +10,7 @@ import { Card } from '@/ui/Layout';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { useLive, useProfile } from '@/widgets/book';
+import { DocumentCard } from '@/widgets/DocumentCard';
 import { HandOverButtons } from '@/widgets/HandOverButtons';
 import { useToday } from '@/widgets/today';
 
@@ -39,7 +40,6 @@ export function MessageSheet({
     title: t('statement.title'),
     subtitle: `${name} · ${day(today)}`,
     blocks: [
-      ledgerTable(words, lines, balance, (line) => customerTitle(words, line)),
       {
         figures: [
           {
@@ -48,6 +48,7 @@ export function MessageSheet({
           },
         ],
       },
+      ledgerTable(words, lines, balance, (line) => customerTitle(words, line)),
     ],
   };
   const text =
@@ -69,11 +70,13 @@ export function MessageSheet({
         onChange={setLanguage}
         testID="message-language"
       />
-      <Card gap="s" testID="message">
-        {text.split(/\n+/).map((line, place) => (
-          <Text key={place}>{line}</Text>
-        ))}
-      </Card>
+      {kind === 'statement' ? (
+        <DocumentCard document={statement} testID="message" />
+      ) : (
+        <Card testID="message">
+          <Text>{text}</Text>
+        </Card>
+      )}
     </Sheet>
   );
 }
