@@ -26,7 +26,8 @@ test('buy flour by the sack, bake, sell, count, and read the story', async ({ ap
   expect(app.taps).toBe(3);
 
   await app.sell('Bread', { quantity: 36, 'unit-price': '0.40' });
-  await app.counts('below-cost', 1);
+  await app.shows({ 'amount-warning': 'At a loss – it cost $18.00' });
+  await expect(app.id('amount-warning')).toBeInViewport();
   await app.fill({ 'unit-price': 1 });
   await app.save();
   await app.tap('tab-inventory', 'open-count', 'key-0', 'save');

@@ -24,10 +24,11 @@ test('swapping an item follows its price, and picking the same one keeps its pac
   await app.practise();
   await app.tap('tile-bread', 'linked-item', 'option-oil');
   await app.holds('amount', '9.00');
-  await app.tap('back', 'confirm', 'add-sale', 'type-purchase', 'add-item', 'option-rice');
-  await expect(app.id('counted-in-packs')).toBeChecked();
+  await app.tap('back', 'confirm', 'add-sale', 'type', 'type-purchase', 'add-item', 'option-rice');
+  await expect(app.id('in-packs')).toBeChecked();
+  await expect(app.id('key-0')).toBeInViewport({ ratio: 1 });
   await app.tap('linked-item', 'option-rice');
-  await expect(app.id('counted-in-packs')).toBeChecked();
+  await expect(app.id('in-packs')).toBeChecked();
 });
 
 test('a basket with a discount gives change and a receipt, and is one row to edit and repeat', async ({
@@ -107,14 +108,33 @@ test('the change and the warning of a loss follow each key, and the next sale st
   await app.fill({ received: 20, note: 'first' });
   await app.keys('1');
   await app.shows({ change: '$19.00' });
-  await app.counts('below-cost', 1);
+  await app.counts('amount-warning', 1);
   await app.keys('0');
   await app.shows({ change: '$10.00' });
-  await app.counts('below-cost', 0);
+  await app.counts('amount-warning', 0);
   await app.tap('save-and-add');
   for (const field of ['amount', 'received', 'note']) await app.holds(field, '');
   await app.tap('back');
   await app.counts('cash-balance', 1);
+});
+
+test('the warning of a loss shows above the keys and does not move them', async ({ app }) => {
+  await app.practise();
+  await app.tap('tile-oil');
+  const place = await app.id('key-0').boundingBox();
+  await app.keys('1');
+  await expect(app.id('amount-warning')).toBeInViewport({ ratio: 1 });
+  expect(await app.id('key-0').boundingBox()).toEqual(place);
+  await app.tap('tile-bread');
+  await app.shows({ 'amount-warning': 'At a loss: Cooking oil' });
+});
+
+test('the cash received can be tapped in notes, which gives the change', async ({ app }) => {
+  await app.practise();
+  await app.tap('tile-oil', 'more', 'received-in-notes', 'piece-20000', 'cash-done');
+  await app.shows({ change: '$11.00' });
+  await expect(app.id('change')).toBeInViewport();
+  await app.holds('amount', '9.00');
 });
 
 test('an extra zero asks once', async ({ app }) => {

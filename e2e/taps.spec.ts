@@ -25,8 +25,8 @@ const JOBS = {
   'collect a debt': [3, (app) => app.tap('owed-to-me', 'settle', 'save'), /^Paid me: \$\d+/],
   'a basket of three favourites': [
     4,
-    (app) => app.tap('tile-bread', 'tile-eggs', 'tile-soda', 'save'),
-    'Sale of $5.50 saved',
+    (app) => app.tap('tile-bread', 'tile-eggs', 'tile-rice', 'save'),
+    'Sale of $6.50 saved',
   ],
   'a credit sale to a known customer': [
     4,
@@ -36,7 +36,7 @@ const JOBS = {
 };
 
 for (const [job, [most, steps, notice]] of Object.entries(JOBS)) {
-  test(`${job} takes at most ${most} taps, and one more undoes it`, async ({ app }) => {
+  test(`${job} takes at most ${most} taps or scrolls, and one more undoes it`, async ({ app }) => {
     await app.practise();
     const figures = async () =>
       Promise.all(
@@ -45,6 +45,7 @@ for (const [job, [most, steps, notice]] of Object.entries(JOBS)) {
     for (const id of ['cash-balance', 'month-profit', 'owed-to-me'])
       await expect(app.id(id)).toBeInViewport();
     const before = await figures();
+    app.countsScrolls = true;
     await steps(app);
     await app.shows({ notice });
     expect(app.taps).toBeLessThanOrEqual(most);

@@ -2,9 +2,16 @@ import { readFileSync } from 'node:fs';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { Driver } from '../../test/driver';
 
+function middleIsOnShow(element: Element) {
+  const { x, y, width, height } = element.getBoundingClientRect();
+  return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+}
+
 export class App extends Driver {
   /** Works every control with Tab and Enter, in place of the mouse. */
   byKeyboard = false;
+  /** A control that has to be scrolled to then counts as one more tap. */
+  countsScrolls = false;
 
   constructor(readonly page: Page) {
     super();
@@ -36,6 +43,7 @@ export class App extends Driver {
     await this.id(testId).first().waitFor();
     const inSheet = this.page.getByRole('dialog').getByTestId(testId);
     const target = (await inSheet.count()) > 0 ? inSheet.last() : this.id(testId).first();
+    if (this.countsScrolls && !(await target.evaluate(middleIsOnShow))) this.taps += 1;
     await (this.byKeyboard ? this.tabAndEnter(target) : target.click());
   }
 

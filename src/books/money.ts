@@ -73,3 +73,8 @@ export function toDecimal(value: Thousandths): number {
 export function decimalsIn(value: Thousandths): number {
   return [1000, 100, 10, 1].findIndex((step) => value % step === 0);
 }
+
+/** What a field holds, as an amount to say or count out: 0 while it is empty or cannot be read. */
+export function amountOrZero(typed: Thousandths | null): Thousandths {
+  return typed !== null && typed > 0 && typed <= MAX_EXACT ? typed : 0;
+}

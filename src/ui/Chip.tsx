@@ -13,6 +13,8 @@ interface Props extends TouchableProps {
   selected?: boolean;
   /** For a chip that shares a line which cannot wrap. */
   maxFontSizeMultiplier?: number;
+  /** Has its icon above its label, which makes it narrow. */
+  stacked?: boolean;
 }
 
 export const Chip = steady(function Chip({
@@ -20,6 +22,7 @@ export const Chip = steady(function Chip({
   icon,
   selected,
   maxFontSizeMultiplier,
+  stacked,
   style,
   ...rest
 }: Props): ReactElement {
@@ -30,7 +33,7 @@ export const Chip = steady(function Chip({
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       {...rest}
-      style={[styles.chip, selected && styles.selected, style]}
+      style={[styles.chip, stacked && styles.stacked, selected && styles.selected, style]}
     >
       {icon && <Icon shape={icon} colour={colour} size={18} />}
       <Text type="label" colour={colour} maxFontSizeMultiplier={maxFontSizeMultiplier}>
@@ -68,6 +71,7 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.line,
     backgroundColor: colours.surface,
   },
+  stacked: { flexDirection: 'column', gap: 0, paddingHorizontal: space.s },
   selected: { backgroundColor: colours.accent, borderColor: colours.accent },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.l },
   stripContent: { gap: space.s, paddingHorizontal: space.l },

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
-import type { Bound, Labelled } from './Field';
+import type { Bound } from './Field';
 import { steady } from './steady';
-import { TextField, type InputProps } from './TextField';
+import { TextField, type TextFieldProps } from './TextField';
 import { useNumberText, type NumberKind } from './useNumberText';
 
-interface Props extends Bound<number | null>, Labelled, InputProps {
+interface Props extends Bound<number | null>, TextFieldProps {
   kind: NumberKind;
   unit?: string;
 }

@@ -1,3 +1,4 @@
+import TriangleAlert from '@icons/triangle-exclamation-point';
 import { useImperativeHandle, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput } from 'react-native';
 import { pressKey, type Key } from '@/books/keypad';
@@ -5,6 +6,7 @@ import { allowedDecimals } from '@/books/readNumber';
 import { useWords } from '@/i18n/useWords';
 import type { Bound } from './Field';
 import { fitted, fittingBox, oneLineHigh } from './font';
+import { Icon } from './Icon';
 import { Box } from './primitives';
 import { steady } from './steady';
 import { Text, typeStyles } from './Text';
@@ -17,6 +19,8 @@ export interface PadTarget {
 
 interface Props extends Bound<number | null> {
   label: string;
+  /** Stands in the label's place, so that the keys do not move while a number is being typed. */
+  warning?: string;
   kind: Exclude<NumberKind, 'whole'>;
   /** The keypad writes here. */
   active: boolean;
@@ -34,6 +38,7 @@ interface Props extends Bound<number | null> {
 export const PadInput = steady(function PadInput(props: Props): ReactElement {
   const {
     label,
+    warning,
     kind,
     value,
     onChange,
@@ -76,11 +81,20 @@ export const PadInput = steady(function PadInput(props: Props): ReactElement {
 
   const style = large ? 'amount' : 'strong';
   return (
-    <Box style={[styles.box, active && styles.active, !!error && styles.wrong]}>
-      <Box style={[styles.words, fittingBox]}>
-        <Text type="small" colour="muted" style={styles.label}>
-          {label}
-        </Text>
+    <Box style={[styles.box, active && styles.active, !!warning && styles.doubtful, !!error && styles.wrong]}>
+      <Box style={[styles.words, !children && styles.alone, fittingBox]}>
+        {warning ? (
+          <Box role="alert" style={[styles.label, styles.warning]}>
+            <Icon shape={TriangleAlert} colour="warning" size={15} />
+            <Text type="small" colour="warning" testID={`${testID}-warning`}>
+              {warning}
+            </Text>
+          </Box>
+        ) : (
+          <Text type="small" colour="muted" style={styles.label}>
+            {label}
+          </Text>
+        )}
         <TextInput
           aria-label={label}
           aria-invalid={!!error}
@@ -133,9 +147,12 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.surface,
   },
   active: { borderColor: colours.accent },
+  doubtful: { borderColor: colours.warning, backgroundColor: colours.warningSoft },
   wrong: { borderColor: colours.out },
   words: { flex: 1, marginHorizontal: space.m },
+  alone: { marginLeft: space.s, marginRight: space.xs },
   label: { paddingTop: 3, pointerEvents: 'none' },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   // Reaches up behind its label, so that the whole box can be tapped.
   input: {
     ...oneLineHigh(UNDER_LABEL),

@@ -32,6 +32,8 @@ export function InForm({ children }: { children: ReactNode }): ReactElement {
 
 interface Props {
   title: string;
+  /** A control that stands in place of the title. */
+  titleControl?: ReactNode;
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
   /** The main action: at the bottom, and never under the keyboard. */
@@ -64,8 +66,8 @@ function OverlaysInFront(): ReactNode {
   return useIsFront(useIsFocused()) && <OverlayHost except={earlier} />;
 }
 
-type Filling = Pick<Props, 'actions' | 'footer' | 'children'>;
-type FrameProps = Omit<Props, keyof Filling> & { withFooter: boolean };
+type Filling = Pick<Props, 'titleControl' | 'actions' | 'footer' | 'children'>;
+type FrameProps = Omit<Props, keyof Filling> & { plainTitle: boolean; withFooter: boolean };
 
 const FillingContext = createContext<Filling>({});
 
@@ -73,7 +75,14 @@ function Slot({ name }: { name: keyof Filling }): ReactNode {
   return useContext(FillingContext)[name];
 }
 
-const Frame = steady(function Frame({ title, withFooter, list, bare, onBack }: FrameProps): ReactElement {
+const Frame = steady(function Frame({
+  title,
+  plainTitle,
+  withFooter,
+  list,
+  bare,
+  onBack,
+}: FrameProps): ReactElement {
   const { t } = useWords();
   const styles = useStyles();
   const navigation = useContext(NavigationContext);
@@ -85,15 +94,21 @@ const Frame = steady(function Frame({ title, withFooter, list, bare, onBack }: F
       <KeyboardArea>
         <Box style={styles.header}>
           {back && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={back} testID="back" />}
-          <Text
-            role="heading"
-            aria-level={1}
-            type={back ? 'heading' : 'title'}
-            maxFontSizeMultiplier={1.5}
-            style={[styles.title, !back && styles.firstTitle]}
-          >
-            {title}
-          </Text>
+          {plainTitle ? (
+            <Text
+              role="heading"
+              aria-level={1}
+              type={back ? 'heading' : 'title'}
+              maxFontSizeMultiplier={1.5}
+              style={[styles.title, !back && styles.firstTitle]}
+            >
+              {title}
+            </Text>
+          ) : (
+            <Box role="heading" aria-level={1} style={styles.titleControl}>
+              <Slot name="titleControl" />
+            </Box>
+          )}
           <Slot name="actions" />
         </Box>
         <Box style={styles.body}>{list ? body : <Scroll>{body}</Scroll>}</Box>
@@ -109,10 +124,10 @@ const Frame = steady(function Frame({ title, withFooter, list, bare, onBack }: F
 });
 
 /** What fills a screen reaches it through slots, so that a key press does not draw the frame again. */
-export function Screen({ actions, footer, children, ...frame }: Props): ReactElement {
+export function Screen({ titleControl, actions, footer, children, ...frame }: Props): ReactElement {
   return (
-    <FillingContext value={{ actions, footer, children }}>
-      <Frame {...frame} withFooter={!!footer} />
+    <FillingContext value={{ titleControl, actions, footer, children }}>
+      <Frame {...frame} plainTitle={!titleControl} withFooter={!!footer} />
     </FillingContext>
   );
 }
@@ -121,6 +136,7 @@ const useStyles = themedStyles((colours) => ({
   screen: { flex: 1, backgroundColor: colours.ground },
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   title: { flex: 1, paddingVertical: space.xs },
+  titleControl: { flex: 1, alignItems: 'flex-start' },
   firstTitle: { paddingLeft: space.m },
   body: { flex: 1 },
   footer: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.s },

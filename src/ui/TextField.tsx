@@ -1,16 +1,22 @@
 import Search from '@icons/search';
 import X from '@icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useWords } from '@/i18n/useWords';
 import { IconButton } from './Button';
 import { Field, useFieldStyles, type Bound, type Labelled } from './Field';
 import { Icon } from './Icon';
+import { Inline } from './Layout';
 import { steady } from './steady';
 import { Text, typeStyles } from './Text';
 import { space, TARGET, useColours } from './theme';
 
-export type InputProps = Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText'>;
+type InputProps = Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText'>;
+
+export interface TextFieldProps extends Labelled, InputProps {
+  /** A button beside the field. */
+  end?: ReactNode;
+}
 
 function Input({ style, wrong, ...rest }: TextInputProps & { wrong?: boolean }): ReactElement {
   const colours = useColours();
@@ -40,11 +46,29 @@ export const TextField = steady(function TextField({
   value,
   onChange,
   error,
+  end,
   ...rest
-}: Bound<string> & Labelled & InputProps): ReactElement {
+}: Bound<string> & TextFieldProps): ReactElement {
+  const input = (
+    <Input
+      {...rest}
+      aria-label={label}
+      wrong={!!error}
+      value={value}
+      onChangeText={onChange}
+      style={[rest.style, !!end && styles.beside]}
+    />
+  );
   return (
     <Field label={label} hint={hint} grow={grow} error={error} testID={rest.testID}>
-      <Input {...rest} aria-label={label} wrong={!!error} value={value} onChangeText={onChange} />
+      {end ? (
+        <Inline gap="xs">
+          {input}
+          {end}
+        </Inline>
+      ) : (
+        input
+      )}
     </Field>
   );
 });
@@ -85,6 +109,7 @@ export function SearchBox({
 }
 
 const styles = StyleSheet.create({
+  beside: { flex: 1, minWidth: 0 },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
   search: { minHeight: 50, justifyContent: 'center' },
   searchInput: { width: '100%', paddingLeft: 40, paddingRight: TARGET },

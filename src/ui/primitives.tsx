@@ -6,10 +6,13 @@ import { Pressable, StyleSheet, Text, View, type TextProps, type ViewProps } fro
 type Shared =
   'children' | 'style' | 'testID' | 'role' | `aria-${'label' | 'hidden' | 'live' | 'checked' | 'selected'}`;
 
-export type BoxProps = Pick<ViewProps, Shared>;
-
-export interface LettersProps extends Pick<TextProps, Shared | 'maxFontSizeMultiplier'> {
+interface Levelled {
   'aria-level'?: 1 | 2;
+}
+
+export type BoxProps = Pick<ViewProps, Shared> & Levelled;
+
+export interface LettersProps extends Pick<TextProps, Shared | 'maxFontSizeMultiplier'>, Levelled {
   /** Never wraps. A phone shrinks it to fit. */
   oneLine?: boolean;
 }

@@ -1,18 +1,17 @@
-import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import type { Key } from '@/books/keypad';
-import { MAX_EXACT } from '@/books/money';
+import { amountOrZero } from '@/books/money';
 import { useWords } from '@/i18n/useWords';
-import { IconButton } from '@/ui/Button';
 import { FieldError, type Bound } from '@/ui/Field';
+import { textWide } from '@/ui/font';
 import { Keypad } from '@/ui/Keypad';
 import { GAPS, Inline, Stack } from '@/ui/Layout';
 import { PadInput, type PadTarget } from '@/ui/PadInput';
-import { PICTURES } from '@/ui/pictures';
 import { Revealed } from '@/ui/Scroll';
 import { Text } from '@/ui/Text';
 import type { Colours } from '@/ui/theme';
-import { CashSheet } from './CashSheet';
+import { CashButton } from './CashButton';
 import { SpeakButton } from './speech';
 
 export interface Factor extends Bound<number | null> {
@@ -22,9 +21,11 @@ export interface Factor extends Bound<number | null> {
 
 interface Props extends Bound<number | null> {
   label?: string;
+  warning?: string;
   colour?: keyof Colours;
   /** The quantity and unit price, which the same keypad writes to. */
   factors?: readonly Factor[];
+  besideFactors?: ReactNode;
   /** Enter on a keyboard. */
   onSubmit?: () => unknown;
 }
@@ -36,12 +37,10 @@ const TIMES = (
 );
 
 /** The large amount with its keypad: the top of every form that records money. */
-export function AmountPad({ label, factors = [], ...amount }: Props): ReactElement {
+export function AmountPad({ label, factors = [], besideFactors, ...amount }: Props): ReactElement {
   const { t, spoken, symbol } = useWords();
   // With a real keyboard, an empty amount can be typed at once.
   const [focusFirst] = useState(Platform.OS === 'web' && amount.value === null);
-  const [counting, setCounting] = useState(false);
-  const known = amount.value !== null && amount.value > 0 && amount.value <= MAX_EXACT ? amount.value : 0;
   const [chosen, choose] = useState<Factor['kind'] | 'amount'>('amount');
   const active = factors.some(({ kind }) => kind === chosen) ? chosen : 'amount';
   const target = useRef<PadTarget>(null);
@@ -53,28 +52,22 @@ export function AmountPad({ label, factors = [], ...amount }: Props): ReactEleme
   });
 
   return (
-    <>
-      <Revealed on={wrong?.error} style={GAPS.s}>
-        <PadInput
-          {...amount}
-          {...aim('amount')}
-          ref={active === 'amount' ? target : null}
-          large
-          kind="amount"
-          label={`${label ?? t('common.amount')} (${symbol})`}
-          autoFocus={focusFirst}
-        >
-          <SpeakButton text={() => spoken(known)} />
-          <IconButton
-            icon={PICTURES.banknote}
-            colour="accent"
-            label={t('cash.title')}
-            onPress={() => setCounting(true)}
-            testID="notes-and-coins"
-          />
-        </PadInput>
-        {factors.length > 0 && (
-          <Inline gap="xs" style={{ alignItems: 'stretch' }}>
+    <Revealed on={wrong?.error} style={GAPS.s}>
+      <PadInput
+        {...amount}
+        {...aim('amount')}
+        ref={active === 'amount' ? target : null}
+        large
+        kind="amount"
+        label={`${label ?? t('common.amount')} (${symbol})`}
+        autoFocus={focusFirst}
+      >
+        <SpeakButton text={() => spoken(amountOrZero(amount.value))} />
+        <CashButton value={amount.value} onChange={amount.onChange} testID="notes-and-coins" />
+      </PadInput>
+      {factors.length > 0 && (
+        <Inline wrap gap="xs" style={styles.stretched}>
+          <Inline gap="xs" style={[styles.stretched, styles.factors]}>
             {factors.flatMap((factor, place) => [
               place > 0 && TIMES,
               <Stack key={factor.kind} grow>
@@ -87,11 +80,16 @@ export function AmountPad({ label, factors = [], ...amount }: Props): ReactEleme
               </Stack>,
             ])}
           </Inline>
-        )}
-        <FieldError error={wrong?.error} testID={wrong?.testID} />
-        <Keypad onKey={onKey} />
-      </Revealed>
-      {counting && <CashSheet value={known} onChange={amount.onChange} onClose={() => setCounting(false)} />}
-    </>
+          {besideFactors}
+        </Inline>
+      )}
+      <FieldError error={wrong?.error} testID={wrong?.testID} />
+      <Keypad onKey={onKey} />
+    </Revealed>
   );
 }
+
+const styles = StyleSheet.create({
+  stretched: { alignItems: 'stretch' },
+  factors: { flexGrow: 1, flexShrink: 1, flexBasis: textWide(220) },
+});

@@ -18,18 +18,18 @@ interface Props {
   testID: string;
 }
 
-/** One tap sells one. */
+/** One tap sells one. Its price has no currency, so that three tiles fit across a small phone. */
 export const ItemTile = steady(function ItemTile({ item, taken = 0, onPress, testID }: Props): ReactElement {
-  const { money, quantity } = useWords();
+  const { amount, quantity } = useWords();
   const styles = useStyles();
   return (
     <Touchable onPress={onPress} testID={testID} style={[styles.tile, taken > 0 && styles.taken]}>
-      <Picture {...lookOf(item)} size={40} />
+      <Picture {...lookOf(item)} size={38} />
       <Box style={styles.words}>
         <Text type="label">{item.name}</Text>
         {item.salePrice !== null && (
           <Figure type="caption" colour="muted">
-            {money(item.salePrice)}
+            {amount(item.salePrice)}
           </Figure>
         )}
       </Box>
@@ -49,10 +49,10 @@ const useStyles = themedStyles((colours) => ({
     position: 'relative',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.s,
+    gap: 6,
     maxWidth: 260,
-    padding: 6,
-    paddingRight: space.m,
+    padding: 5,
+    paddingRight: space.s,
     borderRadius: radius.m,
     borderWidth: 1,
     borderColor: colours.line,

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
+import { Chip } from '@/ui/Chip';
 import { directionOf } from '@/ui/looks';
+import { PICTURES } from '@/ui/pictures';
 import { AmountPad, type Factor } from '@/widgets/AmountPad';
 import { useProfile } from '@/widgets/book';
 import type { FormStore } from '@/widgets/useFormStore';
 import { useFields } from '@/widgets/useRecordForm';
 import { Basket } from './Basket';
-import { changeLine, subtotalOf, type Draft, type DraftLine } from './draft';
+import { belowCostWarning } from './belowCost';
+import { changeLine, inPacksOrNot, subtotalOf, type Draft, type DraftLine } from './draft';
 
 /** One line's amount, quantity and price; or a basket and its total. */
 export function Amounts({
@@ -16,13 +19,15 @@ export function Amounts({
   form: FormStore<Draft>;
   onSubmit: () => unknown;
 }): ReactElement | null {
-  const { t, digits } = useWords();
+  const words = useWords();
+  const { t, digits } = words;
   const { askQuantity } = useProfile();
   const { values: draft, field } = useFields(form);
   const [line] = draft.lines;
   if (!line) return null;
   const pad = {
     error: field('lines.0.amount').error,
+    warning: belowCostWarning(words, draft),
     testID: 'amount',
     colour: directionOf(draft.type).tint,
     onSubmit,
@@ -47,14 +52,15 @@ export function Amounts({
 
   const change = (fields: Partial<DraftLine>): void =>
     form.set({ lines: [changeLine(line, fields, digits)] });
-  const unit = line.inPacks ? line.item?.pack?.name : line.item?.unit;
+  const { pack, unit } = line.item ?? {};
+  const inUnits = unit ? `${t('common.quantity')} (${unit})` : t('common.quantity');
   const counted = line.quantity !== null || line.unitPrice !== null || line.item !== null;
   const asked = !draft.dayTotal && (draft.type !== 'sale' || askQuantity);
   const factors = (): Factor[] => [
     {
       ...field('lines.0.quantity'),
       kind: 'quantity',
-      label: unit ? `${t('common.quantity')} (${unit})` : t('common.quantity'),
+      label: pack && line.inPacks ? pack.name : inUnits,
       onChange: (quantity) => change({ quantity }),
       testID: 'quantity',
     },
@@ -66,6 +72,16 @@ export function Amounts({
       testID: 'unit-price',
     },
   ];
+  const byThePack = pack && (
+    <Chip
+      stacked
+      icon={PICTURES.package}
+      label={`${pack.name} ${words.quantity(pack.size, unit)}`}
+      selected={line.inPacks}
+      onPress={() => form.set({ lines: [inPacksOrNot(line, !line.inPacks, draft.type, digits)] })}
+      testID="in-packs"
+    />
+  );
   return (
     <AmountPad
       {...pad}
@@ -73,6 +89,7 @@ export function Amounts({
       value={line.amount}
       onChange={(amount) => change({ amount })}
       factors={counted || asked ? factors() : undefined}
+      besideFactors={byThePack}
     />
   );
 }

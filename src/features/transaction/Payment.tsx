@@ -1,5 +1,6 @@
 import ChevronDown from '@icons/chevron-down';
 import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { BUILT_IN, creditKind } from '@/books/kinds';
 import type { Account } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
@@ -9,6 +10,7 @@ import { Chip } from '@/ui/Chip';
 import { Inline } from '@/ui/Layout';
 import { lookOf } from '@/ui/looks';
 import { steady } from '@/ui/steady';
+import { space } from '@/ui/theme';
 import { AccountSheet } from '@/widgets/AccountPicker';
 import { useLiveSoon } from '@/widgets/book';
 import type { Draft } from './draft';
@@ -27,6 +29,9 @@ interface Props extends Pick<Draft, 'type' | 'walletId' | 'personId'> {
   onChange: (change: Partial<Draft>) => void;
   onMore: () => void;
 }
+
+const styles = StyleSheet.create({ ways: { flexGrow: 1, gap: space.xs }, way: { flexGrow: 1 } });
+const NARROW = { stacked: true, maxFontSizeMultiplier: 1.15 };
 
 /** A wallet, or credit. Naming the person is optional: closing the list leaves the debt unnamed. */
 export const Payment = steady(function Payment({
@@ -48,6 +53,8 @@ export const Payment = steady(function Payment({
   const credit = (
     <Chip
       key="credit"
+      {...NARROW}
+      style={styles.way}
       icon={lookOf({ kind }).shape}
       label={
         personId !== null && person && !person.preset
@@ -62,6 +69,8 @@ export const Payment = steady(function Payment({
   const paidAtOnce = wallets.map((wallet) => (
     <Chip
       key={wallet.id}
+      {...NARROW}
+      style={styles.way}
       icon={lookOf(wallet).shape}
       label={nameOf(wallet)}
       selected={personId === null && wallet.id === walletId}
@@ -71,16 +80,16 @@ export const Payment = steady(function Payment({
   ));
   return (
     <>
-      <Inline wrap>
-        {[...paidAtOnce.slice(0, 1), credit, ...paidAtOnce.slice(1)]}
-        <Chip
-          icon={ChevronDown}
-          label={t('form.more')}
-          maxFontSizeMultiplier={1.15}
-          onPress={onMore}
-          testID="more"
-          style={{ marginLeft: 'auto' }}
-        />
+      <Inline>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.ways}
+        >
+          {[...paidAtOnce.slice(0, 1), credit, ...paidAtOnce.slice(1)]}
+        </ScrollView>
+        <Chip {...NARROW} icon={ChevronDown} label={t('form.more')} onPress={onMore} testID="more" />
       </Inline>
       {naming && (
         <AccountSheet

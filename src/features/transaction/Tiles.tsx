@@ -64,6 +64,7 @@ export const Tiles = steady(function Tiles({
     <>
       <Strip>
         <Chip
+          stacked={tiles.length > 0}
           icon={Search}
           label={t(tiles.length > 0 ? 'form.find' : 'form.addItem')}
           onPress={() => setSearching(true)}

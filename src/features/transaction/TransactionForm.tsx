@@ -2,15 +2,13 @@ import CalendarDays from '@icons/calendar-days';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
-import { TRANSACTION_TYPES, type TransactionType } from '@/books/kinds';
 import type { Category } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
 import { Button } from '@/ui/Button';
-import { Chip, Strip } from '@/ui/Chip';
+import { Chip } from '@/ui/Chip';
 import { FieldError } from '@/ui/Field';
 import { Later } from '@/ui/Later';
 import { Inline, Stack } from '@/ui/Layout';
-import { directionOf } from '@/ui/looks';
 import { Screen } from '@/ui/Screen';
 import { steady } from '@/ui/steady';
 import { space } from '@/ui/theme';
@@ -20,12 +18,13 @@ import { useFormStore } from '@/widgets/useFormStore';
 import { useLeave } from '@/widgets/useLeave';
 import { useFields } from '@/widgets/useRecordForm';
 import { Amounts } from './Amounts';
-import { Details, PackChoice } from './Details';
+import { DayTotalHint } from './DayTotalHint';
+import { Details } from './Details';
 import { addItem, changeType, newDraft, type Draft } from './draft';
-import { BelowCost, DayTotalHint } from './Hints';
 import { Payment } from './Payment';
 import { SavedActions } from './SavedActions';
 import { Tiles } from './Tiles';
+import { TypeChoice } from './TypeChoice';
 import { useSave } from './useSave';
 
 interface Props {
@@ -43,30 +42,6 @@ const FIELD_FOR = {
 
 /** No amount is among these, so a key press draws only the parts that show one. */
 const HEADING = ['id', 'type', 'date', 'dayTotal', 'categoryId', 'walletId', 'personId'] as const;
-
-const TypeChips = steady(function TypeChips({
-  chosen,
-  onPick,
-}: {
-  chosen: TransactionType;
-  onPick: (type: TransactionType) => void;
-}): ReactElement {
-  const { t } = useWords();
-  return (
-    <Strip>
-      {TRANSACTION_TYPES.map((type) => (
-        <Chip
-          key={type}
-          icon={directionOf(type).shape}
-          label={t(`types.${type}`)}
-          selected={type === chosen}
-          onPress={() => onPick(type)}
-          testID={`type-${type}`}
-        />
-      ))}
-    </Strip>
-  );
-});
 
 const SaveButtons = steady(function SaveButtons({
   withAnother,
@@ -107,7 +82,6 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
       Object.fromEntries(values.lines.flatMap(({ item, quantity }) => (item ? [[item.id, quantity]] : []))),
     ),
   );
-  const hasItems = Object.keys(taken).length > 0;
   const date = field('date');
   // An entry keeps its category after that is archived.
   const categories = all.filter(
@@ -125,8 +99,14 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
   return (
     <Screen
       title={t(draft.dayTotal ? 'form.dayTotal' : `types.${draft.type}`)}
+      titleControl={
+        !draft.dayTotal && (
+          <TypeChoice chosen={draft.type} onPick={(type) => form.set(changeType(form.now(), type, digits))} />
+        )
+      }
       actions={
         <Chip
+          stacked
           icon={CalendarDays}
           label={nearDay(draft.date, today, 'short')}
           maxFontSizeMultiplier={1.15}
@@ -135,14 +115,22 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
           style={{ marginRight: space.m }}
         />
       }
-      footer={<SaveButtons withAnother={!saved && !draft.dayTotal} onSave={save} />}
+      footer={
+        <>
+          <Payment
+            type={draft.type}
+            walletId={draft.walletId}
+            personId={draft.personId}
+            onChange={form.set}
+            onMore={() => setDetailCalls(detailCalls + 1)}
+          />
+          <SaveButtons withAnother={!saved && !draft.dayTotal} onSave={save} />
+        </>
+      }
     >
       <Stack gap="s">
         <FieldError {...date} />
         {saved && <SavedActions draft={initial} leave={leave} />}
-        {!draft.dayTotal && (
-          <TypeChips chosen={draft.type} onPick={(type) => form.set(changeType(form.now(), type, digits))} />
-        )}
         <Tiles
           {...choice}
           type={draft.type}
@@ -151,16 +139,7 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
           onItem={(item) => form.set({ lines: addItem(form.now().lines, item, draft.type, digits) })}
         />
         {draft.dayTotal && !saved && <DayTotalHint draft={draft} />}
-        {hasItems && <PackChoice form={form} />}
         <Amounts key={draft.id} form={form} onSubmit={() => save(false)} />
-        <Payment
-          type={draft.type}
-          walletId={draft.walletId}
-          personId={draft.personId}
-          onChange={form.set}
-          onMore={() => setDetailCalls(detailCalls + 1)}
-        />
-        {hasItems && <BelowCost form={form} />}
       </Stack>
       <Later>
         <Details calls={detailCalls} form={form} {...choice} />

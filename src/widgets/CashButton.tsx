@@ -1,13 +1,16 @@
 import Check from '@icons/check';
 import { useState, type ReactElement } from 'react';
 import { asPiles, piecesOf, type Piece } from '@/books/denominations';
-import { sum, type Thousandths } from '@/books/money';
+import { amountOrZero, sum, type Thousandths } from '@/books/money';
 import { useWords } from '@/i18n/useWords';
-import { Button } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { PieceShape, Piles } from '@/ui/Cash';
+import type { Bound } from '@/ui/Field';
 import { Card, Inline, Stack } from '@/ui/Layout';
+import { PICTURES } from '@/ui/pictures';
 import { Sheet } from '@/ui/Sheet';
 import { Scroll } from '@/ui/Scroll';
+import { steady } from '@/ui/steady';
 import { Fitted, Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { SpeakButton } from './speech';
@@ -19,7 +22,7 @@ interface Props {
 }
 
 /** Counts an amount out in notes and coins, starting from the amount that was typed. */
-export function CashSheet({ value, onChange, onClose }: Props): ReactElement {
+function CashSheet({ value, onChange, onClose }: Props): ReactElement {
   const { t, money, spoken, currency } = useWords();
   const pieces = piecesOf(currency);
   const [{ piles, rest }, setCash] = useState(() => asPiles(value, pieces));
@@ -73,3 +76,25 @@ export function CashSheet({ value, onChange, onClose }: Props): ReactElement {
     </Sheet>
   );
 }
+
+/** Beside a field for an amount: opens the notes and coins that fill it in. */
+export const CashButton = steady(function CashButton({
+  value,
+  onChange,
+  testID,
+}: Bound<Thousandths | null>): ReactElement {
+  const { t } = useWords();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={PICTURES.banknote}
+        colour="accent"
+        label={t('cash.title')}
+        onPress={() => setOpen(true)}
+        testID={testID}
+      />
+      {open && <CashSheet value={amountOrZero(value)} onChange={onChange} onClose={() => setOpen(false)} />}
+    </>
+  );
+});

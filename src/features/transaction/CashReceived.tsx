@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useWords } from '@/i18n/useWords';
+import { AsCash } from '@/ui/Cash';
+import { Fact } from '@/ui/Fact';
+import { Card, Inline } from '@/ui/Layout';
+import { NumberField } from '@/ui/NumberField';
+import { Figure, Text } from '@/ui/Text';
+import { CashButton } from '@/widgets/CashButton';
+import { SpeakButton } from '@/widgets/speech';
+import type { FormStore } from '@/widgets/useFormStore';
+import { useFields } from '@/widgets/useRecordForm';
+import { isNumber, totalOf, type Draft } from './draft';
+
+function Change({ form }: { form: FormStore<Draft> }): ReactElement | null {
+  const draft = useFields(form).values;
+  const { t, money, spoken } = useWords();
+  if (!isNumber(draft.received)) return null;
+  const change = draft.received - totalOf(draft);
+  const label = t(change < 0 ? 'form.stillToPay' : 'form.change');
+  return (
+    <Card gap="s">
+      <Fact label={t('common.total')} figure={money(totalOf(draft))} />
+      <Inline>
+        <Inline grow wrap apart>
+          <Text type="strong">{label}</Text>
+          <Figure
+            type="title"
+            colour={change < 0 ? 'out' : 'text'}
+            maxFontSizeMultiplier={1.4}
+            testID="change"
+          >
+            {money(Math.abs(change))}
+          </Figure>
+        </Inline>
+        <SpeakButton text={() => `${label}: ${spoken(Math.abs(change))}`} testID="listen-change" />
+      </Inline>
+      {change > 0 && <AsCash amount={change} />}
+    </Card>
+  );
+}
+
+/** What the customer handed over, typed or counted in notes, and the change to give. */
+export function CashReceived({ form }: { form: FormStore<Draft> }): ReactElement {
+  const { t } = useWords();
+  const received = useFields(form, ['received']).field('received');
+  return (
+    <>
+      <NumberField
+        kind="amount"
+        label={t('form.received')}
+        {...received}
+        end={<CashButton value={received.value} onChange={received.onChange} testID="received-in-notes" />}
+      />
+      {received.value !== null && <Change form={form} />}
+    </>
+  );
+}

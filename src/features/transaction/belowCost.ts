@@ -1,0 +1,21 @@
+import { fitsExactly } from '@/books/money';
+import { atUnitCost, unitCostOf } from '@/books/stock/movement';
+import type { Words } from '@/i18n/words';
+import { isNumber, subtotalOf, toLine, totalOf, type Draft } from './draft';
+
+/** Warns of the first line that brings in less than its goods cost, its share of the discount counted. */
+export function belowCostWarning({ t, money, digits }: Words, draft: Draft): string | undefined {
+  if (draft.type !== 'sale') return undefined;
+  const kept = totalOf(draft) / subtotalOf(draft);
+  for (const line of draft.lines) {
+    const { quantity = null, amount } = toLine(line);
+    if (line.item?.kind !== 'stock' || !isNumber(quantity) || !amount) continue;
+    if (!fitsExactly(quantity, unitCostOf(line.item))) continue;
+    const cost = atUnitCost(line.item, quantity, digits);
+    if (amount * kept >= cost) continue;
+    return draft.lines.length > 1
+      ? t('form.lineBelowCost', { item: line.item.name })
+      : t('form.belowCost', { cost: money(cost) });
+  }
+  return undefined;
+}
