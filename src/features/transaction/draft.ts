@@ -105,13 +105,40 @@ export function withItem(
   return changeLine({ ...linked, amount: null }, { unitPrice: usualPrice(item, type, inPacks) }, digits);
 }
 
+/** The same goods for the same amount, counted in packs; null unless they fill whole packs. */
+function asWholePacks(line: DraftLine, digits: number): DraftLine | null {
+  const { item, quantity, unitPrice, amount } = line;
+  if (!item?.pack || !quantity || quantity % item.pack.size !== 0) return null;
+  const { size } = item.pack;
+  const packed = { ...line, inPacks: true, quantity: share(quantity, ONE, size, 3) };
+  if (!isNumber(unitPrice) || !fitsExactly(size, unitPrice)) return { ...packed, unitPrice: null };
+  // A unit's price is a rounded share of its pack's, which the amount still holds exactly.
+  const paid = isNumber(amount) ? share(amount, size, quantity, digits) : 0;
+  return {
+    ...packed,
+    unitPrice: share(paid, ONE, size, 3) === unitPrice ? paid : amountFor(size, unitPrice, 3),
+  };
+}
+
+/** What was bought by the pack is shown by the pack. */
+export function asBought(line: DraftLine, type: TransactionType, digits: number): DraftLine {
+  return (type === 'purchase' && asWholePacks(line, digits)) || line;
+}
+
+/** Keeps the goods and the amount. What does not fill whole packs becomes the nearest number of them. */
 export function inPacksOrNot(
   line: DraftLine,
   inPacks: boolean,
   type: TransactionType,
   digits: number,
 ): DraftLine {
-  return changeLine(line, { inPacks, unitPrice: line.item && usualPrice(line.item, type, inPacks) }, digits);
+  const { item, quantity } = line;
+  if (!item?.pack) return line;
+  const unitPrice = usualPrice(item, type, inPacks);
+  if (!isNumber(quantity) || !fitsExactly(quantity, item.pack.size)) return { ...line, inPacks, unitPrice };
+  if (!inPacks) return { ...line, ...inUnits(line), inPacks };
+  const nearest = Math.max(1, Math.round(quantity / item.pack.size)) * ONE;
+  return asWholePacks(line, digits) ?? changeLine(line, { inPacks, quantity: nearest, unitPrice }, digits);
 }
 
 /** One more or one fewer. A line with no price of its own grows in proportion. */
@@ -151,16 +178,23 @@ export function totalOf(draft: Draft): Thousandths {
   return subtotalOf(draft) - (isNumber(draft.discount) ? draft.discount : 0);
 }
 
-/** The books hold the base unit, whatever pack it was entered in. */
-export function toLine({ id, item, quantity, unitPrice, amount, inPacks }: DraftLine): Line {
-  const line = { id, itemId: item?.id ?? null, quantity, unitPrice, amount: amount as Thousandths };
-  if (!inPacks || !item?.pack || !isNumber(quantity)) return line;
+function inUnits({
+  item,
+  quantity,
+  unitPrice,
+  inPacks,
+}: DraftLine): Pick<DraftLine, 'quantity' | 'unitPrice'> {
+  if (!inPacks || !item?.pack || !isNumber(quantity)) return { quantity, unitPrice };
   const { size } = item.pack;
   return {
-    ...line,
     quantity: amountFor(quantity, size, 3),
     unitPrice: isNumber(unitPrice) ? share(unitPrice, ONE, size, 3) : unitPrice,
   };
+}
+
+/** The books hold the base unit, whatever pack it was entered in. */
+export function toLine(line: DraftLine): Line {
+  return { id: line.id, itemId: line.item?.id ?? null, amount: line.amount as Thousandths, ...inUnits(line) };
 }
 
 /** A change of type keeps the figures, and drops what belonged to the other type. */

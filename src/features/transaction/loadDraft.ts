@@ -7,7 +7,7 @@ import type { Db } from '@/store/book';
 import { getAccount, getEntryGroup, getItem, getItems, walletsInUse } from '@/store/lookups';
 import { otherSalesOn } from '@/store/recent';
 import type { Routes } from '@/widgets/navigation';
-import { newDraft, withItem, type Draft } from './draft';
+import { asBought, newDraft, withItem, type Draft } from './draft';
 
 export interface Defaults {
   type: TransactionType;
@@ -26,6 +26,7 @@ async function fromEntries(db: Db, group: readonly Entry[], blank: Draft): Promi
   const paid = group.find(({ type }) => type === 'transfer');
   const [first] = lines;
   if (!first || first.type === 'transfer') return null;
+  const { type } = first;
   const items = await getItems(
     db,
     lines.flatMap(({ itemId }) => itemId ?? []),
@@ -36,23 +37,29 @@ async function fromEntries(db: Db, group: readonly Entry[], blank: Draft): Promi
     ...(paid && {
       paid: paid.amount,
       paidId: paid.id,
-      walletId: (isIncome(first.type) && paid.toAccountId) || paid.accountId,
+      walletId: (isIncome(type) && paid.toAccountId) || paid.accountId,
     }),
     id: first.groupId ?? first.id,
-    type: first.type,
+    type,
     date: first.date,
     categoryId: first.categoryId,
     note: first.note,
     dayTotal: first.origin === 'dayTotal',
     discount: sum(lines.map(({ discount }) => discount)) || null,
-    lines: lines.map(({ id, itemId, quantity, unitPrice, amount, discount }) => ({
-      id,
-      item: items.find((item) => item.id === itemId) ?? null,
-      quantity,
-      unitPrice,
-      amount: amount + discount,
-      inPacks: false,
-    })),
+    lines: lines.map(({ id, itemId, quantity, unitPrice, amount, discount, digits }) =>
+      asBought(
+        {
+          id,
+          item: items.find((item) => item.id === itemId) ?? null,
+          quantity,
+          unitPrice,
+          amount: amount + discount,
+          inPacks: false,
+        },
+        type,
+        digits,
+      ),
+    ),
   };
 }
 
@@ -85,8 +92,13 @@ export async function loadDraft(
     return draft && params.againId ? again(db, draft, blank, wallets) : draft;
   }
   const item = params.itemId === undefined ? null : await getItem(db, params.itemId);
-  const lines = blank.lines.map((line) =>
-    item ? withItem({ ...line, quantity: params.quantity ?? null }, item, blank.type, digits) : line,
-  );
+  const lines = blank.lines.map((line) => {
+    const { quantity, inPacks } = asBought(
+      { ...line, item, quantity: params.quantity ?? null },
+      blank.type,
+      digits,
+    );
+    return item ? withItem({ ...line, quantity, inPacks }, item, blank.type, digits) : line;
+  });
   return { ...blank, ...(await payment(db, params.accountId)), lines, dayTotal: params.dayTotal ?? false };
 }
