@@ -47,7 +47,7 @@ export function earningsOf(
   const result = resultOf(flows);
   const gains = { intoStock: added('purchased'), intoEquipment: of('paid') };
   const losses = {
-    costOfGoodsSold: opposite(added('sold')),
+    costOfGoodsSold: opposite(added('sold') + added('soldUnnamed')),
     stockLost: opposite(added('lost')),
     depreciation: of('worn'),
     equipmentGone: of('disposed'),

@@ -18,12 +18,14 @@ const ROOTS: Record<AccountKind, string> = {
   writtenOff: 'expenses:debts written off',
 };
 const BROUGHT_IN = 'equity:brought in';
+const GOODS_SOLD = 'expenses:cost of goods sold';
 
 const STOCK_SIDES: Record<Effect, string> = {
   broughtIn: BROUGHT_IN,
   shortfall: BROUGHT_IN,
   purchased: 'expenses:purchases:into stock',
-  sold: 'expenses:cost of goods sold',
+  sold: GOODS_SOLD,
+  soldUnnamed: GOODS_SOLD,
   lost: 'expenses:stock lost',
   takenHome: ROOTS.owner,
   batch: 'assets:being made',
@@ -73,7 +75,8 @@ export class Journal {
   }
 
   header(business: string): string {
-    return `; ${plain(business)}\ndecimal-mark .\n\n`;
+    // Unless it is told which accounts are cash, hledger guesses from their names.
+    return `; ${plain(business)}\ndecimal-mark .\naccount assets  ; type: Asset\naccount ${ROOTS.wallet}  ; type: Cash\n\n`;
   }
 
   opening({ id, opening, openingDate }: Account, startDate: Day): string {

@@ -1,22 +1,15 @@
 import { execFileSync } from 'node:child_process';
 import { FIRST_DAY, monthRange } from '@/books/day';
-import { equipmentValue } from '@/books/equipment';
 import { Words } from '@/i18n/words';
+import { earnedIn, plain } from '@test/earnings';
 import { gathered } from '@test/files';
 import { livedIn } from '@test/randomBook';
 import { k, newBook } from '@test/testBook';
 import { workedBook } from '@test/workedBook';
-import { earningsOver, stockOn, unnamedSales, worthOn } from './earnings';
-import { addItem, disposeOf, editItem } from './items';
+import { earningsOver, stockOn, worthOn } from './earnings';
+import { editItem } from './items';
 import { journalText } from './journal';
 import { getItem, getProfile } from './lookups';
-
-const MARCH = monthRange('2026-03');
-const plain = (figures) =>
-  Object.fromEntries(
-    Object.entries(figures).map(([name, value]) => [name, typeof value === 'number' ? value / 1000 : value]),
-  );
-const earnedIn = async (shop, range = MARCH) => plain(await shop.read(earningsOver, range));
 
 test.each(['kiosk', 'bakery'])('every figure of the worked %s matches', async (name) => {
   const { shop, expected } = await workedBook(name);
@@ -88,79 +81,6 @@ test('a new cost corrects the opening until something is bought; after that it i
   ]);
 });
 
-test('equipment of 1200 over 12 months, bought on 15 January, wears by whole months', () => {
-  const asset = { unitCost: k(1200), purchaseDate: '2026-01-15', usefulLifeMonths: 12, digits: 2 };
-  expect(
-    ['2026-02-14', '2026-02-15', '2027-01-15'].map((day) => equipmentValue(asset, k(1), day) / 1000),
-  ).toEqual([1200, 1100, 0]);
-});
-
-test('of two chairs that were bought, one is sold and one scrapped', async () => {
-  const shop = await newBook({ openingCash: 500 });
-  const chairs = {
-    id: 'chairs',
-    name: 'Chairs',
-    kind: 'asset',
-    unitCost: k(120),
-    purchaseDate: '2026-01-15',
-    usefulLifeMonths: 12,
-  };
-  await shop.act((writer) => addItem(writer, chairs, k(2), { walletId: 'cash' }));
-  expect(await earnedIn(shop, monthRange('2026-01'))).toMatchObject({
-    profit: -240,
-    earned: 0,
-    thingsBroughtIn: 0,
-  });
-  const category = { type: 'otherIncome', preset: 'equipmentSold', label: 'Sold' };
-  const dispose = (id, date, amount) =>
-    shop.act((writer) =>
-      disposeOf(writer, { id, itemId: 'chairs', date, quantity: k(1), amount, accountId: 'cash', category }),
-    );
-  await dispose('sold', '2026-03-01', k(80));
-  await dispose('scrapped', '2026-03-20', null);
-  expect(await earnedIn(shop)).toMatchObject({
-    income: 80,
-    depreciation: 10,
-    equipmentGone: 210,
-    earned: -140,
-  });
-  await expect(dispose('third', '2026-03-21', null)).rejects.toThrow('moreThanHad');
-  await shop.remove('sold');
-  expect((await shop.read(worthOn, '2026-03-31')).equipment).toBe(k(100));
-});
-
-test('Earned waits for a count where stock is bought by item and sold as plain amounts', async () => {
-  const shop = await newBook();
-  await shop.item('rice');
-  await shop.record('purchase', 50, { item: 'rice', quantity: 50 });
-  await shop.record('sale', 60);
-  const verdict = async () => shop.read(unnamedSales, MARCH, await shop.read(earningsOver, MARCH));
-  expect(await verdict()).toBe('count');
-  await shop.event('count', 'rice', 10, { reason: 'soldUnnamed' });
-  expect([await verdict(), await earnedIn(shop)]).toMatchObject([
-    null,
-    { costOfGoodsSold: 40, stockLost: 0, earned: 20 },
-  ]);
-});
-
-test.each([
-  ['a cheap item', ['soap'], 'count'],
-  ['all but a cheap item', ['rice'], 'estimate'],
-  ['everything', ['rice', 'soap'], null],
-])('after plain sales, a count of %s', async (_, counted, verdict) => {
-  const shop = await newBook();
-  for (const [item, amount] of [
-    ['rice', 100],
-    ['soap', 10],
-  ]) {
-    await shop.item(item);
-    await shop.record('purchase', amount, { item, quantity: 10 });
-  }
-  await shop.record('sale', 150);
-  for (const item of counted) await shop.event('count', item, 8, { reason: 'soldUnnamed' });
-  expect(await shop.read(unnamedSales, MARCH, await shop.read(earningsOver, MARCH))).toBe(verdict);
-});
-
 test.each(['kiosk', 'bakery', 1, 2, 3, 4, 5, 6])(
   'hledger reads the journal of %s and gives the same figures',
   async (which) => {
@@ -178,8 +98,9 @@ test.each(['kiosk', 'bakery', 1, 2, 3, 4, 5, 6])(
     );
     const { currency } = await shop.read(getProfile);
     const input = await gathered(journalText(shop.book, new Words('fr', 'SN', currency), shop.today));
-    const total = (...accounts) => {
-      const csv = execFileSync('hledger', ['-f-', 'balance', '-Ocsv', ...accounts], {
+    const total = (...accounts) => totalOf('balance', ...accounts);
+    const totalOf = (...command) => {
+      const csv = execFileSync('hledger', ['-f-', ...command, '-Ocsv'], {
         input,
         encoding: 'utf8',
         env: { ...process.env, LC_ALL: 'C.UTF-8' },
@@ -194,6 +115,7 @@ test.each(['kiosk', 'bakery', 1, 2, 3, 4, 5, 6])(
       total('^assets:stock'),
       total('^assets:equipment'),
     ]).toEqual([worth, earned, stock, equipment]);
+    expect(totalOf('cashflow')).toBe((await shop.home()).cash);
     for (const { id, name, balance } of accounts.filter((account) => account.name === account.id))
       expect([id, total(`^(assets|liabilities):.*:${name}$`)]).toEqual([id, balance]);
     expect([total('Espèces'), total('Zoé.* 2$')]).toEqual([

@@ -1,73 +1,29 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { addDays, FIRST_DAY, LAST_DAY, type Day, type DayRange } from '@/books/day';
 import { earningsOf, type Earnings } from '@/books/earnings';
-import { equipmentEvents, valueOn, type EquipmentHistory } from '@/books/equipment';
+import { equipmentOver, valueOn, type EquipmentHistory } from '@/books/equipment';
 import type { AccountKind } from '@/books/kinds';
 import { sum, type Thousandths } from '@/books/money';
 import type { Goods } from '@/books/stock/memory';
 import type { Effect } from '@/books/stock/movement';
 import type { Figures } from '@/books/totals';
 import type { Db } from './book';
-import { equipmentHistories } from './inventory';
+import { equipmentHistories } from './equipment';
 import { statement, type Given } from './prepared';
-import { isOneOf } from './sql';
+import { isOneOf, listed } from './sql';
 import { totalsOver } from './totals';
+import { unnamedSales, type Unnamed } from './unnamedSales';
 
 export async function earningsOver(
   db: Db,
   range: DayRange,
   assets?: readonly EquipmentHistory[],
 ): Promise<Earnings> {
-  const events = (assets ?? (await equipmentHistories(db)))
-    .flatMap((asset) => equipmentEvents(asset, range.to))
-    .filter(({ date }) => date >= range.from);
+  const events = (assets ?? (await equipmentHistories(db))).flatMap((asset) => equipmentOver(asset, range));
   return earningsOf(await totalsOver(db, 'flow', range), await totalsOver(db, 'stock', range), events);
 }
 
-/** Above this share of sales, plain amounts hide too much of the cost of goods for Earned to be shown. */
-const MOST_UNNAMED = 0.25;
-
-/** For each item on the shelf: the last day up to which its quantity is known, and its value. The least known come first. */
-const knownUntil = statement(
-  (day: Given<Day>) => sql`select coalesce(counted, date(first, '-1 day')), value from (select value,
-      (select max(date) from movements indexed by movementsCounted where itemId = shelves.itemId and kind = 'count') as counted,
-      (select min(date) from movements where itemId = shelves.itemId) as first from shelves where value > 0)
-    where first <= ${day} order by 1`,
-);
-
-const countAfter = statement(
-  (day: Given<Day>) => sql`select 1 from stockEvents where kind = 'count' and date > ${day} limit 1`,
-);
-
-/**
- * Where stock is bought by item but sold as plain amounts, Earned is too high until the shelf is counted.
- * Gives `count` if a count is needed before a figure can be shown, and `estimate` if the figure is a little off.
- */
-export async function unnamedSales(
-  db: Db,
-  range: DayRange,
-  { income }: Earnings,
-): Promise<'count' | 'estimate' | null> {
-  const [plain] = await totalsOver(db, 'unnamed', range);
-  const [bought] = plain ? await totalsOver(db, 'stock', { from: FIRST_DAY, to: range.to }, 'purchased') : [];
-  if (!plain || !bought) return null;
-  const shelf = await knownUntil<[Day, Thousandths]>(db, range.to);
-  async function soldSince(day: Day | undefined): Promise<Thousandths> {
-    if (day === undefined) return 0;
-    const from = day < range.from ? range.from : addDays(day, 1);
-    return (await totalsOver(db, 'unnamed', { from, to: range.to }))[0]?.amount ?? 0;
-  }
-  // A count that skipped a few cheap items still tells most of the cost.
-  let skipped = MOST_UNNAMED * sum(shelf.map(([, value]) => value));
-  const mostly = shelf.find(([, value]) => (skipped -= value) < 0);
-  if ((await soldSince(mostly?.[0])) > income * MOST_UNNAMED) return 'count';
-  // A later count puts the cost of these sales in a later period.
-  return (await soldSince(shelf[0]?.[0])) > 0 || (await countAfter(db, range.to)).length > 0
-    ? 'estimate'
-    : null;
-}
-
-export type GuardedEarnings = Earnings & { unnamed: Awaited<ReturnType<typeof unnamedSales>> };
+export type GuardedEarnings = Earnings & { unnamed: Unnamed };
 
 export async function guardedEarnings(
   db: Db,
@@ -107,10 +63,6 @@ const shelvesNow = statement(
   () => sql`select json_group_array(json_object('id', id, 'quantity', quantity, 'value', value))
     from items join shelves on itemId = id where kind = 'stock'`,
 );
-
-function listed<Row>(found: [string][]): Row[] {
-  return JSON.parse(found[0]?.[0] ?? '[]') as Row[];
-}
 
 /** Each figure as it is now, less what has happened since the day. */
 export async function accountsOn(db: Db, day: Day): Promise<Balance[]> {

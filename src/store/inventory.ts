@@ -1,13 +1,13 @@
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import { addDays, daysBetween, type Day } from '@/books/day';
-import { equipmentValue, type EquipmentHistory } from '@/books/equipment';
+import { equipmentValue } from '@/books/equipment';
 import type { Origin } from '@/books/kinds';
 import { sum, type Thousandths } from '@/books/money';
 import type { StockEvent } from '@/books/records';
 import type { Movement } from '@/books/stock/movement';
 import { needOf, RATE_DAYS, type Need } from '@/books/stock/shopping';
 import type { Db } from './book';
-import { getProfile, hasWords, IS_LOW, itemsWhere, type ItemOnShelf } from './lookups';
+import { hasWords, IS_LOW, itemsWhere, type ItemOnShelf } from './lookups';
 import { entries, items, movements, stockEvents } from './schema';
 
 const PAGE = 60;
@@ -93,39 +93,21 @@ export async function itemHistory(
 
 /** What is low or about to run out, the most urgent first. */
 export async function shoppingList(db: Db, today: Day): Promise<(ItemOnShelf & Need)[]> {
-  const days = Math.max(
-    1,
-    Math.min(RATE_DAYS, daysBetween((await getProfile(db))?.startDate ?? today, today) + 1),
-  );
-  const used = new Map(
-    await db.values<
-      [string, number]
-    >(sql`select item.id, -sum(delta) from items item cross join movements indexed by movementsByDate
-      on itemId = item.id and date > ${addDays(today, -days)} where movements.kind in ('sale', 'use') group by item.id`),
+  const rates = new Map(
+    (
+      await db.values<
+        [string, number, Day]
+      >(sql`select item.id, -sum(delta), (select min(date) from movements where itemId = item.id)
+      from items item cross join movements indexed by movementsByDate on itemId = item.id and date > ${addDays(today, -RATE_DAYS)}
+      where movements.kind in ('sale', 'use') group by item.id`)
+    ).map(([id, ...rate]) => [id, rate]),
   );
   const stock = await itemsWhere(db, and(eq(items.kind, 'stock'), eq(items.archived, false)));
   return stock
     .flatMap((item) => {
-      const need = needOf(item, used.get(item.id) ?? 0, days);
+      const [used = 0, came = today] = rates.get(item.id) ?? [];
+      const need = needOf(item, used, Math.max(1, Math.min(RATE_DAYS, daysBetween(came, today) + 1)));
       return need ? { ...item, ...need } : [];
     })
     .sort((a, b) => (a.daysLeft ?? Infinity) - (b.daysLeft ?? Infinity) || 0);
-}
-
-export async function equipmentHistories(db: Db): Promise<EquipmentHistory[]> {
-  const histories: EquipmentHistory[] = [];
-  for (const asset of await db.select().from(items).where(eq(items.kind, 'asset'))) {
-    const moves = await db
-      .select({ date: movements.date, delta: movements.delta })
-      .from(movements)
-      .where(and(eq(movements.itemId, asset.id), ne(movements.delta, 0)))
-      .orderBy(movements.date, movements.seq, movements.step);
-    const purchases = await db
-      .select({ date: entries.date, amount: entries.amount })
-      .from(entries)
-      .where(and(eq(entries.itemId, asset.id), eq(entries.type, 'purchase')))
-      .orderBy(sql`+${entries.date}`, entries.seq);
-    histories.push({ ...asset, moves, purchases });
-  }
-  return histories;
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Day } from '@/books/day';
 import { check, zeroOrMore } from '@/books/fields';
 import { newId } from '@/books/id';
-import { amountFor, type Thousandths } from '@/books/money';
+import { amountFor, ONE, share, type Thousandths } from '@/books/money';
 import { Problem } from '@/books/problem';
 import type { Entry, Item } from '@/books/records';
 import { unitCostOf } from '@/books/stock/movement';
@@ -18,7 +18,8 @@ import { neededByDeleted } from './write/undoLog';
 import type { Writer } from './write/writer';
 
 /** How a new item's quantity came: it was there already, it is bought now, or its purchase is in the books. */
-export type Arrival = { had: true } | { walletId: string; category?: PresetCategory } | { entryId: string };
+export type Arrival =
+  { had: true; since?: Day } | { walletId: string; category?: PresetCategory } | { entryId: string };
 
 const figures = z.object({ quantity: zeroOrMore });
 
@@ -30,6 +31,22 @@ function firstDay({ kind, purchaseDate }: Item, writer: Writer): Day {
   return day < writer.profile.startDate ? writer.profile.startDate : day;
 }
 
+/** Equipment is no newer than its purchase, and cost what that paid unless the user says otherwise. */
+async function takeFromPurchase(
+  writer: Writer,
+  itemId: string,
+  quantity: Thousandths,
+  entryId: string,
+): Promise<void> {
+  const { kind, purchaseDate, unitCost } = await writer.get('items', itemId);
+  if (kind !== 'asset') return;
+  const { date, amount } = await writer.get('entries', entryId);
+  await writer.update('items', itemId, {
+    purchaseDate: purchaseDate !== null && purchaseDate < date ? purchaseDate : date,
+    unitCost: unitCost || share(amount, ONE, quantity, 3),
+  });
+}
+
 /** Gives the id of the purchase that it recorded, if it recorded one. */
 export async function addItem(
   writer: Writer,
@@ -39,9 +56,11 @@ export async function addItem(
 ): Promise<string | null> {
   await writer.put('items', [draft]);
   check(figures, { quantity });
+  if ('entryId' in arrival && quantity > 0)
+    await takeFromPurchase(writer, draft.id, quantity, arrival.entryId);
   const item = await writer.get('items', draft.id);
   const { id: itemId, kind } = item;
-  const date = firstDay(item, writer);
+  const date = (kind === 'stock' && 'had' in arrival && arrival.since) || firstDay(item, writer);
   if (kind === 'service' || (quantity === 0 && 'had' in arrival)) return null;
   if (quantity === 0) throw new Problem('aboveZero', 'quantity');
   if (kind === 'asset' || 'had' in arrival)

@@ -6,7 +6,7 @@ import { Journal } from '@/files/journal';
 import type { Words } from '@/i18n/words';
 import { summaryOf } from './backup/summary';
 import type { Book } from './book';
-import { equipmentHistories } from './inventory';
+import { equipmentHistories } from './equipment';
 import { accountsWhere, getProfile, itemsWhere, listCategories } from './lookups';
 import { seqWindows, steadyReader } from './paging';
 import { entries, movements } from './schema';

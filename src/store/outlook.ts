@@ -5,12 +5,13 @@ import { share, sum, type Thousandths } from '@/books/money';
 import type { Base, CashOutlook } from '@/books/plan/forecast';
 import { flowEnds } from '@/books/totals';
 import type { Db } from './book';
-import { earningsOver, unnamedSales } from './earnings';
+import { earningsOver } from './earnings';
 import { openLoans } from './goal';
 import { homeFigures } from './home';
 import { scheduledInterest } from './interest';
 import { getProfile } from './lookups';
 import { totalsOver } from './totals';
+import { hidesEarned, unnamedSales } from './unnamedSales';
 
 export async function cashOutlook(db: Db, today: Day): Promise<Omit<CashOutlook, 'ownerPay'>> {
   const { cash, month: result } = await homeFigures(db, today);
@@ -52,8 +53,9 @@ export async function recentMonth(db: Db, today: Day, digits: number): Promise<R
     0,
   );
   // Until the shelf is counted Earned is too high, and Profit is the safer figure.
-  const earned =
-    (await unnamedSales(db, range, all)) === 'count' ? all.profit + all.intoEquipment : all.earned;
+  const earned = hidesEarned(await unnamedSales(db, range, all))
+    ? all.profit + all.intoEquipment
+    : all.earned;
   const interest = sum([...(await scheduledInterest(db, range)).values()]);
   const average = (amount: Thousandths): Thousandths => share(amount, 1, months.length, digits);
   return {

@@ -48,3 +48,8 @@ export function replacing(table: SQLiteTable, key: string): string {
   );
   return `on conflict (${key}) do update set ${others.map(([name]) => `"${name}" = excluded."${name}"`).join()}`;
 }
+
+/** The rows of a query that gives them as one `json_group_array`, which is far quicker to read than many small rows. */
+export function listed<Row>(found: [string][]): Row[] {
+  return JSON.parse(found[0]?.[0] ?? '[]') as Row[];
+}

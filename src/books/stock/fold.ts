@@ -57,7 +57,7 @@ function take(step: Step, turn: Turn, memory: ItemMemory, batchCost: Thousandths
     case 'adjust':
       return quantity > 0
         ? turn.bringIn(quantity, 'lost')
-        : turn.takeOut(-quantity, step.soldUnnamed ? 'sold' : 'lost');
+        : turn.takeOut(-quantity, step.soldUnnamed ? 'soldUnnamed' : 'lost');
     case 'count':
       return turn.count(quantity);
     case 'cost':

@@ -20,8 +20,12 @@ export type MovementKind = StepKind | 'shortfall' | 'cover' | 'alreadyCounted' |
 /** After one of these, a count finds a gain or a loss. Before, it finds the opening stock. */
 export const STOCKING: readonly MovementKind[] = ['opening', 'purchase', 'make', 'count'];
 
-/** Where a movement's value counts in Earned and Worth. A `shortfall` is brought in, as an estimate. */
-export type Effect = 'broughtIn' | 'shortfall' | 'purchased' | 'sold' | 'lost' | 'takenHome' | 'batch';
+/**
+ * Where a movement's value counts in Earned and Worth. A `shortfall` is brought in, as an estimate.
+ * `soldUnnamed` is cost of goods sold too, but no sale of this item stands against it.
+ */
+export type Effect =
+  'broughtIn' | 'shortfall' | 'purchased' | 'sold' | 'soldUnnamed' | 'lost' | 'takenHome' | 'batch';
 
 /** An item after a record. Its unit cost is `costValue ÷ costQuantity`, which is never rounded. */
 export interface Shelf {

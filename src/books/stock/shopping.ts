@@ -1,7 +1,7 @@
 import { ONE, type Thousandths } from '../money';
 import type { Item } from '../records';
 
-/** The rate of use is that of so many days. */
+/** The rate of use is that of so many days, or of all the days of a newer item. */
 export const RATE_DAYS = 30;
 const SOON_DAYS = 7;
 const ENOUGH_DAYS = 14;

@@ -59,7 +59,7 @@ export class Turn {
     this.shelf.countSeq = this.step.seq;
     this.move(
       'count',
-      !this.memory.stocked && delta >= 0 ? 'broughtIn' : sold ? 'sold' : 'lost',
+      !this.memory.stocked && delta >= 0 ? 'broughtIn' : sold ? 'soldUnnamed' : 'lost',
       delta,
       value,
     );
@@ -102,7 +102,7 @@ export class Turn {
       this.move('cover', 'shortfall', -quantity, opposite(estimate), { date, about });
       // The batch has its value already, so its ingredients' real cost goes straight to goods sold.
       if (correction !== 0)
-        this.move('realCost', leftAs === 'batch' ? 'sold' : leftAs, 0, correction, { date, about });
+        this.move('realCost', leftAs === 'batch' ? 'soldUnnamed' : leftAs, 0, correction, { date, about });
       left -= quantity;
     }
   }

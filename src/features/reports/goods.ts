@@ -4,7 +4,7 @@ import { type EntryType } from '@/books/kinds';
 import { sum, type Thousandths } from '@/books/money';
 import type { Db } from '@/store/book';
 import { stockByItem, stockOn } from '@/store/earnings';
-import { equipmentHistories } from '@/store/inventory';
+import { equipmentHistories } from '@/store/equipment';
 import { getItems } from '@/store/lookups';
 import { lookOf } from '@/ui/looks';
 import { largestFirst, nonZero, type Asked, type Builder, type Line, type Link, type Report } from './report';

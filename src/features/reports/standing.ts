@@ -4,7 +4,7 @@ import { sum } from '@/books/money';
 import { flowEnds } from '@/books/totals';
 import type { Db } from '@/store/book';
 import { accountsOn, stockByItem, worthOn, type Balance, type Worth } from '@/store/earnings';
-import { equipmentHistories } from '@/store/inventory';
+import { equipmentHistories } from '@/store/equipment';
 import { getAccounts, getProfile, type AccountWithBalance } from '@/store/lookups';
 import { totalsOver } from '@/store/totals';
 import { lookOf } from '@/ui/looks';

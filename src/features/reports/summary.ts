@@ -4,7 +4,7 @@ import type { Block } from '@/files/document';
 import { capitalised, type Words } from '@/i18n/words';
 import type { Db } from '@/store/book';
 import { guardedEarnings, worthOn, type GuardedEarnings } from '@/store/earnings';
-import { equipmentHistories } from '@/store/inventory';
+import { equipmentHistories } from '@/store/equipment';
 import { type AccountWithBalance } from '@/store/lookups';
 import { monthsUpTo, monthWithin, resultsWithin } from './breakdowns';
 import { honestEarnings } from './earned';

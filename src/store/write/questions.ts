@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { opposite, sum } from '@/books/money';
-import { Question } from '@/books/problem';
+import { Problem, Question } from '@/books/problem';
 import { movements } from '../schema';
 import type { Refolded } from './refold';
 import type { Writer } from './writer';
@@ -25,8 +25,11 @@ export async function askAboutStock(writer: Writer, { shortfalls, doubts }: Refo
   const grown = [...shortfalls.values()].filter(({ growth }) => growth > 0);
   const own = grown.find(({ movement }) => movement.kind === 'shortfall' && saved.has(movement.seq));
   const { movement } = own ?? grown[0] ?? {};
-  if (!movement || answers.allowShortfall) return;
+  if (!movement) return;
   const { itemId, seq } = movement;
+  const item = await writer.get('items', itemId);
+  if (own && item.kind === 'asset' && !writer.undoing) throw new Problem('moreThanHad', 'quantity');
+  if (answers.allowShortfall) return;
   const moved = await db
     .select()
     .from(movements)
@@ -34,7 +37,7 @@ export async function askAboutStock(writer: Writer, { shortfalls, doubts }: Refo
   throw new Question({
     kind: 'shortfall',
     itemId,
-    itemName: (await writer.get('items', itemId)).name,
+    itemName: item.name,
     direct: own !== undefined,
     left: own ? opposite(sum(moved.map(({ delta }) => delta))) : 0,
     missing: grown.reduce((total, other) => total + (other.movement.itemId === itemId ? other.growth : 0), 0),
