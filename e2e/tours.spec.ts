@@ -141,6 +141,13 @@ tour('reports', async (app, stop) => {
   }
   await app.tap('cash-book-cash');
   await stop('cash-book', 'entry');
+  await app.tap('back', 'report-cashFlow', 'line');
+  await app.counts('cash-change', 0);
+  await stop('report-wallets', 'line');
+  await app.tap('back', 'back', 'report-items', 'line');
+  await stop('report-item', 'item-earned');
+  await app.tap('item-cost');
+  await stop('movements', 'movement');
 });
 
 tour('plan', async (app, stop) => {

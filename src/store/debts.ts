@@ -105,6 +105,16 @@ export async function accountOn(db: Db, accountId: string, day: Day): Promise<Ac
   return account && { ...account, balance: opening + (total?.amount ?? 0) };
 }
 
+/** The same at the end of a range, with its balance before the range's entries. */
+export async function accountOver(
+  db: Db,
+  { accountId, range }: { accountId: string; range: DayRange },
+): Promise<(AccountWithBalance & { before: Thousandths }) | null> {
+  const account = await accountOn(db, accountId, range.to);
+  const [change] = await totalsOver(db, 'account', range, accountId);
+  return account && { ...account, before: account.balance - (change?.amount ?? 0) };
+}
+
 /** An account's entries, the newest first, each with the balance after it. */
 export async function statementPage(
   db: Db,

@@ -1,6 +1,6 @@
 import { and, between, eq, or, sql, type SQL } from 'drizzle-orm';
 import { FIRST_DAY, LAST_DAY, type Day, type DayRange } from '@/books/day';
-import { isIncome, isOutflow, type EntryType } from '@/books/kinds';
+import { isIncome, isOutflow, type EntryType, type Origin } from '@/books/kinds';
 import type { Thousandths } from '@/books/money';
 import type { Account, Category, Entry, Item } from '@/books/records';
 import { flowEnds } from '@/books/totals';
@@ -13,6 +13,7 @@ import { isOneOf } from './sql';
 export interface EntryFilter {
   range?: DayRange;
   types?: readonly EntryType[];
+  origin?: Origin;
   categoryId?: string;
   /** Lists a basket's line for this item, not the whole basket. */
   itemId?: string;
@@ -84,6 +85,7 @@ function inFlow(key: string): SQL {
 export function matches({
   range,
   types,
+  origin,
   categoryId,
   itemId,
   accountId,
@@ -93,6 +95,7 @@ export function matches({
   return and(
     range && between(entries.date, range.from, range.to),
     types && isOneOf(entries.type, types),
+    origin && eq(entries.origin, origin),
     categoryId === undefined ? undefined : eq(entries.categoryId, categoryId),
     itemId === undefined ? undefined : eq(entries.itemId, itemId),
     accountId === undefined

@@ -45,8 +45,8 @@ async function typesOfKeys(
 
 /** What a filtered list adds up to. Only a filter that the running totals cannot answer reads its entries. */
 export async function listTotal(db: Db, filter: Ranged): Promise<ListTotal> {
-  const { range, categoryId, itemId, accountId, flows, weekdayOf } = filter;
-  if ((itemId ?? accountId ?? weekdayOf ?? (flows && categoryId)) !== undefined) {
+  const { range, categoryId, itemId, accountId, flows, weekdayOf, origin } = filter;
+  if ((origin ?? itemId ?? accountId ?? weekdayOf ?? (flows && categoryId)) !== undefined) {
     const sums = await db
       .select({ type: entries.type, amount: sql<number>`sum(${entries.amount})` })
       .from(entries)

@@ -1,14 +1,15 @@
-import { and, desc, eq, ne, sql } from 'drizzle-orm';
-import { addDays, daysBetween, type Day } from '@/books/day';
+import { and, between, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { addDays, daysBetween, type Day, type DayRange } from '@/books/day';
 import { equipmentValue } from '@/books/equipment';
 import type { Origin } from '@/books/kinds';
 import { sum, type Thousandths } from '@/books/money';
 import type { StockEvent } from '@/books/records';
-import type { Movement } from '@/books/stock/movement';
+import type { Effect, Movement } from '@/books/stock/movement';
 import { needOf, RATE_DAYS, type Need } from '@/books/stock/shopping';
 import type { Db } from './book';
 import { hasWords, IS_LOW, itemsWhere, type ItemOnShelf } from './lookups';
 import { entries, items, movements, stockEvents } from './schema';
+import { isOneOf } from './sql';
 
 const PAGE = 60;
 
@@ -51,19 +52,45 @@ export async function inventoryValue(
   };
 }
 
-export type HistoryLine = Pick<Movement, 'seq' | 'step' | 'date' | 'kind' | 'delta' | 'quantity'> & {
+export type HistoryLine = Pick<
+  Movement,
+  'seq' | 'step' | 'date' | 'kind' | 'delta' | 'valueDelta' | 'quantity'
+> & {
   entry: { id: string; origin: Origin } | null;
   event: StockEvent | null;
 };
 type Place = Pick<Movement, 'date' | 'seq' | 'step'>;
 
+export interface HistoryFilter {
+  itemId: string;
+  /** With a range, it is about value: a movement of value alone is listed too. */
+  range?: DayRange;
+  effects?: readonly Effect[];
+}
+
+function within({ itemId, range, effects }: HistoryFilter): SQL | undefined {
+  return and(
+    eq(movements.itemId, itemId),
+    range ? between(movements.date, range.from, range.to) : ne(movements.kind, 'realCost'),
+    effects && isOneOf(movements.effect, effects),
+  );
+}
+
+export async function valueMoved(db: Db, filter: HistoryFilter): Promise<Thousandths> {
+  const [found] = await db
+    .select({ value: sql<number | null>`sum(valueDelta)` })
+    .from(movements)
+    .where(within(filter));
+  return found?.value ?? 0;
+}
+
 /** An item's movements in date order, the newest first. */
 export async function itemHistory(
   db: Db,
-  itemId: string,
+  filter: HistoryFilter,
   after: Place | null,
 ): Promise<{ rows: HistoryLine[]; next: Place | null }> {
-  const { seq, step, date, kind, delta, quantity } = movements;
+  const { seq, step, date, kind, delta, valueDelta, quantity } = movements;
   const rows = await db
     .select({
       seq,
@@ -71,6 +98,7 @@ export async function itemHistory(
       date,
       kind,
       delta,
+      valueDelta,
       quantity,
       entry: { id: entries.id, origin: entries.origin },
       event: stockEvents,
@@ -80,8 +108,7 @@ export async function itemHistory(
     .leftJoin(stockEvents, eq(stockEvents.seq, seq))
     .where(
       and(
-        eq(movements.itemId, itemId),
-        ne(kind, 'realCost'),
+        within(filter),
         after ? sql`(${date}, ${seq}, ${step}) < (${after.date}, ${after.seq}, ${after.step})` : undefined,
       ),
     )

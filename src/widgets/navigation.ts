@@ -5,6 +5,7 @@ import type { Day, DayRange } from '@/books/day';
 import type { EntryType, ItemKind, Origin, TransactionType } from '@/books/kinds';
 import type { Thousandths } from '@/books/money';
 import type { Entry } from '@/books/records';
+import type { Effect } from '@/books/stock/movement';
 import type { Subject } from '@/files/sheets/columns';
 
 export type TabName = 'Home' | 'Accounting' | 'Inventory' | 'Plan' | 'Settings';
@@ -33,9 +34,9 @@ export interface Routes {
     title: string;
     range: DayRange;
     types?: EntryType[];
+    origin?: Origin;
     categoryId?: string;
     itemId?: string;
-    accountId?: string;
     flows?: string[];
     weekdayOf?: Day;
   };
@@ -50,7 +51,9 @@ export interface Routes {
   /** Edits `itemId`, or adds an item, as `newId` if that is given. */
   ItemForm: { itemId?: string; newId?: string; kind?: ItemKind; name?: string } | undefined;
   DisposalForm: { entryId: string } | { againId: string } | { itemId: string };
-  StockCount: undefined;
+  /** The movements of one item behind a figure. A sign of −1 shows what left the shelf as a cost. */
+  Movements: { itemId: string; range: DayRange; effects?: Effect[]; label: string; sign: 1 | -1 };
+  StockCount: { afterPlainSales: true } | undefined;
   ShoppingList: undefined;
   /** What was really earned this month: where Home's Profit leads. */
   Story: undefined;

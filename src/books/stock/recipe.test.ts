@@ -7,6 +7,10 @@ test('a recipe costs what its batch would: each input is rounded to the currency
   expect([0, 2].map((digits) => recipeCost({ makes: 2000, inputs }, items, digits))).toEqual([3000, 3330]);
 });
 
+test('a very cheap unit keeps its third decimal, as it does on its own page', () => {
+  expect(recipeCost({ makes: 1_500_000, inputs }, items, 2)).toBe(4);
+});
+
 test.each([null, 0, NaN])('a recipe that makes %p has no cost yet', (makes) => {
   expect(recipeCost({ makes, inputs }, items, 2)).toBeNull();
 });

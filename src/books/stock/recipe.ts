@@ -1,4 +1,3 @@
-import { typedDigits } from '../currency';
 import { fitsExactly, ONE, share, sum, type Thousandths } from '../money';
 import { atUnitCost, unitCostOf, type Shelf } from './movement';
 
@@ -25,7 +24,7 @@ export function recipeCost(
     }),
   );
   if (cost === 0 || !makes || !fitsExactly(cost, (ONE * ONE) / makes)) return null;
-  return share(cost, ONE, makes, typedDigits(digits));
+  return shownCost(share(cost, ONE, makes, 3), digits);
 }
 
 /** A cost that was worked out has more decimals than anyone needs, unless the item is very cheap. */

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { TRANSACTION_TYPES } from '@/books/kinds';
 import { useWords } from '@/i18n/useWords';
 import { entryPage } from '@/store/entryList';
 import { listTotal } from '@/store/entryTotals';
+import { Fact } from '@/ui/Fact';
 import { Card, Stack } from '@/ui/Layout';
 import { PICTURES } from '@/ui/pictures';
 import { Screen } from '@/ui/Screen';
@@ -15,7 +17,7 @@ import { Totals } from './Totals';
 
 /** The entries behind a figure. */
 export default function EntriesScreen(): ReactElement {
-  const { t, days } = useWords();
+  const { t, days, money } = useWords();
   const { title, ...filter } = useParams<'Entries'>();
   const { rows, more } = usePages(entryPage, filter);
   const total = useLive(listTotal, filter);
@@ -28,6 +30,9 @@ export default function EntriesScreen(): ReactElement {
     <Stack gap="s" style={{ paddingHorizontal: space.l }}>
       <Text colour="muted">{days(filter.range)}</Text>
       <Card flush>{total && <Totals total={total} types={types} />}</Card>
+      {total && filter.types?.length === TRANSACTION_TYPES.length && (
+        <Fact label={t('common.profit')} figure={money(total.income - total.outflow)} testID="list-profit" />
+      )}
     </Stack>
   );
   return (

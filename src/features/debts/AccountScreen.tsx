@@ -1,6 +1,7 @@
 import Pencil from '@icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { isPerson } from '@/books/kinds';
+import { signOf, sizeOf, standingOf } from '@/i18n/describeBalance';
 import { useWords } from '@/i18n/useWords';
 import { nameEntry } from '@/store/accounts';
 import { getDebt, statementPage, type StatementLine } from '@/store/debts';
@@ -22,7 +23,7 @@ import { useToday } from '@/widgets/today';
 import { useAction } from '@/widgets/useAction';
 import { AccountActions, MainMove } from './AccountActions';
 import { EditAccountSheet } from './EditAccountSheet';
-import { ageOf, signOf, sizeOf, standingOf } from './wording';
+import { ageOf } from './wording';
 
 export default function AccountScreen(): ReactElement {
   const words = useWords();

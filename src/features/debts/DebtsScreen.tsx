@@ -1,5 +1,6 @@
 import UserPlus from '@icons/user-plus';
 import { useState, type ReactElement } from 'react';
+import { sizeOf, standingOf } from '@/i18n/describeBalance';
 import { useWords } from '@/i18n/useWords';
 import { debtPage, type Debt } from '@/store/debts';
 import { homeFigures } from '@/store/home';
@@ -21,7 +22,7 @@ import { useLive, usePages } from '@/widgets/book';
 import { useGo, useParams } from '@/widgets/navigation';
 import { useToday } from '@/widgets/today';
 import { EditAccountSheet } from './EditAccountSheet';
-import { ageOf, settling, sizeOf, standingOf } from './wording';
+import { ageOf, settling } from './wording';
 
 const DebtCard = steady(function DebtCard({ debt }: { debt: Debt }): ReactElement {
   const words = useWords();

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { newId } from '@/books/id';
 import type { AccountKind } from '@/books/kinds';
 import type { Account } from '@/books/records';
+import { signOf } from '@/i18n/describeBalance';
 import { useWords } from '@/i18n/useWords';
 import { saveAccount } from '@/store/accounts';
 import type { Writer } from '@/store/write/writer';
@@ -12,7 +13,6 @@ import { useProfile } from '@/widgets/book';
 import { DateField } from '@/widgets/DateField';
 import { FormSheet } from '@/widgets/FormSheet';
 import { useRecordForm } from '@/widgets/useRecordForm';
-import { signOf } from './wording';
 
 export type OwnKind = Exclude<AccountKind, 'owner' | 'writtenOff'>;
 

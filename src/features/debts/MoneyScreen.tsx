@@ -4,6 +4,7 @@ import Plus from '@icons/plus';
 import { useState, type ReactElement } from 'react';
 import { BUILT_IN } from '@/books/kinds';
 import { sum } from '@/books/money';
+import { sizeOf, standingOf } from '@/i18n/describeBalance';
 import { useWords } from '@/i18n/useWords';
 import { moneyAccounts } from '@/store/debts';
 import { Button } from '@/ui/Button';
@@ -15,7 +16,6 @@ import { Section } from '@/ui/Section';
 import { useLive } from '@/widgets/book';
 import { useGo } from '@/widgets/navigation';
 import { EditAccountSheet, type OwnKind } from './EditAccountSheet';
-import { sizeOf, standingOf } from './wording';
 
 export default function MoneyScreen(): ReactElement {
   const words = useWords();

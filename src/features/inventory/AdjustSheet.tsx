@@ -15,6 +15,7 @@ import { FormSheet } from '@/widgets/FormSheet';
 import { DeleteButton } from '@/widgets/RemoveButton';
 import { useToday } from '@/widgets/today';
 import { useRecordForm } from '@/widgets/useRecordForm';
+import { MissingReason, type Missing } from './MissingReason';
 
 type Why = StockReason | 'home';
 const REASONS: Record<'fewer' | 'more', Why[]> = {
@@ -38,18 +39,20 @@ export function AdjustSheet({
     id: event?.id ?? newId(),
     way: (event?.kind === 'adjust' && event.quantity > 0 ? 'more' : 'fewer') as 'fewer' | 'more',
     reason: (event?.kind === 'takenHome' ? 'home' : (event?.reason ?? 'other')) as Why,
+    missing: (event?.reason === 'soldUnnamed' ? event.reason : null) as Missing,
     quantity: event ? Math.abs(event.quantity) : null,
     unitCost: event?.unitCost ?? null,
     date: event?.date ?? today,
     note: event?.note ?? '',
   });
-  const { way, reason, quantity, ...shared } = form.values;
+  const { way, reason, missing, quantity, ...shared } = form.values;
   const saved = event?.id === shared.id ? event : undefined;
   const adjusting = !event || event.kind === 'adjust' || event.kind === 'takenHome';
 
   function save(writer: Writer): Promise<void> {
     const record = { ...saved, ...shared, itemId: item.id, quantity: quantity as number };
-    if (event && !adjusting) return writer.put('stockEvents', [{ ...record, kind: event.kind }]);
+    if (event && !adjusting)
+      return writer.put('stockEvents', [{ ...record, kind: event.kind, reason: missing }]);
     if (reason === 'home') return writer.put('stockEvents', [{ ...record, kind: 'takenHome', reason: null }]);
     return writer.put('stockEvents', [
       {
@@ -101,6 +104,9 @@ export function AdjustSheet({
           }))}
           {...form.field('reason')}
         />
+      )}
+      {event?.kind === 'count' && item.kind === 'stock' && (
+        <MissingReason label={t('count.anyMissing')} {...form.field('missing')} />
       )}
       {(adjusting || event.kind === 'opening') && (
         <DateField label={t('common.date')} {...form.field('date')} />

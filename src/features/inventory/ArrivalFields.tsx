@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import type { Entry } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
 import { loosePurchases } from '@/store/items';
 import { Choice } from '@/ui/Choice';
@@ -17,8 +18,12 @@ export interface ArrivalValues {
 
 const NOT_YET = 'new';
 
+interface Props extends Bound<ArrivalValues> {
+  onLink: (purchase: Entry) => void;
+}
+
 /** Asks where a new item came from, so that nothing is counted twice. */
-export function ArrivalFields({ value, onChange }: Bound<ArrivalValues>): ReactElement {
+export function ArrivalFields({ value, onChange, onLink }: Props): ReactElement {
   const { t, money, day } = useWords();
   const [open, setOpen] = useState(false);
   const purchases = useLive(loosePurchases) ?? [];
@@ -34,7 +39,9 @@ export function ArrivalFields({ value, onChange }: Bound<ArrivalValues>): ReactE
   const bought = value.how === 'bought';
   function pick(id: string): void {
     setOpen(false);
-    onChange({ ...value, entryId: id === NOT_YET ? null : id });
+    const purchase = purchases.find((each) => each.id === id);
+    onChange({ ...value, entryId: purchase?.id ?? null });
+    if (purchase) onLink(purchase);
   }
   return (
     <>

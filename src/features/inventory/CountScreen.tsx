@@ -1,12 +1,10 @@
 import CircleCheck from '@icons/circle-check';
 import { useRef, useState, type ReactElement } from 'react';
 import { newId } from '@/books/id';
-import type { StockReason } from '@/books/kinds';
 import { looksLikeSlippedCount } from '@/books/usual';
 import { useWords } from '@/i18n/useWords';
 import { listItems, type ItemOnShelf } from '@/store/lookups';
 import { Button } from '@/ui/Button';
-import { Choice } from '@/ui/Choice';
 import { FieldError } from '@/ui/Field';
 import { Keypad } from '@/ui/Keypad';
 import { Card, Inline, Stack } from '@/ui/Layout';
@@ -17,11 +15,10 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, ProgressBar } from '@/ui/Status';
 import { useOnce } from '@/widgets/book';
-import { useGo } from '@/widgets/navigation';
+import { useGo, useParams } from '@/widgets/navigation';
 import { useToday } from '@/widgets/today';
 import { useRecordForm } from '@/widgets/useRecordForm';
-
-type Missing = Extract<StockReason, 'soldUnnamed' | 'other'>;
+import { MissingReason, type Missing } from './MissingReason';
 
 interface Props {
   item: ItemOnShelf;
@@ -61,7 +58,7 @@ function CountOne({ item, place, all, missing, onNext }: Props): ReactElement {
       itemId: item.id,
       date,
       quantity: found as number,
-      reason: reason === 'other' ? null : reason,
+      reason,
     } as const;
     if (
       await form.save((writer) => writer.put('stockEvents', [event]), {
@@ -103,12 +100,8 @@ function CountOne({ item, place, all, missing, onNext }: Props): ReactElement {
         <FieldError {...counted} />
         <Keypad onKey={(key) => pad.current?.press(key)} />
         {short && (
-          <Choice
+          <MissingReason
             label={t('count.missing', { quantity: quantity(item.quantity - found, item.unit) })}
-            options={[
-              { value: 'other', label: t('count.lost') },
-              { value: 'soldUnnamed', label: t('stock.reasons.soldUnnamed') },
-            ]}
             {...form.field('reason')}
           />
         )}
@@ -121,7 +114,8 @@ export default function CountScreen(): ReactElement | null {
   const { t } = useWords();
   const go = useGo();
   const items = useOnce(listItems, ['stock']);
-  const [{ place, missing, count }, setWalk] = useState({ place: 0, missing: 'other' as Missing, count: 0 });
+  const likely: Missing = useParams<'StockCount'>()?.afterPlainSales ? 'soldUnnamed' : null;
+  const [{ place, missing, count }, setWalk] = useState({ place: 0, missing: likely, count: 0 });
   if (!items) return null;
   const item = items[place];
   if (item)

@@ -2,7 +2,7 @@ import Info from '@icons/info';
 import Plus from '@icons/plus';
 import X from '@icons/x';
 import { useState, type ReactElement } from 'react';
-import { recipeCost, shownCost, type Mix } from '@/books/stock/recipe';
+import { recipeCost, type Mix } from '@/books/stock/recipe';
 import { useWords } from '@/i18n/useWords';
 import { getItems } from '@/store/lookups';
 import { Button, IconButton } from '@/ui/Button';
@@ -69,7 +69,7 @@ export function Ingredients({
       />
       {cost !== null && (
         <Card>
-          <Fact label={t('recipe.oneCosts')} figure={money(shownCost(cost, digits))} testID="one-costs" />
+          <Fact label={t('recipe.oneCosts')} figure={money(cost)} testID="one-costs" />
         </Card>
       )}
       {uncosted && (

@@ -17,7 +17,7 @@ export function ItemFacts({ item }: { item: ItemOnShelf }): ReactElement {
   const { kind, salePrice, purchaseDate } = item;
   const cost = shownCost(unitCostOf(item), digits);
   const margin = kind === 'stock' && salePrice && cost > 0 ? salePrice - cost : null;
-  const months = kind === 'asset' ? monthsLeft(item, today) : null;
+  const months = kind === 'asset' && item.quantity > 0 ? monthsLeft(item, today) : null;
   const headline = {
     stock: quantity(item.quantity, item.unit),
     asset: money(worthOf(item, today)),
@@ -30,7 +30,11 @@ export function ItemFacts({ item }: { item: ItemOnShelf }): ReactElement {
       </SignFigure>
       {kind !== 'service' && (
         <Card gap="s">
-          <Fact label={t('stock.unitCost')} figure={money(cost)} testID="item-cost" />
+          <Fact
+            label={t(item.recipe ? 'recipe.oneCosts' : 'stock.unitCost')}
+            figure={money(cost)}
+            testID="item-cost"
+          />
           {kind === 'stock' && salePrice !== null && (
             <Fact label={t('stock.salePrice')} figure={money(salePrice)} />
           )}

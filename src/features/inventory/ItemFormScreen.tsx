@@ -15,7 +15,7 @@ import { lookOf } from '@/ui/looks';
 import { NumberField } from '@/ui/NumberField';
 import { Screen } from '@/ui/Screen';
 import { TextField } from '@/ui/TextField';
-import { useOnce } from '@/widgets/book';
+import { useOnce, useProfile } from '@/widgets/book';
 import { DateField } from '@/widgets/DateField';
 import { useParams } from '@/widgets/navigation';
 import { equipmentCategory } from '@/widgets/presetCategory';
@@ -29,6 +29,7 @@ function ItemForm({ item }: { item: ItemOnShelf | null }): ReactElement {
   const { t } = words;
   const params = useParams<'ItemForm'>();
   const today = useToday();
+  const { startDate } = useProfile();
   const form = useRecordForm(
     {
       id: item?.id ?? params?.newId ?? newId(),
@@ -45,16 +46,17 @@ function ItemForm({ item }: { item: ItemOnShelf | null }): ReactElement {
       packSize: item?.pack?.size ?? null,
       icon: item?.icon ?? null,
       colour: item?.colour ?? null,
+      since: today,
       arrival: {
         how: params?.name ? 'bought' : 'had',
         walletId: BUILT_IN.wallet,
         entryId: null,
       } as ArrivalValues,
     },
-    { 'pack.name': 'packName', 'pack.size': 'packSize' },
+    { 'pack.name': 'packName', 'pack.size': 'packSize', date: 'since' },
   );
   const leave = useLeave(form.isDirty);
-  const { quantity, packName, packSize, arrival, ...values } = form.values;
+  const { quantity, packName, packSize, arrival, since, ...values } = form.values;
   const [stock, asset] = [values.kind === 'stock', values.kind === 'asset'];
 
   function write(writer: Writer): Promise<unknown> {
@@ -77,7 +79,7 @@ function ItemForm({ item }: { item: ItemOnShelf | null }): ReactElement {
     };
     const came: Arrival =
       arrival.how === 'had'
-        ? { had: true }
+        ? { had: true, since }
         : arrival.entryId === null
           ? bought
           : { entryId: arrival.entryId };
@@ -148,7 +150,12 @@ function ItemForm({ item }: { item: ItemOnShelf | null }): ReactElement {
         </Inline>
       )}
       {asset && <DateField label={t('stock.purchaseDate')} {...form.field('purchaseDate')} />}
-      {!item && (asset || (stock && !!quantity)) && <ArrivalFields {...form.field('arrival')} />}
+      {!item && (asset || (stock && !!quantity)) && (
+        <ArrivalFields {...form.field('arrival')} onLink={({ date }) => form.set({ purchaseDate: date })} />
+      )}
+      {!item && stock && !!quantity && arrival.how === 'had' && startDate < today && (
+        <DateField label={t('stock.hadSince')} {...form.field('since')} />
+      )}
       {stock && (
         <Inline wrap>
           <TextField

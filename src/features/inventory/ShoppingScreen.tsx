@@ -18,7 +18,7 @@ import { useToday } from '@/widgets/today';
 import { LowBadge } from './ItemRow';
 
 export default function ShoppingScreen(): ReactElement {
-  const { t, quantity } = useWords();
+  const { t, quantity, labelled } = useWords();
   const { name } = useProfile();
   const go = useGo();
   const needs = useLive(shoppingList, useToday());
@@ -26,7 +26,9 @@ export default function ShoppingScreen(): ReactElement {
     need.pack ? `${need.toBuy / need.pack.size} × ${need.pack.name}` : quantity(need.toBuy, need.unit);
   const text = [
     `${t('shopping.title')} – ${name}`,
-    ...(needs ?? []).map((need) => `• ${need.name}: ${toBuy(need)}`),
+    ...(needs ?? []).map(
+      (need) => `• ${labelled(need.name, toBuy(need))}${need.recipe ? ` (${t('shopping.toMake')})` : ''}`,
+    ),
   ].join('\n');
   return (
     <Screen
@@ -46,7 +48,9 @@ export default function ShoppingScreen(): ReactElement {
             title={item.name}
             detail={[
               t('pickers.left', { quantity: quantity(item.quantity, item.unit) }),
-              item.daysLeft !== null && t('shopping.daysLeft', { count: item.daysLeft }),
+              item.daysLeft !== null &&
+                item.quantity > 0 &&
+                t(item.daysLeft > 0 ? 'shopping.daysLeft' : 'shopping.underADay', { count: item.daysLeft }),
             ]
               .filter(Boolean)
               .join(' · ')}

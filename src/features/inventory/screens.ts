@@ -11,6 +11,7 @@ export const inventoryScreens: Screens = {
   ItemForm: { load: () => import('./ItemFormScreen'), form: true },
   Recipe: { load: () => import('./RecipeScreen'), form: true },
   DisposalForm: { load: () => import('./DisposalScreen'), form: true },
+  Movements: { load: () => import('./MovementsScreen') },
   StockCount: { load: () => import('./CountScreen'), form: true },
   ShoppingList: { load: () => import('./ShoppingScreen') },
 };

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { ledgerTable } from '@/files/statement';
+import { signOf, sizeOf, standingOf } from '@/i18n/describeBalance';
 import { useWords } from '@/i18n/useWords';
-import { accountOn, statementPage } from '@/store/debts';
+import { accountOver, statementPage } from '@/store/debts';
 import { Button } from '@/ui/Button';
-import { SignFigure } from '@/ui/Fact';
+import { Fact, SignFigure } from '@/ui/Fact';
 import { Stack } from '@/ui/Layout';
 import { List } from '@/ui/List';
 import { notify } from '@/ui/overlays';
@@ -22,6 +23,7 @@ import { toPrintable } from './report';
 /** Over a hundred pages, which is as much as a cheap phone can lay out. */
 const MOST_PRINTED = 5000;
 
+/** A wallet's entries with a running balance. A report's figure opens any other account in the same way. */
 export function CashBookScreen(): ReactElement {
   const words = useWords();
   const { t, money } = words;
@@ -29,10 +31,12 @@ export function CashBookScreen(): ReactElement {
   const today = useToday();
   const { name: business } = useProfile();
   const filter = useParams<'CashBook'>();
-  const wallet = useLive(accountOn, filter.accountId, filter.range.to);
+  const account = useLive(accountOver, filter);
   const { rows, more } = usePages(statementPage, filter);
-  if (!wallet) return <Screen list title={t('reports.cashBook')} />;
-  const subtitle = `${words.nameOf(wallet)} · ${words.days(filter.range)}`;
+  if (!account) return <Screen list title={t('reports.cashBook')} />;
+  const isWallet = account.kind === 'wallet';
+  const shown = (amount: number): number => signOf(account.kind) * amount;
+  const subtitle = `${words.nameOf(account)} · ${words.days(filter.range)}`;
 
   async function printAll(balance: number): Promise<void> {
     const all = await book.read((db) => statementPage(db, filter, null, MOST_PRINTED));
@@ -50,20 +54,27 @@ export function CashBookScreen(): ReactElement {
   const header = (
     <Stack gap="s" style={{ paddingHorizontal: space.l, paddingBottom: space.s }}>
       <Text colour="muted">{subtitle}</Text>
-      <SignFigure label={t('reports.cashAtEnd')} figure={money(wallet.balance)} testID="closing-balance" />
+      <SignFigure
+        label={isWallet ? t('reports.cashAtEnd') : standingOf(words, account)}
+        figure={sizeOf(words, account)}
+        testID="closing-balance"
+      />
+      <Fact label={t('reports.atStart')} figure={money(shown(account.before))} testID="opening-balance" />
     </Stack>
   );
   return (
     <Screen
       list
-      title={t('reports.cashBook')}
+      title={t(isWallet ? 'reports.cashBook' : 'common.history')}
       footer={
-        <Button
-          icon={PICTURES.printer}
-          label={t('common.print')}
-          onPress={() => printAll(wallet.balance)}
-          testID="print"
-        />
+        isWallet && (
+          <Button
+            icon={PICTURES.printer}
+            label={t('common.print')}
+            onPress={() => printAll(account.balance)}
+            testID="print"
+          />
+        )
       }
     >
       <List
@@ -73,9 +84,9 @@ export function CashBookScreen(): ReactElement {
           <EntryRow
             dated
             entry={item}
-            without={wallet.id}
-            {...signedFigure(words, item.change)}
-            figureDetail={money(item.balance)}
+            without={account.id}
+            {...signedFigure(words, shown(item.change))}
+            figureDetail={money(shown(item.balance))}
           />
         )}
         onEndReached={more}

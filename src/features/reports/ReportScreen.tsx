@@ -26,13 +26,15 @@ function LineRow({ line, scale, range }: { line: Line; scale: Scale; range: DayR
   const words = useWords();
   const styles = useStyles();
   const go = useGo();
-  const { report } = useOpen();
+  const { report, cashBook } = useOpen();
   const { label, detail, look, amount, signed, strong, tone, link, testID } = line;
   function open(to: Link): void {
-    if ('entries' in to) go.push('Entries', { title: label, range, ...to.entries });
-    else if ('report' in to) void report(to.report, to.range ?? range);
-    else if ('itemId' in to) go.push('Item', to);
-    else go.push('Account', to);
+    if ('itemId' in to) return go.push('Item', to);
+    const days = to.range ?? range;
+    if ('entries' in to) go.push('Entries', { ...to.entries, title: label, range: days });
+    else if ('movements' in to) go.push('Movements', { ...to.movements, range: days });
+    else if ('report' in to) void report(to.report, days, to.about && { ...to.about, title: label });
+    else void cashBook(to.accountId, days);
   }
   return (
     <Stack gap="none" style={strong && styles.total}>
@@ -64,12 +66,12 @@ export function ReportScreen(): ReactElement {
   const go = useGo();
   const today = useToday();
   const { name: business } = useProfile();
-  const { name, range } = (useParams<'Report'>() as Routes['Report'] | undefined) ?? {
+  const { name, range, about } = (useParams<'Report'>() as Routes['Report'] | undefined) ?? {
     name: 'story',
     range: monthRange(monthOf(today)),
   };
-  const report = useLive(buildReport, name, { words, range, today });
-  const title = t(`reports.names.${name}`);
+  const report = useLive(buildReport, name, { words, range, today, about });
+  const title = about?.title ?? t(`reports.names.${name}`);
   if (!report) return <Screen list title={title} />;
 
   const { headline, notes, needsCount, sections, period = words.days(range) } = report;
@@ -83,19 +85,25 @@ export function ReportScreen(): ReactElement {
     <Stack gap="s" style={styles.header}>
       <Text colour="muted">{period}</Text>
       {headline && (
-        <SignFigure label={headline.label} figure={words.money(headline.amount)} testID={headline.testID} />
+        <SignFigure label={headline.label} figure={figureOf(words, headline)} testID={headline.testID} />
       )}
       {notes?.map((note) => (
         <Callout key={note} tone="warning" icon={Info} text={note} testID="report-note">
           {needsCount && (
-            <Button label={t('count.title')} onPress={() => go.navigate('StockCount')} testID="open-count" />
+            <Button
+              label={t('count.title')}
+              onPress={() => go.navigate('StockCount', { afterPlainSales: true })}
+              testID="open-count"
+            />
           )}
         </Callout>
       ))}
     </Stack>
   );
   async function printIt(): Promise<void> {
-    const whole = await book.read((db) => buildReport(db, name, { words, range, today, forPaper: true }));
+    const whole = await book.read((db) =>
+      buildReport(db, name, { words, range, today, about, forPaper: true }),
+    );
     await print(toPrintable(words, whole, { business, title, subtitle: period }, today));
   }
   const footer = (

@@ -13,7 +13,7 @@ import { share } from '@/books/money';
 import { flowKey } from '@/books/totals';
 import { capitalised } from '@/i18n/words';
 import type { Db } from '@/store/book';
-import { getItems, listCategories } from '@/store/lookups';
+import { listCategories } from '@/store/lookups';
 import { monthlyResults, resultOver, totalsBy, totalsOver } from '@/store/totals';
 import { lookOf } from '@/ui/looks';
 import { largestFirst, nonZero, type Asked, type Builder, type Line } from './report';
@@ -81,7 +81,7 @@ export const trend: Builder = async (db, { words, range }) => {
       label: capitalised(words.month(result.month, 'shortMonth')),
       amount: result[figure],
       tone: result[figure] < 0 ? 'out' : tone,
-      link: { entries: { range: rangeOf(result.month), types: TRANSACTION_TYPES.filter(wanted) } },
+      link: { entries: { types: TRANSACTION_TYPES.filter(wanted) }, range: rangeOf(result.month) },
     }));
   return {
     period: words.days({ from: `${months[0]}-01`, to: range.to }),
@@ -89,41 +89,6 @@ export const trend: Builder = async (db, { words, range }) => {
       { title: words.t('common.income'), lines: linesOf('income', 'in', isIncome) },
       { title: words.t('common.expenses'), lines: linesOf('outflow', 'out', isOutflow) },
       { title: words.t('common.profit'), lines: linesOf('profit', 'accent', () => true) },
-    ],
-  };
-};
-
-const MOST_RANKED = 10;
-
-export const items: Builder = async (db, { words: { t, quantity, money }, range }) => {
-  const ranked = (await totalsOver(db, 'item', range))
-    .filter(({ count }) => count > 0)
-    .sort((a, b) => b.amount - b.cost - (a.amount - a.cost));
-  const [best, worst] = [
-    ranked.slice(0, MOST_RANKED),
-    ranked.slice(MOST_RANKED).slice(-MOST_RANKED).reverse(),
-  ];
-  const known = await getItems(
-    db,
-    [...best, ...worst].map(({ key }) => key),
-  );
-  const linesOf = (totals: typeof ranked): Line[] =>
-    totals.flatMap(({ key, amount, cost, quantity: sold }): Line | [] => {
-      const item = known.find(({ id }) => id === key);
-      if (!item) return [];
-      return {
-        label: item.name,
-        detail: t('reports.soldFor', { quantity: quantity(sold, item.unit), amount: money(amount) }),
-        amount: amount - cost,
-        look: lookOf(item),
-        tone: amount < cost ? 'out' : 'in',
-        link: { entries: { itemId: key, types: ['sale', 'otherOutflow'] } },
-      };
-    });
-  return {
-    sections: [
-      { title: t('reports.bestItems'), lines: linesOf(best) },
-      { title: t('reports.worstItems'), lines: linesOf(worst) },
     ],
   };
 };

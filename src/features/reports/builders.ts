@@ -1,23 +1,24 @@
 import { latestEntryDay } from '@/books/day';
 import type { Db } from '@/store/book';
 import { resultOver } from '@/store/totals';
-import { categories, items, trend, weekdays } from './breakdowns';
-import { cashFlow } from './cashFlow';
-import { profitAndLoss, story } from './earned';
+import { categories, trend, weekdays } from './breakdowns';
+import { cashFlow, moved, wallets } from './cashFlow';
+import { profitAndLoss, story, taken } from './earned';
 import { behindStock, equipment, shelf, stock } from './goods';
+import { item, items } from './items';
 import { soFar, type Asked, type Report } from './report';
-import { broughtIn, people, worth } from './standing';
+import { balances, broughtIn, worth } from './standing';
 import { summary } from './summary';
 
 const BUILDERS = {
   ...{ story, profitAndLoss, worth, cashFlow, categories, trend, items, weekdays, summary },
   // These open from a figure of another report.
-  ...{ shelf, stock, equipment, people, broughtIn },
+  ...{ shelf, stock, equipment, balances, broughtIn, moved, wallets, taken, item },
   ...{
-    bought: behindStock('purchased'),
+    bought: behindStock('bought'),
     sold: behindStock('sold'),
     lost: behindStock('lost'),
-    goodsTaken: behindStock('takenHome'),
+    goodsTaken: behindStock('goodsTaken'),
   },
 };
 export type ReportName = keyof typeof BUILDERS;

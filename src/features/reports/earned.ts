@@ -1,15 +1,25 @@
 import Hourglass from '@icons/hourglass';
-import { riseOf } from '@/books/earnings';
-import { BUILT_IN, isIncome, isOutflow, TRANSACTION_TYPES, type AccountKind } from '@/books/kinds';
-import { sum } from '@/books/money';
+import { riseOf, type Earnings } from '@/books/earnings';
+import { isIncome, isOutflow, TRANSACTION_TYPES, type AccountKind } from '@/books/kinds';
 import { flowEnds } from '@/books/totals';
 import type { Db } from '@/store/book';
-import { guardedEarnings, stockOn, type GuardedEarnings } from '@/store/earnings';
-import { totalsOver } from '@/store/totals';
+import { earningsOver, guardedEarnings, stockOn, type GuardedEarnings } from '@/store/earnings';
+import { totalsOver, type KeyTotal } from '@/store/totals';
+import { hidesEarned } from '@/store/unnamedSales';
 import { lookOf } from '@/ui/looks';
 import { PICTURES } from '@/ui/pictures';
 import { categoryLines } from './breakdowns';
-import { nonZero, type Asked, type Builder, type Line, type Link, type Report } from './report';
+import { linkToFlows } from './cashFlow';
+import {
+  nonZero,
+  totalled,
+  totalOf,
+  type Asked,
+  type Builder,
+  type Line,
+  type Link,
+  type Report,
+} from './report';
 
 /** Earned, with all that has to be said beside it. */
 export async function honestEarnings(
@@ -18,7 +28,8 @@ export async function honestEarnings(
 ): Promise<GuardedEarnings & Pick<Report, 'notes' | 'needsCount' | 'headline'>> {
   const earnings = await guardedEarnings(db, range);
   const { unnamed } = earnings;
-  if (unnamed === 'count') return { ...earnings, needsCount: true, notes: [t('reports.notes.count')] };
+  if (hidesEarned(unnamed))
+    return { ...earnings, needsCount: unnamed === 'count', notes: [t(`reports.notes.${unnamed}`)] };
   const belowZero = (await stockOn(db, range.to)).some(({ quantity }) => quantity < 0);
   const notes = [
     earnings.estimate && t('reports.notes.estimate'),
@@ -34,6 +45,39 @@ export async function honestEarnings(
       testID: 'month-earned',
     },
   };
+}
+
+function takenLines(
+  { words: { t } }: Asked,
+  { takenByOwner, goodsTaken }: Earnings,
+  flows: KeyTotal[],
+): Line[] {
+  const money = takenByOwner - goodsTaken;
+  const shared = { signed: true, look: lookOf({ kind: 'owner' }) };
+  return [
+    {
+      ...shared,
+      label: t(money < 0 ? 'moves.putIn' : 'moves.tookHome'),
+      amount: -money,
+      link: linkToFlows(flows, 'owner'),
+    },
+    { ...shared, label: t('reports.names.goodsTaken'), amount: -goodsTaken, link: { report: 'goodsTaken' } },
+  ];
+}
+
+/** The money and the goods that the owner took. */
+export const taken: Builder = async (db, asked) => {
+  const lines = takenLines(
+    asked,
+    await earningsOver(db, asked.range),
+    await totalsOver(db, 'flow', asked.range),
+  );
+  return { sections: [totalled(asked, nonZero(lines))] };
+};
+
+/** A transfer that passes through no wallet, such as a debt written off, tells nothing of Profit or cash. */
+function bearsOnCash({ key }: KeyTotal): boolean {
+  return flowEnds(key).some((end) => end === 'wallet' || isIncome(end) || isOutflow(end));
 }
 
 /** From Profit to what was really earned, and from Profit to the change in cash. */
@@ -53,6 +97,7 @@ export const story: Builder = async (db, asked) => {
   const steps: Line[] = [
     {
       label: t(shelf < 0 ? 'reports.lessStock' : 'reports.moreStock'),
+      detail: t('reports.shelfIs'),
       amount: shelf,
       look: lookOf({ kind: 'stock' }),
       link: { report: 'shelf' },
@@ -85,10 +130,9 @@ export const story: Builder = async (db, asked) => {
       label: t('moves.writtenOff'),
       amount: -all.writtenOff,
       look: lookOf({ kind: 'writtenOff' }),
-      link: { entries: { accountId: BUILT_IN.writtenOff } },
+      link: linkToFlows(flows, 'writtenOff'),
     },
   ];
-  const moneyTaken = all.takenByOwner - all.goodsTaken;
   const afterwards: Line[] = [
     {
       label: t('reports.earned'),
@@ -97,38 +141,25 @@ export const story: Builder = async (db, asked) => {
       look: { shape: PICTURES.star, tint: 'in' },
       link: { report: 'profitAndLoss' },
     },
-    {
-      label: t(moneyTaken < 0 ? 'moves.putIn' : 'moves.tookHome'),
-      amount: -moneyTaken,
-      signed: true,
-      look: lookOf({ kind: 'owner' }),
-      link: { entries: { accountId: BUILT_IN.owner } },
-    },
-    {
-      label: t('reports.names.goodsTaken'),
-      amount: -all.goodsTaken,
-      signed: true,
-      look: lookOf({ kind: 'owner' }),
-      link: { report: 'goodsTaken' },
-    },
+    ...takenLines(asked, all, flows),
     {
       label: t('reports.leftIn'),
       amount: all.earned - all.takenByOwner,
-      strong: all.takenByOwner !== 0,
+      strong: true,
       look: { shape: PICTURES.store },
-      link: { report: 'worth' },
     },
   ].slice(0, all.takenByOwner === 0 && all.goodsTaken === 0 ? 1 : undefined) as Line[];
+  const cashFlows = flows.filter(bearsOnCash);
   const elsewhere = (
     ['customer', 'supplier', 'loan', 'savings', 'owner', 'writtenOff'] satisfies AccountKind[]
   ).map((kind): Line => {
-    const amount = -riseOf(flows, kind);
+    const amount = -riseOf(cashFlows, kind);
     return {
       label: t(`reports.cash.${kind}.${amount < 0 ? 'down' : 'up'}`),
       amount,
       signed: true,
       look: lookOf({ kind }),
-      link: { entries: { flows: flows.map(({ key }) => key).filter((key) => flowEnds(key).includes(kind)) } },
+      link: linkToFlows(cashFlows, kind),
     };
   });
   const cash: Line = {
@@ -144,7 +175,7 @@ export const story: Builder = async (db, asked) => {
     ...all,
     sections: [
       {
-        lines: all.needsCount
+        lines: hidesEarned(all.unnamed)
           ? [profit]
           : nonZero([profit, ...steps.map((line) => ({ ...line, signed: true })), ...afterwards]),
       },
@@ -176,12 +207,12 @@ export const profitAndLoss: Builder = async (db, asked) => {
     {
       label: t('moves.writtenOff'),
       amount: all.writtenOff,
-      link: { entries: { accountId: BUILT_IN.writtenOff } },
+      link: linkToFlows(await totalsOver(db, 'flow', asked.range), 'writtenOff'),
     },
   ];
-  const total = (lines: Line[], link: Link): Line[] => [
+  const total = (lines: Line[], link?: Link): Line[] => [
     ...nonZero(lines).map((line) => ({ ...line, look: undefined })),
-    { label: t('common.total'), amount: sum(lines.map(({ amount }) => amount)), strong: true, link },
+    { label: t('common.total'), amount: totalOf(lines), strong: true, link },
   ];
   return {
     ...all,
@@ -190,7 +221,13 @@ export const profitAndLoss: Builder = async (db, asked) => {
         title: t('common.income'),
         lines: total(await categoryLines(db, asked, isIncome), entriesOf(isIncome)),
       },
-      { title: t('reports.costs'), lines: total(all.needsCount ? paid : costs, entriesOf(isOutflow)) },
+      {
+        title: t('reports.costs'),
+        lines:
+          hidesEarned(all.unnamed) || nonZero(costs).length === paid.length
+            ? total(paid, entriesOf(isOutflow))
+            : total(costs),
+      },
     ],
   };
 };

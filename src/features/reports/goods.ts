@@ -1,103 +1,95 @@
 import { type DayRange } from '@/books/day';
-import { equipmentEvents, valueOn, type EquipmentEvent, type EquipmentHistory } from '@/books/equipment';
-import { type EntryType } from '@/books/kinds';
-import { sum, type Thousandths } from '@/books/money';
+import { equipmentOver, valueOn, type EquipmentEvent, type EquipmentHistory } from '@/books/equipment';
+import type { Thousandths } from '@/books/money';
+import type { Effect } from '@/books/stock/movement';
 import type { Db } from '@/store/book';
 import { stockByItem, stockOn } from '@/store/earnings';
 import { equipmentHistories } from '@/store/equipment';
-import { getItems } from '@/store/lookups';
+import { getItems, getProfile } from '@/store/lookups';
 import { lookOf } from '@/ui/looks';
-import { largestFirst, nonZero, type Asked, type Builder, type Line, type Link, type Report } from './report';
+import { largestFirst, nonZero, totalled, totalOf, type Asked, type Builder, type Line } from './report';
 
+/** The days from the start date to the last of a report. */
+export async function sinceStart(db: Db, asked: Asked): Promise<Asked> {
+  return {
+    ...asked,
+    range: { from: (await getProfile(db))?.startDate ?? asked.range.from, to: asked.range.to },
+  };
+}
+
+/** The items behind one figure of stock. A sign of −1 shows what left the shelf as a cost. */
 export async function itemLines(
   db: Db,
-  amounts: Map<string, Thousandths>,
-  sign: number,
-  link: (itemId: string) => Line['link'],
+  { range }: Asked,
+  label: string,
+  effects: Effect[],
+  sign: 1 | -1,
 ): Promise<Line[]> {
-  const known = await getItems(db, [...amounts.keys()]);
+  const amounts = await stockByItem(db, effects, range);
   return nonZero(
-    known.map((item) => ({
+    (await getItems(db, amounts.keys())).map((item) => ({
       label: item.name,
       amount: sign * (amounts.get(item.id) ?? 0),
       look: lookOf(item),
-      link: link(item.id),
+      link: { movements: { itemId: item.id, label, effects, sign }, range },
     })),
   ).sort(largestFirst);
 }
 
-export function totalled(
-  { words }: Asked,
-  lines: Line[],
-  title?: string,
-  link?: Link,
-): Report['sections'][number] {
-  const total = {
-    label: words.t('common.total'),
-    amount: sum(lines.map(({ amount }) => amount)),
-    strong: true,
-    link,
-  };
-  return { title, lines: lines.length > 1 ? [...lines, total] : lines };
+const TRACED = {
+  bought: ['purchased'],
+  sold: ['sold', 'soldUnnamed'],
+  lost: ['lost'],
+  goodsTaken: ['takenHome'],
+} satisfies Record<string, Effect[]>;
+type Traced = keyof typeof TRACED;
+
+function traced(db: Db, asked: Asked, name: Traced): Promise<Line[]> {
+  return itemLines(
+    db,
+    asked,
+    asked.words.t(`reports.names.${name}`),
+    TRACED[name],
+    name === 'bought' ? 1 : -1,
+  );
 }
 
-type Traced = 'purchased' | 'sold' | 'lost' | 'takenHome';
+export function behindStock(name: Traced): Builder {
+  return async (db, asked) => ({ sections: [totalled(asked, await traced(db, asked, name))] });
+}
 
-const ENTRIES_OF: Partial<Record<Traced, EntryType[]>> = {
-  purchased: ['purchase'],
-  sold: ['sale', 'otherOutflow'],
+export const shelf: Builder = async (db, asked) => {
+  const { t } = asked.words;
+  const [bought, sold] = [await traced(db, asked, 'bought'), await traced(db, asked, 'sold')];
+  const amount = totalOf(bought) - totalOf(sold);
+  return {
+    headline: { label: t(amount < 0 ? 'reports.lessStock' : 'reports.moreStock'), amount },
+    sections: [
+      totalled(asked, bought, t('reports.names.bought')),
+      totalled(asked, sold, t('reports.names.sold')),
+    ],
+  };
 };
 
-/** The items behind one figure of stock. What moved no money is in each item's history. */
-async function movedItems(
-  db: Db,
-  asked: Asked,
-  effect: Traced,
-  title?: string,
-): Promise<Report['sections'][number]> {
-  const types = ENTRIES_OF[effect];
-  const amounts = await stockByItem(db, [effect], asked.range);
-  const lines = await itemLines(db, amounts, effect === 'purchased' ? 1 : -1, (itemId) =>
-    types ? { entries: { itemId, types } } : { itemId },
-  );
-  return totalled(asked, lines, title, types && { entries: { types } });
-}
-
-export function behindStock(effect: Traced): Builder {
-  return async (db, asked) => ({ sections: [await movedItems(db, asked, effect)] });
-}
-
-export const shelf: Builder = async (db, asked) => ({
-  sections: [
-    await movedItems(db, asked, 'purchased', asked.words.t('reports.names.bought')),
-    await movedItems(db, asked, 'sold', asked.words.t('reports.names.sold')),
-  ],
-});
-
 export const stock: Builder = async (db, asked) => {
-  const then = new Map((await stockOn(db, asked.range.to)).map((goods) => [goods.id, goods]));
-  const lines = (await getItems(db, then.keys())).map((item) => ({
+  const { t, quantity, day } = asked.words;
+  const { range } = await sinceStart(db, asked);
+  const label = t('reports.valueOn', { day: day(range.to) });
+  const then = new Map((await stockOn(db, range.to)).map((goods) => [goods.id, goods]));
+  const lines = (await getItems(db, then.keys())).map((item): Line => ({
     label: item.name,
-    detail: asked.words.quantity(then.get(item.id)?.quantity ?? 0, item.unit),
+    detail: quantity(then.get(item.id)?.quantity ?? 0, item.unit),
     amount: then.get(item.id)?.value ?? 0,
     look: lookOf(item),
-    link: { itemId: item.id },
+    link: { movements: { itemId: item.id, label, sign: 1 }, range },
   }));
-  return {
-    period: asked.words.day(asked.range.to),
-    sections: [totalled(asked, nonZero(lines).sort(largestFirst))],
-  };
+  return { period: day(range.to), sections: [totalled(asked, nonZero(lines).sort(largestFirst))] };
 };
 
 type AmountOf = (asset: EquipmentHistory) => Thousandths;
 
-export function happened(wanted: EquipmentEvent['kind'], { from, to }: DayRange): AmountOf {
-  return (asset) =>
-    sum(
-      equipmentEvents(asset, to).map(({ kind, date, amount }) =>
-        kind === wanted && date >= from ? amount : 0,
-      ),
-    );
+export function happened(wanted: EquipmentEvent['kind'], range: DayRange): AmountOf {
+  return (asset) => totalOf(equipmentOver(asset, range).filter(({ kind }) => kind === wanted));
 }
 
 export function equipmentLines(assets: readonly EquipmentHistory[], amountOf: AmountOf): Line[] {

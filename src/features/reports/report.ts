@@ -1,18 +1,29 @@
 import type { Bar } from '@/books/chart';
 import { latestEntryDay, type Day, type DayRange } from '@/books/day';
-import type { Thousandths } from '@/books/money';
+import type { AccountKind } from '@/books/kinds';
+import { sum, type Thousandths } from '@/books/money';
 import type { Block, Printable } from '@/files/document';
 import type { Words } from '@/i18n/words';
 import type { Db } from '@/store/book';
 import type { Look } from '@/ui/Picture';
 import type { Routes } from '@/widgets/navigation';
 
-/** What a figure opens. */
+/** What a figure opens, which shows that figure again. A total of unlike lines has none: they stand above it. */
 export type Link =
-  | { entries: Omit<Routes['Entries'], 'title' | 'range'> & { range?: DayRange } }
-  | { report: Routes['Report']['name']; range?: DayRange }
-  | { itemId: string }
-  | { accountId: string };
+  | { entries: Omit<Routes['Entries'], 'title' | 'range'>; range?: DayRange }
+  | { movements: Omit<Routes['Movements'], 'range'>; range?: DayRange }
+  | { report: Routes['Report']['name']; about?: About; range?: DayRange }
+  | { accountId: string; range?: DayRange }
+  | { itemId: string };
+
+/** What a report that opens from a figure is narrowed to. */
+export interface About {
+  /** In place of the report's own. */
+  title?: string;
+  itemId?: string;
+  kind?: AccountKind;
+  flows?: string[];
+}
 
 export interface Line {
   label: string;
@@ -31,9 +42,9 @@ export interface Line {
 
 /** A report is data, which the screen and the printed page both show. */
 export interface Report {
-  headline?: { label: string; amount: Thousandths; testID?: string };
+  headline?: Pick<Line, 'label' | 'amount' | 'signed' | 'testID'>;
   notes?: string[];
-  /** Earned cannot be told until the shelf is counted. */
+  /** Earned cannot be told until the shelf is counted, which the notes offer. */
   needsCount?: boolean;
   sections: { title?: string; lines: Line[] }[];
   /** In place of the sections, on paper. */
@@ -46,6 +57,7 @@ export interface Asked {
   words: Words;
   range: DayRange;
   today: Day;
+  about?: About;
   /** Also works out what only the printed page shows. */
   forPaper?: boolean;
 }
@@ -62,6 +74,19 @@ export const largestFirst = (a: Line, b: Line): number => b.amount - a.amount;
 
 export function nonZero(lines: Line[]): Line[] {
   return lines.filter(({ amount, strong }) => strong || amount !== 0);
+}
+
+export function totalOf(lines: readonly { amount: Thousandths }[]): Thousandths {
+  return sum(lines.map(({ amount }) => amount));
+}
+
+export function totalled({ words }: Asked, lines: Line[], title?: string): Report['sections'][number] {
+  const total = {
+    label: words.t('common.total'),
+    amount: totalOf(lines),
+    strong: true,
+  };
+  return { title, lines: lines.length > 1 ? [...lines, total] : lines };
 }
 
 export function figureOf(words: Words, { amount, signed }: Line): string {
@@ -98,7 +123,7 @@ export function toPrintable(
     );
   const top =
     headline && !report.printed
-      ? [{ figures: [{ label: headline.label, value: words.money(headline.amount) }] }]
+      ? [{ figures: [{ label: headline.label, value: figureOf(words, headline) }] }]
       : [];
   return {
     ...heading,

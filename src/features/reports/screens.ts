@@ -1,11 +1,12 @@
 import type { DayRange } from '@/books/day';
 import type { Loader, Screens } from '@/widgets/navigation';
 import type { ReportName } from './builders';
+import type { About } from './report';
 import type { TOGETHER } from './together';
 
 declare module '@/widgets/navigation' {
   interface Routes {
-    Report: { name: ReportName; range: DayRange };
+    Report: { name: ReportName; range: DayRange; about?: About };
     CashBook: { accountId: string; range: DayRange };
   }
 }

@@ -1,16 +1,23 @@
-import { FIRST_DAY } from '@/books/day';
 import { isPerson } from '@/books/kinds';
 import { sum } from '@/books/money';
-import { flowEnds } from '@/books/totals';
+import { signOf } from '@/i18n/describeBalance';
 import type { Db } from '@/store/book';
-import { accountsOn, stockByItem, worthOn, type Balance, type Worth } from '@/store/earnings';
+import { accountsOn, worthOn, type Balance, type Worth } from '@/store/earnings';
 import { equipmentHistories } from '@/store/equipment';
-import { getAccounts, getProfile, type AccountWithBalance } from '@/store/lookups';
-import { totalsOver } from '@/store/totals';
+import { getAccounts, type AccountWithBalance } from '@/store/lookups';
 import { lookOf } from '@/ui/looks';
 import { honestEarnings } from './earned';
-import { equipmentLines, happened, itemLines, totalled } from './goods';
-import { nonZero, type Asked, type Builder, type Line } from './report';
+import { equipmentLines, happened, itemLines, sinceStart } from './goods';
+import {
+  largestFirst,
+  nonZero,
+  totalled,
+  totalOf,
+  type Asked,
+  type Builder,
+  type Line,
+  type Report,
+} from './report';
 
 const ofPerson = ({ kind }: Balance): boolean => isPerson(kind);
 
@@ -40,13 +47,16 @@ export async function hasAndOwes(
         label: nameOf(each),
         amount: sign * each.balance,
         look: lookOf(each),
-        link: each.id === '' ? { report: 'worth' as const } : { accountId: each.id },
+        link:
+          each.id === ''
+            ? { report: 'balances' as const, about: { kind: each.kind } }
+            : { accountId: each.id, range },
       })),
     {
       label,
       amount: sum(accounts.filter(ofPerson).map(({ balance }) => Math.max(0, sign * balance))),
       look: lookOf({ kind: sign > 0 ? 'customer' : 'supplier' }),
-      link: { report: 'people' },
+      link: { report: 'balances' },
     },
   ];
   const things: Line[] = [
@@ -63,28 +73,13 @@ export async function hasAndOwes(
       link: { report: 'equipment' },
     },
   ];
-  const total = (lines: Line[], flows?: string[]): Line[] => [
+  const total = (lines: Line[]): Line[] => [
     ...nonZero(lines),
-    {
-      label: t('common.total'),
-      amount: sum(lines.map(({ amount }) => amount)),
-      strong: true,
-      link: { entries: { range, flows } },
-    },
+    { label: t('common.total'), amount: totalOf(lines), strong: true },
   ];
-  const borrowing = (await totalsOver(db, 'flow', range))
-    .map(({ key }) => key)
-    .filter((key) => flowEnds(key).some((end) => end === 'supplier' || end === 'loan'));
   return {
     has: total([...side(1, t('common.owedToMe')), ...things]),
-    owes: total(side(-1, t('common.iOwe')), borrowing),
-  };
-}
-
-export async function sinceStart(db: Db, asked: Asked): Promise<Asked> {
-  return {
-    ...asked,
-    range: { from: (await getProfile(db))?.startDate ?? asked.range.from, to: asked.range.to },
+    owes: total(side(-1, t('reports.owedToPeople'))),
   };
 }
 
@@ -94,7 +89,6 @@ export const worth: Builder = async (db, asked) => {
   const whole = await sinceStart(db, asked);
   const { has, owes } = await hasAndOwes(db, whole, figures);
   const { notes, needsCount } = await honestEarnings(db, whole);
-  const link = { report: 'story', range: whole.range } as const;
   return {
     period: day(asked.range.to),
     notes,
@@ -116,18 +110,23 @@ export const worth: Builder = async (db, asked) => {
             link: { report: 'broughtIn' },
             testID: 'brought-in',
           },
-          { label: t('reports.earnedSoFar'), amount: figures.earned, signed: true, link },
+          {
+            label: t('reports.earnedSoFar'),
+            detail: notes?.length ? t('reports.estimate') : undefined,
+            amount: figures.earned,
+            signed: true,
+            link: { report: 'story', range: whole.range },
+          },
           {
             label: t(figures.takenByOwner < 0 ? 'moves.putIn' : 'moves.tookHome'),
             amount: -figures.takenByOwner,
             signed: true,
-            link,
+            link: { report: 'taken', range: whole.range },
           },
           {
             label: t('common.total'),
             amount: figures.broughtIn + figures.earned - figures.takenByOwner,
             strong: true,
-            link: { entries: { range: whole.range } },
           },
         ],
       },
@@ -135,31 +134,44 @@ export const worth: Builder = async (db, asked) => {
   };
 };
 
-export const people: Builder = async (db, { words, range }) => {
-  const all = await named(db, (await accountsOn(db, range.to)).filter(ofPerson));
-  const side = (sign: number): Line[] =>
-    all
-      .filter(({ balance }) => sign * balance > 0)
+/** The accounts of one kind on a day, or else the people. */
+export const balances: Builder = async (db, asked) => {
+  const { words, range, about } = await sinceStart(db, asked);
+  const all = await named(
+    db,
+    (await accountsOn(db, range.to)).filter(about ? ({ kind }) => kind === about.kind : ofPerson),
+  );
+  const linesOf = (accounts: AccountWithBalance[], sign: number): Line[] =>
+    accounts
       .map((each) => ({
         label: words.nameOf(each),
         amount: sign * each.balance,
         look: lookOf(each),
-        link: { accountId: each.id },
+        link: { accountId: each.id, range },
       }))
-      .sort((a, b) => b.amount - a.amount);
+      .sort(largestFirst);
+  const side = (sign: number, title: string): Report['sections'][number] =>
+    totalled(
+      asked,
+      linesOf(
+        all.filter(({ balance }) => sign * balance > 0),
+        sign,
+      ),
+      title,
+    );
   return {
     period: words.day(range.to),
-    sections: [
-      { title: words.t('common.owedToMe'), lines: side(1) },
-      { title: words.t('common.iOwe'), lines: side(-1) },
-    ],
+    sections: about?.kind
+      ? [totalled(asked, linesOf(all, signOf(about.kind)))]
+      : [side(1, words.t('common.owedToMe')), side(-1, words.t('common.iOwe'))],
   };
 };
 
 /** What the business had before its books paid for anything. */
 export const broughtIn: Builder = async (db, asked) => {
   const { t, nameOf, day } = asked.words;
-  const ever = { from: FIRST_DAY, to: asked.range.to };
+  const whole = await sinceStart(db, asked);
+  const ever = whole.range;
   const { accounts } = await worthOn(db, ever.to);
   const opened = await named(
     db,
@@ -169,19 +181,17 @@ export const broughtIn: Builder = async (db, asked) => {
     label: nameOf(each),
     amount: each.opening,
     look: lookOf(each),
-    link: { accountId: each.id },
+    link: { accountId: each.id, range: ever },
   }));
-  const goods = await stockByItem(db, ['broughtIn', 'shortfall'], ever);
+  const goods = await itemLines(db, whole, t('reports.broughtIn'), ['broughtIn', 'shortfall'], 1);
+  const equipment = equipmentLines(await equipmentHistories(db), happened('broughtIn', ever));
   return {
     period: day(ever.to),
+    headline: { label: t('reports.broughtIn'), amount: totalOf([...money, ...goods, ...equipment]) },
     sections: [
       totalled(asked, money, t('money.title')),
-      totalled(asked, await itemLines(db, goods, 1, (itemId) => ({ itemId })), t('reports.names.stock')),
-      totalled(
-        asked,
-        equipmentLines(await equipmentHistories(db), happened('broughtIn', ever)),
-        t('reports.names.equipment'),
-      ),
+      totalled(asked, goods, t('reports.names.stock')),
+      totalled(asked, equipment, t('reports.names.equipment')),
     ],
   };
 };

@@ -1,4 +1,5 @@
 import { monthOf, type Month } from '@/books/day';
+import { isIncome, TRANSACTION_TYPES } from '@/books/kinds';
 import { sum } from '@/books/money';
 import type { Block } from '@/files/document';
 import { capitalised, type Words } from '@/i18n/words';
@@ -6,10 +7,12 @@ import type { Db } from '@/store/book';
 import { guardedEarnings, worthOn, type GuardedEarnings } from '@/store/earnings';
 import { equipmentHistories } from '@/store/equipment';
 import { type AccountWithBalance } from '@/store/lookups';
+import { hidesEarned } from '@/store/unnamedSales';
 import { monthsUpTo, monthWithin, resultsWithin } from './breakdowns';
 import { honestEarnings } from './earned';
+import { sinceStart } from './goods';
 import { type Asked, type Builder, type Line } from './report';
-import { hasAndOwes, sinceStart } from './standing';
+import { hasAndOwes } from './standing';
 
 /** Several wallets, loans or savings groups become one line each, so that the summary keeps to its page. */
 function byKind({ words: { t } }: Asked, own: AccountWithBalance[]): AccountWithBalance[] {
@@ -45,7 +48,7 @@ async function monthTable(
   const cells = (label: string, each: GuardedEarnings): string[] => [
     label,
     ...[each.income, each.outflow, each.profit].map(amount),
-    each.unnamed === 'count' ? '–' : amount(each.earned),
+    hidesEarned(each.unnamed) ? '–' : `${each.unnamed || each.estimate ? '≈ ' : ''}${amount(each.earned)}`,
     amount(each.takenByOwner),
   ];
   const rows = await Promise.all(
@@ -80,7 +83,7 @@ export const summary: Builder = async (db, asked) => {
     label: labelOf(words, month),
     amount: income,
     tone: 'in',
-    link: { report: 'story', range: monthWithin(month, range.to) },
+    link: { entries: { types: TRANSACTION_TYPES.filter(isIncome) }, range: monthWithin(month, range.to) },
   }));
   const onScreen = {
     ...total,

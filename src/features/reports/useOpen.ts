@@ -1,16 +1,17 @@
 import type { DayRange } from '@/books/day';
 import { currentWords } from '@/i18n/useWords';
-import { accountOn, statementPage } from '@/store/debts';
+import { accountOver, statementPage } from '@/store/debts';
 import { pagesQuery, resultQuery, useBook } from '@/widgets/book';
 import { useGo } from '@/widgets/navigation';
 import { useToday } from '@/widgets/today';
 import { buildReport, type ReportName } from './builders';
+import type { About } from './report';
 
 /** After this long the tap has to show, so the screen opens empty. */
 const MOST_WAIT_MS = 300;
 
 interface Opener {
-  report(name: ReportName, range: DayRange): Promise<void>;
+  report(name: ReportName, range: DayRange, about?: About): Promise<void>;
   cashBook(accountId: string, range: DayRange): Promise<void>;
 }
 
@@ -26,19 +27,19 @@ export function useOpen(): Opener {
     if (go.isFocused()) open();
   }
   return {
-    report: (name, range) =>
+    report: (name, range, about) =>
       after(
         [
           book.cache.prefetchQuery(
-            resultQuery(book, buildReport, [name, { words: currentWords(), range, today }]),
+            resultQuery(book, buildReport, [name, { words: currentWords(), range, today, about }]),
           ),
         ],
-        () => go.push('Report', { name, range }),
+        () => go.push('Report', { name, range, about }),
       ),
     cashBook: (accountId, range) =>
       after(
         [
-          book.cache.prefetchQuery(resultQuery(book, accountOn, [accountId, range.to])),
+          book.cache.prefetchQuery(resultQuery(book, accountOver, [{ accountId, range }])),
           book.cache.prefetchInfiniteQuery(pagesQuery(book, statementPage, { accountId, range })),
         ],
         () => go.push('CashBook', { accountId, range }),

@@ -95,7 +95,7 @@ test.each([
     });
   });
   expect((await restore(shop, file)).plain.adjusted).toBe(0);
-  expect((await shop.read(itemHistory, 'i_soap', null)).rows.map(({ kind }) => kind)).toEqual([
+  expect((await shop.read(itemHistory, { itemId: 'i_soap' }, null)).rows.map(({ kind }) => kind)).toEqual([
     'sale',
     'shortfall',
     'sale',
