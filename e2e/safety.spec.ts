@@ -243,3 +243,24 @@ test('a slow import goes on after its question about stock', async ({ app }) => 
   await app.tap('tab-home');
   await app.shows({ 'cash-balance': '$20,100.00' });
 });
+
+test('a restore or a large import leaves no log for the next start to read', async ({ app, page }) => {
+  // Each file of SQLite's pool begins with its name, in a header of 4096 bytes.
+  const logBytes = () =>
+    page.evaluate(async () => {
+      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+      for await (const handle of pool.values()) {
+        const file = await handle.getFile();
+        if ((await file.slice(0, 12).text()) === '/book.db-wal') return file.size - 4096;
+      }
+    });
+  await app.restore();
+  expect(await logBytes()).toBe(0);
+  await app.tap('tab-settings');
+  await app.giveFile('import-transactions', `Date,Type,Amount\n${'2026-03-20,Sale,1\n'.repeat(1500)}`);
+  await app.tap('confirm');
+  await app.counts('undo', 1);
+  expect(await logBytes()).toBe(0);
+  await page.reload();
+  await app.shows({ 'cash-balance': '$1,612.50' });
+});

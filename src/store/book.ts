@@ -39,6 +39,11 @@ async function inTransaction<Result>(connection: Connection, work: () => Promise
   }
 }
 
+/** A bulk write leaves a log as large as the book, which each start would read and the next action copy again. */
+export function emptyLog(db: Db): Promise<unknown> {
+  return db.rows('PRAGMA wal_checkpoint(TRUNCATE)');
+}
+
 export function isDamage(error: unknown): boolean {
   return (
     error instanceof Error && /malformed|not a database/i.test(`${error.message} ${String(error.cause)}`)

@@ -50,7 +50,8 @@ export function useSave(
           writer,
           draft.dayTotal && !saved ? await lessRecordedSales(writer, typed) : typed,
         );
-        if (type === 'sale' && !saved) await learnPrices(writer, typed.lines);
+        if (type === 'sale' && !saved && draft.lines.some(({ item }) => item?.salePrice === null))
+          await learnPrices(writer, typed.lines);
         return total;
       }
       await form.save(record, {

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Book } from '../book';
+import { emptyLog, type Book } from '../book';
 import { perform } from '../write/perform';
 import { removeCopies } from './copies';
 import { markSent } from './sent';
@@ -13,6 +13,6 @@ export async function eraseBook(book: Book): Promise<void> {
   // Or the erased records could still be read from the file's free pages.
   await book.read(async (db) => {
     await db.run(sql`vacuum`);
-    await db.run(sql`pragma wal_checkpoint(truncate)`);
+    await emptyLog(db);
   });
 }

@@ -2,9 +2,10 @@ import { sql } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
 import { localDay, type Day } from '@/books/day';
 import { Problem, Question, type Answers } from '@/books/problem';
-import type { Book } from '../book';
+import { emptyLog, type Book } from '../book';
 import { prepared, statement, type Given } from '../prepared';
 import { EXACT_RANGE, profiles, state } from '../schema';
+import { ROWS_PER_STATEMENT } from '../sql';
 import { checkBook, checkChanges } from './checks';
 import { derive, rebuild } from './derive';
 import { keepUndo, type Kept } from './undoLog';
@@ -50,9 +51,14 @@ export async function perform<Result>(
   command: Command<Result>,
   options: ActionOptions = {},
 ): Promise<Done<Result>> {
-  const { today = localDay(), answers = {}, keep, onProgress } = options;
+  const { today = localDay(), answers = {}, keep } = options;
+  let bulky = false;
+  const onProgress: Progress = (done) => {
+    bulky = true;
+    options.onProgress?.(done);
+  };
   try {
-    return await book.transact(async (db) => {
+    const done = await book.transact(async (db) => {
       const [start] = await readState(db);
       if (!start) throw new Error('The book has no state');
       const writer = new Writer(db, today, answers, start.state.lastSeq, start.profiles ?? undefined);
@@ -61,6 +67,7 @@ export async function perform<Result>(
       if (!replacingAll && TABLE_NAMES.every((name) => writer.changes[name].size === 0))
         return { result, actionId: null };
 
+      bulky = replacingAll || writer.changes.entries.size > ROWS_PER_STATEMENT;
       const revision = start.state.revision + 1;
       await (replacingAll ? checkBook(writer) : checkChanges(writer));
       const turnover = replacingAll
@@ -70,6 +77,9 @@ export async function perform<Result>(
       if (!replacingAll) await keepUndo(writer, revision, keep);
       return { result, actionId: replacingAll ? null : revision };
     });
+    // The action is saved, whatever becomes of this.
+    if (bulky) await book.read(emptyLog).catch(() => undefined);
+    return done;
   } catch (error) {
     throw explain(error);
   }
