@@ -88,6 +88,13 @@ test('first run to first sale needs only the name, and works by keyboard alone',
   await app.counts('tab-plan', 0);
 });
 
+test('the Tab key still reaches a button after the sheet that it opened has closed', async ({ app }) => {
+  await app.setUp();
+  app.byKeyboard = true;
+  await app.tap('add-sale', 'type', 'type-expense', 'type', 'type-purchase');
+  await app.shows({ type: 'Purchase' });
+});
+
 test('the Tab key goes down a long list row by row', async ({ app, page }) => {
   await app.practise();
   await app.tap('tab-accounting', 'month-previous');

@@ -30,6 +30,8 @@ export function Press({ style, testID, onPress, ...rest }: PressProps): ReactEle
   return (
     <button
       {...rest}
+      // A sheet that hands the focus to a button with no tabIndex takes that button out of the Tab key's order.
+      tabIndex={0}
       onClick={onPress}
       className={`box press ${classes}`}
       style={inline}
