@@ -32,7 +32,8 @@ tour('questions while recording', async (app, stop) => {
   await stop('cannot-delete', 'confirm');
   await app.tap('cancel', 'back', 'tab-home', 'took-for-home');
   await app.fill({ amount: 90_000_000 });
-  await app.save();
+  await app.tap('save', 'confirm');
+  await app.counts('save', 0);
   await app.tap('close-notice');
   await app.id('cash-balance').scrollIntoViewIfNeeded();
   await stop('home-below-zero', 'put-in-missing');

@@ -52,7 +52,7 @@ test('a basket with a discount gives change and a receipt, and is one row to edi
   });
   await app.tap('back', 'fewer-oil');
   await app.save();
-  await app.shows({ entry: /^Bread.*\+\$3.00$/ });
+  await app.shows({ entry: /^Bread.*\+\$2.50$/ });
   await app.tap('entry', 'again');
   await app.counts('save-and-add', 1);
   await app.save();

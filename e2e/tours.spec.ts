@@ -42,9 +42,15 @@ tour('recording', async (app, stop) => {
   await app.tap('more');
   await app.id('change').scrollIntoViewIfNeeded();
   await stop('change', 'change');
-  await app.tap('pay-credit');
+  await app.fill({ received: 2, discount: 1 });
+  await app.tap('save');
+  await stop('rest', 'rest-owed');
+  await app.tap('rest-owed');
   await stop('who-owes', 'option-awa');
-  await app.tap('option-awa');
+  await app.tap('option-awa', 'pay-cash');
+  await stop('how-much-paid', 'paid-part');
+  await app.tap('paid-part');
+  await stop('part-paid', 'reckoning');
   await app.save();
   await stop('saved', 'undo');
   await app.tap('close-notice', 'tile-rice');

@@ -1,4 +1,4 @@
-import { ONE, type Thousandths } from './money';
+import { amountFor, fitsExactly, ONE, share, type Thousandths } from './money';
 
 /** Fewer entries than this say nothing of what is normal. */
 const LEAST_SEEN = 5;
@@ -16,6 +16,30 @@ export function usualIfFarFrom(amount: Thousandths, recent: readonly Thousandths
   const tooHigh = amount >= usual * FAR && amount > most * 2;
   const tooLow = amount * FAR <= usual && amount * FAR <= least;
   return tooHigh || tooLow ? usual : null;
+}
+
+interface Traded {
+  amount: Thousandths;
+  quantity?: Thousandths | null;
+}
+
+function forOne({ amount, quantity }: Traded): Thousandths[] {
+  return quantity && fitsExactly(amount, (ONE * ONE) / quantity) ? [share(amount, ONE, quantity, 3)] : [];
+}
+
+/** The same for a line: by what one unit came to, which shows a slip in the amount, and then by the whole. */
+export function usualIfOdd(line: Traded, recent: readonly Traded[], digits: number): Thousandths | null {
+  const [[each], quantity] = [forOne(line), line.quantity ?? 0];
+  const usual = each === undefined ? null : usualIfFarFrom(each, recent.flatMap(forOne));
+  if (usual !== null && fitsExactly(quantity, usual)) return amountFor(quantity, usual, digits);
+  return usualIfFarFrom(
+    line.amount,
+    recent.map(({ amount }) => amount),
+  );
+}
+
+export function looksLikeSlippedTotal(total: Thousandths, beforeDiscount: Thousandths): boolean {
+  return total * FAR <= beforeDiscount;
 }
 
 /** A few more than the books say is an everyday surplus, however few those are. */

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { Problem } from '@/books/problem';
 import { getEntryGroup } from './lookups';
 import { prepared, type Given } from './prepared';
 import { entries, stockEvents } from './schema';
@@ -6,13 +7,10 @@ import { isOneOf } from './sql';
 import type { Draft } from './write/tables';
 import type { Writer } from './write/writer';
 
-async function removeWithRefunds(writer: Writer, ids: readonly string[]): Promise<void> {
-  if (ids.length === 0) return;
-  const refunds = await writer.db
-    .select({ id: entries.id })
-    .from(entries)
-    .where(isOneOf(entries.refundOf, ids));
-  await writer.remove('entries', [...ids, ...refunds.map(({ id }) => id)]);
+async function refundIds({ db }: Writer, saleIds: readonly string[]): Promise<string[]> {
+  if (saleIds.length === 0) return [];
+  const refunds = await db.select({ id: entries.id }).from(entries).where(isOneOf(entries.refundOf, saleIds));
+  return refunds.map(({ id }) => id);
 }
 
 const inGroup = prepared((db, groupId: Given<string>) =>
@@ -31,10 +29,9 @@ export async function saveGroup(
   const kept = new Set(drafts.map(({ id }) => id));
   const grouped = await inGroup(writer.db, groupId);
   const earlier = kept.has(groupId) ? grouped : [...grouped, { id: groupId }];
-  await removeWithRefunds(
-    writer,
-    earlier.flatMap(({ id }) => (kept.has(id) ? [] : id)),
-  );
+  const dropped = earlier.flatMap(({ id }) => (kept.has(id) ? [] : id));
+  if ((await refundIds(writer, dropped)).length > 0) throw new Problem('saleHasRefund');
+  await writer.remove('entries', dropped);
   const alone = drafts.length === 1 && kept.has(groupId);
   await writer.put(
     'entries',
@@ -49,10 +46,8 @@ export async function deleteEntry(writer: Writer, id: string): Promise<void> {
     .select({ id: stockEvents.id })
     .from(stockEvents)
     .where(eq(stockEvents.groupId, group[0]?.groupId ?? id));
-  await removeWithRefunds(
-    writer,
-    group.map((entry) => entry.id),
-  );
+  const ids = group.map((entry) => entry.id);
+  await writer.remove('entries', [...ids, ...(await refundIds(writer, ids))]);
   await writer.remove(
     'stockEvents',
     events.map((event) => event.id),

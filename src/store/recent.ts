@@ -2,11 +2,12 @@ import { and, count, desc, eq, isNull, notInArray, sql, type SQL } from 'drizzle
 import type { Day } from '@/books/day';
 import type { Origin, TransactionType } from '@/books/kinds';
 import type { Thousandths } from '@/books/money';
+import type { Entry } from '@/books/records';
 import type { Db } from './book';
 import { prepared, type Given, type Preparable } from './prepared';
 import { entries } from './schema';
 
-// What the transaction form looks up before it saves.
+// What a form looks up before it saves.
 
 const MOST_COMPARED = 30;
 /** A category has no index, so it is looked for among the latest entries only. */
@@ -19,15 +20,17 @@ export interface Alike {
   itemId: string | null;
 }
 
+type Recent = Pick<Entry, 'amount' | 'quantity'>;
+
 function latest(
   db: Db,
   type: Given<TransactionType>,
   origin: Given<Origin>,
   within: number,
   alike?: SQL,
-): Preparable<{ amount: Thousandths }[]> {
+): Preparable<Recent[]> {
   return db
-    .select({ amount: entries.amount })
+    .select({ amount: entries.amount, quantity: entries.quantity })
     .from(entries)
     .where(
       and(
@@ -49,13 +52,18 @@ const ofItem = prepared((db, type: Given<TransactionType>, origin: Given<Origin>
 );
 
 /** The latest amounts for this item, or for this category with no item. */
-export async function recentAmounts(
-  db: Db,
-  { type, origin, categoryId, itemId }: Alike,
-): Promise<Thousandths[]> {
-  const rows = await (itemId === null
-    ? ofCategory(db, type, origin, categoryId)
-    : ofItem(db, type, origin, itemId));
+export function recentAmounts(db: Db, { type, origin, categoryId, itemId }: Alike): Promise<Recent[]> {
+  return itemId === null ? ofCategory(db, type, origin, categoryId) : ofItem(db, type, origin, itemId);
+}
+
+/** The latest amounts that were moved into an account. */
+export async function recentlyPaidInto(db: Db, accountId: string): Promise<Thousandths[]> {
+  const rows = await db
+    .select({ amount: entries.amount })
+    .from(entries)
+    .where(eq(entries.toAccountId, accountId))
+    .orderBy(desc(entries.date))
+    .limit(MOST_COMPARED);
   return rows.map(({ amount }) => amount);
 }
 

@@ -3,7 +3,7 @@ import { discountsFor } from '@/books/basket';
 import type { Day } from '@/books/day';
 import { aboveZero, check, zeroOrMore } from '@/books/fields';
 import { isIncome, type Origin, type TransactionType } from '@/books/kinds';
-import { ONE, share, sum, type Thousandths } from '@/books/money';
+import { sum, type Thousandths } from '@/books/money';
 import { Problem } from '@/books/problem';
 import { saveGroup } from './entries';
 import { otherSalesOn } from './recent';
@@ -42,19 +42,6 @@ const lineFigures = z.object({
   unitPrice: zeroOrMore.nullish(),
   amount: aboveZero,
 });
-
-/** An item with no price takes the first one that it is sold at, so that its tile sells it from then on. */
-export async function learnPrices(writer: Writer, lines: readonly Line[]): Promise<void> {
-  const sold = await writer.find(
-    'items',
-    lines.flatMap(({ itemId }) => itemId ?? []),
-  );
-  const priced = sold.flatMap((item) => {
-    const { quantity, amount = 0 } = lines.find(({ itemId }) => itemId === item.id) ?? {};
-    return item.salePrice === null && quantity ? { ...item, salePrice: share(amount, ONE, quantity, 3) } : [];
-  });
-  await writer.put('items', priced);
-}
 
 /** The user gives all that a day brought in. The sales that are in the books already must not count twice. */
 export async function lessRecordedSales(writer: Writer, total: Transaction): Promise<Transaction> {

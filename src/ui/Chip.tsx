@@ -43,6 +43,14 @@ export const Chip = steady(function Chip({
   );
 });
 
+/** Moves one thing to the front, so that a strip opens with the chosen chip in view. */
+export function withFirst<Thing extends { id: string }>(
+  things: readonly Thing[],
+  id: string | null,
+): Thing[] {
+  return [...things].sort((a, b) => Number(b.id === id) - Number(a.id === id));
+}
+
 /** A line of chips or tiles that scrolls sideways, from one edge of the screen to the other. */
 export function Strip({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();

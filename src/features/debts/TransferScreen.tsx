@@ -3,12 +3,14 @@ import type { Day } from '@/books/day';
 import { newId } from '@/books/id';
 import type { AccountKind } from '@/books/kinds';
 import { nextInstalment } from '@/books/loan';
-import type { Thousandths } from '@/books/money';
+import { amountOrZero, type Thousandths } from '@/books/money';
+import { usualIfFarFrom } from '@/books/usual';
 import { moveTitle } from '@/i18n/describeEntry';
 import { useWords } from '@/i18n/useWords';
 import type { Db } from '@/store/book';
 import { deleteEntry } from '@/store/entries';
 import { getAccount, getEntryGroup } from '@/store/lookups';
+import { recentlyPaidInto } from '@/store/recent';
 import { recordTransfer, type Transfer } from '@/store/transfers';
 import { stillInUse } from '@/store/wallets';
 import { Button } from '@/ui/Button';
@@ -20,7 +22,8 @@ import { TextField } from '@/ui/TextField';
 import { AccountField, WalletField } from '@/widgets/AccountPicker';
 import { AgainButton } from '@/widgets/AgainButton';
 import { AmountPad } from '@/widgets/AmountPad';
-import { useOnce } from '@/widgets/book';
+import { useBook, useOnce } from '@/widgets/book';
+import { confirmAmount } from '@/widgets/confirmAmount';
 import { DateField } from '@/widgets/DateField';
 import { useGo, useParams, type Routes } from '@/widgets/navigation';
 import { presetCategory } from '@/widgets/presetCategory';
@@ -70,13 +73,25 @@ function TransferForm({ kinds, values, saved }: Loaded & { saved: boolean }): Re
   const words = useWords();
   const { t, money, spoken } = words;
   const go = useGo();
+  const book = useBook();
   const form = useRecordForm(values);
   const leave = useLeave(form.isDirty);
   const { accountId: from, toAccountId: to } = kinds;
   const title = moveTitle(words, from, to);
   const costName = from !== 'wallet' ? null : to === 'loan' ? 'interest' : to === 'wallet' ? 'fees' : null;
 
+  /** Only what goes home or into savings has a usual size. */
+  async function isMeant(): Promise<boolean> {
+    const amount = amountOrZero(form.values.amount);
+    if ((to !== 'owner' && to !== 'savings') || amount === 0 || amount === values.amount) return true;
+    const usual = usualIfFarFrom(
+      amount,
+      await book.read((db) => recentlyPaidInto(db, form.values.toAccountId)),
+    );
+    return usual === null || confirmAmount(amount, usual, title);
+  }
   async function save(): Promise<void> {
+    if (!(await isMeant())) return;
     const { cost, closing, ...rest } = form.values;
     const transfer = {
       ...rest,

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useWords } from '@/i18n/useWords';
-import { Chip } from '@/ui/Chip';
 import { directionOf } from '@/ui/looks';
-import { PICTURES } from '@/ui/pictures';
 import { AmountPad, type Factor } from '@/widgets/AmountPad';
 import { useProfile } from '@/widgets/book';
 import type { FormStore } from '@/widgets/useFormStore';
 import { useFields } from '@/widgets/useRecordForm';
 import { Basket } from './Basket';
 import { belowCostWarning } from './belowCost';
-import { changeLine, inPacksOrNot, subtotalOf, type Draft, type DraftLine } from './draft';
+import { subtotalOf, type Draft } from './draft';
+import { changeLine, type DraftLine } from './line';
+import { PackToggle, quantityLabel } from './PackToggle';
 
 /** One line's amount, quantity and price; or a basket and its total. */
 export function Amounts({
@@ -52,15 +52,13 @@ export function Amounts({
 
   const change = (fields: Partial<DraftLine>): void =>
     form.set({ lines: [changeLine(line, fields, digits)] });
-  const { pack, unit } = line.item ?? {};
-  const inUnits = unit ? `${t('common.quantity')} (${unit})` : t('common.quantity');
   const counted = line.quantity !== null || line.unitPrice !== null || line.item !== null;
   const asked = !draft.dayTotal && (draft.type !== 'sale' || askQuantity);
   const factors = (): Factor[] => [
     {
       ...field('lines.0.quantity'),
       kind: 'quantity',
-      label: pack && line.inPacks ? pack.name : inUnits,
+      label: quantityLabel(words, line),
       onChange: (quantity) => change({ quantity }),
       testID: 'quantity',
     },
@@ -72,16 +70,6 @@ export function Amounts({
       testID: 'unit-price',
     },
   ];
-  const byThePack = pack && (
-    <Chip
-      stacked
-      icon={PICTURES.package}
-      label={`${pack.name} ${words.quantity(pack.size, unit)}`}
-      selected={line.inPacks}
-      onPress={() => form.set({ lines: [inPacksOrNot(line, !line.inPacks, draft.type, digits)] })}
-      testID="in-packs"
-    />
-  );
   return (
     <AmountPad
       {...pad}
@@ -89,7 +77,9 @@ export function Amounts({
       value={line.amount}
       onChange={(amount) => change({ amount })}
       factors={counted || asked ? factors() : undefined}
-      besideFactors={byThePack}
+      besideFactors={
+        <PackToggle line={line} type={draft.type} onChange={(next) => form.set({ lines: [next] })} />
+      }
     />
   );
 }

@@ -9,7 +9,8 @@ import { CashButton } from '@/widgets/CashButton';
 import { SpeakButton } from '@/widgets/speech';
 import type { FormStore } from '@/widgets/useFormStore';
 import { useFields } from '@/widgets/useRecordForm';
-import { isNumber, totalOf, type Draft } from './draft';
+import { totalOf, type Draft } from './draft';
+import { isNumber } from './line';
 
 function Change({ form }: { form: FormStore<Draft> }): ReactElement | null {
   const draft = useFields(form).values;

@@ -6,7 +6,6 @@ import { NumberField } from '@/ui/NumberField';
 import { Revealed } from '@/ui/Scroll';
 import { steady } from '@/ui/steady';
 import { TextField } from '@/ui/TextField';
-import { WalletField } from '@/widgets/AccountPicker';
 import type { FormStore } from '@/widgets/useFormStore';
 import { useFields } from '@/widgets/useRecordForm';
 import { CashReceived } from './CashReceived';
@@ -24,7 +23,7 @@ const CategoryField = steady(function CategoryField(props: CategoryProps): React
   );
 });
 
-const DETAILS = ['type', 'dayTotal', 'personId', 'walletId', 'paid', 'discount', 'note'] as const;
+const DETAILS = ['type', 'dayTotal', 'personId', 'paid', 'discount', 'note'] as const;
 
 /** What most entries leave as it is. Each change of `calls` scrolls it into view. */
 export function Details({
@@ -42,7 +41,6 @@ export function Details({
     <Revealed on={calls} style={GAPS.l}>
       {haggled && !onCredit && draft.type === 'sale' && <CashReceived form={form} />}
       {onCredit && <NumberField kind="amount" label={t('form.paidNow')} {...field('paid')} />}
-      {onCredit && !!draft.paid && <WalletField label={t('common.wallet')} {...field('walletId')} />}
       {haggled && <NumberField kind="amount" label={t('form.discount')} {...field('discount')} />}
       <TextField label={t('common.note')} maxLength={200} {...field('note')} />
       {(startsFromItems || draft.dayTotal) && <CategoryField {...props} />}

@@ -9,7 +9,8 @@ import { useProfile } from '@/widgets/book';
 import { ItemSheet } from '@/widgets/ItemPicker';
 import type { FormStore } from '@/widgets/useFormStore';
 import { useFields } from '@/widgets/useRecordForm';
-import { withItem, type Draft, type DraftLine } from './draft';
+import type { Draft } from './draft';
+import { withItem, type DraftLine } from './line';
 
 /** Equipment is sold from its own page, where its remaining value goes with it. */
 export function linkableKinds(type: TransactionType): ItemKind[] {

@@ -1,19 +1,23 @@
 import ChevronDown from '@icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { BUILT_IN, creditKind } from '@/books/kinds';
+import { creditKind } from '@/books/kinds';
 import type { Account } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
 import type { Db } from '@/store/book';
 import { getAccount, walletsInUse } from '@/store/lookups';
-import { Chip } from '@/ui/Chip';
+import { Chip, withFirst } from '@/ui/Chip';
 import { Inline } from '@/ui/Layout';
 import { lookOf } from '@/ui/looks';
 import { steady } from '@/ui/steady';
 import { space } from '@/ui/theme';
 import { AccountSheet } from '@/widgets/AccountPicker';
 import { useLiveSoon } from '@/widgets/book';
-import type { Draft } from './draft';
+import type { FormStore } from '@/widgets/useFormStore';
+import { useFields } from '@/widgets/useRecordForm';
+import { askIfPaidInFull } from './doubts';
+import { onCredit, totalOf, type Draft } from './draft';
+import { isNumber } from './line';
 
 async function payers(
   db: Db,
@@ -25,8 +29,11 @@ async function payers(
   };
 }
 
-interface Props extends Pick<Draft, 'type' | 'walletId' | 'personId'> {
-  onChange: (change: Partial<Draft>) => void;
+interface Props {
+  form: FormStore<Draft>;
+  /** The list of people is open. */
+  naming: boolean;
+  onNaming: (naming: boolean) => void;
   onMore: () => void;
 }
 
@@ -34,21 +41,21 @@ const styles = StyleSheet.create({ ways: { flexGrow: 1, gap: space.xs }, way: { 
 const NARROW = { stacked: true, maxFontSizeMultiplier: 1.15 };
 
 /** A wallet, or credit. Naming the person is optional: closing the list leaves the debt unnamed. */
-export const Payment = steady(function Payment({
-  type,
-  walletId,
-  personId,
-  onChange,
-  onMore,
-}: Props): ReactElement {
+export const Payment = steady(function Payment({ form, naming, onNaming, onMore }: Props): ReactElement {
   const { t, labelled, nameOf } = useWords();
+  const { type, walletId, personId, paid } = useFields(form, ['type', 'walletId', 'personId', 'paid']).values;
   const kind = creditKind(type);
   const { wallets = [], person } = useLiveSoon(payers, personId) ?? {};
-  const [naming, setNaming] = useState(false);
+  const partPaid = personId !== null && isNumber(paid) && paid > 0;
+  const [first] = useState(walletId);
 
-  function onCredit(): void {
-    onChange({ personId: personId ?? BUILT_IN[kind] });
-    setNaming(true);
+  function chooseCredit(): void {
+    form.set(onCredit(form.now()));
+    onNaming(true);
+  }
+  async function chooseWallet(id: string): Promise<void> {
+    const inFull = partPaid ? await askIfPaidInFull(paid, totalOf(form.now())) : true;
+    if (inFull !== null) form.set({ walletId: id, ...(inFull && { personId: null, paid: null }) });
   }
   const credit = (
     <Chip
@@ -62,19 +69,19 @@ export const Payment = steady(function Payment({
           : t('common.credit')
       }
       selected={personId !== null}
-      onPress={onCredit}
+      onPress={chooseCredit}
       testID="pay-credit"
     />
   );
-  const paidAtOnce = wallets.map((wallet) => (
+  const paidAtOnce = withFirst(wallets, first).map((wallet) => (
     <Chip
       key={wallet.id}
       {...NARROW}
       style={styles.way}
       icon={lookOf(wallet).shape}
       label={nameOf(wallet)}
-      selected={personId === null && wallet.id === walletId}
-      onPress={() => onChange({ walletId: wallet.id, personId: null })}
+      selected={(personId === null || partPaid) && wallet.id === walletId}
+      onPress={() => chooseWallet(wallet.id)}
       testID={`pay-${wallet.id}`}
     />
   ));
@@ -97,8 +104,8 @@ export const Payment = steady(function Payment({
           kinds={[kind]}
           adds={kind}
           chosen={personId}
-          onPick={(id) => onChange({ personId: id })}
-          onClose={() => setNaming(false)}
+          onPick={(id) => form.set({ personId: id })}
+          onClose={() => onNaming(false)}
         />
       )}
     </>

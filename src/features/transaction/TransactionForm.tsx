@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/shallow';
 import type { Category } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
 import { Button } from '@/ui/Button';
-import { Chip } from '@/ui/Chip';
+import { Chip, withFirst } from '@/ui/Chip';
 import { FieldError } from '@/ui/Field';
 import { Later } from '@/ui/Later';
 import { Inline, Stack } from '@/ui/Layout';
@@ -20,8 +20,9 @@ import { useFields } from '@/widgets/useRecordForm';
 import { Amounts } from './Amounts';
 import { DayTotalHint } from './DayTotalHint';
 import { Details } from './Details';
-import { addItem, changeType, newDraft, type Draft } from './draft';
+import { changeType, newDraft, withOneMore, type Draft } from './draft';
 import { Payment } from './Payment';
+import { Reckoning } from './Reckoning';
 import { SavedActions } from './SavedActions';
 import { Tiles } from './Tiles';
 import { TypeChoice } from './TypeChoice';
@@ -41,7 +42,7 @@ const FIELD_FOR = {
 } as const;
 
 /** No amount is among these, so a key press draws only the parts that show one. */
-const HEADING = ['id', 'type', 'date', 'dayTotal', 'categoryId', 'walletId', 'personId'] as const;
+const HEADING = ['id', 'type', 'date', 'dayTotal', 'categoryId', 'walletId'] as const;
 
 const SaveButtons = steady(function SaveButtons({
   withAnother,
@@ -74,6 +75,7 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
   const form = useFormStore(initial, FIELD_FOR);
   const leave = useLeave(form.isDirty);
   const [pickingDate, setPickingDate] = useState(false);
+  const [naming, setNaming] = useState(false);
   const [detailCalls, setDetailCalls] = useState(0);
   const { values: draft, field } = useFields(form, HEADING);
   const taken = useStore(
@@ -84,13 +86,13 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
   );
   const date = field('date');
   // An entry keeps its category after that is archived.
-  const categories = all.filter(
+  const categories = withFirst(all, initial.categoryId).filter(
     ({ id, type, archived }) => type === draft.type && (!archived || (saved && id === initial.categoryId)),
   );
   const category = categories.find(({ id }) => id === draft.categoryId) ?? categories[0];
   const choice = { categories, category, onCategory: (categoryId: string) => form.set({ categoryId }) };
 
-  const record = useSave(form, initial, saved, category);
+  const record = useSave(form, initial, saved, category, () => setNaming(true));
 
   const startNext = (): void =>
     form.reset({ ...newDraft(draft.type, draft.date, draft.walletId), categoryId: draft.categoryId });
@@ -117,11 +119,11 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
       }
       footer={
         <>
+          <Reckoning form={form} />
           <Payment
-            type={draft.type}
-            walletId={draft.walletId}
-            personId={draft.personId}
-            onChange={form.set}
+            form={form}
+            naming={naming}
+            onNaming={setNaming}
             onMore={() => setDetailCalls(detailCalls + 1)}
           />
           <SaveButtons withAnother={!saved && !draft.dayTotal} onSave={save} />
@@ -136,9 +138,9 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
           type={draft.type}
           dayTotal={draft.dayTotal}
           taken={taken}
-          onItem={(item) => form.set({ lines: addItem(form.now().lines, item, draft.type, digits) })}
+          onItem={(item) => form.set(withOneMore(form.now(), item, digits))}
         />
-        {draft.dayTotal && !saved && <DayTotalHint draft={draft} />}
+        {draft.dayTotal && <DayTotalHint draft={draft} />}
         <Amounts key={draft.id} form={form} onSubmit={() => save(false)} />
       </Stack>
       <Later>

@@ -1,7 +1,8 @@
 import { fitsExactly } from '@/books/money';
 import { atUnitCost, unitCostOf } from '@/books/stock/movement';
 import type { Words } from '@/i18n/words';
-import { isNumber, subtotalOf, toLine, totalOf, type Draft } from './draft';
+import { subtotalOf, totalOf, type Draft } from './draft';
+import { isNumber, toLine } from './line';
 
 /** Warns of the first line that brings in less than its goods cost, its share of the discount counted. */
 export function belowCostWarning({ t, money, digits }: Words, draft: Draft): string | undefined {

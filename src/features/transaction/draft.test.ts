@@ -1,5 +1,6 @@
 import { k, newBook } from '@test/testBook';
-import { inPacksOrNot, toLine } from './draft';
+import { changeType } from './draft';
+import { changeLine, priced, toLine } from './line';
 import { loadDraft } from './loadDraft';
 
 /** Rice that came in a sack of 30 kg for 70, which no price by the kilo gives exactly. */
@@ -19,21 +20,25 @@ test('a sack from the shopping list opens as one sack', async () => {
   expect(await lineFor({ type: 'purchase', itemId: 'rice', quantity: k(30) })).toMatchObject(ONE_SACK);
 });
 
-test('a saved sack opens as one sack, and is the same purchase in kilos and back', async () => {
+test('a saved sack opens as one sack, is stored as it was, and keeps its amount as another type', async () => {
   const { entryId, lineFor } = await riceShop();
   const sack = await lineFor({ entryId });
-  const kilos = inPacksOrNot(sack, false, 'purchase', 2);
-  expect([sack, inPacksOrNot(kilos, true, 'purchase', 2)]).toMatchObject([ONE_SACK, ONE_SACK]);
-  for (const line of [sack, kilos])
-    expect(toLine(line)).toMatchObject({ quantity: k(30), unitPrice: k(2.333), amount: k(70) });
+  expect(sack).toMatchObject(ONE_SACK);
+  expect(toLine(sack)).toMatchObject({ quantity: k(30), unitPrice: k(2.333), amount: k(70) });
+  expect(changeType({ type: 'purchase', personId: null, lines: [sack] }, 'sale', 2).lines).toEqual([sack]);
 });
 
 test.each([
-  [1, 1],
-  [40, 1],
-  [60, 2],
-])('a sale of %d kg that is switched to sacks becomes %d', async (kilos, sacks) => {
-  const { lineFor } = await riceShop();
-  const line = await lineFor({ itemId: 'rice', quantity: k(kilos) });
-  expect(inPacksOrNot(line, true, 'sale', 2)).toMatchObject({ quantity: k(sacks), amount: k(90 * sacks) });
-});
+  [{}, 180],
+  [{ unitPrice: k(4) }, 8],
+  [{ amount: k(5) }, 5],
+])(
+  'a sale of 2 with %j typed comes to %d in sacks, and is as it was in kilos again',
+  async (typed, inSacks) => {
+    const { lineFor } = await riceShop();
+    const kilos = changeLine(await lineFor({ itemId: 'rice', quantity: k(2) }), typed, 2);
+    const sacks = priced({ ...kilos, inPacks: true }, 'sale', 2);
+    expect(sacks).toMatchObject({ quantity: k(2), amount: k(inSacks) });
+    expect(priced({ ...sacks, inPacks: false }, 'sale', 2)).toEqual(kilos);
+  },
+);

@@ -7,7 +7,8 @@ import type { Db } from '@/store/book';
 import { getAccount, getEntryGroup, getItem, getItems, walletsInUse } from '@/store/lookups';
 import { otherSalesOn } from '@/store/recent';
 import type { Routes } from '@/widgets/navigation';
-import { asBought, newDraft, withItem, type Draft } from './draft';
+import { newDraft, type Draft } from './draft';
+import { asBought, withItem } from './line';
 
 export interface Defaults {
   type: TransactionType;
@@ -27,6 +28,8 @@ async function fromEntries(db: Db, group: readonly Entry[], blank: Draft): Promi
   const [first] = lines;
   if (!first || first.type === 'transfer') return null;
   const { type } = first;
+  // The entry of a day's total holds only what the day's other sales left over.
+  const others = first.origin === 'dayTotal' ? await otherSalesOn(db, first.date, first.id) : 0;
   const items = await getItems(
     db,
     lines.flatMap(({ itemId }) => itemId ?? []),
@@ -53,8 +56,9 @@ async function fromEntries(db: Db, group: readonly Entry[], blank: Draft): Promi
           item: items.find((item) => item.id === itemId) ?? null,
           quantity,
           unitPrice,
-          amount: amount + discount,
+          amount: amount + discount + others,
           inPacks: false,
+          filledIn: false,
         },
         type,
         digits,
@@ -63,18 +67,12 @@ async function fromEntries(db: Db, group: readonly Entry[], blank: Draft): Promi
   };
 }
 
-/** The same transaction as a new one, dated today, and through a wallet that is still in use. */
-async function again(db: Db, draft: Draft, blank: Draft, wallets: readonly Account[]): Promise<Draft> {
+/** The same transaction as a new one, dated today, through a wallet that is still in use, and with nothing paid on its credit. */
+function again(draft: Draft, blank: Draft, wallets: readonly Account[]): Draft {
   const { id, date, paidId } = blank;
-  // The entry of a day's total holds only what the day's other sales left over.
-  const others = draft.dayTotal ? await otherSalesOn(db, draft.date, draft.id) : 0;
-  const lines = draft.lines.map((line, place) => ({
-    ...line,
-    id: place === 0 ? id : newId(),
-    amount: line.amount && line.amount + others,
-  }));
+  const lines = draft.lines.map((line, place) => ({ ...line, id: place === 0 ? id : newId() }));
   const walletId = wallets.find((wallet) => wallet.id === draft.walletId)?.id ?? blank.walletId;
-  return { ...draft, id, date, paidId, lines, walletId };
+  return { ...draft, id, date, paidId, lines, walletId, paid: null };
 }
 
 /** What the form starts from; null if the entry to edit is gone. */
@@ -89,7 +87,7 @@ export async function loadDraft(
   const entryId = params.entryId ?? params.againId;
   if (entryId !== undefined) {
     const draft = await fromEntries(db, await getEntryGroup(db, entryId), blank);
-    return draft && params.againId ? again(db, draft, blank, wallets) : draft;
+    return draft && params.againId ? again(draft, blank, wallets) : draft;
   }
   const item = params.itemId === undefined ? null : await getItem(db, params.itemId);
   const lines = blank.lines.map((line) => {

@@ -2,15 +2,16 @@ import { useState } from 'react';
 import type { Category } from '@/books/records';
 import { useWords } from '@/i18n/useWords';
 import { presetCategoryId } from '@/store/categories';
-import { learnPrices, lessRecordedSales, recordTransaction } from '@/store/transactions';
+import { learnPrices } from '@/store/prices';
+import { lessRecordedSales, recordTransaction } from '@/store/transactions';
 import type { Writer } from '@/store/write/writer';
 import { useBook } from '@/widgets/book';
 import { useGo } from '@/widgets/navigation';
 import { presetCategory } from '@/widgets/presetCategory';
 import { useOneAtATime } from '@/widgets/useAction';
 import type { FormStore } from '@/widgets/useFormStore';
-import { amountKey, amountsAreMeant, askAboutEquipment } from './doubts';
-import { toTransaction, type Draft } from './draft';
+import { acceptedIn, amountsAreMeant, askAboutEquipment, askAboutRest } from './doubts';
+import { onCredit, stillToPay, toTransaction, type Draft } from './draft';
 
 /** Asks what has to be asked, then saves. */
 export function useSave(
@@ -18,15 +19,29 @@ export function useSave(
   initial: Draft,
   saved: boolean,
   category: Category | undefined,
+  askWhoOwes: () => void,
 ): (onDone: () => void) => Promise<unknown> {
   const words = useWords();
   const book = useBook();
   const go = useGo();
   const once = useOneAtATime();
-  const [accepted] = useState(() => new Set(saved ? initial.lines.map(amountKey) : []));
+  const [accepted] = useState(() => new Set(saved ? acceptedIn(initial) : []));
+
+  async function isSettled(draft: Draft): Promise<boolean> {
+    const rest = stillToPay(draft);
+    if (rest === 0) return true;
+    const answer = await askAboutRest(rest);
+    if (answer === 'letOff') form.set({ discount: (draft.discount || 0) + rest });
+    if (answer === 'owed') {
+      form.set(onCredit(draft));
+      askWhoOwes();
+    }
+    return answer === 'letOff';
+  }
 
   return (onDone) =>
     once(async () => {
+      if (!(await isSettled(form.now()))) return;
       const draft = form.now();
       const sameItems =
         saved &&
@@ -48,10 +63,10 @@ export function useSave(
         const typed = toTransaction({ ...draft, type }, categoryId);
         const total = await recordTransaction(
           writer,
-          draft.dayTotal && !saved ? await lessRecordedSales(writer, typed) : typed,
+          draft.dayTotal ? await lessRecordedSales(writer, typed) : typed,
         );
-        if (type === 'sale' && !saved && draft.lines.some(({ item }) => item?.salePrice === null))
-          await learnPrices(writer, typed.lines);
+        if (type === 'sale' && (saved || draft.lines.some(({ item }) => item?.salePrice === null)))
+          await learnPrices(writer);
         return total;
       }
       await form.save(record, {

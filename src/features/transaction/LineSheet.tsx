@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import type { TransactionType } from '@/books/kinds';
+import { useWords } from '@/i18n/useWords';
+import { Button } from '@/ui/Button';
+import type { Bound } from '@/ui/Field';
+import { Inline } from '@/ui/Layout';
+import { NumberField } from '@/ui/NumberField';
+import { Sheet } from '@/ui/Sheet';
+import { changeLine, faultOf, type DraftLine, type Typed } from './line';
+import { PackToggle, quantityLabel } from './PackToggle';
+
+interface Props {
+  title: string;
+  line: DraftLine;
+  type: TransactionType;
+  /** A save was just refused. */
+  refused: boolean;
+  onChange: (line: DraftLine) => void;
+  onClose: () => void;
+}
+
+/** The figures of one line of a basket. */
+export function LineSheet({ title, line, type, refused, onChange, onClose }: Props): ReactElement {
+  const words = useWords();
+  const { t, digits } = words;
+  const field = (name: 'quantity' | 'unitPrice' | 'amount'): Bound<Typed> => {
+    const value = line[name];
+    const problem = Number.isNaN(value) ? 'notANumber' : value ? 'tooLarge' : 'aboveZero';
+    return {
+      value,
+      onChange: (typed) => onChange(changeLine(line, { [name]: typed }, digits)),
+      error: refused && faultOf(line) === name ? t(`problems.${problem}`) : undefined,
+    };
+  };
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} testID="line-done" />}
+    >
+      <PackToggle line={line} type={type} onChange={onChange} />
+      <Inline wrap>
+        <NumberField
+          grow
+          kind="quantity"
+          label={quantityLabel(words, line)}
+          {...field('quantity')}
+          testID="line-quantity"
+        />
+        <NumberField
+          grow
+          kind="price"
+          label={t('common.unitPrice')}
+          {...field('unitPrice')}
+          testID="line-price"
+        />
+      </Inline>
+      <NumberField kind="amount" label={t('common.amount')} {...field('amount')} testID="line-amount" />
+    </Sheet>
+  );
+}
