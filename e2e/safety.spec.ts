@@ -244,7 +244,7 @@ test('a slow import goes on after its question about stock', async ({ app }) => 
   await app.shows({ 'cash-balance': '$20,100.00' });
 });
 
-test('a restore or a large import leaves no log for the next start to read', async ({ app, page }) => {
+test('a large import or restore leaves no log for the next start to read', async ({ app, page }) => {
   // Each file of SQLite's pool begins with its name, in a header of 4096 bytes.
   const logBytes = () =>
     page.evaluate(async () => {
@@ -255,12 +255,16 @@ test('a restore or a large import leaves no log for the next start to read', asy
       }
     });
   await app.restore();
-  expect(await logBytes()).toBe(0);
   await app.tap('tab-settings');
-  await app.giveFile('import-transactions', `Date,Type,Amount\n${'2026-03-20,Sale,1\n'.repeat(1500)}`);
+  await app.giveFile('import-transactions', `Date,Type,Amount\n${'2026-03-20,Sale,1\n'.repeat(5500)}`);
+  await app.tap('confirm');
+  await app.counts('undo', 1);
+  expect(await logBytes()).toBe(0);
+  await app.tap('close-notice');
+  await app.giveFile('restore-backup', await app.takeFile('export-backup'));
   await app.tap('confirm');
   await app.counts('undo', 1);
   expect(await logBytes()).toBe(0);
   await page.reload();
-  await app.shows({ 'cash-balance': '$1,612.50' });
+  await app.shows({ 'cash-balance': '$5,612.50' });
 });

@@ -77,7 +77,7 @@ tour('recording', async (app, stop) => {
 tour('money', async (app, stop) => {
   await app.practise();
   await app.tap('owed-to-me');
-  await stop('debts', 'debts-total');
+  await stop('debts', 'debt');
   await app.reach('debt');
   await app.tap('debt');
   await stop('customer', 'remind');

@@ -14,8 +14,11 @@ export interface Book {
   readonly damaged: Promise<unknown>;
   /** Runs a query in its turn, so that it never sees half of an action. */
   read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
-  /** One SQL transaction, after which the live queries refresh. Actions use it through `perform`. */
-  transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /**
+   * One SQL transaction, after which the live queries refresh. Actions use it through `perform`.
+   * Work that writes much calls `noteBulk`, and the log is then emptied after it.
+   */
+  transact<Result>(work: (db: Db, noteBulk: () => void) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
@@ -105,7 +108,13 @@ function bookOn(name: string, connection: Connection): Book {
     damaged,
     read: (query) => queue(() => query(db)),
     async transact(work) {
-      const result = await queue(() => inTransaction(connection, () => work(db)));
+      const result = await queue(async () => {
+        let bulk = false;
+        const done = await inTransaction(connection, () => work(db, () => (bulk = true)));
+        // The work is saved, whatever becomes of this.
+        if (bulk) await emptyLog(db).catch(() => undefined);
+        return done;
+      });
       // What no screen is showing is forgotten, so that no screen opens on an old figure.
       cache.removeQueries({
         predicate: (query) => query.getObserversCount() === 0 && query.meta?.tab !== true,

@@ -2,10 +2,9 @@ import { sql } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
 import { localDay, type Day } from '@/books/day';
 import { Problem, Question, type Answers } from '@/books/problem';
-import { emptyLog, type Book } from '../book';
+import type { Book } from '../book';
 import { prepared, statement, type Given } from '../prepared';
 import { EXACT_RANGE, profiles, state } from '../schema';
-import { ROWS_PER_STATEMENT } from '../sql';
 import { checkBook, checkChanges } from './checks';
 import { derive, rebuild } from './derive';
 import { keepUndo, type Kept } from './undoLog';
@@ -28,6 +27,9 @@ export interface Done<Result> {
   /** What `undo` takes; null if nothing changed, or if the whole book was replaced. */
   actionId: number | null;
 }
+
+/** So many records make a log of about 2 MB. */
+const BULK = 5000;
 
 const readState = prepared((db) => db.select().from(state).leftJoin(profiles, undefined));
 const storeState = statement(
@@ -52,13 +54,8 @@ export async function perform<Result>(
   options: ActionOptions = {},
 ): Promise<Done<Result>> {
   const { today = localDay(), answers = {}, keep } = options;
-  let bulky = false;
-  const onProgress: Progress = (done) => {
-    bulky = true;
-    options.onProgress?.(done);
-  };
   try {
-    const done = await book.transact(async (db) => {
+    return await book.transact(async (db, noteBulk) => {
       const [start] = await readState(db);
       if (!start) throw new Error('The book has no state');
       const writer = new Writer(db, today, answers, start.state.lastSeq, start.profiles ?? undefined);
@@ -67,7 +64,11 @@ export async function perform<Result>(
       if (!replacingAll && TABLE_NAMES.every((name) => writer.changes[name].size === 0))
         return { result, actionId: null };
 
-      bulky = replacingAll || writer.changes.entries.size > ROWS_PER_STATEMENT;
+      if (writer.changes.entries.size > BULK) noteBulk();
+      const onProgress: Progress = (done) => {
+        if (lastSeq > BULK) noteBulk();
+        options.onProgress?.(done);
+      };
       const revision = start.state.revision + 1;
       await (replacingAll ? checkBook(writer) : checkChanges(writer));
       const turnover = replacingAll
@@ -77,9 +78,6 @@ export async function perform<Result>(
       if (!replacingAll) await keepUndo(writer, revision, keep);
       return { result, actionId: replacingAll ? null : revision };
     });
-    // The action is saved, whatever becomes of this.
-    if (bulky) await book.read(emptyLog).catch(() => undefined);
-    return done;
   } catch (error) {
     throw explain(error);
   }
