@@ -1,5 +1,6 @@
+import { BUILT_IN } from '@/books/kinds';
 import { k, newBook } from '@test/testBook';
-import { changeType } from './draft';
+import { changeType, newDraft } from './draft';
 import { changeLine, priced, toLine } from './line';
 import { loadDraft } from './loadDraft';
 
@@ -42,3 +43,12 @@ test.each([
     expect(priced({ ...sacks, inPacks: false }, 'sale', 2)).toEqual(kilos);
   },
 );
+
+test('the customer of a credit sale is still there after a look at another type', () => {
+  const as = (draft, type) => ({ ...draft, ...changeType(draft, type, 2) });
+  const expense = as({ ...newDraft('sale', '2026-03-31', 'cash'), personId: 'awa' }, 'expense');
+  expect([expense.personId, as(as(expense, 'purchase'), 'sale').personId]).toEqual([
+    BUILT_IN.supplier,
+    'awa',
+  ]);
+});

@@ -29,6 +29,8 @@ export interface Draft {
   walletId: string;
   /** Who it is on credit with; null when it is paid at once. */
   personId: string | null;
+  /** The customer or supplier that a change of type put aside, in case it changes back. */
+  putAside?: Partial<Record<ReturnType<typeof creditKind>, string>>;
   paid: Typed;
   paidId: string;
   /** The cash handed over, to work out the change. It is not recorded. */
@@ -107,11 +109,16 @@ export function onCredit(draft: Draft): Partial<Draft> {
 /** A change of type keeps the figures, and drops what belonged to the other type. */
 export function changeType(draft: Draft, type: TransactionType, digits: number): Partial<Draft> {
   const sameSide = creditKind(type) === creditKind(draft.type);
-  const personId = draft.personId === null || sameSide ? draft.personId : BUILT_IN[creditKind(type)];
+  const { personId, putAside } = draft;
+  const people = personId !== null &&
+    !sameSide && {
+      personId: putAside?.[creditKind(type)] ?? BUILT_IN[creditKind(type)],
+      putAside: { ...putAside, [creditKind(draft.type)]: personId },
+    };
   // An item's selling price is not its buying price, so a price that the item filled in follows the type.
   const traded = type === 'sale' || type === 'purchase';
   const lines = draft.lines.map((line) => (traded ? priced(line, type, digits) : line));
-  return { type, categoryId: null, personId, lines };
+  return { type, categoryId: null, lines, ...people };
 }
 
 export function toTransaction(draft: Draft, categoryId: string | undefined): Transaction {
