@@ -115,3 +115,39 @@ tour('the end of a plan, the lock and trouble', async (app, stop) => {
   await app.fill({ pin: '1234' });
   await stop('other-tab', 'try-again');
 });
+
+tour('behind the figures', async (app, stop) => {
+  const openLine = async (figure) => {
+    await app.id('line').filter({ hasText: figure }).first().click();
+    await app.counts('worth', 0);
+    await app.counts('month-earned', 0);
+  };
+  await app.practise();
+  await app.tap('month-profit', 'line');
+  await stop('entries-profit', 'list-profit');
+  await app.tap('back');
+  await app.reach('cash-changed');
+  await openLine(/collected|encaissées|cobrados/);
+  await stop('report-moved', 'line');
+  await app.tap('back', 'back', 'open-reports', 'report-worth');
+  await openLine(/^(Owed to me|On me doit|Me deben)/);
+  await stop('report-balances', 'line');
+  await app.tap('line');
+  await stop('account-on-a-day', 'opening-balance');
+});
+
+tour('stock sheets', async (app, stop) => {
+  await app.practise();
+  await app.tap('tile-bread', 'tile-rice', 'line-rice');
+  await stop('basket-line-packs', 'in-packs');
+  await app.tap('line-done', 'back', 'confirm', 'tab-inventory', 'add-item');
+  await app.fill({ name: 'Aaa', quantity: 20 });
+  await app.id('since').scrollIntoViewIfNeeded();
+  await stop('item-had-since', 'since');
+  await app.save();
+  await app.tap('close-notice', 'open-count', 'key-5', 'save', 'close-notice', 'back');
+  await app.tapText('Aaa');
+  await app.reach('movement');
+  await app.tap('movement');
+  await stop('count-edit', 'reason-soldUnnamed');
+});

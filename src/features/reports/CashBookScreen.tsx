@@ -86,6 +86,7 @@ export function CashBookScreen(): ReactElement {
             entry={item}
             without={account.id}
             {...signedFigure(words, shown(item.change))}
+            {...(!isWallet && { figureColour: 'text' })}
             figureDetail={money(shown(item.balance))}
           />
         )}

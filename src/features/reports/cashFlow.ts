@@ -23,7 +23,14 @@ function flowLines(words: Words, flows: readonly KeyTotal[], kind: AccountKind):
         const line = { amount: sign * amount, signed: true, link: { entries: { flows: [key] } } };
         const [type, account] = [other as TransactionType, other as AccountKind];
         if (isIncome(other) || isOutflow(other))
-          return [{ ...line, label: words.t(`types.${type}`), look: lookOf({ type }) }];
+          return [
+            {
+              ...line,
+              label: words.t(`types.${type}`),
+              detail: isPerson(kind) ? words.t('receipt.onCredit') : undefined,
+              look: lookOf({ type }),
+            },
+          ];
         return [
           {
             ...line,

@@ -38,15 +38,14 @@ export function LineSheet({ title, line, type, refused, onChange, onClose }: Pro
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} testID="line-done" />}
     >
-      <PackToggle line={line} type={type} onChange={onChange} />
+      <NumberField
+        kind="quantity"
+        label={quantityLabel(words, line)}
+        {...field('quantity')}
+        end={line.item?.pack && <PackToggle line={line} type={type} onChange={onChange} />}
+        testID="line-quantity"
+      />
       <Inline wrap>
-        <NumberField
-          grow
-          kind="quantity"
-          label={quantityLabel(words, line)}
-          {...field('quantity')}
-          testID="line-quantity"
-        />
         <NumberField
           grow
           kind="price"
@@ -54,8 +53,15 @@ export function LineSheet({ title, line, type, refused, onChange, onClose }: Pro
           {...field('unitPrice')}
           testID="line-price"
         />
+
+        <NumberField
+          grow
+          kind="amount"
+          label={t('common.amount')}
+          {...field('amount')}
+          testID="line-amount"
+        />
       </Inline>
-      <NumberField kind="amount" label={t('common.amount')} {...field('amount')} testID="line-amount" />
     </Sheet>
   );
 }

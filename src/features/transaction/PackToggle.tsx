@@ -30,6 +30,7 @@ export function PackToggle({ line, type, onChange }: Props): ReactElement | null
       selected={line.inPacks}
       onPress={() => onChange(priced({ ...line, inPacks: !line.inPacks }, type, digits))}
       testID="in-packs"
+      style={{ maxWidth: '60%' }}
     />
   );
 }
