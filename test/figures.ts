@@ -1,0 +1,48 @@
+import { addMonths, monthOf, monthRange } from '@/books/day';
+import { getDebt } from '@/store/debts';
+import { earningsOver, worthOn } from '@/store/earnings';
+import { goalOf } from '@/store/goal';
+import { homeFigures } from '@/store/home';
+import { accountsWhere, getProfile, itemsWhere } from '@/store/lookups';
+import { getPlan } from '@/store/plan';
+import { totalsOver } from '@/store/totals';
+
+const byKey = (rows, key, valueOf) =>
+  Object.fromEntries(
+    rows.map((row) => [row[key], valueOf(row)]).filter(([, value]) => [value].flat().some(Boolean)),
+  );
+
+/** Every figure of a book, as plain data: today's, and each month's since its start. */
+export async function allFigures(db, today: string) {
+  const accounts = await accountsWhere(db, undefined);
+  const { plan, costs, months: planned } = await getPlan(db);
+  const months = {};
+  for (let month = monthOf((await getProfile(db)).startDate); month <= monthOf(today);) {
+    const range = monthRange(month);
+    const { accounts: balances, ...worth } = await worthOn(db, range.to);
+    const amounts = async (measure) =>
+      byKey(await totalsOver(db, measure, range), 'key', (row) => row.amount);
+    months[month] = {
+      ...(await earningsOver(db, range)),
+      worth,
+      balances: byKey(balances, 'id', ({ balance }) => balance),
+      flows: await amounts('flow'),
+      categories: await amounts('category'),
+      items: byKey(await totalsOver(db, 'item', range), 'key', (row) => [row.amount, row.quantity, row.cost]),
+    };
+    month = addMonths(month, 1);
+  }
+  const ages = {};
+  for (const { id, kind, balance } of accounts)
+    if (balance !== 0 && (kind === 'customer' || kind === 'supplier'))
+      ages[id] = (await getDebt(db, id)).since;
+  const { cash, owedToMe, iOwe, loans, month, lowStock } = await homeFigures(db, today);
+  return {
+    home: { cash, owedToMe, iOwe, loans, month, lowStock },
+    balances: byKey(accounts, 'id', ({ balance }) => balance),
+    ages,
+    stock: byKey(await itemsWhere(db, undefined), 'id', ({ quantity, value }) => [quantity, value]),
+    months,
+    plan: { numbers: plan.numbers, costs, months: planned, goal: await goalOf(db, today) },
+  };
+}
