@@ -32,6 +32,7 @@ module.exports = {
       (name) => `android.permission.${name}`,
     ),
   },
+  experiments: { reactCompiler: true },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
     'expo-localization',

@@ -8,10 +8,12 @@ const LAYERS = {
   i18n: ['books'],
   platform: ['books'],
   files: ['books', 'i18n'],
-  ui: ['books', 'i18n'],
+  ui: ['books', 'i18n', 'platform'],
   store: ['books', 'i18n', 'files', 'platform'],
-  widgets: ['books', 'i18n', 'platform', 'files', 'ui', 'store'],
-  features: ['books', 'i18n', 'platform', 'files', 'ui', 'store', 'widgets'],
+  presets: ['books', 'i18n', 'ui', 'store'],
+  hooks: ['books', 'i18n', 'platform', 'files', 'ui', 'store', 'presets'],
+  widgets: ['books', 'i18n', 'platform', 'files', 'ui', 'store', 'presets', 'hooks'],
+  features: ['books', 'i18n', 'platform', 'files', 'ui', 'store', 'presets', 'hooks', 'widgets'],
 };
 const ALL_LAYERS = [...Object.keys(LAYERS), 'shell'];
 
@@ -41,6 +43,7 @@ const NOT_ON_PHONES = [
 
 const HEAVY_OR_MUTE = [
   { name: 'lucide', allowTypeImports: true, message: 'Import each icon by itself, as @icons/house.' },
+  { name: 'react', importNames: ['memo', 'useMemo', 'useCallback'], message: 'React Compiler does this.' },
   {
     name: 'react-native',
     importNames: ['Alert'],
@@ -108,7 +111,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/{features,widgets,shell}/**/*.{ts,tsx}'],
+    files: ['src/{presets,hooks,widgets,features,shell}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
     rules: {
       '@typescript-eslint/no-restricted-imports': [
@@ -117,7 +120,7 @@ module.exports = defineConfig([
           paths: HEAVY_OR_MUTE,
           patterns: [
             {
-              group: ['drizzle-orm', 'drizzle-orm/*', '@/store/schema', '@/store/sql'],
+              group: ['drizzle-orm', 'drizzle-orm/*', '@/store/database/schema', '@/store/database/sql'],
               message: 'SQL belongs in the store.',
             },
           ],

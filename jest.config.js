@@ -9,7 +9,8 @@ const roots = ['<rootDir>/src', '<rootDir>/test'];
 const ES_MODULES = 'd3-[a-z]+|lucide|@kayahr|@noble|saxen|react-error-boundary';
 
 const phone = (platform) => {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
+  const compiled = [transformer, { ...options, caller: { ...options.caller, supportsReactCompiler: true } }];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -17,9 +18,9 @@ const phone = (platform) => {
     moduleNameMapper,
     resolver: 'react-native-worklets/jest/resolver',
     testMatch: ['**/*.phone.test.tsx'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.mjs$': [transformer, options], '/src/.*\\.tsx?$': compiled },
     transformIgnorePatterns: [
-      `node_modules/(?!(${ES_MODULES}|@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|nanoid|@tanstack|use-latest-callback))`,
+      `node_modules/(?!(${ES_MODULES}|@?react-native|@?expo|@react-navigation|standard-navigation|nanoid|@tanstack|use-latest-callback))`,
     ],
     setupFiles: ['<rootDir>/test/phoneSetup.ts'],
   };

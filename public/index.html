@@ -38,36 +38,6 @@
       #root {
         display: flex;
       }
-      /* What primitives.web.tsx starts from. With :where, any other style wins. */
-      :where(.box, .letters) {
-        box-sizing: border-box;
-        margin: 0;
-        padding: 0;
-        border: 0 solid;
-        background: none;
-      }
-      :where(.box) {
-        display: flex;
-        flex-direction: column;
-        flex-shrink: 0;
-        align-content: flex-start;
-        align-items: stretch;
-        min-width: 0;
-        min-height: 0;
-      }
-      :where(.letters) {
-        font-weight: normal;
-        text-align: start;
-        white-space: pre-wrap;
-        overflow-wrap: break-word;
-      }
-      .press:enabled {
-        cursor: pointer;
-        touch-action: manipulation;
-      }
-      .press:enabled:active {
-        opacity: 0.6;
-      }
     </style>
   </head>
   <body>

@@ -1,11 +1,16 @@
-// Writes the first migration from the tables in src/store/schema; with --check, fails if it is out of date.
+// Writes the first migration from the tables in src/store/database/schema; with --check, fails if it is out of date.
 import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 
-const target = 'src/store/schema/migration.generated.json';
+const target = 'src/store/database/schema/migration.generated.json';
 const exported = execFileSync(
   process.execPath,
-  ['node_modules/drizzle-kit/bin.cjs', 'export', '--dialect=sqlite', '--schema=src/store/schema/index.ts'],
+  [
+    'node_modules/drizzle-kit/bin.cjs',
+    'export',
+    '--dialect=sqlite',
+    '--schema=src/store/database/schema/index.ts',
+  ],
   { encoding: 'utf8' },
 );
 

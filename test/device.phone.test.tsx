@@ -1,7 +1,7 @@
-import { waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { getAvailableVoicesAsync, speak } from 'expo-speech';
 import { Platform } from 'react-native';
+import { waitFor } from '@testing-library/react-native';
 import { disk } from './expoFileSystem';
 import { hooks } from './expoSqlite';
 import { sample } from './files';

@@ -1,5 +1,5 @@
-import { monthRange } from '@/books/day';
-import { earningsOver } from '@/store/earnings';
+import { monthRange } from '@/books/calendar/day';
+import { earningsOver } from '@/store/queries/earnings';
 
 export const [JANUARY, FEBRUARY, MARCH] = ['2026-01', '2026-02', '2026-03'].map(monthRange);
 

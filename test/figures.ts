@@ -1,11 +1,11 @@
-import { addMonths, monthOf, monthRange } from '@/books/day';
-import { getDebt } from '@/store/debts';
-import { earningsOver, worthOn } from '@/store/earnings';
-import { goalOf } from '@/store/goal';
-import { homeFigures } from '@/store/home';
-import { accountsWhere, getProfile, itemsWhere } from '@/store/lookups';
-import { getPlan } from '@/store/plan';
-import { totalsOver } from '@/store/totals';
+import { addMonths, monthOf, monthRange } from '@/books/calendar/day';
+import { getPlan } from '@/store/commands/plan';
+import { getDebt } from '@/store/queries/debts';
+import { earningsOver, worthOn } from '@/store/queries/earnings';
+import { goalOf } from '@/store/queries/goal';
+import { homeFigures } from '@/store/queries/home';
+import { accountsWhere, getProfile, itemsWhere } from '@/store/queries/lookups';
+import { totalsOver } from '@/store/queries/totals';
 
 const byKey = (rows, key, valueOf) =>
   Object.fromEntries(

@@ -27,7 +27,7 @@ test('the Android app asks for no permission, and is not copied to the cloud', (
 
   // The build merges in the manifest of every native library.
   const { dependencies } = JSON.parse(read('package.json'));
-  const asked = Object.keys(dependencies).flatMap((name) => {
+  const request = Object.keys(dependencies).flatMap((name) => {
     try {
       return (
         read(`node_modules/${name}/android/src/main/AndroidManifest.xml`).match(
@@ -38,8 +38,8 @@ test('the Android app asks for no permission, and is not copied to the cloud', (
       return [];
     }
   });
-  expect(asked).toContain('android.permission.INTERNET');
-  expect(asked.filter((name) => !permissions.some((line) => line.includes(name)))).toEqual([]);
+  expect(request).toContain('android.permission.INTERNET');
+  expect(request.filter((name) => !permissions.some((line) => line.includes(name)))).toEqual([]);
 });
 
 test('the iOS app asks for no permission or entitlement', () => {

@@ -1,14 +1,14 @@
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { getLocales } from 'expo-localization';
 import { shareAsync } from 'expo-sharing';
 import { AppState } from 'react-native';
-import { deviceWords, useWordsStore } from '@/i18n/useWords';
+import { switchBook } from '@/hooks/bookName';
+import { deviceTranslator, useTranslatorStore } from '@/i18n/useTranslator';
 import { App } from '@/shell/App';
 import { open } from '@/shell/opening';
 import { eraseBook } from '@/store/backup/erase';
-import { useOverlays } from '@/ui/overlays';
-import { switchBook } from '@/widgets/bookName';
+import { useOverlays } from '@/ui/overlays/overlays';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Driver } from './driver';
 import { disk } from './expoFileSystem';
 import { stored } from './keyValueStore';
@@ -47,7 +47,7 @@ export class PhoneApp extends Driver {
     disk.clear();
     switchBook('book');
     useOverlays.setState({ dialog: null });
-    useWordsStore.setState({ words: deviceWords() });
+    useTranslatorStore.setState({ translator: deviceTranslator() });
     render(<App />);
     await settle();
   }

@@ -44,13 +44,3 @@ jest.mock('expo-speech', () => ({
   speak: jest.fn(),
   stop: async () => undefined,
 }));
-// Nothing is laid out under Jest, so a list is told that it has a screen's worth of room.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (height) => () => ({ x: 0, y: 0, width: 360, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box(640),
-    measureFirstChildLayout: box(640),
-    measureItemLayout: box(60),
-  };
-});

@@ -1,16 +1,16 @@
-import { addDays } from '@/books/day';
-import { Problem } from '@/books/problem';
+import { addDays } from '@/books/calendar/day';
+import { ValidationError } from '@/books/errors';
 import { seededRandom } from '@/books/random';
-import { mergePeople } from '@/store/accounts';
-import { recentlyDeleted } from '@/store/deleted';
-import { deleteEntry } from '@/store/entries';
-import { disposeOf, editItem } from '@/store/items';
-import { getItem } from '@/store/lookups';
-import { changePlan, saveForecast, saveStartupCost } from '@/store/plan';
-import { entries, stockEvents } from '@/store/schema';
-import { recordTransaction } from '@/store/transactions';
-import { recordTransfer } from '@/store/transfers';
-import { undo } from '@/store/undo';
+import { mergePeople } from '@/store/commands/accounts';
+import { deleteEntry } from '@/store/commands/entries';
+import { disposeOf, editItem } from '@/store/commands/items';
+import { changePlan, saveForecast, saveStartupCost } from '@/store/commands/plan';
+import { recordTransaction } from '@/store/commands/transactions';
+import { recordTransfer } from '@/store/commands/transfers';
+import { undo } from '@/store/commands/undo';
+import { entries, stockEvents } from '@/store/database/schema';
+import { recentlyDeleted } from '@/store/queries/deleted';
+import { getItem } from '@/store/queries/lookups';
 import { k, newBook } from './testBook';
 
 export const GOODS = ['flour', 'bread', 'soap'];
@@ -192,7 +192,7 @@ export async function randomBook(seed: number) {
       lastAction = actionId ?? lastAction;
       return actionId !== null;
     } catch (error) {
-      if (error instanceof Problem) return false;
+      if (error instanceof ValidationError) return false;
       throw error;
     }
   }

@@ -1,7 +1,7 @@
-import { currencyDigits } from '@/books/currency';
+import { currencyDigits } from '@/books/numbers/currency';
 import { readSheets, type Subject } from '@/files/sheets/columns';
 import { presetNames } from '@/i18n/translate';
-import { getProfile } from '@/store/lookups';
+import { getProfile } from '@/store/queries/lookups';
 import { importPlan } from '@/store/sheets/import';
 import { planImport } from '@/store/sheets/plan';
 import { sourceOf } from './files';

@@ -1,22 +1,22 @@
 import { sql } from 'drizzle-orm';
-import { newId } from '@/books/id';
-import { TRANSACTION_TYPES } from '@/books/kinds';
-import { openBook, type Book } from '@/store/book';
-import { deleteEntry } from '@/store/entries';
-import { homeFigures } from '@/store/home';
-import { getItem } from '@/store/lookups';
-import { state } from '@/store/schema';
-import { setUpBook } from '@/store/setUp';
-import { recordTransaction } from '@/store/transactions';
-import { rebuild } from '@/store/write/derive';
-import { perform, type ActionOptions, type Command } from '@/store/write/perform';
-import { TABLE_NAMES } from '@/store/write/tables';
+import { newId } from '@/books/records/id';
+import { TRANSACTION_TYPES } from '@/books/records/kinds';
+import { deleteEntry } from '@/store/commands/entries';
+import { setUpBook } from '@/store/commands/setUp';
+import { recordTransaction } from '@/store/commands/transactions';
+import { openBook, type Book } from '@/store/database/book';
+import { perform, type ActionOptions, type Command } from '@/store/database/perform';
+import { state } from '@/store/database/schema';
+import { TABLE_NAMES } from '@/store/database/tables';
+import { rebuild } from '@/store/ledger/derive';
+import { homeFigures } from '@/store/queries/home';
+import { getItem } from '@/store/queries/lookups';
 
 /** A plain decimal as thousandths. */
 export const k = (value: number) => Math.round(value * 1000);
 const maybe = (value?: number) => (value === undefined ? null : k(value));
 
-const DERIVED = ['totals', 'balances', 'movements', 'shelves', 'dayNotes'];
+const DERIVED = ['totals', 'balances', 'movements', 'stockLevels', 'dayNotes'];
 
 async function rowsOf(db, tables: string[]) {
   const rows = {};

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { recordTransfer } from '@/store/transfers';
+import { recordTransfer } from '@/store/commands/transfers';
 import { k, newBook } from './testBook';
 
 /** Enters one of the worked books through the store's commands. */

@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { App } from './app';
 
 /** Every test fails on a request that leaves the app's origin, and on an error in the page. */

@@ -19,9 +19,9 @@ export function matching<T>(
 ): readonly T[] {
   const wanted = searchKey(search);
   if (wanted === '') return things;
-  const words = wanted.split(' ');
+  const terms = wanted.split(' ');
   return things.filter((thing) => {
     const key = searchKey(textOf(thing));
-    return words.every((word) => key.includes(word));
+    return terms.every((word) => key.includes(word));
   });
 }

@@ -1,5 +1,5 @@
-import { barPath, scaleOf, type Bar } from '@/books/chart';
-import type { Words } from '@/i18n/words';
+import { barPath, scaleOf, type Bar } from '@/books/figures/chart';
+import type { Translator } from '@/i18n/translator';
 import { escaped } from './markup';
 
 /** A printed document is data. All its text is escaped here, so a user's text stays text. */
@@ -50,7 +50,7 @@ function tag(name: string, text: string | undefined, kind = ''): string {
   return text === undefined ? '' : `<${name}${kind && ` class="${kind}"`}>${escaped(text)}</${name}>`;
 }
 
-function bodyOf(block: Block, { money }: Words): string {
+function bodyOf(block: Block, { money }: Translator): string {
   if ('text' in block) return tag('p', block.text);
   if ('figures' in block)
     return `<div class="figures">${block.figures.map(({ label, value }) => `<div>${escaped(label)}${tag('b', value)}</div>`).join('')}</div>`;
@@ -73,15 +73,15 @@ function bodyOf(block: Block, { money }: Words): string {
 
 export function toHtml(
   { business, title, subtitle, blocks, footer, narrow }: Printable,
-  words: Words,
+  translator: Translator,
 ): string {
   const sections = blocks
     .map(
       (block) =>
-        `<section${'rows' in block && block.rows.length > SHORT_TABLE ? '' : ' class="whole"'}>${tag('h2', block.title)}${bodyOf(block, words)}</section>`,
+        `<section${'rows' in block && block.rows.length > SHORT_TABLE ? '' : ' class="whole"'}>${tag('h2', block.title)}${bodyOf(block, translator)}</section>`,
     )
     .join('');
-  return `<!doctype html><html lang="${escaped(words.language)}"><head><meta charset="utf-8">${tag('title', `${business} – ${title}`)}<style>${STYLE}</style></head>
+  return `<!doctype html><html lang="${escaped(translator.language)}"><head><meta charset="utf-8">${tag('title', `${business} – ${title}`)}<style>${STYLE}</style></head>
 <body${narrow ? ' class="narrow"' : ''}><header>${tag('p', business, 'business')}${tag('h1', title)}${tag('p', subtitle)}</header>${sections}${tag('footer', footer)}</body></html>`;
 }
 

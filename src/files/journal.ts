@@ -1,10 +1,10 @@
-import type { Day } from '@/books/day';
-import type { EquipmentEvent } from '@/books/equipment';
-import { isIncome, type AccountKind } from '@/books/kinds';
-import { decimalsIn, toDecimal, type Thousandths } from '@/books/money';
-import type { Account, Category, Entry, Item } from '@/books/records';
+import type { Day } from '@/books/calendar/day';
+import type { EquipmentEvent } from '@/books/equipment/depreciation';
+import { decimalsIn, toDecimal, type Thousandths } from '@/books/numbers/money';
+import { isIncome, type AccountKind } from '@/books/records/kinds';
+import type { Account, Category, Entry, Item } from '@/books/records/records';
 import type { Effect, Movement } from '@/books/stock/movement';
-import type { Words } from '@/i18n/words';
+import type { Translator } from '@/i18n/translator';
 
 // A double-entry journal in hledger's format. The top-level names are the English ones that hledger knows.
 
@@ -50,7 +50,7 @@ export class Journal {
   private readonly used = new Set<string>();
 
   constructor(
-    private readonly words: Words,
+    private readonly translator: Translator,
     accounts: readonly Account[],
     categories: readonly Category[],
     items: readonly Item[],
@@ -59,7 +59,7 @@ export class Journal {
       const alone = account.kind === 'owner' || account.kind === 'writtenOff';
       this.name(
         `account ${account.id}`,
-        alone ? ROOTS[account.kind] : `${ROOTS[account.kind]}:${plain(words.nameOf(account))}`,
+        alone ? ROOTS[account.kind] : `${ROOTS[account.kind]}:${plain(translator.nameOf(account))}`,
       );
     }
     for (const category of categories) {
@@ -68,7 +68,7 @@ export class Journal {
         : category.type === 'purchase'
           ? 'expenses:purchases'
           : 'expenses';
-      this.name(`category ${category.id}`, `${root}:${plain(words.nameOf(category))}`);
+      this.name(`category ${category.id}`, `${root}:${plain(translator.nameOf(category))}`);
     }
     for (const { id, kind, name } of items)
       this.name(`item ${id}`, `assets:${kind === 'asset' ? 'equipment' : 'stock'}:${plain(name)}`);
@@ -82,7 +82,7 @@ export class Journal {
   opening({ id, opening, openingDate }: Account, startDate: Day): string {
     return this.move(
       openingDate ?? startDate,
-      this.words.t('money.before'),
+      this.translator.t('money.before'),
       BROUGHT_IN,
       this.of('account', id),
       opening,
@@ -92,7 +92,7 @@ export class Journal {
   entry({ type, date, amount, accountId, toAccountId, categoryId, note }: Entry): string {
     const own = this.of('account', accountId);
     const other = toAccountId === null ? this.of('category', categoryId) : this.of('account', toAccountId);
-    const title = [this.words.t(`types.${type}`), plain(note)].filter(Boolean).join(' | ');
+    const title = [this.translator.t(`types.${type}`), plain(note)].filter(Boolean).join(' | ');
     return isIncome(type)
       ? this.move(date, title, other, own, amount)
       : this.move(date, title, own, other, amount);
@@ -101,7 +101,7 @@ export class Journal {
   movement({ itemId, date, kind, effect, valueDelta }: Movement): string {
     return this.move(
       date,
-      plain(this.words.t(`stock.moves.${kind}`)),
+      plain(this.translator.t(`stock.moves.${kind}`)),
       STOCK_SIDES[effect],
       this.of('item', itemId),
       valueDelta,
@@ -112,7 +112,7 @@ export class Journal {
     const lost = kind === 'worn' || kind === 'disposed';
     return this.move(
       date,
-      this.words.t('stock.kinds.asset'),
+      this.translator.t('stock.kinds.asset'),
       EQUIPMENT_SIDES[kind],
       this.of('item', itemId),
       lost ? -amount : amount,
@@ -132,7 +132,7 @@ export class Journal {
   }
 
   private move(date: Day, title: string, from: string, to: string, amount: Thousandths): string {
-    const { digits, currency } = this.words;
+    const { digits, currency } = this.translator;
     const shown = (value: Thousandths): string =>
       `${toDecimal(value).toFixed(Math.max(digits, decimalsIn(value)))} ${currency}`;
     return amount === 0

@@ -1,7 +1,7 @@
-import { sum } from '@/books/money';
-import type { Entry } from '@/books/records';
+import { sum } from '@/books/numbers/money';
+import type { Entry } from '@/books/records/records';
 import type { DescribedEntry } from '@/i18n/describeEntry';
-import type { Words } from '@/i18n/words';
+import type { Translator } from '@/i18n/translator';
 import type { Printable, TableRow } from './document';
 
 /** The lines of a sale, with any part payment. */
@@ -9,7 +9,7 @@ export type Sale = readonly (Entry & Omit<DescribedEntry, 'lines'>)[];
 
 /** The owner's own note stays out of it. */
 export function receiptOf(
-  { t, money, quantity, day, nameOf }: Words,
+  { t, money, quantity, day, nameOf }: Translator,
   business: string,
   sale: Sale,
 ): Printable {

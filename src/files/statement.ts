@@ -1,23 +1,23 @@
-import type { Day } from '@/books/day';
-import type { Thousandths } from '@/books/money';
+import type { Day } from '@/books/calendar/day';
+import type { Thousandths } from '@/books/numbers/money';
 import { describeEntry, type DescribedEntry } from '@/i18n/describeEntry';
-import type { Words } from '@/i18n/words';
+import type { Translator } from '@/i18n/translator';
 import type { Block } from './document';
 
 type Line = DescribedEntry & { date: Day; change: Thousandths; balance: Thousandths };
 
 /** An account's lines, the oldest first, between the balance before them and the balance after. */
 export function ledgerTable(
-  words: Words,
+  translator: Translator,
   newestFirst: readonly Line[],
   closing: Thousandths,
   titleOf?: (line: Line) => string,
 ): Block {
-  const { t, day, money } = words;
+  const { t, day, money } = translator;
   const lines = [...newestFirst].reverse();
   const opening = lines[0] ? lines[0].balance - lines[0].change : closing;
   const described = (line: Line): string =>
-    Object.values(describeEntry(words, line)).filter(Boolean).join(' · ');
+    Object.values(describeEntry(translator, line)).filter(Boolean).join(' · ');
   return {
     wordColumns: 2,
     columns: [t('common.date'), '', t('common.amount'), t('money.balance')],
@@ -37,16 +37,16 @@ export function ledgerTable(
 }
 
 /** A line as the customer should read it: the owner's own notes stay out of it. */
-export function customerTitle(words: Words, line: Line): string {
+export function customerTitle(translator: Translator, line: Line): string {
   if (line.type === 'transfer')
-    return words.t(
+    return translator.t(
       line.toAccount?.kind === 'writtenOff' || line.account.kind === 'writtenOff'
         ? 'statement.adjustment'
         : 'statement.payment',
     );
   return line.origin === 'refund'
-    ? words.t('presets.refunds')
+    ? translator.t('presets.refunds')
     : line.item
-      ? describeEntry(words, line).title
-      : words.t('statement.purchase');
+      ? describeEntry(translator, line).title
+      : translator.t('statement.purchase');
 }

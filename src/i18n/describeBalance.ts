@@ -1,14 +1,14 @@
-import type { AccountKind } from '@/books/kinds';
-import type { Thousandths } from '@/books/money';
-import type { Words } from './words';
+import type { Thousandths } from '@/books/numbers/money';
+import type { AccountKind } from '@/books/records/kinds';
+import type { Translator } from './translator';
 
-interface Standing {
+interface Balance {
   kind: AccountKind;
   balance: Thousandths;
 }
 
 /** Nobody thinks of a debt as below zero, so a balance is shown as a size and these words. */
-export function standingOf({ t }: Words, { kind, balance }: Standing): string {
+export function balanceLabel({ t }: Translator, { kind, balance }: Balance): string {
   if (kind === 'wallet') return t('money.balance');
   if (kind === 'owner') return t(balance < 0 ? 'money.standing.putIn' : 'money.standing.takenHome');
   if (balance === 0) return t('money.standing.settled');
@@ -17,11 +17,11 @@ export function standingOf({ t }: Words, { kind, balance }: Standing): string {
   return t(balance < 0 ? 'common.iOwe' : 'money.standing.inAdvance');
 }
 
-export function sizeOf({ money }: Words, { kind, balance }: Standing): string {
+export function balanceFigure({ money }: Translator, { kind, balance }: Balance): string {
   return money(kind === 'wallet' ? balance : Math.abs(balance));
 }
 
 /** What the business owes grows as the balance falls, and is shown as it grows. */
-export function signOf(kind: AccountKind): number {
+export function displaySign(kind: AccountKind): number {
   return kind === 'supplier' || kind === 'loan' ? -1 : 1;
 }

@@ -1,6 +1,6 @@
-import { isPerson, type AccountKind } from '@/books/kinds';
-import type { Account, Category, Entry, Item } from '@/books/records';
-import type { Words } from './words';
+import { isPerson, type AccountKind } from '@/books/records/kinds';
+import type { Account, Category, Entry, Item } from '@/books/records/records';
+import type { Translator } from './translator';
 
 type Named = Pick<Account, 'id' | 'kind' | 'name' | 'preset'>;
 
@@ -27,7 +27,7 @@ const MOVES = {
 } as const satisfies Partial<Record<`${AccountKind}>${AccountKind}`, string>>;
 
 /** A transfer between two kinds of account, in everyday words. */
-export function moveTitle({ t }: Words, from: AccountKind, to: AccountKind): string {
+export function moveTitle({ t }: Translator, from: AccountKind, to: AccountKind): string {
   const known: Partial<Record<string, (typeof MOVES)[keyof typeof MOVES]>> = MOVES;
   const move = known[`${from}>${to}`] ?? (to === 'writtenOff' ? to : undefined);
   return t(move ? `moves.${move}` : 'types.transfer');
@@ -35,16 +35,16 @@ export function moveTitle({ t }: Words, from: AccountKind, to: AccountKind): str
 
 /** An entry in everyday words: what happened, and what else tells it from its neighbours. `without` is an account that need not be named. */
 export function describeEntry(
-  words: Words,
+  translator: Translator,
   entry: DescribedEntry,
   without?: string,
 ): { title: string; detail: string } {
-  const { t, nameOf, quantity } = words;
+  const { t, nameOf, quantity } = translator;
   const { type, account, toAccount, category, item, note, lines } = entry;
   const detail = (...parts: (string | false | undefined)[]): string =>
     [...parts, note].filter(Boolean).join(' · ');
   if (toAccount) {
-    const title = moveTitle(words, account.kind, toAccount.kind);
+    const title = moveTitle(translator, account.kind, toAccount.kind);
     if (account.kind === toAccount.kind)
       return { title, detail: detail(`${nameOf(account)} → ${nameOf(toAccount)}`) };
     const named = [account, toAccount].filter(
@@ -62,7 +62,7 @@ export function describeEntry(
       : onCredit
         ? account.preset
           ? t('common.credit')
-          : words.labelled(t('common.credit'), account.name)
+          : translator.labelled(t('common.credit'), account.name)
         : account.preset !== 'cash' && nameOf(account);
   if (!item) return { title: filed, detail: detail(through) };
   const title = lines > 1 ? t('entries.andMore', { item: item.name, count: lines - 1 }) : item.name;

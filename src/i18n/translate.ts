@@ -11,8 +11,8 @@ type Singular<Path> = Path extends `${infer Stem}_${'one' | 'other'}` ? Stem : P
 export type TextKey = Singular<Paths<typeof en>>;
 export type TextValues = Record<string, string | number>;
 
-const translator = createInstance();
-void translator.init({
+const i18next = createInstance();
+void i18next.init({
   resources: Object.fromEntries(
     Object.entries(LANGUAGES).map(([code, translation]) => [code, { translation }]),
   ),
@@ -25,7 +25,7 @@ void translator.init({
 /** The text for a key that comes from data, or `otherwise` if no language has it. */
 export function translate(language: string, key: string, values?: TextValues, otherwise?: string): string {
   const count = typeof values?.count === 'number' ? values.count : undefined;
-  return translator.t(key, { lng: language, replace: values, count, defaultValue: otherwise });
+  return i18next.t(key, { lng: language, replace: values, count, defaultValue: otherwise });
 }
 
 /** What a bundled account or category is called, in every language. */

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import type { Book } from '@/store/book';
-import { BookContext } from '@/widgets/book';
-import { useBookName, type BookName } from '@/widgets/bookName';
+import { BookContext } from '@/hooks/book';
+import { useBookName, type BookName } from '@/hooks/bookName';
+import type { Book } from '@/store/database/book';
 import { keepCopying, open } from './opening';
 import { TroubleScreen } from './TroubleScreen';
 

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState, Modal, View } from 'react-native';
-import { setWords, useWords } from '@/i18n/useWords';
-import { Hidden } from '@/ui/overlays';
+import { changeLock, readLock, useLock } from '@/hooks/lock';
+import { setLanguage, useTranslator } from '@/i18n/useTranslator';
+import { Hidden } from '@/ui/overlays/overlays';
 import { COLUMN, themedStyles } from '@/ui/theme';
-import { changeLock, readLock, useLock } from '@/widgets/lock';
 import { lazyScreen } from './lazyScreen';
 
 const LockScreen = lazyScreen(() => import('./LockScreen'));
@@ -26,7 +26,7 @@ function lockAfterTimeAway(): () => void {
 /** Until the first unlock the books are not even opened. After that they are hidden, so a half-filled form is kept. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const { language } = useWords();
+  const { language } = useTranslator();
   const { stored, locked } = useLock();
   const [entered, setEntered] = useState(false);
   if (!entered && stored !== undefined && !locked) setEntered(true);
@@ -34,7 +34,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     void readLock().then(() => {
       const spoken = useLock.getState().stored?.language;
-      if (spoken) setWords(spoken);
+      if (spoken) setLanguage(spoken);
     });
     return lockAfterTimeAway();
   }, []);

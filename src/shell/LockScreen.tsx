@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { CODE_LENGTH, PIN_LENGTH } from '@/books/pin';
-import { useWords } from '@/i18n/useWords';
+import { CODE_LENGTH, PIN_LENGTH } from '@/books/safety/pin';
+import { changeLock, removePin, trySecret, useLock } from '@/hooks/lock';
+import { useTranslator } from '@/i18n/useTranslator';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
-import { changeLock, removePin, trySecret, useLock } from '@/widgets/lock';
 import { PinPad } from '@/widgets/PinPad';
 
 export default function LockScreen(): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const wait = useLock(({ stored }) => stored?.waitSeconds ?? 0);
   const [kind, setKind] = useState<'pin' | 'recovery'>('pin');
   const [wrong, setWrong] = useState(false);

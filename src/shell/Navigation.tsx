@@ -3,20 +3,21 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { accountingScreens } from '@/features/accounting/screens';
-import { debtsScreens } from '@/features/debts/screens';
+import { accountsScreens } from '@/features/accounts/screens';
 import { homeScreens } from '@/features/home/screens';
 import { inventoryScreens } from '@/features/inventory/screens';
+import { peopleScreens } from '@/features/people/screens';
 import { planScreens } from '@/features/plan/screens';
+import { refundsScreens } from '@/features/refunds/screens';
 import { reportsScreens } from '@/features/reports/screens';
 import { settingsScreens } from '@/features/settings/screens';
 import { spreadsheetsScreens } from '@/features/spreadsheets/screens';
 import { transactionScreens } from '@/features/transaction/screens';
-import { withSharedCode } from '@/platform/sharedCode';
+import { walletsScreens } from '@/features/wallets/screens';
+import type { RouteParams } from '@/hooks/navigation';
 import { InForm } from '@/ui/Screen';
 import { useColours } from '@/ui/theme';
-import type { RouteParams } from '@/widgets/navigation';
 import { lazyScreen } from './lazyScreen';
-import { PRESENTATION, Stacked } from './stacking';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -25,7 +26,10 @@ const SCREENS = Object.entries({
   ...homeScreens,
   ...transactionScreens,
   ...accountingScreens,
-  ...debtsScreens,
+  ...accountsScreens,
+  ...peopleScreens,
+  ...walletsScreens,
+  ...refundsScreens,
   ...inventoryScreens,
   ...planScreens,
   ...reportsScreens,
@@ -41,13 +45,7 @@ const BROWSER_HISTORY: LinkingOptions<RouteParams> = {
   getPathFromState: ({ routes }) => (routes.length > 1 ? `/?screen=${routes.length - 1}` : '/'),
 };
 
-type Layout = (screen: { children: ReactElement }) => ReactElement;
-const asScreen: Layout = ({ children }) => <Stacked>{children}</Stacked>;
-const asForm: Layout = ({ children }) => (
-  <Stacked>
-    <InForm>{children}</InForm>
-  </Stacked>
-);
+const asForm = ({ children }: { children: ReactElement }): ReactElement => <InForm>{children}</InForm>;
 
 /** Home is on show by then, even on a slow phone. */
 const PRELOAD_MS = 1000;
@@ -55,7 +53,7 @@ const PRELOAD_MS = 1000;
 /** Gets ready the next thing that the user will do: the transaction form, and all that saves it. */
 async function preload(): Promise<void> {
   await SCREENS.find(({ name }) => name === 'TransactionForm')?.component.preload();
-  await withSharedCode(() => Promise.all([import('@/store/write/perform'), import('@/store/write/writer')]));
+  await import('@/store/database/perform');
 }
 
 export function Navigation(): ReactElement {
@@ -74,10 +72,7 @@ export function Navigation(): ReactElement {
         colors: { ...DefaultTheme.colors, background: colours.ground, card: colours.surface },
       }}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, presentation: PRESENTATION }}
-        screenLayout={asScreen}
-      >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {SCREENS.map(({ name, form, component }) => (
           <Stack.Screen
@@ -85,6 +80,7 @@ export function Navigation(): ReactElement {
             name={name}
             component={component}
             layout={form ? asForm : undefined}
+            // A form rises like a modal screen but is not one, which would stand above the lock.
             options={{
               animation: form ? 'slide_from_bottom' : 'default',
               gestureEnabled: !form,

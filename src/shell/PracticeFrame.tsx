@@ -1,32 +1,33 @@
 import RotateCcw from '@icons/rotate-ccw';
-import { useCallback, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { currentWords, useWords } from '@/i18n/useWords';
-import { withSharedCode } from '@/platform/sharedCode';
+import { switchBook } from '@/hooks/bookName';
+import { useAction, type Act } from '@/hooks/useAction';
+import { currentTranslator, useTranslator } from '@/i18n/useTranslator';
 import { Button, IconButton } from '@/ui/Button';
-import { Icon } from '@/ui/Icon';
-import { confirm, notify } from '@/ui/overlays';
-import { PICTURES } from '@/ui/pictures';
+import { confirm, notify } from '@/ui/overlays/overlays';
+import { Icon } from '@/ui/pictures/Icon';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { space, themedStyles } from '@/ui/theme';
-import { switchBook } from '@/widgets/bookName';
-import { useAction } from '@/widgets/useAction';
+
+async function fill(act: Act): Promise<void> {
+  const { fillPracticeBook } = await import('@/features/practice/practiceBook');
+  notify(null);
+  await act((writer) => fillPracticeBook(writer, currentTranslator()));
+}
 
 /** Marks everything in the practice book as such, and fills the book when it is empty. */
 export function PracticeFrame({ empty, children }: { empty: boolean; children: ReactNode }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const styles = useStyles();
   const act = useAction();
-  const fill = useCallback(async () => {
-    const { fillPracticeBook } = await withSharedCode(() => import('@/features/practice/practiceBook'));
-    notify(null);
-    await act((writer) => fillPracticeBook(writer, currentWords()));
-  }, [act]);
+
   useEffect(() => {
-    if (empty) void fill();
-  }, [empty, fill]);
+    if (empty) void fill(act);
+  }, [empty, act]);
 
   async function startAfresh(): Promise<void> {
     if (
@@ -36,7 +37,7 @@ export function PracticeFrame({ empty, children }: { empty: boolean; children: R
         label: t('practice.afresh'),
       })
     )
-      await fill();
+      await fill(act);
   }
   return (
     <View style={styles.frame}>

@@ -1,9 +1,9 @@
 import { useLayoutEffect, type ReactNode } from 'react';
-import { setWords, useWords } from '@/i18n/useWords';
-import { getProfile } from '@/store/lookups';
-import { ProfileContext, useLive } from '@/widgets/book';
-import { useBookName } from '@/widgets/bookName';
-import { useToday } from '@/widgets/today';
+import { ProfileContext, useLive } from '@/hooks/book';
+import { useBookName } from '@/hooks/bookName';
+import { useToday } from '@/hooks/today';
+import { setLanguage, useTranslator } from '@/i18n/useTranslator';
+import { getProfile } from '@/store/queries/lookups';
 import { lazyScreen } from './lazyScreen';
 import { Navigation } from './Navigation';
 import { PracticeFrame } from './PracticeFrame';
@@ -16,9 +16,9 @@ export function ProfileGate(): ReactNode {
   const profile = useLive(getProfile);
   const practice = useBookName() === 'practice';
   const today = useToday();
-  const { language, t } = useWords();
+  const { language, t } = useTranslator();
   useLayoutEffect(() => {
-    if (profile) setWords(profile.language, profile.currency);
+    if (profile) setLanguage(profile.language, profile.currency);
   }, [profile]);
   useLayoutEffect(() => {
     if (!globalThis.document) return;

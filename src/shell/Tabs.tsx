@@ -1,20 +1,20 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
 import BookOpen from '@icons/book-open';
 import House from '@icons/house';
 import Package from '@icons/package';
 import Settings from '@icons/settings';
 import Target from '@icons/target';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import HomeScreen from '@/features/home/HomeScreen';
-import { useWords } from '@/i18n/useWords';
-import { Icon } from '@/ui/Icon';
-import { Box } from '@/ui/primitives';
+import { useProfile } from '@/hooks/book';
+import { useTranslator } from '@/i18n/useTranslator';
+import { Icon } from '@/ui/pictures/Icon';
 import { TabContext } from '@/ui/Screen';
 import { Fitted } from '@/ui/Text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { useProfile } from '@/widgets/book';
 import { lazyScreen } from './lazyScreen';
 
 const Tab = createBottomTabNavigator();
@@ -48,11 +48,11 @@ const TABS = [
 ] as const;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const styles = useStyles();
   return (
-    <Box role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <Box role="tablist" style={styles.tabs}>
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
         {TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, id, icon }) => {
           const chosen = state.routes[state.index]?.name === name;
           const colour = chosen ? 'accent' : 'muted';
@@ -65,27 +65,27 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
               testID={`tab-${id}`}
               style={styles.tab}
             >
-              <Box style={[styles.plate, chosen && styles.chosen]}>
+              <View style={[styles.plate, chosen && styles.chosen]}>
                 <Icon shape={icon} colour={colour} />
-              </Box>
+              </View>
               <Fitted type="small" colour={colour} align="center" characters={8.6}>
                 {t(`tabs.${id}`)}
               </Fitted>
             </Touchable>
           );
         })}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 
 function TabFrame({ name, children }: { name: string; children: ReactNode }): ReactElement {
   const chosen = useNavigationState((state) => state.routes[state.index]?.name === name);
-  const tab = useMemo(() => ({ chosen }), [chosen]);
+
   return (
-    <TabContext value={tab}>
+    <TabContext value={{ chosen }}>
       {/* In a browser, the tabs behind would otherwise take the keyboard's focus. */}
-      <Box style={{ flex: 1, display: chosen ? 'flex' : 'none' }}>{children}</Box>
+      <View style={{ flex: 1, display: chosen ? 'flex' : 'none' }}>{children}</View>
     </TabContext>
   );
 }

@@ -1,24 +1,27 @@
 import LifeBuoy from '@icons/life-buoy';
 import type { ReactElement } from 'react';
-import { Problem } from '@/books/problem';
-import { useWords } from '@/i18n/useWords';
-import { withSharedCode } from '@/platform/sharedCode';
+import { ValidationError } from '@/books/errors';
+import { useBookName } from '@/hooks/bookName';
+import { notifyFailure } from '@/hooks/useAction';
+import { useTranslator } from '@/i18n/useTranslator';
 import { restartApp } from '@/platform/storage';
-import { isDamage, type Book } from '@/store/book';
+import { isDamage, type Book } from '@/store/database/book';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
-import { useBookName } from '@/widgets/bookName';
-import { notifyFailure } from '@/widgets/useAction';
 import { setAsideAndRestart } from './opening';
 
 function troubleOf(
   error: unknown,
   opened: boolean,
 ): 'otherTab' | 'newer' | 'damaged' | 'crash' | 'cannotOpen' {
-  if (error instanceof Problem && error.code === 'otherTab') return 'otherTab';
-  if (error instanceof Problem && error.code === 'newerDatabase') return 'newer';
+  if (error instanceof ValidationError && error.code === 'otherTab') return 'otherTab';
+  if (error instanceof ValidationError && error.code === 'newerDatabase') return 'newer';
   return isDamage(error) ? 'damaged' : opened ? 'crash' : 'cannotOpen';
+}
+
+function exportBook(book: Book): Promise<unknown> {
+  return import('@/hooks/backups').then(({ exportBackup }) => exportBackup(book)).catch(notifyFailure);
 }
 
 export function TroubleScreen({
@@ -30,13 +33,10 @@ export function TroubleScreen({
   book?: Book;
   onRetry?: () => void;
 }): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const name = useBookName();
   const trouble = troubleOf(error, book !== undefined);
-  const exportBook = (opened: Book): Promise<unknown> =>
-    withSharedCode(() => import('@/widgets/backups'))
-      .then(({ exportBackup }) => exportBackup(opened))
-      .catch(notifyFailure);
+
   const footer = (
     <>
       {book && (

@@ -1,17 +1,17 @@
 import ClockAlert from '@icons/clock-exclamation-point';
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
+import { useProfile } from '@/hooks/book';
+import { correctToday, useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
 import { Button } from '@/ui/Button';
-import { Calendar } from '@/ui/Calendar';
-import { FieldError } from '@/ui/Field';
+import { Calendar } from '@/ui/fields/Calendar';
+import { FieldError } from '@/ui/fields/Field';
 import { Screen } from '@/ui/Screen';
 import { Callout } from '@/ui/Status';
-import { useProfile } from '@/widgets/book';
-import { correctToday, useToday } from '@/widgets/today';
 
 /** A phone that lost power can wake up years ago, when every entry would be refused. */
 export default function WrongClockScreen(): ReactElement {
-  const { t, day } = useWords();
+  const { t, day } = useTranslator();
   const { startDate } = useProfile();
   const clock = useToday();
   const [chosen, setChosen] = useState(startDate);

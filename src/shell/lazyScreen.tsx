@@ -1,13 +1,12 @@
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
-import { withSharedCode } from '@/platform/sharedCode';
-import type { Loader } from '@/widgets/navigation';
+import type { Loader } from '@/hooks/navigation';
 
 export type LazyScreen = ComponentType & { preload: () => Promise<unknown> };
 
 /** A screen whose code is loaded when it is first needed. Suspense would hold it back for 300 ms. */
 export function lazyScreen(load: Loader): LazyScreen {
   let Loaded: ComponentType | undefined;
-  const preload = async (): Promise<unknown> => (Loaded = (await withSharedCode(load)).default);
+  const preload = async (): Promise<unknown> => (Loaded = (await load()).default);
 
   function Lazy(): ReactNode {
     const [state, setState] = useState<{ Screen?: ComponentType; error?: unknown }>({ Screen: Loaded });

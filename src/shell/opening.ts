@@ -1,24 +1,22 @@
 import { AppState } from 'react-native';
-import { Problem } from '@/books/problem';
+import { ValidationError } from '@/books/errors';
+import type { BookName } from '@/hooks/bookName';
 import { preferences } from '@/platform/preferences';
-import { withSharedCode } from '@/platform/sharedCode';
 import { holdStorage, restartApp } from '@/platform/storage';
 import { takeUpdate } from '@/platform/updates';
-import { openBook, type Book } from '@/store/book';
-import { untilStill } from '@/ui/stillness';
-import type { BookName } from '@/widgets/bookName';
+import { openBook, type Book } from '@/store/database/book';
+import { untilUserIdle } from '@/ui/userIdle';
 
 const SET_ASIDE_KEY = 'setAside';
 
-const copies = (): Promise<typeof import('@/store/backup/copies')> =>
-  withSharedCode(() => import('@/store/backup/copies'));
+const copies = (): Promise<typeof import('@/store/backup/copies')> => import('@/store/backup/copies');
 
 async function prepare(): Promise<void> {
   await takeUpdate();
-  if (!(await holdStorage())) throw new Problem('otherTab');
+  if (!(await holdStorage())) throw new ValidationError('otherTab');
   const damaged = await preferences.get(SET_ASIDE_KEY);
   if (damaged === null) return;
-  await (await withSharedCode(() => import('@/platform/vault'))).vault.setAside(`${damaged}.db`);
+  await (await import('@/platform/files/vault')).vault.setAside(`${damaged}.db`);
   await preferences.remove(SET_ASIDE_KEY);
 }
 
@@ -42,8 +40,8 @@ export async function setAsideAndRestart(name: BookName): Promise<void> {
 }
 
 /** Each page of a copy waits for a pause, so that it never slows a key press. */
-function patient(book: Book): Book {
-  return { ...book, read: (query) => untilStill().then(() => book.read(query)) };
+function readingWhenIdle(book: Book): Book {
+  return { ...book, read: (query) => untilUserIdle().then(() => book.read(query)) };
 }
 
 /** A copy that leaving the app cut short is made up for, once the app has been open this long. */
@@ -54,7 +52,7 @@ export function keepCopying(book: Book): () => void {
   // A copy that fails, or that a new sale overtakes, is simply made the next time.
   const copy = (): void =>
     void copies()
-      .then(({ makeCopy }) => makeCopy(patient(book), 'auto'))
+      .then(({ makeCopy }) => makeCopy(readingWhenIdle(book), 'auto'))
       .catch(() => undefined);
   const timer = setTimeout(copy, CATCH_UP_MS);
   const subscription = AppState.addEventListener('change', (state) => state === 'background' && copy());

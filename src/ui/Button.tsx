@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, type IconShape } from './Icon';
-import { steady } from './steady';
+import { Icon, type IconShape } from './pictures/Icon';
 import { Text } from './Text';
 import { radius, space, useColours, type Colours } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -27,15 +26,7 @@ interface Props extends TouchableProps {
   small?: boolean;
 }
 
-export const Button = steady(function Button({
-  label,
-  kind = 'main',
-  icon,
-  grow,
-  small,
-  style,
-  ...rest
-}: Props): ReactElement {
+export function Button({ label, kind = 'main', icon, grow, small, style, ...rest }: Props): ReactElement {
   const colours = useColours();
   const look = KINDS[kind];
   return (
@@ -59,7 +50,7 @@ export const Button = steady(function Button({
       </Text>
     </Touchable>
   );
-});
+}
 
 interface IconProps extends TouchableProps {
   icon: IconShape;
@@ -68,19 +59,13 @@ interface IconProps extends TouchableProps {
   colour?: keyof Colours;
 }
 
-export const IconButton = steady(function IconButton({
-  icon,
-  label,
-  colour,
-  style,
-  ...rest
-}: IconProps): ReactElement {
+export function IconButton({ icon, label, colour, style, ...rest }: IconProps): ReactElement {
   return (
     <Touchable {...rest} aria-label={label} style={[styles.icon, style]}>
       <Icon shape={icon} colour={colour} size={24} />
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {

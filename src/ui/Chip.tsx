@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Icon, type IconShape } from './Icon';
-import { steady } from './steady';
+import { Icon, type IconShape } from './pictures/Icon';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -17,7 +16,7 @@ interface Props extends TouchableProps {
   stacked?: boolean;
 }
 
-export const Chip = steady(function Chip({
+export function Chip({
   label,
   icon,
   selected,
@@ -41,7 +40,7 @@ export const Chip = steady(function Chip({
       </Text>
     </Touchable>
   );
-});
+}
 
 /** Moves one thing to the front, so that a strip opens with the chosen chip in view. */
 export function withFirst<Thing extends { id: string }>(

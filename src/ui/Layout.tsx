@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box, type BoxProps } from './primitives';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, space, themedStyles } from './theme';
 
-interface Props extends BoxProps {
+interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';
   /** Takes the room that is left in its parent. */
   grow?: boolean;
@@ -14,12 +13,12 @@ export const GAPS = StyleSheet.create(
 );
 const { growing } = StyleSheet.create({ growing: { flex: 1 } });
 
-function spacing({ gap = 'm', grow }: Props): BoxProps['style'] {
+function spacing({ gap = 'm', grow }: Props): ViewProps['style'] {
   return [GAPS[gap], grow && growing];
 }
 
 export function Stack({ gap, grow, style, ...rest }: Props): ReactElement {
-  return <Box {...rest} style={[spacing({ gap, grow }), style]} />;
+  return <View {...rest} style={[spacing({ gap, grow }), style]} />;
 }
 
 /** Side by side. With `wrap`, what does not fit goes to the next line; `apart` pushes the ends to the edges. */
@@ -33,7 +32,7 @@ export function Inline({
 }: Props & { wrap?: boolean; apart?: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <Box
+    <View
       {...rest}
       style={[styles.inline, wrap && styles.wrap, apart && styles.apart, spacing({ gap, grow }), style]}
     />
@@ -43,21 +42,21 @@ export function Inline({
 /** A white panel. A `flush` one holds rows, which bring their own padding. */
 export function Card({ gap, flush, style, ...rest }: Props & { flush?: boolean }): ReactElement {
   const styles = useStyles();
-  return <Box {...rest} style={[styles.card, flush ? styles.flush : spacing({ gap }), style]} />;
+  return <View {...rest} style={[styles.card, flush ? styles.flush : spacing({ gap }), style]} />;
 }
 
 /** The enamel sign that holds a screen's main figure. Its text is `onSign` or `onSignMuted`. */
 export function Sign({ gap = 'xs', children, ...rest }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Box {...rest} style={styles.sign}>
-      <Box style={[styles.keyline, spacing({ gap })]}>{children}</Box>
-    </Box>
+    <View {...rest} style={styles.sign}>
+      <View style={[styles.keyline, spacing({ gap })]}>{children}</View>
+    </View>
   );
 }
 
 export function Divider(): ReactElement {
-  return <Box style={useStyles().divider} />;
+  return <View style={useStyles().divider} />;
 }
 
 const useStyles = themedStyles((colours) => ({

@@ -1,17 +1,21 @@
 import type { ReactElement } from 'react';
-import { Rows, type RowsProps } from './Rows';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { space } from './theme';
 
-const PADDED = { paddingBottom: space.l };
-
-/** The one list for anything that can be long. Its rows bring their own padding. */
-export function List<Thing>(props: RowsProps<Thing>): ReactElement {
+/**
+ * The one list for anything that can be long. Its rows bring their own padding. A sheet with a list of its own must
+ * stand beside this one, not in its header or rows, or a browser takes the two for one list.
+ */
+export function List<Thing>(props: FlatListProps<Thing>): ReactElement {
   return (
-    <Rows
+    <FlatList
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={2}
-      contentContainerStyle={PADDED}
+      windowSize={9}
+      contentContainerStyle={styles.content}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingBottom: space.l } });

@@ -1,11 +1,9 @@
 import ChevronRight from '@icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { textWide } from './font';
-import { Icon } from './Icon';
-import { Picture, type Look } from './Picture';
-import { Box } from './primitives';
-import { steady } from './steady';
+import { StyleSheet, View } from 'react-native';
+import { textWide } from '@/platform/font';
+import { Icon } from './pictures/Icon';
+import { Picture, type Look } from './pictures/Picture';
 import { Figure, Text } from './Text';
 import { space, type Colours } from './theme';
 import { Touchable } from './Touchable';
@@ -27,7 +25,7 @@ export interface RowProps {
 }
 
 /** The line of every list and menu. With large text the figure drops under the title, whole. */
-export const Row = steady(function Row(props: RowProps): ReactElement {
+export function Row(props: RowProps): ReactElement {
   const {
     title,
     detail,
@@ -44,8 +42,8 @@ export const Row = steady(function Row(props: RowProps): ReactElement {
   const content = (
     <>
       {look && <Picture {...look} />}
-      <Box style={styles.middle}>
-        <Box style={styles.words}>
+      <View style={styles.middle}>
+        <View style={styles.labels}>
           <Text type="strong">{title}</Text>
           {!!detail && (
             <Text type="caption" colour="muted">
@@ -53,9 +51,9 @@ export const Row = steady(function Row(props: RowProps): ReactElement {
             </Text>
           )}
           {children}
-        </Box>
+        </View>
         {figure !== undefined && (
-          <Box style={styles.figures}>
+          <View style={styles.figures}>
             <Figure colour={figureColour} testID={figureTestID}>
               {figure}
             </Figure>
@@ -64,9 +62,9 @@ export const Row = steady(function Row(props: RowProps): ReactElement {
                 {figureDetail}
               </Figure>
             )}
-          </Box>
+          </View>
         )}
-      </Box>
+      </View>
       {end ?? (onPress && figure === undefined && <Icon shape={ChevronRight} colour="muted" size={20} />)}
     </>
   );
@@ -75,11 +73,11 @@ export const Row = steady(function Row(props: RowProps): ReactElement {
       {content}
     </Touchable>
   ) : (
-    <Box testID={testID} style={styles.row}>
+    <View testID={testID} style={styles.row}>
       {content}
-    </Box>
+    </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {
@@ -91,6 +89,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.s,
   },
   middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWide(110), gap: 1 },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: textWide(110), gap: 1 },
   figures: { alignItems: 'flex-end', maxWidth: '100%' },
 });

@@ -1,22 +1,14 @@
-import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from '@icons/arrow-left';
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useSyncExternalStore,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, useContext, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useWords } from '@/i18n/useWords';
+import { useTranslator } from '@/i18n/useTranslator';
+import { KeyboardArea } from '@/platform/KeyboardArea';
 import { IconButton } from './Button';
-import { KeyboardArea } from './KeyboardArea';
-import { OverlayHost } from './OverlayHost';
-import { useEarlierNotice, useIsFront, type Notice } from './overlays';
-import { Box } from './primitives';
+import { OverlayHost } from './overlays/OverlayHost';
+import { useEarlierNotice, useIsFront, type Notice } from './overlays/overlays';
 import { Scroll } from './Scroll';
-import { steady } from './steady';
 import { Text } from './Text';
 import { space, themedStyles } from './theme';
 
@@ -50,13 +42,10 @@ interface Props {
 /** Also works outside the navigator, as set-up does. */
 function useIsFocused(): boolean {
   const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (changed: () => void) => {
-      const stops = (['focus', 'blur'] as const).map((event) => navigation?.addListener(event, changed));
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
+  function subscribe(changed: () => void): () => void {
+    const stops = (['focus', 'blur'] as const).map((event) => navigation?.addListener(event, changed));
+    return () => stops.forEach((stop) => stop?.());
+  }
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
@@ -66,35 +55,28 @@ function OverlaysInFront(): ReactNode {
   return useIsFront(useIsFocused()) && <OverlayHost except={earlier} />;
 }
 
-type Filling = Pick<Props, 'titleControl' | 'actions' | 'footer' | 'children'>;
-type FrameProps = Omit<Props, keyof Filling> & { plainTitle: boolean; withFooter: boolean };
-
-const FillingContext = createContext<Filling>({});
-
-function Slot({ name }: { name: keyof Filling }): ReactNode {
-  return useContext(FillingContext)[name];
-}
-
-const Frame = steady(function Frame({
+export function Screen({
   title,
-  plainTitle,
-  withFooter,
+  titleControl,
+  actions,
+  footer,
   list,
   bare,
   onBack,
-}: FrameProps): ReactElement {
-  const { t } = useWords();
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslator();
   const styles = useStyles();
   const navigation = useContext(NavigationContext);
   const inTab = useContext(TabContext) !== null;
   const back = onBack ?? (navigation && !inTab ? navigation.goBack : undefined);
-  const body = <Slot name="children" />;
+
   return (
     <SafeAreaView role="main" edges={inTab ? ['top', 'left', 'right'] : undefined} style={styles.screen}>
       <KeyboardArea>
-        <Box style={styles.header}>
+        <View style={styles.header}>
           {back && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={back} testID="back" />}
-          {plainTitle ? (
+          {!titleControl ? (
             <Text
               role="heading"
               aria-level={1}
@@ -105,30 +87,17 @@ const Frame = steady(function Frame({
               {title}
             </Text>
           ) : (
-            <Box role="heading" aria-level={1} style={styles.titleControl}>
-              <Slot name="titleControl" />
-            </Box>
+            <View role="heading" aria-level={1} style={styles.titleControl}>
+              {titleControl}
+            </View>
           )}
-          <Slot name="actions" />
-        </Box>
-        <Box style={styles.body}>{list ? body : <Scroll>{body}</Scroll>}</Box>
+          {actions}
+        </View>
+        <View style={styles.body}>{list ? children : <Scroll>{children}</Scroll>}</View>
         {!bare && <OverlaysInFront />}
-        {withFooter && (
-          <Box style={styles.footer}>
-            <Slot name="footer" />
-          </Box>
-        )}
+        {!!footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardArea>
     </SafeAreaView>
-  );
-});
-
-/** What fills a screen reaches it through slots, so that a key press does not draw the frame again. */
-export function Screen({ titleControl, actions, footer, children, ...frame }: Props): ReactElement {
-  return (
-    <FillingContext value={{ titleControl, actions, footer, children }}>
-      <Frame {...frame} plainTitle={!titleControl} withFooter={!!footer} />
-    </FillingContext>
   );
 }
 

@@ -1,14 +1,5 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import type { BoxProps } from './primitives';
+import { createContext, useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from './theme';
 
 const Reveal = createContext<(view: View) => void>(() => undefined);
@@ -17,12 +8,12 @@ const Reveal = createContext<(view: View) => void>(() => undefined);
 export function Scroll({ children }: { children: ReactNode }): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const reveal = useCallback((view: View) => {
+  function reveal(view: View): void {
     if (content.current)
       view.measureLayout(content.current, (_, top) =>
         scroll.current?.scrollTo({ y: Math.max(0, top - space.xxl) }),
       );
-  }, []);
+  }
   return (
     // In a browser, a body with nothing to focus could not be scrolled from the keyboard.
     <ScrollView
@@ -39,7 +30,7 @@ export function Scroll({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** Scrolls into sight whenever `on` is something new, such as an error. */
-export function Revealed({ on, ...box }: BoxProps & { on: string | number | undefined }): ReactElement {
+export function Revealed({ on, ...box }: ViewProps & { on: string | number | undefined }): ReactElement {
   const view = useRef<View>(null);
   const reveal = useContext(Reveal);
   useEffect(() => {

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconShape } from './Icon';
-import { Picture, type Look } from './Picture';
-import { Box } from './primitives';
+import { Icon, type IconShape } from './pictures/Icon';
+import { Picture, type Look } from './pictures/Picture';
 import { Text } from './Text';
 import { radius, space, themedStyles, useTint, type Tone } from './theme';
 
@@ -18,12 +17,12 @@ export function Badge({
   const styles = useStyles();
   const { ink, ground } = useTint('warning');
   return (
-    <Box testID={testID} style={[styles.badge, { backgroundColor: ground }]}>
+    <View testID={testID} style={[styles.badge, { backgroundColor: ground }]}>
       {icon && <Icon shape={icon} ink={ink} size={14} />}
       <Text type="small" style={{ color: ink }}>
         {label}
       </Text>
-    </Box>
+    </View>
   );
 }
 
@@ -41,13 +40,13 @@ export function Callout({ text, icon, tone = 'accent', children, testID }: Callo
   const styles = useStyles();
   const { ink, ground } = useTint(tone);
   return (
-    <Box testID={testID} style={[styles.callout, { backgroundColor: ground }]}>
-      <Box style={styles.calloutText}>
+    <View testID={testID} style={[styles.callout, { backgroundColor: ground }]}>
+      <View style={styles.calloutText}>
         <Icon shape={icon} ink={ink} />
         <Text>{text}</Text>
-      </Box>
+      </View>
       {children}
-    </Box>
+    </View>
   );
 }
 
@@ -77,7 +76,7 @@ export function ProgressBar({
       testID={testID}
       style={styles.track}
     >
-      <Box style={[styles.bar, { width: `${shown}%`, backgroundColor: ink }]} />
+      <View style={[styles.bar, { width: `${shown}%`, backgroundColor: ink }]} />
     </View>
   );
 }
@@ -85,12 +84,12 @@ export function ProgressBar({
 /** What an empty list says, with what to do next. */
 export function EmptyState({ text, look }: { text: string; look: Look }): ReactElement {
   return (
-    <Box style={useStyles().empty}>
+    <View style={useStyles().empty}>
       <Picture {...look} size={64} />
       <Text colour="muted" align="center">
         {text}
       </Text>
-    </Box>
+    </View>
   );
 }
 

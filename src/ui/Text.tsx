@@ -1,7 +1,6 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
-import { capped, fitted, fittingBox, font } from './font';
-import { Box, Letters, type LettersProps } from './primitives';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text as NativeText, View, type TextProps, type TextStyle } from 'react-native';
+import { capped, fitted, fittingBox, font } from '@/platform/font';
 import { themedStyles, typeScale, type Colours, type TypeStyle } from './theme';
 
 export const typeStyles = StyleSheet.create(
@@ -10,22 +9,17 @@ export const typeStyles = StyleSheet.create(
   ) as Record<TypeStyle, TextStyle>,
 );
 
-interface Props extends LettersProps {
+interface Props extends TextProps {
+  'aria-level'?: 1 | 2;
   type?: TypeStyle;
   colour?: keyof Colours;
   align?: 'center' | 'right';
 }
 
-export const Text = memo(function Text({
-  type = 'body',
-  colour = 'text',
-  align,
-  style,
-  ...rest
-}: Props): ReactElement {
+export function Text({ type = 'body', colour = 'text', align, style, ...rest }: Props): ReactElement {
   const inks = useInks();
   return (
-    <Letters
+    <NativeText
       {...rest}
       style={[
         typeStyles[type],
@@ -37,7 +31,7 @@ export const Text = memo(function Text({
       ]}
     />
   );
-});
+}
 
 interface FittedProps extends Props {
   children: string;
@@ -46,24 +40,23 @@ interface FittedProps extends Props {
 }
 
 /** One line that shrinks to the width it is given, so that no digit is ever cut. It fills its parent's width. */
-export function Fitted({
-  children,
-  characters = children.length,
-  type = 'body',
-  style,
-  ...rest
-}: FittedProps): ReactElement {
+export function Fitted({ children, characters, type = 'body', style, ...rest }: FittedProps): ReactElement {
   return (
-    <Box style={[styles.box, fittingBox]}>
+    <View style={[styles.box, fittingBox]}>
       <Text
         {...rest}
         type={type}
-        oneLine
-        style={[styles.figure, fitted(typeScale[type].size, characters, rest.maxFontSizeMultiplier), style]}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={[
+          styles.figure,
+          fitted(typeScale[type].size, characters ?? children.length, rest.maxFontSizeMultiplier),
+          style,
+        ]}
       >
         {children}
       </Text>
-    </Box>
+    </View>
   );
 }
 

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Press, type PressProps } from './primitives';
-import { noteTap } from './stillness';
+import { Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { TARGET } from './theme';
+import { noteTap } from './userIdle';
 
-export type TouchableProps = PressProps;
+export interface TouchableProps extends ViewProps {
+  onPress: () => unknown;
+  disabled?: boolean;
+}
 
 /** Everything that can be tapped: large enough for a thumb, with a role, and showing that it was pressed. */
 export function Touchable({ style, onPress, role = 'button', ...rest }: TouchableProps): ReactElement {
@@ -13,16 +15,22 @@ export function Touchable({ style, onPress, role = 'button', ...rest }: Touchabl
     void onPress();
   }
   return (
-    <Press
+    <Pressable
       {...rest}
       role={role}
       onPress={press}
-      style={[styles.target, style, rest.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });

@@ -1,23 +1,23 @@
 import UserPlus from '@icons/user-plus';
 import { useState, type ReactElement } from 'react';
-import { newId } from '@/books/id';
-import type { AccountKind, PersonKind } from '@/books/kinds';
+import { newId } from '@/books/records/id';
+import type { AccountKind, PersonKind } from '@/books/records/kinds';
 import { searchKey } from '@/books/search';
-import { useWords } from '@/i18n/useWords';
-import { getAccount, listAccounts } from '@/store/lookups';
-import { walletsWith } from '@/store/wallets';
+import { useLive } from '@/hooks/book';
+import { useAction, useOneAtATime } from '@/hooks/useAction';
+import { useTranslator } from '@/i18n/useTranslator';
+import { getAccount, listAccounts } from '@/store/queries/lookups';
+import { walletsWith } from '@/store/queries/wallets';
 import { Button } from '@/ui/Button';
-import { Choice } from '@/ui/Choice';
-import type { Bound, Labelled } from '@/ui/Field';
-import { lookOf } from '@/ui/looks';
-import { notify, useOverlays } from '@/ui/overlays';
-import { PickerField } from '@/ui/PickerField';
-import { PickerSheet } from '@/ui/PickerSheet';
-import { useLive } from './book';
-import { useAction, useOneAtATime } from './useAction';
+import { Choice } from '@/ui/fields/Choice';
+import type { Bound, Labelled } from '@/ui/fields/Field';
+import { PickerField } from '@/ui/fields/PickerField';
+import { notify, useOverlays } from '@/ui/overlays/overlays';
+import { PickerSheet } from '@/ui/overlays/PickerSheet';
+import { lookOf } from '@/ui/pictures/looks';
 
 /** More than these are found by searching. */
-const MOST_LISTED = 200;
+const MAX_LISTED = 200;
 
 interface Kinds {
   kinds: readonly AccountKind[];
@@ -47,11 +47,11 @@ function beforeUndo(step: () => void): void {
 }
 
 export function AccountSheet({ kinds, adds, except, onPick, ...sheet }: SheetProps): ReactElement {
-  const { t, money, nameOf } = useWords();
+  const { t, money, nameOf } = useTranslator();
   const act = useAction();
   const once = useOneAtATime();
   const [search, setSearch] = useState('');
-  const accounts = useLive(listAccounts, kinds, search, MOST_LISTED);
+  const accounts = useLive(listAccounts, kinds, search, MAX_LISTED);
   const name = search.trim();
   const isNew = name !== '' && !accounts?.some((account) => searchKey(account.name) === searchKey(name));
 
@@ -104,7 +104,7 @@ export function AccountSheet({ kinds, adds, except, onPick, ...sheet }: SheetPro
 type FieldProps = Omit<Bound<string>, 'value'> & Labelled & { value: string | null };
 
 export function AccountField({ kinds, value, onChange, ...field }: FieldProps & Kinds): ReactElement {
-  const { t, nameOf } = useWords();
+  const { t, nameOf } = useTranslator();
   const [open, setOpen] = useState(false);
   const account = useLive(getAccount, value ?? '');
   return (
@@ -130,7 +130,7 @@ export function AccountField({ kinds, value, onChange, ...field }: FieldProps & 
 
 /** Appears only with the second wallet. An archived one is among them if the form opened with it. */
 export function WalletField(props: FieldProps): ReactElement | null {
-  const { nameOf } = useWords();
+  const { nameOf } = useTranslator();
   const [first] = useState(props.value ?? '');
   const wallets = useLive(walletsWith, first) ?? [];
   if (wallets.length < 2) return null;

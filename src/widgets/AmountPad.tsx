@@ -1,18 +1,18 @@
-import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import type { Key } from '@/books/keypad';
-import { amountOrZero } from '@/books/money';
-import { useWords } from '@/i18n/useWords';
-import { FieldError, type Bound } from '@/ui/Field';
-import { textWide } from '@/ui/font';
-import { Keypad } from '@/ui/Keypad';
+import type { Key } from '@/books/numbers/keypad';
+import { amountOrZero } from '@/books/numbers/money';
+import { useTranslator } from '@/i18n/useTranslator';
+import { textWide } from '@/platform/font';
+import { FieldError, type Bound } from '@/ui/fields/Field';
+import { Keypad } from '@/ui/fields/Keypad';
+import { PadInput, type PadTarget } from '@/ui/fields/PadInput';
 import { GAPS, Inline, Stack } from '@/ui/Layout';
-import { PadInput, type PadTarget } from '@/ui/PadInput';
 import { Revealed } from '@/ui/Scroll';
 import { Text } from '@/ui/Text';
 import type { Colours } from '@/ui/theme';
 import { CashButton } from './CashButton';
-import { SpeakButton } from './speech';
+import { SpeakButton } from './SpeakButton';
 
 export interface Factor extends Bound<number | null> {
   label: string;
@@ -38,13 +38,13 @@ const TIMES = (
 
 /** The large amount with its keypad: the top of every form that records money. */
 export function AmountPad({ label, factors = [], besideFactors, ...amount }: Props): ReactElement {
-  const { t, spoken, symbol } = useWords();
+  const { t, spoken, symbol } = useTranslator();
   // With a real keyboard, an empty amount can be typed at once.
   const [focusFirst] = useState(Platform.OS === 'web' && amount.value === null);
   const [chosen, choose] = useState<Factor['kind'] | 'amount'>('amount');
   const active = factors.some(({ kind }) => kind === chosen) ? chosen : 'amount';
   const target = useRef<PadTarget>(null);
-  const onKey = useCallback((key: Key) => target.current?.press(key), []);
+  const onKey = (key: Key): void => target.current?.press(key);
   const wrong = [...factors, amount].find(({ error }) => error);
   const aim = (kind: typeof active): { active: boolean; onActivate: () => void } => ({
     active: active === kind,

@@ -1,19 +1,18 @@
 import Check from '@icons/check';
 import { useState, type ReactElement } from 'react';
-import { asPiles, piecesOf, type Piece } from '@/books/denominations';
-import { amountOrZero, sum, type Thousandths } from '@/books/money';
-import { useWords } from '@/i18n/useWords';
+import { asPiles, piecesOf, type Piece } from '@/books/numbers/denominations';
+import { amountOrZero, sum, type Thousandths } from '@/books/numbers/money';
+import { useTranslator } from '@/i18n/useTranslator';
 import { Button, IconButton } from '@/ui/Button';
-import { PieceShape, Piles } from '@/ui/Cash';
-import type { Bound } from '@/ui/Field';
+import type { Bound } from '@/ui/fields/Field';
+import { PieceShape, Piles } from '@/ui/figures/Cash';
 import { Card, Inline, Stack } from '@/ui/Layout';
-import { PICTURES } from '@/ui/pictures';
-import { Sheet } from '@/ui/Sheet';
+import { Sheet } from '@/ui/overlays/Sheet';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Scroll } from '@/ui/Scroll';
-import { steady } from '@/ui/steady';
 import { Fitted, Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
-import { SpeakButton } from './speech';
+import { SpeakButton } from './SpeakButton';
 
 interface Props {
   value: Thousandths;
@@ -23,7 +22,7 @@ interface Props {
 
 /** Counts an amount out in notes and coins, starting from the amount that was typed. */
 function CashSheet({ value, onChange, onClose }: Props): ReactElement {
-  const { t, money, spoken, currency } = useWords();
+  const { t, money, spoken, currency } = useTranslator();
   const pieces = piecesOf(currency);
   const [{ piles, rest }, setCash] = useState(() => asPiles(value, pieces));
 
@@ -78,12 +77,8 @@ function CashSheet({ value, onChange, onClose }: Props): ReactElement {
 }
 
 /** Beside a field for an amount: opens the notes and coins that fill it in. */
-export const CashButton = steady(function CashButton({
-  value,
-  onChange,
-  testID,
-}: Bound<Thousandths | null>): ReactElement {
-  const { t } = useWords();
+export function CashButton({ value, onChange, testID }: Bound<Thousandths | null>): ReactElement {
+  const { t } = useTranslator();
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -97,4 +92,4 @@ export const CashButton = steady(function CashButton({
       {open && <CashSheet value={amountOrZero(value)} onChange={onChange} onClose={() => setOpen(false)} />}
     </>
   );
-});
+}

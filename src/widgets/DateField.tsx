@@ -1,14 +1,14 @@
 import CalendarDays from '@icons/calendar-days';
 import { useState, type ReactElement } from 'react';
-import { addDays, type Day } from '@/books/day';
-import { useWords } from '@/i18n/useWords';
+import { addDays, type Day } from '@/books/calendar/day';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
 import { Button } from '@/ui/Button';
-import { Calendar } from '@/ui/Calendar';
-import type { Bound, Labelled } from '@/ui/Field';
+import { Calendar } from '@/ui/fields/Calendar';
+import type { Bound, Labelled } from '@/ui/fields/Field';
+import { PickerField } from '@/ui/fields/PickerField';
 import { Inline } from '@/ui/Layout';
-import { PickerField } from '@/ui/PickerField';
-import { Sheet } from '@/ui/Sheet';
-import { useToday } from './today';
+import { Sheet } from '@/ui/overlays/Sheet';
 
 interface SheetProps {
   title: string;
@@ -18,7 +18,7 @@ interface SheetProps {
 }
 
 export function DateSheet({ title, value, onPick, onClose }: SheetProps): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const today = useToday();
   function pick(day: Day): void {
     onClose();
@@ -46,7 +46,7 @@ export function DateField({
   onChange,
   ...field
 }: Omit<Bound<Day>, 'value'> & Labelled & { value: Day | null }): ReactElement {
-  const { t, nearDay } = useWords();
+  const { t, nearDay } = useTranslator();
   const today = useToday();
   const [open, setOpen] = useState(false);
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Block, Printable, TableRow } from '@/files/document';
-import { textWide } from '@/ui/font';
+import { textWide } from '@/platform/font';
 import { Card, Divider, Inline, Stack } from '@/ui/Layout';
 import { Figure, Fitted, Heading, Text } from '@/ui/Text';
 
@@ -16,7 +16,7 @@ function Line({ cells, strong, wordColumns }: TableRow & { wordColumns: number }
   );
   return (
     <Inline wrap gap="xs">
-      <Stack gap="none" style={styles.words}>
+      <Stack gap="none" style={styles.labels}>
         <Text type={strong ? 'strong' : 'body'}>{title}</Text>
         {details.map(small)}
       </Stack>
@@ -76,6 +76,6 @@ export function DocumentCard({ document, testID }: { document: Printable; testID
 }
 
 const styles = StyleSheet.create({
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWide(110) },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: textWide(110) },
   figures: { alignItems: 'flex-end', maxWidth: '100%' },
 });

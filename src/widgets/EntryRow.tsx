@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import type { Thousandths } from '@/books/money';
+import type { Thousandths } from '@/books/numbers/money';
+import { useOpenEntry } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
 import { describeEntry } from '@/i18n/describeEntry';
-import { useWords } from '@/i18n/useWords';
-import type { Words } from '@/i18n/words';
-import type { ListedEntry } from '@/store/entryList';
-import { directionOf, lookOf } from '@/ui/looks';
-import type { Look } from '@/ui/Picture';
+import type { Translator } from '@/i18n/translator';
+import { useTranslator } from '@/i18n/useTranslator';
+import type { ListedEntry } from '@/store/queries/entryList';
+import { directionOf, lookOf } from '@/ui/pictures/looks';
+import type { Look } from '@/ui/pictures/Picture';
 import { Row, type RowProps } from '@/ui/Row';
-import { steady } from '@/ui/steady';
-import { useOpenEntry } from './navigation';
-import { useToday } from './today';
 
 function lookOfEntry({ type, item, category, account, toAccount }: ListedEntry): Look {
   const other = [account, toAccount].find((side) => side && side.kind !== 'wallet');
@@ -18,7 +17,7 @@ function lookOfEntry({ type, item, category, account, toAccount }: ListedEntry):
 
 /** Money in with a plus and money out with a minus, in their colours. */
 export function signedFigure(
-  { signed }: Words,
+  { signed }: Translator,
   change: Thousandths,
 ): Pick<RowProps, 'figure' | 'figureColour'> {
   return {
@@ -28,27 +27,30 @@ export function signedFigure(
 }
 
 /** An entry in any list; tapping opens its form. A list may give its own figure, such as a running balance. */
-export const EntryRow = steady(function EntryRow({
+export function EntryRow({
   entry,
   dated,
   without,
   ...row
 }: { entry: ListedEntry; dated?: boolean; without?: string } & Partial<RowProps>): ReactElement {
-  const words = useWords();
+  const translator = useTranslator();
   const today = useToday();
   const open = useOpenEntry();
-  const { title, detail } = describeEntry(words, entry, without);
+  const { title, detail } = describeEntry(translator, entry, without);
   const { tint } = directionOf(entry.type);
   const figure =
     tint === 'accent'
-      ? { figure: words.money(entry.amount), figureColour: 'muted' as const }
-      : signedFigure(words, tint === 'in' ? entry.amount : -entry.amount);
+      ? { figure: translator.money(entry.amount), figureColour: 'muted' as const }
+      : signedFigure(translator, tint === 'in' ? entry.amount : -entry.amount);
   return (
     <Row
       title={title}
       detail={
         dated
-          ? [words.day(entry.date, entry.date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium'), detail]
+          ? [
+              translator.day(entry.date, entry.date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium'),
+              detail,
+            ]
               .filter(Boolean)
               .join(' · ')
           : detail
@@ -60,4 +62,4 @@ export const EntryRow = steady(function EntryRow({
       {...row}
     />
   );
-});
+}

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWords } from '@/i18n/useWords';
-import type { Command } from '@/store/write/perform';
+import type { RecordForm } from '@/hooks/forms/useRecordForm';
+import { confirmDiscard } from '@/hooks/useLeave';
+import { useTranslator } from '@/i18n/useTranslator';
+import type { Command } from '@/store/database/perform';
 import { Button } from '@/ui/Button';
-import { Sheet } from '@/ui/Sheet';
-import { confirmDiscard } from './useLeave';
-import type { RecordForm } from './useRecordForm';
+import { Sheet } from '@/ui/overlays/Sheet';
 
 interface Props<Values> {
   title: string;
@@ -25,7 +25,7 @@ export function FormSheet<Values>({
   onSaved = onClose,
   children,
 }: Props<Values>): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   async function save(): Promise<void> {
     if (await form.save(command, { done: t('common.saved') })) onSaved();
   }

@@ -1,13 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import type { ItemKind } from '@/books/kinds';
-import { useWords } from '@/i18n/useWords';
-import { listItems, type ItemOnShelf } from '@/store/lookups';
-import { lookOf } from '@/ui/looks';
-import { PickerSheet } from '@/ui/PickerSheet';
-import { useLive } from './book';
+import type { ItemKind } from '@/books/records/kinds';
+import { useLive } from '@/hooks/book';
+import { useTranslator } from '@/i18n/useTranslator';
+import { listItems, type ItemWithStock } from '@/store/queries/lookups';
+import { PickerSheet } from '@/ui/overlays/PickerSheet';
+import { lookOf } from '@/ui/pictures/looks';
 
 /** More than these are found by searching. */
-const MOST_LISTED = 200;
+const MAX_LISTED = 200;
 
 interface SheetProps {
   title: string;
@@ -15,15 +15,15 @@ interface SheetProps {
   /** Items that are not offered. */
   except?: readonly string[];
   chosen?: string | null;
-  onPick: (item: ItemOnShelf) => void;
+  onPick: (item: ItemWithStock) => void;
   onClose: () => void;
   footer?: ReactNode;
 }
 
 export function ItemSheet({ kinds, except, onPick, ...sheet }: SheetProps): ReactElement {
-  const { t, money, quantity } = useWords();
+  const { t, money, quantity } = useTranslator();
   const [search, setSearch] = useState('');
-  const items = useLive(listItems, kinds, search, MOST_LISTED);
+  const items = useLive(listItems, kinds, search, MAX_LISTED);
   function pick(id: string): void {
     sheet.onClose();
     const item = items?.find((listed) => listed.id === id);

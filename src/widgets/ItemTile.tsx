@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import type { Thousandths } from '@/books/money';
-import type { Item } from '@/books/records';
-import { useWords } from '@/i18n/useWords';
-import { lookOf } from '@/ui/looks';
-import { Picture } from '@/ui/Picture';
-import { Box } from '@/ui/primitives';
-import { steady } from '@/ui/steady';
+import { View } from 'react-native';
+import type { Thousandths } from '@/books/numbers/money';
+import type { Item } from '@/books/records/records';
+import { useTranslator } from '@/i18n/useTranslator';
+import { lookOf } from '@/ui/pictures/looks';
+import { Picture } from '@/ui/pictures/Picture';
 import { Figure, Text } from '@/ui/Text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
@@ -19,30 +18,30 @@ interface Props {
 }
 
 /** One tap sells one. Its price has no currency, so that three tiles fit across a small phone. */
-export const ItemTile = steady(function ItemTile({ item, taken = 0, onPress, testID }: Props): ReactElement {
-  const { amount, quantity } = useWords();
+export function ItemTile({ item, taken = 0, onPress, testID }: Props): ReactElement {
+  const { amount, quantity } = useTranslator();
   const styles = useStyles();
   return (
     <Touchable onPress={onPress} testID={testID} style={[styles.tile, taken > 0 && styles.taken]}>
       <Picture {...lookOf(item)} size={38} />
-      <Box style={styles.words}>
+      <View style={styles.labels}>
         <Text type="label">{item.name}</Text>
         {item.salePrice !== null && (
           <Figure type="caption" colour="muted">
             {amount(item.salePrice)}
           </Figure>
         )}
-      </Box>
+      </View>
       {taken > 0 && (
-        <Box style={styles.count}>
+        <View style={styles.count}>
           <Figure type="small" colour="onAccent" maxFontSizeMultiplier={1.3}>
             {quantity(taken)}
           </Figure>
-        </Box>
+        </View>
       )}
     </Touchable>
   );
-});
+}
 
 const useStyles = themedStyles((colours) => ({
   tile: {
@@ -59,7 +58,7 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.surface,
   },
   taken: { borderColor: colours.accent, backgroundColor: colours.accentSoft },
-  words: { flexShrink: 1 },
+  labels: { flexShrink: 1 },
   count: {
     position: 'absolute',
     top: 1,

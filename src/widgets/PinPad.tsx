@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, TextInput } from 'react-native';
-import { FieldError, useFieldStyles } from '@/ui/Field';
-import { Keypad } from '@/ui/Keypad';
+import { FieldError, useFieldStyles } from '@/ui/fields/Field';
+import { Keypad } from '@/ui/fields/Keypad';
 import { Stack } from '@/ui/Layout';
 import { Text, typeStyles } from '@/ui/Text';
 import { useColours } from '@/ui/theme';

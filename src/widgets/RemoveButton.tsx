@@ -1,13 +1,13 @@
 import Archive from '@icons/archive';
 import Trash from '@icons/trash';
 import type { ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import type { Command } from '@/store/write/perform';
-import type { Writer } from '@/store/write/writer';
+import { useAction, useDelete } from '@/hooks/useAction';
+import { useTranslator } from '@/i18n/useTranslator';
+import type { Command } from '@/store/database/perform';
+import type { Writer } from '@/store/database/writer';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
-import { confirm } from '@/ui/overlays';
-import { useAction, useDelete } from './useAction';
+import { confirm } from '@/ui/overlays/overlays';
 
 interface Props {
   table: 'items' | 'accounts';
@@ -19,7 +19,7 @@ interface Props {
 
 /** Deletes an item or account, or offers to archive one that is in use; brings an archived one back. */
 export function RemoveButton({ table, record: { id, name, archived }, remove, onGone }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const act = useAction();
   const archive = (value: boolean): Promise<unknown> =>
     act((writer) => writer.update(table, id, { archived: value }), {
@@ -31,7 +31,7 @@ export function RemoveButton({ table, record: { id, name, archived }, remove, on
     const done = await act((writer) => remove(writer, id), {
       keep: 'deleted',
       done: t('common.deleted'),
-      onProblem: ({ code }) => (inUse = code === 'inUse'),
+      onInvalid: ({ code }) => (inUse = code === 'inUse'),
     });
     if (done) onGone();
     else if (
@@ -57,7 +57,7 @@ export function RemoveButton({ table, record: { id, name, archived }, remove, on
 
 /** Asks, then deletes the record that a form is editing. */
 export function DeleteButton({ command, onGone }: { command: Command; onGone: () => void }): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const askToDelete = useDelete();
   return (
     <Button

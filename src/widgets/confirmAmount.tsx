@@ -1,14 +1,14 @@
-import type { Thousandths } from '@/books/money';
-import { currentWords } from '@/i18n/useWords';
-import { AsCash } from '@/ui/Cash';
+import type { Thousandths } from '@/books/numbers/money';
+import { currentTranslator } from '@/i18n/useTranslator';
+import { AsCash } from '@/ui/figures/Cash';
 import { Card, Inline, Stack } from '@/ui/Layout';
-import { confirm } from '@/ui/overlays';
+import { confirm } from '@/ui/overlays/overlays';
 import { Fitted, Text } from '@/ui/Text';
-import { SpeakButton } from './speech';
+import { SpeakButton } from './SpeakButton';
 
 /** Shows an amount that looks like a slipped zero beside the usual one, both as notes, and asks if it is meant. */
 export function confirmAmount(amount: Thousandths, usual: Thousandths, what?: string): Promise<boolean> {
-  const { t, money, spoken } = currentWords();
+  const { t, money, spoken } = currentTranslator();
   return confirm({
     title: t('form.unusual.title'),
     label: t('form.unusual.yes'),

@@ -1,28 +1,28 @@
 import { useState, type ReactElement } from 'react';
-import { CURRENCIES } from '@/books/currency';
-import { ACTIVITIES, MODULES, type Activity } from '@/books/kinds';
-import type { Profile } from '@/books/records';
+import { CURRENCIES } from '@/books/numbers/currency';
+import { ACTIVITIES, MODULES, type Activity } from '@/books/records/kinds';
+import type { Profile } from '@/books/records/records';
 import { matching } from '@/books/search';
 import names from '@/i18n/currencyNames.generated.json';
 import { LANGUAGE_OPTIONS } from '@/i18n/languages';
-import { useWords } from '@/i18n/useWords';
-import { capitalised } from '@/i18n/words';
-import { Choice, Toggle } from '@/ui/Choice';
-import { Field, type Bound } from '@/ui/Field';
+import { capitalised } from '@/i18n/translator';
+import { useTranslator } from '@/i18n/useTranslator';
+import { KITS } from '@/presets/starterKits';
+import { Choice, Toggle } from '@/ui/fields/Choice';
+import { Field, type Bound } from '@/ui/fields/Field';
+import { PickerField } from '@/ui/fields/PickerField';
 import { Card, Inline } from '@/ui/Layout';
-import { PickerField } from '@/ui/PickerField';
-import { PickerSheet } from '@/ui/PickerSheet';
-import { Picture } from '@/ui/Picture';
-import { PICTURES } from '@/ui/pictures';
+import { PickerSheet } from '@/ui/overlays/PickerSheet';
+import { Picture } from '@/ui/pictures/Picture';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Text } from '@/ui/Text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { KITS } from './starterKits';
 
 // The fields that set-up and Settings share.
 
 export function LanguageField({ onChange }: { onChange: (language: string) => void }): ReactElement {
-  const { t, language } = useWords();
+  const { t, language } = useTranslator();
   return (
     <Choice
       label={t('settings.language')}
@@ -35,7 +35,7 @@ export function LanguageField({ onChange }: { onChange: (language: string) => vo
 }
 
 export function CurrencyField({ value, onChange, ...field }: Bound<string>): ReactElement {
-  const { t, language } = useWords();
+  const { t, language } = useTranslator();
   const [search, setSearch] = useState<string | null>(null);
   const known: Record<string, Record<string, string> | undefined> = names;
   const nameOf = (code: string): string => capitalised((known[language] ?? known.en)?.[code] ?? code);
@@ -80,7 +80,7 @@ export function ActivityField({
   value: Activity;
   onChange: (activity: Activity) => void;
 }): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const styles = useStyles();
   return (
     <Field label={t('settings.activity')}>
@@ -116,7 +116,7 @@ const MODULE_PICTURES = {
 };
 
 export function ModulesField({ value, onChange, error }: Bound<Profile['modules']>): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   return (
     <Field label={t('settings.modules')} error={error} testID="modules">
       <Card flush>

@@ -1,7 +1,7 @@
-import { daysBetween, monthOf, monthRange, type Day, type Month } from '../day';
-import type { Instalment } from '../loan';
-import { share, smallestAmount, sum, type Thousandths } from '../money';
-import type { Result } from '../totals';
+import { daysBetween, monthOf, monthRange, type Day, type Month } from '../calendar/day';
+import type { Result } from '../figures/totals';
+import { share, smallestAmount, sum, type Thousandths } from '../numbers/money';
+import type { Instalment } from './loan';
 import type { Forecast, PlanNumbers } from './records';
 
 type Expected = Pick<Forecast, 'month' | 'expectedIncome' | 'expectedCosts'>;

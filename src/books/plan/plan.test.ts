@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { nextInstalment, scheduleOf, totalInterest } from '../loan';
-import { sum } from '../money';
+import { sum } from '../numbers/money';
 import { cashByMonth, fillMonths, paceOf } from './forecast';
+import { nextInstalment, scheduleOf, totalInterest } from './loan';
 import { planNumbersSchema } from './records';
 import { breakEven, fundingOf, usualMonth, whatIf } from './targets';
 

@@ -1,18 +1,18 @@
 import { z } from 'zod';
-import * as field from '../fields';
+import * as field from '../records/fields';
 
 const answer = field.text(500).default('');
 
 const figure = field.zeroOrMore.nullable().default(null);
 
-export const MOST_PRODUCTS = 10;
-export const MOST_FORECASTS = 12;
+export const MAX_PRODUCTS = 10;
+export const MAX_FORECASTS = 12;
 
 /** The answers behind break-even, start-up money and the forecast. A figure not yet given is null. */
 export const planNumbersSchema = z.object({
   products: z
     .array(z.object({ name: field.text(60), price: figure, cost: figure, perDay: figure }))
-    .max(MOST_PRODUCTS, `tooMany:0:${MOST_PRODUCTS}`)
+    .max(MAX_PRODUCTS, `tooMany:0:${MAX_PRODUCTS}`)
     .default([]),
   fixedCosts: figure,
   ownerPay: figure,

@@ -1,4 +1,4 @@
-import { ONE, roundRatio, sum, type Thousandths } from '../money';
+import { ONE, roundRatio, sum, type Thousandths } from '../numbers/money';
 import type { PlanNumbers, Product } from './records';
 
 type Priced = Product & { price: Thousandths; cost: Thousandths };

@@ -1,7 +1,7 @@
-import type { Day } from '../day';
-import { ONE, share, type Thousandths } from '../money';
+import type { Day } from '../calendar/day';
+import { ONE, share, type Thousandths } from '../numbers/money';
 
-export type StepKind =
+export type ChangeKind =
   | 'opening'
   | 'purchase'
   | 'sale'
@@ -15,7 +15,7 @@ export type StepKind =
   | 'dispose';
 
 /** A record's own movement has its step's kind. The other four are adjustments that the fold adds. */
-export type MovementKind = StepKind | 'shortfall' | 'cover' | 'alreadyCounted' | 'realCost';
+export type MovementKind = ChangeKind | 'shortfall' | 'cover' | 'alreadyCounted' | 'realCost';
 
 /** After one of these, a count finds a gain or a loss. Before, it finds the opening stock. */
 export const STOCKING: readonly MovementKind[] = ['opening', 'purchase', 'make', 'count'];
@@ -28,7 +28,7 @@ export type Effect =
   'broughtIn' | 'shortfall' | 'purchased' | 'sold' | 'soldUnnamed' | 'lost' | 'takenHome' | 'batch';
 
 /** An item after a record. Its unit cost is `costValue ÷ costQuantity`, which is never rounded. */
-export interface Shelf {
+export interface StockLevel {
   quantity: Thousandths;
   value: Thousandths;
   costValue: Thousandths;
@@ -37,7 +37,7 @@ export interface Shelf {
   countSeq: number;
 }
 
-export interface Movement extends Shelf {
+export interface Movement extends StockLevel {
   itemId: string;
   /** The place in entry order of the record that caused it. */
   seq: number;
@@ -56,18 +56,18 @@ export interface Movement extends Shelf {
   unknownCost: Thousandths;
 }
 
-export function emptyShelf(unitCost: Thousandths): Shelf {
+export function emptyStock(unitCost: Thousandths): StockLevel {
   return { quantity: 0, value: 0, costValue: unitCost, costQuantity: ONE, countSeq: 0 };
 }
 
-type Costed = Pick<Shelf, 'costValue' | 'costQuantity'>;
+type Costed = Pick<StockLevel, 'costValue' | 'costQuantity'>;
 
 /** What so much of an item is worth at its unit cost. */
-export function atUnitCost(shelf: Costed, quantity: Thousandths, digits: number): Thousandths {
-  return share(shelf.costValue, quantity, shelf.costQuantity, digits);
+export function atUnitCost(level: Costed, quantity: Thousandths, digits: number): Thousandths {
+  return share(level.costValue, quantity, level.costQuantity, digits);
 }
 
 /** The unit cost to three decimals, for showing. */
-export function unitCostOf(shelf: Costed): Thousandths {
-  return atUnitCost(shelf, ONE, 3);
+export function unitCostOf(level: Costed): Thousandths {
+  return atUnitCost(level, ONE, 3);
 }

@@ -1,5 +1,5 @@
-import { fitsExactly, ONE, share, sum, type Thousandths } from '../money';
-import { atUnitCost, unitCostOf, type Shelf } from './movement';
+import { fitsExactly, ONE, share, sum, type Thousandths } from '../numbers/money';
+import { atUnitCost, unitCostOf, type StockLevel } from './movement';
 
 /** A recipe or a batch, perhaps still being typed. */
 export interface Mix {
@@ -7,7 +7,7 @@ export interface Mix {
   inputs: { itemId: string; quantity: Thousandths | null }[];
 }
 
-type Costed = Pick<Shelf, 'costValue' | 'costQuantity'> & { id: string };
+type Costed = Pick<StockLevel, 'costValue' | 'costQuantity'> & { id: string };
 
 /** What one unit costs today, with each input rounded as a batch rounds it. Null if that cannot be told. */
 export function recipeCost(

@@ -3,29 +3,29 @@ import Plus from '@icons/plus';
 import Search from '@icons/search';
 import X from '@icons/x';
 import { useState, type ReactElement } from 'react';
-import { addMonths, latestEntryDay, monthOf, monthRange } from '@/books/day';
-import { readNumber } from '@/books/readNumber';
+import { addMonths, latestEntryDay, monthOf, monthRange } from '@/books/calendar/day';
+import { readNumber } from '@/books/numbers/readNumber';
 import { matching, searchKey } from '@/books/search';
-import { useWords } from '@/i18n/useWords';
-import { capitalised } from '@/i18n/words';
-import type { Db } from '@/store/book';
-import { entryPage, type EntryCursor, type EntryPage } from '@/store/entryList';
-import { searchEntries, type EntrySearch } from '@/store/entrySearch';
-import { dayTotals, listTotal } from '@/store/entryTotals';
-import { listCategories } from '@/store/lookups';
+import { useLive, usePages, useProfile } from '@/hooks/book';
+import { useGo } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
+import { capitalised } from '@/i18n/translator';
+import { useTranslator } from '@/i18n/useTranslator';
+import type { Db } from '@/store/database/book';
+import { entryPage, type EntryCursor, type EntryPage } from '@/store/queries/entryList';
+import { searchEntries, type EntrySearch } from '@/store/queries/entrySearch';
+import { dayTotals, listTotal } from '@/store/queries/entryTotals';
+import { listCategories } from '@/store/queries/lookups';
 import { Button, IconButton } from '@/ui/Button';
+import { Stepper } from '@/ui/fields/Stepper';
+import { SearchBox } from '@/ui/fields/TextField';
 import { Card, Divider, Stack } from '@/ui/Layout';
-import { PICTURES } from '@/ui/pictures';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
-import { Stepper } from '@/ui/Stepper';
-import { SearchBox } from '@/ui/TextField';
 import { space } from '@/ui/theme';
-import { useLive, usePages, useProfile } from '@/widgets/book';
-import { useGo } from '@/widgets/navigation';
-import { useToday } from '@/widgets/today';
 import { DayList } from './DayList';
-import { Filters, type Chosen } from './Filters';
+import { CategoryFilterSheet, Filters, type Chosen } from './Filters';
 import { Totals } from './Totals';
 
 /** A search goes through every month. */
@@ -36,8 +36,8 @@ function listOrSearch(db: Db, filter: EntrySearch, after: EntryCursor | null): P
 }
 
 export default function AccountingScreen(): ReactElement {
-  const words = useWords();
-  const { t } = words;
+  const translator = useTranslator();
+  const { t } = translator;
   const go = useGo();
   const today = useToday();
   const { startDate } = useProfile();
@@ -45,6 +45,7 @@ export default function AccountingScreen(): ReactElement {
   const [chosen, setChosen] = useState<Chosen>({});
   const [typed, setTyped] = useState<string | null>(null);
 
+  const [picking, setPicking] = useState(false);
   const month = addMonths(monthOf(today), -monthsBack);
   const search = searchKey(typed ?? '');
   const categories = useLive(listCategories) ?? [];
@@ -56,8 +57,8 @@ export default function AccountingScreen(): ReactElement {
   const { rows, more } = usePages(listOrSearch, {
     ...filter,
     search,
-    categoryIds: search === '' ? [] : matching(categories, search, words.nameOf).map(({ id }) => id),
-    amount: readNumber(search, words.numberStyle('amount')) || undefined,
+    categoryIds: search === '' ? [] : matching(categories, search, translator.nameOf).map(({ id }) => id),
+    amount: readNumber(search, translator.numberStyle('amount')) || undefined,
   });
   const total = useLive(listTotal, filter);
   const days = useLive(dayTotals, filter);
@@ -67,7 +68,7 @@ export default function AccountingScreen(): ReactElement {
       {search === '' && (
         <Card flush>
           <Stepper
-            label={capitalised(words.month(month))}
+            label={capitalised(translator.month(month))}
             first={month <= monthOf(startDate)}
             last={month >= monthOf(latestEntryDay(today))}
             onStep={(by) => setMonthsBack(monthsBack - by)}
@@ -77,7 +78,12 @@ export default function AccountingScreen(): ReactElement {
           {total && <Totals total={total} types={filter.types} />}
         </Card>
       )}
-      <Filters chosen={chosen} onChange={setChosen} categories={categories} />
+      <Filters
+        chosen={chosen}
+        onChange={setChosen}
+        categories={categories}
+        onPickCategory={() => setPicking(true)}
+      />
     </Stack>
   );
   const narrowed = chosen.type !== undefined || chosen.categoryId !== undefined;
@@ -125,6 +131,14 @@ export default function AccountingScreen(): ReactElement {
         header={header}
         empty={<EmptyState look={{ shape: PICTURES.bookOpen }} text={empty} />}
       />
+      {picking && (
+        <CategoryFilterSheet
+          chosen={chosen}
+          onChange={setChosen}
+          categories={categories}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,15 +1,14 @@
-import { useMemo, type ReactElement } from 'react';
-import type { Day } from '@/books/day';
-import { useWords } from '@/i18n/useWords';
-import type { ListedEntry } from '@/store/entryList';
-import type { ListTotal } from '@/store/entryTotals';
+import type { ReactElement } from 'react';
+import type { Day } from '@/books/calendar/day';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import type { ListedEntry } from '@/store/queries/entryList';
+import type { ListTotal } from '@/store/queries/entryTotals';
 import { Inline } from '@/ui/Layout';
 import { List } from '@/ui/List';
-import { steady } from '@/ui/steady';
 import { Figure, Heading } from '@/ui/Text';
 import { space, themedStyles } from '@/ui/theme';
 import { EntryRow, signedFigure } from '@/widgets/EntryRow';
-import { useToday } from '@/widgets/today';
 
 interface Props {
   rows: readonly ListedEntry[] | undefined;
@@ -19,41 +18,37 @@ interface Props {
   empty: ReactElement;
 }
 
-const DayHeading = steady(function DayHeading({ day, total }: { day: Day; total?: ListTotal }): ReactElement {
-  const words = useWords();
+function DayHeading({ day, total }: { day: Day; total?: ListTotal }): ReactElement {
+  const translator = useTranslator();
   const today = useToday();
   const changes = total ? [total.income, -total.outflow].filter((change) => change !== 0) : [];
   return (
     <Inline wrap apart gap="xs" style={useStyles().day}>
       <Heading type="label" testID="day-heading">
-        {words.nearDay(day, today, day.slice(0, 4) === today.slice(0, 4) ? 'long' : 'medium')}
+        {translator.nearDay(day, today, day.slice(0, 4) === today.slice(0, 4) ? 'long' : 'medium')}
       </Heading>
       <Inline wrap style={{ flexShrink: 1 }}>
         {changes.map((change) => (
-          <Figure key={change} type="label" colour={signedFigure(words, change).figureColour}>
-            {signedFigure(words, change).figure}
+          <Figure key={change} type="label" colour={signedFigure(translator, change).figureColour}>
+            {signedFigure(translator, change).figure}
           </Figure>
         ))}
       </Inline>
     </Inline>
   );
-});
+}
 
 /** Entries under a heading for each day. */
 export function DayList({ rows, more, totals, header, empty }: Props): ReactElement {
-  const lines = useMemo(
-    () =>
-      rows?.flatMap((entry, place): (Day | ListedEntry)[] =>
-        entry.date === rows[place - 1]?.date ? [entry] : [entry.date, entry],
-      ),
-    [rows],
+  const lines = rows?.flatMap((entry, place): (Day | ListedEntry)[] =>
+    entry.date === rows[place - 1]?.date ? [entry] : [entry.date, entry],
   );
   return (
     <List
       data={lines}
       extraData={totals}
       keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
-      getItemType={(line) => typeof line}
+
       renderItem={({ item: line }) =>
         typeof line === 'string' ? (
           <DayHeading day={line} total={totals?.[line]} />

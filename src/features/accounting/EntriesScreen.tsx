@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
-import { TRANSACTION_TYPES } from '@/books/kinds';
-import { useWords } from '@/i18n/useWords';
-import { entryPage } from '@/store/entryList';
-import { listTotal } from '@/store/entryTotals';
-import { Fact } from '@/ui/Fact';
+import { TRANSACTION_TYPES } from '@/books/records/kinds';
+import { useLive, usePages } from '@/hooks/book';
+import { useParams } from '@/hooks/navigation';
+import { useTranslator } from '@/i18n/useTranslator';
+import { entryPage } from '@/store/queries/entryList';
+import { listTotal } from '@/store/queries/entryTotals';
+import { Fact } from '@/ui/figures/Fact';
 import { Card, Stack } from '@/ui/Layout';
-import { PICTURES } from '@/ui/pictures';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { useLive, usePages } from '@/widgets/book';
-import { useParams } from '@/widgets/navigation';
 import { DayList } from './DayList';
 import { Totals } from './Totals';
 
 /** The entries behind a figure. */
 export default function EntriesScreen(): ReactElement {
-  const { t, days, money } = useWords();
+  const { t, days, money } = useTranslator();
   const { title, ...filter } = useParams<'Entries'>();
   const { rows, more } = usePages(entryPage, filter);
   const total = useLive(listTotal, filter);

@@ -1,26 +1,26 @@
 import Trash from '@icons/trash';
 import type { ReactElement } from 'react';
-import { daysBetween } from '@/books/day';
-import { useWords } from '@/i18n/useWords';
-import { recentlyDeleted, type Deleted } from '@/store/deleted';
-import { undo } from '@/store/undo';
-import { KEPT_DAYS } from '@/store/write/undoLog';
+import { daysBetween } from '@/books/calendar/day';
+import { useLive } from '@/hooks/book';
+import { useToday } from '@/hooks/today';
+import { useAction, useOneAtATime } from '@/hooks/useAction';
+import { useTranslator } from '@/i18n/useTranslator';
+import { undo } from '@/store/commands/undo';
+import { KEPT_DAYS } from '@/store/database/undoLog';
+import { recentlyDeleted, type Deleted } from '@/store/queries/deleted';
 import { Button } from '@/ui/Button';
 import { Card, Inline } from '@/ui/Layout';
 import { List } from '@/ui/List';
-import { PICTURES } from '@/ui/pictures';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { useLive } from '@/widgets/book';
 import { EntryRow } from '@/widgets/EntryRow';
-import { useToday } from '@/widgets/today';
-import { useAction, useOneAtATime } from '@/widgets/useAction';
 
 function DeletedCard({ deleted }: { deleted: Deleted }): ReactElement {
-  const { t, money, day } = useWords();
+  const { t, money, day } = useTranslator();
   const act = useAction();
   const once = useOneAtATime();
   const imported = 'imported' in deleted;
@@ -63,7 +63,7 @@ function DeletedCard({ deleted }: { deleted: Deleted }): ReactElement {
 }
 
 export default function RecentlyDeletedScreen(): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const deleted = useLive(recentlyDeleted, useToday());
   return (
     <Screen list title={t('deleted.title')}>

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { isIncome, isOutflow, type EntryType } from '@/books/kinds';
-import { useWords } from '@/i18n/useWords';
-import type { ListTotal } from '@/store/entryTotals';
-import { FigureCell } from '@/ui/FigureCell';
+import { isIncome, isOutflow, type EntryType } from '@/books/records/kinds';
+import { useTranslator } from '@/i18n/useTranslator';
+import type { ListTotal } from '@/store/queries/entryTotals';
+import { FigureCell } from '@/ui/figures/FigureCell';
 import { Inline } from '@/ui/Layout';
-import { directionOf, MONEY_IN, MONEY_OUT } from '@/ui/looks';
+import { directionOf, MONEY_IN, MONEY_OUT } from '@/ui/pictures/looks';
 
 /** Income and expenses, of which a list that is filtered by type shows only its own. */
 export function Totals({ total, types }: { total: ListTotal; types?: readonly EntryType[] }): ReactElement {
-  const { t, money } = useWords();
+  const { t, money } = useTranslator();
   const onlyMoved = total.moved > 0 && total.income === 0 && total.outflow === 0;
   const has = (wanted: (type: string) => boolean): boolean => types?.some(wanted) ?? !onlyMoved;
   return (

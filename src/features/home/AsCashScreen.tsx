@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import { AsCash } from '@/ui/Cash';
+import { useParams } from '@/hooks/navigation';
+import { useTranslator } from '@/i18n/useTranslator';
+import { AsCash } from '@/ui/figures/Cash';
 import { Card, Inline, Stack } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { Fitted, Text } from '@/ui/Text';
-import { useParams } from '@/widgets/navigation';
-import { SpeakButton } from '@/widgets/speech';
+import { SpeakButton } from '@/widgets/SpeakButton';
 
 export default function AsCashScreen(): ReactElement {
-  const { t, money, spoken } = useWords();
+  const { t, money, spoken } = useTranslator();
   const { lines } = useParams<'AsCash'>();
   return (
     <Screen title={t('cash.title')}>

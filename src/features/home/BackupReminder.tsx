@@ -1,25 +1,27 @@
 import ShieldCheck from '@icons/shield-check';
 import type { ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import { withSharedCode } from '@/platform/sharedCode';
+import { useBook, useLiveSoon } from '@/hooks/book';
+import { useBookName } from '@/hooks/bookName';
+import { useTranslator } from '@/i18n/useTranslator';
 import { unsentChanges } from '@/store/backup/sent';
+import type { Book } from '@/store/database/book';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
 import { Callout } from '@/ui/Status';
-import { steady } from '@/ui/steady';
-import { useBook, useLiveSoon } from '@/widgets/book';
-import { useBookName } from '@/widgets/bookName';
 
 /** About a week of a small shop's work. */
 const MUCH = 50;
 
-export const BackupReminder = steady(function BackupReminder(): ReactElement | null {
-  const { t, whole } = useWords();
+async function send(book: Book, way: 'save' | 'share'): Promise<unknown> {
+  return (await import('@/hooks/backups')).exportBackup(book, way);
+}
+
+export function BackupReminder(): ReactElement | null {
+  const { t, whole } = useTranslator();
   const book = useBook();
   const unsent = useLiveSoon(unsentChanges) ?? 0;
   if (useBookName() !== 'book' || unsent < MUCH) return null;
-  const send = async (way: 'save' | 'share'): Promise<unknown> =>
-    (await withSharedCode(() => import('@/widgets/backups'))).exportBackup(book, way);
+
   return (
     <Callout
       icon={ShieldCheck}
@@ -27,9 +29,9 @@ export const BackupReminder = steady(function BackupReminder(): ReactElement | n
       testID="backup-reminder"
     >
       <Inline wrap>
-        <Button grow label={t('common.save')} onPress={() => send('save')} testID="reminder-save" />
-        <Button grow label={t('common.share')} onPress={() => send('share')} testID="reminder-share" />
+        <Button grow label={t('common.save')} onPress={() => send(book, 'save')} testID="reminder-save" />
+        <Button grow label={t('common.share')} onPress={() => send(book, 'share')} testID="reminder-share" />
       </Inline>
     </Callout>
   );
-});
+}

@@ -1,17 +1,16 @@
 import ChevronRight from '@icons/chevron-right';
 import type { ReactElement } from 'react';
-import type { Thousandths } from '@/books/money';
-import { useWords } from '@/i18n/useWords';
-import { Icon } from '@/ui/Icon';
+import type { Thousandths } from '@/books/numbers/money';
+import { useGo } from '@/hooks/navigation';
+import { useTranslator } from '@/i18n/useTranslator';
 import { Inline, Sign } from '@/ui/Layout';
-import { PICTURES } from '@/ui/pictures';
-import { steady } from '@/ui/steady';
+import { Icon } from '@/ui/pictures/Icon';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Fitted, Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
-import { useGo } from '@/widgets/navigation';
 
-export const CashSign = steady(function CashSign({ cash }: { cash: Thousandths }): ReactElement {
-  const { t, money } = useWords();
+export function CashSign({ cash }: { cash: Thousandths }): ReactElement {
+  const { t, money } = useTranslator();
   const go = useGo();
   return (
     <Touchable onPress={() => go.navigate('Money')} testID="open-money">
@@ -29,4 +28,4 @@ export const CashSign = steady(function CashSign({ cash }: { cash: Thousandths }
       </Sign>
     </Touchable>
   );
-});
+}

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import type { Item } from '@/books/records';
+import type { Item } from '@/books/records/records';
+import { useGo } from '@/hooks/navigation';
 import { Strip } from '@/ui/Chip';
-import { steady } from '@/ui/steady';
 import { ItemTile } from '@/widgets/ItemTile';
-import { useGo } from '@/widgets/navigation';
 
-export const Favourites = steady(function Favourites({ items }: { items: readonly Item[] }): ReactElement {
+export function Favourites({ items }: { items: readonly Item[] }): ReactElement {
   const go = useGo();
   return (
     <Strip>
@@ -19,4 +18,4 @@ export const Favourites = steady(function Favourites({ items }: { items: readonl
       ))}
     </Strip>
   );
-});
+}

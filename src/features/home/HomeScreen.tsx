@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import { favouriteItems } from '@/store/favourites';
-import { homeFigures } from '@/store/home';
+import { useLive, useLiveSoon, useProfile } from '@/hooks/book';
+import { useGo } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import { favouriteItems } from '@/store/queries/favourites';
+import { homeFigures } from '@/store/queries/home';
 import { Button } from '@/ui/Button';
 import { Later } from '@/ui/Later';
 import { Inline } from '@/ui/Layout';
-import { MONEY_IN, MONEY_OUT } from '@/ui/looks';
-import { PICTURES } from '@/ui/pictures';
+import { MONEY_IN, MONEY_OUT } from '@/ui/pictures/looks';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Screen } from '@/ui/Screen';
 import { Callout } from '@/ui/Status';
-import { useLive, useLiveSoon, useProfile } from '@/widgets/book';
-import { useGo } from '@/widgets/navigation';
-import { useToday } from '@/widgets/today';
 import { BackupReminder } from './BackupReminder';
+import { BalancesCard } from './BalancesCard';
 import { BelowZero } from './BelowZero';
 import { CashSign } from './CashSign';
 import { Favourites } from './Favourites';
@@ -20,11 +21,10 @@ import { MonthCard } from './MonthCard';
 import { PlanCards } from './PlanCards';
 import { SeeAndHear } from './SeeAndHear';
 import { Shortcuts } from './Shortcuts';
-import { Standing } from './Standing';
 import { TipCard } from './TipCard';
 
 export default function HomeScreen(): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const { name, modules } = useProfile();
   const go = useGo();
   const today = useToday();
@@ -62,7 +62,7 @@ export default function HomeScreen(): ReactElement {
           {!figures.hasEntries && (
             <Callout icon={PICTURES.shoppingBag} text={t('home.empty')} testID="home-empty" />
           )}
-          <Standing
+          <BalancesCard
             hasDebts={figures.hasDebts}
             owedToMe={figures.owedToMe}
             iOwe={figures.iOwe}

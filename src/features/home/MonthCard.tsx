@@ -1,23 +1,22 @@
 import ChevronRight from '@icons/chevron-right';
 import type { ReactElement } from 'react';
-import { monthOf, monthRange } from '@/books/day';
-import { isIncome, isOutflow, TRANSACTION_TYPES } from '@/books/kinds';
-import type { Result } from '@/books/totals';
-import { useWords } from '@/i18n/useWords';
-import { FigureCell } from '@/ui/FigureCell';
-import { Icon } from '@/ui/Icon';
+import { monthOf, monthRange } from '@/books/calendar/day';
+import type { Result } from '@/books/figures/totals';
+import { isIncome, isOutflow, TRANSACTION_TYPES } from '@/books/records/kinds';
+import { useGo } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import { FigureCell } from '@/ui/figures/FigureCell';
 import { Card, Divider, Inline } from '@/ui/Layout';
-import { MONEY_IN, MONEY_OUT } from '@/ui/looks';
-import { steady } from '@/ui/steady';
+import { Icon } from '@/ui/pictures/Icon';
+import { MONEY_IN, MONEY_OUT } from '@/ui/pictures/looks';
 import { Figure, Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { useGo } from '@/widgets/navigation';
-import { useToday } from '@/widgets/today';
 
-export const MonthCard = steady(function MonthCard({ result }: { result: Result }): ReactElement {
-  const words = useWords();
-  const { t, money } = words;
+export function MonthCard({ result }: { result: Result }): ReactElement {
+  const translator = useTranslator();
+  const { t, money } = translator;
   const go = useGo();
   const month = monthOf(useToday());
   const open = (title: string, wanted: (type: string) => boolean) => (): void =>
@@ -33,7 +32,7 @@ export const MonthCard = steady(function MonthCard({ result }: { result: Result 
           <Inline grow wrap apart>
             <Text type="strong">
               {t(result.profit < 0 ? 'home.lossIn' : 'home.profitIn', {
-                month: words.month(month, 'monthName'),
+                month: translator.month(month, 'monthName'),
               })}
             </Text>
             <Figure type="heading" colour={result.profit < 0 ? 'out' : 'text'} testID="month-profit">
@@ -64,4 +63,4 @@ export const MonthCard = steady(function MonthCard({ result }: { result: Result 
       </Inline>
     </Card>
   );
-});
+}

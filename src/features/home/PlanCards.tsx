@@ -1,22 +1,21 @@
 import Target from '@icons/target';
 import type { ReactElement } from 'react';
-import { BUILT_IN } from '@/books/kinds';
-import type { Thousandths } from '@/books/money';
+import type { Thousandths } from '@/books/numbers/money';
 import { paceOf } from '@/books/plan/forecast';
-import { useWords } from '@/i18n/useWords';
-import { goalOf } from '@/store/goal';
+import { BUILT_IN } from '@/books/records/kinds';
+import { useLiveSoon, useProfile } from '@/hooks/book';
+import { useGo } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import { goalOf } from '@/store/queries/goal';
 import { Card } from '@/ui/Layout';
-import { lookOf } from '@/ui/looks';
+import { lookOf } from '@/ui/pictures/looks';
 import { Row } from '@/ui/Row';
 import { ProgressBar } from '@/ui/Status';
-import { steady } from '@/ui/steady';
-import { useLiveSoon, useProfile } from '@/widgets/book';
-import { useGo } from '@/widgets/navigation';
-import { useToday } from '@/widgets/today';
 
 /** This month's goal, and the next loan payment. */
-export const PlanCards = steady(function PlanCards({ income }: { income: Thousandths }): ReactElement | null {
-  const { t, money, day, digits } = useWords();
+export function PlanCards({ income }: { income: Thousandths }): ReactElement | null {
+  const { t, money, day, digits } = useTranslator();
   const { modules, startDate } = useProfile();
   const go = useGo();
   const today = useToday();
@@ -69,4 +68,4 @@ export const PlanCards = steady(function PlanCards({ income }: { income: Thousan
       )}
     </Card>
   );
-});
+}

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import type { Thousandths } from '@/books/money';
-import { useWords } from '@/i18n/useWords';
-import type { HomeFigures } from '@/store/home';
+import type { Thousandths } from '@/books/numbers/money';
+import { useGo } from '@/hooks/navigation';
+import { useTranslator } from '@/i18n/useTranslator';
+import type { HomeFigures } from '@/store/queries/home';
 import { IconButton } from '@/ui/Button';
-import { PICTURES } from '@/ui/pictures';
-import { useGo } from '@/widgets/navigation';
-import { SpeakButton } from '@/widgets/speech';
+import { PICTURES } from '@/ui/pictures/pictures';
+import { SpeakButton } from '@/widgets/SpeakButton';
 
 /** Home's figures for someone who cannot read long numbers: aloud, or as notes and coins. */
 export function SeeAndHear({ figures }: { figures: HomeFigures }): ReactElement {
-  const { t, spoken } = useWords();
+  const { t, spoken } = useTranslator();
   const go = useGo();
   const { cash, month, hasDebts, owedToMe, iOwe } = figures;
   const line = (label: string, amount: Thousandths): { label: string; amount: Thousandths } => ({

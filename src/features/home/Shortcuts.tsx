@@ -1,17 +1,16 @@
 import Calculator from '@icons/calculator';
-import ChartColumn from '@icons/chart-column';
 import CalendarCheck from '@icons/calendar-check';
+import ChartColumn from '@icons/chart-column';
 import type { ReactElement } from 'react';
-import { BUILT_IN } from '@/books/kinds';
-import { useWords } from '@/i18n/useWords';
+import { BUILT_IN } from '@/books/records/kinds';
+import { useGo } from '@/hooks/navigation';
+import { useTranslator } from '@/i18n/useTranslator';
 import { Chip } from '@/ui/Chip';
 import { Inline } from '@/ui/Layout';
-import { PICTURES } from '@/ui/pictures';
-import { steady } from '@/ui/steady';
-import { useGo } from '@/widgets/navigation';
+import { PICTURES } from '@/ui/pictures/pictures';
 
-export const Shortcuts = steady(function Shortcuts(): ReactElement {
-  const { t } = useWords();
+export function Shortcuts(): ReactElement {
+  const { t } = useTranslator();
   const go = useGo();
   const style = { flexGrow: 1, minWidth: '45%', justifyContent: 'flex-start' } as const;
   return (
@@ -46,4 +45,4 @@ export const Shortcuts = steady(function Shortcuts(): ReactElement {
       />
     </Inline>
   );
-});
+}

@@ -1,24 +1,29 @@
-import { useIsFocused } from '@react-navigation/native';
 import Lightbulb from '@icons/lightbulb';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { monthOf } from '@/books/day';
-import { useWords } from '@/i18n/useWords';
-import { withSharedCode } from '@/platform/sharedCode';
-import type { Tip } from '@/store/tips';
+import { monthOf, type Day } from '@/books/calendar/day';
+import { useBook } from '@/hooks/book';
+import { useGo } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
+import { useAction } from '@/hooks/useAction';
+import { useTranslator } from '@/i18n/useTranslator';
+import type { Book } from '@/store/database/book';
+import type { Tip } from '@/store/queries/tips';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
 import { Callout } from '@/ui/Status';
-import { useBook } from '@/widgets/book';
-import { useGo } from '@/widgets/navigation';
-import { useToday } from '@/widgets/today';
-import { useAction } from '@/widgets/useAction';
 
 /** A tip is worked out once Home has been still this long, so that it never holds up a figure or a sale. */
-const STILL_MS = 1500;
+const IDLE_MS = 1500;
+
+async function findTip(book: Book, today: Day): Promise<Tip | null> {
+  const { tipFor } = await import('@/store/queries/tips');
+  return book.read((db) => tipFor(db, today));
+}
 
 /** It is looked for again whenever `figures` changes. */
 export function TipCard({ figures }: { figures: unknown }): ReactElement | null {
-  const { t, money, nameOf } = useWords();
+  const { t, money, nameOf } = useTranslator();
   const book = useBook();
   const go = useGo();
   const act = useAction();
@@ -26,11 +31,9 @@ export function TipCard({ figures }: { figures: unknown }): ReactElement | null 
   const focused = useIsFocused();
   const [tip, setTip] = useState<Tip | null>(null);
   useEffect(() => {
-    const find = async (): Promise<void> => {
-      const { tipFor } = await withSharedCode(() => import('@/store/tips'));
-      setTip(await book.read((db) => tipFor(db, today)));
-    };
-    const timer = focused ? setTimeout(() => void find().catch(() => setTip(null)), STILL_MS) : undefined;
+    const timer = focused
+      ? setTimeout(() => void findTip(book, today).then(setTip, () => setTip(null)), IDLE_MS)
+      : undefined;
     return () => clearTimeout(timer);
   }, [book, today, focused, figures]);
   if (!tip) return null;

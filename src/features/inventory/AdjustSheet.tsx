@@ -1,20 +1,20 @@
 import Minus from '@icons/minus';
 import Plus from '@icons/plus';
 import type { ReactElement } from 'react';
-import { newId } from '@/books/id';
-import type { StockReason } from '@/books/kinds';
-import type { Item, StockEvent } from '@/books/records';
-import { useWords } from '@/i18n/useWords';
-import type { Writer } from '@/store/write/writer';
-import { Choice } from '@/ui/Choice';
-import { NumberField } from '@/ui/NumberField';
-import { TextField } from '@/ui/TextField';
+import { newId } from '@/books/records/id';
+import type { StockReason } from '@/books/records/kinds';
+import type { Item, StockEvent } from '@/books/records/records';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import type { Writer } from '@/store/database/writer';
+import { Choice } from '@/ui/fields/Choice';
+import { NumberField } from '@/ui/fields/NumberField';
+import { TextField } from '@/ui/fields/TextField';
 import { AgainButton } from '@/widgets/AgainButton';
 import { DateField } from '@/widgets/DateField';
 import { FormSheet } from '@/widgets/FormSheet';
 import { DeleteButton } from '@/widgets/RemoveButton';
-import { useToday } from '@/widgets/today';
-import { useRecordForm } from '@/widgets/useRecordForm';
 import { MissingReason, type Missing } from './MissingReason';
 
 type Why = StockReason | 'home';
@@ -33,7 +33,7 @@ export function AdjustSheet({
   event?: StockEvent;
   onClose: () => void;
 }): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const today = useToday();
   const form = useRecordForm({
     id: event?.id ?? newId(),

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import type { Entry } from '@/books/records';
-import { useWords } from '@/i18n/useWords';
-import { loosePurchases } from '@/store/items';
-import { Choice } from '@/ui/Choice';
-import type { Bound } from '@/ui/Field';
-import { PickerField } from '@/ui/PickerField';
-import { PickerSheet } from '@/ui/PickerSheet';
+import type { Entry } from '@/books/records/records';
+import { useLive } from '@/hooks/book';
+import { useTranslator } from '@/i18n/useTranslator';
+import { loosePurchases } from '@/store/commands/items';
+import { Choice } from '@/ui/fields/Choice';
+import type { Bound } from '@/ui/fields/Field';
+import { PickerField } from '@/ui/fields/PickerField';
+import { PickerSheet } from '@/ui/overlays/PickerSheet';
 import { WalletField } from '@/widgets/AccountPicker';
-import { useLive } from '@/widgets/book';
 
 export interface ArrivalValues {
   how: 'had' | 'bought';
@@ -24,7 +24,7 @@ interface Props extends Bound<ArrivalValues> {
 
 /** Asks where a new item came from, so that nothing is counted twice. */
 export function ArrivalFields({ value, onChange, onLink }: Props): ReactElement {
-  const { t, money, day } = useWords();
+  const { t, money, day } = useTranslator();
   const [open, setOpen] = useState(false);
   const purchases = useLive(loosePurchases) ?? [];
   const options = [

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { newId } from '@/books/id';
-import { fitsExactly, ONE, share } from '@/books/money';
-import type { Ingredient, Item, StockEvent } from '@/books/records';
+import { fitsExactly, ONE, share } from '@/books/numbers/money';
+import { newId } from '@/books/records/id';
+import type { Ingredient, Item, StockEvent } from '@/books/records/records';
 import type { Mix } from '@/books/stock/recipe';
-import { useWords } from '@/i18n/useWords';
-import type { Writer } from '@/store/write/writer';
-import { NumberField } from '@/ui/NumberField';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import type { Writer } from '@/store/database/writer';
+import { NumberField } from '@/ui/fields/NumberField';
 import { AgainButton } from '@/widgets/AgainButton';
 import { DateField } from '@/widgets/DateField';
 import { FormSheet } from '@/widgets/FormSheet';
 import { DeleteButton } from '@/widgets/RemoveButton';
-import { useToday } from '@/widgets/today';
-import { useRecordForm } from '@/widgets/useRecordForm';
 import { Ingredients } from './Ingredients';
 
 /** Starts as the recipe. Making more or fewer scales what goes in, which can then still be corrected. */
@@ -24,7 +24,7 @@ export function BatchSheet({
   event?: StockEvent;
   onClose: () => void;
 }): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const today = useToday();
   const base = event
     ? { makes: event.quantity, inputs: event.inputs ?? [] }

@@ -1,27 +1,27 @@
 import CircleCheck from '@icons/circle-check';
 import { useRef, useState, type ReactElement } from 'react';
-import { newId } from '@/books/id';
-import { looksLikeSlippedCount } from '@/books/usual';
-import { useWords } from '@/i18n/useWords';
-import { listItems, type ItemOnShelf } from '@/store/lookups';
+import { looksLikeSlippedCount } from '@/books/entries/unusualAmounts';
+import { newId } from '@/books/records/id';
+import { useOnce } from '@/hooks/book';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useGo, useParams } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import { listItems, type ItemWithStock } from '@/store/queries/lookups';
 import { Button } from '@/ui/Button';
-import { FieldError } from '@/ui/Field';
-import { Keypad } from '@/ui/Keypad';
+import { FieldError } from '@/ui/fields/Field';
+import { Keypad } from '@/ui/fields/Keypad';
+import { PadInput, type PadTarget } from '@/ui/fields/PadInput';
 import { Card, Inline, Stack } from '@/ui/Layout';
-import { lookOf } from '@/ui/looks';
-import { confirm } from '@/ui/overlays';
-import { PadInput, type PadTarget } from '@/ui/PadInput';
+import { confirm } from '@/ui/overlays/overlays';
+import { lookOf } from '@/ui/pictures/looks';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, ProgressBar } from '@/ui/Status';
-import { useOnce } from '@/widgets/book';
-import { useGo, useParams } from '@/widgets/navigation';
-import { useToday } from '@/widgets/today';
-import { useRecordForm } from '@/widgets/useRecordForm';
 import { MissingReason, type Missing } from './MissingReason';
 
 interface Props {
-  item: ItemOnShelf;
+  item: ItemWithStock;
   place: number;
   all: number;
   missing: Missing;
@@ -30,7 +30,7 @@ interface Props {
 
 /** Each item is saved as it is counted, so the walk can be left at any point. */
 function CountOne({ item, place, all, missing, onNext }: Props): ReactElement {
-  const { t, quantity } = useWords();
+  const { t, quantity } = useTranslator();
   const date = useToday();
   const pad = useRef<PadTarget>(null);
   const form = useRecordForm({ id: newId(), quantity: item.quantity as number | null, reason: missing });
@@ -111,7 +111,7 @@ function CountOne({ item, place, all, missing, onNext }: Props): ReactElement {
 }
 
 export default function CountScreen(): ReactElement | null {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const go = useGo();
   const items = useOnce(listItems, ['stock']);
   const likely: Missing = useParams<'StockCount'>()?.afterPlainSales ? 'soldUnnamed' : null;

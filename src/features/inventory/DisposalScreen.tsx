@@ -1,32 +1,32 @@
 import type { ReactElement } from 'react';
-import type { Day } from '@/books/day';
-import { newId } from '@/books/id';
-import { BUILT_IN } from '@/books/kinds';
-import { share, type Thousandths } from '@/books/money';
-import { useWords } from '@/i18n/useWords';
-import type { Db } from '@/store/book';
-import { deleteEntry } from '@/store/entries';
-import { disposeOf, getDisposal, type Disposal } from '@/store/items';
-import { getAccount, getEntryGroup, getItem, type ItemOnShelf } from '@/store/lookups';
-import { stillInUse } from '@/store/wallets';
+import type { Day } from '@/books/calendar/day';
+import { share, type Thousandths } from '@/books/numbers/money';
+import { newId } from '@/books/records/id';
+import { BUILT_IN } from '@/books/records/kinds';
+import { useOnce } from '@/hooks/book';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useGo, useParams, type Routes } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
+import { useLeave } from '@/hooks/useLeave';
+import { useTranslator } from '@/i18n/useTranslator';
+import { presetCategory } from '@/presets/presetCategory';
+import { deleteEntry } from '@/store/commands/entries';
+import { disposeOf, getDisposal, type Disposal } from '@/store/commands/items';
+import type { Db } from '@/store/database/book';
+import { getAccount, getEntryGroup, getItem, type ItemWithStock } from '@/store/queries/lookups';
+import { stillInUse } from '@/store/queries/wallets';
 import { Button } from '@/ui/Button';
-import { NumberField } from '@/ui/NumberField';
+import { NumberField } from '@/ui/fields/NumberField';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { WalletField } from '@/widgets/AccountPicker';
 import { AgainButton } from '@/widgets/AgainButton';
 import { AmountPad } from '@/widgets/AmountPad';
-import { useOnce } from '@/widgets/book';
 import { DateField } from '@/widgets/DateField';
-import { useGo, useParams, type Routes } from '@/widgets/navigation';
-import { presetCategory } from '@/widgets/presetCategory';
 import { DeleteButton } from '@/widgets/RemoveButton';
-import { useToday } from '@/widgets/today';
-import { useLeave } from '@/widgets/useLeave';
-import { useRecordForm } from '@/widgets/useRecordForm';
 
 interface Loaded {
-  item: ItemOnShelf;
+  item: ItemWithStock;
   saved: boolean;
   values: { id: string; date: Day; accountId: string } & Record<'quantity' | 'amount', Thousandths | null>;
 }
@@ -59,15 +59,15 @@ async function load(db: Db, params: Routes['DisposalForm'], today: Day): Promise
 }
 
 function DisposalForm({ item, saved, values }: Loaded): ReactElement {
-  const words = useWords();
-  const { t } = words;
+  const translator = useTranslator();
+  const { t } = translator;
   const go = useGo();
   const form = useRecordForm(values);
   const leave = useLeave(form.isDirty);
   const disposal = {
     ...form.values,
     itemId: item.id,
-    category: presetCategory(words, 'otherIncome', 'equipmentSold', 'handCoins'),
+    category: presetCategory(translator, 'otherIncome', 'equipmentSold', 'handCoins'),
   } as Disposal;
   const save = async (): Promise<unknown> =>
     (await form.save((writer) => disposeOf(writer, disposal), { done: t('common.saved') })) && leave();

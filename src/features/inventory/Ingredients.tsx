@@ -3,17 +3,17 @@ import Plus from '@icons/plus';
 import X from '@icons/x';
 import { useState, type ReactElement } from 'react';
 import { recipeCost, type Mix } from '@/books/stock/recipe';
-import { useWords } from '@/i18n/useWords';
-import { getItems } from '@/store/lookups';
+import { useLive } from '@/hooks/book';
+import type { RecordForm } from '@/hooks/forms/useRecordForm';
+import { useTranslator } from '@/i18n/useTranslator';
+import { getItems } from '@/store/queries/lookups';
 import { Button, IconButton } from '@/ui/Button';
-import { Fact } from '@/ui/Fact';
-import { FieldError } from '@/ui/Field';
+import { FieldError } from '@/ui/fields/Field';
+import { NumberField } from '@/ui/fields/NumberField';
+import { Fact } from '@/ui/figures/Fact';
 import { Card, Inline, Stack } from '@/ui/Layout';
-import { NumberField } from '@/ui/NumberField';
 import { Callout } from '@/ui/Status';
-import { useLive } from '@/widgets/book';
 import { ItemSheet } from '@/widgets/ItemPicker';
-import type { RecordForm } from '@/widgets/useRecordForm';
 
 /** What goes into a recipe or a batch, and what one unit then costs. */
 export function Ingredients({
@@ -26,7 +26,7 @@ export function Ingredients({
   onNew?: () => void;
   form: Pick<RecordForm<Mix>, 'values' | 'field' | 'set'>;
 }): ReactElement {
-  const { t, money, digits } = useWords();
+  const { t, money, digits } = useTranslator();
   const [adding, setAdding] = useState(false);
   const { inputs } = form.values;
   const items = useLive(

@@ -1,32 +1,32 @@
 import ClipboardCheck from '@icons/clipboard-check';
 import Plus from '@icons/plus';
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import { inventoryValue, itemPage, SHELF_VIEWS, type ShelfView } from '@/store/inventory';
-import type { ItemOnShelf } from '@/store/lookups';
+import { useLive, usePages } from '@/hooks/book';
+import { useGo } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import { INVENTORY_VIEWS, inventoryValue, itemPage, type InventoryView } from '@/store/queries/inventory';
+import type { ItemWithStock } from '@/store/queries/lookups';
 import { Button } from '@/ui/Button';
 import { Chip, Strip } from '@/ui/Chip';
-import { FigureCell } from '@/ui/FigureCell';
+import { SearchBox } from '@/ui/fields/TextField';
+import { FigureCell } from '@/ui/figures/FigureCell';
 import { Card, Inline, Stack } from '@/ui/Layout';
 import { List } from '@/ui/List';
-import { lookOf } from '@/ui/looks';
-import { PICTURES } from '@/ui/pictures';
+import { lookOf } from '@/ui/pictures/looks';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
-import { SearchBox } from '@/ui/TextField';
 import { space } from '@/ui/theme';
-import { useLive, usePages } from '@/widgets/book';
-import { useGo } from '@/widgets/navigation';
-import { useToday } from '@/widgets/today';
 import { BatchSheet } from './BatchSheet';
 import { ItemRow } from './ItemRow';
 
 export default function InventoryScreen(): ReactElement {
-  const { t, money } = useWords();
+  const { t, money } = useTranslator();
   const go = useGo();
   const [search, setSearch] = useState('');
-  const [view, setView] = useState<ShelfView>('all');
-  const [making, setMaking] = useState<ItemOnShelf>();
+  const [view, setView] = useState<InventoryView>('all');
+  const [making, setMaking] = useState<ItemWithStock>();
   const { rows, more } = usePages(itemPage, { view, search });
   const value = useLive(inventoryValue, useToday());
 
@@ -64,7 +64,7 @@ export default function InventoryScreen(): ReactElement {
               onPress={() => go.navigate('StockCount')}
               testID="open-count"
             />
-            {SHELF_VIEWS.flatMap((each) =>
+            {INVENTORY_VIEWS.flatMap((each) =>
               each === 'all' ? (
                 []
               ) : (
@@ -100,7 +100,6 @@ export default function InventoryScreen(): ReactElement {
       <List
         data={rows}
         keyExtractor={({ id }) => id}
-        getItemType={({ recipe }) => (recipe ? 'made' : 'plain')}
         renderItem={({ item }) => <ItemRow item={item} onMake={() => setMaking(item)} />}
         onEndReached={more}
         ListHeaderComponent={header}

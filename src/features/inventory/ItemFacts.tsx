@@ -1,18 +1,18 @@
 import TriangleAlert from '@icons/triangle-exclamation-point';
 import type { ReactElement } from 'react';
-import { monthsLeft } from '@/books/equipment';
+import { monthsLeft } from '@/books/equipment/depreciation';
 import { unitCostOf } from '@/books/stock/movement';
 import { shownCost } from '@/books/stock/recipe';
-import { useWords } from '@/i18n/useWords';
-import type { ItemOnShelf } from '@/store/lookups';
-import { Fact, SignFigure } from '@/ui/Fact';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import type { ItemWithStock } from '@/store/queries/lookups';
+import { Fact, SignFigure } from '@/ui/figures/Fact';
 import { Card } from '@/ui/Layout';
 import { Callout } from '@/ui/Status';
-import { useToday } from '@/widgets/today';
 import { LowBadge, worthOf } from './ItemRow';
 
-export function ItemFacts({ item }: { item: ItemOnShelf }): ReactElement {
-  const { t, money, quantity, day, whole, digits } = useWords();
+export function ItemFacts({ item }: { item: ItemWithStock }): ReactElement {
+  const { t, money, quantity, day, whole, digits } = useTranslator();
   const today = useToday();
   const { kind, salePrice, purchaseDate } = item;
   const cost = shownCost(unitCostOf(item), digits);

@@ -1,32 +1,32 @@
 import type { ReactElement } from 'react';
-import { newId } from '@/books/id';
-import { BUILT_IN, ITEM_KINDS } from '@/books/kinds';
-import { ONE } from '@/books/money';
+import { ONE } from '@/books/numbers/money';
+import { newId } from '@/books/records/id';
+import { BUILT_IN, ITEM_KINDS } from '@/books/records/kinds';
 import { unitCostOf } from '@/books/stock/movement';
-import { useWords } from '@/i18n/useWords';
-import { addItem, editItem, type Arrival } from '@/store/items';
-import { getItem, type ItemOnShelf } from '@/store/lookups';
-import type { Writer } from '@/store/write/writer';
+import { useOnce, useProfile } from '@/hooks/book';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useParams } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
+import { useLeave } from '@/hooks/useLeave';
+import { useTranslator } from '@/i18n/useTranslator';
+import { equipmentCategory } from '@/presets/presetCategory';
+import { addItem, editItem, type Arrival } from '@/store/commands/items';
+import type { Writer } from '@/store/database/writer';
+import { getItem, type ItemWithStock } from '@/store/queries/lookups';
 import { Button } from '@/ui/Button';
-import { Choice } from '@/ui/Choice';
+import { Choice } from '@/ui/fields/Choice';
+import { LookField } from '@/ui/fields/LookField';
+import { NumberField } from '@/ui/fields/NumberField';
+import { TextField } from '@/ui/fields/TextField';
 import { Inline } from '@/ui/Layout';
-import { LookField } from '@/ui/LookField';
-import { lookOf } from '@/ui/looks';
-import { NumberField } from '@/ui/NumberField';
+import { lookOf } from '@/ui/pictures/looks';
 import { Screen } from '@/ui/Screen';
-import { TextField } from '@/ui/TextField';
-import { useOnce, useProfile } from '@/widgets/book';
 import { DateField } from '@/widgets/DateField';
-import { useParams } from '@/widgets/navigation';
-import { equipmentCategory } from '@/widgets/presetCategory';
-import { useToday } from '@/widgets/today';
-import { useLeave } from '@/widgets/useLeave';
-import { useRecordForm } from '@/widgets/useRecordForm';
 import { ArrivalFields, type ArrivalValues } from './ArrivalFields';
 
-function ItemForm({ item }: { item: ItemOnShelf | null }): ReactElement {
-  const words = useWords();
-  const { t } = words;
+function ItemForm({ item }: { item: ItemWithStock | null }): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
   const params = useParams<'ItemForm'>();
   const today = useToday();
   const { startDate } = useProfile();
@@ -75,7 +75,7 @@ function ItemForm({ item }: { item: ItemOnShelf | null }): ReactElement {
     if (item) return editItem(writer, draft, quantity ?? 0);
     const bought = {
       walletId: arrival.walletId,
-      category: asset ? equipmentCategory(words) : undefined,
+      category: asset ? equipmentCategory(translator) : undefined,
     };
     const came: Arrival =
       arrival.how === 'had'

@@ -1,38 +1,31 @@
 import TriangleAlert from '@icons/triangle-exclamation-point';
 import type { ReactElement } from 'react';
-import type { Day } from '@/books/day';
-import { equipmentValue } from '@/books/equipment';
-import type { Thousandths } from '@/books/money';
-import { useWords } from '@/i18n/useWords';
-import type { ItemOnShelf } from '@/store/lookups';
+import type { Day } from '@/books/calendar/day';
+import { equipmentValue } from '@/books/equipment/depreciation';
+import type { Thousandths } from '@/books/numbers/money';
+import { useGo } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import type { ItemWithStock } from '@/store/queries/lookups';
 import { Button } from '@/ui/Button';
 import { Inline, Stack } from '@/ui/Layout';
-import { lookOf } from '@/ui/looks';
-import { PICTURES } from '@/ui/pictures';
+import { lookOf } from '@/ui/pictures/looks';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { Badge } from '@/ui/Status';
-import { steady } from '@/ui/steady';
 import { space } from '@/ui/theme';
-import { useGo } from '@/widgets/navigation';
-import { useToday } from '@/widgets/today';
 
-export function worthOf(item: ItemOnShelf, today: Day): Thousandths {
+export function worthOf(item: ItemWithStock, today: Day): Thousandths {
   return item.kind === 'asset' ? equipmentValue(item, item.quantity, today) : item.value;
 }
 
-export function LowBadge({ item }: { item: ItemOnShelf }): ReactElement | null {
-  const { t } = useWords();
+export function LowBadge({ item }: { item: ItemWithStock }): ReactElement | null {
+  const { t } = useTranslator();
   return item.low ? <Badge icon={TriangleAlert} label={t('stock.low')} testID="low-badge" /> : null;
 }
 
-export const ItemRow = steady(function ItemRow({
-  item,
-  onMake,
-}: {
-  item: ItemOnShelf;
-  onMake: () => void;
-}): ReactElement {
-  const { t, money, quantity } = useWords();
+export function ItemRow({ item, onMake }: { item: ItemWithStock; onMake: () => void }): ReactElement {
+  const { t, money, quantity } = useTranslator();
   const go = useGo();
   const worth = worthOf(item, useToday());
   const counted = item.kind !== 'service';
@@ -71,4 +64,4 @@ export const ItemRow = steady(function ItemRow({
       )}
     </Stack>
   );
-});
+}

@@ -1,18 +1,18 @@
 import Diff from '@icons/diff';
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import { deleteItem } from '@/store/items';
-import { getItem } from '@/store/lookups';
+import { useLive } from '@/hooks/book';
+import { useGo, useParams } from '@/hooks/navigation';
+import { useTranslator } from '@/i18n/useTranslator';
+import { deleteItem } from '@/store/commands/items';
+import { getItem } from '@/store/queries/lookups';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { Inline, Stack } from '@/ui/Layout';
-import { MONEY_IN, MONEY_OUT } from '@/ui/looks';
-import { PICTURES } from '@/ui/pictures';
+import { MONEY_IN, MONEY_OUT } from '@/ui/pictures/looks';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Screen } from '@/ui/Screen';
 import { Heading } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { useLive } from '@/widgets/book';
-import { useGo, useParams } from '@/widgets/navigation';
 import { RemoveButton } from '@/widgets/RemoveButton';
 import { AdjustSheet } from './AdjustSheet';
 import { BatchSheet } from './BatchSheet';
@@ -20,7 +20,7 @@ import { ItemFacts } from './ItemFacts';
 import { MovementList } from './MovementList';
 
 export default function ItemScreen(): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const go = useGo();
   const { itemId } = useParams<'Item'>();
   const item = useLive(getItem, itemId);

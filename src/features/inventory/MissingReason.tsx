@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import { Choice } from '@/ui/Choice';
+import { useTranslator } from '@/i18n/useTranslator';
+import { Choice } from '@/ui/fields/Choice';
 
 /** The reason that a count stores. With none, what is missing was lost. */
 export type Missing = 'soldUnnamed' | null;
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function MissingReason({ label, value, onChange }: Props): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   return (
     <Choice
       label={label}

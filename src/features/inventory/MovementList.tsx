@@ -1,19 +1,19 @@
 import { useState, type ReactElement } from 'react';
-import type { StockEvent } from '@/books/records';
-import { useWords } from '@/i18n/useWords';
-import { itemHistory, type HistoryFilter, type HistoryLine } from '@/store/inventory';
-import type { ItemOnShelf } from '@/store/lookups';
+import type { StockEvent } from '@/books/records/records';
+import { usePages } from '@/hooks/book';
+import { useGo, useOpenEntry } from '@/hooks/navigation';
+import { useTranslator } from '@/i18n/useTranslator';
+import { itemHistory, type HistoryFilter, type HistoryLine } from '@/store/queries/inventory';
+import type { ItemWithStock } from '@/store/queries/lookups';
 import { List } from '@/ui/List';
-import { PICTURES } from '@/ui/pictures';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { EmptyState } from '@/ui/Status';
-import { usePages } from '@/widgets/book';
-import { useGo, useOpenEntry } from '@/widgets/navigation';
 import { AdjustSheet } from './AdjustSheet';
 import { BatchSheet } from './BatchSheet';
 
 interface Props extends Omit<HistoryFilter, 'itemId'> {
-  item: ItemOnShelf;
+  item: ItemWithStock;
   header: ReactElement;
   /** Shows each movement's value times this, above its quantity. */
   valueSign?: number;
@@ -21,7 +21,7 @@ interface Props extends Omit<HistoryFilter, 'itemId'> {
 
 /** An item's movements. Tapping one opens the record that caused it. */
 export function MovementList({ item, header, valueSign, ...filter }: Props): ReactElement {
-  const { t, quantity, money, day } = useWords();
+  const { t, quantity, money, day } = useTranslator();
   const go = useGo();
   const openEntry = useOpenEntry();
   const { rows, more } = usePages(itemHistory, { ...filter, itemId: item.id });

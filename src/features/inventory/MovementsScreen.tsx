@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import { valueMoved } from '@/store/inventory';
-import { getItem } from '@/store/lookups';
-import { SignFigure } from '@/ui/Fact';
+import { useLive } from '@/hooks/book';
+import { useParams } from '@/hooks/navigation';
+import { useTranslator } from '@/i18n/useTranslator';
+import { valueMoved } from '@/store/queries/inventory';
+import { getItem } from '@/store/queries/lookups';
+import { SignFigure } from '@/ui/figures/Fact';
 import { Stack } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { useLive } from '@/widgets/book';
-import { useParams } from '@/widgets/navigation';
 import { MovementList } from './MovementList';
 
 /** The movements behind a report's figure for one item, each at its value. */
 export default function MovementsScreen(): ReactElement {
-  const { t, money, days } = useWords();
+  const { t, money, days } = useTranslator();
   const { itemId, label, sign, ...filter } = useParams<'Movements'>();
   const item = useLive(getItem, itemId);
   const value = useLive(valueMoved, { ...filter, itemId });

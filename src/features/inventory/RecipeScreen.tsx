@@ -1,19 +1,19 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { newId } from '@/books/id';
-import type { Item } from '@/books/records';
+import { newId } from '@/books/records/id';
+import type { Item } from '@/books/records/records';
 import type { Mix } from '@/books/stock/recipe';
-import { useWords } from '@/i18n/useWords';
-import { saveRecipe } from '@/store/items';
-import { getItem } from '@/store/lookups';
-import type { Writer } from '@/store/write/writer';
+import { useLive, useOnce } from '@/hooks/book';
+import { useRecordForm, type RecordForm } from '@/hooks/forms/useRecordForm';
+import { useGo, useParams } from '@/hooks/navigation';
+import { useLeave } from '@/hooks/useLeave';
+import { useTranslator } from '@/i18n/useTranslator';
+import { saveRecipe } from '@/store/commands/items';
+import type { Writer } from '@/store/database/writer';
+import { getItem } from '@/store/queries/lookups';
 import { Button } from '@/ui/Button';
-import { NumberField } from '@/ui/NumberField';
+import { NumberField } from '@/ui/fields/NumberField';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { useLive, useOnce } from '@/widgets/book';
-import { useGo, useParams } from '@/widgets/navigation';
-import { useLeave } from '@/widgets/useLeave';
-import { useRecordForm, type RecordForm } from '@/widgets/useRecordForm';
 import { Ingredients } from './Ingredients';
 
 /** Gives the function that opens the item form. What is saved there joins the recipe, and leaves it on Undo. */
@@ -37,7 +37,7 @@ function useNewIngredient(form: RecordForm<Mix>): () => void {
 }
 
 function RecipeForm({ item }: { item: Item }): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const form = useRecordForm<Mix>(item.recipe ?? { makes: null, inputs: [] });
   const leave = useLeave(form.isDirty);
   const addNew = useNewIngredient(form);

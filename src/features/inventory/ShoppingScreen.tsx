@@ -1,28 +1,28 @@
 import Share from '@icons/share-2';
 import type { ReactElement } from 'react';
 import type { Need } from '@/books/stock/shopping';
-import { useWords } from '@/i18n/useWords';
-import { shoppingList } from '@/store/inventory';
-import type { ItemOnShelf } from '@/store/lookups';
+import { useLive, useProfile } from '@/hooks/book';
+import { useGo } from '@/hooks/navigation';
+import { share } from '@/hooks/shareOrPrint';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import { shoppingList } from '@/store/queries/inventory';
+import type { ItemWithStock } from '@/store/queries/lookups';
 import { Button } from '@/ui/Button';
 import { List } from '@/ui/List';
-import { lookOf } from '@/ui/looks';
-import { PICTURES } from '@/ui/pictures';
+import { lookOf } from '@/ui/pictures/looks';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
-import { useLive, useProfile } from '@/widgets/book';
-import { share } from '@/widgets/handOver';
-import { useGo } from '@/widgets/navigation';
-import { useToday } from '@/widgets/today';
 import { LowBadge } from './ItemRow';
 
 export default function ShoppingScreen(): ReactElement {
-  const { t, quantity, labelled } = useWords();
+  const { t, quantity, labelled } = useTranslator();
   const { name } = useProfile();
   const go = useGo();
   const needs = useLive(shoppingList, useToday());
-  const toBuy = (need: ItemOnShelf & Need): string =>
+  const toBuy = (need: ItemWithStock & Need): string =>
     need.pack ? `${need.toBuy / need.pack.size} × ${need.pack.name}` : quantity(need.toBuy, need.unit);
   const text = [
     `${t('shopping.title')} – ${name}`,

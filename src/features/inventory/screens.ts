@@ -1,6 +1,6 @@
-import type { Screens } from '@/widgets/navigation';
+import type { Screens } from '@/hooks/navigation';
 
-declare module '@/widgets/navigation' {
+declare module '@/hooks/navigation' {
   interface Routes {
     Recipe: { itemId: string };
   }

@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { linePath, scaleOf } from '@/books/chart';
-import { monthOf } from '@/books/day';
+import Svg, { Path } from 'react-native-svg';
+import { monthOf } from '@/books/calendar/day';
+import { linePath, scaleOf } from '@/books/figures/chart';
 import { paceOf } from '@/books/plan/forecast';
-import { useWords } from '@/i18n/useWords';
-import { capitalised } from '@/i18n/words';
-import type { WholePlan } from '@/store/plan';
-import { Bars } from '@/ui/Bars';
+import { useProfile } from '@/hooks/book';
+import { useToday } from '@/hooks/today';
+import { capitalised } from '@/i18n/translator';
+import { useTranslator } from '@/i18n/useTranslator';
+import type { WholePlan } from '@/store/commands/plan';
+import { Stepper } from '@/ui/fields/Stepper';
+import { Bars } from '@/ui/figures/Bars';
 import { Inline } from '@/ui/Layout';
 import { Section } from '@/ui/Section';
-import { SHAPES } from '@/ui/shapes';
-import { Stepper } from '@/ui/Stepper';
 import { Text } from '@/ui/Text';
 import { space, useColours } from '@/ui/theme';
-import { useProfile } from '@/widgets/book';
-import { useToday } from '@/widgets/today';
 import { comparisonBars } from './sentences';
 
 /** Income over the whole plan, planned and real. The lit column is the month whose figures stand below. */
@@ -47,18 +47,18 @@ function YearLines({ months, chosen }: { months: WholePlan['months']; chosen: nu
         ))}
       </Inline>
       <View style={{ flex: 1 }}>
-        <SHAPES.svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-          <SHAPES.path {...stroke} d={linePath(planned, scale)} strokeWidth={3} strokeOpacity={0.4} />
-          <SHAPES.path {...stroke} d={linePath(actual, scale)} strokeWidth={3} />
-        </SHAPES.svg>
+        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+          <Path {...stroke} d={linePath(planned, scale)} strokeWidth={3} strokeOpacity={0.4} />
+          <Path {...stroke} d={linePath(actual, scale)} strokeWidth={3} />
+        </Svg>
       </View>
     </View>
   );
 }
 
 export function Comparison({ months }: Pick<WholePlan, 'months'>): ReactElement {
-  const words = useWords();
-  const { t, money } = words;
+  const translator = useTranslator();
+  const { t, money } = translator;
   const today = useToday();
   const { startDate } = useProfile();
   const [picked, pick] = useState<number>();
@@ -67,7 +67,7 @@ export function Comparison({ months }: Pick<WholePlan, 'months'>): ReactElement 
   const shown = months[place];
   const pace =
     shown?.month === monthOf(today)
-      ? paceOf(shown.expectedIncome, shown.income, { startDate, today }, words.digits)
+      ? paceOf(shown.expectedIncome, shown.income, { startDate, today }, translator.digits)
       : null;
   return (
     <Section padded title={t('plan.versus')}>
@@ -76,7 +76,7 @@ export function Comparison({ months }: Pick<WholePlan, 'months'>): ReactElement 
         <>
           <View style={{ margin: -space.m, marginBottom: -space.s }}>
             <Stepper
-              label={capitalised(words.month(shown.month))}
+              label={capitalised(translator.month(shown.month))}
               first={place === 0}
               last={place === months.length - 1}
               onStep={(by) => pick(place + by)}
@@ -89,7 +89,7 @@ export function Comparison({ months }: Pick<WholePlan, 'months'>): ReactElement 
               {t('plan.linesMean')}
             </Text>
           )}
-          <Bars bars={comparisonBars(words, shown)} />
+          <Bars bars={comparisonBars(translator, shown)} />
         </>
       )}
       {pace && (

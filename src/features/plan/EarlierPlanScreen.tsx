@@ -1,32 +1,32 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import { getPlan } from '@/store/plan';
+import { useLive, useProfile } from '@/hooks/book';
+import { useParams } from '@/hooks/navigation';
+import { print } from '@/hooks/shareOrPrint';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import { getPlan } from '@/store/commands/plan';
 import { Button } from '@/ui/Button';
-import { PICTURES } from '@/ui/pictures';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Screen } from '@/ui/Screen';
-import { useLive, useProfile } from '@/widgets/book';
-import { print } from '@/widgets/handOver';
-import { useParams } from '@/widgets/navigation';
-import { useToday } from '@/widgets/today';
 import { Comparison } from './Comparison';
 import { Idea } from './Idea';
 import { planDocument } from './planDocument';
 import { Startup } from './Startup';
 
 export default function EarlierPlanScreen(): ReactElement | null {
-  const words = useWords();
+  const translator = useTranslator();
   const today = useToday();
   const { name } = useProfile();
   const whole = useLive(getPlan, useParams<'EarlierPlan'>().planId);
   if (!whole) return null;
   return (
     <Screen
-      title={words.t('plan.until', { day: words.day(whole.plan.closedOn ?? today) })}
+      title={translator.t('plan.until', { day: translator.day(whole.plan.closedOn ?? today) })}
       footer={
         <Button
           icon={PICTURES.printer}
-          label={words.t('common.print')}
-          onPress={() => print(planDocument(words, name, whole, [], today))}
+          label={translator.t('common.print')}
+          onPress={() => print(planDocument(translator, name, whole, [], today))}
           testID="print"
         />
       }

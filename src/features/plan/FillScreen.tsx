@@ -2,27 +2,27 @@ import Info from '@icons/info';
 import Down from '@icons/trending-down';
 import Up from '@icons/trending-up';
 import type { ReactElement } from 'react';
-import type { Month } from '@/books/day';
+import type { Month } from '@/books/calendar/day';
 import { SEASON_PERCENT, type Base } from '@/books/plan/forecast';
 import type { PlanNumbers } from '@/books/plan/records';
 import { usualMonth } from '@/books/plan/targets';
-import { useWords } from '@/i18n/useWords';
-import { capitalised } from '@/i18n/words';
-import { recentMonth } from '@/store/outlook';
-import { fillFromUsual, getPlan, openMonths } from '@/store/plan';
-import type { Writer } from '@/store/write/writer';
+import { useOnce } from '@/hooks/book';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useToday } from '@/hooks/today';
+import { useLeave } from '@/hooks/useLeave';
+import { capitalised } from '@/i18n/translator';
+import { useTranslator } from '@/i18n/useTranslator';
+import { fillFromUsual, getPlan, openMonths } from '@/store/commands/plan';
+import type { Writer } from '@/store/database/writer';
+import { recentMonth } from '@/store/queries/outlook';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
-import { Choice } from '@/ui/Choice';
-import { Field } from '@/ui/Field';
+import { Choice } from '@/ui/fields/Choice';
+import { Field } from '@/ui/fields/Field';
+import { NumberField } from '@/ui/fields/NumberField';
 import { Inline } from '@/ui/Layout';
-import { NumberField } from '@/ui/NumberField';
 import { Screen } from '@/ui/Screen';
 import { Callout } from '@/ui/Status';
-import { useOnce } from '@/widgets/book';
-import { useToday } from '@/widgets/today';
-import { useLeave } from '@/widgets/useLeave';
-import { useRecordForm } from '@/widgets/useRecordForm';
 
 type Source = 'answers' | 'recent';
 
@@ -35,8 +35,8 @@ function FillForm({
   months: Month[];
   bases: Record<Source, Base | null>;
 }): ReactElement {
-  const words = useWords();
-  const { t } = words;
+  const translator = useTranslator();
+  const { t } = translator;
   const sources = (['answers', 'recent'] as const).filter((source) => bases[source]);
   const from = (source?: Source): { source: Source | null } & Record<'income' | 'costs', number | null> => ({
     source: source ?? null,
@@ -101,7 +101,7 @@ function FillForm({
               : seasons.slowMonths.includes(number)
                 ? 'slow'
                 : undefined;
-            const name = capitalised(words.month(month, 'monthOnly'));
+            const name = capitalised(translator.month(month, 'monthOnly'));
             return (
               <Chip
                 key={month}
@@ -121,7 +121,7 @@ function FillForm({
 }
 
 export default function FillScreen(): ReactElement | null {
-  const { digits } = useWords();
+  const { digits } = useTranslator();
   const today = useToday();
   const [whole, months, recent] = [
     useOnce(getPlan),

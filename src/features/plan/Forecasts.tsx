@@ -1,26 +1,26 @@
 import Plus from '@icons/plus';
 import Wand from '@icons/wand-sparkles';
 import { useState, type ReactElement } from 'react';
-import { addMonths, monthOf } from '@/books/day';
-import { newId } from '@/books/id';
-import { MOST_FORECASTS, type Forecast } from '@/books/plan/records';
-import { useWords } from '@/i18n/useWords';
-import { capitalised } from '@/i18n/words';
-import { saveForecast, type WholePlan } from '@/store/plan';
-import { Field } from '@/ui/Field';
+import { addMonths, monthOf } from '@/books/calendar/day';
+import { MAX_FORECASTS, type Forecast } from '@/books/plan/records';
+import { newId } from '@/books/records/id';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useGo } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
+import { capitalised } from '@/i18n/translator';
+import { useTranslator } from '@/i18n/useTranslator';
+import { saveForecast, type WholePlan } from '@/store/commands/plan';
+import { Field } from '@/ui/fields/Field';
+import { NumberField } from '@/ui/fields/NumberField';
+import { Stepper } from '@/ui/fields/Stepper';
 import { Card, Divider, Inline } from '@/ui/Layout';
-import { NumberField } from '@/ui/NumberField';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { Stepper } from '@/ui/Stepper';
 import { Figure, Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { FormSheet } from '@/widgets/FormSheet';
-import { useGo } from '@/widgets/navigation';
 import { DeleteButton } from '@/widgets/RemoveButton';
-import { useToday } from '@/widgets/today';
-import { useRecordForm } from '@/widgets/useRecordForm';
 import { monthName } from './sentences';
 
 function ForecastSheet({
@@ -32,8 +32,8 @@ function ForecastSheet({
   month: string;
   onClose: () => void;
 }): ReactElement {
-  const words = useWords();
-  const { t } = words;
+  const translator = useTranslator();
+  const { t } = translator;
   const form = useRecordForm({
     id: row?.id ?? newId(),
     month: row?.month ?? month,
@@ -56,7 +56,7 @@ function ForecastSheet({
       <Field label={t('reports.periods.month')} error={form.field('month').error} testID="month">
         <Card flush>
           <Stepper
-            label={capitalised(words.month(values.month))}
+            label={capitalised(translator.month(values.month))}
             onStep={(by) => form.set({ month: addMonths(values.month, by) })}
             testID="month"
           />
@@ -73,20 +73,20 @@ const CELL = { minWidth: '30%', flexGrow: 1 } as const;
 const LINE = { paddingHorizontal: space.l, paddingVertical: space.xs } as const;
 
 export function Forecasts({ whole: { months } }: { whole: WholePlan }): ReactElement {
-  const words = useWords();
-  const { t, amount } = words;
+  const translator = useTranslator();
+  const { t, amount } = translator;
   const go = useGo();
   const now = monthOf(useToday());
   const [edited, setEdited] = useState<Forecast | 'new'>();
   const free =
-    Array.from({ length: MOST_FORECASTS + 1 }, (_, place) => addMonths(now, place)).find(
+    Array.from({ length: MAX_FORECASTS + 1 }, (_, place) => addMonths(now, place)).find(
       (month) => !months.some((row) => row.month === month),
     ) ?? now;
   return (
     <Section title={t('plan.forecast')}>
       {months.length > 0 && (
         <Inline wrap gap="xs" style={[LINE, { paddingTop: space.m }]}>
-          {[words.symbol, t('common.income'), t('reports.costs')].map((heading, place) => (
+          {[translator.symbol, t('common.income'), t('reports.costs')].map((heading, place) => (
             <Text
               key={place}
               type="label"
@@ -103,7 +103,7 @@ export function Forecasts({ whole: { months } }: { whole: WholePlan }): ReactEle
         <Touchable key={row.id} onPress={() => setEdited(row)} testID={`forecast-${row.month}`} style={LINE}>
           <Inline wrap gap="xs">
             <Text type={row.month === now ? 'strong' : 'body'} style={CELL}>
-              {monthName(words, row.month)}
+              {monthName(translator, row.month)}
             </Text>
             <Figure colour="in" align="right" style={CELL}>
               {amount(row.expectedIncome)}
@@ -115,7 +115,7 @@ export function Forecasts({ whole: { months } }: { whole: WholePlan }): ReactEle
         </Touchable>
       ))}
       {months.length > 0 && <Divider />}
-      {months.length < MOST_FORECASTS && (
+      {months.length < MAX_FORECASTS && (
         <Row
           title={t('plan.addMonth')}
           look={{ shape: Plus, tint: 'neutral' }}

@@ -1,19 +1,19 @@
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import { changePlan, getPlan, type WholePlan } from '@/store/plan';
-import type { Writer } from '@/store/write/writer';
+import { useLive, useProfile } from '@/hooks/book';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useGo } from '@/hooks/navigation';
+import { useLeave } from '@/hooks/useLeave';
+import { useTranslator } from '@/i18n/useTranslator';
+import { activityOf } from '@/presets/starterKits';
+import { changePlan, getPlan, type WholePlan } from '@/store/commands/plan';
+import type { Writer } from '@/store/database/writer';
 import { Button } from '@/ui/Button';
+import { NumberField } from '@/ui/fields/NumberField';
 import { Inline } from '@/ui/Layout';
-import { NumberField } from '@/ui/NumberField';
-import { PICTURES } from '@/ui/pictures';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Screen } from '@/ui/Screen';
 import { Callout, ProgressBar } from '@/ui/Status';
 import { Heading, Text } from '@/ui/Text';
-import { useLive, useProfile } from '@/widgets/book';
-import { useGo } from '@/widgets/navigation';
-import { activityOf } from '@/widgets/starterKits';
-import { useLeave } from '@/widgets/useLeave';
-import { useRecordForm } from '@/widgets/useRecordForm';
 import { IdeaAnswer } from './Idea';
 import { breakEvenSentence } from './sentences';
 import { SourceFields, Startup } from './Startup';
@@ -29,8 +29,8 @@ function Question({
   step: Step;
   onStep: (by: number) => void;
 }): ReactElement {
-  const words = useWords();
-  const { t } = words;
+  const translator = useTranslator();
+  const { t } = translator;
   const go = useGo();
   const activity = activityOf(useProfile().activityType);
   const { numbers } = whole.plan;
@@ -46,7 +46,7 @@ function Question({
       grant: numbers.grant,
       loan: numbers.loan,
     },
-    { [`numbers.products.0.${step}`]: 'figure', [`numbers.${step}`]: 'figure' },
+    Object.fromEntries([`numbers.products.0.${step}`, `numbers.${step}`].map((path) => [path, 'figure'])),
   );
   const leave = useLeave(form.isDirty);
   const { answer, figure, ...sources } = form.values;
@@ -106,7 +106,7 @@ function Question({
       {step === 'startup' && <Startup whole={whole} withFunding={false} />}
       {step === 'funding' && <SourceFields field={form.field} />}
       {step === 'forecast' && (
-        <Callout icon={PICTURES.tag} text={breakEvenSentence(words, numbers)} testID="break-even" />
+        <Callout icon={PICTURES.tag} text={breakEvenSentence(translator, numbers)} testID="break-even" />
       )}
       {!idea && (
         <Text colour="muted">

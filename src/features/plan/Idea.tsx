@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import type { Plan } from '@/books/plan/records';
-import { useWords } from '@/i18n/useWords';
-import { changePlan } from '@/store/plan';
-import type { Bound } from '@/ui/Field';
-import { PICTURES } from '@/ui/pictures';
+import { useProfile } from '@/hooks/book';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useTranslator } from '@/i18n/useTranslator';
+import { activityOf } from '@/presets/starterKits';
+import { changePlan } from '@/store/commands/plan';
+import type { Bound } from '@/ui/fields/Field';
+import { TextField } from '@/ui/fields/TextField';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { TextField } from '@/ui/TextField';
-import { useProfile } from '@/widgets/book';
 import { FormSheet } from '@/widgets/FormSheet';
-import { activityOf } from '@/widgets/starterKits';
-import { useRecordForm } from '@/widgets/useRecordForm';
 import { IDEA, type IdeaField } from './steps';
 
 const ICONS = {
@@ -23,7 +23,7 @@ const ICONS = {
 
 /** With an example from the user's own line of work. */
 export function IdeaAnswer({ name, ...field }: Bound<string> & { name: IdeaField }): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const example = t(`plan.examples.${activityOf(useProfile().activityType)}.${name}`);
   return (
     <TextField
@@ -48,7 +48,7 @@ function IdeaSheet({
   const form = useRecordForm({ answer: plan[name] });
   return (
     <FormSheet
-      title={useWords().t(`guide.ask.${name}`)}
+      title={useTranslator().t(`guide.ask.${name}`)}
       form={form}
       command={(writer) => changePlan(writer, { [name]: form.values.answer })}
       onClose={onClose}
@@ -59,7 +59,7 @@ function IdeaSheet({
 }
 
 export function Idea({ plan }: { plan: Plan }): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const [edited, setEdited] = useState<IdeaField>();
   return (
     <Section title={t('plan.ideaTitle')}>

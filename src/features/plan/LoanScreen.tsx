@@ -1,42 +1,42 @@
 import Scale from '@icons/scale';
 import { useState, type ReactElement } from 'react';
-import { addMonthsToDay } from '@/books/day';
-import { check } from '@/books/fields';
-import { newId } from '@/books/id';
-import { BUILT_IN } from '@/books/kinds';
-import { scheduleOf, totalInterest, type Instalment } from '@/books/loan';
+import { addMonthsToDay } from '@/books/calendar/day';
+import { ValidationError } from '@/books/errors';
 import { affordability } from '@/books/plan/forecast';
+import { scheduleOf, totalInterest, type Instalment } from '@/books/plan/loan';
 import { usualMonth } from '@/books/plan/targets';
-import { Problem } from '@/books/problem';
-import { loanTermsSchema, type LoanTerms } from '@/books/records';
-import { useWords } from '@/i18n/useWords';
-import { goalOf } from '@/store/goal';
-import { recentMonth } from '@/store/outlook';
-import { getPlan } from '@/store/plan';
-import { takeLoan } from '@/store/transfers';
-import type { Writer } from '@/store/write/writer';
+import { check } from '@/books/records/fields';
+import { newId } from '@/books/records/id';
+import { BUILT_IN } from '@/books/records/kinds';
+import { loanTermsSchema, type LoanTerms } from '@/books/records/records';
+import { useLive } from '@/hooks/book';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useGo } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import { getPlan } from '@/store/commands/plan';
+import { takeLoan } from '@/store/commands/transfers';
+import type { Writer } from '@/store/database/writer';
+import { goalOf } from '@/store/queries/goal';
+import { recentMonth } from '@/store/queries/outlook';
 import { Button } from '@/ui/Button';
-import { Choice } from '@/ui/Choice';
-import { Fact, SignFigure } from '@/ui/Fact';
+import { Choice } from '@/ui/fields/Choice';
+import { NumberField } from '@/ui/fields/NumberField';
+import { TextField } from '@/ui/fields/TextField';
+import { Fact, SignFigure } from '@/ui/figures/Fact';
 import { Card, Inline } from '@/ui/Layout';
-import { NumberField } from '@/ui/NumberField';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Callout } from '@/ui/Status';
-import { TextField } from '@/ui/TextField';
 import { WalletField } from '@/widgets/AccountPicker';
-import { useLive } from '@/widgets/book';
 import { DateField } from '@/widgets/DateField';
 import { FormSheet } from '@/widgets/FormSheet';
-import { useGo } from '@/widgets/navigation';
-import { useToday } from '@/widgets/today';
-import { useRecordForm } from '@/widgets/useRecordForm';
 
 const TONES = { easy: 'in', tight: 'warning', tooMuch: 'out' } as const;
 
 /** Sets the instalment, with any that is being paid already, against what the business really earns. */
 function Verdict({ instalment }: { instalment: number }): ReactElement | null {
-  const { t, money, digits } = useWords();
+  const { t, money, digits } = useTranslator();
   const today = useToday();
   const [recent, whole, goal] = [
     useLive(recentMonth, today, digits),
@@ -79,7 +79,7 @@ function TakeSheet({
   onClose: () => void;
   onTaken: () => void;
 }): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const form = useRecordForm({
     id: newId(),
     name: t('money.kind.loan'),
@@ -98,19 +98,19 @@ function TakeSheet({
   );
 }
 
-function workOut(typed: unknown): { terms: LoanTerms; schedule: Instalment[] } | Problem {
+function workOut(typed: unknown): { terms: LoanTerms; schedule: Instalment[] } | ValidationError {
   try {
     const terms = check(loanTermsSchema, typed);
     return { terms, schedule: scheduleOf(terms) };
   } catch (error) {
-    if (error instanceof Problem) return error;
+    if (error instanceof ValidationError) return error;
     throw error;
   }
 }
 
 export default function LoanScreen(): ReactElement {
-  const words = useWords();
-  const { t, money, day, digits } = words;
+  const translator = useTranslator();
+  const { t, money, day, digits } = translator;
   const go = useGo();
   const today = useToday();
   const [taking, setTaking] = useState(false);
@@ -120,7 +120,7 @@ export default function LoanScreen(): ReactElement {
   > &
     Pick<LoanTerms, 'method'>);
   const answer = workOut({ ...typed, digits, firstPayment: addMonthsToDay(today, 1) });
-  const loan = answer instanceof Problem ? null : answer;
+  const loan = answer instanceof ValidationError ? null : answer;
   const [first] = loan?.schedule ?? [];
   const field = (name: 'amount' | 'months' | 'rate'): Parameters<typeof NumberField>[0] => ({
     kind: ({ amount: 'amount', months: 'whole', rate: 'quantity' } as const)[name],
@@ -128,8 +128,8 @@ export default function LoanScreen(): ReactElement {
     value: typed[name],
     onChange: (value) => setTyped({ ...typed, [name]: value }),
     error:
-      answer instanceof Problem && (answer.field ?? 'amount') === name && typed[name] !== null
-        ? words.problem(answer)
+      answer instanceof ValidationError && (answer.field ?? 'amount') === name && typed[name] !== null
+        ? translator.problem(answer)
         : undefined,
     testID: `loan-${name}`,
   });

@@ -1,26 +1,26 @@
 import Archive from '@icons/archive';
 import Info from '@icons/info';
 import type { ReactElement } from 'react';
-import { sum } from '@/books/money';
+import { sum } from '@/books/numbers/money';
 import { cashByMonth } from '@/books/plan/forecast';
 import { fundingOf } from '@/books/plan/targets';
-import { useWords } from '@/i18n/useWords';
-import { cashOutlook } from '@/store/outlook';
-import { earlierPlans, getPlan } from '@/store/plan';
-import { Bars } from '@/ui/Bars';
+import { useLive, useProfile } from '@/hooks/book';
+import { useGo } from '@/hooks/navigation';
+import { print } from '@/hooks/shareOrPrint';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import { earlierPlans, getPlan } from '@/store/commands/plan';
+import { cashOutlook } from '@/store/queries/outlook';
 import { Button, IconButton } from '@/ui/Button';
+import { Bars } from '@/ui/figures/Bars';
 import { Card, Stack } from '@/ui/Layout';
-import { lookOf } from '@/ui/looks';
-import { PICTURES } from '@/ui/pictures';
+import { lookOf } from '@/ui/pictures/looks';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Callout, ProgressBar } from '@/ui/Status';
 import { Text } from '@/ui/Text';
-import { useLive, useProfile } from '@/widgets/book';
-import { print } from '@/widgets/handOver';
-import { useGo } from '@/widgets/navigation';
-import { useToday } from '@/widgets/today';
 import { Comparison } from './Comparison';
 import { Forecasts } from './Forecasts';
 import { Idea } from './Idea';
@@ -31,8 +31,8 @@ import { Startup } from './Startup';
 import { percentDone } from './steps';
 
 export default function PlanScreen(): ReactElement {
-  const words = useWords();
-  const { t, money } = words;
+  const translator = useTranslator();
+  const { t, money } = translator;
   const go = useGo();
   const today = useToday();
   const { name } = useProfile();
@@ -45,7 +45,7 @@ export default function PlanScreen(): ReactElement {
   const done = percentDone(whole);
   // Start-up money pays for start-up costs. Only what it leaves unpaid falls on the cash.
   const unfunded = Math.min(
-    fundingOf(plan.numbers, costs, words.digits).missing,
+    fundingOf(plan.numbers, costs, translator.digits).missing,
     sum(costs.map(({ bought, amount }) => (bought ? 0 : amount))),
   );
   const cash = cashByMonth(months, {
@@ -53,7 +53,7 @@ export default function PlanScreen(): ReactElement {
     cash: outlook.cash - unfunded,
     ownerPay: plan.numbers.ownerPay ?? 0,
   });
-  const printPlan = (): Promise<void> => print(planDocument(words, name, whole, cash, today));
+  const printPlan = (): Promise<void> => print(planDocument(translator, name, whole, cash, today));
   const progress = t('guide.done', { percent: t('common.percent', { value: done }) });
   const footer =
     done < 100 ? (
@@ -89,7 +89,7 @@ export default function PlanScreen(): ReactElement {
       <Card flush>
         <Row
           title={t('price.title')}
-          detail={breakEvenSentence(words, plan.numbers)}
+          detail={breakEvenSentence(translator, plan.numbers)}
           look={{ shape: PICTURES.tag, tint: 'teal' }}
           onPress={() => go.navigate('PlanPrice')}
           testID="plan-price"
@@ -117,10 +117,10 @@ export default function PlanScreen(): ReactElement {
           <Callout
             icon={Info}
             tone={cash.some((month) => month.cash < 0) ? 'out' : 'in'}
-            text={cashSentence(words, cash)}
+            text={cashSentence(translator, cash)}
             testID="cash-outlook"
           />
-          <Bars bars={cashBars(words, cash)} />
+          <Bars bars={cashBars(translator, cash)} />
           <Text type="caption" colour="muted">
             {`${t('plan.cashFrom')} ${unfunded > 0 ? t('plan.cashUnfunded', { amount: money(unfunded) }) : ''}`}
           </Text>
@@ -131,7 +131,7 @@ export default function PlanScreen(): ReactElement {
           {earlier.map(({ id, closedOn }) => (
             <Row
               key={id}
-              title={t('plan.until', { day: words.day(closedOn ?? today) })}
+              title={t('plan.until', { day: translator.day(closedOn ?? today) })}
               look={{ shape: Archive, tint: 'neutral' }}
               onPress={() => go.navigate('EarlierPlan', { planId: id })}
               testID="earlier-plan"

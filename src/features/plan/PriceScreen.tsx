@@ -1,24 +1,24 @@
 import Plus from '@icons/plus';
 import X from '@icons/x';
 import { useState, type ReactElement } from 'react';
-import { typedDigits } from '@/books/currency';
-import { ONE } from '@/books/money';
-import { MOST_PRODUCTS, type PlanNumbers, type Product } from '@/books/plan/records';
+import { typedDigits } from '@/books/numbers/currency';
+import { ONE } from '@/books/numbers/money';
+import { MAX_PRODUCTS, type PlanNumbers, type Product } from '@/books/plan/records';
 import { atUnitCost } from '@/books/stock/movement';
 import { recipeCost } from '@/books/stock/recipe';
-import { useWords } from '@/i18n/useWords';
-import { getItems, type ItemOnShelf } from '@/store/lookups';
-import { changePlan, getPlan } from '@/store/plan';
+import { useBook, useOnce, useProfile } from '@/hooks/book';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useLeave } from '@/hooks/useLeave';
+import { useTranslator } from '@/i18n/useTranslator';
+import { changePlan, getPlan } from '@/store/commands/plan';
+import { getItems, type ItemWithStock } from '@/store/queries/lookups';
 import { Button, IconButton } from '@/ui/Button';
+import { NumberField } from '@/ui/fields/NumberField';
+import { TextField } from '@/ui/fields/TextField';
 import { Card, Inline } from '@/ui/Layout';
-import { NumberField } from '@/ui/NumberField';
-import { PICTURES } from '@/ui/pictures';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Screen } from '@/ui/Screen';
-import { TextField } from '@/ui/TextField';
-import { useBook, useOnce, useProfile } from '@/widgets/book';
 import { ItemSheet } from '@/widgets/ItemPicker';
-import { useLeave } from '@/widgets/useLeave';
-import { useRecordForm } from '@/widgets/useRecordForm';
 import { NO_PRODUCT } from './steps';
 import { WhatIf } from './WhatIf';
 
@@ -26,7 +26,7 @@ const isFilled = ({ name, price, cost, perDay }: Product): boolean =>
   name !== '' || (price ?? cost ?? perDay) !== null;
 
 function PriceForm({ saved }: { saved: PlanNumbers }): ReactElement {
-  const { t, digits } = useWords();
+  const { t, digits } = useTranslator();
   const book = useBook();
   const { modules } = useProfile();
   const [picking, setPicking] = useState(false);
@@ -38,7 +38,7 @@ function PriceForm({ saved }: { saved: PlanNumbers }): ReactElement {
   const { products } = form.values;
 
   /** What is made costs what its recipe costs today. */
-  async function addItem(item: ItemOnShelf): Promise<void> {
+  async function addItem(item: ItemWithStock): Promise<void> {
     const { name, salePrice: price, recipe } = item;
     const used = await book.read((db) => getItems(db, recipe?.inputs.map(({ itemId }) => itemId) ?? []));
     const cost = recipe
@@ -95,7 +95,7 @@ function PriceForm({ saved }: { saved: PlanNumbers }): ReactElement {
           </Inline>
         </Card>
       ))}
-      {products.length < MOST_PRODUCTS && (
+      {products.length < MAX_PRODUCTS && (
         <Inline wrap>
           {modules.inventory && (
             <Button

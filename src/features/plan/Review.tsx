@@ -1,23 +1,23 @@
 import CalendarCheck from '@icons/calendar-check';
 import type { ReactElement } from 'react';
-import { addMonths, monthOf } from '@/books/day';
+import { addMonths, monthOf } from '@/books/calendar/day';
 import { adjustedBy } from '@/books/plan/forecast';
-import { MOST_FORECASTS } from '@/books/plan/records';
-import { useWords } from '@/i18n/useWords';
-import { getMemo } from '@/store/lookups';
-import { scaleForecasts, startNextPlan, type WholePlan } from '@/store/plan';
+import { MAX_FORECASTS } from '@/books/plan/records';
+import { useLive } from '@/hooks/book';
+import { useToday } from '@/hooks/today';
+import { useAction, useOneAtATime } from '@/hooks/useAction';
+import { useTranslator } from '@/i18n/useTranslator';
+import { scaleForecasts, startNextPlan, type WholePlan } from '@/store/commands/plan';
+import { getMemo } from '@/store/queries/lookups';
 import { Button } from '@/ui/Button';
 import { Callout } from '@/ui/Status';
-import { useLive } from '@/widgets/book';
-import { useToday } from '@/widgets/today';
-import { useAction, useOneAtATime } from '@/widgets/useAction';
 
 const REVIEWED = 'reviewed';
 
 /** Last month in plain words, once; and the next plan, when this one's year is over. */
 export function Review({ months }: Pick<WholePlan, 'months'>): ReactElement | null {
-  const words = useWords();
-  const { t, money } = words;
+  const translator = useTranslator();
+  const { t, money } = translator;
   const act = useAction();
   const once = useOneAtATime();
   const now = monthOf(useToday());
@@ -31,7 +31,7 @@ export function Review({ months }: Pick<WholePlan, 'months'>): ReactElement | nu
       adjustedBy(last.expectedCosts, last.runningCosts),
     ];
     const values = {
-      month: words.month(last.month, 'monthName'),
+      month: translator.month(last.month, 'monthName'),
       income: money(last.income),
       planned: money(last.expectedIncome),
       costs: money(last.outflow),
@@ -66,7 +66,7 @@ export function Review({ months }: Pick<WholePlan, 'months'>): ReactElement | nu
       </Callout>
     );
   }
-  const over = months.length > 0 && ahead.length <= (months.length >= MOST_FORECASTS ? 1 : 0);
+  const over = months.length > 0 && ahead.length <= (months.length >= MAX_FORECASTS ? 1 : 0);
   return over ? (
     <Callout icon={CalendarCheck} text={t('review.yearOver')}>
       <Button

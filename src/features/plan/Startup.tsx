@@ -1,27 +1,27 @@
 import Check from '@icons/check';
 import Plus from '@icons/plus';
 import { useState, type ReactElement } from 'react';
-import { newId } from '@/books/id';
-import { BUILT_IN } from '@/books/kinds';
 import type { PlanNumbers } from '@/books/plan/records';
 import { fundingOf } from '@/books/plan/targets';
-import { useWords } from '@/i18n/useWords';
-import { changePlan, saveStartupCost, type WholePlan } from '@/store/plan';
-import { buyStartupCost } from '@/store/startup';
-import type { Writer } from '@/store/write/writer';
-import { Choice } from '@/ui/Choice';
-import type { Bound } from '@/ui/Field';
+import { newId } from '@/books/records/id';
+import { BUILT_IN } from '@/books/records/kinds';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useTranslator } from '@/i18n/useTranslator';
+import { equipmentCategory } from '@/presets/presetCategory';
+import { changePlan, saveStartupCost, type WholePlan } from '@/store/commands/plan';
+import { buyStartupCost } from '@/store/commands/startupCosts';
+import type { Writer } from '@/store/database/writer';
+import { Choice } from '@/ui/fields/Choice';
+import type { Bound } from '@/ui/fields/Field';
+import { NumberField } from '@/ui/fields/NumberField';
+import { TextField } from '@/ui/fields/TextField';
 import { Divider } from '@/ui/Layout';
-import { NumberField } from '@/ui/NumberField';
-import { PICTURES } from '@/ui/pictures';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { TextField } from '@/ui/TextField';
 import { WalletField } from '@/widgets/AccountPicker';
 import { FormSheet } from '@/widgets/FormSheet';
-import { equipmentCategory } from '@/widgets/presetCategory';
 import { DeleteButton } from '@/widgets/RemoveButton';
-import { useRecordForm } from '@/widgets/useRecordForm';
 import { fundingSentence } from './sentences';
 
 type Cost = WholePlan['costs'][number];
@@ -29,8 +29,8 @@ const STATES = ['notYet', 'purchase', 'equipment'] as const;
 export const SOURCES = ['ownSavings', 'grant', 'loan'] as const;
 
 function CostSheet({ cost, onClose }: { cost?: Cost; onClose: () => void }): ReactElement {
-  const words = useWords();
-  const { t } = words;
+  const translator = useTranslator();
+  const { t } = translator;
   const form = useRecordForm(
     {
       id: cost?.id ?? newId(),
@@ -49,7 +49,7 @@ function CostSheet({ cost, onClose }: { cost?: Cost; onClose: () => void }): Rea
   function save(writer: Writer): Promise<void> {
     if (state === 'notYet') return saveStartupCost(writer, { id, label, amount, entryId: cost?.entryId });
     const equipment =
-      state === 'equipment' ? { usefulLifeMonths, category: equipmentCategory(words) } : undefined;
+      state === 'equipment' ? { usefulLifeMonths, category: equipmentCategory(translator) } : undefined;
     return buyStartupCost(writer, { id, label, amount }, { id: boughtId, walletId, equipment });
   }
   return (
@@ -78,7 +78,7 @@ export function SourceFields({
 }: {
   field: (source: (typeof SOURCES)[number]) => Bound<number | null>;
 }): ReactElement[] {
-  const { t } = useWords();
+  const { t } = useTranslator();
   return SOURCES.map((source) => (
     <NumberField
       key={source}
@@ -100,7 +100,7 @@ function SourcesSheet({
   const form = useRecordForm({ ownSavings, grant, loan });
   return (
     <FormSheet
-      title={useWords().t('guide.ask.funding')}
+      title={useTranslator().t('guide.ask.funding')}
       form={form}
       command={(writer) => changePlan(writer, { numbers: form.values })}
       onClose={onClose}
@@ -117,10 +117,10 @@ export function Startup({
   whole: WholePlan;
   withFunding?: boolean;
 }): ReactElement {
-  const words = useWords();
-  const { t, money } = words;
+  const translator = useTranslator();
+  const { t, money } = translator;
   const [sheet, setSheet] = useState<Cost | 'new' | 'sources'>();
-  const funding = fundingOf(plan.numbers, costs, words.digits);
+  const funding = fundingOf(plan.numbers, costs, translator.digits);
   const opens = (what: NonNullable<typeof sheet>): (() => void) | undefined =>
     plan.closedOn ? undefined : () => setSheet(what);
   const close = (): void => setSheet(undefined);
@@ -150,7 +150,7 @@ export function Startup({
       {withFunding && costs.length > 0 && (
         <Row
           title={t('plan.found', { amount: money(funding.found) })}
-          detail={fundingSentence(words, funding)}
+          detail={fundingSentence(translator, funding)}
           look={{ shape: PICTURES.piggyBank, tint: funding.missing > 0 ? 'warning' : 'in' }}
           onPress={opens('sources')}
           testID="funding"

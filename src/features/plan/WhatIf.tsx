@@ -1,13 +1,13 @@
 import Minus from '@icons/minus';
 import Plus from '@icons/plus';
 import { useState, type ReactElement } from 'react';
-import { ONE } from '@/books/money';
+import { ONE } from '@/books/numbers/money';
 import type { PlanNumbers } from '@/books/plan/records';
 import { breakEven, usualMonth, whatIf, type Changes } from '@/books/plan/targets';
-import { useWords } from '@/i18n/useWords';
-import { BarShape } from '@/ui/Bars';
+import { useTranslator } from '@/i18n/useTranslator';
 import { IconButton } from '@/ui/Button';
-import { Fact } from '@/ui/Fact';
+import { BarShape } from '@/ui/figures/Bars';
+import { Fact } from '@/ui/figures/Fact';
 import { Card, Divider, Inline, Sign, Stack } from '@/ui/Layout';
 import { Figure, Heading, Text } from '@/ui/Text';
 import { breakEvenSentence } from './sentences';
@@ -17,12 +17,12 @@ const LEAST = -95;
 
 /** The answer as a sentence and a picture, which move as the user tries other prices, costs and sales. */
 export function WhatIf({ numbers: given }: { numbers: PlanNumbers }): ReactElement {
-  const words = useWords();
-  const { t, money, whole, quantity } = words;
+  const translator = useTranslator();
+  const { t, money, whole, quantity } = translator;
   const [percents, setPercents] = useState<Changes>({ price: 0, cost: 0, perDay: 0 });
   const numbers = whatIf(given, percents);
   const answer = breakEven(numbers);
-  const month = usualMonth(numbers, words.digits);
+  const month = usualMonth(numbers, translator.digits);
   const needed = answer.kind === 'units' ? answer.perDay : 0;
   const expected = (month?.unitsPerDay ?? 0) / ONE;
   const scale: [number, number] = [0, Math.max(1, needed, expected)];
@@ -38,7 +38,7 @@ export function WhatIf({ numbers: given }: { numbers: PlanNumbers }): ReactEleme
           maxFontSizeMultiplier={1.4}
           testID="break-even"
         >
-          {breakEvenSentence(words, numbers)}
+          {breakEvenSentence(translator, numbers)}
         </Text>
       </Sign>
       {answer.kind !== 'unknown' && (

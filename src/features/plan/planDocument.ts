@@ -1,9 +1,9 @@
-import { monthOf, type Day } from '@/books/day';
-import { sum } from '@/books/money';
+import { monthOf, type Day } from '@/books/calendar/day';
+import { sum } from '@/books/numbers/money';
 import { fundingOf, usualMonth } from '@/books/plan/targets';
 import type { Block, Printable } from '@/files/document';
-import type { Words } from '@/i18n/words';
-import type { WholePlan } from '@/store/plan';
+import type { Translator } from '@/i18n/translator';
+import type { WholePlan } from '@/store/commands/plan';
 import {
   breakEvenSentence,
   cashBars,
@@ -15,8 +15,8 @@ import {
 } from './sentences';
 import { IDEA } from './steps';
 
-function priceBlocks(words: Words, { plan: { numbers } }: WholePlan): Block[] {
-  const { t, money, quantity } = words;
+function priceBlocks(translator: Translator, { plan: { numbers } }: WholePlan): Block[] {
+  const { t, money, quantity } = translator;
   const shown = (value: number | null, show = money): string => (value === null ? '–' : show(value));
   if (numbers.products.length === 0) return [];
   return [
@@ -31,16 +31,19 @@ function priceBlocks(words: Words, { plan: { numbers } }: WholePlan): Block[] {
       figures: [
         { label: t('price.fixedCosts'), value: shown(numbers.fixedCosts) },
         { label: t('price.ownerPay'), value: shown(numbers.ownerPay) },
-        { label: t('price.left'), value: shown(usualMonth(numbers, words.digits)?.leftAfterPay ?? null) },
+        {
+          label: t('price.left'),
+          value: shown(usualMonth(numbers, translator.digits)?.leftAfterPay ?? null),
+        },
       ],
     },
-    { text: breakEvenSentence(words, numbers) },
+    { text: breakEvenSentence(translator, numbers) },
   ];
 }
 
-function startupBlocks(words: Words, { plan: { numbers }, costs }: WholePlan): Block[] {
-  const { t, money } = words;
-  const funding = fundingOf(numbers, costs, words.digits);
+function startupBlocks(translator: Translator, { plan: { numbers }, costs }: WholePlan): Block[] {
+  const { t, money } = translator;
+  const funding = fundingOf(numbers, costs, translator.digits);
   if (costs.length === 0) return [];
   return [
     {
@@ -58,12 +61,12 @@ function startupBlocks(words: Words, { plan: { numbers }, costs }: WholePlan): B
         value: money(numbers[source] ?? 0),
       })),
     },
-    { text: fundingSentence(words, funding) },
+    { text: fundingSentence(translator, funding) },
   ];
 }
 
-function forecastBlocks(words: Words, { months }: WholePlan, today: Day): Block[] {
-  const { t, amount } = words;
+function forecastBlocks(translator: Translator, { months }: WholePlan, today: Day): Block[] {
+  const { t, amount } = translator;
   if (months.length === 0) return [];
   const begun = months.filter(({ month }) => month <= monthOf(today));
   const total = (
@@ -79,14 +82,16 @@ function forecastBlocks(words: Words, { months }: WholePlan, today: Day): Block[
   const table: Block = {
     title: t('plan.forecast'),
     columns: [
-      words.symbol,
+      translator.symbol,
       t('plan.plannedIncome'),
       t('plan.actualIncome'),
       t('plan.plannedCosts'),
       t('plan.actualCosts'),
     ],
     rows: [
-      ...months.map((row) => ({ cells: cells(monthName(words, row.month), [row], begun.includes(row)) })),
+      ...months.map((row) => ({
+        cells: cells(monthName(translator, row.month), [row], begun.includes(row)),
+      })),
       { cells: cells(t('common.total'), months, begun.length > 0), strong: true },
     ],
   };
@@ -101,36 +106,39 @@ function forecastBlocks(words: Words, { months }: WholePlan, today: Day): Block[
     outflow: total(over, 'outflow'),
   };
   return soFar
-    ? [table, { title: `${t('plan.versus')} · ${t('plan.soFar')}`, bars: comparisonBars(words, soFar) }]
+    ? [table, { title: `${t('plan.versus')} · ${t('plan.soFar')}`, bars: comparisonBars(translator, soFar) }]
     : [table];
 }
 
 /** The plan for a lender or a grant programme. What has not been written is left out. */
 export function planDocument(
-  words: Words,
+  translator: Translator,
   business: string,
   whole: WholePlan,
   cash: CashMonths,
   today: Day,
 ): Printable {
-  const { t } = words;
+  const { t } = translator;
   const [first, last] = [whole.months[0], whole.months[whole.months.length - 1]];
   return {
     business,
     title: t('plan.documentTitle'),
-    subtitle: first && last && `${monthName(words, first.month)} – ${monthName(words, last.month)}`,
+    subtitle: first && last && `${monthName(translator, first.month)} – ${monthName(translator, last.month)}`,
     blocks: [
       ...IDEA.filter((field) => whole.plan[field] !== '').map((field) => ({
         title: t(`plan.idea.${field}`),
         text: whole.plan[field],
       })),
-      ...priceBlocks(words, whole),
-      ...startupBlocks(words, whole),
-      ...forecastBlocks(words, whole, today),
+      ...priceBlocks(translator, whole),
+      ...startupBlocks(translator, whole),
+      ...forecastBlocks(translator, whole, today),
       ...(cash.length > 0
-        ? [{ title: t('plan.cash'), bars: cashBars(words, cash) }, { text: cashSentence(words, cash) }]
+        ? [
+            { title: t('plan.cash'), bars: cashBars(translator, cash) },
+            { text: cashSentence(translator, cash) },
+          ]
         : []),
     ],
-    footer: t('reports.footer', { day: words.day(today) }),
+    footer: t('reports.footer', { day: translator.day(today) }),
   };
 }

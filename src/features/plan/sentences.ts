@@ -1,21 +1,21 @@
-import type { Bar } from '@/books/chart';
-import type { Month } from '@/books/day';
-import type { Thousandths } from '@/books/money';
+import type { Month } from '@/books/calendar/day';
+import type { Bar } from '@/books/figures/chart';
+import type { Thousandths } from '@/books/numbers/money';
 import type { PlanNumbers } from '@/books/plan/records';
 import { breakEven, type Funding } from '@/books/plan/targets';
-import { capitalised, type Words } from '@/i18n/words';
-import type { WholePlan } from '@/store/plan';
+import { capitalised, type Translator } from '@/i18n/translator';
+import type { WholePlan } from '@/store/commands/plan';
 
 // What the plan says, on screen and on paper alike.
 
-export function breakEvenSentence({ t, whole }: Words, numbers: PlanNumbers): string {
+export function breakEvenSentence({ t, whole }: Translator, numbers: PlanNumbers): string {
   const answer = breakEven(numbers);
   return answer.kind === 'units'
     ? t('price.answer.units', { perDay: whole(answer.perDay), perMonth: whole(answer.perMonth) })
     : t(`price.answer.${answer.kind}`);
 }
 
-export function fundingSentence({ t, money }: Words, { missing, paybackMonths }: Funding): string {
+export function fundingSentence({ t, money }: Translator, { missing, paybackMonths }: Funding): string {
   const payback =
     paybackMonths === null
       ? ''
@@ -25,11 +25,11 @@ export function fundingSentence({ t, money }: Words, { missing, paybackMonths }:
   return `${missing > 0 ? t('plan.missing', { amount: money(missing) }) : t('plan.covered')} ${payback}`.trim();
 }
 
-export function monthName(words: Words, month: Month): string {
-  return capitalised(words.month(month, 'shortMonth'));
+export function monthName(translator: Translator, month: Month): string {
+  return capitalised(translator.month(month, 'shortMonth'));
 }
 
-export function comparisonBars({ t }: Words, month: WholePlan['months'][number]): Bar[] {
+export function comparisonBars({ t }: Translator, month: WholePlan['months'][number]): Bar[] {
   return [
     {
       label: t('plan.plannedIncome'),
@@ -52,17 +52,20 @@ export function comparisonBars({ t }: Words, month: WholePlan['months'][number])
 
 export type CashMonths = readonly { month: Month; cash: Thousandths }[];
 
-export function cashBars(words: Words, months: CashMonths): Bar[] {
+export function cashBars(translator: Translator, months: CashMonths): Bar[] {
   return months.map(({ month, cash }) => ({
-    label: monthName(words, month),
+    label: monthName(translator, month),
     value: cash,
     tone: cash < 0 ? 'out' : 'accent',
   }));
 }
 
-export function cashSentence(words: Words, months: CashMonths): string {
+export function cashSentence(translator: Translator, months: CashMonths): string {
   const short = months.find(({ cash }) => cash < 0);
   return short
-    ? words.t('plan.runsOut', { month: words.month(short.month), amount: words.money(-short.cash) })
-    : words.t('plan.lasts');
+    ? translator.t('plan.runsOut', {
+        month: translator.month(short.month),
+        amount: translator.money(-short.cash),
+      })
+    : translator.t('plan.lasts');
 }

@@ -1,5 +1,5 @@
 import type { Product } from '@/books/plan/records';
-import type { WholePlan } from '@/store/plan';
+import type { WholePlan } from '@/store/commands/plan';
 
 export const IDEA = ['product', 'customers', 'place', 'competitors', 'needs'] as const;
 export type IdeaField = (typeof IDEA)[number];

@@ -1,14 +1,14 @@
-import { addDays, addMonths, monthOf } from '@/books/day';
-import { piecesOf } from '@/books/denominations';
-import { BUILT_IN } from '@/books/kinds';
-import { ONE, share, type Thousandths } from '@/books/money';
+import { addDays, addMonths, monthOf } from '@/books/calendar/day';
+import { piecesOf } from '@/books/numbers/denominations';
+import { ONE, share, type Thousandths } from '@/books/numbers/money';
 import { seededRandom } from '@/books/random';
-import type { Words } from '@/i18n/words';
-import { setUpBook } from '@/store/setUp';
-import type { Writer } from '@/store/write/writer';
-import { presetCategory } from '@/widgets/presetCategory';
-import { starterCategories, starterItem, type ItemName } from '@/widgets/starterKits';
-import { Diary } from './diary';
+import { BUILT_IN } from '@/books/records/kinds';
+import type { Translator } from '@/i18n/translator';
+import { presetCategory } from '@/presets/presetCategory';
+import { starterCategories, starterItem, type ItemName } from '@/presets/starterKits';
+import { setUpBook } from '@/store/commands/setUp';
+import type { Writer } from '@/store/database/writer';
+import { PracticeEntries } from './practiceEntries';
 
 // An invented corner shop that also bakes, with six months of records up to today.
 
@@ -38,15 +38,16 @@ const SOLD = [
 const PRICES = { ...GOODS, bread: [0, 1.5], charging: [0, 1], flour: [2.5, null] } as const;
 const CUSTOMERS = { awa: 'Awa Diop', carlos: 'Carlos Peña', grace: 'Grace Otieno' };
 
-function restock(diary: Diary, daysLeft: number): void {
+function restock(practice: PracticeEntries, daysLeft: number): void {
   for (const [itemId, [cost, , lot]] of Object.entries(GOODS)) {
     // The last days let the shelf run down, so that something is low today.
-    if ((diary.stock[itemId] ?? 0) < (daysLeft > 20 ? 10 : 3))
-      diary.trade('purchase', itemId, lot, cost, itemId === 'rice' ? 'wholesaler' : BUILT_IN.wallet);
+    if ((practice.stock[itemId] ?? 0) < (daysLeft > 20 ? 10 : 3))
+      practice.trade('purchase', itemId, lot, cost, itemId === 'rice' ? 'wholesaler' : BUILT_IN.wallet);
   }
-  if ((diary.stock.flour ?? 0) < 4) diary.trade('purchase', 'flour', 25, PRICES.flour[0], BUILT_IN.wallet);
-  if ((diary.stock.bread ?? 0) < 12) {
-    diary.event(
+  if ((practice.stock.flour ?? 0) < 4)
+    practice.trade('purchase', 'flour', 25, PRICES.flour[0], BUILT_IN.wallet);
+  if ((practice.stock.bread ?? 0) < 12) {
+    practice.event(
       {
         kind: 'batch',
         itemId: 'bread',
@@ -55,49 +56,50 @@ function restock(diary: Diary, daysLeft: number): void {
       },
       20,
     );
-    diary.move('flour', -4);
+    practice.move('flour', -4);
   }
 }
 
-function sell(diary: Diary, below: (limit: number) => number): void {
+function sell(practice: PracticeEntries, below: (limit: number) => number): void {
   for (let customer = 5 + below(5); customer > 0; customer -= 1) {
     const accountId = Object.keys(CUSTOMERS)[below(50)] ?? (below(5) === 0 ? 'mobile' : BUILT_IN.wallet);
     const basket = [
       ...new Set(Array.from({ length: below(4) === 0 ? 2 : 1 }, () => SOLD[below(SOLD.length)] ?? 'bread')),
     ];
     for (const itemId of basket) {
-      const count = itemId === 'charging' ? 1 : Math.min(1 + below(4), diary.stock[itemId] ?? 0);
+      const count = itemId === 'charging' ? 1 : Math.min(1 + below(4), practice.stock[itemId] ?? 0);
       if (count > 0)
-        diary.trade(
+        practice.trade(
           'sale',
           itemId,
           count,
           PRICES[itemId][1],
           accountId,
-          basket.length > 1 ? `${diary.date}-${customer}` : undefined,
+          basket.length > 1 ? `${practice.date}-${customer}` : undefined,
         );
     }
   }
 }
 
-function payBills(diary: Diary, day: number): void {
-  const { money } = diary;
+function payBills(practice: PracticeEntries, day: number): void {
+  const { money } = practice;
   const spend = (categoryId: string, units: number): void =>
-    diary.entry({ type: 'expense', categoryId, amount: money(units) });
+    practice.entry({ type: 'expense', categoryId, amount: money(units) });
   if (day % 7 === 3) spend('transport', 4);
-  if (day % 7 === 6) diary.transfer(BUILT_IN.wallet, BUILT_IN.owner, money(45));
-  if (day % 14 === 9) diary.transfer(BUILT_IN.wallet, 'savings', money(10));
+  if (day % 7 === 6) practice.transfer(BUILT_IN.wallet, BUILT_IN.owner, money(45));
+  if (day % 14 === 9) practice.transfer(BUILT_IN.wallet, 'savings', money(10));
   if (day % 30 === 12) spend('phone', 6);
-  if (day % 30 === 16) diary.event({ kind: 'adjust', itemId: 'eggs', quantity: -ONE, reason: 'broken' }, -1);
-  if (day % 30 === 20) diary.transfer(BUILT_IN.wallet, 'wholesaler', diary.settle('wholesaler', 1));
-  if (day % 30 === 22) diary.transfer('mobile', BUILT_IN.wallet, diary.settle('mobile', 2));
+  if (day % 30 === 16)
+    practice.event({ kind: 'adjust', itemId: 'eggs', quantity: -ONE, reason: 'broken' }, -1);
+  if (day % 30 === 20) practice.transfer(BUILT_IN.wallet, 'wholesaler', practice.settle('wholesaler', 1));
+  if (day % 30 === 22) practice.transfer('mobile', BUILT_IN.wallet, practice.settle('mobile', 2));
   if (day % 30 === 25) spend('rent', 60);
   const customer = Object.keys(CUSTOMERS)[day % 21];
   if (customer)
-    diary.transfer(customer, BUILT_IN.wallet, diary.settle(customer, customer === 'carlos' ? 1 : 2));
+    practice.transfer(customer, BUILT_IN.wallet, practice.settle(customer, customer === 'carlos' ? 1 : 2));
   if (day % 30 === 0 && day > 0) {
-    diary.transfer(BUILT_IN.wallet, 'loan', money(50), `repaid-${day}`);
-    diary.entry({
+    practice.transfer(BUILT_IN.wallet, 'loan', money(50), `repaid-${day}`);
+    practice.entry({
       type: 'expense',
       origin: 'transfer',
       categoryId: 'interest',
@@ -107,13 +109,13 @@ function payBills(diary: Diary, day: number): void {
   }
 }
 
-export async function fillPracticeBook(writer: Writer, words: Words): Promise<void> {
-  const { t, currency, language, digits } = words;
+export async function fillPracticeBook(writer: Writer, translator: Translator): Promise<void> {
+  const { t, currency, language, digits } = translator;
   const largestNote = piecesOf(currency)[0]?.value ?? 0;
   const money = (units: number): Thousandths => share(largestNote, Math.round(units * 10), 1000, digits);
   const startDate = addDays(writer.today, -DAYS);
   const goods = (Object.keys(PRICES) as (ItemName & keyof typeof PRICES)[]).map((id) => ({
-    ...starterItem(words, id),
+    ...starterItem(translator, id),
     id,
     unitCost: money(PRICES[id][0]),
     salePrice: PRICES[id][1] && money(PRICES[id][1]),
@@ -133,8 +135,8 @@ export async function fillPracticeBook(writer: Writer, words: Words): Promise<vo
     },
     openingCash: money(1300),
     categories: [
-      ...starterCategories(words, 'shop'),
-      { ...presetCategory(words, 'expense', 'interest', 'percent'), id: 'interest', order: 99 },
+      ...starterCategories(translator, 'shop'),
+      { ...presetCategory(translator, 'expense', 'interest', 'percent'), id: 'interest', order: 99 },
     ],
     items: [
       ...goods,
@@ -169,12 +171,12 @@ export async function fillPracticeBook(writer: Writer, words: Words): Promise<vo
     },
   ]);
 
-  const diary = new Diary(money);
+  const practice = new PracticeEntries(money);
   const below = seededRandom(6);
-  diary.date = startDate;
-  diary.transfer('loan', BUILT_IN.wallet, money(600));
-  diary.event({ kind: 'opening', itemId: 'oven', quantity: ONE }, 1);
-  diary.entry({
+  practice.date = startDate;
+  practice.transfer('loan', BUILT_IN.wallet, money(600));
+  practice.event({ kind: 'opening', itemId: 'oven', quantity: ONE }, 1);
+  practice.entry({
     id: 'ovenBought',
     type: 'purchase',
     categoryId: 'equipment',
@@ -182,13 +184,13 @@ export async function fillPracticeBook(writer: Writer, words: Words): Promise<vo
     amount: money(480),
   });
   for (let day = 0; day <= DAYS; day += 1) {
-    diary.date = addDays(startDate, day);
-    restock(diary, DAYS - day);
-    payBills(diary, day);
-    sell(diary, below);
+    practice.date = addDays(startDate, day);
+    restock(practice, DAYS - day);
+    payBills(practice, day);
+    sell(practice, below);
   }
-  await writer.put('entries', diary.entries);
-  await writer.put('stockEvents', diary.events);
+  await writer.put('entries', practice.entries);
+  await writer.put('stockEvents', practice.events);
 
   const products = (['bread', 'rice', 'soda'] as const).map((id, place) => ({
     name: t(`goods.${id}`),

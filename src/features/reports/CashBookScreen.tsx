@@ -1,32 +1,32 @@
 import type { ReactElement } from 'react';
 import { ledgerTable } from '@/files/statement';
-import { signOf, sizeOf, standingOf } from '@/i18n/describeBalance';
-import { useWords } from '@/i18n/useWords';
-import { accountOver, statementPage } from '@/store/debts';
+import { useBook, useLive, usePages, useProfile } from '@/hooks/book';
+import { useParams } from '@/hooks/navigation';
+import { print } from '@/hooks/shareOrPrint';
+import { useToday } from '@/hooks/today';
+import { balanceFigure, balanceLabel, displaySign } from '@/i18n/describeBalance';
+import { useTranslator } from '@/i18n/useTranslator';
+import { accountOver, statementPage } from '@/store/queries/debts';
 import { Button } from '@/ui/Button';
-import { Fact, SignFigure } from '@/ui/Fact';
+import { Fact, SignFigure } from '@/ui/figures/Fact';
 import { Stack } from '@/ui/Layout';
 import { List } from '@/ui/List';
-import { notify } from '@/ui/overlays';
-import { PICTURES } from '@/ui/pictures';
+import { notify } from '@/ui/overlays/overlays';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { useBook, useLive, usePages, useProfile } from '@/widgets/book';
 import { EntryRow, signedFigure } from '@/widgets/EntryRow';
-import { print } from '@/widgets/handOver';
-import { useParams } from '@/widgets/navigation';
-import { useToday } from '@/widgets/today';
 import { toPrintable } from './report';
 
 /** Over a hundred pages, which is as much as a cheap phone can lay out. */
-const MOST_PRINTED = 5000;
+const MAX_PRINTED = 5000;
 
 /** A wallet's entries with a running balance. A report's figure opens any other account in the same way. */
 export function CashBookScreen(): ReactElement {
-  const words = useWords();
-  const { t, money } = words;
+  const translator = useTranslator();
+  const { t, money } = translator;
   const book = useBook();
   const today = useToday();
   const { name: business } = useProfile();
@@ -35,17 +35,17 @@ export function CashBookScreen(): ReactElement {
   const { rows, more } = usePages(statementPage, filter);
   if (!account) return <Screen list title={t('reports.cashBook')} />;
   const isWallet = account.kind === 'wallet';
-  const shown = (amount: number): number => signOf(account.kind) * amount;
-  const subtitle = `${words.nameOf(account)} · ${words.days(filter.range)}`;
+  const shown = (amount: number): number => displaySign(account.kind) * amount;
+  const subtitle = `${translator.nameOf(account)} · ${translator.days(filter.range)}`;
 
   async function printAll(balance: number): Promise<void> {
-    const all = await book.read((db) => statementPage(db, filter, null, MOST_PRINTED));
+    const all = await book.read((db) => statementPage(db, filter, null, MAX_PRINTED));
     if (all.next)
-      return notify({ failed: true, text: t('reports.tooLong', { most: words.whole(MOST_PRINTED) }) });
+      return notify({ failed: true, text: t('reports.tooLong', { most: translator.whole(MAX_PRINTED) }) });
     await print(
       toPrintable(
-        words,
-        { sections: [], printed: [ledgerTable(words, all.rows, balance)] },
+        translator,
+        { sections: [], printed: [ledgerTable(translator, all.rows, balance)] },
         { business, title: t('reports.cashBook'), subtitle },
         today,
       ),
@@ -55,8 +55,8 @@ export function CashBookScreen(): ReactElement {
     <Stack gap="s" style={{ paddingHorizontal: space.l, paddingBottom: space.s }}>
       <Text colour="muted">{subtitle}</Text>
       <SignFigure
-        label={isWallet ? t('reports.cashAtEnd') : standingOf(words, account)}
-        figure={sizeOf(words, account)}
+        label={isWallet ? t('reports.cashAtEnd') : balanceLabel(translator, account)}
+        figure={balanceFigure(translator, account)}
         testID="closing-balance"
       />
       <Fact label={t('reports.atStart')} figure={money(shown(account.before))} testID="opening-balance" />
@@ -85,7 +85,7 @@ export function CashBookScreen(): ReactElement {
             dated
             entry={item}
             without={account.id}
-            {...signedFigure(words, shown(item.change))}
+            {...signedFigure(translator, shown(item.change))}
             {...(!isWallet && { figureColour: 'text' })}
             figureDetail={money(shown(item.balance))}
           />

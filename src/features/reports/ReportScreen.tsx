@@ -1,29 +1,29 @@
 import Info from '@icons/info';
 import type { ReactElement } from 'react';
-import { scaleOf, type Scale } from '@/books/chart';
-import { monthOf, monthRange, type DayRange } from '@/books/day';
-import { useWords } from '@/i18n/useWords';
-import { BarShape } from '@/ui/Bars';
+import { monthOf, monthRange, type DayRange } from '@/books/calendar/day';
+import { scaleOf, type Scale } from '@/books/figures/chart';
+import { useBook, useLive, useProfile } from '@/hooks/book';
+import { useGo, useParams, type Routes } from '@/hooks/navigation';
+import { print } from '@/hooks/shareOrPrint';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
 import { Button } from '@/ui/Button';
-import { SignFigure } from '@/ui/Fact';
+import { BarShape } from '@/ui/figures/Bars';
+import { SignFigure } from '@/ui/figures/Fact';
 import { Stack } from '@/ui/Layout';
 import { List } from '@/ui/List';
-import { PICTURES } from '@/ui/pictures';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Callout, EmptyState } from '@/ui/Status';
 import { Heading, Text } from '@/ui/Text';
 import { space, themedStyles } from '@/ui/theme';
-import { useBook, useLive, useProfile } from '@/widgets/book';
-import { print } from '@/widgets/handOver';
-import { useGo, useParams, type Routes } from '@/widgets/navigation';
-import { useToday } from '@/widgets/today';
 import { buildReport } from './builders';
 import { figureOf, toPrintable, type Line, type Link } from './report';
 import { useOpen } from './useOpen';
 
 function LineRow({ line, scale, range }: { line: Line; scale: Scale; range: DayRange }): ReactElement {
-  const words = useWords();
+  const translator = useTranslator();
   const styles = useStyles();
   const go = useGo();
   const { report, cashBook } = useOpen();
@@ -42,7 +42,7 @@ function LineRow({ line, scale, range }: { line: Line; scale: Scale; range: DayR
         title={label}
         detail={detail}
         look={look}
-        figure={figureOf(words, line)}
+        figure={figureOf(translator, line)}
         figureColour={amount < 0 ? 'out' : signed ? 'in' : 'text'}
         figureTestID={testID}
         onPress={link && (() => open(link))}
@@ -59,8 +59,8 @@ function LineRow({ line, scale, range }: { line: Line; scale: Scale; range: DayR
 
 /** Any report. With none named, it is the story of this month's Profit. */
 export function ReportScreen(): ReactElement {
-  const words = useWords();
-  const { t } = words;
+  const translator = useTranslator();
+  const { t } = translator;
   const styles = useStyles();
   const book = useBook();
   const go = useGo();
@@ -70,11 +70,12 @@ export function ReportScreen(): ReactElement {
     name: 'story',
     range: monthRange(monthOf(today)),
   };
-  const report = useLive(buildReport, name, { words, range, today, about });
+  const report = useLive(buildReport, name, { translator, range, today, about });
   const title = about?.title ?? t(`reports.names.${name}`);
   if (!report) return <Screen list title={title} />;
 
-  const { headline, notes, needsCount, sections, period = words.days(range) } = report;
+  const { headline, notes, needsCount, sections } = report;
+  const period = report.period ?? translator.days(range);
   const rows = sections.flatMap(({ title: heading, lines }) => {
     const scale = scaleOf(lines.map(({ amount }) => amount));
     return lines.length === 0
@@ -85,7 +86,7 @@ export function ReportScreen(): ReactElement {
     <Stack gap="s" style={styles.header}>
       <Text colour="muted">{period}</Text>
       {headline && (
-        <SignFigure label={headline.label} figure={figureOf(words, headline)} testID={headline.testID} />
+        <SignFigure label={headline.label} figure={figureOf(translator, headline)} testID={headline.testID} />
       )}
       {notes?.map((note) => (
         <Callout key={note} tone="warning" icon={Info} text={note} testID="report-note">
@@ -102,9 +103,9 @@ export function ReportScreen(): ReactElement {
   );
   async function printIt(): Promise<void> {
     const whole = await book.read((db) =>
-      buildReport(db, name, { words, range, today, about, forPaper: true }),
+      buildReport(db, name, { translator, range, today, about, forPaper: true }),
     );
-    await print(toPrintable(words, whole, { business, title, subtitle: period }, today));
+    await print(toPrintable(translator, whole, { business, title, subtitle: period }, today));
   }
   const footer = (
     <Button icon={PICTURES.printer} label={t('common.print')} onPress={printIt} testID="print" />
@@ -113,7 +114,7 @@ export function ReportScreen(): ReactElement {
     <Screen list title={title} footer={footer}>
       <List
         data={rows}
-        getItemType={(row) => typeof row}
+
         renderItem={({ item }) =>
           typeof item === 'string' ? (
             <Heading style={styles.heading}>{item}</Heading>

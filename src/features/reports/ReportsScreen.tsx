@@ -4,30 +4,30 @@ import FileText from '@icons/file-text';
 import Scale from '@icons/scale';
 import Trend from '@icons/trending-up';
 import { useState, type ReactElement } from 'react';
-import { periodAround, PERIODS, type Period } from '@/books/period';
+import { periodAround, PERIODS, type Period } from '@/books/calendar/period';
 import { encoded } from '@/files/streams';
-import { useWords } from '@/i18n/useWords';
-import { moneyAccounts } from '@/store/debts';
-import { journalText } from '@/store/journal';
+import { useBook, useLive, useProfile } from '@/hooks/book';
+import { giveFile } from '@/hooks/giveFile';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import { moneyAccounts } from '@/store/queries/debts';
+import { journalText } from '@/store/sheets/journal';
 import { Chip, Strip } from '@/ui/Chip';
-import type { IconShape } from '@/ui/Icon';
+import { Stepper } from '@/ui/fields/Stepper';
 import { Card, Inline, Stack } from '@/ui/Layout';
-import { directionOf, lookOf } from '@/ui/looks';
-import { PICTURES } from '@/ui/pictures';
+import type { IconShape } from '@/ui/pictures/Icon';
+import { directionOf, lookOf } from '@/ui/pictures/looks';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
-import { Stepper } from '@/ui/Stepper';
-import { useBook, useLive, useProfile } from '@/widgets/book';
 import { DateField } from '@/widgets/DateField';
-import { giveFile } from '@/widgets/giveFile';
-import { useToday } from '@/widgets/today';
 import type { ReportName } from './builders';
 import { useOpen } from './useOpen';
 
 export function ReportsScreen(): ReactElement {
-  const words = useWords();
-  const { t } = words;
+  const translator = useTranslator();
+  const { t } = translator;
   const open = useOpen();
   const book = useBook();
   const today = useToday();
@@ -38,7 +38,7 @@ export function ReportsScreen(): ReactElement {
   });
   const [ends, setEnds] = useState({ from: startDate, to: today });
   const wallets = useLive(moneyAccounts)?.filter(({ kind }) => kind === 'wallet') ?? [];
-  const range = period === 'other' ? ends : periodAround(today, period, steps, words.locale);
+  const range = period === 'other' ? ends : periodAround(today, period, steps, translator.locale);
 
   const row = (name: ReportName, shape: IconShape): ReactElement => (
     <Row
@@ -52,7 +52,7 @@ export function ReportsScreen(): ReactElement {
     giveFile({
       title: business,
       type: 'journal',
-      chunks: (report) => encoded(journalText(book, words, today, report)),
+      chunks: (report) => encoded(journalText(book, translator, today, report)),
     });
   return (
     <Screen title={t('common.reports')}>
@@ -88,7 +88,7 @@ export function ReportsScreen(): ReactElement {
         ) : (
           <Card flush>
             <Stepper
-              label={words.days(range)}
+              label={translator.days(range)}
               first={range.from <= startDate}
               last={steps >= 0}
               onStep={(by) => setPeriod({ period, steps: steps + by })}
@@ -112,7 +112,7 @@ export function ReportsScreen(): ReactElement {
           <Row
             key={wallet.id}
             title={t('reports.cashBook')}
-            detail={words.nameOf(wallet)}
+            detail={translator.nameOf(wallet)}
             look={lookOf(wallet)}
             onPress={() => open.cashBook(wallet.id, range)}
             testID={`cash-book-${wallet.id}`}

@@ -7,27 +7,27 @@ import {
   type Day,
   type DayRange,
   type Month,
-} from '@/books/day';
-import { ACCOUNT_KINDS, isIncome, isOutflow, TRANSACTION_TYPES } from '@/books/kinds';
-import { share } from '@/books/money';
-import { flowKey } from '@/books/totals';
-import { capitalised } from '@/i18n/words';
-import type { Db } from '@/store/book';
-import { listCategories } from '@/store/lookups';
-import { monthlyResults, resultOver, totalsBy, totalsOver } from '@/store/totals';
-import { lookOf } from '@/ui/looks';
-import { largestFirst, nonZero, type Asked, type Builder, type Line } from './report';
+} from '@/books/calendar/day';
+import { flowKey } from '@/books/figures/totals';
+import { share } from '@/books/numbers/money';
+import { ACCOUNT_KINDS, isIncome, isOutflow, TRANSACTION_TYPES } from '@/books/records/kinds';
+import { capitalised } from '@/i18n/translator';
+import type { Db } from '@/store/database/book';
+import { listCategories } from '@/store/queries/lookups';
+import { monthlyResults, resultOver, totalsBy, totalsOver } from '@/store/queries/totals';
+import { lookOf } from '@/ui/pictures/looks';
+import { largestFirst, nonZero, type Builder, type Line, type ReportRequest } from './report';
 
 export async function categoryLines(
   db: Db,
-  { words, range }: Asked,
+  { translator, range }: ReportRequest,
   wanted: (type: string) => boolean,
 ): Promise<Line[]> {
   const amounts = new Map((await totalsOver(db, 'category', range)).map(({ key, amount }) => [key, amount]));
   const categories = (await listCategories(db)).filter(({ type }) => wanted(type));
   return nonZero(
     categories.map((each) => ({
-      label: words.nameOf(each),
+      label: translator.nameOf(each),
       amount: amounts.get(each.id) ?? 0,
       look: lookOf(each),
       link: { entries: { categoryId: each.id } },
@@ -35,15 +35,15 @@ export async function categoryLines(
   ).sort(largestFirst);
 }
 
-export const categories: Builder = async (db, asked) => ({
+export const categories: Builder = async (db, request) => ({
   sections: [
     {
-      title: asked.words.t('common.income'),
-      lines: (await categoryLines(db, asked, isIncome)).map((line) => ({ ...line, tone: 'in' })),
+      title: request.translator.t('common.income'),
+      lines: (await categoryLines(db, request, isIncome)).map((line) => ({ ...line, tone: 'in' })),
     },
     {
-      title: asked.words.t('common.expenses'),
-      lines: (await categoryLines(db, asked, isOutflow)).map((line) => ({ ...line, tone: 'out' })),
+      title: request.translator.t('common.expenses'),
+      lines: (await categoryLines(db, request, isOutflow)).map((line) => ({ ...line, tone: 'out' })),
     },
   ],
 });
@@ -64,7 +64,7 @@ export async function resultsWithin(db: Db, months: Month[], last: Day): ReturnT
   return results.map((result) => (result.month === monthOf(last) ? { ...result, ...part } : result));
 }
 
-export const trend: Builder = async (db, { words, range }) => {
+export const trend: Builder = async (db, { translator, range }) => {
   const months = monthsUpTo(monthOf(range.to), 12);
   const rangeOf = (month: Month): DayRange => monthWithin(month, range.to);
   const results = await resultsWithin(db, months, range.to);
@@ -78,23 +78,23 @@ export const trend: Builder = async (db, { words, range }) => {
     wanted: (type: string) => boolean,
   ): Line[] =>
     results.slice(first).map((result) => ({
-      label: capitalised(words.month(result.month, 'shortMonth')),
+      label: capitalised(translator.month(result.month, 'shortMonth')),
       amount: result[figure],
       tone: result[figure] < 0 ? 'out' : tone,
       link: { entries: { types: TRANSACTION_TYPES.filter(wanted) }, range: rangeOf(result.month) },
     }));
   return {
-    period: words.days({ from: `${months[0]}-01`, to: range.to }),
+    period: translator.days({ from: `${months[0]}-01`, to: range.to }),
     sections: [
-      { title: words.t('common.income'), lines: linesOf('income', 'in', isIncome) },
-      { title: words.t('common.expenses'), lines: linesOf('outflow', 'out', isOutflow) },
-      { title: words.t('common.profit'), lines: linesOf('profit', 'accent', () => true) },
+      { title: translator.t('common.income'), lines: linesOf('income', 'in', isIncome) },
+      { title: translator.t('common.expenses'), lines: linesOf('outflow', 'out', isOutflow) },
+      { title: translator.t('common.profit'), lines: linesOf('profit', 'accent', () => true) },
     ],
   };
 };
 
 /** The average is over the days that had a sale, so that a day off does not count as a bad one. */
-export const weekdays: Builder = async (db, { words, range }) => {
+export const weekdays: Builder = async (db, { translator, range }) => {
   const week = Array.from({ length: 7 }, () => ({ days: new Set<string>(), amount: 0 }));
   const sales = ACCOUNT_KINDS.map((kind) => flowKey('sale', kind));
   for (const { period, amount } of await totalsBy(db, 'flow', 'day', range, sales)) {
@@ -104,11 +104,13 @@ export const weekdays: Builder = async (db, { words, range }) => {
     weekday.amount += amount;
   }
   const lines = week.map(({ days, amount }, place): Line => ({
-    label: capitalised(words.day(addDays(range.from, place), 'weekday')),
-    detail: words.t('money.days', { count: days.size }),
-    amount: days.size && share(amount, 1, days.size, words.digits),
+    label: capitalised(translator.day(addDays(range.from, place), 'weekday')),
+    detail: translator.t('money.days', { count: days.size }),
+    amount: days.size && share(amount, 1, days.size, translator.digits),
     tone: 'in',
     link: { entries: { types: ['sale'], weekdayOf: addDays(range.from, place) } },
   }));
-  return { sections: [{ title: words.t('reports.averageSales'), lines: nonZero(lines).sort(largestFirst) }] };
+  return {
+    sections: [{ title: translator.t('reports.averageSales'), lines: nonZero(lines).sort(largestFirst) }],
+  };
 };

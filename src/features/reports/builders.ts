@@ -1,14 +1,14 @@
-import { latestEntryDay } from '@/books/day';
-import type { Db } from '@/store/book';
-import { resultOver } from '@/store/totals';
+import { latestEntryDay } from '@/books/calendar/day';
+import type { Db } from '@/store/database/book';
+import { resultOver } from '@/store/queries/totals';
 import { categories, trend, weekdays } from './breakdowns';
 import { cashFlow, moved, wallets } from './cashFlow';
 import { profitAndLoss, story, taken } from './earned';
 import { behindStock, equipment, shelf, stock } from './goods';
 import { item, items } from './items';
-import { soFar, type Asked, type Report } from './report';
-import { balances, broughtIn, worth } from './standing';
+import { soFar, type Report, type ReportRequest } from './report';
 import { summary } from './summary';
+import { balances, broughtIn, worth } from './worth';
 
 const BUILDERS = {
   ...{ story, profitAndLoss, worth, cashFlow, categories, trend, items, weekdays, summary },
@@ -23,8 +23,8 @@ const BUILDERS = {
 };
 export type ReportName = keyof typeof BUILDERS;
 
-export async function buildReport(db: Db, name: ReportName, asked: Asked): Promise<Report> {
-  const tomorrow = latestEntryDay(asked.today);
+export async function buildReport(db: Db, name: ReportName, request: ReportRequest): Promise<Report> {
+  const tomorrow = latestEntryDay(request.today);
   const { income, outflow } = await resultOver(db, { from: tomorrow, to: tomorrow });
-  return BUILDERS[name](db, { ...asked, range: soFar(asked, income + outflow > 0) });
+  return BUILDERS[name](db, { ...request, range: soFar(request, income + outflow > 0) });
 }

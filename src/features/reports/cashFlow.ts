@@ -1,19 +1,19 @@
-import type { Day } from '@/books/day';
-import { riseOf } from '@/books/earnings';
-import { isIncome, isOutflow, isPerson, type AccountKind, type TransactionType } from '@/books/kinds';
-import { sum, type Thousandths } from '@/books/money';
-import { flowEnds } from '@/books/totals';
+import type { Day } from '@/books/calendar/day';
+import { riseOf } from '@/books/figures/earnings';
+import { flowEnds } from '@/books/figures/totals';
+import { sum, type Thousandths } from '@/books/numbers/money';
+import { isIncome, isOutflow, isPerson, type AccountKind, type TransactionType } from '@/books/records/kinds';
 import { moveTitle } from '@/i18n/describeEntry';
-import type { Words } from '@/i18n/words';
-import type { Db } from '@/store/book';
-import { accountsOn } from '@/store/earnings';
-import { getAccounts } from '@/store/lookups';
-import { totalsOver, type KeyTotal } from '@/store/totals';
-import { lookOf } from '@/ui/looks';
+import type { Translator } from '@/i18n/translator';
+import type { Db } from '@/store/database/book';
+import { accountsOn } from '@/store/queries/earnings';
+import { getAccounts } from '@/store/queries/lookups';
+import { totalsOver, type KeyTotal } from '@/store/queries/totals';
+import { lookOf } from '@/ui/pictures/looks';
 import { largestFirst, nonZero, totalled, totalOf, type Builder, type Line, type Link } from './report';
 
 /** What came into the accounts of one kind, then what left them, the largest first. */
-function flowLines(words: Words, flows: readonly KeyTotal[], kind: AccountKind): Line[] {
+function flowLines(translator: Translator, flows: readonly KeyTotal[], kind: AccountKind): Line[] {
   const side = (sign: number): Line[] =>
     flows
       .flatMap(({ key, amount }): Line[] => {
@@ -26,16 +26,16 @@ function flowLines(words: Words, flows: readonly KeyTotal[], kind: AccountKind):
           return [
             {
               ...line,
-              label: words.t(`types.${type}`),
-              detail: isPerson(kind) ? words.t('receipt.onCredit') : undefined,
+              label: translator.t(`types.${type}`),
+              detail: isPerson(kind) ? translator.t('receipt.onCredit') : undefined,
               look: lookOf({ type }),
             },
           ];
         return [
           {
             ...line,
-            label: moveTitle(words, from as AccountKind, to as AccountKind),
-            detail: isPerson(account) ? words.t(`money.kind.${account}`) : undefined,
+            label: moveTitle(translator, from as AccountKind, to as AccountKind),
+            detail: isPerson(account) ? translator.t(`money.kind.${account}`) : undefined,
             look: lookOf({ kind: account }),
           },
         ];
@@ -53,12 +53,12 @@ export function linkToFlows(flows: readonly KeyTotal[], kind: AccountKind): Link
 }
 
 /** A figure that is the difference of several flows. The larger side counts up. */
-export const moved: Builder = async (db, asked) => {
-  const { kind = 'wallet', flows: keys } = asked.about ?? {};
-  const flows = (await totalsOver(db, 'flow', asked.range)).filter(({ key }) => keys?.includes(key));
-  const lines = flowLines(asked.words, flows, kind);
+export const moved: Builder = async (db, request) => {
+  const { kind = 'wallet', flows: keys } = request.about ?? {};
+  const flows = (await totalsOver(db, 'flow', request.range)).filter(({ key }) => keys?.includes(key));
+  const lines = flowLines(request.translator, flows, kind);
   const turned = (): Line[] => lines.map((line) => ({ ...line, amount: -line.amount })).sort(largestFirst);
-  return { sections: [totalled(asked, totalOf(lines) < 0 ? turned() : lines)] };
+  return { sections: [totalled(request, totalOf(lines) < 0 ? turned() : lines)] };
 };
 
 async function walletsOn(db: Db, day: Day): Promise<Map<string, Thousandths>> {
@@ -69,14 +69,14 @@ async function walletsOn(db: Db, day: Day): Promise<Map<string, Thousandths>> {
   );
 }
 
-export const cashFlow: Builder = async (db, { words, range }) => {
-  const { t } = words;
+export const cashFlow: Builder = async (db, { translator, range }) => {
+  const { t } = translator;
   const flows = await totalsOver(db, 'flow', range);
   const [closing, change] = [sum([...(await walletsOn(db, range.to)).values()]), riseOf(flows, 'wallet')];
   const inWallets = { strong: true, link: { report: 'wallets' } } as const;
   const lines: Line[] = [
     { ...inWallets, label: t('reports.cashAtStart'), amount: closing - change },
-    ...flowLines(words, flows, 'wallet'),
+    ...flowLines(translator, flows, 'wallet'),
     { ...inWallets, label: t('reports.cashAtEnd'), amount: closing },
   ];
   return {
@@ -85,11 +85,11 @@ export const cashFlow: Builder = async (db, { words, range }) => {
   };
 };
 
-export const wallets: Builder = async (db, asked) => {
-  const { t, nameOf } = asked.words;
-  const closing = await walletsOn(db, asked.range.to);
+export const wallets: Builder = async (db, request) => {
+  const { t, nameOf } = request.translator;
+  const closing = await walletsOn(db, request.range.to);
   const changes = new Map(
-    (await totalsOver(db, 'account', asked.range)).map(({ key, amount }) => [key, amount]),
+    (await totalsOver(db, 'account', request.range)).map(({ key, amount }) => [key, amount]),
   );
   const known = await getAccounts(db, closing.keys());
   const linesOf = (less?: typeof changes): Line[] =>
@@ -103,8 +103,8 @@ export const wallets: Builder = async (db, asked) => {
     );
   return {
     sections: [
-      totalled(asked, linesOf(changes), t('reports.cashAtStart')),
-      totalled(asked, linesOf(), t('reports.cashAtEnd')),
+      totalled(request, linesOf(changes), t('reports.cashAtStart')),
+      totalled(request, linesOf(), t('reports.cashAtEnd')),
     ],
   };
 };

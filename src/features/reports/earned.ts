@@ -1,30 +1,30 @@
 import Hourglass from '@icons/hourglass';
-import { riseOf, type Earnings } from '@/books/earnings';
-import { isIncome, isOutflow, TRANSACTION_TYPES, type AccountKind } from '@/books/kinds';
-import { flowEnds } from '@/books/totals';
-import type { Db } from '@/store/book';
-import { earningsOver, guardedEarnings, stockOn, type GuardedEarnings } from '@/store/earnings';
-import { totalsOver, type KeyTotal } from '@/store/totals';
-import { hidesEarned } from '@/store/unnamedSales';
-import { lookOf } from '@/ui/looks';
-import { PICTURES } from '@/ui/pictures';
+import { riseOf, type Earnings } from '@/books/figures/earnings';
+import { flowEnds } from '@/books/figures/totals';
+import { isIncome, isOutflow, TRANSACTION_TYPES, type AccountKind } from '@/books/records/kinds';
+import type { Db } from '@/store/database/book';
+import { earningsOver, guardedEarnings, stockOn, type GuardedEarnings } from '@/store/queries/earnings';
+import { totalsOver, type KeyTotal } from '@/store/queries/totals';
+import { hidesEarned } from '@/store/queries/unnamedSales';
+import { lookOf } from '@/ui/pictures/looks';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { categoryLines } from './breakdowns';
 import { linkToFlows } from './cashFlow';
 import {
   nonZero,
   totalled,
   totalOf,
-  type Asked,
   type Builder,
   type Line,
   type Link,
   type Report,
+  type ReportRequest,
 } from './report';
 
 /** Earned, with all that has to be said beside it. */
 export async function honestEarnings(
   db: Db,
-  { words: { t }, range }: Asked,
+  { translator: { t }, range }: ReportRequest,
 ): Promise<GuardedEarnings & Pick<Report, 'notes' | 'needsCount' | 'headline'>> {
   const earnings = await guardedEarnings(db, range);
   const { unnamed } = earnings;
@@ -48,7 +48,7 @@ export async function honestEarnings(
 }
 
 function takenLines(
-  { words: { t } }: Asked,
+  { translator: { t } }: ReportRequest,
   { takenByOwner, goodsTaken }: Earnings,
   flows: KeyTotal[],
 ): Line[] {
@@ -66,13 +66,13 @@ function takenLines(
 }
 
 /** The money and the goods that the owner took. */
-export const taken: Builder = async (db, asked) => {
+export const taken: Builder = async (db, request) => {
   const lines = takenLines(
-    asked,
-    await earningsOver(db, asked.range),
-    await totalsOver(db, 'flow', asked.range),
+    request,
+    await earningsOver(db, request.range),
+    await totalsOver(db, 'flow', request.range),
   );
-  return { sections: [totalled(asked, nonZero(lines))] };
+  return { sections: [totalled(request, nonZero(lines))] };
 };
 
 /** A transfer that passes through no wallet, such as a debt written off, tells nothing of Profit or cash. */
@@ -81,10 +81,10 @@ function bearsOnCash({ key }: KeyTotal): boolean {
 }
 
 /** From Profit to what was really earned, and from Profit to the change in cash. */
-export const story: Builder = async (db, asked) => {
-  const { t } = asked.words;
-  const all = await honestEarnings(db, asked);
-  const flows = await totalsOver(db, 'flow', asked.range);
+export const story: Builder = async (db, request) => {
+  const { t } = request.translator;
+  const all = await honestEarnings(db, request);
+  const flows = await totalsOver(db, 'flow', request.range);
   const profit: Line = {
     label: t('common.profit'),
     detail: t('reports.profitIs'),
@@ -141,7 +141,7 @@ export const story: Builder = async (db, asked) => {
       look: { shape: PICTURES.star, tint: 'in' },
       link: { report: 'profitAndLoss' },
     },
-    ...takenLines(asked, all, flows),
+    ...takenLines(request, all, flows),
     {
       label: t('reports.leftIn'),
       amount: all.earned - all.takenByOwner,
@@ -188,10 +188,10 @@ const entriesOf = (wanted: (type: string) => boolean): Link => ({
   entries: { types: TRANSACTION_TYPES.filter(wanted) },
 });
 
-export const profitAndLoss: Builder = async (db, asked) => {
-  const { t } = asked.words;
-  const all = await honestEarnings(db, asked);
-  const paid = await categoryLines(db, asked, isOutflow);
+export const profitAndLoss: Builder = async (db, request) => {
+  const { t } = request.translator;
+  const all = await honestEarnings(db, request);
+  const paid = await categoryLines(db, request, isOutflow);
   const costs: Line[] = [
     ...paid,
     { label: t('reports.lessIntoStock'), amount: -all.intoStock, link: { report: 'bought' } },
@@ -207,7 +207,7 @@ export const profitAndLoss: Builder = async (db, asked) => {
     {
       label: t('moves.writtenOff'),
       amount: all.writtenOff,
-      link: linkToFlows(await totalsOver(db, 'flow', asked.range), 'writtenOff'),
+      link: linkToFlows(await totalsOver(db, 'flow', request.range), 'writtenOff'),
     },
   ];
   const total = (lines: Line[], link?: Link): Line[] => [
@@ -219,7 +219,7 @@ export const profitAndLoss: Builder = async (db, asked) => {
     sections: [
       {
         title: t('common.income'),
-        lines: total(await categoryLines(db, asked, isIncome), entriesOf(isIncome)),
+        lines: total(await categoryLines(db, request, isIncome), entriesOf(isIncome)),
       },
       {
         title: t('reports.costs'),

@@ -1,26 +1,39 @@
-import { type DayRange } from '@/books/day';
-import { equipmentOver, valueOn, type EquipmentEvent, type EquipmentHistory } from '@/books/equipment';
-import type { Thousandths } from '@/books/money';
+import type { DayRange } from '@/books/calendar/day';
+import {
+  equipmentOver,
+  valueOn,
+  type EquipmentEvent,
+  type EquipmentHistory,
+} from '@/books/equipment/depreciation';
+import type { Thousandths } from '@/books/numbers/money';
 import type { Effect } from '@/books/stock/movement';
-import type { Db } from '@/store/book';
-import { stockByItem, stockOn } from '@/store/earnings';
-import { equipmentHistories } from '@/store/equipment';
-import { getItems, getProfile } from '@/store/lookups';
-import { lookOf } from '@/ui/looks';
-import { largestFirst, nonZero, totalled, totalOf, type Asked, type Builder, type Line } from './report';
+import type { Db } from '@/store/database/book';
+import { stockByItem, stockOn } from '@/store/queries/earnings';
+import { equipmentHistories } from '@/store/queries/equipment';
+import { getItems, getProfile } from '@/store/queries/lookups';
+import { lookOf } from '@/ui/pictures/looks';
+import {
+  largestFirst,
+  nonZero,
+  totalled,
+  totalOf,
+  type Builder,
+  type Line,
+  type ReportRequest,
+} from './report';
 
 /** The days from the start date to the last of a report. */
-export async function sinceStart(db: Db, asked: Asked): Promise<Asked> {
+export async function sinceStart(db: Db, request: ReportRequest): Promise<ReportRequest> {
   return {
-    ...asked,
-    range: { from: (await getProfile(db))?.startDate ?? asked.range.from, to: asked.range.to },
+    ...request,
+    range: { from: (await getProfile(db))?.startDate ?? request.range.from, to: request.range.to },
   };
 }
 
 /** The items behind one figure of stock. A sign of −1 shows what left the shelf as a cost. */
 export async function itemLines(
   db: Db,
-  { range }: Asked,
+  { range }: ReportRequest,
   label: string,
   effects: Effect[],
   sign: 1 | -1,
@@ -44,36 +57,36 @@ const TRACED = {
 } satisfies Record<string, Effect[]>;
 type Traced = keyof typeof TRACED;
 
-function traced(db: Db, asked: Asked, name: Traced): Promise<Line[]> {
+function traced(db: Db, request: ReportRequest, name: Traced): Promise<Line[]> {
   return itemLines(
     db,
-    asked,
-    asked.words.t(`reports.names.${name}`),
+    request,
+    request.translator.t(`reports.names.${name}`),
     TRACED[name],
     name === 'bought' ? 1 : -1,
   );
 }
 
 export function behindStock(name: Traced): Builder {
-  return async (db, asked) => ({ sections: [totalled(asked, await traced(db, asked, name))] });
+  return async (db, request) => ({ sections: [totalled(request, await traced(db, request, name))] });
 }
 
-export const shelf: Builder = async (db, asked) => {
-  const { t } = asked.words;
-  const [bought, sold] = [await traced(db, asked, 'bought'), await traced(db, asked, 'sold')];
+export const shelf: Builder = async (db, request) => {
+  const { t } = request.translator;
+  const [bought, sold] = [await traced(db, request, 'bought'), await traced(db, request, 'sold')];
   const amount = totalOf(bought) - totalOf(sold);
   return {
     headline: { label: t(amount < 0 ? 'reports.lessStock' : 'reports.moreStock'), amount },
     sections: [
-      totalled(asked, bought, t('reports.names.bought')),
-      totalled(asked, sold, t('reports.names.sold')),
+      totalled(request, bought, t('reports.names.bought')),
+      totalled(request, sold, t('reports.names.sold')),
     ],
   };
 };
 
-export const stock: Builder = async (db, asked) => {
-  const { t, quantity, day } = asked.words;
-  const { range } = await sinceStart(db, asked);
+export const stock: Builder = async (db, request) => {
+  const { t, quantity, day } = request.translator;
+  const { range } = await sinceStart(db, request);
   const label = t('reports.valueOn', { day: day(range.to) });
   const then = new Map((await stockOn(db, range.to)).map((goods) => [goods.id, goods]));
   const lines = (await getItems(db, then.keys())).map((item): Line => ({
@@ -83,7 +96,7 @@ export const stock: Builder = async (db, asked) => {
     look: lookOf(item),
     link: { movements: { itemId: item.id, label, sign: 1 }, range },
   }));
-  return { period: day(range.to), sections: [totalled(asked, nonZero(lines).sort(largestFirst))] };
+  return { period: day(range.to), sections: [totalled(request, nonZero(lines).sort(largestFirst))] };
 };
 
 type AmountOf = (asset: EquipmentHistory) => Thousandths;
@@ -99,11 +112,11 @@ export function equipmentLines(assets: readonly EquipmentHistory[], amountOf: Am
   );
 }
 
-export const equipment: Builder = async (db, asked) => {
+export const equipment: Builder = async (db, request) => {
   const {
-    words: { t, day },
+    translator: { t, day },
     range,
-  } = asked;
+  } = request;
   const assets = await equipmentHistories(db);
   const parts: [string, AmountOf][] = [
     [t('reports.equipmentBought'), happened('paid', range)],
@@ -112,6 +125,6 @@ export const equipment: Builder = async (db, asked) => {
     [t('reports.valueOn', { day: day(range.to) }), (asset) => valueOn(asset, range.to)],
   ];
   return {
-    sections: parts.map(([title, amountOf]) => totalled(asked, equipmentLines(assets, amountOf), title)),
+    sections: parts.map(([title, amountOf]) => totalled(request, equipmentLines(assets, amountOf), title)),
   };
 };

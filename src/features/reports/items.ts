@@ -1,21 +1,21 @@
-import { listTotal } from '@/store/entryTotals';
-import { getItems } from '@/store/lookups';
-import { totalsOver, type KeyTotal } from '@/store/totals';
-import { lookOf } from '@/ui/looks';
-import { PICTURES } from '@/ui/pictures';
+import { listTotal } from '@/store/queries/entryTotals';
+import { getItems } from '@/store/queries/lookups';
+import { totalsOver, type KeyTotal } from '@/store/queries/totals';
+import { lookOf } from '@/ui/pictures/looks';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { nonZero, totalOf, type Builder, type Line } from './report';
 
-const MOST_RANKED = 10;
+const MAX_RANKED = 10;
 
 const earnedBy = ({ amount, cost }: KeyTotal): number => amount - cost;
 
 /** The items that earned the most and the least. One that earned nothing is never among the best. */
-export const items: Builder = async (db, { words: { t, quantity, money }, range }) => {
+export const items: Builder = async (db, { translator: { t, quantity, money }, range }) => {
   const ranked = (await totalsOver(db, 'item', range))
     .filter(({ count, amount }) => count > 0 || amount !== 0)
     .sort((a, b) => earnedBy(b) - earnedBy(a));
-  const best = ranked.slice(0, MOST_RANKED).filter((total) => earnedBy(total) > 0);
-  const worst = ranked.slice(best.length).slice(-MOST_RANKED).reverse();
+  const best = ranked.slice(0, MAX_RANKED).filter((total) => earnedBy(total) > 0);
+  const worst = ranked.slice(best.length).slice(-MAX_RANKED).reverse();
   const known = await getItems(
     db,
     [...best, ...worst].map(({ key }) => key),
@@ -45,7 +45,7 @@ export const items: Builder = async (db, { words: { t, quantity, money }, range 
 };
 
 /** From what one item was sold for to what it earned. */
-export const item: Builder = async (db, { words: { t }, range, about: { itemId = '' } = {} }) => {
+export const item: Builder = async (db, { translator: { t }, range, about: { itemId = '' } = {} }) => {
   const [{ amount = 0, cost = 0 } = {}] = await totalsOver(db, 'item', range, itemId);
   const refunds = { itemId, origin: 'refund' as const, types: ['otherOutflow' as const] };
   const refunded = (await listTotal(db, { ...refunds, range })).outflow;

@@ -1,8 +1,8 @@
-import { addDays, monthRange } from '@/books/day';
-import { Words } from '@/i18n/words';
-import { accountOver } from '@/store/debts';
-import { listTotal } from '@/store/entryTotals';
-import { valueMoved } from '@/store/inventory';
+import { addDays, monthRange } from '@/books/calendar/day';
+import { Translator } from '@/i18n/translator';
+import { accountOver } from '@/store/queries/debts';
+import { listTotal } from '@/store/queries/entryTotals';
+import { valueMoved } from '@/store/queries/inventory';
 import { JANUARY, MARCH } from '@test/earnings';
 import { livedIn } from '@test/randomBook';
 import { REPORTS } from '@test/reports';
@@ -12,9 +12,9 @@ import { buildReport } from './builders';
 
 jest.mock('react-native', () => ({}));
 
-const words = new Words('en', 'US', 'USD');
+const translator = new Translator('en', 'US', 'USD');
 const build = (shop, name, range, more = {}) =>
-  shop.read(buildReport, name, { words, range, today: shop.today, ...more });
+  shop.read(buildReport, name, { translator, range, today: shop.today, ...more });
 const linesOf = ({ sections }) => sections.flatMap(({ lines }) => lines);
 const figuresOf = ({ lines }) => lines.map(({ label, amount }) => [label, amount / 1000]);
 

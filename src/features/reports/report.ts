@@ -1,12 +1,12 @@
-import type { Bar } from '@/books/chart';
-import { latestEntryDay, type Day, type DayRange } from '@/books/day';
-import type { AccountKind } from '@/books/kinds';
-import { sum, type Thousandths } from '@/books/money';
+import { latestEntryDay, type Day, type DayRange } from '@/books/calendar/day';
+import type { Bar } from '@/books/figures/chart';
+import { sum, type Thousandths } from '@/books/numbers/money';
+import type { AccountKind } from '@/books/records/kinds';
 import type { Block, Printable } from '@/files/document';
-import type { Words } from '@/i18n/words';
-import type { Db } from '@/store/book';
-import type { Look } from '@/ui/Picture';
-import type { Routes } from '@/widgets/navigation';
+import type { Routes } from '@/hooks/navigation';
+import type { Translator } from '@/i18n/translator';
+import type { Db } from '@/store/database/book';
+import type { Look } from '@/ui/pictures/Picture';
 
 /** What a figure opens, which shows that figure again. A total of unlike lines has none: they stand above it. */
 export type Link =
@@ -53,8 +53,8 @@ export interface Report {
   period?: string;
 }
 
-export interface Asked {
-  words: Words;
+export interface ReportRequest {
+  translator: Translator;
   range: DayRange;
   today: Day;
   about?: About;
@@ -62,10 +62,10 @@ export interface Asked {
   forPaper?: boolean;
 }
 
-export type Builder = (db: Db, asked: Asked) => Promise<Report>;
+export type Builder = (db: Db, request: ReportRequest) => Promise<Report>;
 
 /** Equipment has not yet worn for the days to come, and nothing can be recorded in them. */
-export function soFar({ range, today }: Omit<Asked, 'words'>, hasTomorrow: boolean): DayRange {
+export function soFar({ range, today }: Omit<ReportRequest, 'words'>, hasTomorrow: boolean): DayRange {
   const last = hasTomorrow ? latestEntryDay(today) : today;
   return { from: range.from, to: range.to < last || range.from > last ? range.to : last };
 }
@@ -80,21 +80,25 @@ export function totalOf(lines: readonly { amount: Thousandths }[]): Thousandths 
   return sum(lines.map(({ amount }) => amount));
 }
 
-export function totalled({ words }: Asked, lines: Line[], title?: string): Report['sections'][number] {
+export function totalled(
+  { translator }: ReportRequest,
+  lines: Line[],
+  title?: string,
+): Report['sections'][number] {
   const total = {
-    label: words.t('common.total'),
+    label: translator.t('common.total'),
     amount: totalOf(lines),
     strong: true,
   };
   return { title, lines: lines.length > 1 ? [...lines, total] : lines };
 }
 
-export function figureOf(words: Words, { amount, signed }: Line): string {
-  return signed ? words.signed(amount) : words.money(amount);
+export function figureOf(translator: Translator, { amount, signed }: Line): string {
+  return signed ? translator.signed(amount) : translator.money(amount);
 }
 
 export function toPrintable(
-  words: Words,
+  translator: Translator,
   report: Report,
   heading: Pick<Printable, 'business' | 'title' | 'subtitle'>,
   today: Day,
@@ -116,18 +120,18 @@ export function toPrintable(
         : {
             title,
             rows: lines.map((line) => ({
-              cells: [labelOf(line), figureOf(words, line)],
+              cells: [labelOf(line), figureOf(translator, line)],
               strong: line.strong,
             })),
           },
     );
   const top =
     headline && !report.printed
-      ? [{ figures: [{ label: headline.label, value: figureOf(words, headline) }] }]
+      ? [{ figures: [{ label: headline.label, value: figureOf(translator, headline) }] }]
       : [];
   return {
     ...heading,
     blocks: [...top, ...(report.printed ?? body), ...notes.map((text) => ({ text }))],
-    footer: words.t('reports.footer', { day: words.day(today) }),
+    footer: translator.t('reports.footer', { day: translator.day(today) }),
   };
 }

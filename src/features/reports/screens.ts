@@ -1,10 +1,10 @@
-import type { DayRange } from '@/books/day';
-import type { Loader, Screens } from '@/widgets/navigation';
+import type { DayRange } from '@/books/calendar/day';
+import type { Loader, Screens } from '@/hooks/navigation';
 import type { ReportName } from './builders';
 import type { About } from './report';
 import type { TOGETHER } from './together';
 
-declare module '@/widgets/navigation' {
+declare module '@/hooks/navigation' {
   interface Routes {
     Report: { name: ReportName; range: DayRange; about?: About };
     CashBook: { accountId: string; range: DayRange };

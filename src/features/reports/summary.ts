@@ -1,21 +1,21 @@
-import { monthOf, type Month } from '@/books/day';
-import { isIncome, TRANSACTION_TYPES } from '@/books/kinds';
-import { sum } from '@/books/money';
+import { monthOf, type Month } from '@/books/calendar/day';
+import { sum } from '@/books/numbers/money';
+import { isIncome, TRANSACTION_TYPES } from '@/books/records/kinds';
 import type { Block } from '@/files/document';
-import { capitalised, type Words } from '@/i18n/words';
-import type { Db } from '@/store/book';
-import { guardedEarnings, worthOn, type GuardedEarnings } from '@/store/earnings';
-import { equipmentHistories } from '@/store/equipment';
-import { type AccountWithBalance } from '@/store/lookups';
-import { hidesEarned } from '@/store/unnamedSales';
+import { capitalised, type Translator } from '@/i18n/translator';
+import type { Db } from '@/store/database/book';
+import { guardedEarnings, worthOn, type GuardedEarnings } from '@/store/queries/earnings';
+import { equipmentHistories } from '@/store/queries/equipment';
+import type { AccountWithBalance } from '@/store/queries/lookups';
+import { hidesEarned } from '@/store/queries/unnamedSales';
 import { monthsUpTo, monthWithin, resultsWithin } from './breakdowns';
 import { honestEarnings } from './earned';
 import { sinceStart } from './goods';
-import { type Asked, type Builder, type Line } from './report';
-import { hasAndOwes } from './standing';
+import type { Builder, Line, ReportRequest } from './report';
+import { hasAndOwes } from './worth';
 
 /** Several wallets, loans or savings groups become one line each, so that the summary keeps to its page. */
-function byKind({ words: { t } }: Asked, own: AccountWithBalance[]): AccountWithBalance[] {
+function byKind({ translator: { t } }: ReportRequest, own: AccountWithBalance[]): AccountWithBalance[] {
   const names = {
     wallet: t('common.cashBalance'),
     loan: t('money.kind.loan'),
@@ -35,15 +35,16 @@ function byKind({ words: { t } }: Asked, own: AccountWithBalance[]): AccountWith
   });
 }
 
-const labelOf = (words: Words, month: Month): string => capitalised(words.month(month, 'shortMonth'));
+const labelOf = (translator: Translator, month: Month): string =>
+  capitalised(translator.month(month, 'shortMonth'));
 
 async function monthTable(
   db: Db,
-  { words, range }: Asked,
+  { translator, range }: ReportRequest,
   months: Month[],
   total: GuardedEarnings,
 ): Promise<Block> {
-  const { t, amount } = words;
+  const { t, amount } = translator;
   const assets = await equipmentHistories(db);
   const cells = (label: string, each: GuardedEarnings): string[] => [
     label,
@@ -53,12 +54,15 @@ async function monthTable(
   ];
   const rows = await Promise.all(
     months.map(async (month) => ({
-      cells: cells(labelOf(words, month), await guardedEarnings(db, monthWithin(month, range.to), assets)),
+      cells: cells(
+        labelOf(translator, month),
+        await guardedEarnings(db, monthWithin(month, range.to), assets),
+      ),
     })),
   );
   return {
     columns: [
-      words.symbol,
+      translator.symbol,
       t('common.income'),
       t('common.expenses'),
       t('common.profit'),
@@ -70,31 +74,31 @@ async function monthTable(
 }
 
 /** One page for a lender or facilitator. */
-export const summary: Builder = async (db, asked) => {
-  const { words, range } = asked;
-  const { t, money } = words;
-  const whole = await sinceStart(db, asked);
+export const summary: Builder = async (db, request) => {
+  const { translator, range } = request;
+  const { t, money } = translator;
+  const whole = await sinceStart(db, request);
   const months = monthsUpTo(monthOf(range.to), 6).filter((month) => month >= monthOf(whole.range.from));
   const six = { from: `${months[0] ?? monthOf(range.to)}-01`, to: range.to };
-  const total = await honestEarnings(db, { ...asked, range: six });
+  const total = await honestEarnings(db, { ...request, range: six });
   const standing = await worthOn(db, range.to);
-  const { has, owes } = await hasAndOwes(db, whole, standing, (own) => byKind(asked, own));
+  const { has, owes } = await hasAndOwes(db, whole, standing, (own) => byKind(request, own));
   const sales = (await resultsWithin(db, months, range.to)).map(({ income, month }): Line => ({
-    label: labelOf(words, month),
+    label: labelOf(translator, month),
     amount: income,
     tone: 'in',
     link: { entries: { types: TRANSACTION_TYPES.filter(isIncome) }, range: monthWithin(month, range.to) },
   }));
   const onScreen = {
     ...total,
-    period: words.days(six),
+    period: translator.days(six),
     sections: [
       { title: t('common.income'), lines: sales },
       { title: t('reports.has'), lines: has },
       { title: t('reports.owes'), lines: owes },
     ],
   };
-  if (!asked.forPaper) return onScreen;
+  if (!request.forPaper) return onScreen;
 
   const rows = (lines: Line[]): { cells: string[]; strong?: boolean }[] =>
     lines.map((line) => ({ cells: [line.label, money(line.amount)], strong: line.strong }));
@@ -111,7 +115,7 @@ export const summary: Builder = async (db, asked) => {
         title: t('common.income'),
         bars: sales.map(({ label, amount: value }) => ({ label, value, tone: 'in' })),
       },
-      await monthTable(db, asked, months, total),
+      await monthTable(db, request, months, total),
       { title: t('reports.has'), rows: rows(has) },
       { title: t('reports.owes'), rows: rows(owes) },
     ],

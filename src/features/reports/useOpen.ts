@@ -1,14 +1,14 @@
-import type { DayRange } from '@/books/day';
-import { currentWords } from '@/i18n/useWords';
-import { accountOver, statementPage } from '@/store/debts';
-import { pagesQuery, resultQuery, useBook } from '@/widgets/book';
-import { useGo } from '@/widgets/navigation';
-import { useToday } from '@/widgets/today';
+import type { DayRange } from '@/books/calendar/day';
+import { pagesQuery, resultQuery, useBook } from '@/hooks/book';
+import { useGo } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
+import { currentTranslator } from '@/i18n/useTranslator';
+import { accountOver, statementPage } from '@/store/queries/debts';
 import { buildReport, type ReportName } from './builders';
 import type { About } from './report';
 
 /** After this long the tap has to show, so the screen opens empty. */
-const MOST_WAIT_MS = 300;
+const MAX_WAIT_MS = 300;
 
 interface Opener {
   report(name: ReportName, range: DayRange, about?: About): Promise<void>;
@@ -22,7 +22,7 @@ export function useOpen(): Opener {
   const today = useToday();
 
   async function after(reads: Promise<void>[], open: () => void): Promise<void> {
-    await Promise.race([Promise.all(reads), new Promise((late) => setTimeout(late, MOST_WAIT_MS))]);
+    await Promise.race([Promise.all(reads), new Promise((late) => setTimeout(late, MAX_WAIT_MS))]);
     // The user may have gone back, or tapped twice.
     if (go.isFocused()) open();
   }
@@ -31,7 +31,7 @@ export function useOpen(): Opener {
       after(
         [
           book.cache.prefetchQuery(
-            resultQuery(book, buildReport, [name, { words: currentWords(), range, today, about }]),
+            resultQuery(book, buildReport, [name, { translator: currentTranslator(), range, today, about }]),
           ),
         ],
         () => go.push('Report', { name, range, about }),

@@ -3,19 +3,19 @@ import Download from '@icons/download';
 import Share from '@icons/share-2';
 import Upload from '@icons/upload';
 import type { ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import { USUAL_WAY } from '@/platform/files';
+import { exportBackup, pickAndRestore } from '@/hooks/backups';
+import { useBook } from '@/hooks/book';
+import { useBookName } from '@/hooks/bookName';
+import { useGo } from '@/hooks/navigation';
+import { useTranslator } from '@/i18n/useTranslator';
+import { USUAL_WAY } from '@/platform/files/files';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { exportBackup, pickAndRestore } from '@/widgets/backups';
-import { useBook } from '@/widgets/book';
-import { useBookName } from '@/widgets/bookName';
-import { useGo } from '@/widgets/navigation';
 
 const ICONS = { save: Download, share: Share };
 
 export function BackupSection(): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const book = useBook();
   const go = useGo();
   const real = useBookName() === 'book';

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
-import type { Thousandths } from '@/books/money';
-import { useWords } from '@/i18n/useWords';
-import { getOpeningCash, saveBusiness } from '@/store/setUp';
+import type { Thousandths } from '@/books/numbers/money';
+import { useOnce, useProfile } from '@/hooks/book';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useLeave } from '@/hooks/useLeave';
+import { useTranslator } from '@/i18n/useTranslator';
+import { activityOf } from '@/presets/starterKits';
+import { getOpeningCash, saveBusiness } from '@/store/commands/setUp';
 import { Button } from '@/ui/Button';
-import { NumberField } from '@/ui/NumberField';
+import { NumberField } from '@/ui/fields/NumberField';
+import { TextField } from '@/ui/fields/TextField';
 import { Screen } from '@/ui/Screen';
-import { TextField } from '@/ui/TextField';
-import { useOnce, useProfile } from '@/widgets/book';
 import { DateField } from '@/widgets/DateField';
 import { ActivityField } from '@/widgets/profileFields';
-import { activityOf } from '@/widgets/starterKits';
-import { useLeave } from '@/widgets/useLeave';
-import { useRecordForm } from '@/widgets/useRecordForm';
 
 function BusinessForm({ opening }: { opening: Thousandths }): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const { name, activityType, startDate } = useProfile();
   const form = useRecordForm({ name, activityType, startDate, openingCash: opening as number | null });
   const leave = useLeave(form.isDirty);

@@ -1,16 +1,16 @@
 import Archive from '@icons/archive';
 import type { ReactElement } from 'react';
-import { newId } from '@/books/id';
-import type { TransactionType } from '@/books/kinds';
-import type { Category } from '@/books/records';
-import { useWords } from '@/i18n/useWords';
-import { addCategory, archiveCategory } from '@/store/categories';
-import type { Writer } from '@/store/write/writer';
+import { newId } from '@/books/records/id';
+import type { TransactionType } from '@/books/records/kinds';
+import type { Category } from '@/books/records/records';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useTranslator } from '@/i18n/useTranslator';
+import { addCategory, archiveCategory } from '@/store/commands/categories';
+import type { Writer } from '@/store/database/writer';
 import { Button } from '@/ui/Button';
-import { LookField } from '@/ui/LookField';
-import { TextField } from '@/ui/TextField';
+import { LookField } from '@/ui/fields/LookField';
+import { TextField } from '@/ui/fields/TextField';
 import { FormSheet } from '@/widgets/FormSheet';
-import { useRecordForm } from '@/widgets/useRecordForm';
 
 export function CategorySheet({
   type,
@@ -21,7 +21,7 @@ export function CategorySheet({
   category?: Category;
   onClose: () => void;
 }): ReactElement {
-  const { t, nameOf } = useWords();
+  const { t, nameOf } = useTranslator();
   const shown = category ? nameOf(category) : '';
   const form = useRecordForm({
     id: category?.id ?? newId(),

@@ -2,20 +2,20 @@ import History from '@icons/archive-arrow-up';
 import Folder from '@icons/folder';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import { outsideFolder } from '@/platform/folder';
+import { useBook } from '@/hooks/book';
+import { describeCopy, restoreCopy, useCopies } from '@/hooks/copies';
+import { longJob } from '@/hooks/longJob';
+import { notifyFailure } from '@/hooks/useAction';
+import { useTranslator } from '@/i18n/useTranslator';
+import { outsideFolder } from '@/platform/files/folder';
 import { preferences } from '@/platform/preferences';
 import { copyToFolder, FOLDER_FAILED_KEY, FOLDER_KEY } from '@/store/backup/copies';
-import { Toggle } from '@/ui/Choice';
+import { Toggle } from '@/ui/fields/Choice';
 import { Card } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Callout, EmptyState } from '@/ui/Status';
 import { Text } from '@/ui/Text';
-import { useBook } from '@/widgets/book';
-import { describeCopy, restoreCopy, useCopies } from '@/widgets/copies';
-import { longJob } from '@/widgets/longJob';
-import { notifyFailure } from '@/widgets/useAction';
 
 async function folderState(): Promise<'off' | 'on' | 'failed'> {
   if ((await preferences.get(FOLDER_KEY)) === null) return 'off';
@@ -23,7 +23,7 @@ async function folderState(): Promise<'off' | 'on' | 'failed'> {
 }
 
 function FolderToggle(): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const book = useBook();
   const { data: state = 'off', refetch } = useQuery(
     { queryKey: ['folder'], queryFn: folderState, gcTime: 0 },
@@ -50,8 +50,8 @@ function FolderToggle(): ReactElement {
 }
 
 export default function CopiesScreen(): ReactElement {
-  const words = useWords();
-  const { t } = words;
+  const translator = useTranslator();
+  const { t } = translator;
   const book = useBook();
   const { copies, failed } = useCopies();
   return (
@@ -63,7 +63,7 @@ export default function CopiesScreen(): ReactElement {
       {!!copies?.length && (
         <Card flush>
           {copies.map((copy) => {
-            const { when, entries, cash } = describeCopy(words, copy);
+            const { when, entries, cash } = describeCopy(translator, copy);
             const detail =
               copy.reason === 'auto' ? entries : `${entries} · ${t(`backup.before.${copy.reason}`)}`;
             return (

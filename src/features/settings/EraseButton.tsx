@@ -1,21 +1,21 @@
 import Trash from '@icons/trash';
 import TriangleAlert from '@icons/triangle-exclamation-point';
 import { useState, type ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
+import { useBook } from '@/hooks/book';
+import { removePin } from '@/hooks/lock';
+import { notifyFailure, useOneAtATime } from '@/hooks/useAction';
+import { useTranslator } from '@/i18n/useTranslator';
 import { eraseBook } from '@/store/backup/erase';
 import { Button } from '@/ui/Button';
-import { notify } from '@/ui/overlays';
-import { Sheet } from '@/ui/Sheet';
+import { TextField } from '@/ui/fields/TextField';
+import { notify } from '@/ui/overlays/overlays';
+import { Sheet } from '@/ui/overlays/Sheet';
 import { Callout } from '@/ui/Status';
-import { TextField } from '@/ui/TextField';
-import { useBook } from '@/widgets/book';
-import { removePin } from '@/widgets/lock';
-import { notifyFailure, useOneAtATime } from '@/widgets/useAction';
 
 const WORD = 'ERASE';
 
 export function EraseButton(): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const book = useBook();
   const once = useOneAtATime();
   const [typed, setTyped] = useState<string | null>(null);

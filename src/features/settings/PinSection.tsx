@@ -1,20 +1,20 @@
 import Lock from '@icons/lock';
 import { useState, type ReactElement } from 'react';
-import { PIN_LENGTH } from '@/books/pin';
-import { useWords } from '@/i18n/useWords';
-import { Toggle } from '@/ui/Choice';
+import { PIN_LENGTH } from '@/books/safety/pin';
+import { exportBackup } from '@/hooks/backups';
+import { useBook } from '@/hooks/book';
+import { removePin, setPin, useLock } from '@/hooks/lock';
+import { notifyFailure } from '@/hooks/useAction';
+import { useTranslator } from '@/i18n/useTranslator';
+import { Toggle } from '@/ui/fields/Choice';
 import { Card, Sign } from '@/ui/Layout';
-import { ask, confirm } from '@/ui/overlays';
-import { Sheet } from '@/ui/Sheet';
+import { ask, confirm } from '@/ui/overlays/overlays';
+import { Sheet } from '@/ui/overlays/Sheet';
 import { Fitted } from '@/ui/Text';
-import { exportBackup } from '@/widgets/backups';
-import { useBook } from '@/widgets/book';
-import { removePin, setPin, useLock } from '@/widgets/lock';
 import { PinPad } from '@/widgets/PinPad';
-import { notifyFailure } from '@/widgets/useAction';
 
 export function PinSection(): ReactElement {
-  const { t, language } = useWords();
+  const { t, language } = useTranslator();
   const book = useBook();
   const hasPin = useLock(({ stored }) => !!stored);
   const [choosing, setChoosing] = useState<{ first?: string; differed?: boolean } | null>(null);

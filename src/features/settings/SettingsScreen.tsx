@@ -1,31 +1,31 @@
 import ChartColumn from '@icons/chart-column';
 import Trash from '@icons/trash';
 import { useState, type ReactElement } from 'react';
-import { TRANSACTION_TYPES } from '@/books/kinds';
-import type { Profile } from '@/books/records';
-import { currentWords, setWords, useWords } from '@/i18n/useWords';
-import { Choice, Toggle } from '@/ui/Choice';
+import { TRANSACTION_TYPES } from '@/books/records/kinds';
+import type { Profile } from '@/books/records/records';
+import { useProfile } from '@/hooks/book';
+import { switchBook, useBookName } from '@/hooks/bookName';
+import { useGo } from '@/hooks/navigation';
+import { useAction } from '@/hooks/useAction';
+import { currentTranslator, setLanguage, useTranslator } from '@/i18n/useTranslator';
+import { activityOf, KITS } from '@/presets/starterKits';
+import { Choice, Toggle } from '@/ui/fields/Choice';
 import { Card } from '@/ui/Layout';
-import { directionOf } from '@/ui/looks';
-import { confirm } from '@/ui/overlays';
-import { PICTURES } from '@/ui/pictures';
+import { confirm } from '@/ui/overlays/overlays';
+import { directionOf } from '@/ui/pictures/looks';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
-import { useProfile } from '@/widgets/book';
-import { switchBook, useBookName } from '@/widgets/bookName';
-import { useGo } from '@/widgets/navigation';
 import { CurrencyField, LanguageField, ModulesField } from '@/widgets/profileFields';
-import { activityOf, KITS } from '@/widgets/starterKits';
-import { useAction } from '@/widgets/useAction';
 import { BackupSection } from './BackupSection';
 import { EraseButton } from './EraseButton';
 import { PinSection } from './PinSection';
 import { SpreadsheetSection } from './SpreadsheetSection';
 
 export default function SettingsScreen(): ReactElement {
-  const words = useWords();
-  const { t } = words;
+  const translator = useTranslator();
+  const { t } = translator;
   const profile = useProfile();
   const real = useBookName() === 'book';
   const go = useGo();
@@ -38,11 +38,11 @@ export default function SettingsScreen(): ReactElement {
     void act((writer) => writer.update('profiles', profile.id, fields), {
       done: () => {
         // The notice and its Undo are worded before the new profile reaches the screen.
-        if (fields.language) setWords(fields.language);
-        return currentWords().t('common.saved');
+        if (fields.language) setLanguage(fields.language);
+        return currentTranslator().t('common.saved');
       },
-      onProblem: (problem) => {
-        if (problem.field === 'modules') setModulesError(words.problem(problem));
+      onInvalid: (problem) => {
+        if (problem.field === 'modules') setModulesError(translator.problem(problem));
         return problem.field === 'modules';
       },
     });

@@ -1,18 +1,18 @@
 import Spreadsheet from '@icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
 import type { Subject } from '@/files/sheets/columns';
-import { useWords } from '@/i18n/useWords';
-import { pickFile } from '@/platform/files';
+import { useBook, useProfile } from '@/hooks/book';
+import { giveFile } from '@/hooks/giveFile';
+import { useGo } from '@/hooks/navigation';
+import { usePickedFile } from '@/hooks/pickedFile';
+import { useTranslator } from '@/i18n/useTranslator';
+import { pickFile } from '@/platform/files/files';
 import { Button } from '@/ui/Button';
-import { Choice } from '@/ui/Choice';
-import { PICTURES } from '@/ui/pictures';
+import { Choice } from '@/ui/fields/Choice';
+import { Sheet } from '@/ui/overlays/Sheet';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { Sheet } from '@/ui/Sheet';
-import { useBook, useProfile } from '@/widgets/book';
-import { giveFile } from '@/widgets/giveFile';
-import { useGo } from '@/widgets/navigation';
-import { usePickedFile } from '@/widgets/pickedFile';
 
 const SUBJECTS = {
   transactions: PICTURES.bookOpen,
@@ -21,9 +21,15 @@ const SUBJECTS = {
 } satisfies Record<Subject, unknown>;
 const NAMES = Object.keys(SUBJECTS) as Subject[];
 
+function loadWriters(): Promise<
+  [typeof import('@/store/sheets/export'), typeof import('@/files/sheets/writeSheet')]
+> {
+  return Promise.all([import('@/store/sheets/export'), import('@/files/sheets/writeSheet')]);
+}
+
 export function SpreadsheetSection(): ReactElement {
-  const words = useWords();
-  const { t } = words;
+  const translator = useTranslator();
+  const { t } = translator;
   const go = useGo();
   const book = useBook();
   const { name } = useProfile();
@@ -37,15 +43,15 @@ export function SpreadsheetSection(): ReactElement {
   }
   async function give(subject: Subject, as: 'xlsx' | 'csv'): Promise<void> {
     setType(null);
-    const [{ sheetPages }, { writeCsv, writeXlsx }] = await Promise.all([
-      import('@/store/sheets/export'),
-      import('@/files/sheets/writeSheet'),
-    ]);
+    const [{ sheetPages }, { writeCsv, writeXlsx }] = await loadWriters();
     await giveFile({
       title: `${name} ${t(`sheets.subjects.${subject}`)}`,
       type: as,
       chunks: (report) =>
-        (as === 'csv' ? writeCsv : writeXlsx)(sheetPages(book, subject, words, report), words.decimalMark),
+        (as === 'csv' ? writeCsv : writeXlsx)(
+          sheetPages(book, subject, translator, report),
+          translator.decimalMark,
+        ),
     });
   }
   return (

@@ -1,10 +1,10 @@
 import Upload from '@icons/upload';
 import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
-import { useWords } from '@/i18n/useWords';
+import { pickAndRestore } from '@/hooks/backups';
+import { useBook } from '@/hooks/book';
+import { useTranslator } from '@/i18n/useTranslator';
 import { Button } from '@/ui/Button';
-import { pickAndRestore } from '@/widgets/backups';
-import { useBook } from '@/widgets/book';
 
 export function RestoreButton({ style }: { style: ViewStyle }): ReactElement {
   const book = useBook();
@@ -14,7 +14,7 @@ export function RestoreButton({ style }: { style: ViewStyle }): ReactElement {
       style={style}
       kind="soft"
       icon={Upload}
-      label={useWords().t('backup.restore')}
+      label={useTranslator().t('backup.restore')}
       onPress={() => pickAndRestore(book)}
       testID="restore-backup"
     />

@@ -1,34 +1,34 @@
 import type { ReactElement } from 'react';
-import { currencyOfRegion } from '@/books/currency';
-import { newId } from '@/books/id';
-import type { Activity } from '@/books/kinds';
-import { setWords, useWords } from '@/i18n/useWords';
-import { setUpBook } from '@/store/setUp';
+import { currencyOfRegion } from '@/books/numbers/currency';
+import { newId } from '@/books/records/id';
+import type { Activity } from '@/books/records/kinds';
+import { switchBook } from '@/hooks/bookName';
+import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useToday } from '@/hooks/today';
+import { setLanguage, useTranslator } from '@/i18n/useTranslator';
+import { textWide } from '@/platform/font';
+import { KITS, starterCategories, starterItem, type ItemName } from '@/presets/starterKits';
+import { setUpBook } from '@/store/commands/setUp';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
-import { Field } from '@/ui/Field';
-import { textWide } from '@/ui/font';
+import { Field } from '@/ui/fields/Field';
+import { NumberField } from '@/ui/fields/NumberField';
+import { TextField } from '@/ui/fields/TextField';
 import { Inline, Sign } from '@/ui/Layout';
-import { lookOf } from '@/ui/looks';
-import { NumberField } from '@/ui/NumberField';
-import { PICTURES } from '@/ui/pictures';
+import { lookOf } from '@/ui/pictures/looks';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { TextField } from '@/ui/TextField';
-import { switchBook } from '@/widgets/bookName';
 import { DateField } from '@/widgets/DateField';
 import { ActivityField, CurrencyField, LanguageField, ModulesField } from '@/widgets/profileFields';
-import { KITS, starterCategories, starterItem, type ItemName } from '@/widgets/starterKits';
-import { useToday } from '@/widgets/today';
-import { useRecordForm } from '@/widgets/useRecordForm';
 import { CopyOffer } from './CopyOffer';
 import { RestoreButton } from './RestoreButton';
 
 const HALF = { flexGrow: 1, flexBasis: textWide(140) };
 
 export default function SetupScreen(): ReactElement {
-  const words = useWords();
-  const { t, language, region } = words;
+  const translator = useTranslator();
+  const { t, language, region } = translator;
   const form = useRecordForm({
     name: '',
     activityType: 'shop' as Activity,
@@ -47,8 +47,8 @@ export default function SetupScreen(): ReactElement {
       setUpBook(writer, {
         profile: { ...profile, id: newId(), language },
         openingCash: openingCash ?? 0,
-        categories: starterCategories(words, profile.activityType),
-        items: suggested.filter((name) => ticked.includes(name)).map((name) => starterItem(words, name)),
+        categories: starterCategories(translator, profile.activityType),
+        items: suggested.filter((name) => ticked.includes(name)).map((name) => starterItem(translator, name)),
       }),
     );
   return (
@@ -62,7 +62,7 @@ export default function SetupScreen(): ReactElement {
         </Text>
       </Sign>
       <CopyOffer />
-      <LanguageField onChange={(next) => setWords(next)} />
+      <LanguageField onChange={(next) => setLanguage(next)} />
       <Inline wrap style={{ alignItems: 'stretch' }}>
         <RestoreButton style={HALF} />
         <Button
@@ -86,7 +86,7 @@ export default function SetupScreen(): ReactElement {
         {...currency}
         onChange={(code) => {
           currency.onChange(code);
-          setWords(language, code);
+          setLanguage(language, code);
         }}
       />
       <ActivityField {...form.field('activityType')} />
@@ -96,7 +96,7 @@ export default function SetupScreen(): ReactElement {
             {suggested.map((name) => (
               <Chip
                 key={name}
-                icon={lookOf(starterItem(words, name)).shape}
+                icon={lookOf(starterItem(translator, name)).shape}
                 label={t(`goods.${name}`)}
                 selected={ticked.includes(name)}
                 onPress={() =>

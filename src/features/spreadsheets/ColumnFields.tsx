@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { COLUMNS, isBlank, type Column, type Sheet, type Subject } from '@/files/sheets/columns';
-import { useWords } from '@/i18n/useWords';
-import { PickerSheet } from '@/ui/PickerSheet';
+import { useTranslator } from '@/i18n/useTranslator';
+import { PickerSheet } from '@/ui/overlays/PickerSheet';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 
@@ -17,7 +17,7 @@ export function ColumnFields({
   subject: Subject;
   onChange: (sheet: Sheet) => void;
 }): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const [edited, setEdited] = useState<number>();
   const { table, header, columns } = sheet;
   const nameOf = (column: Column | null): string =>

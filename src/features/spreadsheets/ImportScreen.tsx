@@ -1,22 +1,22 @@
 import Info from '@icons/info';
 import { useState, type ReactElement } from 'react';
-import { TRANSACTION_TYPES } from '@/books/kinds';
+import { TRANSACTION_TYPES } from '@/books/records/kinds';
 import type { Column, Sheet, Subject } from '@/files/sheets/columns';
-import { useWords } from '@/i18n/useWords';
-import { getMemo } from '@/store/lookups';
+import { copyFirst } from '@/hooks/backups';
+import { useBook, useProfile } from '@/hooks/book';
+import { longJob, stage } from '@/hooks/longJob';
+import { useGo, useParams } from '@/hooks/navigation';
+import { useAction, useOneAtATime } from '@/hooks/useAction';
+import { useTranslator } from '@/i18n/useTranslator';
+import { getMemo } from '@/store/queries/lookups';
 import { firstDayOf, importPlan } from '@/store/sheets/import';
 import type { ImportPlan } from '@/store/sheets/plan';
 import { Button } from '@/ui/Button';
-import { Choice, Toggle } from '@/ui/Choice';
+import { Choice, Toggle } from '@/ui/fields/Choice';
 import { Card } from '@/ui/Layout';
-import { confirm } from '@/ui/overlays';
+import { confirm } from '@/ui/overlays/overlays';
 import { Screen } from '@/ui/Screen';
 import { Callout } from '@/ui/Status';
-import { copyFirst } from '@/widgets/backups';
-import { useBook, useProfile } from '@/widgets/book';
-import { longJob, stage } from '@/widgets/longJob';
-import { useGo, useParams } from '@/widgets/navigation';
-import { useAction, useOneAtATime } from '@/widgets/useAction';
 import { ColumnFields } from './ColumnFields';
 import { Preview } from './Preview';
 import { fingerprintOf, usePlan, useSheets, type Answered } from './useImport';
@@ -37,7 +37,7 @@ function ImportForm({
   first: Sheet;
   subject: Subject;
 }): ReactElement {
-  const { t, day, whole, quantity } = useWords();
+  const { t, day, whole, quantity } = useTranslator();
   const go = useGo();
   const book = useBook();
   const act = useAction();
@@ -171,7 +171,7 @@ function ImportForm({
 }
 
 export default function ImportScreen(): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const { subject } = useParams<'Import'>();
   const sheets = useSheets(subject);
   const first = sheets?.find(({ header }) => header >= 0) ?? sheets?.[0];

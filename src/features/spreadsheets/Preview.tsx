@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { isIncome, isOutflow } from '@/books/kinds';
-import { sum } from '@/books/money';
-import { useWords } from '@/i18n/useWords';
+import { sum } from '@/books/numbers/money';
+import { isIncome, isOutflow } from '@/books/records/kinds';
+import { useTranslator } from '@/i18n/useTranslator';
 import type { ImportPlan } from '@/store/sheets/plan';
 import { Button } from '@/ui/Button';
-import { Fact } from '@/ui/Fact';
+import { Fact } from '@/ui/figures/Fact';
 import { Card } from '@/ui/Layout';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
@@ -13,7 +13,7 @@ const AT_A_TIME = 50;
 
 /** What the import would add, and every row that it would leave out. */
 export function Preview({ plan, count }: { plan: ImportPlan; count: number }): ReactElement {
-  const { t, money, whole, days } = useWords();
+  const { t, money, whole, days } = useTranslator();
   const [listed, setListed] = useState(AT_A_TIME);
   const { entries, leftOut } = plan;
   const total = (wanted: (type: string) => boolean): string =>

@@ -1,4 +1,4 @@
-import type { Screens } from '@/widgets/navigation';
+import type { Screens } from '@/hooks/navigation';
 
 export const spreadsheetsScreens: Screens = {
   Import: { load: () => import('./ImportScreen'), form: true },

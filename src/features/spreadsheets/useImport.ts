@@ -3,17 +3,17 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import type { Progress } from '@/books/bytes';
-import { Problem } from '@/books/problem';
+import { ValidationError } from '@/books/errors';
 import { readSheets, type Sheet, type Subject } from '@/files/sheets/columns';
+import { showBadFile } from '@/hooks/backups';
+import { useBook } from '@/hooks/book';
+import { longJob } from '@/hooks/longJob';
+import { useGo } from '@/hooks/navigation';
+import { usePickedFile } from '@/hooks/pickedFile';
+import { currentDay } from '@/hooks/today';
 import { presetNames } from '@/i18n/translate';
-import { currentWords } from '@/i18n/useWords';
+import { currentTranslator } from '@/i18n/useTranslator';
 import { planImport, type Choices, type ImportPlan } from '@/store/sheets/plan';
-import { showBadFile } from '@/widgets/backups';
-import { useBook } from '@/widgets/book';
-import { longJob } from '@/widgets/longJob';
-import { useGo } from '@/widgets/navigation';
-import { usePickedFile } from '@/widgets/pickedFile';
-import { currentDay } from '@/widgets/today';
 
 export type Answered = Pick<Choices, 'order' | 'mark' | 'plainType'>;
 
@@ -21,9 +21,9 @@ export type Answered = Pick<Choices, 'order' | 'mark' | 'plainType'>;
 function useChecked<Result>(key: unknown[], work: (report: Progress) => Promise<Result>): Result | undefined {
   const go = useGo();
   const queryFn = (): Promise<Result> =>
-    longJob(currentWords().t('backup.checking'), work).catch((error: unknown) => {
+    longJob(currentTranslator().t('backup.checking'), work).catch((error: unknown) => {
       go.goBack();
-      const problem = error instanceof Problem ? error : new Problem('sheet.unreadable');
+      const problem = error instanceof ValidationError ? error : new ValidationError('sheet.unreadable');
       if (problem.code !== 'stopped') void showBadFile(problem);
       throw error;
     });
@@ -36,7 +36,7 @@ function useChecked<Result>(key: unknown[], work: (report: Progress) => Promise<
 export function useSheets(subject: Subject): Sheet[] | undefined {
   return useChecked([subject], async (report) => {
     const { source } = usePickedFile.getState();
-    if (!source) throw new Problem('stopped');
+    if (!source) throw new ValidationError('stopped');
     return readSheets(source, subject, report);
   });
 }
@@ -45,7 +45,13 @@ export function useSheets(subject: Subject): Sheet[] | undefined {
 export function usePlan(sheet: Sheet, subject: Subject, answers: Answered): ImportPlan | undefined {
   const book = useBook();
   return useChecked([sheet.name, sheet.columns, subject, answers], (report) => {
-    const choices = { ...answers, subject, digits: currentWords().digits, presetNames, today: currentDay() };
+    const choices = {
+      ...answers,
+      subject,
+      digits: currentTranslator().digits,
+      presetNames,
+      today: currentDay(),
+    };
     return book.read((db) => planImport(db, sheet, choices, report));
   });
 }

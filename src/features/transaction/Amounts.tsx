@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import { directionOf } from '@/ui/looks';
+import { useProfile } from '@/hooks/book';
+import type { FormStore } from '@/hooks/forms/useFormStore';
+import { useFields } from '@/hooks/forms/useRecordForm';
+import { useTranslator } from '@/i18n/useTranslator';
+import { directionOf } from '@/ui/pictures/looks';
 import { AmountPad, type Factor } from '@/widgets/AmountPad';
-import { useProfile } from '@/widgets/book';
-import type { FormStore } from '@/widgets/useFormStore';
-import { useFields } from '@/widgets/useRecordForm';
 import { Basket } from './Basket';
 import { belowCostWarning } from './belowCost';
 import { subtotalOf, type Draft } from './draft';
@@ -19,15 +19,15 @@ export function Amounts({
   form: FormStore<Draft>;
   onSubmit: () => unknown;
 }): ReactElement | null {
-  const words = useWords();
-  const { t, digits } = words;
+  const translator = useTranslator();
+  const { t, digits } = translator;
   const { askQuantity } = useProfile();
   const { values: draft, field } = useFields(form);
   const [line] = draft.lines;
   if (!line) return null;
   const pad = {
     error: field('lines.0.amount').error,
-    warning: belowCostWarning(words, draft),
+    warning: belowCostWarning(translator, draft),
     testID: 'amount',
     colour: directionOf(draft.type).tint,
     onSubmit,
@@ -58,7 +58,7 @@ export function Amounts({
     {
       ...field('lines.0.quantity'),
       kind: 'quantity',
-      label: quantityLabel(words, line),
+      label: quantityLabel(translator, line),
       onChange: (quantity) => change({ quantity }),
       testID: 'quantity',
     },

@@ -1,23 +1,23 @@
 import Minus from '@icons/minus';
 import Trash from '@icons/trash';
 import { useState, type ReactElement } from 'react';
-import { ONE } from '@/books/money';
-import { useWords } from '@/i18n/useWords';
+import { ONE } from '@/books/numbers/money';
+import type { FormStore } from '@/hooks/forms/useFormStore';
+import { useFields } from '@/hooks/forms/useRecordForm';
+import { useTranslator } from '@/i18n/useTranslator';
 import { IconButton } from '@/ui/Button';
 import { Card, Inline } from '@/ui/Layout';
-import { lookOf } from '@/ui/looks';
-import { Picture } from '@/ui/Picture';
+import { lookOf } from '@/ui/pictures/looks';
+import { Picture } from '@/ui/pictures/Picture';
 import { Figure, Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import type { FormStore } from '@/widgets/useFormStore';
-import { useFields } from '@/widgets/useRecordForm';
 import { withoutOne, type Draft } from './draft';
 import { faultOf, isNumber, type DraftLine } from './line';
 import { LineSheet } from './LineSheet';
 
 export function Basket({ form }: { form: FormStore<Draft> }): ReactElement {
-  const { t, money, quantity, digits } = useWords();
+  const { t, money, quantity, digits } = useTranslator();
   const { values, field } = useFields(form);
   const { lines, type } = values;
   const [editedId, setEditedId] = useState<string>();

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import { AsCash } from '@/ui/Cash';
-import { Fact } from '@/ui/Fact';
+import type { FormStore } from '@/hooks/forms/useFormStore';
+import { useFields } from '@/hooks/forms/useRecordForm';
+import { useTranslator } from '@/i18n/useTranslator';
+import { NumberField } from '@/ui/fields/NumberField';
+import { AsCash } from '@/ui/figures/Cash';
+import { Fact } from '@/ui/figures/Fact';
 import { Card, Inline } from '@/ui/Layout';
-import { NumberField } from '@/ui/NumberField';
 import { Figure, Text } from '@/ui/Text';
 import { CashButton } from '@/widgets/CashButton';
-import { SpeakButton } from '@/widgets/speech';
-import type { FormStore } from '@/widgets/useFormStore';
-import { useFields } from '@/widgets/useRecordForm';
+import { SpeakButton } from '@/widgets/SpeakButton';
 import { totalOf, type Draft } from './draft';
 import { isNumber } from './line';
 
 function Change({ form }: { form: FormStore<Draft> }): ReactElement | null {
   const draft = useFields(form).values;
-  const { t, money, spoken } = useWords();
+  const { t, money, spoken } = useTranslator();
   if (!isNumber(draft.received)) return null;
   const change = draft.received - totalOf(draft);
   const label = t(change < 0 ? 'form.stillToPay' : 'form.change');
@@ -42,7 +42,7 @@ function Change({ form }: { form: FormStore<Draft> }): ReactElement | null {
 
 /** What the customer handed over, typed or counted in notes, and the change to give. */
 export function CashReceived({ form }: { form: FormStore<Draft> }): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const received = useFields(form, ['received']).field('received');
   return (
     <>

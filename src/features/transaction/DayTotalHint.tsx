@@ -1,13 +1,13 @@
 import Info from '@icons/info';
 import type { ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import { otherSalesOn } from '@/store/recent';
+import { useLive } from '@/hooks/book';
+import { useTranslator } from '@/i18n/useTranslator';
+import { otherSalesOn } from '@/store/queries/recent';
 import { Callout } from '@/ui/Status';
-import { useLive } from '@/widgets/book';
 import type { Draft } from './draft';
 
 export function DayTotalHint({ draft }: { draft: Pick<Draft, 'id' | 'date'> }): ReactElement {
-  const { t, money } = useWords();
+  const { t, money } = useTranslator();
   const recorded = useLive(otherSalesOn, draft.date, draft.id);
   return (
     <Callout

@@ -1,27 +1,26 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import { Field } from '@/ui/Field';
+import type { FormStore } from '@/hooks/forms/useFormStore';
+import { useFields } from '@/hooks/forms/useRecordForm';
+import { useTranslator } from '@/i18n/useTranslator';
+import { Field } from '@/ui/fields/Field';
+import { NumberField } from '@/ui/fields/NumberField';
+import { TextField } from '@/ui/fields/TextField';
 import { GAPS, Inline } from '@/ui/Layout';
-import { NumberField } from '@/ui/NumberField';
 import { Revealed } from '@/ui/Scroll';
-import { steady } from '@/ui/steady';
-import { TextField } from '@/ui/TextField';
-import type { FormStore } from '@/widgets/useFormStore';
-import { useFields } from '@/widgets/useRecordForm';
 import { CashReceived } from './CashReceived';
 import type { Draft } from './draft';
 import { LinkedItem } from './LinkedItem';
 import { CategoryChips, useStartsFromItems, type CategoryProps } from './Tiles';
 
-const CategoryField = steady(function CategoryField(props: CategoryProps): ReactElement {
+function CategoryField(props: CategoryProps): ReactElement {
   return (
-    <Field label={useWords().t('common.category')}>
+    <Field label={useTranslator().t('common.category')}>
       <Inline wrap>
         <CategoryChips {...props} />
       </Inline>
     </Field>
   );
-});
+}
 
 const DETAILS = ['type', 'dayTotal', 'personId', 'paid', 'discount', 'note'] as const;
 
@@ -31,7 +30,7 @@ export function Details({
   form,
   ...props
 }: CategoryProps & { calls: number; form: FormStore<Draft> }): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const { values: draft, field } = useFields(form, DETAILS);
   const startsFromItems = useStartsFromItems(draft);
   const onCredit = draft.personId !== null;

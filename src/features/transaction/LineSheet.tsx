@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import type { TransactionType } from '@/books/kinds';
-import { useWords } from '@/i18n/useWords';
+import type { TransactionType } from '@/books/records/kinds';
+import { useTranslator } from '@/i18n/useTranslator';
 import { Button } from '@/ui/Button';
-import type { Bound } from '@/ui/Field';
+import type { Bound } from '@/ui/fields/Field';
+import { NumberField } from '@/ui/fields/NumberField';
 import { Inline } from '@/ui/Layout';
-import { NumberField } from '@/ui/NumberField';
-import { Sheet } from '@/ui/Sheet';
+import { Sheet } from '@/ui/overlays/Sheet';
 import { changeLine, faultOf, type DraftLine, type Typed } from './line';
 import { PackToggle, quantityLabel } from './PackToggle';
 
@@ -21,8 +21,8 @@ interface Props {
 
 /** The figures of one line of a basket. */
 export function LineSheet({ title, line, type, refused, onChange, onClose }: Props): ReactElement {
-  const words = useWords();
-  const { t, digits } = words;
+  const translator = useTranslator();
+  const { t, digits } = translator;
   const field = (name: 'quantity' | 'unitPrice' | 'amount'): Bound<Typed> => {
     const value = line[name];
     const problem = Number.isNaN(value) ? 'notANumber' : value ? 'tooLarge' : 'aboveZero';
@@ -40,7 +40,7 @@ export function LineSheet({ title, line, type, refused, onChange, onClose }: Pro
     >
       <NumberField
         kind="quantity"
-        label={quantityLabel(words, line)}
+        label={quantityLabel(translator, line)}
         {...field('quantity')}
         end={line.item?.pack && <PackToggle line={line} type={type} onChange={onChange} />}
         testID="line-quantity"

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import type { ItemKind, TransactionType } from '@/books/kinds';
-import { useWords } from '@/i18n/useWords';
+import type { ItemKind, TransactionType } from '@/books/records/kinds';
+import { useProfile } from '@/hooks/book';
+import type { FormStore } from '@/hooks/forms/useFormStore';
+import { useFields } from '@/hooks/forms/useRecordForm';
+import { useTranslator } from '@/i18n/useTranslator';
 import { Button } from '@/ui/Button';
-import { lookOf } from '@/ui/looks';
-import { PickerField } from '@/ui/PickerField';
-import { useProfile } from '@/widgets/book';
+import { PickerField } from '@/ui/fields/PickerField';
+import { lookOf } from '@/ui/pictures/looks';
 import { ItemSheet } from '@/widgets/ItemPicker';
-import type { FormStore } from '@/widgets/useFormStore';
-import { useFields } from '@/widgets/useRecordForm';
 import type { Draft } from './draft';
 import { withItem, type DraftLine } from './line';
 
@@ -20,7 +20,7 @@ export function linkableKinds(type: TransactionType): ItemKind[] {
 
 /** Swaps or unlinks the item of an entry of one line. A linked item shows even while Inventory is off. */
 export function LinkedItem({ form }: { form: FormStore<Draft> }): ReactElement | null {
-  const { t, digits } = useWords();
+  const { t, digits } = useTranslator();
   const { modules } = useProfile();
   const [open, setOpen] = useState(false);
   const { type, dayTotal } = useFields(form, ['type', 'dayTotal']).values;

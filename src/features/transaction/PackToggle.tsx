@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import type { TransactionType } from '@/books/kinds';
-import { useWords } from '@/i18n/useWords';
-import type { Words } from '@/i18n/words';
+import type { TransactionType } from '@/books/records/kinds';
+import type { Translator } from '@/i18n/translator';
+import { useTranslator } from '@/i18n/useTranslator';
 import { Chip } from '@/ui/Chip';
-import { PICTURES } from '@/ui/pictures';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { priced, type DraftLine } from './line';
 
-export function quantityLabel({ t }: Words, { item, inPacks }: DraftLine): string {
+export function quantityLabel({ t }: Translator, { item, inPacks }: DraftLine): string {
   if (inPacks && item?.pack) return item.pack.name;
   return item?.unit ? `${t('common.quantity')} (${item.unit})` : t('common.quantity');
 }
@@ -19,7 +19,7 @@ interface Props {
 
 /** Says whether the quantity counts packs. It changes no figure that the user gave, so a second tap undoes it. */
 export function PackToggle({ line, type, onChange }: Props): ReactElement | null {
-  const { quantity, digits } = useWords();
+  const { quantity, digits } = useTranslator();
   if (!line.item?.pack) return null;
   const { pack, unit } = line.item;
   return (

@@ -1,23 +1,22 @@
 import ChevronDown from '@icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { creditKind } from '@/books/kinds';
-import type { Account } from '@/books/records';
-import { useWords } from '@/i18n/useWords';
-import type { Db } from '@/store/book';
-import { getAccount, walletsInUse } from '@/store/lookups';
+import { creditKind } from '@/books/records/kinds';
+import type { Account } from '@/books/records/records';
+import { useLiveSoon } from '@/hooks/book';
+import type { FormStore } from '@/hooks/forms/useFormStore';
+import { useFields } from '@/hooks/forms/useRecordForm';
+import { useTranslator } from '@/i18n/useTranslator';
+import type { Db } from '@/store/database/book';
+import { getAccount, walletsInUse } from '@/store/queries/lookups';
 import { Chip, withFirst } from '@/ui/Chip';
 import { Inline } from '@/ui/Layout';
-import { lookOf } from '@/ui/looks';
-import { steady } from '@/ui/steady';
+import { lookOf } from '@/ui/pictures/looks';
 import { space } from '@/ui/theme';
 import { AccountSheet } from '@/widgets/AccountPicker';
-import { useLiveSoon } from '@/widgets/book';
-import type { FormStore } from '@/widgets/useFormStore';
-import { useFields } from '@/widgets/useRecordForm';
-import { askIfPaidInFull } from './doubts';
 import { onCredit, totalOf, type Draft } from './draft';
 import { isNumber } from './line';
+import { askIfPaidInFull } from './unusualAmountChecks';
 
 async function payers(
   db: Db,
@@ -41,8 +40,8 @@ const styles = StyleSheet.create({ ways: { flexGrow: 1, gap: space.xs }, way: { 
 const NARROW = { stacked: true, maxFontSizeMultiplier: 1.15 };
 
 /** A wallet, or credit. Naming the person is optional: closing the list leaves the debt unnamed. */
-export const Payment = steady(function Payment({ form, naming, onNaming, onMore }: Props): ReactElement {
-  const { t, labelled, nameOf } = useWords();
+export function Payment({ form, naming, onNaming, onMore }: Props): ReactElement {
+  const { t, labelled, nameOf } = useTranslator();
   const { type, walletId, personId, paid } = useFields(form, ['type', 'walletId', 'personId', 'paid']).values;
   const kind = creditKind(type);
   const { wallets = [], person } = useLiveSoon(payers, personId) ?? {};
@@ -110,4 +109,4 @@ export const Payment = steady(function Payment({ form, naming, onNaming, onMore 
       )}
     </>
   );
-});
+}

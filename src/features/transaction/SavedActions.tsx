@@ -2,16 +2,16 @@ import Repeat from '@icons/repeat';
 import Trash from '@icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useWords } from '@/i18n/useWords';
-import { deleteEntry } from '@/store/entries';
-import { Icon, type IconShape } from '@/ui/Icon';
+import { useGo } from '@/hooks/navigation';
+import { useDelete } from '@/hooks/useAction';
+import { useTranslator } from '@/i18n/useTranslator';
+import { deleteEntry } from '@/store/commands/entries';
 import { Card, Inline } from '@/ui/Layout';
-import { PICTURES } from '@/ui/pictures';
+import { Icon, type IconShape } from '@/ui/pictures/Icon';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { useGo } from '@/widgets/navigation';
-import { useDelete } from '@/widgets/useAction';
 import type { Draft } from './draft';
 
 function Action({
@@ -38,7 +38,7 @@ function Action({
 
 /** What can be done with an entry that is in the book. */
 export function SavedActions({ draft, leave }: { draft: Draft; leave: () => void }): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const go = useGo();
   const askToDelete = useDelete();
   const entryId = draft.lines[0]?.id ?? draft.id;

@@ -1,17 +1,16 @@
 import Search from '@icons/search';
 import { useState, type ReactElement } from 'react';
-import type { Thousandths } from '@/books/money';
-import type { Category } from '@/books/records';
-import { useWords } from '@/i18n/useWords';
-import { favouriteItems } from '@/store/favourites';
-import type { ItemOnShelf } from '@/store/lookups';
+import type { Thousandths } from '@/books/numbers/money';
+import type { Category } from '@/books/records/records';
+import { useLiveSoon, useProfile } from '@/hooks/book';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import { favouriteItems } from '@/store/queries/favourites';
+import type { ItemWithStock } from '@/store/queries/lookups';
 import { Chip, Strip } from '@/ui/Chip';
-import { lookOf } from '@/ui/looks';
-import { steady } from '@/ui/steady';
-import { useLiveSoon, useProfile } from '@/widgets/book';
+import { lookOf } from '@/ui/pictures/looks';
 import { ItemSheet } from '@/widgets/ItemPicker';
 import { ItemTile } from '@/widgets/ItemTile';
-import { useToday } from '@/widgets/today';
 import type { Draft } from './draft';
 import { linkableKinds } from './LinkedItem';
 
@@ -27,7 +26,7 @@ export function useStartsFromItems({ type, dayTotal }: Pick<Draft, 'type' | 'day
 }
 
 export function CategoryChips({ categories, category, onCategory }: CategoryProps): ReactElement[] {
-  const { nameOf } = useWords();
+  const { nameOf } = useTranslator();
   return categories.map((each) => (
     <Chip
       key={each.id}
@@ -43,17 +42,11 @@ export function CategoryChips({ categories, category, onCategory }: CategoryProp
 interface Props extends CategoryProps, Pick<Draft, 'type' | 'dayTotal'> {
   /** How many of each item are in the form. */
   taken: Record<string, Thousandths | null>;
-  onItem: (item: ItemOnShelf) => void;
+  onItem: (item: ItemWithStock) => void;
 }
 
-export const Tiles = steady(function Tiles({
-  type,
-  dayTotal,
-  taken,
-  onItem,
-  ...choice
-}: Props): ReactElement | null {
-  const { t } = useWords();
+export function Tiles({ type, dayTotal, taken, onItem, ...choice }: Props): ReactElement | null {
+  const { t } = useTranslator();
   const favourites = useLiveSoon(favouriteItems, useToday()) ?? [];
   const [searching, setSearching] = useState(false);
 
@@ -90,4 +83,4 @@ export const Tiles = steady(function Tiles({
       )}
     </>
   );
-});
+}

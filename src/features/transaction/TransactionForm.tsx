@@ -2,27 +2,26 @@ import CalendarDays from '@icons/calendar-days';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
-import type { Category } from '@/books/records';
-import { useWords } from '@/i18n/useWords';
+import type { Category } from '@/books/records/records';
+import { useFormStore } from '@/hooks/forms/useFormStore';
+import { useFields } from '@/hooks/forms/useRecordForm';
+import { useToday } from '@/hooks/today';
+import { useLeave } from '@/hooks/useLeave';
+import { useTranslator } from '@/i18n/useTranslator';
 import { Button } from '@/ui/Button';
 import { Chip, withFirst } from '@/ui/Chip';
-import { FieldError } from '@/ui/Field';
+import { FieldError } from '@/ui/fields/Field';
 import { Later } from '@/ui/Later';
 import { Inline, Stack } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
-import { steady } from '@/ui/steady';
 import { space } from '@/ui/theme';
 import { DateSheet } from '@/widgets/DateField';
-import { useToday } from '@/widgets/today';
-import { useFormStore } from '@/widgets/useFormStore';
-import { useLeave } from '@/widgets/useLeave';
-import { useFields } from '@/widgets/useRecordForm';
 import { Amounts } from './Amounts';
 import { DayTotalHint } from './DayTotalHint';
 import { Details } from './Details';
 import { changeType, newDraft, withOneMore, type Draft } from './draft';
 import { Payment } from './Payment';
-import { Reckoning } from './Reckoning';
+import { PaymentSummary } from './PaymentSummary';
 import { SavedActions } from './SavedActions';
 import { Tiles } from './Tiles';
 import { TypeChoice } from './TypeChoice';
@@ -44,14 +43,14 @@ const FIELD_FOR = {
 /** No amount is among these, so a key press draws only the parts that show one. */
 const HEADING = ['id', 'type', 'date', 'dayTotal', 'categoryId', 'walletId'] as const;
 
-const SaveButtons = steady(function SaveButtons({
+function SaveButtons({
   withAnother,
   onSave,
 }: {
   withAnother: boolean;
   onSave: (another: boolean) => unknown;
 }): ReactElement {
-  const { t } = useWords();
+  const { t } = useTranslator();
   return (
     <Inline style={{ alignItems: 'stretch' }}>
       {withAnother && (
@@ -67,10 +66,10 @@ const SaveButtons = steady(function SaveButtons({
       <Button label={t('common.save')} onPress={() => onSave(false)} testID="save" style={{ flex: 1.3 }} />
     </Inline>
   );
-});
+}
 
 export function TransactionForm({ initial, categories: all, saved }: Props): ReactElement {
-  const { t, digits, nearDay } = useWords();
+  const { t, digits, nearDay } = useTranslator();
   const today = useToday();
   const form = useFormStore(initial, FIELD_FOR);
   const leave = useLeave(form.isDirty);
@@ -119,7 +118,7 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
       }
       footer={
         <>
-          <Reckoning form={form} />
+          <PaymentSummary form={form} />
           <Payment
             form={form}
             naming={naming}

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { useWords } from '@/i18n/useWords';
-import { listCategories } from '@/store/lookups';
-import { lookOf } from '@/ui/looks';
+import { useOnce, useProfile } from '@/hooks/book';
+import { useParams } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
+import { useTranslator } from '@/i18n/useTranslator';
+import { listCategories } from '@/store/queries/lookups';
+import { lookOf } from '@/ui/pictures/looks';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
-import { useOnce, useProfile } from '@/widgets/book';
-import { useParams } from '@/widgets/navigation';
-import { useToday } from '@/widgets/today';
 import { loadDraft } from './loadDraft';
 import { TransactionForm } from './TransactionForm';
 
 export default function TransactionScreen(): ReactElement | null {
-  const { t, digits } = useWords();
+  const { t, digits } = useTranslator();
   const params = useParams<'TransactionForm'>() ?? {};
   const draft = useOnce(loadDraft, params, { type: useProfile().defaultType, today: useToday(), digits });
   const categories = useOnce(listCategories);

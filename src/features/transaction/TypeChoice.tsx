@@ -1,14 +1,13 @@
 import Check from '@icons/check';
 import ChevronDown from '@icons/chevron-down';
 import { useState, type ReactElement } from 'react';
-import { isIncome, isOutflow, TRANSACTION_TYPES, type TransactionType } from '@/books/kinds';
-import { useWords } from '@/i18n/useWords';
-import { Icon } from '@/ui/Icon';
-import { directionOf, lookOf } from '@/ui/looks';
+import { isIncome, isOutflow, TRANSACTION_TYPES, type TransactionType } from '@/books/records/kinds';
+import { useTranslator } from '@/i18n/useTranslator';
+import { Sheet } from '@/ui/overlays/Sheet';
+import { Icon } from '@/ui/pictures/Icon';
+import { directionOf, lookOf } from '@/ui/pictures/looks';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { Sheet } from '@/ui/Sheet';
-import { steady } from '@/ui/steady';
 import { Text } from '@/ui/Text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
@@ -24,8 +23,8 @@ interface Props {
 }
 
 /** The form's title, in the colour of money in or out. Tapping it offers the other types. */
-export const TypeChoice = steady(function TypeChoice({ chosen, onPick }: Props): ReactElement {
-  const { t } = useWords();
+export function TypeChoice({ chosen, onPick }: Props): ReactElement {
+  const { t } = useTranslator();
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const { shape, tint } = directionOf(chosen);
@@ -67,7 +66,7 @@ export const TypeChoice = steady(function TypeChoice({ chosen, onPick }: Props):
       )}
     </>
   );
-});
+}
 
 const useStyles = themedStyles((colours) => ({
   title: {

@@ -1,11 +1,11 @@
-import { fitsExactly } from '@/books/money';
+import { fitsExactly } from '@/books/numbers/money';
 import { atUnitCost, unitCostOf } from '@/books/stock/movement';
-import type { Words } from '@/i18n/words';
+import type { Translator } from '@/i18n/translator';
 import { subtotalOf, totalOf, type Draft } from './draft';
 import { isNumber, toLine } from './line';
 
 /** Warns of the first line that brings in less than its goods cost, its share of the discount counted. */
-export function belowCostWarning({ t, money, digits }: Words, draft: Draft): string | undefined {
+export function belowCostWarning({ t, money, digits }: Translator, draft: Draft): string | undefined {
   if (draft.type !== 'sale') return undefined;
   const kept = totalOf(draft) / subtotalOf(draft);
   for (const line of draft.lines) {

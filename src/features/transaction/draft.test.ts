@@ -1,4 +1,4 @@
-import { BUILT_IN } from '@/books/kinds';
+import { BUILT_IN } from '@/books/records/kinds';
 import { k, newBook } from '@test/testBook';
 import { changeType, newDraft } from './draft';
 import { changeLine, priced, toLine } from './line';

@@ -1,10 +1,10 @@
-import type { Day } from '@/books/day';
-import { newId } from '@/books/id';
-import { BUILT_IN, creditKind, type TransactionType } from '@/books/kinds';
-import { ONE, share, sum, type Thousandths } from '@/books/money';
-import { Problem } from '@/books/problem';
-import type { ItemOnShelf } from '@/store/lookups';
-import type { Transaction } from '@/store/transactions';
+import type { Day } from '@/books/calendar/day';
+import { ValidationError } from '@/books/errors';
+import { ONE, share, sum, type Thousandths } from '@/books/numbers/money';
+import { newId } from '@/books/records/id';
+import { BUILT_IN, creditKind, type TransactionType } from '@/books/records/kinds';
+import type { Transaction } from '@/store/commands/transactions';
+import type { ItemWithStock } from '@/store/queries/lookups';
 import {
   emptyLine,
   faultOf,
@@ -56,7 +56,7 @@ export function newDraft(type: TransactionType, date: Day, walletId: string): Dr
   };
 }
 
-function linesWith({ lines, type }: Draft, item: ItemOnShelf, digits: number): DraftLine[] {
+function linesWith({ lines, type }: Draft, item: ItemWithStock, digits: number): DraftLine[] {
   const place = lines.findIndex((line) => line.item?.id === item.id);
   if (place >= 0) return lines.map((line, at) => (at === place ? stepLine(line, 1, digits) : line));
   const [first] = lines;
@@ -71,7 +71,7 @@ export function discountOf(draft: Draft): Thousandths | null {
 }
 
 /** A tap on an item: one more of it, the first line if that names no item, or else a new line. */
-export function withOneMore(draft: Draft, item: ItemOnShelf, digits: number): Partial<Draft> {
+export function withOneMore(draft: Draft, item: ItemWithStock, digits: number): Partial<Draft> {
   return { lines: linesWith(draft, item, digits), discount: discountOf(draft) };
 }
 
@@ -124,11 +124,13 @@ export function changeType(draft: Draft, type: TransactionType, digits: number):
 export function toTransaction(draft: Draft, categoryId: string | undefined): Transaction {
   const { id, type, date, note, personId, walletId, paid, paidId, lines } = draft;
   const faulty = lines.length > 1 ? lines.find(faultOf) : undefined;
-  if (faulty) throw new Problem('lineNeedsAmount', 'amount', { item: faulty.item?.name ?? '' });
-  if ((draft.discount ?? 0) < 0) throw new Problem('aboveBasket', 'amount', { amount: subtotalOf(draft) });
+  if (faulty) throw new ValidationError('lineNeedsAmount', 'amount', { item: faulty.item?.name ?? '' });
+  if ((draft.discount ?? 0) < 0)
+    throw new ValidationError('aboveBasket', 'amount', { amount: subtotalOf(draft) });
   const equipment = lines.find(({ item }) => item?.kind === 'asset')?.item;
-  if (equipment && type === 'sale') throw new Problem('sellEquipment', 'amount', { item: equipment.name });
-  if (categoryId === undefined) throw new Problem('noCategory', 'categoryId');
+  if (equipment && type === 'sale')
+    throw new ValidationError('sellEquipment', 'amount', { item: equipment.name });
+  if (categoryId === undefined) throw new ValidationError('noCategory', 'categoryId');
   return {
     id,
     type,

@@ -1,9 +1,9 @@
-import { newId } from '@/books/id';
-import type { TransactionType } from '@/books/kinds';
-import { amountFor, fitsExactly, MAX_EXACT, ONE, share, type Thousandths } from '@/books/money';
+import { amountFor, fitsExactly, MAX_EXACT, ONE, share, type Thousandths } from '@/books/numbers/money';
+import { newId } from '@/books/records/id';
+import type { TransactionType } from '@/books/records/kinds';
 import { unitCostOf } from '@/books/stock/movement';
-import type { ItemOnShelf } from '@/store/lookups';
-import type { Line } from '@/store/transactions';
+import type { Line } from '@/store/commands/transactions';
+import type { ItemWithStock } from '@/store/queries/lookups';
 
 // One line of the transaction form. A figure that the app filled in never replaces one that the user gave.
 
@@ -12,7 +12,7 @@ export type Typed = Thousandths | null;
 
 export interface DraftLine {
   id: string;
-  item: ItemOnShelf | null;
+  item: ItemWithStock | null;
   quantity: Typed;
   unitPrice: Typed;
   amount: Typed;
@@ -43,7 +43,7 @@ export function changeLine(line: DraftLine, change: Partial<DraftLine>, digits: 
   };
 }
 
-function usualPrice(item: ItemOnShelf, type: TransactionType, inPacks: boolean): Typed {
+function usualPrice(item: ItemWithStock, type: TransactionType, inPacks: boolean): Typed {
   const price = type === 'sale' ? item.salePrice : type === 'purchase' ? unitCostOf(item) || null : null;
   if (price === null || !inPacks || !item.pack) return price;
   return type === 'sale'
@@ -62,7 +62,7 @@ export function priced(line: DraftLine, type: TransactionType, digits: number): 
 /** Links a line to an item. A purchase with no quantity yet is one pack. */
 export function withItem(
   line: DraftLine,
-  item: ItemOnShelf,
+  item: ItemWithStock,
   type: TransactionType,
   digits: number,
 ): DraftLine {

@@ -1,12 +1,12 @@
-import type { Day } from '@/books/day';
-import { newId } from '@/books/id';
-import { BUILT_IN, isIncome, type TransactionType } from '@/books/kinds';
-import { sum } from '@/books/money';
-import type { Account, Entry } from '@/books/records';
-import type { Db } from '@/store/book';
-import { getAccount, getEntryGroup, getItem, getItems, walletsInUse } from '@/store/lookups';
-import { otherSalesOn } from '@/store/recent';
-import type { Routes } from '@/widgets/navigation';
+import type { Day } from '@/books/calendar/day';
+import { sum } from '@/books/numbers/money';
+import { newId } from '@/books/records/id';
+import { BUILT_IN, isIncome, type TransactionType } from '@/books/records/kinds';
+import type { Account, Entry } from '@/books/records/records';
+import type { Routes } from '@/hooks/navigation';
+import type { Db } from '@/store/database/book';
+import { getAccount, getEntryGroup, getItem, getItems, walletsInUse } from '@/store/queries/lookups';
+import { otherSalesOn } from '@/store/queries/recent';
 import { newDraft, type Draft } from './draft';
 import { asBought, withItem } from './line';
 

@@ -1,17 +1,17 @@
 import { useState } from 'react';
-import type { Category } from '@/books/records';
-import { useWords } from '@/i18n/useWords';
-import { presetCategoryId } from '@/store/categories';
-import { learnPrices } from '@/store/prices';
-import { lessRecordedSales, recordTransaction } from '@/store/transactions';
-import type { Writer } from '@/store/write/writer';
-import { useBook } from '@/widgets/book';
-import { useGo } from '@/widgets/navigation';
-import { presetCategory } from '@/widgets/presetCategory';
-import { useOneAtATime } from '@/widgets/useAction';
-import type { FormStore } from '@/widgets/useFormStore';
-import { acceptedIn, amountsAreMeant, askAboutEquipment, askAboutRest } from './doubts';
+import type { Category } from '@/books/records/records';
+import { useBook } from '@/hooks/book';
+import type { FormStore } from '@/hooks/forms/useFormStore';
+import { useGo } from '@/hooks/navigation';
+import { useOneAtATime } from '@/hooks/useAction';
+import { useTranslator } from '@/i18n/useTranslator';
+import { presetCategory } from '@/presets/presetCategory';
+import { presetCategoryId } from '@/store/commands/categories';
+import { learnPrices } from '@/store/commands/prices';
+import { lessRecordedSales, recordTransaction } from '@/store/commands/transactions';
+import type { Writer } from '@/store/database/writer';
 import { onCredit, stillToPay, toTransaction, type Draft } from './draft';
+import { acceptedIn, amountsAreMeant, askAboutEquipment, askAboutRest } from './unusualAmountChecks';
 
 /** Asks what has to be asked, then saves. */
 export function useSave(
@@ -21,7 +21,7 @@ export function useSave(
   category: Category | undefined,
   askWhoOwes: () => void,
 ): (onDone: () => void) => Promise<unknown> {
-  const words = useWords();
+  const translator = useTranslator();
   const book = useBook();
   const go = useGo();
   const once = useOneAtATime();
@@ -58,7 +58,7 @@ export function useSave(
       const type = repair ? 'expense' : draft.type;
       async function record(writer: Writer): Promise<number> {
         const categoryId = repair
-          ? await presetCategoryId(writer, presetCategory(words, 'expense', 'repairs', 'wrench'))
+          ? await presetCategoryId(writer, presetCategory(translator, 'expense', 'repairs', 'wrench'))
           : category?.id;
         const typed = toTransaction({ ...draft, type }, categoryId);
         const total = await recordTransaction(
@@ -71,8 +71,8 @@ export function useSave(
       }
       await form.save(record, {
         onDone,
-        done: (total) => words.t(`form.saved.${type}`, { amount: words.money(total) }),
-        spoken: (total) => words.t(`form.saved.${type}`, { amount: words.spoken(total) }),
+        done: (total) => translator.t(`form.saved.${type}`, { amount: translator.money(total) }),
+        spoken: (total) => translator.t(`form.saved.${type}`, { amount: translator.spoken(total) }),
       });
     });
 }

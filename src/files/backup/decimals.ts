@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { thousandthsFields } from '@/books/fields';
-import { ONE } from '@/books/money';
+import { ONE } from '@/books/numbers/money';
+import { thousandthsFields } from '@/books/records/fields';
 
 type Convert = (value: unknown) => unknown;
 

@@ -1,4 +1,4 @@
-import { Problem } from '@/books/problem';
+import { ValidationError } from '@/books/errors';
 
 type Cause =
   | 'notABackup'
@@ -13,7 +13,7 @@ type Cause =
   | 'inconsistent';
 
 /** Why a file is not recognised. `where` names the key, record and field. */
-export class BadFile extends Problem {
+export class BadFile extends ValidationError {
   constructor(cause: Cause, where = '') {
     super(`file.${cause}`, undefined, { where: where.slice(0, 120) });
   }

@@ -1,7 +1,7 @@
 import { withProgress, type Progress, type Source } from '@/books/bytes';
-import { currencyDigits } from '@/books/currency';
-import { BUILT_IN } from '@/books/kinds';
-import { MOST_FORECASTS } from '@/books/plan/records';
+import { currencyDigits } from '@/books/numbers/currency';
+import { MAX_FORECASTS } from '@/books/plan/records';
+import { BUILT_IN } from '@/books/records/kinds';
 import { isObject } from './decimals';
 import { BadFile } from './fault';
 import { plainStock, type PlainStock } from './plainStock';
@@ -9,7 +9,7 @@ import { BACKUP_VERSION, read, type PlainMovement, type PlainTransaction } from 
 import { splitJson } from './split';
 
 /** Room for 500,000 entries that all have the longest note. */
-export const MOST_BACKUP_BYTES = 800_000_000;
+export const MAX_BACKUP_BYTES = 800_000_000;
 
 const SMALL_LISTS = {
   categories: read.category,
@@ -117,7 +117,7 @@ function checkVersion(rest: Record<string, unknown>): void {
 
 /** Reads a whole file and writes nothing. Throws a BadFile that names the first fault. */
 export async function inspectBackup(source: Source, onProgress?: Progress): Promise<Inspected> {
-  if (source.size > MOST_BACKUP_BYTES) throw new BadFile('tooBig');
+  if (source.size > MAX_BACKUP_BYTES) throw new BadFile('tooBig');
   const found = new Inspection();
   let rest: Record<string, unknown> = {};
   let fault: unknown;
@@ -147,7 +147,7 @@ export async function inspectBackup(source: Source, onProgress?: Progress): Prom
   links.check();
   if (earliest.date < profile.startDate) throw new BadFile('badValue', `transactions ${earliest.id} date`);
   // A file of our own may be someone's only copy, and a month too many harms no figure.
-  if (!full && small.forecasts.length > MOST_FORECASTS) throw new BadFile('badValue', 'forecasts');
+  if (!full && small.forecasts.length > MAX_FORECASTS) throw new BadFile('badValue', 'forecasts');
 
   const stamps = {
     startDate: profile.startDate,

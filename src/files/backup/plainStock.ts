@@ -1,8 +1,8 @@
-import { compareDays, type Day } from '@/books/day';
-import { newId } from '@/books/id';
-import type { StockEvent } from '@/books/records';
+import { compareDays, type Day } from '@/books/calendar/day';
+import { newId } from '@/books/records/id';
+import type { StockEvent } from '@/books/records/records';
+import { entrySteps, eventSteps } from '@/books/stock/changes';
 import { foldStock } from '@/books/stock/fold';
-import { entrySteps, eventSteps } from '@/books/stock/steps';
 import type { FileItem, PlainMovement, PlainTransaction } from './records';
 
 // A file with only the specification's keys has movements, and no entry order or stock events. This works them out.

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import * as field from '@/books/fields';
-import { BUILT_IN, creditKind, TRANSACTION_TYPES } from '@/books/kinds';
+import { ValidationError } from '@/books/errors';
 import { forecastSchema, planSchema, startupCostSchema } from '@/books/plan/records';
-import { Problem } from '@/books/problem';
+import * as field from '@/books/records/fields';
+import { BUILT_IN, creditKind, TRANSACTION_TYPES } from '@/books/records/kinds';
 import {
   accountSchema,
   categorySchema,
@@ -11,7 +11,7 @@ import {
   memoSchema,
   profileSchema,
   stockEventSchema,
-} from '@/books/records';
+} from '@/books/records/records';
 import { isObject, toThousandths } from './decimals';
 import { BadFile } from './fault';
 
@@ -28,7 +28,7 @@ function reader<Schema extends z.ZodType>(
     try {
       return field.check(schema, convert({ ...defaults, ...value }));
     } catch (error) {
-      throw error instanceof Problem
+      throw error instanceof ValidationError
         ? new BadFile('badValue', `${where} ${String(value.id ?? '')} ${error.field ?? ''}`)
         : error;
     }

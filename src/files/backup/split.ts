@@ -4,9 +4,9 @@ import { BadFile } from './fault';
 // Cuts a JSON object into the batches of its top-level lists, and leaves the parsing to JSON.parse. A streaming
 // parser written in JavaScript steps through every byte, which takes minutes on a phone that has no JIT.
 
-export const MOST_DEPTH = 16;
+export const MAX_DEPTH = 16;
 /** The longest record, and the most text outside the lists. */
-export const MOST_CHARACTERS = 1_000_000;
+export const MAX_CHARACTERS = 1_000_000;
 
 const STRING = String.raw`"[^"\\]*(?:\\[^][^"\\]*)*"`;
 const PLAIN = String.raw`[^"{}[\]]*`;
@@ -46,7 +46,7 @@ class Splitter {
       const end = (this.scanned = this.tokens.lastIndex);
       if (token === '{' || token === '[') this.depth += 1;
       else if (token === '}' || token === ']') this.depth -= 1;
-      if (this.depth > MOST_DEPTH) throw new BadFile('tooDeep');
+      if (this.depth > MAX_DEPTH) throw new BadFile('tooDeep');
 
       if (this.list && this.depth === 1) {
         yield this.batch(this.list, text.slice(start, match.index));
@@ -64,7 +64,7 @@ class Splitter {
     }
     this.text = text.slice(start);
     this.scanned -= start;
-    if (this.text.length + this.outside.length > MOST_CHARACTERS) throw new BadFile('tooBig');
+    if (this.text.length + this.outside.length > MAX_CHARACTERS) throw new BadFile('tooBig');
   }
 
   end(): Part {

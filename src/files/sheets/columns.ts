@@ -1,8 +1,7 @@
-import type { Progress, Source } from '@/books/bytes';
-import { withProgress } from '@/books/bytes';
+import { withProgress, type Progress, type Source } from '@/books/bytes';
 import { readCsv } from './csv';
 import { readXlsx } from './readXlsx';
-import { badSheet, MOST_COLUMNS, MOST_ROWS, MOST_SHEET_BYTES, type Cell, type Table } from './table';
+import { badSheet, MAX_COLUMNS, MAX_ROWS, MAX_SHEET_BYTES, type Cell, type Table } from './table';
 import { vocabulary } from './vocabulary';
 
 export const COLUMNS = {
@@ -75,7 +74,7 @@ function headerOf(
 }
 
 async function bytesOf(source: Source, onProgress?: Progress): Promise<Uint8Array> {
-  if (source.size > MOST_SHEET_BYTES) throw badSheet('tooBig');
+  if (source.size > MAX_SHEET_BYTES) throw badSheet('tooBig');
   const bytes = new Uint8Array(source.size);
   let filled = 0;
   for await (const chunk of withProgress(source, onProgress)) {
@@ -102,7 +101,7 @@ export async function readSheets(source: Source, subject: Subject, onProgress?: 
       (most, row) => Math.max(most, row.findLastIndex((cell) => !isBlank(cell)) + 1),
       0,
     );
-    if (table.length > MOST_ROWS || width > MOST_COLUMNS) throw badSheet('tooBig');
+    if (table.length > MAX_ROWS || width > MAX_COLUMNS) throw badSheet('tooBig');
     const { header, columns, score: named } = headerOf(table, columnOf);
     // One known word in a wide row is more likely a note than a header.
     const headed = named > 1 || (named === 1 && !table[header]?.some((cell) => /\d/.test(String(cell))));

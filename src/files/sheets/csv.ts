@@ -1,8 +1,8 @@
 import { analyse } from 'chardet';
 import Papa from 'papaparse';
-import { decimalsIn, toDecimal } from '@/books/money';
+import { decimalsIn, toDecimal } from '@/books/numbers/money';
 import { decoderFor } from '../text';
-import { badSheet, MOST_ROWS, type Written } from './table';
+import { badSheet, MAX_ROWS, type Written } from './table';
 
 /** What spreadsheets in our languages save, the surest first. */
 const ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8'];
@@ -38,7 +38,7 @@ export function readCsv(bytes: Uint8Array, score: (rows: string[][]) => number):
   const spaced = new RegExp(`("(?:[^"]|"")*")|([${delimiter}]) +(?=")`, 'g');
   const { data, errors } = Papa.parse<string[]>(text.includes(' "') ? text.replace(spaced, '$1$2') : text, {
     delimiter,
-    preview: MOST_ROWS + 1,
+    preview: MAX_ROWS + 1,
     transform: (cell) => (cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell),
   });
   if (errors[0]) throw badSheet('quotes', (errors[0].row ?? 0) + 1);

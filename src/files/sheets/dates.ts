@@ -1,7 +1,7 @@
-import { FIRST_DAY, LAST_DAY, monthRange, type Day } from '@/books/day';
+import { FIRST_DAY, LAST_DAY, monthRange, type Day } from '@/books/calendar/day';
 import { searchKey } from '@/books/search';
 import { LANGUAGES } from '@/i18n/languages';
-import { Words } from '@/i18n/words';
+import { Translator } from '@/i18n/translator';
 import { dayOfSerial } from './readXlsx';
 import type { Cell } from './table';
 
@@ -14,7 +14,10 @@ function monthNamed(word: string): number {
   monthNames ??= Array.from({ length: 12 }, (_, month) =>
     Object.keys(LANGUAGES).map((language) =>
       searchKey(
-        new Words(language, null, 'USD').month(`2026-${String(month + 1).padStart(2, '0')}`, 'monthName'),
+        new Translator(language, null, 'USD').month(
+          `2026-${String(month + 1).padStart(2, '0')}`,
+          'monthName',
+        ),
       ),
     ),
   );

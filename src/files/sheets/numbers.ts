@@ -1,6 +1,6 @@
-import { CURRENCIES } from '@/books/currency';
-import { ONE, type Thousandths } from '@/books/money';
-import { allowedDecimals, readNumber, TWO_WAYS, type NumberStyle } from '@/books/readNumber';
+import { CURRENCIES } from '@/books/numbers/currency';
+import { ONE, type Thousandths } from '@/books/numbers/money';
+import { allowedDecimals, readNumber, TWO_WAYS, type NumberStyle } from '@/books/numbers/readNumber';
 import type { Cell } from './table';
 
 export type DecimalMark = '.' | ',';

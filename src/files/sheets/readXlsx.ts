@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { Parser } from 'saxen';
-import { addDays } from '@/books/day';
-import { badSheet, MOST_COLUMNS, MOST_ROWS, MOST_UNPACKED_BYTES, type Table } from './table';
+import { addDays } from '@/books/calendar/day';
+import { badSheet, MAX_COLUMNS, MAX_ROWS, MAX_UNPACKED_BYTES, type Table } from './table';
 
 type Attributes = () => Record<string, string>;
 
@@ -70,12 +70,12 @@ function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
   try {
     return unzipSync(bytes, {
       filter: ({ name, originalSize }) =>
-        /^xl\/.*\.(xml|rels)$/.test(name) && (size += originalSize) <= MOST_UNPACKED_BYTES,
+        /^xl\/.*\.(xml|rels)$/.test(name) && (size += originalSize) <= MAX_UNPACKED_BYTES,
     });
   } catch {
     throw badSheet('unreadable');
   } finally {
-    if (size > MOST_UNPACKED_BYTES) throw badSheet('tooBig');
+    if (size > MAX_UNPACKED_BYTES) throw badSheet('tooBig');
   }
 }
 
@@ -123,7 +123,7 @@ export function readXlsx(bytes: Uint8Array): { name: string; table: Table }[] {
     }
     function found(text: string): void {
       if (text === '') return;
-      if (!(row >= 0 && row < MOST_ROWS && column >= 0 && column < MOST_COLUMNS)) throw badSheet('tooBig');
+      if (!(row >= 0 && row < MAX_ROWS && column >= 0 && column < MAX_COLUMNS)) throw badSheet('tooBig');
       const number = (cell.t ?? 'n') === 'n' ? Number(text) : null;
       const value =
         number === null

@@ -1,5 +1,5 @@
-import type { Day } from '@/books/day';
-import { MAX_EXACT, type Thousandths } from '@/books/money';
+import type { Day } from '@/books/calendar/day';
+import { MAX_EXACT, type Thousandths } from '@/books/numbers/money';
 import { isBlank, type Column, type Sheet } from './columns';
 import { dateColumn, type DateColumn, type DateOrder } from './dates';
 import { decimalMarkOf, numberColumn, type DecimalMark, type NumberColumn } from './numbers';

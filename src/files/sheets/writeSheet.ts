@@ -1,6 +1,6 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
-import { daysBetween } from '@/books/day';
-import { toDecimal } from '@/books/money';
+import { daysBetween } from '@/books/calendar/day';
+import { toDecimal } from '@/books/numbers/money';
 import { escaped } from '../markup';
 import { csvRows } from './csv';
 import type { Written } from './table';

@@ -1,15 +1,15 @@
 import fc from 'fast-check';
-import { copiesAmong, copiesToKeep, copyName } from '@/books/copies';
-import { MAX_EXACT } from '@/books/money';
-import { Problem } from '@/books/problem';
-import { inspectBackup, MOST_BACKUP_BYTES } from '@/files/backup/inspect';
+import { ValidationError } from '@/books/errors';
+import { MAX_EXACT } from '@/books/numbers/money';
+import { copiesAmong, copiesToKeep, copyName } from '@/books/safety/copies';
+import { inspectBackup, MAX_BACKUP_BYTES } from '@/files/backup/inspect';
 import { gunzipped, gzipped } from '@/files/streams';
 import { backupOf, gathered, restore, sample, sourceOf } from '@test/files';
 import { livedIn } from '@test/randomBook';
 import { k, newBook } from '@test/testBook';
-import { earningsOver } from '../earnings';
-import { itemHistory } from '../inventory';
-import { BookChanged } from '../paging';
+import { BookChanged } from '../database/paging';
+import { earningsOver } from '../queries/earnings';
+import { itemHistory } from '../queries/inventory';
 import { backupText } from './export';
 
 const text = sample('backup.json').toString();
@@ -140,7 +140,7 @@ test.each([
 });
 
 test('a file past the size limit is refused unread', async () => {
-  await expect(inspectBackup({ name: '', size: MOST_BACKUP_BYTES + 1, chunks: null })).rejects.toThrow(
+  await expect(inspectBackup({ name: '', size: MAX_BACKUP_BYTES + 1, chunks: null })).rejects.toThrow(
     'tooBig',
   );
 });
@@ -162,7 +162,10 @@ test('a damaged backup is either whole or refused, and a refusal changes nothing
         (error) => error,
       );
       if (refusal)
-        expect([refusal instanceof Problem || refusal, await shop.contents()]).toEqual([true, before]);
+        expect([refusal instanceof ValidationError || refusal, await shop.contents()]).toEqual([
+          true,
+          before,
+        ]);
     }),
     { seed: 2026, numRuns: 400 },
   );

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { emptyLog, type Book } from '../book';
-import { perform } from '../write/perform';
+import { emptyLog, type Book } from '../database/book';
+import { perform } from '../database/perform';
 import { removeCopies } from './copies';
 import { markSent } from './sent';
 import { summaryOf } from './summary';

@@ -1,11 +1,11 @@
 import { sql } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
-import { sum, toDecimal } from '@/books/money';
+import { sum, toDecimal } from '@/books/numbers/money';
 import { unitCostOf } from '@/books/stock/movement';
 import { BACKUP_VERSION } from '@/files/backup/records';
-import type { Book, Db } from '../book';
-import { steadyReader } from '../paging';
-import { shelves, state } from '../schema';
+import type { Book, Db } from '../database/book';
+import { consistentReader } from '../database/paging';
+import { state, stockLevels } from '../database/schema';
 import { entriesOf, PAGE, recordsOf, type Row, type Written } from './pages';
 
 async function* movementsOf(read: Book['read']): AsyncGenerator<Row[]> {
@@ -46,8 +46,8 @@ async function all(pages: AsyncIterable<Row[]>): Promise<Row[]> {
   return rows;
 }
 
-async function shelvesById(db: Db): Promise<Map<unknown, typeof shelves.$inferSelect>> {
-  return new Map((await db.select().from(shelves)).map((shelf) => [shelf.itemId, shelf]));
+async function stockLevelsById(db: Db): Promise<Map<unknown, typeof stockLevels.$inferSelect>> {
+  return new Map((await db.select().from(stockLevels)).map((shelf) => [shelf.itemId, shelf]));
 }
 
 /** The text of a backup, in parts. It throws BookChanged rather than hold half of an action. */
@@ -55,7 +55,7 @@ export async function* backupText(book: Book, onProgress?: Progress): AsyncGener
   const [{ revision = 0, lastSeq = 0 } = {}] = await book.read((db) =>
     db.select({ revision: state.revision, lastSeq: state.lastSeq }).from(state),
   );
-  const read = steadyReader(book, revision);
+  const read = consistentReader(book, revision);
   let written = 0;
   async function* list(
     key: string,
@@ -91,7 +91,7 @@ export async function* backupText(book: Book, onProgress?: Progress): AsyncGener
     blank: true,
   };
   const plan = plans.find(({ closedOn }) => closedOn === null) ?? blank;
-  const shelfOf = await read(shelvesById);
+  const shelfOf = await read(stockLevelsById);
 
   yield JSON.stringify({
     version: BACKUP_VERSION,

@@ -5,7 +5,7 @@ import { copyToFolder, FOLDER_KEY } from './copies';
 
 jest.mock('expo-file-system', () => jest.requireActual('@test/expoFileSystem'));
 jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
-jest.mock('@/platform/files', () => ({}));
+jest.mock('@/platform/files/files', () => ({}));
 
 afterEach(() => jest.useRealTimers());
 

@@ -1,9 +1,9 @@
 import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { ONE } from '@/books/money';
+import { ONE } from '@/books/numbers/money';
 import { decimalFieldsOf, toDecimals } from '@/files/backup/decimals';
-import type { Book } from '../book';
-import { RECORDS, type TableName } from '../write/tables';
+import type { Book } from '../database/book';
+import { RECORDS, type TableName } from '../database/tables';
 
 // A table's records as a backup spells them, a page at a time.
 

@@ -3,9 +3,9 @@ import { isObject, toThousandths } from '@/files/backup/decimals';
 import type { Inspected } from '@/files/backup/inspect';
 import { accountOf, read } from '@/files/backup/records';
 import { splitJson } from '@/files/backup/split';
-import { builtInAccounts } from '../setUp';
-import { RECORDS, type Draft } from '../write/tables';
-import type { Writer } from '../write/writer';
+import { builtInAccounts } from '../commands/setUp';
+import { RECORDS, type Draft } from '../database/tables';
+import type { Writer } from '../database/writer';
 
 const TABLE_OF = { transactions: 'entries', transfers: 'entries', stockEvents: 'stockEvents' } as const;
 

@@ -1,7 +1,7 @@
 import { preferences } from '@/platform/preferences';
-import type { Db } from '../book';
-import { prepared } from '../prepared';
-import { state } from '../schema';
+import type { Db } from '../database/book';
+import { prepared } from '../database/prepared';
+import { state } from '../database/schema';
 
 const KEY = 'sent';
 const stateNow = prepared((db) => db.select().from(state));

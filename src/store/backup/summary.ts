@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import type { Thousandths } from '@/books/money';
-import type { Db } from '../book';
+import type { Thousandths } from '@/books/numbers/money';
+import type { Db } from '../database/book';
 
 export interface Summary {
   revision: number;

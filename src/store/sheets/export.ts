@@ -1,19 +1,19 @@
-import { between, ne, and } from 'drizzle-orm';
+import { and, between, ne } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
-import { ONE } from '@/books/money';
+import { ONE } from '@/books/numbers/money';
 import { unitCostOf } from '@/books/stock/movement';
 import { COLUMNS, type Column, type Subject } from '@/files/sheets/columns';
 import type { Written } from '@/files/sheets/table';
 import type { Pages } from '@/files/sheets/writeSheet';
-import type { Words } from '@/i18n/words';
+import type { Translator } from '@/i18n/translator';
 import { summaryOf } from '../backup/summary';
-import type { Book } from '../book';
-import { withAges } from '../debts';
-import { withNames, type ListedAccount } from '../entryList';
-import { accountsWhere, itemsWhere } from '../lookups';
-import { seqWindows, steadyReader } from '../paging';
-import { accounts, balances, entries } from '../schema';
-import { isOneOf } from '../sql';
+import type { Book } from '../database/book';
+import { consistentReader, seqWindows } from '../database/paging';
+import { accounts, balances, entries } from '../database/schema';
+import { isOneOf } from '../database/sql';
+import { withAges } from '../queries/debts';
+import { withNames, type ListedAccount } from '../queries/entryList';
+import { accountsWhere, itemsWhere } from '../queries/lookups';
 
 type Row = Partial<Record<Column, Written>>;
 
@@ -21,7 +21,7 @@ const figure = (thousandths: number | null): Written => (thousandths === null ? 
 
 async function* transactionRows(
   read: Book['read'],
-  { t, nameOf }: Words,
+  { t, nameOf }: Translator,
   lastSeq: number,
   onProgress?: Progress,
 ): AsyncGenerator<Row[]> {
@@ -74,7 +74,7 @@ async function* transactionRows(
   }
 }
 
-async function itemRows(read: Book['read'], { t }: Words): Promise<Row[]> {
+async function itemRows(read: Book['read'], { t }: Translator): Promise<Row[]> {
   return (await read((db) => itemsWhere(db, undefined))).map((item) => ({
     name: item.name,
     kind: t(`stock.kinds.${item.kind}`),
@@ -88,7 +88,7 @@ async function itemRows(read: Book['read'], { t }: Words): Promise<Row[]> {
   }));
 }
 
-async function debtRows(read: Book['read'], { t, nameOf }: Words): Promise<Row[]> {
+async function debtRows(read: Book['read'], { t, nameOf }: Translator): Promise<Row[]> {
   const debts = await read(async (db) =>
     withAges(
       db,
@@ -106,14 +106,19 @@ async function debtRows(read: Book['read'], { t, nameOf }: Words): Promise<Row[]
 const NOT_WRITTEN: readonly Column[] = ['moneyIn', 'moneyOut', 'payment'];
 
 /** The header, then the rows, a page at a time. */
-export async function* sheetPages(book: Book, subject: Subject, words: Words, onProgress?: Progress): Pages {
+export async function* sheetPages(
+  book: Book,
+  subject: Subject,
+  translator: Translator,
+  onProgress?: Progress,
+): Pages {
   const { revision, lastSeq } = await book.read(summaryOf);
-  const read = steadyReader(book, revision);
+  const read = consistentReader(book, revision);
   const columns = COLUMNS[subject].filter((column) => !NOT_WRITTEN.includes(column));
-  yield [columns.map((column) => words.t(`sheets.columns.${column}`))];
+  yield [columns.map((column) => translator.t(`sheets.columns.${column}`))];
   const pages =
     subject === 'transactions'
-      ? transactionRows(read, words, lastSeq, onProgress)
-      : [await (subject === 'items' ? itemRows : debtRows)(read, words)];
+      ? transactionRows(read, translator, lastSeq, onProgress)
+      : [await (subject === 'items' ? itemRows : debtRows)(read, translator)];
   for await (const rows of pages) yield rows.map((row) => columns.map((column) => row[column] ?? null));
 }

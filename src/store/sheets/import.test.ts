@@ -1,8 +1,8 @@
 import { imported, planned } from '@test/sheets';
 import { k, newBook } from '@test/testBook';
-import { getProfile } from '../lookups';
-import { getOpeningCash, saveBusiness } from '../setUp';
-import { undo } from '../undo';
+import { getOpeningCash, saveBusiness } from '../commands/setUp';
+import { undo } from '../commands/undo';
+import { getProfile } from '../queries/lookups';
 
 const saleOn = (date, amount) => `Date,Type,Amount\n${date},Sale,${amount}`;
 const startOf = async (shop) => [

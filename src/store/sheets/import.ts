@@ -1,11 +1,11 @@
 import type { Progress } from '@/books/bytes';
-import type { Day } from '@/books/day';
-import { sum } from '@/books/money';
-import { changeInBalance } from '@/books/totals';
-import { breathe } from '@/platform/breathe';
-import { addItem } from '../items';
-import { inParts } from '../sql';
-import type { Writer } from '../write/writer';
+import type { Day } from '@/books/calendar/day';
+import { changeInBalance } from '@/books/figures/totals';
+import { sum } from '@/books/numbers/money';
+import { yieldToUi } from '@/platform/yieldToUi';
+import { addItem } from '../commands/items';
+import { inParts } from '../database/sql';
+import type { Writer } from '../database/writer';
 import { noteMoved } from './moved';
 import type { ImportPlan } from './plan';
 
@@ -59,7 +59,7 @@ export async function importPlan(
   for (const [place, part] of parts.entries()) {
     await writer.put('entries', part);
     onProgress?.((place + 1) / parts.length);
-    await breathe();
+    await yieldToUi();
   }
   await writer.put('memos', [{ id: mark, value: writer.today }]);
 }

@@ -1,8 +1,8 @@
-import type { Day } from '@/books/day';
-import { newId } from '@/books/id';
-import type { Thousandths } from '@/books/money';
-import type { Earlier } from '../write/undoLog';
-import type { Writer } from '../write/writer';
+import type { Day } from '@/books/calendar/day';
+import type { Thousandths } from '@/books/numbers/money';
+import { newId } from '@/books/records/id';
+import type { UndoRecord } from '../database/undoLog';
+import type { Writer } from '../database/writer';
 
 /** What an import did to a record that was there before it: to the start date, or to a wallet's opening. */
 export interface Moved {
@@ -22,7 +22,7 @@ export function noteMoved(writer: Writer, moved: readonly Moved[]): Promise<void
 }
 
 /** What the import with these undo records moved. */
-export async function movedBy(writer: Writer, records: readonly Earlier[]): Promise<Moved[]> {
+export async function movedBy(writer: Writer, records: readonly UndoRecord[]): Promise<Moved[]> {
   const ids = records.flatMap(([table, id]) => (table === 'memos' && id.startsWith(PREFIX) ? id : []));
   return (await writer.find('memos', ids)).map(({ value }) => JSON.parse(value) as Moved);
 }

@@ -1,8 +1,8 @@
-import { newId } from '@/books/id';
+import { newId } from '@/books/records/id';
 import { searchKey } from '@/books/search';
 
 /** The things of a book by name, whatever its case and accents, with those that an import adds. */
-export class Named<Thing extends { id: string }, New extends { id: string }> {
+export class NameIndex<Thing extends { id: string }, New extends { id: string }> {
   readonly added: New[] = [];
   private readonly known = new Map<string, Thing | New>();
   private readonly keys = new Map<string, string>();

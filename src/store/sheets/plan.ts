@@ -1,25 +1,25 @@
 import type { Progress } from '@/books/bytes';
-import { compareDays, latestEntryDay, type Day } from '@/books/day';
-import { newId } from '@/books/id';
-import { ACCOUNT_KINDS, isPerson, ITEM_KINDS, type TransactionType } from '@/books/kinds';
-import { ONE, type Thousandths } from '@/books/money';
-import type { Account, Category, Item } from '@/books/records';
+import { compareDays, latestEntryDay, type Day } from '@/books/calendar/day';
+import { ONE, type Thousandths } from '@/books/numbers/money';
+import { newId } from '@/books/records/id';
+import { ACCOUNT_KINDS, isPerson, ITEM_KINDS, type TransactionType } from '@/books/records/kinds';
+import type { Account, Category, Item } from '@/books/records/records';
 import type { Sheet, Subject } from '@/files/sheets/columns';
 import type { DateColumn } from '@/files/sheets/dates';
 import type { NumberColumn } from '@/files/sheets/numbers';
 import { LeftOut, Rows, type SheetAnswers } from '@/files/sheets/rows';
 import { vocabulary } from '@/files/sheets/vocabulary';
-import { breathe } from '@/platform/breathe';
-import type { Db } from '../book';
-import { accountsWhere, itemsWhere, listCategories } from '../lookups';
-import type { Draft } from '../write/tables';
-import { Named } from './names';
+import { yieldToUi } from '@/platform/yieldToUi';
+import type { Db } from '../database/book';
+import type { Draft } from '../database/tables';
+import { accountsWhere, itemsWhere, listCategories } from '../queries/lookups';
+import { NameIndex } from './names';
 import { transactionReader } from './transactions';
 
 export interface Known {
-  accounts: Named<Account, Draft<'accounts'>>;
-  categories: Named<Category, Draft<'categories'>>;
-  items: Named<Item, Draft<'items'>>;
+  accounts: NameIndex<Account, Draft<'accounts'>>;
+  categories: NameIndex<Category, Draft<'categories'>>;
+  items: NameIndex<Item, Draft<'items'>>;
   firstCategories: Map<TransactionType, string>;
 }
 
@@ -49,9 +49,9 @@ export interface ImportPlan {
 
 async function knownIn(db: Db, { presetNames }: Choices): Promise<Known> {
   const known: Known = {
-    accounts: new Named(),
-    categories: new Named(),
-    items: new Named(),
+    accounts: new NameIndex(),
+    categories: new NameIndex(),
+    items: new NameIndex(),
     firstCategories: new Map(),
   };
   const namesOf = (own: string, preset: string | null): string[] => [
@@ -148,7 +148,7 @@ export async function planImport(
   for (let from = 0; from < sheet.table.length; from += ROWS_AT_A_TIME) {
     rows.each(read, from, from + ROWS_AT_A_TIME);
     onProgress?.(from / sheet.table.length);
-    await breathe();
+    await yieldToUi();
   }
   // Our own export is in entry order. Any other file is taken to have happened in date order.
   if (!rows.has('refundOf')) plan.entries.sort((a, b) => compareDays(a.date, b.date));

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
-import { Problem } from '@/books/problem';
+import { ValidationError } from '@/books/errors';
 import { writeCsv, writeXlsx } from '@/files/sheets/writeSheet';
-import { Words } from '@/i18n/words';
+import { Translator } from '@/i18n/translator';
 import { gathered, sample } from '@test/files';
 import { livedIn } from '@test/randomBook';
 import { imported, planned } from '@test/sheets';
 import { k, newBook } from '@test/testBook';
-import { getProfile } from '../lookups';
-import { undo } from '../undo';
+import { undo } from '../commands/undo';
+import { getProfile } from '../queries/lookups';
 import { sheetPages } from './export';
 
 const clean = sample('clean.csv').toString();
@@ -107,11 +107,11 @@ test.each([
 test.each([1, 2, 3, 4, 5, 6])('what is exported imports back unchanged: seed %d', async (seed) => {
   const shop = await livedIn(seed);
   const { currency } = await shop.read(getProfile);
-  const words = new Words(['en', 'fr', 'es'][seed % 3], null, currency);
+  const translator = new Translator(['en', 'fr', 'es'][seed % 3], null, currency);
   // A record's number and the age of a debt belong to the book it is in.
   const table = async (book, subject) => {
     const rows = [];
-    for await (const page of sheetPages(book.book, subject, words))
+    for await (const page of sheetPages(book.book, subject, translator))
       rows.push(
         ...page.map((row) => (subject === 'transactions' ? [...row.slice(0, -3), row.at(-1) !== null] : row)),
       );
@@ -122,7 +122,7 @@ test.each([1, 2, 3, 4, 5, 6])('what is exported imports back unchanged: seed %d'
       const copy = await newBook({ currency, today: shop.today });
       const { plan } = await imported(
         copy,
-        await gathered(write(sheetPages(shop.book, subject, words), words.decimalMark)),
+        await gathered(write(sheetPages(shop.book, subject, translator), translator.decimalMark)),
         subject,
       );
       expect([plan.leftOut, plan.dateDoubt, plan.numberDoubt]).toEqual([[], undefined, undefined]);
@@ -140,7 +140,7 @@ test('text never becomes a formula', async () => {
   await shop.record('sale', 1, { note: '=1+1' });
   expect(
     (
-      await gathered(writeCsv(sheetPages(shop.book, 'transactions', new Words('en', null, 'USD')), '.'))
+      await gathered(writeCsv(sheetPages(shop.book, 'transactions', new Translator('en', null, 'USD')), '.'))
     ).toString(),
   ).toContain(",'=1+1,");
 });
@@ -148,7 +148,9 @@ test('text never becomes a formula', async () => {
 test('no damaged file crashes the reader or changes the book', async () => {
   const shop = await livedIn(2, 10);
   const before = await shop.contents();
-  const xlsx = await gathered(writeXlsx(sheetPages(shop.book, 'transactions', new Words('en', null, 'USD'))));
+  const xlsx = await gathered(
+    writeXlsx(sheetPages(shop.book, 'transactions', new Translator('en', null, 'USD'))),
+  );
   const files = fc.constantFrom(
     xlsx,
     ...['clean.csv', 'french-excel.csv', 'spanish-unicode.txt'].map(sample),
@@ -166,7 +168,7 @@ test('no damaged file crashes the reader or changes the book', async () => {
           Buffer.concat([whole.subarray(0, at), put, whole.subarray(at + length)]),
         ).catch((error) => error);
         expect(
-          outcome instanceof Problem ||
+          outcome instanceof ValidationError ||
             outcome.entries?.every(({ amount }) => Number.isSafeInteger(amount) && amount > 0) ||
             outcome,
         ).toBe(true);

@@ -1,4 +1,5 @@
-import type { Day } from '@/books/day';
+import type { Day } from '@/books/calendar/day';
+import { amountFor, fitsExactly, sum, type Thousandths } from '@/books/numbers/money';
 import {
   ACCOUNT_KINDS,
   BUILT_IN,
@@ -11,8 +12,7 @@ import {
   type EntryType,
   type Origin,
   type TransactionType,
-} from '@/books/kinds';
-import { amountFor, fitsExactly, sum, type Thousandths } from '@/books/money';
+} from '@/books/records/kinds';
 import type { Column } from '@/files/sheets/columns';
 import { LeftOut, type Rows } from '@/files/sheets/rows';
 import type { Cell } from '@/files/sheets/table';

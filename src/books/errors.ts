@@ -1,0 +1,31 @@
+/**
+ * A refusal that the user can understand and mend. `code` names its message (`problems.<code>` in the
+ * language files) and `field` the form field that it stands beside.
+ */
+export class ValidationError extends Error {
+  constructor(
+    readonly code: string,
+    readonly field?: string,
+    /** Fills the message. A `day` is shown as a date and an `amount` as money. */
+    readonly details: Record<string, string | number> = {},
+  ) {
+    super(field ? `${code} (${field})` : code);
+  }
+}
+
+export type QuestionTopic =
+  | { kind: 'shortfall'; itemId: string; itemName: string; left: number; missing: number; direct: boolean }
+  | { kind: 'sameDay'; itemId: string; itemName: string };
+
+/** Nothing was saved, because only the user can settle this. Try the action again with their answer. */
+export class Question extends Error {
+  constructor(readonly doubt: QuestionTopic) {
+    super(doubt.kind);
+  }
+}
+
+export interface Answers {
+  allowShortfall?: boolean;
+  /** Whether goods entered now arrived before the same day's sales that ran short. */
+  coversSameDay?: boolean;
+}

@@ -1,0 +1,107 @@
+import Ban from '@icons/ban';
+import Merge from '@icons/merge';
+import Message from '@icons/message-circle';
+import { useState, type ReactElement } from 'react';
+import { BUILT_IN, isPerson } from '@/books/records/kinds';
+import { useGo } from '@/hooks/navigation';
+import { useTranslator } from '@/i18n/useTranslator';
+import { deleteAccount } from '@/store/commands/accounts';
+import type { Debt } from '@/store/queries/debts';
+import { Button } from '@/ui/Button';
+import { Chip } from '@/ui/Chip';
+import { Inline } from '@/ui/Layout';
+import type { IconShape } from '@/ui/pictures/Icon';
+import { MONEY_IN, MONEY_OUT } from '@/ui/pictures/looks';
+import { PICTURES } from '@/ui/pictures/pictures';
+import { settling } from '@/widgets/debts';
+import { RemoveButton } from '@/widgets/RemoveButton';
+import { MessageSheet } from './MessageSheet';
+
+/** The footer of an account: the move that it is mostly opened for. */
+export function MainMove({ account }: { account: Debt }): ReactElement {
+  const { t } = useTranslator();
+  const go = useGo();
+  const { id, kind, balance } = account;
+  if (kind === 'wallet')
+    return (
+      <Button
+        label={t('common.closeDay')}
+        onPress={() => go.navigate('CloseDay', { walletId: id })}
+        testID="close-day"
+      />
+    );
+  if (isPerson(kind)) {
+    const move = settling(account);
+    return (
+      <Button
+        icon={PICTURES.handCoins}
+        label={t(move.fromId === id ? 'money.collect' : 'money.pay')}
+        onPress={() => go.navigate('TransferForm', move)}
+        testID="settle"
+      />
+    );
+  }
+  if (kind === 'loan' && balance >= 0)
+    return (
+      <Button
+        label={t('money.in.loan')}
+        onPress={() => go.navigate('TransferForm', { fromId: id, toId: BUILT_IN.wallet })}
+        testID="settle"
+      />
+    );
+  return (
+    <Button
+      label={t(`money.out.${kind === 'writtenOff' ? 'owner' : kind}`)}
+      onPress={() => go.navigate('TransferForm', { fromId: BUILT_IN.wallet, toId: id })}
+      testID="settle"
+    />
+  );
+}
+
+export function AccountActions({ account, onMerge }: { account: Debt; onMerge: () => void }): ReactElement {
+  const { t } = useTranslator();
+  const go = useGo();
+
+  const [sheet, setSheet] = useState<'reminder' | 'statement'>();
+  const { id, kind, balance } = account;
+  const named = account.preset === null && id !== BUILT_IN.wallet;
+  const close = (): void => setSheet(undefined);
+  const chip = (testID: string, icon: IconShape, label: string, onPress: () => unknown): ReactElement => (
+    <Chip icon={icon} label={label} onPress={onPress} testID={testID} style={{ flexGrow: 1 }} />
+  );
+  const incoming = (): void => go.navigate('TransferForm', { fromId: id, toId: BUILT_IN.wallet });
+
+  return (
+    <Inline wrap>
+      {kind === 'customer' &&
+        named &&
+        balance > 0 &&
+        chip('remind', Message, t('reminder.title'), () => setSheet('reminder'))}
+      {kind === 'customer' &&
+        named &&
+        chip('statement', PICTURES.receipt, t('statement.title'), () => setSheet('statement'))}
+      {kind === 'customer' &&
+        chip('sell-on-credit', MONEY_IN.shape, t('money.sellOnCredit'), () =>
+          go.navigate('TransactionForm', { type: 'sale', accountId: id }),
+        )}
+      {kind === 'customer' &&
+        balance < 0 &&
+        chip('deposit', PICTURES.handCoins, t('money.collect'), incoming)}
+      {kind === 'customer' &&
+        balance > 0 &&
+        chip('write-off', Ban, t('moves.writtenOff'), () =>
+          go.navigate('TransferForm', { fromId: id, toId: BUILT_IN.writtenOff, amount: balance }),
+        )}
+      {kind === 'supplier' &&
+        chip('buy-on-credit', MONEY_OUT.shape, t('money.buyOnCredit'), () =>
+          go.navigate('TransactionForm', { type: 'purchase', accountId: id }),
+        )}
+      {(kind === 'savings' || kind === 'owner' || (kind === 'loan' && balance < 0)) &&
+        chip('money-in', MONEY_IN.shape, t(`money.in.${kind}`), incoming)}
+      {isPerson(kind) && named && chip('merge', Merge, t('money.merge'), onMerge)}
+      {named && <RemoveButton table="accounts" record={account} remove={deleteAccount} onGone={go.goBack} />}
+
+      {sheet && <MessageSheet kind={sheet} debt={account} onClose={close} />}
+    </Inline>
+  );
+}

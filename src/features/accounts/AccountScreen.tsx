@@ -1,0 +1,132 @@
+import Pencil from '@icons/pencil';
+import { useState, type ReactElement } from 'react';
+import { isPerson } from '@/books/records/kinds';
+import { useLive, usePages } from '@/hooks/book';
+import { useParams } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
+import { useAction } from '@/hooks/useAction';
+import { balanceFigure, balanceLabel, displaySign } from '@/i18n/describeBalance';
+import { useTranslator } from '@/i18n/useTranslator';
+import { nameEntry } from '@/store/commands/accounts';
+import { getDebt, statementPage, type StatementLine } from '@/store/queries/debts';
+import { Button, IconButton } from '@/ui/Button';
+import { SignFigure } from '@/ui/figures/Fact';
+import { Stack } from '@/ui/Layout';
+import { List } from '@/ui/List';
+import { lookOf } from '@/ui/pictures/looks';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/Status';
+import { Heading } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { AccountSheet } from '@/widgets/AccountPicker';
+import { ageOf } from '@/widgets/debts';
+import { EditAccountSheet } from '@/widgets/EditAccountSheet';
+import { EntryRow, signedFigure } from '@/widgets/EntryRow';
+import { AccountActions, MainMove } from './AccountActions';
+import { MergeSheet } from './MergeSheet';
+
+export default function AccountScreen(): ReactElement {
+  const translator = useTranslator();
+  const { t, money, nameOf, day } = translator;
+  const act = useAction();
+  const today = useToday();
+  const { accountId } = useParams<'Account'>();
+  const account = useLive(getDebt, accountId);
+  const { rows, more } = usePages(statementPage, { accountId });
+  const [editing, setEditing] = useState(false);
+  const [merging, setMerging] = useState(false);
+  const [naming, setNaming] = useState<string>();
+  if (!account) return <Screen title={t('money.title')} />;
+
+  const { kind, since, opening } = account;
+  const person = isPerson(kind) ? kind : undefined;
+  const unnamed = person && account.preset !== null;
+  const sign = displaySign(kind);
+  const renderItem = ({ item: line }: { item: StatementLine }): ReactElement => (
+    <>
+      <EntryRow
+        dated
+        entry={line}
+        without={accountId}
+        {...signedFigure(translator, sign * line.change)}
+        {...(kind !== 'wallet' && { figureColour: 'text' })}
+        figureDetail={money(sign * line.balance)}
+      />
+      {unnamed && (
+        <Button
+          small
+          kind="plain"
+          label={t('money.giveName')}
+          onPress={() => setNaming(line.id)}
+          testID="give-name"
+        />
+      )}
+    </>
+  );
+  const header = (
+    <Stack style={{ paddingHorizontal: space.l }}>
+      <SignFigure
+        label={[balanceLabel(translator, account), person && since && ageOf(translator, since, today)]
+          .filter(Boolean)
+          .join(' · ')}
+        figure={balanceFigure(translator, account)}
+        testID="account-balance"
+      />
+      <AccountActions account={account} onMerge={() => setMerging(true)} />
+      <Heading type="strong">{t('common.history')}</Heading>
+    </Stack>
+  );
+  const editable = kind !== 'owner' && kind !== 'writtenOff' && !unnamed ? kind : undefined;
+  return (
+    <Screen
+      list
+      title={nameOf(account)}
+      actions={
+        editable && (
+          <IconButton icon={Pencil} label={t('common.edit')} onPress={() => setEditing(true)} testID="edit" />
+        )
+      }
+      footer={<MainMove account={account} />}
+    >
+      <List
+        data={rows}
+        keyExtractor={({ id }) => id}
+        renderItem={renderItem}
+        onEndReached={more}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          opening === 0 ? undefined : (
+            <Row
+              title={t('money.before')}
+              detail={account.openingDate ? day(account.openingDate) : undefined}
+              look={lookOf(account)}
+              figure={money(sign * opening)}
+            />
+          )
+        }
+        ListEmptyComponent={
+          rows && opening === 0 ? (
+            <EmptyState look={lookOf(account)} text={t('money.noHistory')} />
+          ) : undefined
+        }
+      />
+      {editing && editable && (
+        <EditAccountSheet kind={editable} account={account} onClose={() => setEditing(false)} />
+      )}
+      {merging && <MergeSheet account={account} onClose={() => setMerging(false)} />}
+      {naming !== undefined && person && (
+        <AccountSheet
+          title={t(`form.who.${person}`)}
+          kinds={[person]}
+          adds={person}
+          except={accountId}
+          onPick={(id) =>
+            void act((writer) => nameEntry(writer, naming, accountId, id), { done: t('common.saved') })
+          }
+          onClose={() => setNaming(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,197 @@
+import { sum } from '@/books/numbers/money';
+import { isPerson } from '@/books/records/kinds';
+import { displaySign } from '@/i18n/describeBalance';
+import type { Db } from '@/store/database/book';
+import { accountsOn, worthOn, type Balance, type Worth } from '@/store/queries/earnings';
+import { equipmentHistories } from '@/store/queries/equipment';
+import { getAccounts, type AccountWithBalance } from '@/store/queries/lookups';
+import { lookOf } from '@/ui/pictures/looks';
+import { honestEarnings } from './earned';
+import { equipmentLines, happened, itemLines, sinceStart } from './goods';
+import {
+  largestFirst,
+  nonZero,
+  totalled,
+  totalOf,
+  type Builder,
+  type Line,
+  type Report,
+  type ReportRequest,
+} from './report';
+
+const ofPerson = ({ kind }: Balance): boolean => isPerson(kind);
+
+/** These accounts by name, each with the balance that it is given. */
+async function named(db: Db, balances: readonly Balance[]): Promise<AccountWithBalance[]> {
+  const byId = new Map(balances.filter(({ balance }) => balance !== 0).map((each) => [each.id, each]));
+  return (await getAccounts(db, byId.keys())).map((account) => ({ ...account, ...byId.get(account.id) }));
+}
+
+/** What the business has and what it owes. People are one line, which opens their list. */
+export async function hasAndOwes(
+  db: Db,
+  { translator: { t, nameOf }, range }: ReportRequest,
+  { accounts, stock, equipment }: Worth,
+  arrange = (own: AccountWithBalance[]): AccountWithBalance[] => own,
+): Promise<{ has: Line[]; owes: Line[] }> {
+  const own = arrange(
+    await named(
+      db,
+      accounts.filter((each) => !ofPerson(each)),
+    ),
+  );
+  const side = (sign: number, label: string): Line[] => [
+    ...own
+      .filter((each) => sign * each.balance > 0)
+      .map((each) => ({
+        label: nameOf(each),
+        amount: sign * each.balance,
+        look: lookOf(each),
+        link:
+          each.id === ''
+            ? { report: 'balances' as const, about: { kind: each.kind } }
+            : { accountId: each.id, range },
+      })),
+    {
+      label,
+      amount: sum(accounts.filter(ofPerson).map(({ balance }) => Math.max(0, sign * balance))),
+      look: lookOf({ kind: sign > 0 ? 'customer' : 'supplier' }),
+      link: { report: 'balances' },
+    },
+  ];
+  const things: Line[] = [
+    {
+      label: t('reports.names.stock'),
+      amount: stock,
+      look: lookOf({ kind: 'stock' }),
+      link: { report: 'stock' },
+    },
+    {
+      label: t('reports.names.equipment'),
+      amount: equipment,
+      look: lookOf({ kind: 'asset' }),
+      link: { report: 'equipment' },
+    },
+  ];
+  const total = (lines: Line[]): Line[] => [
+    ...nonZero(lines),
+    { label: t('common.total'), amount: totalOf(lines), strong: true },
+  ];
+  return {
+    has: total([...side(1, t('common.owedToMe')), ...things]),
+    owes: total(side(-1, t('reports.owedToPeople'))),
+  };
+}
+
+export const worth: Builder = async (db, request) => {
+  const { t, day } = request.translator;
+  const figures = await worthOn(db, request.range.to);
+  const whole = await sinceStart(db, request);
+  const { has, owes } = await hasAndOwes(db, whole, figures);
+  const { notes, needsCount } = await honestEarnings(db, whole);
+  return {
+    period: day(request.range.to),
+    notes,
+    needsCount,
+    headline: {
+      label: t(notes?.length ? 'reports.worthAbout' : 'reports.worth'),
+      amount: figures.worth,
+      testID: 'worth',
+    },
+    sections: [
+      { title: t('reports.has'), lines: has },
+      { title: t('reports.owes'), lines: owes },
+      {
+        title: t('reports.cameFrom'),
+        lines: [
+          {
+            label: t('reports.broughtIn'),
+            amount: figures.broughtIn,
+            link: { report: 'broughtIn' },
+            testID: 'brought-in',
+          },
+          {
+            label: t('reports.earnedSoFar'),
+            detail: notes?.length ? t('reports.estimate') : undefined,
+            amount: figures.earned,
+            signed: true,
+            link: { report: 'story', range: whole.range },
+          },
+          {
+            label: t(figures.takenByOwner < 0 ? 'moves.putIn' : 'moves.tookHome'),
+            amount: -figures.takenByOwner,
+            signed: true,
+            link: { report: 'taken', range: whole.range },
+          },
+          {
+            label: t('common.total'),
+            amount: figures.broughtIn + figures.earned - figures.takenByOwner,
+            strong: true,
+          },
+        ],
+      },
+    ],
+  };
+};
+
+/** The accounts of one kind on a day, or else the people. */
+export const balances: Builder = async (db, request) => {
+  const { translator, range, about } = await sinceStart(db, request);
+  const all = await named(
+    db,
+    (await accountsOn(db, range.to)).filter(about ? ({ kind }) => kind === about.kind : ofPerson),
+  );
+  const linesOf = (accounts: AccountWithBalance[], sign: number): Line[] =>
+    accounts
+      .map((each) => ({
+        label: translator.nameOf(each),
+        amount: sign * each.balance,
+        look: lookOf(each),
+        link: { accountId: each.id, range },
+      }))
+      .sort(largestFirst);
+  const side = (sign: number, title: string): Report['sections'][number] =>
+    totalled(
+      request,
+      linesOf(
+        all.filter(({ balance }) => sign * balance > 0),
+        sign,
+      ),
+      title,
+    );
+  return {
+    period: translator.day(range.to),
+    sections: about?.kind
+      ? [totalled(request, linesOf(all, displaySign(about.kind)))]
+      : [side(1, translator.t('common.owedToMe')), side(-1, translator.t('common.iOwe'))],
+  };
+};
+
+/** What the business had before its books paid for anything. */
+export const broughtIn: Builder = async (db, request) => {
+  const { t, nameOf, day } = request.translator;
+  const whole = await sinceStart(db, request);
+  const ever = whole.range;
+  const { accounts } = await worthOn(db, ever.to);
+  const opened = await named(
+    db,
+    accounts.map((each) => ({ ...each, balance: each.opening })),
+  );
+  const money = opened.map((each) => ({
+    label: nameOf(each),
+    amount: each.opening,
+    look: lookOf(each),
+    link: { accountId: each.id, range: ever },
+  }));
+  const goods = await itemLines(db, whole, t('reports.broughtIn'), ['broughtIn', 'shortfall'], 1);
+  const equipment = equipmentLines(await equipmentHistories(db), happened('broughtIn', ever));
+  return {
+    period: day(ever.to),
+    headline: { label: t('reports.broughtIn'), amount: totalOf([...money, ...goods, ...equipment]) },
+    sections: [
+      totalled(request, money, t('money.title')),
+      totalled(request, goods, t('reports.names.stock')),
+      totalled(request, equipment, t('reports.names.equipment')),
+    ],
+  };
+};

@@ -1,0 +1,164 @@
+import TriangleAlert from '@icons/triangle-exclamation-point';
+import { useState } from 'react';
+import { Question, ValidationError, type Answers, type QuestionTopic } from '@/books/errors';
+import { currentTranslator } from '@/i18n/useTranslator';
+import { yieldToUi } from '@/platform/yieldToUi';
+import type { Book } from '@/store/database/book';
+import type { ActionOptions, Command, Done } from '@/store/database/perform';
+import { ask, confirm, notify, useOverlays } from '@/ui/overlays/overlays';
+import { PICTURES } from '@/ui/pictures/pictures';
+import { useBook } from './book';
+import { canSpeak, readAloud } from './speech';
+import { currentDay } from './today';
+
+export interface ActOptions<Result> extends Pick<ActionOptions, 'keep' | 'answers' | 'onProgress'> {
+  /** What happened, shown with Undo. Leave it out where the screen itself shows the change. */
+  done?: string | ((result: Result) => string);
+  /** The same for a voice, where that differs. */
+  spoken?: (result: Result) => string;
+  /** Undoing this action deletes something again, which is then kept like any deletion. */
+  undoKeeps?: 'deleted';
+  /** Called with the notice, so that a form which closes does not first draw that itself. */
+  onDone?: () => void;
+  /** Shows a refusal beside its field, and says whether it could. */
+  onInvalid?: (problem: ValidationError) => boolean;
+}
+
+/** Gives null if nothing was saved, after the user has been told why or has backed out. */
+export type Act = <Result>(
+  command: Command<Result>,
+  options?: ActOptions<Result>,
+) => Promise<Done<Result> | null>;
+
+async function settle(doubt: QuestionTopic, deleting: boolean): Promise<Answers | null> {
+  const { t, quantity } = currentTranslator();
+  const item = doubt.itemName;
+  if (doubt.kind === 'sameDay') {
+    const coversSameDay = await ask({
+      title: t('stockDoubt.sameDayTitle'),
+      message: t('stockDoubt.sameDay', { item }),
+      look: { shape: PICTURES.package },
+      options: [
+        { value: true, label: t('stockDoubt.before'), kind: 'soft', testID: 'came-before' },
+        { value: false, label: t('stockDoubt.after'), kind: 'soft', testID: 'came-after' },
+      ],
+    });
+    return coversSameDay === null ? null : { coversSameDay };
+  }
+  const values = { item, left: quantity(doubt.left), missing: quantity(doubt.missing) };
+  const agreed = await confirm({
+    title: t(doubt.direct ? 'stockDoubt.onlyLeft' : 'stockDoubt.notEnough', values),
+    message: t(
+      !doubt.direct
+        ? 'stockDoubt.othersShort'
+        : doubt.left > 0
+          ? 'stockDoubt.goesToZero'
+          : 'stockDoubt.noneNoted',
+      values,
+    ),
+    look: { shape: TriangleAlert, tint: 'warning' },
+    label: t(deleting ? 'stockDoubt.deleteAnyway' : 'stockDoubt.saveAnyway'),
+  });
+  return agreed ? { allowShortfall: true } : null;
+}
+
+async function act<Result>(
+  book: Book,
+  command: Command<Result>,
+  options: ActOptions<Result>,
+): Promise<Done<Result> | null> {
+  const { done, spoken, onDone, onInvalid, undoKeeps, ...rest } = options;
+  const onProgress = (progress: number): void =>
+    notify({ text: currentTranslator().t('common.working'), progress });
+  try {
+    const { perform } = await import('@/store/database/perform');
+    const outcome = await perform(book, command, { onProgress, ...rest, today: currentDay() });
+    const { result, actionId } = outcome;
+    const text = typeof done === 'function' ? done(result) : done;
+    const action =
+      actionId === null
+        ? undefined
+        : {
+            label: currentTranslator().t('common.undo'),
+            testID: 'undo',
+            onPress: () => takeBack(book, actionId, text ?? '', undoKeeps),
+          };
+    const listen =
+      text !== undefined && canSpeak() ? (): void => readAloud(spoken?.(result) ?? text) : undefined;
+    // Any earlier notice goes too: its Undo is no longer the last action's.
+    if (text !== undefined || actionId !== null || useOverlays.getState().notice?.progress !== undefined)
+      notify(text === undefined ? null : { text, action, listen });
+    onDone?.();
+    return outcome;
+  } catch (error) {
+    const shown = useOverlays.getState().notice;
+    if (shown?.failed || shown?.progress !== undefined) notify(null);
+    if (error instanceof Question) {
+      const answers = await settle(error.doubt, options.keep === 'deleted');
+      return answers && act(book, command, { ...options, answers: { ...options.answers, ...answers } });
+    }
+    if (!(error instanceof ValidationError && onInvalid?.(error))) notifyFailure(error);
+    return null;
+  }
+}
+
+/** A ValidationError has its own message. Any other error is a write that failed. */
+export function notifyFailure(error: unknown): void {
+  const translator = currentTranslator();
+  notify({
+    failed: true,
+    text:
+      error instanceof ValidationError ? translator.problem(error) : translator.t('problems.couldNotSave'),
+  });
+}
+
+async function takeBack(book: Book, actionId: number, what: string, keep?: 'deleted'): Promise<void> {
+  notify(null);
+  const { undo } = await import('@/store/commands/undo');
+  const undone = await act(book, (writer) => undo(writer, actionId), {
+    keep,
+    answers: { allowShortfall: true },
+  });
+  // An undone change of language takes a turn to reach the words.
+  await yieldToUi();
+  if (undone) notify({ text: currentTranslator().t('common.undoneWhat', { what }) });
+}
+
+/** Runs a command as one user action: asks what it needs to, says how it went and offers Undo. */
+export function useAction(): Act {
+  const book = useBook();
+  return (command, options = {}) => act(book, command, options);
+}
+
+function oneAtATime(): <Result>(work: () => Promise<Result>) => Promise<Result | null> {
+  let busy = false;
+  return async (work) => {
+    if (busy) return null;
+    busy = true;
+    try {
+      return await work();
+    } finally {
+      busy = false;
+    }
+  };
+}
+
+/** Ignores a second tap while the first is still being dealt with. */
+export function useOneAtATime(): ReturnType<typeof oneAtATime> {
+  return useState(oneAtATime)[0];
+}
+
+/** Asks, then deletes in a way that Undo and Recently deleted can take back. */
+export function useDelete(): (question: string, command: Command) => Promise<boolean> {
+  const run = useAction();
+  return async (title, command) => {
+    const { t } = currentTranslator();
+    const agreed = await confirm({
+      title,
+      message: t('common.keptAWhile'),
+      label: t('common.delete'),
+      danger: true,
+    });
+    return agreed && (await run(command, { keep: 'deleted', done: t('common.deleted') })) !== null;
+  };
+}

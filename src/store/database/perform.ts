@@ -1,0 +1,85 @@
+import { sql } from 'drizzle-orm';
+import type { Progress } from '@/books/bytes';
+import { localDay, type Day } from '@/books/calendar/day';
+import { Question, ValidationError, type Answers } from '@/books/errors';
+import { derive, rebuild } from '../ledger/derive';
+import type { Book } from './book';
+import { checkBook, checkChanges } from './checks';
+import { prepared, statement, type Param } from './prepared';
+import { EXACT_RANGE, profiles, state } from './schema';
+import { TABLE_NAMES } from './tables';
+import { storeUndo, type Kept } from './undoLog';
+import { Writer } from './writer';
+
+export type Command<Result = void> = (writer: Writer) => Promise<Result>;
+
+export interface ActionOptions {
+  today?: Day;
+  answers?: Answers;
+  /** Keeps the action for 30 days. Any other can be undone only until the next one. */
+  keep?: Kept;
+  /** Called between the parts of a long refold or rebuild. Throwing from it cancels the action. */
+  onProgress?: Progress;
+}
+
+export interface Done<Result> {
+  result: Result;
+  /** What `undo` takes; null if nothing changed, or if the whole book was replaced. */
+  actionId: number | null;
+}
+
+/** So many records make a log of about 2 MB. */
+const BULK = 5000;
+
+const readState = prepared((db) => db.select().from(state).leftJoin(profiles, undefined));
+const storeState = statement(
+  (lastSeq: Param<number>, revision: Param<number>, turnover: Param<number>) =>
+    sql`update state set lastSeq = ${lastSeq}, revision = ${revision}, turnover = ${turnover}`,
+);
+
+/** SQLite's own refusals, as ValidationErrors. Any other error is a failed write. */
+function explain(error: unknown): unknown {
+  if (error instanceof ValidationError || error instanceof Question || !(error instanceof Error))
+    return error;
+  const message = `${error.message} ${String(error.cause)}`;
+  if (message.includes(`constraint failed: ${EXACT_RANGE}`)) return new ValidationError('tooLarge');
+  if (message.includes('FOREIGN KEY constraint failed')) return new ValidationError('brokenLink');
+  if (message.includes('UNIQUE constraint failed')) return new ValidationError('duplicate');
+  return error;
+}
+
+/** One user action: its records, all that is derived from them and what undoes it, in one SQL transaction. */
+export async function perform<Result>(
+  book: Book,
+  command: Command<Result>,
+  options: ActionOptions = {},
+): Promise<Done<Result>> {
+  const { today = localDay(), answers = {}, keep } = options;
+  try {
+    return await book.transact(async (db, noteBulk) => {
+      const [start] = await readState(db);
+      if (!start) throw new Error('The book has no state');
+      const writer = new Writer(db, today, answers, start.state.lastSeq, start.profiles ?? undefined);
+      const result = await command(writer);
+      const { replacingAll, lastSeq } = writer;
+      if (!replacingAll && TABLE_NAMES.every((name) => writer.changes[name].size === 0))
+        return { result, actionId: null };
+
+      if (writer.changes.entries.size > BULK) noteBulk();
+      const onProgress: Progress = (done) => {
+        if (lastSeq > BULK) noteBulk();
+        options.onProgress?.(done);
+      };
+      const revision = start.state.revision + 1;
+      await (replacingAll ? checkBook(writer) : checkChanges(writer));
+      const turnover = replacingAll
+        ? await rebuild(db, lastSeq, onProgress)
+        : start.state.turnover + (await derive(writer, onProgress));
+      await storeState(db, lastSeq, revision, turnover);
+      if (!replacingAll) await storeUndo(writer, revision, keep);
+      return { result, actionId: replacingAll ? null : revision };
+    });
+  } catch (error) {
+    throw explain(error);
+  }
+}

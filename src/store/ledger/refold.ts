@@ -1,0 +1,169 @@
+import { and, asc, between, eq, gte, or, sql } from 'drizzle-orm';
+import type { Progress } from '@/books/bytes';
+import type { Tally } from '@/books/figures/totals';
+import { entrySteps, eventSteps, type StockChange } from '@/books/stock/changes';
+import { foldStock, type FoldedItem } from '@/books/stock/fold';
+import type { Movement } from '@/books/stock/movement';
+import { yieldToUi } from '@/platform/yieldToUi';
+import type { Db } from '../database/book';
+import { seqWindows } from '../database/paging';
+import { prepared, statement, type Param } from '../database/prepared';
+import { entries, items, movements, stockEvents } from '../database/schema';
+import { each, insertRows, isOneOf } from '../database/sql';
+import { loadStockState } from './stockState';
+import { storeTally } from './tally';
+
+/** The items to fold again, each from a place in entry order. */
+export type Refolds = Map<string, number>;
+
+export interface Refolded {
+  /** By how much each record's shortfall of an item grew, with the shortfall or cover that tells of it. */
+  shortfalls: Map<string, { growth: number; movement: Movement }>;
+  sameDayQuestions: StockChange[];
+}
+
+const batchesFrom = prepared((db, from: Param<number>) => {
+  const { seq, itemId, inputs, kind } = stockEvents;
+  return db
+    .select({ seq, itemId, inputs })
+    .from(stockEvents)
+    .where(and(gte(seq, from), eq(kind, 'batch')))
+    .orderBy(asc(seq));
+});
+
+/** What was made from a refolded item is refolded too, from that batch on. */
+async function followBatches(db: Db, refolds: Refolds, from: number): Promise<void> {
+  const batches = await batchesFrom(db, from);
+  for (const batch of batches) {
+    const touched = batch.inputs?.some((input) => (refolds.get(input.itemId) ?? Infinity) <= batch.seq);
+    if (touched) refolds.set(batch.itemId, Math.min(batch.seq, refolds.get(batch.itemId) ?? Infinity));
+  }
+}
+
+type Ids = Param<Iterable<string>>;
+
+const entriesIn = prepared((db, ids: Ids, first: Param<number>, last: Param<number>) => {
+  const { seq, type, date, digits, itemId, quantity, amount, refundOf, coversSameDay } = entries;
+  const saleSeq = sql<number | null>`(select sale.seq from entries sale where sale.id = entries.refundOf)`;
+  return db
+    .select({ seq, type, date, digits, itemId, quantity, amount, refundOf, coversSameDay, saleSeq })
+    .from(entries)
+    .where(and(between(seq, first, last), isOneOf(itemId, ids)));
+});
+
+const eventsIn = prepared((db, ids: Ids, first: Param<number>, last: Param<number>) =>
+  db
+    .select()
+    .from(stockEvents)
+    .where(
+      and(
+        between(stockEvents.seq, first, last),
+        or(isOneOf(stockEvents.itemId, ids), eq(stockEvents.kind, 'batch')),
+      ),
+    ),
+);
+
+async function stepsIn(db: Db, refolds: Refolds, first: number, last: number): Promise<StockChange[]> {
+  const bought = await entriesIn(db, refolds.keys(), first, last);
+  const events = await eventsIn(db, refolds.keys(), first, last);
+  return [...bought.flatMap((entry) => entrySteps(entry, entry.saleSeq)), ...events.flatMap(eventSteps)]
+    .filter((step) => step.seq >= (refolds.get(step.itemId) ?? Infinity))
+    .sort((a, b) => a.seq - b.seq || Number(a.kind === 'make') - Number(b.kind === 'make'));
+}
+
+const removeMovements = prepared((db, starts: Param<[itemId: string, seq: number][]>, last: Param<number>) =>
+  db
+    .delete(movements)
+    .where(
+      sql`(itemId, seq, step) in (select old.itemId, old.seq, old.step from ${each(starts)} start
+        cross join movements old on old.itemId = start.value->>0 and old.seq between start.value->>1 and ${last})`,
+    )
+    .returning(),
+);
+
+const foldedItems = prepared((db, ids: Ids) =>
+  db
+    .select({ id: items.id, kind: items.kind, unitCost: items.unitCost })
+    .from(items)
+    .where(isOneOf(items.id, ids)),
+);
+
+const replaceStockLevels = statement(
+  (ids: Ids) => sql`replace into stockLevels (itemId, quantity, value, costValue, costQuantity)
+    select item.id, coalesce(last.quantity, 0), coalesce(last.value, 0),
+      iif(item.kind = 'stock', coalesce(last.costValue, item.unitCost), item.unitCost),
+      iif(item.kind = 'stock', coalesce(last.costQuantity, 1000), 1000)
+    from items item left join movements last on last.itemId = item.id and last.step = 0
+      and last.seq = (select max(seq) from movements where itemId = item.id)
+    where ${isOneOf(sql`item.id`, ids)}`,
+);
+
+async function storeStockLevels(
+  db: Db,
+  ids: readonly string[],
+  known: ReadonlyMap<string, FoldedItem>,
+): Promise<void> {
+  await replaceStockLevels(db, ids);
+  const gone = ids.filter((id) => !known.has(id));
+  if (gone.length > 0) await db.run(sql`delete from stockLevels where ${isOneOf(sql`itemId`, gone)}`);
+}
+
+/** The share of the time that goes to removing the old movements. */
+const REMOVING = 0.3;
+
+/** Replaces the movements of these items from the given places on, and adds the difference to the tally. */
+export async function refold(
+  db: Db,
+  refolds: Refolds,
+  lastSeq: number,
+  tally: Tally,
+  onProgress?: Progress,
+): Promise<Refolded> {
+  const refolded: Refolded = { shortfalls: new Map(), sameDayQuestions: [] };
+  if (refolds.size === 0) return refolded;
+  const from = [...refolds.values()].reduce((least, seq) => Math.min(least, seq));
+  if (from <= lastSeq) await followBatches(db, refolds, from);
+  const rows = await foldedItems(db, refolds.keys());
+  const known = new Map(rows.map((item) => [item.id, item]));
+
+  function account(movement: Movement, sign: number): void {
+    tally.addMovement(movement, sign);
+    if (movement.effect !== 'shortfall') return;
+    const key = `${movement.about} ${movement.itemId}`;
+    const growth = (refolded.shortfalls.get(key)?.growth ?? 0) + sign * movement.delta;
+    if (growth === 0) refolded.shortfalls.delete(key);
+    else refolded.shortfalls.set(key, { growth, movement });
+  }
+
+  async function inWindows(
+    work: (first: number, last: number) => Promise<void>,
+    [start, end]: [number, number],
+  ): Promise<void> {
+    for (const [first, last] of seqWindows(from, lastSeq)) {
+      await work(first, last);
+      if (last === lastSeq) break;
+      await storeTally(db, tally);
+      onProgress?.(start + ((end - start) * (last - from)) / (lastSeq - from));
+      await yieldToUi();
+    }
+  }
+  async function remove(first: number, last: number): Promise<void> {
+    const starts = [...refolds]
+      .map(([id, start]): [string, number] => [id, Math.max(start, first)])
+      .filter(([, start]) => start <= last);
+    for (const movement of await removeMovements(db, starts, last)) account(movement, -1);
+  }
+  async function fold(first: number, last: number): Promise<void> {
+    const steps = await stepsIn(db, refolds, first, last);
+    const folded = foldStock(steps, known, await loadStockState(db, steps, last));
+    for (const movement of folded.movements) account(movement, 1);
+    refolded.sameDayQuestions.push(...folded.sameDayQuestions);
+    await insertRows(db, movements, folded.movements);
+  }
+
+  // All the old movements go first. `loadStockState` looks by date, and would pass over those still to go in every window.
+  await inWindows(remove, [0, REMOVING]);
+  await inWindows(fold, [REMOVING, 1]);
+  await storeStockLevels(db, [...refolds.keys()], known);
+  return refolded;
+}

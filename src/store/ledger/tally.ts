@@ -1,0 +1,25 @@
+import { sql } from 'drizzle-orm';
+import { FIGURES, type Tally } from '@/books/figures/totals';
+import type { Db } from '../database/book';
+import { statement, type Param } from '../database/prepared';
+import { totals } from '../database/schema';
+import { each, insertRows } from '../database/sql';
+
+const ADDING = `on conflict do update set ${FIGURES.map((figure) => `${figure} = ${figure} + excluded.${figure}`).join()}`;
+
+const addToBalances = statement(
+  (changes: Param<Map<string, number>>) =>
+    sql`update balances set balance = balance + (value->>1) from ${each(changes)} where accountId = value->>0`,
+);
+
+/** Adds a tally to the stored totals and balances, and empties it. */
+export async function storeTally(db: Db, tally: Tally): Promise<void> {
+  const changes = tally.drain();
+  await insertRows(db, totals, changes, ADDING);
+
+  const byAccount = new Map<string, number>();
+  for (const { measure, grain, key, amount } of changes) {
+    if (measure === 'account' && grain === 'year') byAccount.set(key, (byAccount.get(key) ?? 0) + amount);
+  }
+  if (byAccount.size > 0) await addToBalances(db, byAccount);
+}

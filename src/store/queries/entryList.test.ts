@@ -1,0 +1,112 @@
+import fc from 'fast-check';
+import { k, newBook } from '@test/testBook';
+import { recordTransaction } from '../commands/transactions';
+import { undo } from '../commands/undo';
+import { recentlyDeleted } from './deleted';
+import { entryPage } from './entryList';
+import { searchEntries } from './entrySearch';
+import { dayTotals, listTotal } from './entryTotals';
+
+const MARCH = { from: '2026-03-01', to: '2026-03-31' };
+
+async function withBasket() {
+  const shop = await newBook();
+  await shop.item('Œufs', { quantity: 9 });
+  await shop.item('Piña', { quantity: 9 });
+  await shop.account('Aïcha', 'customer');
+  const lines = [
+    { id: 'basket', itemId: 'Œufs', quantity: k(1), amount: k(10) },
+    { id: 'second', itemId: 'Piña', quantity: k(2), amount: k(20) },
+  ];
+  const paid = { id: 'paid', amount: k(5), walletId: 'cash' };
+  const sale = { id: 'basket', type: 'sale', date: '2026-03-05', categoryId: 'sale', accountId: 'Aïcha' };
+  await shop.act((writer) => recordTransaction(writer, { ...sale, lines, paid, discount: k(1) }));
+  return shop;
+}
+
+test('a basket is one row, and its line alone behind an item', async () => {
+  const shop = await withBasket();
+  const rowsOf = async (filter) =>
+    (await shop.read(entryPage, filter, null)).rows.map(({ id, amount, lines }) => [id, amount, lines]);
+  expect(await rowsOf({ range: MARCH })).toEqual([
+    ['paid', k(5), 1],
+    ['basket', k(29), 2],
+  ]);
+  expect(await rowsOf({ itemId: 'Piña' })).toEqual([['second', k(19.33), 1]]);
+  expect(await rowsOf({ accountId: 'cash' })).toEqual([['paid', k(5), 1]]);
+  expect(await rowsOf({ flows: ['sale>customer'] })).toEqual([['basket', k(29), 2]]);
+  expect(await shop.read(listTotal, { range: MARCH })).toEqual({ income: k(29), outflow: 0, moved: k(5) });
+  expect(await shop.read(dayTotals, { range: MARCH, categoryId: 'sale' })).toEqual({
+    '2026-03-05': { income: k(29), outflow: 0, moved: 0 },
+  });
+});
+
+test('a basket is found by the amount that its row shows', async () => {
+  const shop = await withBasket();
+  const found = async (amount) =>
+    (await shop.read(searchEntries, { search: '#', amount }, null)).rows.map(({ id }) => id);
+  expect([await found(k(29)), await found(k(9.67))]).toEqual([['basket'], []]);
+});
+
+test('a basket is deleted and brought back as one, for 30 days', async () => {
+  const shop = await withBasket();
+  const before = await shop.contents();
+  const { actionId } = await shop.remove('second');
+  expect((await shop.home()).cash).toBe(k(100));
+  expect(await shop.read(recentlyDeleted, '2026-04-30')).toMatchObject([
+    { actionId, entry: { amount: k(29), lines: 2 } },
+  ]);
+  expect(await shop.read(recentlyDeleted, '2026-05-01')).toEqual([]);
+  await shop.remove(await shop.record('expense', 1));
+  await shop.act((writer) => undo(writer, actionId));
+  expect(await shop.contents()).toEqual(before);
+});
+
+test.each([
+  ['cafe', ['coffee']],
+  ['MOULU café', ['coffee']],
+  ['PINA', ['basket']],
+  ['oeuf', ['basket']],
+  ['aicha', ['paid', 'basket']],
+  ['*', ['odd']],
+  ['[x] 50%', ['odd']],
+  ['c?fe', []],
+])('searching %s finds %j', async (search, ids) => {
+  const shop = await withBasket();
+  await shop.record('expense', 3, { id: 'coffee', note: 'Café moulu' });
+  await shop.record('expense', 3, { id: 'odd', note: '50% * [x]' });
+  expect((await shop.read(searchEntries, { search }, null)).rows.map(({ id }) => id)).toEqual(ids);
+});
+
+test('pages hold every entry once, newest day first', async () => {
+  const shop = await newBook();
+  await shop.account('bank', 'wallet');
+  const days = fc.sample(fc.integer({ min: 10, max: 16 }), { seed: 7, numRuns: 130 });
+  const drafts = days.map((day, place) => ({
+    id: `e${place}`,
+    type: 'transfer',
+    date: `2026-03-${day}`,
+    amount: k(1),
+    note: 'moved',
+    ...(place % 3 ? { accountId: 'cash', toAccountId: 'bank' } : { accountId: 'bank', toAccountId: 'cash' }),
+  }));
+  await shop.act((writer) => writer.put('entries', drafts));
+  const expected = [...drafts]
+    .reverse()
+    .sort((a, b) => Number(b.date.slice(8)) - Number(a.date.slice(8)))
+    .map(({ id }) => id);
+  for (const [query, filter] of [
+    [entryPage, { range: MARCH }],
+    [entryPage, { accountId: 'bank' }],
+    [searchEntries, { search: 'move' }],
+  ]) {
+    const ids = [];
+    let after = null;
+    do {
+      const page = await shop.read(query, filter, after);
+      ids.push(...page.rows.map(({ id }) => id));
+      after = page.next;
+    } while (after);
+    expect(ids).toEqual(expected);
+  }
+});

@@ -1,0 +1,46 @@
+import { sql } from 'drizzle-orm';
+import { monthOf, monthRange, type Day } from '@/books/calendar/day';
+import type { Result } from '@/books/figures/totals';
+import type { Thousandths } from '@/books/numbers/money';
+import type { Db } from '../database/book';
+import { statement } from '../database/prepared';
+import { IS_LOW } from './lookups';
+import { resultOver } from './totals';
+
+export interface HomeFigures {
+  cash: Thousandths;
+  owedToMe: Thousandths;
+  /** To suppliers, and to customers who paid in advance. Loans are shown apart. */
+  iOwe: Thousandths;
+  loans: Thousandths;
+  /** Someone owes, is owed, or ever bought or sold on credit. */
+  hasDebts: boolean;
+  month: Result;
+  lowStock: number;
+  hasEntries: boolean;
+}
+
+const PEOPLE = sql`select coalesce(sum(balance), 0) from balances where kind in ('customer', 'supplier')`;
+
+const standing = statement(
+  () => sql`select (select coalesce(sum(balance), 0) from balances where kind = 'wallet'),
+    (${PEOPLE} and balance > 0), (${PEOPLE} and balance < 0), (select coalesce(-sum(balance), 0) from balances where kind = 'loan' and balance < 0),
+    (select count(*) from items join stockLevels on itemId = id where ${IS_LOW}), exists (select 1 from entries),
+    exists (select 1 from totals where measure = 'flow' and grain = 'year' and (key like '%customer%' or key like '%supplier%'))`,
+);
+
+export async function homeFigures(db: Db, today: Day): Promise<HomeFigures> {
+  const [[cash = 0, owedToMe = 0, owed = 0, loans = 0, lowStock = 0, any = 0, credit = 0] = []] =
+    await standing<number[]>(db);
+  const month = await resultOver(db, monthRange(monthOf(today)));
+  return {
+    cash,
+    owedToMe,
+    iOwe: Math.abs(owed),
+    loans,
+    hasDebts: credit === 1 || owedToMe !== owed,
+    month,
+    lowStock,
+    hasEntries: any === 1,
+  };
+}

@@ -1,0 +1,61 @@
+import { between, sql } from 'drizzle-orm';
+import type { Progress } from '@/books/bytes';
+import type { Day } from '@/books/calendar/day';
+import { equipmentEvents } from '@/books/equipment/depreciation';
+import { Journal } from '@/files/journal';
+import type { Translator } from '@/i18n/translator';
+import { summaryOf } from '../backup/summary';
+import type { Book } from '../database/book';
+import { consistentReader, seqWindows } from '../database/paging';
+import { entries, movements } from '../database/schema';
+import { equipmentHistories } from '../queries/equipment';
+import { accountsWhere, getProfile, itemsWhere, listCategories } from '../queries/lookups';
+
+/** The whole book as a journal, in parts. Equipment wears up to `until`. */
+export async function* journalText(
+  book: Book,
+  translator: Translator,
+  until: Day,
+  onProgress?: Progress,
+): AsyncGenerator<string> {
+  const { revision, lastSeq } = await book.read(summaryOf);
+  const read = consistentReader(book, revision);
+  const [profile, accounts] = [await read(getProfile), await read((db) => accountsWhere(db, undefined))];
+  const journal = new Journal(
+    translator,
+    accounts,
+    await read(listCategories),
+    await read((db) => itemsWhere(db, undefined)),
+  );
+  yield (
+    journal.header(profile?.name ?? '') +
+    accounts.map((account) => journal.opening(account, profile?.startDate ?? until)).join('')
+  );
+  for (const [first, last] of seqWindows(1, lastSeq)) {
+    const made = await read((db) =>
+      db
+        .select()
+        .from(entries)
+        .where(between(entries.seq, first, last)),
+    );
+    const moved = await read((db) =>
+      db
+        .select()
+        .from(movements)
+        .where(sql`itemId in (select id from items) and seq between ${first} and ${last}`),
+    );
+    const texts = [
+      ...made.map((entry) => [entry.seq, journal.entry(entry)] as const),
+      ...moved.map((movement) => [movement.seq, journal.movement(movement)] as const),
+    ];
+    yield texts
+      .sort(([a], [b]) => a - b)
+      .map(([, text]) => text)
+      .join('');
+    onProgress?.(last / lastSeq);
+  }
+  for (const asset of await read(equipmentHistories))
+    yield equipmentEvents(asset, until)
+      .map((event) => journal.equipment(asset.id, event))
+      .join('');
+}

@@ -1,0 +1,72 @@
+import Delete from '@icons/delete';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Key } from '@/books/numbers/keypad';
+import { useTranslator } from '@/i18n/useTranslator';
+import { Icon } from '../pictures/Icon';
+import { Text } from '../Text';
+import { radius, space, themedStyles } from '../theme';
+import { Touchable } from '../Touchable';
+
+const ROWS: readonly (readonly Key[])[] = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  ['decimal', '0', 'erase'],
+];
+
+/** Our own, because some phones' number pads have no comma. Each key has the test id `key-<key>`. */
+export function Keypad({
+  onKey,
+  digitsOnly,
+}: {
+  onKey: (key: Key) => void;
+  digitsOnly?: boolean;
+}): ReactElement {
+  const { t, decimalMark } = useTranslator();
+  const styles = useStyles();
+  return (
+    <View style={styles.pad}>
+      {ROWS.map((row) => (
+        <View key={row[0]} style={styles.row}>
+          {row.map((key) => {
+            if (digitsOnly && key === 'decimal') return <View key={key} style={styles.gap} />;
+            const plain = key === 'decimal' || key === 'erase';
+            return (
+              <Touchable
+                key={key}
+                aria-label={plain ? t(`keypad.${key}`) : key}
+                onPress={() => onKey(key)}
+                testID={`key-${key}`}
+                style={[styles.key, plain && styles.plain]}
+              >
+                {key === 'erase' ? (
+                  <Icon shape={Delete} size={26} />
+                ) : (
+                  <Text type="title" maxFontSizeMultiplier={1.5}>
+                    {key === 'decimal' ? decimalMark : key}
+                  </Text>
+                )}
+              </Touchable>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  pad: { gap: space.xs },
+  row: { flexDirection: 'row', gap: space.xs },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    borderRadius: radius.s,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.surface,
+  },
+  gap: { flex: 1 },
+  plain: { backgroundColor: colours.sunken, borderColor: colours.sunken },
+}));

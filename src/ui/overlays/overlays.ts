@@ -1,0 +1,91 @@
+import { createContext, useEffect, useId, useState, type ReactNode } from 'react';
+import { create } from 'zustand';
+import type { ButtonKind } from '../Button';
+import type { IconShape } from '../pictures/Icon';
+import type { Look } from '../pictures/Picture';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  kind?: ButtonKind;
+  icon?: IconShape;
+  testID?: string;
+}
+
+export interface Dialog<Value> {
+  title: string;
+  message?: string;
+  look?: Look;
+  content?: ReactNode;
+  options: readonly Option<Value>[];
+  /** The label of the button that answers nothing; Cancel unless given. */
+  dismiss?: string;
+}
+
+export interface Notice {
+  text: string;
+  failed?: boolean;
+  /** A long job is so far along, from 0 to 1. */
+  progress?: number;
+  /** Reads it aloud. */
+  listen?: () => void;
+  action?: { label: string; testID?: string; onPress: () => unknown };
+}
+
+interface Overlays {
+  dialog: (Dialog<unknown> & { answer: (value: unknown) => void }) | null;
+  notice: Notice | null;
+  /** The screens and sheets that can show them, the front one last. */
+  hosts: string[];
+}
+
+/** True behind the lock, where a sheet, which stands outside its screen, must not show either. */
+export const Hidden = createContext(false);
+
+export const useOverlays = create<Overlays>(() => ({ dialog: null, notice: null, hosts: [] }));
+
+/** Asks in a sheet of our own, since `Alert` does nothing in a browser. Gives null if the user backs out. */
+export function ask<Value>(dialog: Dialog<Value>): Promise<Value | null> {
+  useOverlays.getState().dialog?.answer(null);
+  return new Promise((resolve) => {
+    function answer(value: unknown): void {
+      useOverlays.setState({ dialog: null });
+      resolve(value as Value | null);
+    }
+    useOverlays.setState({ dialog: { ...dialog, answer } });
+  });
+}
+
+export async function confirm({
+  label,
+  danger,
+  ...dialog
+}: Omit<Dialog<never>, 'options'> & { label: string; danger?: boolean }): Promise<boolean> {
+  return (
+    (await ask({
+      ...dialog,
+      options: [{ value: true, label, kind: danger ? 'out' : 'main', testID: 'confirm' }],
+    })) ?? false
+  );
+}
+
+/** Says what happened, above the main action of whichever screen is in front. */
+export function notify(notice: Notice | null): void {
+  useOverlays.setState({ notice });
+}
+
+/** The notice that was up when a form or sheet opened. Its Undo would there be taken for the form's Cancel. */
+export function useEarlierNotice(): Notice | null {
+  return useState(() => useOverlays.getState().notice)[0];
+}
+
+/** iOS shows a sheet only from the screen or sheet that is in front, so that one hosts the overlays. */
+export function useIsFront(active: boolean): boolean {
+  const id = useId();
+  useEffect(() => {
+    if (!active) return undefined;
+    useOverlays.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () => useOverlays.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+  }, [active, id]);
+  return useOverlays(({ hosts }) => hosts[hosts.length - 1] === id);
+}
