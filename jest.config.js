@@ -44,7 +44,7 @@ module.exports = {
           {
             configFile: false,
             presets: ['@babel/preset-typescript'],
-            plugins: ['@babel/plugin-transform-modules-commonjs'],
+            plugins: ['@babel/plugin-transform-modules-commonjs', 'dynamic-import-node'],
           },
         ],
       },

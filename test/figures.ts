@@ -22,8 +22,10 @@ export async function allFigures(db, today: string) {
     const { accounts: balances, ...worth } = await worthOn(db, range.to);
     const amounts = async (measure) =>
       byKey(await totalsOver(db, measure, range), 'key', (row) => row.amount);
+    const { letOff, ...earnings } = await earningsOver(db, range);
     months[month] = {
-      ...(await earningsOver(db, range)),
+      ...earnings,
+      ...(letOff !== 0 && { letOff }),
       worth,
       balances: byKey(balances, 'id', ({ balance }) => balance),
       flows: await amounts('flow'),

@@ -3,200 +3,327 @@ import { ValidationError } from '@/books/errors';
 import { seededRandom } from '@/books/random';
 import { mergePeople } from '@/store/commands/accounts';
 import { deleteEntry } from '@/store/commands/entries';
-import { disposeOf, editItem } from '@/store/commands/items';
+import { disposeOf } from '@/store/commands/equipment';
+import { editItem } from '@/store/commands/items';
 import { changePlan, saveForecast, saveStartupCost } from '@/store/commands/plan';
-import { recordTransaction } from '@/store/commands/transactions';
+import { recordRefund } from '@/store/commands/refunds';
+import { recordDayTotal, recordTransaction } from '@/store/commands/transactions';
 import { recordTransfer } from '@/store/commands/transfers';
 import { undo } from '@/store/commands/undo';
-import { entries, stockEvents } from '@/store/database/schema';
-import { recentlyDeleted } from '@/store/queries/deleted';
+import { recordWriteOff } from '@/store/commands/writeOffs';
+import { entriesWhere } from '@/store/queries/entries';
+import { listTotal } from '@/store/queries/entryTotals';
 import { getItem } from '@/store/queries/lookups';
-import { k, newBook } from './testBook';
+import { faultsOf } from './refusals';
+import { k, newBook, preset } from './testBook';
 
 export const GOODS = ['flour', 'bread', 'soap'];
-const PEOPLE = ['awa', 'ben'];
-const PLACES = ['cash', 'bank', 'awa', 'ben', 'mill', 'loan', 'group', 'owner', 'writtenOff'];
+const ACCOUNTS = {
+  bank: 'wallet',
+  awa: 'customer',
+  ben: 'customer',
+  mill: 'supplier',
+  loan: 'loan',
+  group: 'savings',
+};
+const WALLETS = ['cash', 'bank'];
 const NOTES = ['', '', '=1+1', '<b>x</b>', 'pan; "dulce"', "'-é, 🍞", 'two\nlines  | (a)'];
+const OVENS = 3;
 
-/** A book and a shopkeeper who does anything that the app allows, the same things for the same seed. */
+/**
+ * A book and a shopkeeper who does anything that the app allows, the same things for the same seed. Each action gives
+ * its command and the refusals that it may meet: it must meet one of them, or none if there are none.
+ */
 export async function randomBook(seed: number) {
   const below = seededRandom(seed * 7919 + 1);
   const pick = <T>(things: readonly T[]) => things[below(things.length)];
-  const shop = await newBook({ currency: pick(['USD', 'XOF', 'TND']), today: '2026-02-01' });
-  for (const [id, kind] of Object.entries({
-    bank: 'wallet',
-    awa: 'customer',
-    ben: 'customer',
-    mill: 'supplier',
-    loan: 'loan',
-    group: 'savings',
-  }))
-    await shop.account(id, kind, below(3) * 5);
+  const currency = pick(['USD', 'XOF', 'TND']);
+  const shop = await newBook({ currency, today: '2026-02-01' });
+  for (const [id, kind] of Object.entries(ACCOUNTS)) await shop.account(id, kind, below(3) * 5);
   for (const id of GOODS) await shop.item(id, { quantity: below(3) * 7, unitCost: below(4) * 1.15 });
   await shop.item('oven', {
     kind: 'asset',
-    quantity: 3,
+    quantity: OVENS,
     unitCost: 100,
     purchaseDate: '2025-10-31',
     usefulLifeMonths: 7,
   });
 
-  let [made, lastAction] = [0, null];
+  let [made, entries, people] = [0, [], ['awa', 'ben']];
+  let last = null;
+  /** The entries of each deletion that can still be taken back. */
+  const deleted = new Map();
   const id = () => `r${(made += 1)}`;
   const date = () => addDays(shop.today, -below(3) * below(15));
-  const amount = () => (1 + below(9999)) * 10;
+  const amount = () => (500 + below(9500)) * 10;
   const quantity = () => (1 + below(24)) * 500;
-  const category = (type, preset) => ({ type, preset, label: preset });
-  const any = async (writer, table) => pick<any>(await writer.db.select().from(table));
-  const line = () => ({
-    id: id(),
+  const any = (...kinds) => pick(entries.filter(({ kind }) => kinds.length === 0 || kinds.includes(kind)));
+  const line = (lineId = id()) => ({
+    id: lineId,
     amount: amount(),
     ...(below(5) > 0 && { itemId: pick(GOODS), quantity: quantity() }),
   });
-  const trade = (type, accounts) => (writer) =>
-    recordTransaction(writer, {
-      id: id(),
-      type,
-      date: date(),
-      categoryId: type,
-      accountId: pick(accounts),
-      note: pick(NOTES),
-      lines: [line()],
-    });
-  const event =
+  const payments = () =>
+    Array.from({ length: below(3) }, () => ({ walletId: pick(WALLETS), amount: 1000 + below(4) * 1000 }));
+  const faultsWith = (...changed) =>
+    faultsOf([...entries.filter((entry) => !changed.some((other) => other.id === entry.id)), ...changed]);
+  const put = (entry) => ({
+    command: (writer) => writer.put('entries', [entry]),
+    refusals: faultsWith(entry),
+  });
+  const transaction = (entry) => ({
+    command: (writer) => recordTransaction(writer, entry),
+    refusals: faultsWith(entry),
+  });
+  const trade =
+    (kind, accounts, more = () => ({})) =>
+    () => {
+      const own = id();
+      return transaction({
+        id: own,
+        kind,
+        date: date(),
+        categoryId: kind,
+        accountId: pick(accounts()),
+        note: pick(NOTES),
+        lines: [line(own)],
+        ...more(),
+      });
+    };
+  const basket = () => ({ lines: [line(), line()], discount: below(2) * 1000, payments: payments() });
+  const stock =
     (kind, more = () => ({})) =>
-    (writer) =>
-      writer.put('stockEvents', [
-        { id: id(), kind, itemId: pick(GOODS), date: date(), quantity: quantity(), ...more() },
-      ]);
+    () =>
+      put({ id: id(), kind, itemId: pick(GOODS), date: date(), quantity: quantity(), ...more() });
+  const transfer = (from, to, more = {}) => {
+    const entry = { id: id(), date: date(), amount: amount(), accountId: from, toAccountId: to, ...more };
+    return {
+      command: (writer) => recordTransfer(writer, entry),
+      refusals: from === to ? ['sameAccount'] : [],
+    };
+  };
+  const places = () => [...WALLETS, ...people, 'mill', 'loan', 'group', 'owner'];
 
-  const commands = {
-    sale: trade('sale', ['cash', 'bank', ...PEOPLE]),
-    saleAgain: trade('sale', ['cash']),
-    purchase: trade('purchase', ['cash', 'mill']),
-    purchaseAgain: trade('purchase', ['bank']),
-    other: (writer) => trade(pick(['expense', 'otherIncome', 'otherOutflow']), ['cash'])(writer),
-    basket: (writer) =>
-      recordTransaction(writer, {
+  const actions = {
+    sale: trade('sale', () => [...WALLETS, ...people]),
+    creditSale: trade('sale', () => people),
+    basket: trade('sale', () => ['cash', ...people], basket),
+    purchase: trade('purchase', () => [...WALLETS, 'mill']),
+    restock: trade('purchase', () => ['bank', 'mill'], basket),
+    other: () => trade(pick(['expense', 'otherIncome', 'otherOutflow']), () => ['cash'])(),
+    equipment: trade(
+      'purchase',
+      () => ['cash'],
+      () => ({ lines: [{ id: id(), itemId: 'oven', amount: amount() * 2 }] }),
+    ),
+    async dayTotal() {
+      const entry = {
         id: id(),
-        type: 'sale',
-        date: date(),
+        date: pick([shop.today, any('sale')?.date ?? shop.today]),
+        amount: amount() * 3,
+        accountId: pick([...WALLETS, people[0]]),
         categoryId: 'sale',
-        accountId: pick(PEOPLE),
-        lines: [line(), line()],
-        discount: 1000,
-        paid: { id: id(), amount: 1000, walletId: 'cash' },
+      };
+      const { income } = await shop.read(listTotal, {
+        range: { from: entry.date, to: entry.date },
+        types: ['sale'],
+      });
+      return {
+        command: (writer) => recordDayTotal(writer, entry),
+        refusals: entry.amount <= income ? ['belowRecorded'] : [],
+      };
+    },
+    transfer: () => transfer(pick(places()), pick(places())),
+    collect: () => pick([transfer(pick(people), pick(WALLETS)), transfer('cash', 'mill')]),
+    repay: () =>
+      transfer('cash', 'loan', {
+        amount: below(3) * amount(),
+        cost: { amount: 500, category: preset('expense', 'interest') },
       }),
-    transfer: (writer) =>
-      recordTransfer(writer, {
+    save: () =>
+      below(3) > 0
+        ? transfer('cash', 'group')
+        : transfer('group', 'cash', { closing: preset('otherIncome', 'savingsGain') }),
+    async writeOff() {
+      const entry = {
         id: id(),
         date: date(),
-        amount: amount(),
-        accountId: pick(PLACES),
-        toAccountId: pick(PLACES),
-        cost: { amount: below(2) * 500, category: category('expense', 'fees') },
-      }),
-    adjust: event('adjust', () => ({ quantity: pick([-1, 1]) * quantity() })),
-    takenHome: event('takenHome'),
-    count: event('count', () => ({ date: shop.today, reason: pick([null, 'soldUnnamed']) })),
-    batch: event('batch', () => ({
+        accountId: pick([...people, 'mill']),
+        amount: amount() * (1 + below(3)),
+      };
+      const owed = (await shop.balance(entry.accountId)) * (entry.accountId === 'mill' ? -1 : 1);
+      return {
+        command: (writer) => recordWriteOff(writer, entry),
+        refusals: owed > 0 ? [] : ['nothingOwed'],
+      };
+    },
+    refund() {
+      const original = any('sale', 'purchase');
+      if (!original) return null;
+      const { id: lineId, quantity: had, amount: price } = pick<any>(original.lines);
+      const kind = original.kind === 'sale' ? 'refund' : 'supplierReturn';
+      const entry = {
+        id: id(),
+        kind,
+        lineId,
+        originalId: original.id,
+        date: shop.today,
+        amount: pick([price, 2000, 4000]),
+        quantity: had && pick([null, 500]),
+        accountId: pick([null, null, 'cash']),
+        payments: payments().slice(1),
+      };
+      const category = preset(kind === 'refund' ? 'otherOutflow' : 'otherIncome', kind);
+      return { command: (writer) => recordRefund(writer, entry, category), refusals: faultsWith(entry) };
+    },
+    adjust: stock('adjust', () => ({ quantity: pick([-1, 1]) * quantity() })),
+    takenHome: stock('takenHome'),
+    count: stock('count', () => ({ date: shop.today, reason: pick([null, 'soldUnnamed']) })),
+    batch: stock('batch', () => ({
       itemId: pick(['bread', 'soap']),
       inputs: [{ itemId: pick(['flour', 'bread']), quantity: quantity() }],
     })),
-    cost: async (writer) => {
-      const item = await getItem(writer.db, pick([...GOODS, 'oven']));
-      await editItem(writer, { ...item, unitCost: amount() + 5 }, item.quantity);
+    async cost() {
+      const item = await shop.read(getItem, pick([...GOODS, 'oven']));
+      return {
+        command: (writer) => editItem(writer, { ...item, unitCost: amount() + 5 }, item.quantity),
+        refusals: [],
+      };
     },
-    equipment: (writer) =>
-      writer.put('entries', [
-        {
-          id: id(),
-          type: 'purchase',
-          date: date(),
-          amount: amount() * 2,
-          accountId: 'cash',
-          categoryId: 'purchase',
-          itemId: 'oven',
-        },
-      ]),
-    dispose: (writer) =>
-      disposeOf(writer, {
+    dispose() {
+      const entry = {
         id: id(),
         itemId: 'oven',
         date: date(),
         quantity: k(1),
         amount: pick([null, amount()]),
         accountId: 'cash',
-        category: category('otherIncome', 'equipmentSold'),
-      }),
-    refund: async (writer) => {
-      const sale = pick<any>((await writer.db.select().from(entries)).filter(({ type }) => type === 'sale'));
-      const back = {
-        id: id(),
-        type: 'otherOutflow',
-        origin: 'refund',
-        date: shop.today,
-        amount: 10,
-        accountId: 'cash',
-        categoryId: 'otherOutflow',
       };
-      if (sale)
-        await writer.put('entries', [
-          { ...back, refundOf: sale.id, itemId: sale.itemId, quantity: sale.quantity && pick([null, 500]) },
-        ]);
+      return {
+        command: (writer) =>
+          disposeOf(writer, { ...entry, category: preset('otherIncome', 'equipmentSold') }),
+        refusals: entries.filter(({ kind }) => kind === 'dispose').length >= OVENS ? ['moreThanHad'] : [],
+      };
     },
-    edit: async (writer) => {
-      const entry = await any(writer, entries);
+    editTransaction() {
+      const entry = any('sale', 'purchase');
+      if (!entry || entry.lines[0].itemId === 'oven') return null;
+      const [first, ...rest] = entry.lines;
       const change = pick([
-        { amount: amount() },
         { date: date() },
-        entry?.quantity ? { quantity: quantity(), itemId: pick(GOODS) } : { note: 'edited' },
+        { accountId: pick([...WALLETS, ...(entry.kind === 'sale' ? people : ['mill'])]) },
+        { payments: payments() },
+        { lines: [{ ...first, amount: amount() }, ...rest] },
+        { lines: [line(first.id), ...rest] },
+        { lines: [...rest, line()] },
       ]);
-      if (entry) await writer.update('entries', entry.id, change);
+      return transaction({ ...entry, ...change });
     },
-    deleteEntry: async (writer) => deleteEntry(writer, (await any(writer, entries))?.id ?? ''),
-    deleteEvent: async (writer) => writer.remove('stockEvents', [(await any(writer, stockEvents))?.id ?? '']),
-    undo: (writer) => undo(writer, lastAction ?? 0),
-    bringBack: async (writer) =>
-      undo(writer, pick(await recentlyDeleted(writer.db, shop.today))?.actionId ?? 0),
-    rare: async (writer) => {
-      if (below(8) === 0) return mergePeople(writer, 'ben', 'awa');
-      await changePlan(writer, {
-        product: pick(NOTES),
-        numbers: {
-          fixedCosts: amount(),
-          goodMonths: [12],
-          products: [{ name: 'x', price: amount() + 1, cost: null, perDay: quantity() }],
-        },
-      });
-      await saveStartupCost(writer, { id: id(), label: 'Table', amount: amount() });
-      await saveForecast(writer, {
-        id: id(),
-        month: `2026-0${1 + below(9)}`,
-        expectedIncome: amount(),
-        expectedCosts: 0,
-      });
+    editOther() {
+      const entry = any(
+        'dayTotal',
+        'transfer',
+        'writeOff',
+        'refund',
+        'supplierReturn',
+        'adjust',
+        'takenHome',
+        'batch',
+      );
+      if (!entry) return null;
+      const figure = 'amount' in entry ? { amount: amount() } : { quantity: quantity() };
+      return put({ ...entry, ...pick([figure, { date: date() }, { note: 'edited' }]) });
+    },
+    editOpening() {
+      const [account, opening] = [pick([...people, 'mill', 'group']), (below(9) - 4) * 10_000];
+      return { command: (writer) => writer.update('accounts', account, { opening }), refusals: [] };
+    },
+    remove() {
+      const entry = any();
+      if (!entry || (entry.itemId === 'oven' && entry.kind === 'opening')) return null;
+      const gone = entries.filter((each) => each.id === entry.id || each.originalId === entry.id);
+      return {
+        command: (writer) => deleteEntry(writer, entry.id),
+        refusals: [],
+        keep: 'deleted',
+        after: (actionId) => deleted.set(actionId, { gone, day: shop.today }),
+      };
+    },
+    undo() {
+      if (!last) return { command: (writer) => undo(writer, 0), refusals: ['tooLateToUndo'] };
+      const taken = last;
+      return {
+        command: (writer) => undo(writer, taken.actionId),
+        refusals: [],
+        after: () => (deleted.delete(taken.actionId), (people = taken.people)),
+      };
+    },
+    bringBack() {
+      const [actionId, deletion] =
+        pick([...deleted].filter(([, { day }]) => day >= addDays(shop.today, -30))) ?? [];
+      if (!deletion) return null;
+      return {
+        command: (writer) => undo(writer, actionId),
+        refusals: faultsWith(...deletion.gone),
+        after: () => deleted.delete(actionId),
+      };
+    },
+    rare() {
+      if (people.length > 1 && below(6) === 0)
+        return {
+          command: (writer) => mergePeople(writer, 'ben', 'awa'),
+          refusals: [],
+          after: () => (people = ['awa']),
+        };
+      const month = `2026-0${1 + below(9)}`;
+      const numbers = {
+        fixedCosts: amount(),
+        goodMonths: [12],
+        products: [{ name: 'x', price: amount() + 1, cost: null, perDay: quantity() }],
+      };
+      async function command(writer) {
+        await changePlan(writer, { product: pick(NOTES), numbers });
+        await saveStartupCost(writer, { id: id(), label: 'Table', amount: amount() });
+        await saveForecast(writer, { id: month, month, expectedIncome: amount(), expectedCosts: 0 });
+      }
+      return { command, refusals: [] };
     },
   };
 
-  /** Tries one action, and says whether it changed the book. A refusal is the app's right; any other error is not. */
+  /** Tries one action, and says whether it changed the book. */
   async function step() {
-    shop.today = addDays(shop.today, below(3));
-    const name = pick(Object.keys(commands));
-    const options = {
-      answers: { allowShortfall: true, coversSameDay: below(2) === 0 },
-      keep: name.startsWith('delete') ? 'deleted' : undefined,
+    shop.today = addDays(shop.today, below(2) * below(3));
+    entries = await shop.read(entriesWhere, undefined);
+    const name = pick(Object.keys(actions));
+    const action = await actions[name]();
+    if (!action) return false;
+    const either = () => below(2) === 0;
+    const answers = {
+      allowShortfall: true,
+      allowAdvance: true,
+      coversSameDay: either(),
+      inDayTotal: either(),
+      sameMoney: either(),
+      excessIsInterest: either(),
     };
-    try {
-      const { actionId } = await shop.act(commands[name], options);
-      lastAction = actionId ?? lastAction;
-      return actionId !== null;
-    } catch (error) {
-      if (error instanceof ValidationError) return false;
-      throw error;
-    }
+    const outcome = await shop.act(action.command, { answers, keep: action.keep }).catch((error) => {
+      if (error instanceof ValidationError && action.refusals.includes(error.code)) return null;
+      throw new Error(`Seed ${seed}: ${name} met what it did not expect: ${error.stack}`, { cause: error });
+    });
+    if (outcome && action.refusals.length > 0)
+      throw new Error(`Seed ${seed}: ${name} was not refused: ${action.refusals}`);
+    if (!outcome?.actionId) return false;
+    last = { actionId: outcome.actionId, people };
+    action.after?.(outcome.actionId);
+    return true;
   }
-  return { shop, step, below };
+
+  /** A restore empties the undo log. */
+  function forgetHistory() {
+    last = null;
+    deleted.clear();
+  }
+  return { shop, step, below, forgetHistory, currency };
 }
 
 export async function livedIn(seed: number, steps = 60) {

@@ -1,33 +1,38 @@
 import { sql } from 'drizzle-orm';
 import { newId } from '@/books/records/id';
 import { TRANSACTION_TYPES } from '@/books/records/kinds';
+import { TABLE_NAMES } from '@/books/records/tables';
 import { deleteEntry } from '@/store/commands/entries';
+import { recordRefund } from '@/store/commands/refunds';
 import { setUpBook } from '@/store/commands/setUp';
-import { recordTransaction } from '@/store/commands/transactions';
+import { recordDayTotal, recordTransaction } from '@/store/commands/transactions';
+import { recordTransfer } from '@/store/commands/transfers';
+import { recordWriteOff } from '@/store/commands/writeOffs';
 import { openBook, type Book } from '@/store/database/book';
 import { perform, type ActionOptions, type Command } from '@/store/database/perform';
 import { state } from '@/store/database/schema';
-import { TABLE_NAMES } from '@/store/database/tables';
 import { rebuild } from '@/store/ledger/derive';
 import { homeFigures } from '@/store/queries/home';
-import { getItem } from '@/store/queries/lookups';
+import { getAccount, getItem } from '@/store/queries/lookups';
 
 /** A plain decimal as thousandths. */
 export const k = (value: number) => Math.round(value * 1000);
 const maybe = (value?: number) => (value === undefined ? null : k(value));
 
-const DERIVED = ['totals', 'balances', 'movements', 'stockLevels', 'dayNotes'];
+const DERIVED = ['postings', 'entryItems', 'totals', 'balances', 'movements', 'stockLevels', 'dayNotes'];
 
 async function rowsOf(db, tables: string[]) {
   const rows = {};
-  for (const table of tables)
-    rows[table] = await db.values(
-      sql.raw(
-        `select * from ${table} order by 1, 2${table === 'memos' || table === 'dayNotes' ? '' : ', 3'}${table === 'totals' ? ', 4' : ''}`,
-      ),
-    );
+  for (const table of tables) {
+    const [[columns]] = await db.rows(`select count(*) from pragma_table_info('${table}')`);
+    const order = [1, 2, 3, 4].slice(0, columns).join();
+    rows[table] = await db.rows(`select * from ${table} order by ${order}`);
+  }
   return rows;
 }
+
+/** A category that the app files under, as a screen would give it. */
+export const preset = (type, name: string) => ({ type, preset: name, label: name });
 
 /** A book on real SQLite, with shorthand in plain decimals. Each type's category has the type as its id. */
 export class TestBook {
@@ -60,7 +65,7 @@ export class TestBook {
       await writer.put('items', [{ id, name: id, kind: 'stock', unitCost: k(unitCost), ...rest }]);
       const date = writer.profile.startDate;
       if (quantity)
-        await writer.put('stockEvents', [
+        await writer.put('entries', [
           { id: newId(), kind: 'opening', itemId: id, date, quantity: k(quantity) },
         ]);
     });
@@ -77,42 +82,94 @@ export class TestBook {
       item,
       quantity,
       note,
+      payments,
       ...answers
     }: Record<string, any> = {},
   ) {
     const lines = [{ id, amount: k(amount), itemId: item, quantity: maybe(quantity) }];
     await this.act(
       (writer) =>
-        recordTransaction(writer, { id, type, date, categoryId: type, accountId: account, note, lines }),
+        recordTransaction(writer, {
+          id,
+          kind: type,
+          date,
+          categoryId: type,
+          accountId: account,
+          note,
+          lines,
+          payments,
+        }),
       { answers },
     );
     return id;
   }
 
-  async transfer(from: string, to: string, amount: number, date = this.today) {
-    const id = newId();
-    await this.act((writer) =>
-      writer.put('entries', [
-        {
-          id,
-          type: 'transfer',
-          origin: 'transfer',
-          date,
-          amount: k(amount),
-          accountId: from,
-          toAccountId: to,
-        },
-      ]),
+  /** Moves money, or writes off a debt; or edits that, if the id is given again. Gives its id. */
+  async transfer(
+    from: string,
+    to: string,
+    amount: number,
+    { id = newId(), date = this.today, cost, closing, note, ...answers }: Record<string, any> = {},
+  ) {
+    const entry = { id, date, note, amount: k(amount) };
+    const more = {
+      cost: { amount: k(cost ?? 0), category: preset('expense', 'interest') },
+      closing: closing ? preset('otherIncome', 'savingsGain') : undefined,
+    };
+    await this.act(
+      (writer) =>
+        to === 'writtenOff' || from === 'letOff'
+          ? recordWriteOff(writer, { ...entry, accountId: from === 'letOff' ? to : from })
+          : recordTransfer(writer, { ...entry, ...more, accountId: from, toAccountId: to }),
+      { answers },
     );
     return id;
   }
 
-  /** Saves a stock event. Its further fields are in thousandths. */
+  /** Takes back some of a sale or purchase of one line. With no account, it goes the way that the original went. */
+  async refund(
+    originalId: string,
+    amount: number,
+    { id = newId(), date = this.today, quantity, account = null, ...rest }: Record<string, any> = {},
+  ) {
+    await this.act(async (writer) => {
+      const type = (await writer.get('entries', originalId)).kind === 'sale' ? 'otherOutflow' : 'otherIncome';
+      const refund = {
+        id,
+        date,
+        originalId,
+        lineId: originalId,
+        amount: k(amount),
+        quantity: maybe(quantity),
+        accountId: account,
+        ...rest,
+      };
+      await recordRefund(
+        writer,
+        refund,
+        preset(type, type === 'otherOutflow' ? 'refunds' : 'supplierReturns'),
+      );
+    });
+    return id;
+  }
+
+  async dayTotal(amount: number, { id = newId(), date = this.today, account = 'cash' } = {}) {
+    await this.act((writer) =>
+      recordDayTotal(writer, { id, date, amount: k(amount), accountId: account, categoryId: 'sale' }),
+    );
+    return id;
+  }
+
+  async balance(id: string) {
+    return (await this.read(getAccount, id))!.balance / 1000;
+  }
+
+  /** Saves a stock entry. Its further fields are in thousandths. */
   async event(kind, itemId: string, quantity: number, { answers, ...rest }: Record<string, any> = {}) {
     const id = newId();
     await this.act(
       (writer) =>
-        writer.put('stockEvents', [{ id, kind, itemId, date: this.today, quantity: k(quantity), ...rest }]),
+        writer.put('entries', [{ id, kind, itemId, date: this.today, quantity: k(quantity), ...rest }]),
       { answers },
     );
     return id;
@@ -132,13 +189,17 @@ export class TestBook {
     return this.book.read((db) => rowsOf(db, [...TABLE_NAMES, ...DERIVED]));
   }
 
+  derived() {
+    return this.book.read((db) => rowsOf(db, DERIVED));
+  }
+
   /** The running totals, and the same worked out again from the records. The book is left as it was. */
   keptAndRebuilt() {
     return this.book.read(async (db) => {
       const [{ lastSeq, turnover }] = await db.select().from(state);
       const kept = { turnover, ...(await rowsOf(db, DERIVED)) };
       await db.run(sql`begin`);
-      const rebuilt = { turnover: await rebuild(db, lastSeq), ...(await rowsOf(db, DERIVED)) };
+      const rebuilt = { turnover: (await rebuild(db, lastSeq)).turnover, ...(await rowsOf(db, DERIVED)) };
       await db.run(sql`rollback`);
       return { kept, rebuilt };
     });

@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import { recordTransfer } from '@/store/commands/transfers';
 import { k, newBook } from './testBook';
 
 /** Enters one of the worked books through the store's commands. */
@@ -20,16 +19,7 @@ export async function workedBook(name: 'kiosk' | 'bakery') {
   for (const [place, { type, date, amount, from, to, uses, ...rest }] of data.entries.entries()) {
     const inputs =
       uses && Object.entries<number>(uses).map(([itemId, quantity]) => ({ itemId, quantity: k(quantity) }));
-    if (from)
-      await shop.act((writer) =>
-        recordTransfer(writer, {
-          id: `t${place}`,
-          date,
-          amount: k(amount),
-          accountId: from,
-          toAccountId: to,
-        }),
-      );
+    if (from) await shop.transfer(from, to, amount, { date, allowAdvance: true });
     else if (amount) await shop.record(type, amount, { date, ...rest });
     else await shop.event(type, rest.item, rest.quantity, { date, inputs });
   }

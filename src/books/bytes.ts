@@ -23,3 +23,8 @@ export async function* withProgress(
     onProgress?.(Math.min(1, read / size));
   }
 }
+
+/** The reports of one stage of a job, which runs from one share of the whole to another. */
+export function stage(report: Progress, from: number, to: number): Progress {
+  return (done) => report(from + done * (to - from));
+}

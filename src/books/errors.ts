@@ -1,3 +1,5 @@
+import type { Account } from './records/records';
+
 /**
  * A refusal that the user can understand and mend. `code` names its message (`problems.<code>` in the
  * language files) and `field` the form field that it stands beside.
@@ -15,12 +17,19 @@ export class ValidationError extends Error {
 
 export type QuestionTopic =
   | { kind: 'shortfall'; itemId: string; itemName: string; left: number; missing: number; direct: boolean }
-  | { kind: 'sameDay'; itemId: string; itemName: string };
+  | { kind: 'sameDay'; itemId: string; itemName: string }
+  /** A sale on a day that has a total. */
+  | { kind: 'inDayTotal'; total: number }
+  /** Something on credit is now said to be paid at once, and this much of it was paid separately. */
+  | { kind: 'sameMoney'; person: Account; amount: number }
+  | { kind: 'overpaidLoan'; owed: number; excess: number }
+  | { kind: 'overpaidDebt'; person: Account; owed: number; excess: number }
+  | { kind: 'sameName'; name: string };
 
 /** Nothing was saved, because only the user can settle this. Try the action again with their answer. */
 export class Question extends Error {
-  constructor(readonly doubt: QuestionTopic) {
-    super(doubt.kind);
+  constructor(readonly topic: QuestionTopic) {
+    super(topic.kind);
   }
 }
 
@@ -28,4 +37,10 @@ export interface Answers {
   allowShortfall?: boolean;
   /** Whether goods entered now arrived before the same day's sales that ran short. */
   coversSameDay?: boolean;
+  inDayTotal?: boolean;
+  sameMoney?: boolean;
+  /** Whether what is paid above a loan's balance is interest. */
+  excessIsInterest?: boolean;
+  allowAdvance?: boolean;
+  allowSameName?: boolean;
 }

@@ -1,9 +1,12 @@
 import type { Day } from '@/books/calendar/day';
 import type { EquipmentEvent } from '@/books/equipment/depreciation';
-import { decimalsIn, toDecimal, type Thousandths } from '@/books/numbers/money';
-import { isIncome, type AccountKind } from '@/books/records/kinds';
-import type { Account, Category, Entry, Item } from '@/books/records/records';
-import type { Effect, Movement } from '@/books/stock/movement';
+import { decimalsIn, toDecimal } from '@/books/numbers/money';
+import { typeOfFlow } from '@/books/postings/flows';
+import { equipmentPostings, openingPostings, stockPostings } from '@/books/postings/ofValue';
+import type { EntryPosting, Posting, ValueKind } from '@/books/postings/posting';
+import { isIncome, isOutside, type AccountKind } from '@/books/records/kinds';
+import type { Account, Category, Item } from '@/books/records/records';
+import type { Movement } from '@/books/stock/movement';
 import type { Translator } from '@/i18n/translator';
 
 // A double-entry journal in hledger's format. The top-level names are the English ones that hledger knows.
@@ -16,25 +19,21 @@ const ROOTS: Record<AccountKind, string> = {
   loan: 'liabilities:loans',
   owner: 'equity:owner',
   writtenOff: 'expenses:debts written off',
+  letOff: 'income:debts let off',
 };
-const BROUGHT_IN = 'equity:brought in';
-const GOODS_SOLD = 'expenses:cost of goods sold';
-
-const STOCK_SIDES: Record<Effect, string> = {
-  broughtIn: BROUGHT_IN,
-  shortfall: BROUGHT_IN,
-  purchased: 'expenses:purchases:into stock',
-  sold: GOODS_SOLD,
-  soldUnnamed: GOODS_SOLD,
-  lost: 'expenses:stock lost',
-  takenHome: ROOTS.owner,
-  batch: 'assets:being made',
-};
-const EQUIPMENT_SIDES: Record<EquipmentEvent['kind'], string> = {
-  broughtIn: BROUGHT_IN,
-  paid: 'expenses:purchases:into equipment',
-  worn: 'expenses:depreciation',
-  disposed: 'expenses:equipment sold or scrapped',
+/** Stock and equipment have an account for each item. */
+const VALUE_ACCOUNTS: Record<ValueKind, string> = {
+  stock: 'assets:stock',
+  equipment: 'assets:equipment',
+  beingMade: 'assets:being made',
+  broughtIn: 'equity:brought in',
+  goodsTaken: ROOTS.owner,
+  intoStock: 'expenses:purchases:into stock',
+  intoEquipment: 'expenses:purchases:into equipment',
+  goodsSold: 'expenses:cost of goods sold',
+  stockLost: 'expenses:stock lost',
+  depreciation: 'expenses:depreciation',
+  equipmentGone: 'expenses:equipment sold or scrapped',
 };
 
 /** A line break, two spaces, a colon, a semicolon and a bar all mean something in a journal. */
@@ -56,7 +55,7 @@ export class Journal {
     items: readonly Item[],
   ) {
     for (const account of accounts) {
-      const alone = account.kind === 'owner' || account.kind === 'writtenOff';
+      const alone = isOutside(account.kind);
       this.name(
         `account ${account.id}`,
         alone ? ROOTS[account.kind] : `${ROOTS[account.kind]}:${plain(translator.nameOf(account))}`,
@@ -71,7 +70,7 @@ export class Journal {
       this.name(`category ${category.id}`, `${root}:${plain(translator.nameOf(category))}`);
     }
     for (const { id, kind, name } of items)
-      this.name(`item ${id}`, `assets:${kind === 'asset' ? 'equipment' : 'stock'}:${plain(name)}`);
+      this.name(`item ${id}`, `${VALUE_ACCOUNTS[kind === 'asset' ? 'equipment' : 'stock']}:${plain(name)}`);
   }
 
   header(business: string): string {
@@ -79,43 +78,34 @@ export class Journal {
     return `; ${plain(business)}\ndecimal-mark .\naccount assets  ; type: Asset\naccount ${ROOTS.wallet}  ; type: Cash\n\n`;
   }
 
-  opening({ id, opening, openingDate }: Account, startDate: Day): string {
-    return this.move(
-      openingDate ?? startDate,
+  opening(account: Account, startDate: Day): string {
+    return this.transaction(
+      account.openingDate ?? startDate,
       this.translator.t('money.before'),
-      BROUGHT_IN,
-      this.of('account', id),
-      opening,
+      openingPostings(account),
     );
   }
 
-  entry({ type, date, amount, accountId, toAccountId, categoryId, note }: Entry): string {
-    const own = this.of('account', accountId);
-    const other = toAccountId === null ? this.of('category', categoryId) : this.of('account', toAccountId);
-    const title = [this.translator.t(`types.${type}`), plain(note)].filter(Boolean).join(' | ');
-    return isIncome(type)
-      ? this.move(date, title, other, own, amount)
-      : this.move(date, title, own, other, amount);
+  /** The postings are one entry's. */
+  entry(postings: readonly EntryPosting[], note: string): string {
+    const { date = '', flow = '' } = postings[0] ?? {};
+    const title = [this.translator.t(`types.${typeOfFlow(flow)}`), plain(note)].filter(Boolean).join(' | ');
+    return this.transaction(date, title, postings);
   }
 
   movement({ itemId, date, kind, effect, valueDelta }: Movement): string {
-    return this.move(
+    return this.transaction(
       date,
       plain(this.translator.t(`stock.moves.${kind}`)),
-      STOCK_SIDES[effect],
-      this.of('item', itemId),
-      valueDelta,
+      stockPostings(effect, valueDelta, itemId),
     );
   }
 
-  equipment(itemId: string, { date, kind, amount }: EquipmentEvent): string {
-    const lost = kind === 'worn' || kind === 'disposed';
-    return this.move(
-      date,
+  equipment(itemId: string, event: EquipmentEvent): string {
+    return this.transaction(
+      event.date,
       this.translator.t('stock.kinds.asset'),
-      EQUIPMENT_SIDES[kind],
-      this.of('item', itemId),
-      lost ? -amount : amount,
+      equipmentPostings(event, itemId),
     );
   }
 
@@ -127,16 +117,26 @@ export class Journal {
     this.names.set(key, name);
   }
 
-  private of(kind: string, id: string | null): string {
-    return this.names.get(`${kind} ${id}`) ?? '';
+  private nameOf({ kind, accountId, categoryId, itemId }: Posting): string {
+    const key =
+      accountId !== null
+        ? `account ${accountId}`
+        : categoryId !== null
+          ? `category ${categoryId}`
+          : `item ${itemId}`;
+    return accountId === null && categoryId === null && itemId === null
+      ? VALUE_ACCOUNTS[kind as ValueKind]
+      : (this.names.get(key) ?? '');
   }
 
-  private move(date: Day, title: string, from: string, to: string, amount: Thousandths): string {
+  private transaction(date: Day, title: string, postings: readonly Posting[]): string {
     const { digits, currency } = this.translator;
-    const shown = (value: Thousandths): string =>
-      `${toDecimal(value).toFixed(Math.max(digits, decimalsIn(value)))} ${currency}`;
-    return amount === 0
-      ? ''
-      : `${date} ${title}\n    ${to}  ${shown(amount)}\n    ${from}  ${shown(-amount)}\n\n`;
+    const lines = postings
+      .filter(({ amount }) => amount !== 0)
+      .map(
+        (each) =>
+          `    ${this.nameOf(each)}  ${toDecimal(each.amount).toFixed(Math.max(digits, decimalsIn(each.amount)))} ${currency}\n`,
+      );
+    return lines.length === 0 ? '' : `${date} ${title}\n${lines.join('')}\n`;
   }
 }

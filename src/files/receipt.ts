@@ -1,46 +1,41 @@
-import { sum } from '@/books/numbers/money';
-import type { Entry } from '@/books/records/records';
-import type { DescribedEntry } from '@/i18n/describeEntry';
+import { transactionTotal } from '@/books/entries/amounts';
+import { amountPaid, type TransactionHistory } from '@/books/figures/settlement';
+import type { Thousandths } from '@/books/numbers/money';
+import { lineTitle } from '@/i18n/describeEntry';
 import type { Translator } from '@/i18n/translator';
 import type { Printable, TableRow } from './document';
+import { customerTitle } from './statement';
 
-/** The lines of a sale, with any part payment. */
-export type Sale = readonly (Entry & Omit<DescribedEntry, 'lines'>)[];
-
-/** The owner's own note stays out of it. */
-export function receiptOf(
-  { t, money, quantity, day, nameOf }: Translator,
-  business: string,
-  sale: Sale,
-): Printable {
-  const lines = sale.filter(({ type }) => type !== 'transfer');
-  const [first] = lines;
-  const [total, discount] = [sum(lines.map(({ amount }) => amount)), sum(lines.map((line) => line.discount))];
-  const onCredit = first?.account.kind !== 'wallet';
-  const paid = onCredit ? sum(sale.map(({ type, amount }) => (type === 'transfer' ? amount : 0))) : total;
+/** A sale as it stands today, with its refunds and what has been paid since. The owner's own note stays out of it. */
+export function receiptOf(translator: Translator, business: string, history: TransactionHistory): Printable {
+  const { t, money, day, nameOf } = translator;
+  const { entry, listed, refunds, settlement } = history;
+  const row = (label: string, amount: Thousandths, sign = ''): TableRow => ({
+    cells: [label, sign + money(amount)],
+  });
+  const ifAny = (label: string, amount = 0, sign = ''): TableRow[] =>
+    amount > 0 ? [row(label, amount, sign)] : [];
+  const category = listed.category ? nameOf(listed.category) : '';
   const rows: TableRow[] = [
-    ...lines.map((line) => {
-      const name = line.item?.name ?? (line.category ? nameOf(line.category) : '');
-      return {
-        cells: [
-          line.quantity === null ? name : `${quantity(line.quantity, line.item?.unit)} × ${name}`,
-          money(line.amount + line.discount),
-        ],
-      };
-    }),
-    ...(discount > 0 ? [{ cells: [t('form.discount'), `−${money(discount)}`] }] : []),
-    { cells: [t('common.total'), money(total)], strong: true },
-    { cells: [t('receipt.paid'), money(paid)] },
-    ...(paid < total ? [{ cells: [t('receipt.onCredit'), money(total - paid)] }] : []),
+    ...listed.lines.map((line, place) =>
+      row(lineTitle(translator, line, category), entry.lines[place]?.amount ?? 0),
+    ),
+    ...ifAny(t('form.discount'), entry.discount, '−'),
+    { ...row(t('common.total'), transactionTotal(entry)), strong: true },
+    ...refunds.map((refund) =>
+      row(`${customerTitle(translator, refund)} · ${day(refund.date, 'short')}`, refund.amount, '−'),
+    ),
+    row(t('receipt.paid'), amountPaid(history)),
+    ...ifAny(t('statement.adjustment'), settlement?.writtenOff, '−'),
+    ...ifAny(t('receipt.onCredit'), settlement?.owed),
   ];
-  const customer = onCredit && !first?.account.preset && first?.account.name;
-  const subtitle = [first && day(first.date), first && t('receipt.number', { number: first.seq }), customer]
-    .filter(Boolean)
-    .join(' · ');
+  const customer = settlement && !listed.account.preset && listed.account.name;
   return {
     business,
     title: t('receipt.title'),
-    subtitle,
+    subtitle: [day(entry.date), t('receipt.number', { number: entry.seq }), customer]
+      .filter(Boolean)
+      .join(' · '),
     blocks: [{ rows }],
     footer: t('receipt.thanks'),
     narrow: true,

@@ -1,10 +1,10 @@
-import type { Day } from '@/books/calendar/day';
+import type { ListedPart } from '@/books/entries/listed';
 import type { Thousandths } from '@/books/numbers/money';
-import { describeEntry, type DescribedEntry } from '@/i18n/describeEntry';
+import { describeEntry, lineTitle } from '@/i18n/describeEntry';
 import type { Translator } from '@/i18n/translator';
 import type { Block } from './document';
 
-type Line = DescribedEntry & { date: Day; change: Thousandths; balance: Thousandths };
+type Line = ListedPart & { change: Thousandths; balance: Thousandths };
 
 /** An account's lines, the oldest first, between the balance before them and the balance after. */
 export function ledgerTable(
@@ -14,7 +14,7 @@ export function ledgerTable(
   titleOf?: (line: Line) => string,
 ): Block {
   const { t, day, money } = translator;
-  const lines = [...newestFirst].reverse();
+  const lines = newestFirst.filter(({ change }) => change !== 0).reverse();
   const opening = lines[0] ? lines[0].balance - lines[0].change : closing;
   const described = (line: Line): string =>
     Object.values(describeEntry(translator, line)).filter(Boolean).join(' · ');
@@ -37,16 +37,15 @@ export function ledgerTable(
 }
 
 /** A line as the customer should read it: the owner's own notes stay out of it. */
-export function customerTitle(translator: Translator, line: Line): string {
-  if (line.type === 'transfer')
-    return translator.t(
-      line.toAccount?.kind === 'writtenOff' || line.account.kind === 'writtenOff'
-        ? 'statement.adjustment'
-        : 'statement.payment',
-    );
-  return line.origin === 'refund'
-    ? translator.t('presets.refunds')
-    : line.item
-      ? describeEntry(translator, line).title
-      : translator.t('statement.purchase');
+export function customerTitle(translator: Translator, { role, type, account, lines }: ListedPart): string {
+  const { t } = translator;
+  if (role === 'writeOff' || role === 'recovery') return t('statement.adjustment');
+  if (type === 'transfer') return t(account.kind === 'customer' ? 'statement.payment' : 'moves.handedBack');
+  const goods = lines
+    .filter(({ item, quantity }) => item ?? quantity)
+    .map((line) => lineTitle(translator, line, t('statement.purchase')))
+    .join(', ');
+  if (role === 'refund')
+    return goods ? translator.labelled(t('presets.refunds'), goods) : t('presets.refunds');
+  return goods || t('statement.purchase');
 }

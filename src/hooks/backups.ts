@@ -1,5 +1,5 @@
 import FileX from '@icons/file-x';
-import type { Source } from '@/books/bytes';
+import { stage, type Source } from '@/books/bytes';
 import { ValidationError } from '@/books/errors';
 import type { CopyReason } from '@/books/safety/copies';
 import { BadFile } from '@/files/backup/fault';
@@ -17,7 +17,7 @@ import { perform } from '@/store/database/perform';
 import { getProfile } from '@/store/queries/lookups';
 import { ask, confirm, notify, type Notice } from '@/ui/overlays/overlays';
 import { giveFile } from './giveFile';
-import { longJob, stage } from './longJob';
+import { longJob } from './longJob';
 import { currentDay } from './today';
 import { notifyFailure } from './useAction';
 

@@ -43,8 +43,3 @@ export async function longJob<Result>(
     if (dialog?.content === content) dialog.answer(null);
   }
 }
-
-/** The reports of one stage of a job, which runs from one share of the whole to another. */
-export function stage(report: Progress, from: number, to: number): Progress {
-  return (done) => report(from + done * (to - from));
-}

@@ -2,9 +2,10 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { Day, DayRange } from '@/books/calendar/day';
+import type { Entry, EntryKind, StockEntry } from '@/books/entries/entry';
 import type { Thousandths } from '@/books/numbers/money';
-import type { EntryType, ItemKind, Origin, TransactionType } from '@/books/records/kinds';
-import type { Entry } from '@/books/records/records';
+import type { Role } from '@/books/postings/posting';
+import type { EntryType, ItemKind, TransactionType } from '@/books/records/kinds';
 import type { Effect } from '@/books/stock/movement';
 import type { Subject } from '@/files/sheets/columns';
 
@@ -15,7 +16,7 @@ export interface Routes {
   Tabs: { screen: TabName } | undefined;
   TransactionForm:
     | {
-        /** Edits this entry, with the rest of its basket. */
+        /** Edits this entry. */
         entryId?: string;
         /** Starts a new one, dated today, from this entry. */
         againId?: string;
@@ -34,7 +35,7 @@ export interface Routes {
     title: string;
     range: DayRange;
     types?: EntryType[];
-    origin?: Origin;
+    role?: Role;
     categoryId?: string;
     itemId?: string;
     flows?: string[];
@@ -45,7 +46,8 @@ export interface Routes {
   Debts: { side: 'owedToMe' | 'iOwe' };
   Account: { accountId: string };
   TransferForm: { entryId?: string; againId?: string; fromId?: string; toId?: string; amount?: Thousandths };
-  RefundForm: { entryId: string } | { againId: string } | { saleId: string };
+  RefundForm: { entryId: string } | { againId: string } | { originalId: string };
+  WriteOffForm: { entryId: string } | { accountId: string };
   CloseDay: { walletId: string } | undefined;
   Item: { itemId: string };
   /** Edits `itemId`, or adds an item, as `newId` if that is given. */
@@ -79,15 +81,25 @@ export function useParams<Name extends keyof Routes>(): Routes[Name] {
 }
 
 const FORM_OF = {
-  transaction: 'TransactionForm',
+  sale: 'TransactionForm',
+  purchase: 'TransactionForm',
+  expense: 'TransactionForm',
+  otherIncome: 'TransactionForm',
+  otherOutflow: 'TransactionForm',
   dayTotal: 'TransactionForm',
   transfer: 'TransferForm',
+  writeOff: 'WriteOffForm',
   refund: 'RefundForm',
-  disposal: 'DisposalForm',
-} as const satisfies Record<Origin, keyof Routes>;
+  supplierReturn: 'RefundForm',
+  dispose: 'DisposalForm',
+} as const satisfies Record<Exclude<EntryKind, StockEntry['kind']>, keyof Routes>;
 
-/** Opens an entry in the form that made it. */
-export function useOpenEntry(): (entry: Pick<Entry, 'id' | 'origin'>) => void {
+/** Opens an entry in the form that made it, and says whether it has one: a stock entry is edited on its item's page. */
+export function useOpenEntry(): (entry: Pick<Entry, 'id' | 'kind'>) => boolean {
   const go = useGo();
-  return ({ id, origin }) => go.navigate(FORM_OF[origin], { entryId: id });
+  return ({ id, kind }) => {
+    const form = FORM_OF[kind as keyof typeof FORM_OF];
+    if (form) go.navigate(form, { entryId: id });
+    return form !== undefined;
+  };
 }

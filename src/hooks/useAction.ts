@@ -1,13 +1,13 @@
-import TriangleAlert from '@icons/triangle-exclamation-point';
-import { useState } from 'react';
-import { Question, ValidationError, type Answers, type QuestionTopic } from '@/books/errors';
+import { useState, type ReactNode } from 'react';
+import { Question, ValidationError } from '@/books/errors';
 import { currentTranslator } from '@/i18n/useTranslator';
 import { yieldToUi } from '@/platform/yieldToUi';
 import type { Book } from '@/store/database/book';
 import type { ActionOptions, Command, Done } from '@/store/database/perform';
-import { ask, confirm, notify, useOverlays } from '@/ui/overlays/overlays';
-import { PICTURES } from '@/ui/pictures/pictures';
+import type { AccountWithBalance } from '@/store/queries/lookups';
+import { confirm, notify, useOverlays } from '@/ui/overlays/overlays';
 import { useBook } from './book';
+import { answerTo } from './questions';
 import { canSpeak, readAloud } from './speech';
 import { currentDay } from './today';
 
@@ -30,36 +30,9 @@ export type Act = <Result>(
   options?: ActOptions<Result>,
 ) => Promise<Done<Result> | null>;
 
-async function settle(doubt: QuestionTopic, deleting: boolean): Promise<Answers | null> {
-  const { t, quantity } = currentTranslator();
-  const item = doubt.itemName;
-  if (doubt.kind === 'sameDay') {
-    const coversSameDay = await ask({
-      title: t('stockDoubt.sameDayTitle'),
-      message: t('stockDoubt.sameDay', { item }),
-      look: { shape: PICTURES.package },
-      options: [
-        { value: true, label: t('stockDoubt.before'), kind: 'soft', testID: 'came-before' },
-        { value: false, label: t('stockDoubt.after'), kind: 'soft', testID: 'came-after' },
-      ],
-    });
-    return coversSameDay === null ? null : { coversSameDay };
-  }
-  const values = { item, left: quantity(doubt.left), missing: quantity(doubt.missing) };
-  const agreed = await confirm({
-    title: t(doubt.direct ? 'stockDoubt.onlyLeft' : 'stockDoubt.notEnough', values),
-    message: t(
-      !doubt.direct
-        ? 'stockDoubt.othersShort'
-        : doubt.left > 0
-          ? 'stockDoubt.goesToZero'
-          : 'stockDoubt.noneNoted',
-      values,
-    ),
-    look: { shape: TriangleAlert, tint: 'warning' },
-    label: t(deleting ? 'stockDoubt.deleteAnyway' : 'stockDoubt.saveAnyway'),
-  });
-  return agreed ? { allowShortfall: true } : null;
+function overdrawnWarning([wallet]: readonly AccountWithBalance[]): string | undefined {
+  const { t, money, nameOf } = currentTranslator();
+  return wallet && t('money.nowBelowZero', { name: nameOf(wallet), amount: money(wallet.balance) });
 }
 
 async function act<Result>(
@@ -87,14 +60,16 @@ async function act<Result>(
       text !== undefined && canSpeak() ? (): void => readAloud(spoken?.(result) ?? text) : undefined;
     // Any earlier notice goes too: its Undo is no longer the last action's.
     if (text !== undefined || actionId !== null || useOverlays.getState().notice?.progress !== undefined)
-      notify(text === undefined ? null : { text, action, listen });
+      notify(
+        text === undefined ? null : { text, action, listen, warning: overdrawnWarning(outcome.overdrawn) },
+      );
     onDone?.();
     return outcome;
   } catch (error) {
     const shown = useOverlays.getState().notice;
     if (shown?.failed || shown?.progress !== undefined) notify(null);
     if (error instanceof Question) {
-      const answers = await settle(error.doubt, options.keep === 'deleted');
+      const answers = await answerTo(error.topic, options.keep === 'deleted');
       return answers && act(book, command, { ...options, answers: { ...options.answers, ...answers } });
     }
     if (!(error instanceof ValidationError && onInvalid?.(error))) notifyFailure(error);
@@ -149,12 +124,13 @@ export function useOneAtATime(): ReturnType<typeof oneAtATime> {
 }
 
 /** Asks, then deletes in a way that Undo and Recently deleted can take back. */
-export function useDelete(): (question: string, command: Command) => Promise<boolean> {
+export function useDelete(): (question: string, command: Command, content?: ReactNode) => Promise<boolean> {
   const run = useAction();
-  return async (title, command) => {
+  return async (title, command, content) => {
     const { t } = currentTranslator();
     const agreed = await confirm({
       title,
+      content,
       message: t('common.keptAWhile'),
       label: t('common.delete'),
       danger: true,

@@ -5,10 +5,12 @@ import type { Translator } from './translator';
 interface Balance {
   kind: AccountKind;
   balance: Thousandths;
+  ended?: boolean;
 }
 
 /** Nobody thinks of a debt as below zero, so a balance is shown as a size and these words. */
-export function balanceLabel({ t }: Translator, { kind, balance }: Balance): string {
+export function balanceLabel({ t }: Translator, { kind, balance, ended }: Balance): string {
+  if (ended) return t('money.ended');
   if (kind === 'wallet') return t('money.balance');
   if (kind === 'owner') return t(balance < 0 ? 'money.standing.putIn' : 'money.standing.takenHome');
   if (balance === 0) return t('money.standing.settled');
@@ -19,9 +21,4 @@ export function balanceLabel({ t }: Translator, { kind, balance }: Balance): str
 
 export function balanceFigure({ money }: Translator, { kind, balance }: Balance): string {
   return money(kind === 'wallet' ? balance : Math.abs(balance));
-}
-
-/** What the business owes grows as the balance falls, and is shown as it grows. */
-export function displaySign(kind: AccountKind): number {
-  return kind === 'supplier' || kind === 'loan' ? -1 : 1;
 }

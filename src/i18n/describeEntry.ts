@@ -1,71 +1,115 @@
-import { isPerson, type AccountKind } from '@/books/records/kinds';
-import type { Account, Category, Entry, Item } from '@/books/records/records';
+import type { ListedPart } from '@/books/entries/listed';
+import { totalOf } from '@/books/numbers/money';
+import { flowKey } from '@/books/postings/flows';
+import { isIncome, isOutside, isPerson, type AccountKind } from '@/books/records/kinds';
 import type { Translator } from './translator';
-
-type Named = Pick<Account, 'id' | 'kind' | 'name' | 'preset'>;
-
-export interface DescribedEntry extends Pick<Entry, 'type' | 'quantity' | 'note' | 'origin'> {
-  lines: number;
-  account: Named;
-  toAccount?: Named;
-  category?: Pick<Category, 'label' | 'preset'>;
-  item?: Pick<Item, 'name' | 'unit'>;
-}
 
 const MOVES = {
   'customer>wallet': 'paidMe',
   'supplier>wallet': 'paidMe',
   'wallet>supplier': 'iPaid',
-  'wallet>customer': 'iPaid',
+  'wallet>customer': 'handedBack',
   'loan>wallet': 'borrowed',
   'wallet>loan': 'repaid',
   'wallet>owner': 'tookHome',
   'owner>wallet': 'putIn',
   'wallet>savings': 'saved',
   'savings>wallet': 'payout',
+  'savings>writtenOff': 'lostSavings',
   'writtenOff>customer': 'paidAfterAll',
+  'letOff>supplier': 'letOff',
+  'supplier>letOff': 'paidAfterAll',
 } as const satisfies Partial<Record<`${AccountKind}>${AccountKind}`, string>>;
 
 /** A transfer between two kinds of account, in everyday words. */
 export function moveTitle({ t }: Translator, from: AccountKind, to: AccountKind): string {
   const known: Partial<Record<string, (typeof MOVES)[keyof typeof MOVES]>> = MOVES;
-  const move = known[`${from}>${to}`] ?? (to === 'writtenOff' ? to : undefined);
+  const move = known[flowKey(from, to)] ?? (to === 'writtenOff' ? to : undefined);
   return t(move ? `moves.${move}` : 'types.transfer');
 }
 
-/** An entry in everyday words: what happened, and what else tells it from its neighbours. `without` is an account that need not be named. */
+/** What a part of an entry is, without its items or people. */
+export function partTitle(
+  translator: Translator,
+  { role, kind, type, account, toAccount, category }: ListedPart,
+): string {
+  if (role === 'dayTotal') return translator.t('entries.dayTotal');
+  if (role === 'recovery' && kind !== 'transfer') return translator.t('moves.reversed');
+  if (toAccount) return moveTitle(translator, account.kind, toAccount.kind);
+  return category ? translator.nameOf(category) : translator.t(`types.${type}`);
+}
+
+/** A line with its quantity, as a receipt or a statement has it. */
+export function lineTitle(
+  { quantity: shown }: Translator,
+  { item, quantity }: ListedPart['lines'][number],
+  otherwise: string,
+): string {
+  const name = item?.name ?? otherwise;
+  return quantity === null ? name : `${shown(quantity, item?.unit)} × ${name}`;
+}
+
+/** What else an entry did, beside the amount that its row shows. */
+function otherAmounts(translator: Translator, row: ListedPart): string[] {
+  const { t, labelled, money } = translator;
+  const { role, amount, stated, others = [] } = row;
+  if (role === 'dayTotal')
+    return stated === null || stated === amount ? [] : [t('entries.inAll', { amount: money(stated) })];
+  const paid = totalOf(others.filter((other) => other.role === 'payment'));
+  return [
+    ...(paid > 0
+      ? [
+          labelled(
+            t(isIncome(row.type) === (row.account.kind === 'customer') ? 'receipt.paid' : 'moves.handedBack'),
+            money(paid),
+          ),
+        ]
+      : []),
+    ...others.flatMap((other) => {
+      const values = { label: partTitle(translator, other), value: money(other.amount) };
+      if (other.role === 'cost') return t(stated === amount ? 'entries.included' : 'common.labelled', values);
+      return other.role === 'closing' && other.amount > 0 ? t('common.labelled', values) : [];
+    }),
+  ];
+}
+
+function accountNames(
+  translator: Translator,
+  { account, toAccount, otherWallets, role }: ListedPart,
+  without?: string,
+): string[] {
+  const { t, nameOf, labelled } = translator;
+  if (toAccount?.kind === account.kind) return [`${nameOf(account)} → ${nameOf(toAccount)}`];
+  if (otherWallets.length > 0) return [[account, ...otherWallets].map(nameOf).join(' + ')];
+  const named = [account, ...(toAccount ? [toAccount] : [])].filter(
+    ({ id, kind, preset }) => !isOutside(kind) && preset !== 'cash' && id !== without,
+  );
+  if (toAccount || !isPerson(account.kind)) return named.map(nameOf);
+  const way = t(role === 'refund' || role === 'supplierReturn' ? 'refund.offDebt' : 'common.credit');
+  return named.map((person) => (person.preset ? way : labelled(way, person.name)));
+}
+
+/** A row in everyday words: what happened, and what else tells it from its neighbours. `without` is an account that need not be named. */
 export function describeEntry(
   translator: Translator,
-  entry: DescribedEntry,
+  row: ListedPart,
   without?: string,
 ): { title: string; detail: string } {
-  const { t, nameOf, quantity } = translator;
-  const { type, account, toAccount, category, item, note, lines } = entry;
-  const detail = (...parts: (string | false | undefined)[]): string =>
-    [...parts, note].filter(Boolean).join(' · ');
-  if (toAccount) {
-    const title = moveTitle(translator, account.kind, toAccount.kind);
-    if (account.kind === toAccount.kind)
-      return { title, detail: detail(`${nameOf(account)} → ${nameOf(toAccount)}`) };
-    const named = [account, toAccount].filter(
-      ({ id, kind, preset }) =>
-        kind !== 'owner' && kind !== 'writtenOff' && preset !== 'cash' && id !== without,
-    );
-    return { title, detail: detail(...named.map(nameOf)) };
-  }
-  const filed =
-    entry.origin === 'dayTotal' ? t('entries.dayTotal') : category ? nameOf(category) : t(`types.${type}`);
-  const onCredit = isPerson(account.kind);
-  const through =
-    account.id === without
-      ? false
-      : onCredit
-        ? account.preset
-          ? t('common.credit')
-          : translator.labelled(t('common.credit'), account.name)
-        : account.preset !== 'cash' && nameOf(account);
-  if (!item) return { title: filed, detail: detail(through) };
-  const title = lines > 1 ? t('entries.andMore', { item: item.name, count: lines - 1 }) : item.name;
-  const howMany = lines === 1 && entry.quantity !== null && quantity(entry.quantity, item.unit);
-  return { title, detail: detail(entry.origin === 'refund' ? filed : t(`types.${type}`), howMany, through) };
+  const { t, quantity } = translator;
+  const { type, role, lines, note } = row;
+  const details = [...accountNames(translator, row, without), ...otherAmounts(translator, row), note];
+  const joined = (parts: (string | false)[]): string => parts.filter(Boolean).join(' · ');
+  const [first] = lines;
+  if (!first?.item) return { title: partTitle(translator, row), detail: joined(details) };
+
+  const { name, unit } = first.item;
+  const howMany = lines.length === 1 && first.quantity !== null && quantity(first.quantity, unit);
+  return {
+    title: lines.length > 1 ? t('entries.andMore', { item: name, count: lines.length - 1 }) : name,
+    detail: joined([
+      role === 'refund' || role === 'supplierReturn' ? partTitle(translator, row) : t(`types.${type}`),
+      howMany,
+      ...details,
+    ]),
+  };
 }

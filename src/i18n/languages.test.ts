@@ -39,7 +39,9 @@ test.each(['en', 'fr', 'es'])('the %s guide names buttons as the app does', (lan
 });
 
 test('every refusal has its message', () => {
-  const codes = [...source.matchAll(/(?:new Problem\(|error: |then )'(\w+)'/g)].map(([, code]) => code);
+  const codes = [...source.matchAll(/(?:new ValidationError\(|error: |then )'(\w+)'/g)].map(
+    ([, code]) => code,
+  );
   expect(codes.filter((code) => !(code in LANGUAGES.en.problems))).toEqual(['otherTab', 'newerDatabase']);
 });
 

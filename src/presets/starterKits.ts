@@ -1,8 +1,8 @@
 import { newId } from '@/books/records/id';
 import { ACTIVITIES, type Activity, type ItemKind, type TransactionType } from '@/books/records/kinds';
+import type { NewRecord } from '@/books/records/tables';
 import type { TextKey } from '@/i18n/translate';
 import type { Translator } from '@/i18n/translator';
-import type { Draft } from '@/store/database/tables';
 import type { PictureName } from '@/ui/pictures/pictures';
 import type { Paint } from '@/ui/theme';
 import { presetCategory, type PresetName } from './presetCategory';
@@ -118,14 +118,14 @@ export function activityOf(activityType: string): Activity {
 }
 
 /** Each has its preset's name as its id. */
-export function starterCategories(translator: Translator, activity: Activity): Draft<'categories'>[] {
+export function starterCategories(translator: Translator, activity: Activity): NewRecord<'categories'>[] {
   return [...KITS[activity].categories, ...FOR_ALL].map((name, order) => {
     const [type, icon] = CATEGORIES[name];
     return { ...presetCategory(translator, type, name, icon), id: name, order };
   });
 }
 
-export function starterItem({ t }: Translator, name: ItemName): Draft<'items'> & { kind: ItemKind } {
+export function starterItem({ t }: Translator, name: ItemName): NewRecord<'items'> & { kind: ItemKind } {
   const [icon, colour, unit]: Suggestion = [...ITEMS[name]];
   return {
     id: newId(),

@@ -5,11 +5,14 @@ import { useBookName, type BookName } from '@/hooks/bookName';
 import type { Book } from '@/store/database/book';
 import { keepCopying, open } from './opening';
 import { TroubleScreen } from './TroubleScreen';
+import { UpgradeScreen } from './UpgradeScreen';
 
 function Opened({ name, children }: { name: BookName; children: ReactNode }): ReactNode {
   const [{ book, error }, setState] = useState<{ book?: Book; error?: unknown }>({});
+  const [upgraded, setUpgraded] = useState<number>();
+
   useEffect(() => {
-    open(name)
+    open(name, setUpgraded)
       .then((opened) => {
         setState({ book: opened });
         return opened.damaged.then((damage) => setState({ book: opened, error: damage }));
@@ -19,7 +22,7 @@ function Opened({ name, children }: { name: BookName; children: ReactNode }): Re
   useEffect(() => (book && name === 'book' ? keepCopying(book) : undefined), [book, name]);
 
   if (error !== undefined) return <TroubleScreen error={error} book={book} />;
-  if (!book) return null;
+  if (!book) return upgraded === undefined ? null : <UpgradeScreen progress={upgraded} />;
   return (
     <ErrorBoundary
       onReset={() => book.cache.clear()}

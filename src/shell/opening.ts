@@ -1,10 +1,13 @@
 import { AppState } from 'react-native';
+import { stage, type Progress } from '@/books/bytes';
 import { ValidationError } from '@/books/errors';
 import type { BookName } from '@/hooks/bookName';
+import { setLanguage } from '@/i18n/useTranslator';
 import { preferences } from '@/platform/preferences';
 import { holdStorage, restartApp } from '@/platform/storage';
 import { takeUpdate } from '@/platform/updates';
 import { openBook, type Book } from '@/store/database/book';
+import { getProfile } from '@/store/queries/lookups';
 import { untilUserIdle } from '@/ui/userIdle';
 
 const SET_ASIDE_KEY = 'setAside';
@@ -20,15 +23,25 @@ async function prepare(): Promise<void> {
   await preferences.remove(SET_ASIDE_KEY);
 }
 
+/** The share of an upgrade that goes to the copy before it. */
+const COPYING = 0.25;
+
 let prepared: Promise<void> | undefined;
 // Each book is opened once and stays open: on Android, opening a file twice can close it for good.
 const opened = new Map<BookName, Promise<Book>>();
 
-export function open(name: BookName): Promise<Book> {
-  const beforeMigration = async (book: Book): Promise<void> =>
-    name === 'book' ? (await copies()).makeCopy(book, 'upgrade') : undefined;
+export function open(name: BookName, onProgress: Progress = () => undefined): Promise<Book> {
+  async function beforeMigration(book: Book): Promise<void> {
+    const profile = await book.read(getProfile);
+    if (profile) setLanguage(profile.language, profile.currency);
+    onProgress(0);
+    if (name === 'book') await (await copies()).makeCopy(book, 'upgrade', stage(onProgress, 0, COPYING));
+  }
   const opening =
-    opened.get(name) ?? (prepared ??= prepare()).then(() => openBook(name, { beforeMigration }));
+    opened.get(name) ??
+    (prepared ??= prepare()).then(() =>
+      openBook(name, { beforeMigration, onProgress: stage(onProgress, COPYING, 1) }),
+    );
   opened.set(name, opening);
   return opening;
 }

@@ -14,8 +14,17 @@ export function Touchable({ style, onPress, role = 'button', ...rest }: Touchabl
     noteTap();
     void onPress();
   }
+  // On a keyboard, React Native Web takes the space bar for a press only on a plain button.
+  const keys = role !== 'button' && {
+    onKeyDown(event: { key?: string; preventDefault(): void }) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      press();
+    },
+  };
   return (
     <Pressable
+      {...keys}
       {...rest}
       role={role}
       onPress={press}

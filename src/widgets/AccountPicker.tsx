@@ -6,6 +6,7 @@ import { searchKey } from '@/books/search';
 import { useLive } from '@/hooks/book';
 import { useAction, useOneAtATime } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
+import { saveAccount } from '@/store/commands/accounts';
 import { getAccount, listAccounts } from '@/store/queries/lookups';
 import { walletsWith } from '@/store/queries/wallets';
 import { Button } from '@/ui/Button';
@@ -62,7 +63,7 @@ export function AccountSheet({ kinds, adds, except, onPick, ...sheet }: SheetPro
   async function add(kind: AccountKind): Promise<void> {
     const id = newId();
     const done = t('pickers.added', { name });
-    if (!(await act((writer) => writer.put('accounts', [{ id, kind, name }]), { done }))) return;
+    if (!(await act((writer) => saveAccount(writer, { id, kind, name }, nameOf), { done }))) return;
     const { chosen } = sheet;
     if (chosen) beforeUndo(() => onPick(chosen));
     pick(id);

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { asDebt } from '@/books/postings/debts';
 import { newId } from '@/books/records/id';
 import type { AccountKind } from '@/books/records/kinds';
 import type { Account } from '@/books/records/records';
 import { useProfile } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
-import { displaySign } from '@/i18n/describeBalance';
 import { useTranslator } from '@/i18n/useTranslator';
 import { saveAccount } from '@/store/commands/accounts';
 import type { Writer } from '@/store/database/writer';
@@ -14,7 +14,7 @@ import { TextField } from '@/ui/fields/TextField';
 import { DateField } from './DateField';
 import { FormSheet } from './FormSheet';
 
-export type OwnKind = Exclude<AccountKind, 'owner' | 'writtenOff'>;
+export type OwnKind = Exclude<AccountKind, 'owner' | 'writtenOff' | 'letOff'>;
 
 /** Adds or edits a wallet, a person, a loan or a savings group, with what it stood at before the books began. */
 export function EditAccountSheet({
@@ -30,12 +30,12 @@ export function EditAccountSheet({
   const { startDate } = useProfile();
   const shown = account ? nameOf(account) : '';
   // The field means what its label says, so an opening that runs the other way shows its minus.
-  const sign = displaySign(kind);
+
   const form = useRecordForm({
     id: account?.id ?? newId(),
     kind,
     name: shown,
-    opening: sign * (account?.opening ?? 0) || null,
+    opening: asDebt(kind, account?.opening ?? 0) || null,
     openingDate: account?.openingDate ?? startDate,
     icon: account?.icon ?? null,
     colour: account?.colour ?? null,
@@ -43,13 +43,17 @@ export function EditAccountSheet({
   const { values } = form;
   const dated = kind !== 'wallet' && values.opening !== null && values.opening !== 0;
   const save = (writer: Writer): Promise<void> =>
-    saveAccount(writer, {
-      ...account,
-      ...values,
-      opening: values.opening === null || values.opening === 0 ? 0 : sign * values.opening,
-      openingDate: dated ? values.openingDate : null,
-      preset: values.name === shown ? account?.preset : null,
-    });
+    saveAccount(
+      writer,
+      {
+        ...account,
+        ...values,
+        opening: asDebt(kind, values.opening ?? 0),
+        openingDate: dated ? values.openingDate : null,
+        preset: values.name === shown ? account?.preset : null,
+      },
+      nameOf,
+    );
   return (
     <FormSheet title={account ? shown : t(`money.add.${kind}`)} form={form} command={save} onClose={onClose}>
       <TextField

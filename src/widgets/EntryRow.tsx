@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
+import type { ListedPart } from '@/books/entries/listed';
 import type { Thousandths } from '@/books/numbers/money';
 import { useOpenEntry } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { describeEntry } from '@/i18n/describeEntry';
 import type { Translator } from '@/i18n/translator';
 import { useTranslator } from '@/i18n/useTranslator';
-import type { ListedEntry } from '@/store/queries/entryList';
 import { directionOf, lookOf } from '@/ui/pictures/looks';
 import type { Look } from '@/ui/pictures/Picture';
 import { Row, type RowProps } from '@/ui/Row';
 
-function lookOfEntry({ type, item, category, account, toAccount }: ListedEntry): Look {
+function lookOfEntry({ type, lines, category, account, toAccount }: ListedPart): Look {
   const other = [account, toAccount].find((side) => side && side.kind !== 'wallet');
-  return lookOf(item ?? category ?? other ?? { type });
+  return lookOf(lines[0]?.item ?? category ?? other ?? { type });
 }
 
 /** Money in with a plus and money out with a minus, in their colours. */
@@ -26,21 +26,27 @@ export function signedFigure(
   };
 }
 
+type Props = { entry: ListedPart; dated?: boolean; without?: string } & Partial<RowProps>;
+
 /** An entry in any list; tapping opens its form. A list may give its own figure, such as a running balance. */
-export function EntryRow({
-  entry,
-  dated,
-  without,
-  ...row
-}: { entry: ListedEntry; dated?: boolean; without?: string } & Partial<RowProps>): ReactElement {
+export function EntryRow(props: Props): ReactElement {
+  const open = useOpenEntry();
+  return <EntryLine onPress={() => open(props.entry)} testID="entry" {...props} />;
+}
+
+/** The same where it is only to be read. */
+export function EntryLine({ entry, dated, without, ...row }: Props): ReactElement {
   const translator = useTranslator();
   const today = useToday();
-  const open = useOpenEntry();
   const { title, detail } = describeEntry(translator, entry, without);
   const { tint } = directionOf(entry.type);
   const figure =
     tint === 'accent'
-      ? { figure: translator.money(entry.amount), figureColour: 'muted' as const }
+      ? // A write-off of a whole debt has no amount while it covers nothing.
+        {
+          figure: entry.amount === 0 && entry.stated === null ? undefined : translator.money(entry.amount),
+          figureColour: 'muted' as const,
+        }
       : signedFigure(translator, tint === 'in' ? entry.amount : -entry.amount);
   return (
     <Row
@@ -56,8 +62,7 @@ export function EntryRow({
           : detail
       }
       look={lookOfEntry(entry)}
-      onPress={() => open(entry)}
-      testID="entry"
+
       {...figure}
       {...row}
     />

@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { ItemKind } from '@/books/records/kinds';
+import type { ItemWithStock } from '@/books/stock/movement';
 import { useLive } from '@/hooks/book';
 import { useTranslator } from '@/i18n/useTranslator';
-import { listItems, type ItemWithStock } from '@/store/queries/lookups';
+import { listItems } from '@/store/queries/lookups';
 import { PickerSheet } from '@/ui/overlays/PickerSheet';
 import { lookOf } from '@/ui/pictures/looks';
 

@@ -1,5 +1,6 @@
 import Archive from '@icons/archive';
 import Trash from '@icons/trash';
+import TriangleAlert from '@icons/triangle-exclamation-point';
 import type { ReactElement } from 'react';
 import { useAction, useDelete } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
@@ -8,6 +9,7 @@ import type { Writer } from '@/store/database/writer';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { confirm } from '@/ui/overlays/overlays';
+import { Callout } from '@/ui/Status';
 
 interface Props {
   table: 'items' | 'accounts';
@@ -15,10 +17,18 @@ interface Props {
   /** Refuses with `inUse` if anything refers to the record. */
   remove: (writer: Writer, id: string) => Promise<void>;
   onGone: () => void;
+  /** What the user should know before it is archived. */
+  warning?: string;
 }
 
 /** Deletes an item or account, or offers to archive one that is in use; brings an archived one back. */
-export function RemoveButton({ table, record: { id, name, archived }, remove, onGone }: Props): ReactElement {
+export function RemoveButton({
+  table,
+  record: { id, name, archived },
+  remove,
+  onGone,
+  warning,
+}: Props): ReactElement {
   const { t } = useTranslator();
   const act = useAction();
   const archive = (value: boolean): Promise<unknown> =>
@@ -39,6 +49,9 @@ export function RemoveButton({ table, record: { id, name, archived }, remove, on
       (await confirm({
         title: t('common.cannotDelete', { name }),
         message: t('problems.inUse'),
+        content: !!warning && (
+          <Callout tone="warning" icon={TriangleAlert} text={warning} testID="archive-warning" />
+        ),
         label: t('common.archive'),
       }))
     )

@@ -15,6 +15,5 @@ export function settling({ id, kind, balance }: AccountWithBalance): Routes['Tra
   return {
     fromId: incoming ? id : BUILT_IN.wallet,
     toId: incoming ? BUILT_IN.wallet : id,
-    amount: Math.abs(balance) || undefined,
   };
 }

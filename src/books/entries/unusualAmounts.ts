@@ -48,3 +48,8 @@ const MIN_SURPLUS = 20 * ONE;
 export function looksLikeSlippedCount(found: Thousandths, expected: Thousandths): boolean {
   return expected > 0 && found >= expected * FAR && found - expected >= MIN_SURPLUS;
 }
+
+/** Rounding a payment up to the next note is everyday. More than twice the debt is more often a slip. */
+export function looksLikeOverpayment(amount: Thousandths, owed: Thousandths): boolean {
+  return owed > 0 && amount > owed * 2;
+}

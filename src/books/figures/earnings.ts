@@ -1,8 +1,10 @@
 import type { EquipmentEvent } from '../equipment/depreciation';
 import { opposite, sum, type Thousandths } from '../numbers/money';
-import type { AccountKind } from '../records/kinds';
+import { riseOf } from '../postings/flows';
+import { equipmentPostings, stockPostings } from '../postings/ofValue';
+import { postedTo, type ValueKind } from '../postings/posting';
 import type { Effect } from '../stock/movement';
-import { flowEnds, resultOf, type Figures, type Result } from './totals';
+import { resultOf, type Figures, type Result } from './totals';
 
 type Keyed = Figures & { key: string };
 
@@ -14,6 +16,8 @@ export interface Earnings extends Result {
   depreciation: Thousandths;
   equipmentGone: Thousandths;
   writtenOff: Thousandths;
+  /** Debts that suppliers let the business off. */
+  letOff: Thousandths;
   earned: Thousandths;
   /** Money and goods at cost, less what the owner put in. */
   takenByOwner: Thousandths;
@@ -24,16 +28,6 @@ export interface Earnings extends Result {
   estimate: boolean;
 }
 
-/** By how much the accounts of one kind rose, from a period's `flow` totals. */
-export function riseOf(flows: readonly Keyed[], kind: AccountKind): Thousandths {
-  return sum(
-    flows.map(({ key, amount }) => {
-      const [from, to] = flowEnds(key);
-      return (to === kind ? amount : 0) - (from === kind ? amount : 0);
-    }),
-  );
-}
-
 /** What was really earned in a period, from its `flow` and `stock` totals and what happened to equipment. */
 export function earningsOf(
   flows: readonly Keyed[],
@@ -41,16 +35,23 @@ export function earningsOf(
   equipment: readonly EquipmentEvent[],
 ): Earnings {
   const moved = (effect: Effect): Keyed | undefined => stock.find(({ key }) => key === effect);
-  const added = (effect: Effect): Thousandths => moved(effect)?.shelfValue ?? 0;
-  const of = (wanted: EquipmentEvent['kind']): Thousandths =>
-    sum(equipment.map(({ kind, amount }) => (kind === wanted ? amount : 0)));
+  const postings = [
+    ...stock.flatMap(({ key, shelfValue }) => stockPostings(key as Effect, shelfValue)),
+    ...equipment.flatMap((event) => equipmentPostings(event)),
+  ];
+  const to = (kind: ValueKind): Thousandths => postedTo(postings, kind);
+  const from = (kind: ValueKind): Thousandths => opposite(to(kind));
   const result = resultOf(flows);
-  const gains = { intoStock: added('purchased'), intoEquipment: of('paid') };
+  const gains = {
+    intoStock: from('intoStock'),
+    intoEquipment: from('intoEquipment'),
+    letOff: opposite(riseOf(flows, 'letOff')),
+  };
   const losses = {
-    costOfGoodsSold: opposite(added('sold') + added('soldUnnamed')),
-    stockLost: opposite(added('lost')),
-    depreciation: of('worn'),
-    equipmentGone: of('disposed'),
+    costOfGoodsSold: to('goodsSold'),
+    stockLost: to('stockLost'),
+    depreciation: to('depreciation'),
+    equipmentGone: to('equipmentGone'),
     writtenOff: riseOf(flows, 'writtenOff'),
   };
   return {
@@ -58,9 +59,9 @@ export function earningsOf(
     ...gains,
     ...losses,
     earned: result.profit + sum(Object.values(gains)) - sum(Object.values(losses)),
-    goodsTaken: opposite(added('takenHome')),
-    takenByOwner: riseOf(flows, 'owner') - added('takenHome'),
-    thingsBroughtIn: added('broughtIn') + added('shortfall') + of('broughtIn'),
+    goodsTaken: to('goodsTaken'),
+    takenByOwner: riseOf(flows, 'owner') + to('goodsTaken'),
+    thingsBroughtIn: from('broughtIn'),
     estimate: !!moved('shortfall')?.shelfQuantity || !!moved('sold')?.quantity,
   };
 }

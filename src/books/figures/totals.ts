@@ -1,7 +1,8 @@
 import { addDays, addMonths, monthOf, monthRange, type Day, type DayRange } from '../calendar/day';
 import type { Thousandths } from '../numbers/money';
-import { isIncome, isOutflow, type AccountKind, type TransactionType } from '../records/kinds';
-import type { Entry } from '../records/records';
+import { flowEnds } from '../postings/flows';
+import { startsEntry, type EntryPosting } from '../postings/posting';
+import { isIncome, isOutflow } from '../records/kinds';
 import type { Movement } from '../stock/movement';
 
 /**
@@ -9,12 +10,12 @@ import type { Movement } from '../stock/movement';
  *
  * | measure    | key                   | figures                                                                 |
  * | ---------- | --------------------- | ----------------------------------------------------------------------- |
- * | `flow`     | see `flowKey`         | `amount`, `count`                                                       |
- * | `category` | its id                | `amount`, `count`                                                       |
- * | `account`  | its id                | `amount` (change in balance), `count`                                   |
+ * | `flow`     | see `flowKey`         | `amount`, `count` (of entries)                                          |
+ * | `category` | its id                | `amount`                                                                |
+ * | `account`  | its id                | `amount` (change in balance)                                            |
  * | `item`     | its id                | `amount`, `quantity` (sold less refunded), `count` (sales), `cost` (of goods sold), `shelfQuantity`, `shelfValue` (changes) |
  * | `stock`    | an Effect             | `shelfQuantity`, `shelfValue` (changes), `quantity` (sold at an unknown cost) |
- * | `unnamed`  | `sale`                | `amount`, `count` of the sales that name no item or no quantity         |
+ * | `unnamed`  | `sale`                | `amount` of the sales that name no item or no quantity                  |
  */
 export type Measure = 'flow' | 'category' | 'account' | 'item' | 'stock' | 'unnamed';
 
@@ -30,17 +31,6 @@ export interface Total extends Figures {
   /** `2026-03-04`, `2026-03` or `2026`. */
   period: string;
   key: string;
-}
-
-export type FlowEnd = TransactionType | AccountKind;
-
-/** Where money came from and went to: `sale>wallet`, `supplier>purchase`, `loan>wallet`. */
-export function flowKey(from: FlowEnd, to: FlowEnd): string {
-  return `${from}>${to}`;
-}
-
-export function flowEnds(key: string): [from: FlowEnd, to: FlowEnd] {
-  return key.split('>') as [FlowEnd, FlowEnd];
 }
 
 export interface Result {
@@ -60,50 +50,34 @@ export function resultOf(flows: readonly { key: string; amount: Thousandths }[])
   return { income, outflow, profit: income - outflow };
 }
 
-/** What an entry does to the balance of one account. */
-export function changeInBalance(
-  entry: Pick<Entry, 'type' | 'amount' | 'accountId' | 'toAccountId'>,
-  accountId: string,
-): Thousandths {
-  if (accountId === entry.toAccountId) return entry.amount;
-  if (accountId !== entry.accountId) return 0;
-  return isIncome(entry.type) ? entry.amount : -entry.amount;
-}
-
-export type TalliedEntry = Pick<
-  Entry,
-  'type' | 'date' | 'amount' | 'accountId' | 'toAccountId' | 'categoryId' | 'itemId' | 'quantity' | 'refundOf'
->;
-
-/** Changes to the running totals. A sign of 1 adds a record, and −1 takes it away. */
+/** Changes to the running totals. A sign of 1 adds a posting or movement, and −1 takes it away. */
 export class Tally {
   private readonly days = new Totals('day');
 
-  addEntry(entry: TalliedEntry, sign: number, kindOf: (accountId: string) => AccountKind): void {
-    const { type, date, accountId, toAccountId, categoryId, itemId, quantity } = entry;
-    const add = (measure: Measure, key: string, amount: number): Total => {
-      const total = this.at(measure, date, key);
-      total.amount += sign * amount;
-      total.count += sign;
-      return total;
-    };
-    const other = type === 'transfer' ? kindOf(toAccountId ?? '') : type;
-    add(
-      'flow',
-      isIncome(type) ? flowKey(other, kindOf(accountId)) : flowKey(kindOf(accountId), other),
-      entry.amount,
-    );
-    add('account', accountId, changeInBalance(entry, accountId));
-    if (toAccountId !== null) add('account', toAccountId, entry.amount);
-    if (categoryId !== null) add('category', categoryId, entry.amount);
-    if (type === 'sale' && (itemId === null || quantity === null)) add('unnamed', type, entry.amount);
-    if (itemId === null) return;
-    if (type === 'sale') add('item', itemId, entry.amount).quantity += sign * (quantity ?? 0);
-    if (entry.refundOf !== null) {
-      const total = this.at('item', date, itemId);
-      total.amount -= sign * entry.amount;
-      total.quantity -= sign * (quantity ?? 0);
+  /** All amounts that have moved, whichever way. */
+  turnover = 0;
+  /** By how much each wallet has changed. */
+  readonly wallets = new Map<string, Thousandths>();
+
+  addPosting(posting: EntryPosting, sign: number): void {
+    const { kind, date, role, flow, accountId, categoryId, itemId, quantity } = posting;
+    const [change, size] = [sign * posting.amount, sign * Math.abs(posting.amount)];
+    if (startsEntry(posting)) this.at('flow', date, flow).count += sign;
+    if (posting.amount > 0) {
+      this.at('flow', date, flow).amount += size;
+      this.turnover += size;
     }
+    if (accountId !== null) this.at('account', date, accountId).amount += change;
+    if (accountId !== null && kind === 'wallet')
+      this.wallets.set(accountId, (this.wallets.get(accountId) ?? 0) + change);
+    if (categoryId !== null) this.at('category', date, categoryId).amount += size;
+    if (kind === 'sale' && (itemId === null || quantity === null))
+      this.at('unnamed', date, kind).amount += size;
+    if (itemId === null || (kind !== 'sale' && role !== 'refund')) return;
+    const item = this.at('item', date, itemId);
+    item.amount -= change;
+    item.quantity -= Math.sign(change) * (quantity ?? 0);
+    if (kind === 'sale') item.count += sign;
   }
 
   addMovement({ itemId, date, effect, delta, valueDelta, unknownCost }: Movement, sign: number): void {

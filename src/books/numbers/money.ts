@@ -44,6 +44,10 @@ export function sum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
+export function totalOf(things: readonly { amount: Thousandths }[]): Thousandths {
+  return things.reduce((total, { amount }) => total + amount, 0);
+}
+
 /** Unlike `-value`, never gives −0, which would be shown with its sign. */
 export function opposite(value: number): number {
   return 0 - value;
@@ -52,8 +56,7 @@ export function opposite(value: number): number {
 /** Splits a total in proportion to weights, by largest remainder, so that the parts add up to it. */
 export function spread(total: Thousandths, weights: readonly number[], digits: number): Thousandths[] {
   const whole = BigInt(sum(weights));
-  const step =
-    total % smallestAmount(digits) === 0 ? smallestAmount(digits) : smallestAmount(Math.max(digits, 2));
+  const step = [digits, Math.max(digits, 2)].map(smallestAmount).find((coin) => total % coin === 0) ?? 1;
   const steps = total / step;
   const parts = weights.map((weight) => {
     const scaled = BigInt(steps) * BigInt(weight);

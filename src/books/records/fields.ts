@@ -51,6 +51,13 @@ export const moment = z.string().max(40);
 export const order = z.number().int();
 export const digits = wholeNumber(0, 3);
 
+/** The write path fills these in: the place in entry order, and the currency's digits when first saved. */
+export const stamps = { seq: z.number().int().positive(), digits, createdAt: moment, updatedAt: moment };
+export type Stamp = keyof typeof stamps;
+export type Unstamped<Record> = Record extends unknown
+  ? Omit<Record, Stamp> & Partial<Pick<Record, Stamp & keyof Record>>
+  : never;
+
 /** Names in the bundled set of pictures and colours. An unknown name shows the default. */
 export const look = {
   icon: text(40).nullable().default(null),

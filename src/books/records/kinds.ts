@@ -12,10 +12,6 @@ export function isOutflow(type: string): boolean {
   return type === 'purchase' || type === 'expense' || type === 'otherOutflow';
 }
 
-/** The form that made an entry, and so the one that edits it. */
-export const ORIGINS = ['transaction', 'dayTotal', 'transfer', 'refund', 'disposal'] as const;
-export type Origin = (typeof ORIGINS)[number];
-
 export const ACCOUNT_KINDS = [
   'wallet',
   'customer',
@@ -24,8 +20,14 @@ export const ACCOUNT_KINDS = [
   'savings',
   'owner',
   'writtenOff',
+  'letOff',
 ] as const;
 export type AccountKind = (typeof ACCOUNT_KINDS)[number];
+
+/** The accounts that hold no balance of the business's own: the owner, and debts let go either way. */
+export function isOutside(kind: AccountKind): kind is 'owner' | 'writtenOff' | 'letOff' {
+  return kind === 'owner' || kind === 'writtenOff' || kind === 'letOff';
+}
 
 export type PersonKind = Extract<AccountKind, 'customer' | 'supplier'>;
 
@@ -40,6 +42,7 @@ export const BUILT_IN = {
   supplier: 'unnamedSupplier',
   owner: 'owner',
   writtenOff: 'writtenOff',
+  letOff: 'letOff',
 } as const;
 
 /** Who a transaction on credit is with, unless it is a refund. */
@@ -49,16 +52,6 @@ export function creditKind(type: TransactionType): PersonKind {
 
 export const ITEM_KINDS = ['stock', 'asset', 'service'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
-
-export const STOCK_EVENT_KINDS = [
-  'opening',
-  'adjust',
-  'takenHome',
-  'count',
-  'batch',
-  'cost',
-  'dispose',
-] as const;
 
 /** Why stock was adjusted. On a count, `soldUnnamed` makes what is missing cost of goods sold. */
 export const STOCK_REASONS = [

@@ -1,9 +1,12 @@
 import type { Day } from '../calendar/day';
+import { discountedLines } from '../entries/amounts';
+import { isRefund, isTransaction, type Entry } from '../entries/entry';
+import { refundedLine } from '../entries/refunds';
 import type { Thousandths } from '../numbers/money';
-import type { Entry, StockEvent } from '../records/records';
 import type { ChangeKind } from './movement';
+import { partOf } from './stockStep';
 
-/** What one record does to one item. */
+/** What one entry does to one item. */
 export interface StockChange {
   kind: ChangeKind;
   itemId: string;
@@ -11,7 +14,7 @@ export interface StockChange {
   date: Day;
   digits: number;
   quantity: Thousandths;
-  /** What a purchase paid, or the new unit cost. */
+  /** What the goods cost, for a purchase and for goods sent back; or the new unit cost. */
   amount: Thousandths;
   soldUnnamed: boolean;
   coversSameDay: boolean | null;
@@ -19,32 +22,80 @@ export interface StockChange {
   saleSeq: number | null;
 }
 
-export type StockEntry = Pick<
-  Entry,
-  'seq' | 'type' | 'date' | 'digits' | 'itemId' | 'quantity' | 'amount' | 'refundOf' | 'coversSameDay'
->;
+/** A refund needs its `original`. */
+export function stockChangesOf(entry: Entry, original?: Entry): StockChange[] {
+  const { seq, date, digits } = entry;
+  const change = (
+    kind: ChangeKind,
+    itemId: string | null,
+    quantity: Thousandths | null,
+    more?: Partial<StockChange>,
+  ): StockChange[] =>
+    itemId === null || quantity === null
+      ? []
+      : [
+          {
+            kind,
+            itemId,
+            seq,
+            date,
+            digits,
+            quantity,
+            amount: 0,
+            soldUnnamed: false,
+            coversSameDay: null,
+            saleSeq: null,
+            ...more,
+          },
+        ];
 
-export function entrySteps(entry: StockEntry, saleSeq: number | null): StockChange[] {
-  const { type, itemId, quantity, seq, date, digits, coversSameDay } = entry;
-  const kind = entry.refundOf !== null ? 'return' : type === 'sale' || type === 'purchase' ? type : null;
-  if (kind === null || itemId === null || quantity === null) return [];
-  const amount = kind === 'purchase' ? entry.amount : 0;
-  return [{ kind, itemId, seq, date, digits, quantity, amount, soldUnnamed: false, coversSameDay, saleSeq }];
+  switch (entry.kind) {
+    case 'sale':
+      return entry.lines.flatMap(({ itemId, quantity }) => change('sale', itemId, quantity));
+    case 'purchase':
+      return discountedLines(entry).flatMap(({ itemId, quantity, amount }) =>
+        change('purchase', itemId, quantity, { amount, coversSameDay: entry.coversSameDay }),
+      );
+    case 'refund':
+      return change('return', refundedLine(entry, original).itemId, entry.quantity, {
+        saleSeq: original?.seq,
+      });
+    case 'supplierReturn': {
+      const { itemId, amount, quantity } = refundedLine(entry, original);
+      return change('sendBack', itemId, entry.quantity, {
+        amount: partOf(amount, entry.quantity ?? 0, quantity ?? 0, digits),
+      });
+    }
+    case 'batch':
+      return [
+        ...entry.inputs.flatMap(({ itemId, quantity }) => change('use', itemId, quantity)),
+        ...change('make', entry.itemId, entry.quantity, { coversSameDay: entry.coversSameDay }),
+      ];
+    case 'cost':
+      return change('cost', entry.itemId, 0, { amount: entry.unitCost });
+    case 'adjust':
+    case 'count':
+      return change(entry.kind, entry.itemId, entry.quantity, {
+        soldUnnamed: entry.reason === 'soldUnnamed',
+      });
+    case 'opening':
+    case 'takenHome':
+    case 'dispose':
+      return change(entry.kind, entry.itemId, entry.quantity);
+    case 'expense':
+    case 'otherIncome':
+    case 'otherOutflow':
+    case 'dayTotal':
+    case 'transfer':
+    case 'writeOff':
+      return [];
+  }
 }
 
-export function eventSteps(event: StockEvent): StockChange[] {
-  const { itemId, quantity, seq, date, digits, coversSameDay } = event;
-  const own: StockChange = {
-    kind: event.kind === 'batch' ? 'make' : event.kind,
-    itemId,
-    seq,
-    date,
-    digits,
-    quantity,
-    amount: event.unitCost ?? 0,
-    soldUnnamed: event.reason === 'soldUnnamed',
-    coversSameDay,
-    saleSeq: null,
-  };
-  return [...(event.inputs ?? []).map((input): StockChange => ({ ...own, ...input, kind: 'use' })), own];
+/** Every item that an entry names, whether or not it moves. */
+export function itemsOf(entry: Entry, original?: Entry): string[] {
+  if (isTransaction(entry)) return entry.lines.flatMap(({ itemId }) => itemId ?? []);
+  if (isRefund(entry)) return [refundedLine(entry, original).itemId ?? []].flat();
+  if (entry.kind === 'batch') return [...entry.inputs.map(({ itemId }) => itemId), entry.itemId];
+  return 'itemId' in entry ? [entry.itemId] : [];
 }

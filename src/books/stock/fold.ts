@@ -28,46 +28,48 @@ function applies({ kind }: StockChange, item: FoldedItem): boolean {
   return kind === 'opening' || kind === 'adjust' || kind === 'dispose' || kind === 'count';
 }
 
-function take(step: StockChange, stockStep: StockStep, state: StockState, batchCost: Thousandths): void {
-  const { quantity, saleSeq } = step;
-  switch (step.kind) {
+function take(change: StockChange, step: StockStep, state: StockState, batchCost: Thousandths): void {
+  const { quantity, saleSeq } = change;
+  switch (change.kind) {
     case 'opening':
-      return stockStep.bringIn(quantity, 'broughtIn');
+      return step.bringIn(quantity, 'broughtIn');
     case 'purchase':
-      return stockStep.bringIn(quantity, 'purchased', step.amount);
+      return step.bringIn(quantity, 'purchased', change.amount);
     case 'make':
-      return stockStep.bringIn(quantity, 'batch', batchCost);
+      return step.bringIn(quantity, 'batch', batchCost);
     case 'return': {
       const sale = state.sales.get(saleSeq ?? 0);
-      return stockStep.bringIn(
+      return step.bringIn(
         quantity,
         'sold',
-        sale && partOf(sale.value, quantity, sale.quantity, step.digits),
+        sale && partOf(sale.value, quantity, sale.quantity, change.digits),
         saleSeq,
       );
     }
     case 'sale':
-      return stockStep.takeOut(quantity, 'sold');
+      return step.takeOut(quantity, 'sold');
+    case 'sendBack':
+      return step.takeOut(quantity, 'purchased', change.amount);
     case 'use':
-      return stockStep.takeOut(quantity, 'batch');
+      return step.takeOut(quantity, 'batch');
     case 'takenHome':
-      return stockStep.takeOut(quantity, 'takenHome');
+      return step.takeOut(quantity, 'takenHome');
     case 'dispose':
-      return stockStep.takeOut(quantity, 'lost');
+      return step.takeOut(quantity, 'lost');
     case 'adjust':
       return quantity > 0
-        ? stockStep.bringIn(quantity, 'lost')
-        : stockStep.takeOut(-quantity, step.soldUnnamed ? 'soldUnnamed' : 'lost');
+        ? step.bringIn(quantity, 'lost')
+        : step.takeOut(-quantity, change.soldUnnamed ? 'soldUnnamed' : 'lost');
     case 'count':
-      return stockStep.count(quantity);
+      return step.count(quantity);
     case 'cost':
-      return stockStep.revalue(step.amount);
+      return step.revalue(change.amount);
   }
 }
 
 /** Works out the movements of steps that are in entry order. */
 export function foldStock(
-  steps: readonly StockChange[],
+  changes: readonly StockChange[],
   items: ReadonlyMap<string, FoldedItem>,
   stored: StoredStock = { movements: [], days: [] },
 ): Folded {
@@ -85,18 +87,18 @@ export function foldStock(
 
   stored.movements.forEach(remember);
   for (const [itemId, day, delta] of stored.days) states.get(itemId)?.changeOn(day, delta);
-  for (const step of steps) {
-    const item = items.get(step.itemId);
-    const state = states.get(step.itemId);
-    if (!item || !state || !applies(step, item)) continue;
-    const stockStep = new StockStep(step, state);
-    take(step, stockStep, state, batchCosts.get(step.seq) ?? 0);
-    for (const movement of stockStep.finish()) {
+  for (const change of changes) {
+    const item = items.get(change.itemId);
+    const state = states.get(change.itemId);
+    if (!item || !state || !applies(change, item)) continue;
+    const step = new StockStep(change, state);
+    take(change, step, state, batchCosts.get(change.seq) ?? 0);
+    for (const movement of step.finish()) {
       remember(movement);
       state.changeOn(movement.date, movement.delta);
       folded.movements.push(movement);
     }
-    if (stockStep.needsSameDayAnswer) folded.sameDayQuestions.push(step);
+    if (step.needsSameDayAnswer) folded.sameDayQuestions.push(change);
   }
   return folded;
 }

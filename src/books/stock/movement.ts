@@ -1,11 +1,13 @@
 import type { Day } from '../calendar/day';
 import { ONE, share, type Thousandths } from '../numbers/money';
+import type { Item } from '../records/records';
 
 export type ChangeKind =
   | 'opening'
   | 'purchase'
   | 'sale'
   | 'return'
+  | 'sendBack'
   | 'adjust'
   | 'takenHome'
   | 'count'
@@ -71,3 +73,5 @@ export function atUnitCost(level: Costed, quantity: Thousandths, digits: number)
 export function unitCostOf(level: Costed): Thousandths {
   return atUnitCost(level, ONE, 3);
 }
+
+export type ItemWithStock = Item & Omit<StockLevel, 'countSeq'> & { low: boolean };

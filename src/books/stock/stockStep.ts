@@ -13,7 +13,7 @@ export class StockStep {
   private readonly movements: Movement[] = [];
 
   constructor(
-    private readonly step: StockChange,
+    private readonly change: StockChange,
     private readonly state: StockState,
   ) {
     const { quantity, value, costValue, costQuantity, countSeq } = state.level;
@@ -27,15 +27,16 @@ export class StockStep {
     knownValue?: Thousandths,
     about: number | null = null,
   ): void {
-    const count = this.state.countAfter(this.step.date);
+    const count = this.state.countAfter(this.change.date);
     const value = knownValue ?? (count ? this.atCountCost(count, quantity) : this.atUnitCost(quantity));
-    this.move(this.step.kind, effect, quantity, value, { about });
+    this.move(this.change.kind, effect, quantity, value, { about });
     if (count) this.undoGain(count, quantity, value);
-    else if (this.step.kind === 'purchase' || this.step.kind === 'make') this.coverShortfalls(quantity);
+    else if (this.change.kind === 'purchase' || this.change.kind === 'make') this.coverShortfalls(quantity);
   }
 
-  takeOut(quantity: Thousandths, effect: Effect): void {
-    const { kind, date, seq } = this.step;
+  /** Goods go out, at the unit cost unless their own cost is known and leaves some value for the rest. */
+  takeOut(quantity: Thousandths, effect: Effect, knownValue = Infinity): void {
+    const { kind, date, seq } = this.change;
     const about = kind === 'use' ? seq : null;
     const count = this.state.countAfter(date);
     const missing = count ? [] : this.state.runsOut(date, quantity);
@@ -47,7 +48,12 @@ export class StockStep {
         about: seq,
         leftAs: effect,
       });
-    const value = count ? this.atCountCost(count, quantity) : this.costOfLeaving(quantity);
+    const leavesSome = quantity < this.level.quantity && knownValue < this.level.value;
+    const value = count
+      ? this.atCountCost(count, quantity)
+      : leavesSome
+        ? knownValue
+        : this.costOfLeaving(quantity);
     if (count) this.move('alreadyCounted', count.effect, quantity, value, { date: count.date });
     this.move(kind, effect, -quantity, opposite(value), { about, unknownCost });
   }
@@ -55,8 +61,8 @@ export class StockStep {
   count(found: Thousandths): void {
     const delta = found - this.level.quantity;
     const value = delta < 0 ? opposite(this.costOfLeaving(-delta)) : this.atUnitCost(delta);
-    const sold = delta <= 0 && this.step.soldUnnamed;
-    this.level.countSeq = this.step.seq;
+    const sold = delta <= 0 && this.change.soldUnnamed;
+    this.level.countSeq = this.change.seq;
     this.move(
       'count',
       !this.state.stocked && delta >= 0 ? 'broughtIn' : sold ? 'soldUnnamed' : 'lost',
@@ -83,13 +89,13 @@ export class StockStep {
     this.move('alreadyCounted', count.effect, -quantity, opposite(counted), { date: count.date });
     const gone = quantity - Math.min(quantity, this.level.quantity);
     const fairShare =
-      gone === quantity ? value - counted : share(value - counted, gone, quantity, this.step.digits);
+      gone === quantity ? value - counted : share(value - counted, gone, quantity, this.change.digits);
     const sold = Math.min(fairShare, this.level.value);
     if (sold !== 0) this.move('realCost', 'sold', 0, -sold, { date: count.date });
   }
 
   private coverShortfalls(arrived: Thousandths): void {
-    const { date: arrival, coversSameDay, digits } = this.step;
+    const { date: arrival, coversSameDay, digits } = this.change;
     let left = arrived;
     this.noteUnitCost();
     for (const { seq: about, date, leftAs, quantity: open, value } of this.state.shortfallsFrom(arrival)) {
@@ -108,17 +114,17 @@ export class StockStep {
   }
 
   private atUnitCost(quantity: Thousandths): Thousandths {
-    return atUnitCost(this.level, quantity, this.step.digits);
+    return atUnitCost(this.level, quantity, this.change.digits);
   }
 
   private atCountCost(count: Movement, quantity: Thousandths): Thousandths {
     return count.delta === 0
-      ? atUnitCost(count, quantity, this.step.digits)
-      : share(Math.abs(count.valueDelta), quantity, Math.abs(count.delta), this.step.digits);
+      ? atUnitCost(count, quantity, this.change.digits)
+      : share(Math.abs(count.valueDelta), quantity, Math.abs(count.delta), this.change.digits);
   }
 
   private costOfLeaving(quantity: Thousandths): Thousandths {
-    return partOf(this.level.value, quantity, this.level.quantity, this.step.digits);
+    return partOf(this.level.value, quantity, this.level.quantity, this.change.digits);
   }
 
   private noteUnitCost(): void {
@@ -133,14 +139,14 @@ export class StockStep {
     valueDelta: number,
     extras: Extras = {},
   ): void {
-    const { level, step } = this;
+    const { level, change } = this;
     level.quantity = exact(level.quantity + delta);
     level.value = exact(level.value + valueDelta);
     this.movements.push({
-      itemId: step.itemId,
-      seq: step.seq,
+      itemId: change.itemId,
+      seq: change.seq,
       step: this.movements.length,
-      date: extras.date ?? step.date,
+      date: extras.date ?? change.date,
       kind,
       effect,
       delta,

@@ -14,7 +14,7 @@ import { useTranslator } from '@/i18n/useTranslator';
 import type { Db } from '@/store/database/book';
 import { entryPage, type EntryCursor, type EntryPage } from '@/store/queries/entryList';
 import { searchEntries, type EntrySearch } from '@/store/queries/entrySearch';
-import { dayTotals, listTotal } from '@/store/queries/entryTotals';
+import { totalsByDay, listTotal } from '@/store/queries/entryTotals';
 import { listCategories } from '@/store/queries/lookups';
 import { Button, IconButton } from '@/ui/Button';
 import { Stepper } from '@/ui/fields/Stepper';
@@ -61,7 +61,7 @@ export default function AccountingScreen(): ReactElement {
     amount: readNumber(search, translator.numberStyle('amount')) || undefined,
   });
   const total = useLive(listTotal, filter);
-  const days = useLive(dayTotals, filter);
+  const days = useLive(totalsByDay, filter);
 
   const header = (
     <Stack gap="s" style={{ paddingHorizontal: space.l }}>

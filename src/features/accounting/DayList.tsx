@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Day } from '@/books/calendar/day';
+import { rowKey, type ListedPart } from '@/books/entries/listed';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
-import type { ListedEntry } from '@/store/queries/entryList';
 import type { ListTotal } from '@/store/queries/entryTotals';
 import { Inline } from '@/ui/Layout';
 import { List } from '@/ui/List';
@@ -11,7 +11,7 @@ import { space, themedStyles } from '@/ui/theme';
 import { EntryRow, signedFigure } from '@/widgets/EntryRow';
 
 interface Props {
-  rows: readonly ListedEntry[] | undefined;
+  rows: readonly ListedPart[] | undefined;
   more: () => void;
   totals?: Record<Day, ListTotal>;
   header?: ReactElement;
@@ -40,14 +40,14 @@ function DayHeading({ day, total }: { day: Day; total?: ListTotal }): ReactEleme
 
 /** Entries under a heading for each day. */
 export function DayList({ rows, more, totals, header, empty }: Props): ReactElement {
-  const lines = rows?.flatMap((entry, place): (Day | ListedEntry)[] =>
+  const lines = rows?.flatMap((entry, place): (Day | ListedPart)[] =>
     entry.date === rows[place - 1]?.date ? [entry] : [entry.date, entry],
   );
   return (
     <List
       data={lines}
       extraData={totals}
-      keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
+      keyExtractor={(line) => (typeof line === 'string' ? line : rowKey(line))}
 
       renderItem={({ item: line }) =>
         typeof line === 'string' ? (

@@ -17,7 +17,7 @@ import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { EntryRow } from '@/widgets/EntryRow';
+import { EntryLine } from '@/widgets/EntryRow';
 
 function DeletedCard({ deleted }: { deleted: Deleted }): ReactElement {
   const { t, money, day } = useTranslator();
@@ -37,7 +37,7 @@ function DeletedCard({ deleted }: { deleted: Deleted }): ReactElement {
       {'imported' in deleted ? (
         <Row title={t('deleted.import', { day: day(deleted.day) })} look={{ shape: PICTURES.bookOpen }} />
       ) : 'entry' in deleted ? (
-        <EntryRow dated entry={deleted.entry} onPress={undefined} />
+        <EntryLine dated entry={deleted.entry} testID="entry" />
       ) : (
         <Row
           title={deleted.name}

@@ -2,8 +2,10 @@ import Ban from '@icons/ban';
 import Merge from '@icons/merge';
 import Message from '@icons/message-circle';
 import { useState, type ReactElement } from 'react';
-import { BUILT_IN, isPerson } from '@/books/records/kinds';
+import { BUILT_IN, isOutside, isPerson } from '@/books/records/kinds';
 import { useGo } from '@/hooks/navigation';
+import { balanceFigure, balanceLabel } from '@/i18n/describeBalance';
+import type { Translator } from '@/i18n/translator';
 import { useTranslator } from '@/i18n/useTranslator';
 import { deleteAccount } from '@/store/commands/accounts';
 import type { Debt } from '@/store/queries/debts';
@@ -51,17 +53,26 @@ export function MainMove({ account }: { account: Debt }): ReactElement {
     );
   return (
     <Button
-      label={t(`money.out.${kind === 'writtenOff' ? 'owner' : kind}`)}
+      label={t(`money.out.${isOutside(kind) ? 'owner' : kind}`)}
       onPress={() => go.navigate('TransferForm', { fromId: BUILT_IN.wallet, toId: id })}
       testID="settle"
     />
   );
 }
 
-export function AccountActions({ account, onMerge }: { account: Debt; onMerge: () => void }): ReactElement {
-  const { t } = useTranslator();
-  const go = useGo();
+function archiveWarning(translator: Translator, account: Debt): string {
+  const amount = balanceFigure(translator, account);
+  return account.kind === 'wallet'
+    ? translator.t('money.archiveWith.wallet', { amount })
+    : translator.t('money.archiveWith.other', {
+        standing: translator.labelled(balanceLabel(translator, account), amount),
+      });
+}
 
+export function AccountActions({ account, onMerge }: { account: Debt; onMerge: () => void }): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+  const go = useGo();
   const [sheet, setSheet] = useState<'reminder' | 'statement'>();
   const { id, kind, balance } = account;
   const named = account.preset === null && id !== BUILT_IN.wallet;
@@ -89,17 +100,26 @@ export function AccountActions({ account, onMerge }: { account: Debt; onMerge: (
         chip('deposit', PICTURES.handCoins, t('money.collect'), incoming)}
       {kind === 'customer' &&
         balance > 0 &&
-        chip('write-off', Ban, t('moves.writtenOff'), () =>
-          go.navigate('TransferForm', { fromId: id, toId: BUILT_IN.writtenOff, amount: balance }),
-        )}
+        chip('write-off', Ban, t('moves.writtenOff'), () => go.navigate('WriteOffForm', { accountId: id }))}
       {kind === 'supplier' &&
         chip('buy-on-credit', MONEY_OUT.shape, t('money.buyOnCredit'), () =>
           go.navigate('TransactionForm', { type: 'purchase', accountId: id }),
         )}
+      {kind === 'supplier' &&
+        balance < 0 &&
+        chip('let-off', Ban, t('moves.letOff'), () => go.navigate('WriteOffForm', { accountId: id }))}
       {(kind === 'savings' || kind === 'owner' || (kind === 'loan' && balance < 0)) &&
         chip('money-in', MONEY_IN.shape, t(`money.in.${kind}`), incoming)}
       {isPerson(kind) && named && chip('merge', Merge, t('money.merge'), onMerge)}
-      {named && <RemoveButton table="accounts" record={account} remove={deleteAccount} onGone={go.goBack} />}
+      {named && (
+        <RemoveButton
+          table="accounts"
+          record={account}
+          remove={deleteAccount}
+          onGone={go.goBack}
+          warning={balance === 0 ? undefined : archiveWarning(translator, account)}
+        />
+      )}
 
       {sheet && <MessageSheet kind={sheet} debt={account} onClose={close} />}
     </Inline>

@@ -1,14 +1,17 @@
 import Pencil from '@icons/pencil';
 import { useState, type ReactElement } from 'react';
-import { isPerson } from '@/books/records/kinds';
+import { rowKey } from '@/books/entries/listed';
+import { asDebt } from '@/books/postings/debts';
+import { isOutside, isPerson } from '@/books/records/kinds';
 import { useLive, usePages } from '@/hooks/book';
 import { useParams } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { useAction } from '@/hooks/useAction';
-import { balanceFigure, balanceLabel, displaySign } from '@/i18n/describeBalance';
+import { balanceFigure, balanceLabel } from '@/i18n/describeBalance';
 import { useTranslator } from '@/i18n/useTranslator';
 import { nameEntry } from '@/store/commands/accounts';
-import { getDebt, statementPage, type StatementLine } from '@/store/queries/debts';
+import { getDebt } from '@/store/queries/debts';
+import { statementPage, type StatementLine } from '@/store/queries/statements';
 import { Button, IconButton } from '@/ui/Button';
 import { SignFigure } from '@/ui/figures/Fact';
 import { Stack } from '@/ui/Layout';
@@ -42,18 +45,18 @@ export default function AccountScreen(): ReactElement {
   const { kind, since, opening } = account;
   const person = isPerson(kind) ? kind : undefined;
   const unnamed = person && account.preset !== null;
-  const sign = displaySign(kind);
+
   const renderItem = ({ item: line }: { item: StatementLine }): ReactElement => (
     <>
       <EntryRow
         dated
         entry={line}
         without={accountId}
-        {...signedFigure(translator, sign * line.change)}
+        {...signedFigure(translator, asDebt(kind, line.change))}
         {...(kind !== 'wallet' && { figureColour: 'text' })}
-        figureDetail={money(sign * line.balance)}
+        figureDetail={money(asDebt(kind, line.balance))}
       />
-      {unnamed && (
+      {unnamed && line.part === 0 && (
         <Button
           small
           kind="plain"
@@ -77,7 +80,7 @@ export default function AccountScreen(): ReactElement {
       <Heading type="strong">{t('common.history')}</Heading>
     </Stack>
   );
-  const editable = kind !== 'owner' && kind !== 'writtenOff' && !unnamed ? kind : undefined;
+  const editable = !isOutside(kind) && !unnamed ? kind : undefined;
   return (
     <Screen
       list
@@ -91,7 +94,7 @@ export default function AccountScreen(): ReactElement {
     >
       <List
         data={rows}
-        keyExtractor={({ id }) => id}
+        keyExtractor={rowKey}
         renderItem={renderItem}
         onEndReached={more}
         ListHeaderComponent={header}
@@ -101,7 +104,7 @@ export default function AccountScreen(): ReactElement {
               title={t('money.before')}
               detail={account.openingDate ? day(account.openingDate) : undefined}
               look={lookOf(account)}
-              figure={money(sign * opening)}
+              figure={money(asDebt(kind, opening))}
             />
           )
         }

@@ -56,7 +56,9 @@ export default function HomeScreen(): ReactElement {
       {figures && favourites && (
         <>
           <CashSign cash={figures.cash} />
-          {figures.cash < 0 && <BelowZero cash={figures.cash} />}
+          {figures.overdrawn.map((wallet) => (
+            <BelowZero key={wallet.id} wallet={wallet} cash={figures.cash} />
+          ))}
           {modules.inventory && favourites.length > 0 && <Favourites items={favourites} />}
           <MonthCard result={figures.month} />
           {!figures.hasEntries && (

@@ -1,9 +1,10 @@
 import Minus from '@icons/minus';
 import Plus from '@icons/plus';
 import type { ReactElement } from 'react';
+import type { Batch, NewEntry, StockEntry } from '@/books/entries/entry';
 import { newId } from '@/books/records/id';
 import type { StockReason } from '@/books/records/kinds';
-import type { Item, StockEvent } from '@/books/records/records';
+import type { Item } from '@/books/records/records';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
@@ -13,8 +14,8 @@ import { NumberField } from '@/ui/fields/NumberField';
 import { TextField } from '@/ui/fields/TextField';
 import { AgainButton } from '@/widgets/AgainButton';
 import { DateField } from '@/widgets/DateField';
+import { DeleteEntryButton } from '@/widgets/DeleteEntry';
 import { FormSheet } from '@/widgets/FormSheet';
-import { DeleteButton } from '@/widgets/RemoveButton';
 import { MissingReason, type Missing } from './MissingReason';
 
 type Why = StockReason | 'home';
@@ -30,18 +31,19 @@ export function AdjustSheet({
   onClose,
 }: {
   item: Item;
-  event?: StockEvent;
+  event?: Exclude<StockEntry, Batch>;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslator();
   const today = useToday();
+  const given = event && 'reason' in event ? event.reason : null;
   const form = useRecordForm({
     id: event?.id ?? newId(),
     way: (event?.kind === 'adjust' && event.quantity > 0 ? 'more' : 'fewer') as 'fewer' | 'more',
-    reason: (event?.kind === 'takenHome' ? 'home' : (event?.reason ?? 'other')) as Why,
-    missing: (event?.reason === 'soldUnnamed' ? event.reason : null) as Missing,
-    quantity: event ? Math.abs(event.quantity) : null,
-    unitCost: event?.unitCost ?? null,
+    reason: (event?.kind === 'takenHome' ? 'home' : (given ?? 'other')) as Why,
+    missing: (given === 'soldUnnamed' ? given : null) as Missing,
+    quantity: event && 'quantity' in event ? Math.abs(event.quantity) : null,
+    unitCost: event?.kind === 'cost' ? event.unitCost : null,
     date: event?.date ?? today,
     note: event?.note ?? '',
   });
@@ -52,9 +54,9 @@ export function AdjustSheet({
   function save(writer: Writer): Promise<void> {
     const record = { ...saved, ...shared, itemId: item.id, quantity: quantity as number };
     if (event && !adjusting)
-      return writer.put('stockEvents', [{ ...record, kind: event.kind, reason: missing }]);
-    if (reason === 'home') return writer.put('stockEvents', [{ ...record, kind: 'takenHome', reason: null }]);
-    return writer.put('stockEvents', [
+      return writer.put('entries', [{ ...record, kind: event.kind, reason: missing } as NewEntry]);
+    if (reason === 'home') return writer.put('entries', [{ ...record, kind: 'takenHome' }]);
+    return writer.put('entries', [
       {
         ...record,
         kind: 'adjust',
@@ -66,9 +68,7 @@ export function AdjustSheet({
   const reasons = REASONS[way].filter((each) => each !== 'home' || item.kind === 'stock');
   return (
     <FormSheet
-      title={
-        event && !adjusting && event.kind !== 'batch' ? t(`stock.moves.${event.kind}`) : t('stock.adjust')
-      }
+      title={event && !adjusting ? t(`stock.moves.${event.kind}`) : t('stock.adjust')}
       form={form}
       command={save}
       onClose={onClose}
@@ -115,9 +115,7 @@ export function AdjustSheet({
       {saved && adjusting && (
         <AgainButton onPress={() => form.reset({ ...form.values, id: newId(), date: today })} />
       )}
-      {saved && (
-        <DeleteButton command={(writer) => writer.remove('stockEvents', [saved.id])} onGone={onClose} />
-      )}
+      {saved && <DeleteEntryButton entryId={saved.id} onGone={onClose} />}
     </FormSheet>
   );
 }

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import type { Entry } from '@/books/records/records';
 import { useLive } from '@/hooks/book';
 import { useTranslator } from '@/i18n/useTranslator';
-import { loosePurchases } from '@/store/commands/items';
+import { loosePurchases, type LoosePurchase } from '@/store/queries/recent';
 import { Choice } from '@/ui/fields/Choice';
 import type { Bound } from '@/ui/fields/Field';
 import { PickerField } from '@/ui/fields/PickerField';
@@ -19,7 +18,7 @@ export interface ArrivalValues {
 const NOT_YET = 'new';
 
 interface Props extends Bound<ArrivalValues> {
-  onLink: (purchase: Entry) => void;
+  onLink: (purchase: LoosePurchase) => void;
 }
 
 /** Asks where a new item came from, so that nothing is counted twice. */

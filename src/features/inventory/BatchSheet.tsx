@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import type { Batch } from '@/books/entries/entry';
 import { fitsExactly, ONE, share } from '@/books/numbers/money';
 import { newId } from '@/books/records/id';
-import type { Ingredient, Item, StockEvent } from '@/books/records/records';
+import type { Ingredient, Item } from '@/books/records/records';
 import type { Mix } from '@/books/stock/recipe';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useToday } from '@/hooks/today';
@@ -10,8 +11,8 @@ import type { Writer } from '@/store/database/writer';
 import { NumberField } from '@/ui/fields/NumberField';
 import { AgainButton } from '@/widgets/AgainButton';
 import { DateField } from '@/widgets/DateField';
+import { DeleteEntryButton } from '@/widgets/DeleteEntry';
 import { FormSheet } from '@/widgets/FormSheet';
-import { DeleteButton } from '@/widgets/RemoveButton';
 import { Ingredients } from './Ingredients';
 
 /** Starts as the recipe. Making more or fewer scales what goes in, which can then still be corrected. */
@@ -21,13 +22,13 @@ export function BatchSheet({
   onClose,
 }: {
   item: Item;
-  event?: StockEvent;
+  event?: Batch;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslator();
   const today = useToday();
   const base = event
-    ? { makes: event.quantity, inputs: event.inputs ?? [] }
+    ? { makes: event.quantity, inputs: event.inputs }
     : (item.recipe ?? { makes: ONE, inputs: [] });
   const form = useRecordForm<Mix & { id: string; date: string }>(
     { ...base, id: event?.id ?? newId(), date: event?.date ?? today },
@@ -46,7 +47,7 @@ export function BatchSheet({
     form.set({ makes: next, inputs: scaled });
   }
   const save = (writer: Writer): Promise<void> =>
-    writer.put('stockEvents', [
+    writer.put('entries', [
       { id, kind: 'batch', itemId: item.id, date, quantity: makes as number, inputs: inputs as Ingredient[] },
     ]);
   return (
@@ -61,7 +62,7 @@ export function BatchSheet({
       <Ingredients makingId={item.id} form={form as never} />
       <DateField label={t('common.date')} {...form.field('date')} />
       {saved && <AgainButton onPress={() => form.reset({ ...form.values, id: newId(), date: today })} />}
-      {saved && <DeleteButton command={(writer) => writer.remove('stockEvents', [id])} onGone={onClose} />}
+      {saved && <DeleteEntryButton entryId={id} onGone={onClose} />}
     </FormSheet>
   );
 }

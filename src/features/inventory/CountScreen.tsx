@@ -2,12 +2,13 @@ import CircleCheck from '@icons/circle-check';
 import { useRef, useState, type ReactElement } from 'react';
 import { looksLikeSlippedCount } from '@/books/entries/unusualAmounts';
 import { newId } from '@/books/records/id';
+import type { ItemWithStock } from '@/books/stock/movement';
 import { useOnce } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
-import { listItems, type ItemWithStock } from '@/store/queries/lookups';
+import { listItems } from '@/store/queries/lookups';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/fields/Field';
 import { Keypad } from '@/ui/fields/Keypad';
@@ -61,7 +62,7 @@ function CountOne({ item, place, all, missing, onNext }: Props): ReactElement {
       reason,
     } as const;
     if (
-      await form.save((writer) => writer.put('stockEvents', [event]), {
+      await form.save((writer) => writer.put('entries', [event]), {
         done: t('count.saved', { item: item.name, quantity: quantity(found || 0, item.unit) }),
       })
     )

@@ -3,6 +3,7 @@ import type { Day } from '@/books/calendar/day';
 import { share, type Thousandths } from '@/books/numbers/money';
 import { newId } from '@/books/records/id';
 import { BUILT_IN } from '@/books/records/kinds';
+import type { ItemWithStock } from '@/books/stock/movement';
 import { useOnce } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useGo, useParams, type Routes } from '@/hooks/navigation';
@@ -10,10 +11,10 @@ import { useToday } from '@/hooks/today';
 import { useLeave } from '@/hooks/useLeave';
 import { useTranslator } from '@/i18n/useTranslator';
 import { presetCategory } from '@/presets/presetCategory';
-import { deleteEntry } from '@/store/commands/entries';
-import { disposeOf, getDisposal, type Disposal } from '@/store/commands/items';
+import { disposeOf, type NewDisposal } from '@/store/commands/equipment';
 import type { Db } from '@/store/database/book';
-import { getAccount, getEntryGroup, getItem, type ItemWithStock } from '@/store/queries/lookups';
+import { getEntry } from '@/store/queries/entries';
+import { getAccount, getItem } from '@/store/queries/lookups';
 import { stillInUse } from '@/store/queries/wallets';
 import { Button } from '@/ui/Button';
 import { NumberField } from '@/ui/fields/NumberField';
@@ -23,7 +24,7 @@ import { WalletField } from '@/widgets/AccountPicker';
 import { AgainButton } from '@/widgets/AgainButton';
 import { AmountPad } from '@/widgets/AmountPad';
 import { DateField } from '@/widgets/DateField';
-import { DeleteButton } from '@/widgets/RemoveButton';
+import { DeleteEntryButton } from '@/widgets/DeleteEntry';
 
 interface Loaded {
   item: ItemWithStock;
@@ -33,11 +34,13 @@ interface Loaded {
 
 async function load(db: Db, params: Routes['DisposalForm'], today: Day): Promise<Loaded | null> {
   const id = 'entryId' in params ? params.entryId : 'againId' in params ? params.againId : '';
-  const [event, [entry]] = [await getDisposal(db, id), await getEntryGroup(db, id)];
-  const item = await getItem(db, 'itemId' in params ? params.itemId : (event?.itemId ?? entry?.itemId ?? ''));
-  const wallet = await getAccount(db, entry?.accountId ?? BUILT_IN.wallet);
+  const found = await getEntry(db, id);
+  const event = found?.kind === 'dispose' ? found : undefined;
+  const sale = event?.sale;
+  const item = await getItem(db, 'itemId' in params ? params.itemId : (event?.itemId ?? ''));
+  const wallet = await getAccount(db, sale?.accountId ?? BUILT_IN.wallet);
   if (!item || !wallet) return null;
-  const [had, amount] = [event?.quantity ?? item.quantity, entry?.amount ?? null];
+  const [had, amount] = [event?.quantity ?? item.quantity, sale?.amount ?? null];
   if ('entryId' in params)
     return {
       item,
@@ -52,7 +55,7 @@ async function load(db: Db, params: Routes['DisposalForm'], today: Day): Promise
       id: newId(),
       date: today,
       quantity,
-      amount: entry && quantity < had ? share(entry.amount, quantity, had, entry.digits) : amount,
+      amount: sale && quantity < had ? share(sale.amount, quantity, had, event.digits) : amount,
       accountId: (await stillInUse(db, wallet)).id,
     },
   };
@@ -68,7 +71,7 @@ function DisposalForm({ item, saved, values }: Loaded): ReactElement {
     ...form.values,
     itemId: item.id,
     category: presetCategory(translator, 'otherIncome', 'equipmentSold', 'handCoins'),
-  } as Disposal;
+  } as NewDisposal;
   const save = async (): Promise<unknown> =>
     (await form.save((writer) => disposeOf(writer, disposal), { done: t('common.saved') })) && leave();
   return (
@@ -91,7 +94,7 @@ function DisposalForm({ item, saved, values }: Loaded): ReactElement {
       {saved && item.quantity > 0 && (
         <AgainButton onPress={() => go.replace('DisposalForm', { againId: values.id })} />
       )}
-      {saved && <DeleteButton command={(writer) => deleteEntry(writer, disposal.id)} onGone={leave} />}
+      {saved && <DeleteEntryButton entryId={disposal.id} onGone={leave} />}
     </Screen>
   );
 }

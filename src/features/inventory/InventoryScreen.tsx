@@ -1,12 +1,12 @@
 import ClipboardCheck from '@icons/clipboard-check';
 import Plus from '@icons/plus';
 import { useState, type ReactElement } from 'react';
+import type { ItemWithStock } from '@/books/stock/movement';
 import { useLive, usePages } from '@/hooks/book';
 import { useGo } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
 import { INVENTORY_VIEWS, inventoryValue, itemPage, type InventoryView } from '@/store/queries/inventory';
-import type { ItemWithStock } from '@/store/queries/lookups';
 import { Button } from '@/ui/Button';
 import { Chip, Strip } from '@/ui/Chip';
 import { SearchBox } from '@/ui/fields/TextField';

@@ -1,11 +1,10 @@
 import TriangleAlert from '@icons/triangle-exclamation-point';
 import type { ReactElement } from 'react';
 import { monthsLeft } from '@/books/equipment/depreciation';
-import { unitCostOf } from '@/books/stock/movement';
+import { unitCostOf, type ItemWithStock } from '@/books/stock/movement';
 import { shownCost } from '@/books/stock/recipe';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
-import type { ItemWithStock } from '@/store/queries/lookups';
 import { Fact, SignFigure } from '@/ui/figures/Fact';
 import { Card } from '@/ui/Layout';
 import { Callout } from '@/ui/Status';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ONE } from '@/books/numbers/money';
 import { newId } from '@/books/records/id';
 import { BUILT_IN, ITEM_KINDS } from '@/books/records/kinds';
-import { unitCostOf } from '@/books/stock/movement';
+import { unitCostOf, type ItemWithStock } from '@/books/stock/movement';
 import { useOnce, useProfile } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useParams } from '@/hooks/navigation';
@@ -10,9 +10,9 @@ import { useToday } from '@/hooks/today';
 import { useLeave } from '@/hooks/useLeave';
 import { useTranslator } from '@/i18n/useTranslator';
 import { equipmentCategory } from '@/presets/presetCategory';
-import { addItem, editItem, type Arrival } from '@/store/commands/items';
+import { addItem, askIfItemNameTaken, editItem, type Arrival } from '@/store/commands/items';
 import type { Writer } from '@/store/database/writer';
-import { getItem, type ItemWithStock } from '@/store/queries/lookups';
+import { getItem } from '@/store/queries/lookups';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/fields/Choice';
 import { LookField } from '@/ui/fields/LookField';
@@ -59,7 +59,7 @@ function ItemForm({ item }: { item: ItemWithStock | null }): ReactElement {
   const { quantity, packName, packSize, arrival, since, ...values } = form.values;
   const [stock, asset] = [values.kind === 'stock', values.kind === 'asset'];
 
-  function write(writer: Writer): Promise<unknown> {
+  async function write(writer: Writer): Promise<void> {
     const draft = {
       ...values,
       unitCost: values.unitCost ?? 0,
@@ -72,7 +72,7 @@ function ItemForm({ item }: { item: ItemWithStock | null }): ReactElement {
           ? { name: packName, size: packSize as number }
           : null,
     };
-    if (item) return editItem(writer, draft, quantity ?? 0);
+
     const bought = {
       walletId: arrival.walletId,
       category: asset ? equipmentCategory(translator) : undefined,
@@ -83,7 +83,10 @@ function ItemForm({ item }: { item: ItemWithStock | null }): ReactElement {
         : arrival.entryId === null
           ? bought
           : { entryId: arrival.entryId };
-    return addItem(writer, draft, quantity ?? (asset ? ONE : 0), came);
+    await (item
+      ? editItem(writer, draft, quantity ?? 0)
+      : addItem(writer, draft, quantity ?? (asset ? ONE : 0), came));
+    await askIfItemNameTaken(writer, draft.id, translator.nameOf);
   }
   async function save(): Promise<void> {
     if (await form.save(write, { done: t('stock.saved', { item: values.name.trim() }) })) leave();

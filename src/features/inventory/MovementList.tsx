@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import type { StockEvent } from '@/books/records/records';
+import type { StockEntry } from '@/books/entries/entry';
+import type { ItemWithStock } from '@/books/stock/movement';
 import { usePages } from '@/hooks/book';
 import { useGo, useOpenEntry } from '@/hooks/navigation';
 import { useTranslator } from '@/i18n/useTranslator';
 import { itemHistory, type HistoryFilter, type HistoryLine } from '@/store/queries/inventory';
-import type { ItemWithStock } from '@/store/queries/lookups';
 import { List } from '@/ui/List';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
@@ -25,13 +25,12 @@ export function MovementList({ item, header, valueSign, ...filter }: Props): Rea
   const go = useGo();
   const openEntry = useOpenEntry();
   const { rows, more } = usePages(itemHistory, { ...filter, itemId: item.id });
-  const [edited, setEdited] = useState<StockEvent>();
+  const [edited, setEdited] = useState<StockEntry>();
 
-  function open({ entry, event }: HistoryLine): void {
-    if (entry) openEntry(entry);
-    else if (event?.kind === 'dispose') go.navigate('DisposalForm', { entryId: event.groupId ?? '' });
-    else if (event && event.itemId !== item.id) go.push('Item', { itemId: event.itemId });
-    else if (event) setEdited(event);
+  function open({ entry }: HistoryLine): void {
+    if (openEntry(entry) || !('itemId' in entry)) return;
+    if (entry.itemId === item.id) setEdited(entry as StockEntry);
+    else go.push('Item', { itemId: entry.itemId });
   }
   function renderItem({ item: line }: { item: HistoryLine }): ReactElement {
     const change =
@@ -41,14 +40,14 @@ export function MovementList({ item, header, valueSign, ...filter }: Props): Rea
     return (
       <Row
         title={
-          line.kind === 'adjust' && line.event?.reason
-            ? t(`stock.reasons.${line.event.reason}`)
+          line.kind === 'adjust' && line.entry.kind === 'adjust' && line.entry.reason
+            ? t(`stock.reasons.${line.entry.reason}`)
             : t(`stock.moves.${line.kind}`)
         }
         detail={[
           day(line.date),
           line.kind === 'count' && quantity(line.quantity, item.unit),
-          line.event?.note,
+          'itemId' in line.entry && line.entry.note,
         ]
           .filter(Boolean)
           .join(' · ')}
@@ -60,7 +59,7 @@ export function MovementList({ item, header, valueSign, ...filter }: Props): Rea
       />
     );
   }
-  const Editor = edited?.kind === 'batch' ? BatchSheet : AdjustSheet;
+  const close = (): void => setEdited(undefined);
   return (
     <>
       <List
@@ -75,7 +74,8 @@ export function MovementList({ item, header, valueSign, ...filter }: Props): Rea
           ) : undefined
         }
       />
-      {edited && <Editor item={item} event={edited} onClose={() => setEdited(undefined)} />}
+      {edited?.kind === 'batch' && <BatchSheet item={item} event={edited} onClose={close} />}
+      {edited && edited.kind !== 'batch' && <AdjustSheet item={item} event={edited} onClose={close} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import Share from '@icons/share-2';
 import type { ReactElement } from 'react';
+import type { ItemWithStock } from '@/books/stock/movement';
 import type { Need } from '@/books/stock/shopping';
 import { useLive, useProfile } from '@/hooks/book';
 import { useGo } from '@/hooks/navigation';
@@ -7,7 +8,6 @@ import { share } from '@/hooks/shareOrPrint';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
 import { shoppingList } from '@/store/queries/inventory';
-import type { ItemWithStock } from '@/store/queries/lookups';
 import { Button } from '@/ui/Button';
 import { List } from '@/ui/List';
 import { lookOf } from '@/ui/pictures/looks';

@@ -42,20 +42,18 @@ function restock(practice: PracticeEntries, daysLeft: number): void {
   for (const [itemId, [cost, , lot]] of Object.entries(GOODS)) {
     // The last days let the shelf run down, so that something is low today.
     if ((practice.stock[itemId] ?? 0) < (daysLeft > 20 ? 10 : 3))
-      practice.trade('purchase', itemId, lot, cost, itemId === 'rice' ? 'wholesaler' : BUILT_IN.wallet);
+      practice.trade('purchase', itemId === 'rice' ? 'wholesaler' : BUILT_IN.wallet, [[itemId, lot, cost]]);
   }
   if ((practice.stock.flour ?? 0) < 4)
-    practice.trade('purchase', 'flour', 25, PRICES.flour[0], BUILT_IN.wallet);
+    practice.trade('purchase', BUILT_IN.wallet, [['flour', 25, PRICES.flour[0]]]);
   if ((practice.stock.bread ?? 0) < 12) {
-    practice.event(
-      {
-        kind: 'batch',
-        itemId: 'bread',
-        quantity: 20 * ONE,
-        inputs: [{ itemId: 'flour', quantity: 4 * ONE }],
-      },
-      20,
-    );
+    practice.add({
+      kind: 'batch',
+      itemId: 'bread',
+      quantity: 20 * ONE,
+      inputs: [{ itemId: 'flour', quantity: 4 * ONE }],
+    });
+    practice.move('bread', 20);
     practice.move('flour', -4);
   }
 }
@@ -66,47 +64,44 @@ function sell(practice: PracticeEntries, below: (limit: number) => number): void
     const basket = [
       ...new Set(Array.from({ length: below(4) === 0 ? 2 : 1 }, () => SOLD[below(SOLD.length)] ?? 'bread')),
     ];
-    for (const itemId of basket) {
-      const count = itemId === 'charging' ? 1 : Math.min(1 + below(4), practice.stock[itemId] ?? 0);
-      if (count > 0)
-        practice.trade(
-          'sale',
-          itemId,
-          count,
-          PRICES[itemId][1],
-          accountId,
-          basket.length > 1 ? `${practice.date}-${customer}` : undefined,
-        );
-    }
+    const goods = basket.map((itemId): [string, number, number] => [
+      itemId,
+      itemId === 'charging' ? 1 : Math.min(1 + below(4), practice.stock[itemId] ?? 0),
+      PRICES[itemId][1],
+    ]);
+    practice.trade(
+      'sale',
+      accountId,
+      goods.filter(([, count]) => count > 0),
+    );
   }
 }
 
 function payBills(practice: PracticeEntries, day: number): void {
   const { money } = practice;
-  const spend = (categoryId: string, units: number): void =>
-    practice.entry({ type: 'expense', categoryId, amount: money(units) });
-  if (day % 7 === 3) spend('transport', 4);
+
+  if (day % 7 === 3) practice.spend('transport', 4);
   if (day % 7 === 6) practice.transfer(BUILT_IN.wallet, BUILT_IN.owner, money(45));
   if (day % 14 === 9) practice.transfer(BUILT_IN.wallet, 'savings', money(10));
-  if (day % 30 === 12) spend('phone', 6);
-  if (day % 30 === 16)
-    practice.event({ kind: 'adjust', itemId: 'eggs', quantity: -ONE, reason: 'broken' }, -1);
+  if (day % 30 === 12) practice.spend('phone', 6);
+  if (day % 30 === 16) {
+    practice.add({ kind: 'adjust', itemId: 'eggs', quantity: -ONE, reason: 'broken' });
+    practice.move('eggs', -1);
+  }
   if (day % 30 === 20) practice.transfer(BUILT_IN.wallet, 'wholesaler', practice.settle('wholesaler', 1));
   if (day % 30 === 22) practice.transfer('mobile', BUILT_IN.wallet, practice.settle('mobile', 2));
-  if (day % 30 === 25) spend('rent', 60);
+  if (day % 30 === 25) practice.spend('rent', 60);
   const customer = Object.keys(CUSTOMERS)[day % 21];
   if (customer)
     practice.transfer(customer, BUILT_IN.wallet, practice.settle(customer, customer === 'carlos' ? 1 : 2));
-  if (day % 30 === 0 && day > 0) {
-    practice.transfer(BUILT_IN.wallet, 'loan', money(50), `repaid-${day}`);
-    practice.entry({
-      type: 'expense',
-      origin: 'transfer',
-      categoryId: 'interest',
-      amount: money(9),
-      groupId: `repaid-${day}`,
+  if (day % 30 === 0 && day > 0)
+    practice.add({
+      kind: 'transfer',
+      accountId: BUILT_IN.wallet,
+      toAccountId: 'loan',
+      amount: money(50),
+      cost: { amount: money(9), categoryId: 'interest' },
     });
-  }
 }
 
 export async function fillPracticeBook(writer: Writer, translator: Translator): Promise<void> {
@@ -175,13 +170,13 @@ export async function fillPracticeBook(writer: Writer, translator: Translator): 
   const below = seededRandom(6);
   practice.date = startDate;
   practice.transfer('loan', BUILT_IN.wallet, money(600));
-  practice.event({ kind: 'opening', itemId: 'oven', quantity: ONE }, 1);
-  practice.entry({
+  practice.add({ kind: 'opening', itemId: 'oven', quantity: ONE });
+  practice.add({
     id: 'ovenBought',
-    type: 'purchase',
+    kind: 'purchase',
     categoryId: 'equipment',
-    itemId: 'oven',
-    amount: money(480),
+    accountId: BUILT_IN.wallet,
+    lines: [{ id: 'ovenBought', itemId: 'oven', amount: money(480) }],
   });
   for (let day = 0; day <= DAYS; day += 1) {
     practice.date = addDays(startDate, day);
@@ -190,7 +185,6 @@ export async function fillPracticeBook(writer: Writer, translator: Translator): 
     sell(practice, below);
   }
   await writer.put('entries', practice.entries);
-  await writer.put('stockEvents', practice.events);
 
   const products = (['bread', 'rice', 'soda'] as const).map((id, place) => ({
     name: t(`goods.${id}`),

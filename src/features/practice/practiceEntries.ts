@@ -1,65 +1,59 @@
 import type { Day } from '@/books/calendar/day';
-import { amountFor, ONE, type Thousandths } from '@/books/numbers/money';
+import type { NewEntry } from '@/books/entries/entry';
+import { amountFor, ONE, totalOf, type Thousandths } from '@/books/numbers/money';
 import { BUILT_IN } from '@/books/records/kinds';
-import type { Draft } from '@/store/database/tables';
 
-type Entry = Partial<Draft<'entries'>> & Pick<Draft<'entries'>, 'type' | 'amount'>;
+type Undated<Given> = Given extends unknown ? Omit<Given, 'id' | 'date'> & { id?: string } : never;
 
-/** The practice book's records as they are made up, with the stock and debts that they leave. */
+/** The practice book's entries as they are made up, with the stock and debts that they leave. */
 export class PracticeEntries {
-  readonly entries: Draft<'entries'>[] = [];
-  readonly events: Draft<'stockEvents'>[] = [];
+  readonly entries: NewEntry[] = [];
   readonly stock: Record<string, number> = {};
   readonly owed: Record<string, Thousandths> = {};
   date: Day = '';
-  private seq = 0;
 
   constructor(readonly money: (units: number) => Thousandths) {}
 
-  entry(entry: Entry): void {
-    this.seq += 1;
-    this.entries.push({
-      id: `e${this.seq}`,
-      seq: this.seq,
-      date: this.date,
+  private get nextId(): string {
+    return `e${this.entries.length + 1}`;
+  }
+
+  add(entry: Undated<NewEntry>): void {
+    this.entries.push({ id: this.nextId, date: this.date, ...entry });
+  }
+
+  transfer(accountId: string, toAccountId: string, amount: Thousandths): void {
+    if (amount > 0) this.add({ kind: 'transfer', accountId, toAccountId, amount });
+  }
+
+  spend(categoryId: string, units: number): void {
+    this.add({
+      kind: 'expense',
+      categoryId,
       accountId: BUILT_IN.wallet,
-      ...entry,
+      lines: [{ id: this.nextId, amount: this.money(units) }],
     });
-  }
-
-  transfer(accountId: string, toAccountId: string, amount: Thousandths, groupId?: string): void {
-    if (amount > 0)
-      this.entry({ type: 'transfer', origin: 'transfer', accountId, toAccountId, amount, groupId });
-  }
-
-  event(event: Omit<Draft<'stockEvents'>, 'id' | 'date'>, change: number): void {
-    this.seq += 1;
-    this.events.push({ id: `s${this.seq}`, seq: this.seq, date: this.date, ...event });
-    this.move(event.itemId, change);
   }
 
   trade(
-    type: 'sale' | 'purchase',
-    itemId: string,
-    count: number,
-    units: number,
+    kind: 'sale' | 'purchase',
     accountId: string,
-    groupId?: string,
+    goods: [itemId: string, count: number, units: number][],
   ): void {
-    const [quantity, unitPrice] = [count * ONE, this.money(units)];
-    const amount = amountFor(quantity, unitPrice, 3);
-    this.entry({
-      type,
-      categoryId: type === 'sale' ? 'sales' : 'goods',
-      itemId,
-      quantity,
-      unitPrice,
-      amount,
-      accountId,
-      groupId,
+    const lines = goods.map(([itemId, count, units], place) => {
+      const [quantity, unitPrice] = [count * ONE, this.money(units)];
+      this.move(itemId, kind === 'sale' ? -count : count);
+      return {
+        id: place === 0 ? this.nextId : `${this.nextId}-${place}`,
+        itemId,
+        quantity,
+        unitPrice,
+        amount: amountFor(quantity, unitPrice, 3),
+      };
     });
-    this.move(itemId, type === 'sale' ? -count : count);
-    this.owed[accountId] = (this.owed[accountId] ?? 0) + amount;
+    if (lines.length > 0)
+      this.add({ kind, categoryId: kind === 'sale' ? 'sales' : 'goods', accountId, lines });
+    this.owed[accountId] = (this.owed[accountId] ?? 0) + totalOf(lines);
   }
 
   /** Part of what has gone through an account since it was last settled. */

@@ -1,154 +1,209 @@
-import type { ReactElement } from 'react';
-import { share, sum } from '@/books/numbers/money';
+import { useState, type ReactElement } from 'react';
+import type { Refund } from '@/books/entries/entry';
+import { amountToHandBack, quantityRefundedBy, refundKindFor, REFUNDS } from '@/books/entries/refunds';
+import { amountOrZero, share, totalOf, type Thousandths } from '@/books/numbers/money';
 import { newId } from '@/books/records/id';
-import type { Entry } from '@/books/records/records';
 import { useOnce } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
-import { useGo, useParams, type Routes } from '@/hooks/navigation';
+import { useGo, useParams } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { useLeave } from '@/hooks/useLeave';
 import { useTranslator } from '@/i18n/useTranslator';
 import { presetCategory } from '@/presets/presetCategory';
-import { deleteEntry } from '@/store/commands/entries';
-import { recordRefund, refundableLines, type Refund, type Refundable } from '@/store/commands/refunds';
-import type { Db } from '@/store/database/book';
-import type { Writer } from '@/store/database/writer';
-import { getAccount, getEntryGroup, type AccountWithBalance } from '@/store/queries/lookups';
-import { stillInUse, walletsWith } from '@/store/queries/wallets';
+import { recordRefund } from '@/store/commands/refunds';
+import type { RefundableLine } from '@/store/queries/receipts';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/fields/Choice';
 import { NumberField } from '@/ui/fields/NumberField';
 import { TextField } from '@/ui/fields/TextField';
-import { lookOf } from '@/ui/pictures/looks';
+import { directionOf, lookOf } from '@/ui/pictures/looks';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { AgainButton } from '@/widgets/AgainButton';
 import { AmountPad } from '@/widgets/AmountPad';
 import { DateField } from '@/widgets/DateField';
-import { DeleteButton } from '@/widgets/RemoveButton';
+import { DeleteEntryButton } from '@/widgets/DeleteEntry';
+import { loadRefund, type LoadedRefund } from './loadRefund';
 
-interface Loaded {
-  /** The refund that is edited. */
-  refund?: Entry;
-  /** The refund that is made again. */
-  model?: Entry;
-  first: Refundable;
-  lines: Refundable[];
-  accountId: string;
-  accounts: AccountWithBalance[];
+/** In place of an account: what is unpaid comes off the debt, and the rest is handed back. */
+const BOTH = 'both';
+
+interface Part {
+  lineId: string;
+  amount: Thousandths | null;
+  quantity: Thousandths | null;
 }
 
-async function load(db: Db, params: Routes['RefundForm']): Promise<Loaded | null> {
-  const [refund] = 'entryId' in params ? await getEntryGroup(db, params.entryId) : [];
-  const [model] = 'againId' in params ? await getEntryGroup(db, params.againId) : [];
-  const earlier = refund ?? model;
-  const lines = await refundableLines(
-    db,
-    'saleId' in params ? params.saleId : (earlier?.refundOf ?? ''),
-    refund?.id,
-  );
-  const open = lines.filter(({ amount }) => amount > 0);
-  const first = open.find(({ id }) => id === earlier?.refundOf) ?? open[0] ?? lines[0];
-  const buyer = first && (await getAccount(db, first.accountId));
-  const paidFrom = earlier ? await getAccount(db, earlier.accountId) : buyer;
-  if (!first || !buyer || !paidFrom) return null;
-  const accountId = (refund ? paidFrom : await stillInUse(db, paidFrom)).id;
-  const accounts = [...(buyer.kind === 'wallet' ? [] : [buyer]), ...(await walletsWith(db, accountId))];
-  return { refund, model, first, lines, accountId, accounts };
-}
+const isStock = ({ item }: RefundableLine): boolean => item?.kind === 'stock';
 
 /** All that is left of a line, or no more of it than an earlier refund took. */
-function partOf(
-  line: Refundable,
-  model?: Entry,
-): { refundOf: string } & Record<'amount' | 'quantity', number | null> {
-  const most = model?.refundOf === line.id ? model : line;
+function allOf(line: RefundableLine, model?: Refund): Part {
+  const most = model?.lineId === line.id ? model : line;
   return {
-    refundOf: line.id,
+    lineId: line.id,
     amount: Math.min(line.amount, most.amount) || null,
-    quantity: (line.item?.kind === 'stock' && Math.min(line.quantity ?? 0, most.quantity ?? 0)) || null,
+    quantity: (isStock(line) && Math.min(line.quantity ?? 0, most.quantity ?? 0)) || null,
   };
 }
 
-function RefundForm({ refund, model, first, lines, accountId, accounts }: Loaded): ReactElement {
+function RefundForm({
+  refund,
+  model,
+  original,
+  first,
+  lines,
+  unpaid,
+  wallet,
+  accounts,
+}: LoadedRefund): ReactElement {
   const translator = useTranslator();
   const { t, money, day, nameOf, digits } = translator;
   const today = useToday();
   const go = useGo();
+  const kind = refundKindFor(original);
+  const savedWay = refund && (refund.payments.length > 0 ? BOTH : (refund.accountId ?? original.accountId));
   const form = useRecordForm({
     ...(refund
-      ? { refundOf: first.id, amount: refund.amount as number | null, quantity: refund.quantity }
-      : partOf(first, model)),
+      ? { lineId: first.id, amount: refund.amount as Thousandths | null, quantity: refund.quantity }
+      : allOf(first, model)),
     id: refund?.id ?? newId(),
-    date: refund?.date ?? (first.date > today ? first.date : today),
-    accountId,
+    date: refund?.date ?? (original.date > today ? original.date : today),
+    /** Null until the user chooses. */
+    accountId: savedWay ?? null,
     note: (refund ?? model)?.note ?? '',
   });
+  // The quantity and the amount follow each other, until the user has given both.
+  const [typed, setTyped] = useState({ quantity: refund?.quantity === null, amount: false });
   const leave = useLeave(form.isDirty);
   const { values } = form;
-  const sale = lines.find(({ id }) => id === values.refundOf) ?? first;
+  const line = lines.find(({ id }) => id === values.lineId) ?? first;
+  const amount = amountOrZero(values.amount);
 
-  const write = (writer: Writer): Promise<void> =>
-    recordRefund(writer, values as Refund, presetCategory(translator, 'otherOutflow', 'refunds', 'undo'));
-  function comeBack(quantity: number | null): void {
-    const part = quantity && sale.quantity && quantity <= sale.quantity;
+  const unchanged = refund?.amount === amount && refund.payments.length > 0;
+  const handedBack = unchanged ? totalOf(refund.payments) : amountToHandBack(amount, unpaid);
+  const canSplit = handedBack > 0 && handedBack < amount;
+  const usualWay = canSplit ? BOTH : unpaid && handedBack === 0 ? original.accountId : wallet.id;
+  const way =
+    values.accountId === null || (values.accountId === BOTH && !canSplit) ? usualWay : values.accountId;
+
+  function changeQuantity(quantity: Thousandths | null): void {
+    setTyped({ ...typed, quantity: true });
+    const follows = !typed.amount && quantity && line.quantity && quantity <= line.quantity;
     form.set(
-      part
-        ? { quantity, amount: share(sale.amount, quantity, sale.quantity ?? quantity, digits) }
+      follows
+        ? { quantity, amount: share(line.amount, quantity, line.quantity ?? quantity, digits) }
         : { quantity },
     );
   }
-  const save = async (): Promise<unknown> =>
-    (await form.save(write, {
-      done: () => translator.labelled(t('presets.refunds'), money(values.amount ?? 0)),
-    })) && leave();
+
+  function changeAmount(next: Thousandths | null): void {
+    setTyped({ ...typed, amount: true });
+    form.set(
+      typed.quantity || !isStock(line)
+        ? { amount: next }
+        : { amount: next, quantity: quantityRefundedBy(amountOrZero(next), line, digits) },
+    );
+  }
+
+  function chooseLine(id: string): void {
+    setTyped({ quantity: false, amount: false });
+    form.set(allOf(lines.find((each) => each.id === id) ?? first));
+  }
+
+  async function save(): Promise<void> {
+    const offDebt = way === BOTH || (way === original.accountId && unpaid !== null);
+    const entry = {
+      ...values,
+      amount: values.amount as Thousandths,
+      originalId: original.id,
+      accountId: offDebt ? null : way,
+      payments: way === BOTH ? [{ walletId: wallet.id, amount: handedBack }] : [],
+    };
+    const category = presetCategory(
+      translator,
+      REFUNDS[kind].type,
+      kind === 'refund' ? 'refunds' : 'supplierReturns',
+      'undo',
+    );
+    if (
+      await form.save((writer) => recordRefund(writer, entry, category), {
+        done: translator.labelled(category.label, money(amount)),
+      })
+    )
+      leave();
+  }
+
+  const ways = [
+    ...accounts.map((account) => ({
+      value: account.id,
+      icon: lookOf(account).shape,
+      label: account.kind === 'wallet' ? nameOf(account) : t('refund.offDebt'),
+    })),
+    ...(canSplit
+      ? [
+          {
+            value: BOTH,
+            label: t('refund.both', {
+              debt: money(amount - handedBack),
+              rest: money(handedBack),
+              wallet: nameOf(wallet),
+            }),
+          },
+        ]
+      : []),
+  ];
+  const footer = (
+    <>
+      {ways.length > 1 && (
+        <Choice label={t(`refund.${kind}.through`)} options={ways} {...form.field('accountId')} value={way} />
+      )}
+      <Button label={t('common.save')} onPress={save} testID="save" />
+    </>
+  );
   return (
-    <Screen
-      title={t('form.refund')}
-      footer={<Button label={t('common.save')} onPress={save} testID="save" />}
-    >
-      <Text colour="muted">{t('refund.of', { day: day(sale.date), amount: money(sale.amount) })}</Text>
+    <Screen title={t(`refund.${kind}.title`)} footer={footer}>
+      <Text colour="muted">
+        {t(`refund.${kind}.of`, { day: day(original.date), amount: money(line.amount) })}
+      </Text>
       {lines.length > 1 && !refund && (
         <Choice
           label={t('common.item')}
-          value={sale.id}
-          options={lines.map(({ id, item }) => ({ value: id, label: item?.name ?? t('types.sale') }))}
-          onChange={(id) => form.set(partOf(lines.find((line) => line.id === id) ?? first))}
+          value={line.id}
+          options={lines.map(({ id, item }) => ({
+            value: id,
+            label: item?.name ?? t(`types.${original.kind}`),
+          }))}
+          onChange={chooseLine}
         />
       )}
-      {sale.item?.kind === 'stock' && sale.quantity !== null && (
+      {line.item && isStock(line) && line.quantity !== null && (
         <NumberField
           kind="quantity"
-          unit={sale.item.unit}
-          label={t('refund.back', { item: sale.item.name })}
-          hint={t('refund.backHint')}
+          unit={line.item.unit}
+          label={t(`refund.${kind}.goods`, { item: line.item.name })}
+          hint={t(`refund.${kind}.goodsHint`)}
           {...form.field('quantity')}
-          onChange={comeBack}
+          onChange={changeQuantity}
         />
       )}
-      <AmountPad colour="out" onSubmit={save} {...form.field('amount')} />
-      {accounts.length > 1 && (
-        <Choice
-          label={t('refund.from')}
-          options={accounts.map((account) => ({
-            value: account.id,
-            icon: lookOf(account).shape,
-            label: account.kind === 'wallet' ? nameOf(account) : t('refund.offDebt'),
-          }))}
-          {...form.field('accountId')}
-        />
-      )}
+      <AmountPad
+        colour={directionOf(REFUNDS[kind].type).tint}
+        onSubmit={save}
+        {...form.field('amount')}
+        onChange={changeAmount}
+      />
       <DateField label={t('common.date')} {...form.field('date')} />
       <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
-      {refund && sum(lines.map(({ amount }) => amount)) > refund.amount && (
+      {refund && totalOf(lines) > refund.amount && (
         <AgainButton onPress={() => go.replace('RefundForm', { againId: refund.id })} />
       )}
-      {refund && <DeleteButton command={(writer) => deleteEntry(writer, refund.id)} onGone={leave} />}
+      {refund && <DeleteEntryButton entryId={refund.id} onGone={leave} />}
     </Screen>
   );
 }
 
+/** Money back to a customer, or goods back to a supplier. */
 export default function RefundScreen(): ReactElement | null {
-  const loaded = useOnce(load, useParams<'RefundForm'>());
+  const loaded = useOnce(loadRefund, useParams<'RefundForm'>());
   return loaded ? <RefundForm {...loaded} /> : null;
 }

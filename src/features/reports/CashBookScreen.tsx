@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
+import { rowKey } from '@/books/entries/listed';
+import { asDebt } from '@/books/postings/debts';
 import { ledgerTable } from '@/files/statement';
 import { useBook, useLive, usePages, useProfile } from '@/hooks/book';
 import { useParams } from '@/hooks/navigation';
 import { print } from '@/hooks/shareOrPrint';
 import { useToday } from '@/hooks/today';
-import { balanceFigure, balanceLabel, displaySign } from '@/i18n/describeBalance';
+import { balanceFigure, balanceLabel } from '@/i18n/describeBalance';
 import { useTranslator } from '@/i18n/useTranslator';
-import { accountOver, statementPage } from '@/store/queries/debts';
+import { accountOver, statementPage } from '@/store/queries/statements';
 import { Button } from '@/ui/Button';
 import { Fact, SignFigure } from '@/ui/figures/Fact';
 import { Stack } from '@/ui/Layout';
@@ -35,7 +37,7 @@ export function CashBookScreen(): ReactElement {
   const { rows, more } = usePages(statementPage, filter);
   if (!account) return <Screen list title={t('reports.cashBook')} />;
   const isWallet = account.kind === 'wallet';
-  const shown = (amount: number): number => displaySign(account.kind) * amount;
+  const shown = (amount: number): number => asDebt(account.kind, amount);
   const subtitle = `${translator.nameOf(account)} · ${translator.days(filter.range)}`;
 
   async function printAll(balance: number): Promise<void> {
@@ -79,7 +81,7 @@ export function CashBookScreen(): ReactElement {
     >
       <List
         data={rows}
-        keyExtractor={({ id }) => id}
+        keyExtractor={rowKey}
         renderItem={({ item }) => (
           <EntryRow
             dated

@@ -10,7 +10,7 @@ import { useBook, useLive, useProfile } from '@/hooks/book';
 import { giveFile } from '@/hooks/giveFile';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
-import { moneyAccounts } from '@/store/queries/debts';
+import { moneyAccounts } from '@/store/queries/wallets';
 import { journalText } from '@/store/sheets/journal';
 import { Chip, Strip } from '@/ui/Chip';
 import { Stepper } from '@/ui/fields/Stepper';

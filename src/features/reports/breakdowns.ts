@@ -8,8 +8,8 @@ import {
   type DayRange,
   type Month,
 } from '@/books/calendar/day';
-import { flowKey } from '@/books/figures/totals';
 import { share } from '@/books/numbers/money';
+import { flowKey } from '@/books/postings/flows';
 import { ACCOUNT_KINDS, isIncome, isOutflow, TRANSACTION_TYPES } from '@/books/records/kinds';
 import { capitalised } from '@/i18n/translator';
 import type { Db } from '@/store/database/book';

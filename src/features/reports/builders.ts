@@ -1,6 +1,6 @@
 import { latestEntryDay } from '@/books/calendar/day';
 import type { Db } from '@/store/database/book';
-import { resultOver } from '@/store/queries/totals';
+import { hasEntriesOn } from '@/store/queries/entries';
 import { categories, trend, weekdays } from './breakdowns';
 import { cashFlow, moved, wallets } from './cashFlow';
 import { profitAndLoss, story, taken } from './earned';
@@ -24,7 +24,6 @@ const BUILDERS = {
 export type ReportName = keyof typeof BUILDERS;
 
 export async function buildReport(db: Db, name: ReportName, request: ReportRequest): Promise<Report> {
-  const tomorrow = latestEntryDay(request.today);
-  const { income, outflow } = await resultOver(db, { from: tomorrow, to: tomorrow });
-  return BUILDERS[name](db, { ...request, range: soFar(request, income + outflow > 0) });
+  const hasTomorrow = await hasEntriesOn(db, latestEntryDay(request.today));
+  return BUILDERS[name](db, { ...request, range: soFar(request, hasTomorrow) });
 }

@@ -1,7 +1,6 @@
 import type { Day } from '@/books/calendar/day';
-import { riseOf } from '@/books/figures/earnings';
-import { flowEnds } from '@/books/figures/totals';
-import { sum, type Thousandths } from '@/books/numbers/money';
+import { sum, totalOf, type Thousandths } from '@/books/numbers/money';
+import { flowEnds, riseOf } from '@/books/postings/flows';
 import { isIncome, isOutflow, isPerson, type AccountKind, type TransactionType } from '@/books/records/kinds';
 import { moveTitle } from '@/i18n/describeEntry';
 import type { Translator } from '@/i18n/translator';
@@ -10,7 +9,7 @@ import { accountsOn } from '@/store/queries/earnings';
 import { getAccounts } from '@/store/queries/lookups';
 import { totalsOver, type KeyTotal } from '@/store/queries/totals';
 import { lookOf } from '@/ui/pictures/looks';
-import { largestFirst, nonZero, totalled, totalOf, type Builder, type Line, type Link } from './report';
+import { largestFirst, nonZero, totalled, type Builder, type Line, type Link } from './report';
 
 /** What came into the accounts of one kind, then what left them, the largest first. */
 function flowLines(translator: Translator, flows: readonly KeyTotal[], kind: AccountKind): Line[] {
@@ -19,7 +18,7 @@ function flowLines(translator: Translator, flows: readonly KeyTotal[], kind: Acc
       .flatMap(({ key, amount }): Line[] => {
         const [from, to] = flowEnds(key);
         const [own, other] = sign > 0 ? [to, from] : [from, to];
-        if (own !== kind || other === kind) return [];
+        if (own !== kind || other === kind || amount === 0) return [];
         const line = { amount: sign * amount, signed: true, link: { entries: { flows: [key] } } };
         const [type, account] = [other as TransactionType, other as AccountKind];
         if (isIncome(other) || isOutflow(other))
@@ -47,6 +46,7 @@ function flowLines(translator: Translator, flows: readonly KeyTotal[], kind: Acc
 /** Opens what these flows did to the accounts of one kind. */
 export function linkToFlows(flows: readonly KeyTotal[], kind: AccountKind): Link {
   const keys = flows
+    .filter(({ amount }) => amount !== 0)
     .map(({ key }) => key)
     .filter((key) => flowEnds(key).filter((end) => end === kind).length === 1);
   return keys.length === 1 ? { entries: { flows: keys } } : { report: 'moved', about: { kind, flows: keys } };

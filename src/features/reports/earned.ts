@@ -1,11 +1,11 @@
 import Hourglass from '@icons/hourglass';
-import { riseOf, type Earnings } from '@/books/figures/earnings';
-import { flowEnds } from '@/books/figures/totals';
+import type { Earnings } from '@/books/figures/earnings';
+import { opposite, totalOf } from '@/books/numbers/money';
+import { flowEnds, riseOf } from '@/books/postings/flows';
 import { isIncome, isOutflow, TRANSACTION_TYPES, type AccountKind } from '@/books/records/kinds';
 import type { Db } from '@/store/database/book';
-import { earningsOver, guardedEarnings, stockOn, type GuardedEarnings } from '@/store/queries/earnings';
+import { earningsOver, qualifiedEarnings, type QualifiedEarnings } from '@/store/queries/earnings';
 import { totalsOver, type KeyTotal } from '@/store/queries/totals';
-import { hidesEarned } from '@/store/queries/unnamedSales';
 import { lookOf } from '@/ui/pictures/looks';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { categoryLines } from './breakdowns';
@@ -13,7 +13,6 @@ import { linkToFlows } from './cashFlow';
 import {
   nonZero,
   totalled,
-  totalOf,
   type Builder,
   type Line,
   type Link,
@@ -22,28 +21,18 @@ import {
 } from './report';
 
 /** Earned, with all that has to be said beside it. */
-export async function honestEarnings(
+export async function labelledEarnings(
   db: Db,
   { translator: { t }, range }: ReportRequest,
-): Promise<GuardedEarnings & Pick<Report, 'notes' | 'needsCount' | 'headline'>> {
-  const earnings = await guardedEarnings(db, range);
-  const { unnamed } = earnings;
-  if (hidesEarned(unnamed))
-    return { ...earnings, needsCount: unnamed === 'count', notes: [t(`reports.notes.${unnamed}`)] };
-  const belowZero = (await stockOn(db, range.to)).some(({ quantity }) => quantity < 0);
-  const notes = [
-    earnings.estimate && t('reports.notes.estimate'),
-    unnamed && t('reports.notes.unnamed'),
-    belowZero && t('reports.notes.belowZero'),
-  ].filter((note) => typeof note === 'string');
+): Promise<QualifiedEarnings & Pick<Report, 'notes' | 'needsCount' | 'headline'>> {
+  const earnings = await qualifiedEarnings(db, range);
+  const { level, reasons } = earnings.certainty;
+  const label = t(level === 'exact' ? 'reports.earned' : 'reports.earnedAbout');
   return {
     ...earnings,
-    notes,
-    headline: {
-      label: t(notes.length > 0 ? 'reports.earnedAbout' : 'reports.earned'),
-      amount: earnings.earned,
-      testID: 'month-earned',
-    },
+    notes: reasons.map((reason) => t(`reports.notes.${reason}`)),
+    needsCount: reasons.includes('count'),
+    headline: level === 'unknown' ? undefined : { label, amount: earnings.earned, testID: 'month-earned' },
   };
 }
 
@@ -83,7 +72,7 @@ function bearsOnCash({ key }: KeyTotal): boolean {
 /** From Profit to what was really earned, and from Profit to the change in cash. */
 export const story: Builder = async (db, request) => {
   const { t } = request.translator;
-  const all = await honestEarnings(db, request);
+  const all = await labelledEarnings(db, request);
   const flows = await totalsOver(db, 'flow', request.range);
   const profit: Line = {
     label: t('common.profit'),
@@ -132,6 +121,12 @@ export const story: Builder = async (db, request) => {
       look: lookOf({ kind: 'writtenOff' }),
       link: linkToFlows(flows, 'writtenOff'),
     },
+    {
+      label: t('moves.letOff'),
+      amount: all.letOff,
+      look: lookOf({ kind: 'letOff' }),
+      link: linkToFlows(flows, 'letOff'),
+    },
   ];
   const afterwards: Line[] = [
     {
@@ -151,7 +146,7 @@ export const story: Builder = async (db, request) => {
   ].slice(0, all.takenByOwner === 0 && all.goodsTaken === 0 ? 1 : undefined) as Line[];
   const cashFlows = flows.filter(bearsOnCash);
   const elsewhere = (
-    ['customer', 'supplier', 'loan', 'savings', 'owner', 'writtenOff'] satisfies AccountKind[]
+    ['customer', 'supplier', 'loan', 'savings', 'owner', 'writtenOff', 'letOff'] satisfies AccountKind[]
   ).map((kind): Line => {
     const amount = -riseOf(cashFlows, kind);
     return {
@@ -175,9 +170,10 @@ export const story: Builder = async (db, request) => {
     ...all,
     sections: [
       {
-        lines: hidesEarned(all.unnamed)
-          ? [profit]
-          : nonZero([profit, ...steps.map((line) => ({ ...line, signed: true })), ...afterwards]),
+        lines:
+          all.certainty.level === 'unknown'
+            ? [profit]
+            : nonZero([profit, ...steps.map((line) => ({ ...line, signed: true })), ...afterwards]),
       },
       { title: t('reports.whyCash'), lines: nonZero([profit, ...elsewhere, cash]) },
     ],
@@ -190,8 +186,9 @@ const entriesOf = (wanted: (type: string) => boolean): Link => ({
 
 export const profitAndLoss: Builder = async (db, request) => {
   const { t } = request.translator;
-  const all = await honestEarnings(db, request);
+  const all = await labelledEarnings(db, request);
   const paid = await categoryLines(db, request, isOutflow);
+  const flows = await totalsOver(db, 'flow', request.range);
   const costs: Line[] = [
     ...paid,
     { label: t('reports.lessIntoStock'), amount: -all.intoStock, link: { report: 'bought' } },
@@ -207,8 +204,9 @@ export const profitAndLoss: Builder = async (db, request) => {
     {
       label: t('moves.writtenOff'),
       amount: all.writtenOff,
-      link: linkToFlows(await totalsOver(db, 'flow', request.range), 'writtenOff'),
+      link: linkToFlows(flows, 'writtenOff'),
     },
+    { label: t('moves.letOff'), amount: opposite(all.letOff), link: linkToFlows(flows, 'letOff') },
   ];
   const total = (lines: Line[], link?: Link): Line[] => [
     ...nonZero(lines).map((line) => ({ ...line, look: undefined })),
@@ -224,7 +222,7 @@ export const profitAndLoss: Builder = async (db, request) => {
       {
         title: t('reports.costs'),
         lines:
-          hidesEarned(all.unnamed) || nonZero(costs).length === paid.length
+          all.certainty.level === 'unknown' || nonZero(costs).length === paid.length
             ? total(paid, entriesOf(isOutflow))
             : total(costs),
       },

@@ -5,22 +5,14 @@ import {
   type EquipmentEvent,
   type EquipmentHistory,
 } from '@/books/equipment/depreciation';
-import type { Thousandths } from '@/books/numbers/money';
+import { totalOf, type Thousandths } from '@/books/numbers/money';
 import type { Effect } from '@/books/stock/movement';
 import type { Db } from '@/store/database/book';
 import { stockByItem, stockOn } from '@/store/queries/earnings';
 import { equipmentHistories } from '@/store/queries/equipment';
 import { getItems, getProfile } from '@/store/queries/lookups';
 import { lookOf } from '@/ui/pictures/looks';
-import {
-  largestFirst,
-  nonZero,
-  totalled,
-  totalOf,
-  type Builder,
-  type Line,
-  type ReportRequest,
-} from './report';
+import { largestFirst, nonZero, totalled, type Builder, type Line, type ReportRequest } from './report';
 
 /** The days from the start date to the last of a report. */
 export async function sinceStart(db: Db, request: ReportRequest): Promise<ReportRequest> {

@@ -1,9 +1,10 @@
+import { totalOf } from '@/books/numbers/money';
 import { listTotal } from '@/store/queries/entryTotals';
 import { getItems } from '@/store/queries/lookups';
 import { totalsOver, type KeyTotal } from '@/store/queries/totals';
 import { lookOf } from '@/ui/pictures/looks';
 import { PICTURES } from '@/ui/pictures/pictures';
-import { nonZero, totalOf, type Builder, type Line } from './report';
+import { nonZero, type Builder, type Line } from './report';
 
 const MAX_RANKED = 10;
 
@@ -47,7 +48,7 @@ export const items: Builder = async (db, { translator: { t, quantity, money }, r
 /** From what one item was sold for to what it earned. */
 export const item: Builder = async (db, { translator: { t }, range, about: { itemId = '' } = {} }) => {
   const [{ amount = 0, cost = 0 } = {}] = await totalsOver(db, 'item', range, itemId);
-  const refunds = { itemId, origin: 'refund' as const, types: ['otherOutflow' as const] };
+  const refunds = { itemId, role: 'refund' as const, types: ['otherOutflow' as const] };
   const refunded = (await listTotal(db, { ...refunds, range })).outflow;
   const label = t('reports.names.sold');
   const lines: Line[] = [

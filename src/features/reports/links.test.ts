@@ -1,8 +1,8 @@
 import { addDays, monthRange } from '@/books/calendar/day';
 import { Translator } from '@/i18n/translator';
-import { accountOver } from '@/store/queries/debts';
 import { listTotal } from '@/store/queries/entryTotals';
 import { valueMoved } from '@/store/queries/inventory';
+import { accountOver } from '@/store/queries/statements';
 import { JANUARY, MARCH } from '@test/earnings';
 import { livedIn } from '@test/randomBook';
 import { REPORTS } from '@test/reports';

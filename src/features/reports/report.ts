@@ -1,6 +1,6 @@
 import { latestEntryDay, type Day, type DayRange } from '@/books/calendar/day';
 import type { Bar } from '@/books/figures/chart';
-import { sum, type Thousandths } from '@/books/numbers/money';
+import { totalOf, type Thousandths } from '@/books/numbers/money';
 import type { AccountKind } from '@/books/records/kinds';
 import type { Block, Printable } from '@/files/document';
 import type { Routes } from '@/hooks/navigation';
@@ -74,10 +74,6 @@ export const largestFirst = (a: Line, b: Line): number => b.amount - a.amount;
 
 export function nonZero(lines: Line[]): Line[] {
   return lines.filter(({ amount, strong }) => strong || amount !== 0);
-}
-
-export function totalOf(lines: readonly { amount: Thousandths }[]): Thousandths {
-  return sum(lines.map(({ amount }) => amount));
 }
 
 export function totalled(

@@ -4,15 +4,14 @@ import { isIncome, TRANSACTION_TYPES } from '@/books/records/kinds';
 import type { Block } from '@/files/document';
 import { capitalised, type Translator } from '@/i18n/translator';
 import type { Db } from '@/store/database/book';
-import { guardedEarnings, worthOn, type GuardedEarnings } from '@/store/queries/earnings';
+import { qualifiedEarnings, worthOn, type QualifiedEarnings } from '@/store/queries/earnings';
 import { equipmentHistories } from '@/store/queries/equipment';
 import type { AccountWithBalance } from '@/store/queries/lookups';
-import { hidesEarned } from '@/store/queries/unnamedSales';
 import { monthsUpTo, monthWithin, resultsWithin } from './breakdowns';
-import { honestEarnings } from './earned';
+import { labelledEarnings } from './earned';
 import { sinceStart } from './goods';
 import type { Builder, Line, ReportRequest } from './report';
-import { hasAndOwes } from './worth';
+import { hasAndOwes, worthLabel } from './worth';
 
 /** Several wallets, loans or savings groups become one line each, so that the summary keeps to its page. */
 function byKind({ translator: { t } }: ReportRequest, own: AccountWithBalance[]): AccountWithBalance[] {
@@ -42,21 +41,23 @@ async function monthTable(
   db: Db,
   { translator, range }: ReportRequest,
   months: Month[],
-  total: GuardedEarnings,
+  total: QualifiedEarnings,
 ): Promise<Block> {
   const { t, amount } = translator;
   const assets = await equipmentHistories(db);
-  const cells = (label: string, each: GuardedEarnings): string[] => [
+  const cells = (label: string, each: QualifiedEarnings): string[] => [
     label,
     ...[each.income, each.outflow, each.profit].map(amount),
-    hidesEarned(each.unnamed) ? '–' : `${each.unnamed || each.estimate ? '≈ ' : ''}${amount(each.earned)}`,
+    each.certainty.level === 'unknown'
+      ? '–'
+      : `${each.certainty.level === 'estimate' ? '≈ ' : ''}${amount(each.earned)}`,
     amount(each.takenByOwner),
   ];
   const rows = await Promise.all(
     months.map(async (month) => ({
       cells: cells(
         labelOf(translator, month),
-        await guardedEarnings(db, monthWithin(month, range.to), assets),
+        await qualifiedEarnings(db, monthWithin(month, range.to), assets),
       ),
     })),
   );
@@ -80,7 +81,7 @@ export const summary: Builder = async (db, request) => {
   const whole = await sinceStart(db, request);
   const months = monthsUpTo(monthOf(range.to), 6).filter((month) => month >= monthOf(whole.range.from));
   const six = { from: `${months[0] ?? monthOf(range.to)}-01`, to: range.to };
-  const total = await honestEarnings(db, { ...request, range: six });
+  const total = await labelledEarnings(db, { ...request, range: six });
   const standing = await worthOn(db, range.to);
   const { has, owes } = await hasAndOwes(db, whole, standing, (own) => byKind(request, own));
   const sales = (await resultsWithin(db, months, range.to)).map(({ income, month }): Line => ({
@@ -105,7 +106,10 @@ export const summary: Builder = async (db, request) => {
   const figures = [
     { label: t('common.income'), amount: total.income },
     ...(total.headline ? [total.headline] : []),
-    { label: t('reports.worth'), amount: standing.worth },
+    {
+      label: worthLabel(translator, (await qualifiedEarnings(db, whole.range)).certainty),
+      amount: standing.worth,
+    },
   ];
   return {
     ...onScreen,

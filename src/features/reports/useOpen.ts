@@ -3,7 +3,7 @@ import { pagesQuery, resultQuery, useBook } from '@/hooks/book';
 import { useGo } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { currentTranslator } from '@/i18n/useTranslator';
-import { accountOver, statementPage } from '@/store/queries/debts';
+import { accountOver, statementPage } from '@/store/queries/statements';
 import { buildReport, type ReportName } from './builders';
 import type { About } from './report';
 

@@ -1,25 +1,23 @@
-import { sum } from '@/books/numbers/money';
-import { isPerson } from '@/books/records/kinds';
-import { displaySign } from '@/i18n/describeBalance';
+import type { Certainty } from '@/books/figures/certainty';
+import { sum, totalOf } from '@/books/numbers/money';
+import { asDebt, isDebt } from '@/books/postings/debts';
+import type { Translator } from '@/i18n/translator';
 import type { Db } from '@/store/database/book';
 import { accountsOn, worthOn, type Balance, type Worth } from '@/store/queries/earnings';
 import { equipmentHistories } from '@/store/queries/equipment';
 import { getAccounts, type AccountWithBalance } from '@/store/queries/lookups';
 import { lookOf } from '@/ui/pictures/looks';
-import { honestEarnings } from './earned';
+import { labelledEarnings } from './earned';
 import { equipmentLines, happened, itemLines, sinceStart } from './goods';
 import {
   largestFirst,
   nonZero,
   totalled,
-  totalOf,
   type Builder,
   type Line,
   type Report,
   type ReportRequest,
 } from './report';
-
-const ofPerson = ({ kind }: Balance): boolean => isPerson(kind);
 
 /** These accounts by name, each with the balance that it is given. */
 async function named(db: Db, balances: readonly Balance[]): Promise<AccountWithBalance[]> {
@@ -27,7 +25,7 @@ async function named(db: Db, balances: readonly Balance[]): Promise<AccountWithB
   return (await getAccounts(db, byId.keys())).map((account) => ({ ...account, ...byId.get(account.id) }));
 }
 
-/** What the business has and what it owes. People are one line, which opens their list. */
+/** What the business has and what it owes. Debts are one line, which opens their list. */
 export async function hasAndOwes(
   db: Db,
   { translator: { t, nameOf }, range }: ReportRequest,
@@ -37,7 +35,7 @@ export async function hasAndOwes(
   const own = arrange(
     await named(
       db,
-      accounts.filter((each) => !ofPerson(each)),
+      accounts.filter((each) => !isDebt(each)),
     ),
   );
   const side = (sign: number, label: string): Line[] => [
@@ -54,7 +52,7 @@ export async function hasAndOwes(
       })),
     {
       label,
-      amount: sum(accounts.filter(ofPerson).map(({ balance }) => Math.max(0, sign * balance))),
+      amount: sum(accounts.filter(isDebt).map(({ balance }) => Math.max(0, sign * balance))),
       look: lookOf({ kind: sign > 0 ? 'customer' : 'supplier' }),
       link: { report: 'balances' },
     },
@@ -83,18 +81,22 @@ export async function hasAndOwes(
   };
 }
 
+export function worthLabel({ t }: Translator, { level }: Certainty): string {
+  return t(level === 'exact' ? 'reports.worth' : 'reports.worthAbout');
+}
+
 export const worth: Builder = async (db, request) => {
   const { t, day } = request.translator;
   const figures = await worthOn(db, request.range.to);
   const whole = await sinceStart(db, request);
   const { has, owes } = await hasAndOwes(db, whole, figures);
-  const { notes, needsCount } = await honestEarnings(db, whole);
+  const { notes, needsCount, certainty } = await labelledEarnings(db, whole);
   return {
     period: day(request.range.to),
     notes,
     needsCount,
     headline: {
-      label: t(notes?.length ? 'reports.worthAbout' : 'reports.worth'),
+      label: worthLabel(request.translator, certainty),
       amount: figures.worth,
       testID: 'worth',
     },
@@ -112,7 +114,7 @@ export const worth: Builder = async (db, request) => {
           },
           {
             label: t('reports.earnedSoFar'),
-            detail: notes?.length ? t('reports.estimate') : undefined,
+            detail: certainty.level === 'exact' ? undefined : t('reports.estimate'),
             amount: figures.earned,
             signed: true,
             link: { report: 'story', range: whole.range },
@@ -139,7 +141,7 @@ export const balances: Builder = async (db, request) => {
   const { translator, range, about } = await sinceStart(db, request);
   const all = await named(
     db,
-    (await accountsOn(db, range.to)).filter(about ? ({ kind }) => kind === about.kind : ofPerson),
+    (await accountsOn(db, range.to)).filter(about ? ({ kind }) => kind === about.kind : isDebt),
   );
   const linesOf = (accounts: AccountWithBalance[], sign: number): Line[] =>
     accounts
@@ -162,7 +164,7 @@ export const balances: Builder = async (db, request) => {
   return {
     period: translator.day(range.to),
     sections: about?.kind
-      ? [totalled(request, linesOf(all, displaySign(about.kind)))]
+      ? [totalled(request, linesOf(all, asDebt(about.kind, 1)))]
       : [side(1, translator.t('common.owedToMe')), side(-1, translator.t('common.iOwe'))],
   };
 };

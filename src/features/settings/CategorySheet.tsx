@@ -5,7 +5,7 @@ import type { TransactionType } from '@/books/records/kinds';
 import type { Category } from '@/books/records/records';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useTranslator } from '@/i18n/useTranslator';
-import { addCategory, archiveCategory } from '@/store/commands/categories';
+import { archiveCategory, saveCategory } from '@/store/commands/categories';
 import type { Writer } from '@/store/database/writer';
 import { Button } from '@/ui/Button';
 import { LookField } from '@/ui/fields/LookField';
@@ -31,13 +31,7 @@ export function CategorySheet({
     colour: category?.colour ?? null,
   });
   const { values } = form;
-  const save = (writer: Writer): Promise<void> =>
-    category
-      ? writer.update('categories', category.id, {
-          ...values,
-          preset: values.label === shown ? category.preset : null,
-        })
-      : addCategory(writer, values);
+  const save = (writer: Writer): Promise<void> => saveCategory(writer, values, nameOf);
   async function archive(id: string): Promise<void> {
     if (await form.save((writer) => archiveCategory(writer, id, true), { done: t('common.archived') }))
       onClose();

@@ -1,10 +1,11 @@
 import Info from '@icons/info';
 import { useState, type ReactElement } from 'react';
+import { stage } from '@/books/bytes';
 import { TRANSACTION_TYPES } from '@/books/records/kinds';
 import type { Column, Sheet, Subject } from '@/files/sheets/columns';
 import { copyFirst } from '@/hooks/backups';
 import { useBook, useProfile } from '@/hooks/book';
-import { longJob, stage } from '@/hooks/longJob';
+import { longJob } from '@/hooks/longJob';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useAction, useOneAtATime } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';

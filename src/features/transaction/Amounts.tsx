@@ -7,8 +7,8 @@ import { directionOf } from '@/ui/pictures/looks';
 import { AmountPad, type Factor } from '@/widgets/AmountPad';
 import { Basket } from './Basket';
 import { belowCostWarning } from './belowCost';
-import { subtotalOf, type Draft } from './draft';
-import { changeLine, type DraftLine } from './line';
+import { subtotalOf, type Draft } from '@/books/entries/draft';
+import { changeLine, type DraftLine } from '@/books/entries/draftLine';
 import { PackToggle, quantityLabel } from './PackToggle';
 
 /** One line's amount, quantity and price; or a basket and its total. */

@@ -12,8 +12,8 @@ import { Picture } from '@/ui/pictures/Picture';
 import { Figure, Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { withoutOne, type Draft } from './draft';
-import { faultOf, isNumber, type DraftLine } from './line';
+import { withoutOne, type Draft } from '@/books/entries/draft';
+import { faultOf, isNumber, type DraftLine } from '@/books/entries/draftLine';
 import { LineSheet } from './LineSheet';
 
 export function Basket({ form }: { form: FormStore<Draft> }): ReactElement {

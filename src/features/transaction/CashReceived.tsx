@@ -9,18 +9,18 @@ import { Card, Inline } from '@/ui/Layout';
 import { Figure, Text } from '@/ui/Text';
 import { CashButton } from '@/widgets/CashButton';
 import { SpeakButton } from '@/widgets/SpeakButton';
-import { totalOf, type Draft } from './draft';
-import { isNumber } from './line';
+import { draftTotal, type Draft } from '@/books/entries/draft';
+import { isNumber } from '@/books/entries/draftLine';
 
 function Change({ form }: { form: FormStore<Draft> }): ReactElement | null {
   const draft = useFields(form).values;
   const { t, money, spoken } = useTranslator();
   if (!isNumber(draft.received)) return null;
-  const change = draft.received - totalOf(draft);
+  const change = draft.received - draftTotal(draft);
   const label = t(change < 0 ? 'form.stillToPay' : 'form.change');
   return (
     <Card gap="s">
-      <Fact label={t('common.total')} figure={money(totalOf(draft))} />
+      <Fact label={t('common.total')} figure={money(draftTotal(draft))} />
       <Inline>
         <Inline grow wrap apart>
           <Text type="strong">{label}</Text>

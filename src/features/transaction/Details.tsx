@@ -8,7 +8,7 @@ import { TextField } from '@/ui/fields/TextField';
 import { GAPS, Inline } from '@/ui/Layout';
 import { Revealed } from '@/ui/Scroll';
 import { CashReceived } from './CashReceived';
-import type { Draft } from './draft';
+import type { Draft } from '@/books/entries/draft';
 import { LinkedItem } from './LinkedItem';
 import { CategoryChips, useStartsFromItems, type CategoryProps } from './Tiles';
 
@@ -39,7 +39,9 @@ export function Details({
   return (
     <Revealed on={calls} style={GAPS.l}>
       {haggled && !onCredit && draft.type === 'sale' && <CashReceived form={form} />}
-      {onCredit && <NumberField kind="amount" label={t('form.paidNow')} {...field('paid')} />}
+      {onCredit && !draft.dayTotal && (
+        <NumberField kind="amount" label={t('form.paidNow')} {...field('paid')} />
+      )}
       {haggled && <NumberField kind="amount" label={t('form.discount')} {...field('discount')} />}
       <TextField label={t('common.note')} maxLength={200} {...field('note')} />
       {(startsFromItems || draft.dayTotal) && <CategoryField {...props} />}

@@ -6,7 +6,7 @@ import type { Bound } from '@/ui/fields/Field';
 import { NumberField } from '@/ui/fields/NumberField';
 import { Inline } from '@/ui/Layout';
 import { Sheet } from '@/ui/overlays/Sheet';
-import { changeLine, faultOf, type DraftLine, type Typed } from './line';
+import { changeLine, faultOf, type DraftLine, type Typed } from '@/books/entries/draftLine';
 import { PackToggle, quantityLabel } from './PackToggle';
 
 interface Props {

@@ -9,8 +9,8 @@ import { Button } from '@/ui/Button';
 import { PickerField } from '@/ui/fields/PickerField';
 import { lookOf } from '@/ui/pictures/looks';
 import { ItemSheet } from '@/widgets/ItemPicker';
-import type { Draft } from './draft';
-import { withItem, type DraftLine } from './line';
+import type { Draft } from '@/books/entries/draft';
+import { withItem, type DraftLine } from '@/books/entries/draftLine';
 
 /** Equipment is sold from its own page, where its remaining value goes with it. */
 export function linkableKinds(type: TransactionType): ItemKind[] {

@@ -4,7 +4,7 @@ import type { Translator } from '@/i18n/translator';
 import { useTranslator } from '@/i18n/useTranslator';
 import { Chip } from '@/ui/Chip';
 import { PICTURES } from '@/ui/pictures/pictures';
-import { priced, type DraftLine } from './line';
+import { priced, type DraftLine } from '@/books/entries/draftLine';
 
 export function quantityLabel({ t }: Translator, { item, inPacks }: DraftLine): string {
   if (inPacks && item?.pack) return item.pack.name;

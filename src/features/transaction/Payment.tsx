@@ -1,6 +1,8 @@
 import ChevronDown from '@icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { draftTotal, onCredit, type Draft } from '@/books/entries/draft';
+import { isNumber } from '@/books/entries/draftLine';
 import { creditKind } from '@/books/records/kinds';
 import type { Account } from '@/books/records/records';
 import { useLiveSoon } from '@/hooks/book';
@@ -14,9 +16,7 @@ import { Inline } from '@/ui/Layout';
 import { lookOf } from '@/ui/pictures/looks';
 import { space } from '@/ui/theme';
 import { AccountSheet } from '@/widgets/AccountPicker';
-import { onCredit, totalOf, type Draft } from './draft';
-import { isNumber } from './line';
-import { askIfPaidInFull } from './unusualAmountChecks';
+import { askIfPaidInFull } from './questions';
 
 async function payers(
   db: Db,
@@ -53,8 +53,9 @@ export function Payment({ form, naming, onNaming, onMore }: Props): ReactElement
     onNaming(true);
   }
   async function chooseWallet(id: string): Promise<void> {
-    const inFull = partPaid ? await askIfPaidInFull(paid, totalOf(form.now())) : true;
-    if (inFull !== null) form.set({ walletId: id, ...(inFull && { personId: null, paid: null }) });
+    const inFull = partPaid ? await askIfPaidInFull(paid, draftTotal(form.now())) : true;
+    if (inFull !== null)
+      form.set({ walletId: id, ...(inFull && { personId: null, paid: null, otherPayments: [] }) });
   }
   const credit = (
     <Chip

@@ -2,17 +2,16 @@ import Repeat from '@icons/repeat';
 import Trash from '@icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Draft } from '@/books/entries/draft';
 import { useGo } from '@/hooks/navigation';
-import { useDelete } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
-import { deleteEntry } from '@/store/commands/entries';
 import { Card, Inline } from '@/ui/Layout';
 import { Icon, type IconShape } from '@/ui/pictures/Icon';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import type { Draft } from './draft';
+import { useDeleteEntry } from '@/widgets/DeleteEntry';
 
 function Action({
   name,
@@ -40,12 +39,11 @@ function Action({
 export function SavedActions({ draft, leave }: { draft: Draft; leave: () => void }): ReactElement {
   const { t } = useTranslator();
   const go = useGo();
-  const askToDelete = useDelete();
-  const entryId = draft.lines[0]?.id ?? draft.id;
+  const remove = useDeleteEntry();
+  const entryId = draft.id;
   const isSale = draft.type === 'sale' && !draft.dayTotal;
-  async function remove(): Promise<void> {
-    if (await askToDelete(t('form.deleteQuestion'), (writer) => deleteEntry(writer, entryId))) leave();
-  }
+  const canGoBack =
+    isSale || (draft.type === 'purchase' && draft.lines.some(({ item }) => item?.kind !== 'asset'));
   return (
     <Card flush>
       <Inline wrap gap="none">
@@ -63,15 +61,20 @@ export function SavedActions({ draft, leave }: { draft: Draft; leave: () => void
             onPress={() => go.navigate('Receipt', { entryId })}
           />
         )}
-        {isSale && (
+        {canGoBack && (
           <Action
             name="refund"
             icon={PICTURES.undo}
-            label={t('form.refund')}
-            onPress={() => go.replace('RefundForm', { saleId: entryId })}
+            label={t(isSale ? 'refund.refund.title' : 'refund.supplierReturn.title')}
+            onPress={() => go.replace('RefundForm', { originalId: entryId })}
           />
         )}
-        <Action name="delete" icon={Trash} label={t('common.delete')} onPress={remove} />
+        <Action
+          name="delete"
+          icon={Trash}
+          label={t('common.delete')}
+          onPress={async () => (await remove(entryId)) && leave()}
+        />
       </Inline>
     </Card>
   );

@@ -2,16 +2,16 @@ import Search from '@icons/search';
 import { useState, type ReactElement } from 'react';
 import type { Thousandths } from '@/books/numbers/money';
 import type { Category } from '@/books/records/records';
+import type { ItemWithStock } from '@/books/stock/movement';
 import { useLiveSoon, useProfile } from '@/hooks/book';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
 import { favouriteItems } from '@/store/queries/favourites';
-import type { ItemWithStock } from '@/store/queries/lookups';
 import { Chip, Strip } from '@/ui/Chip';
 import { lookOf } from '@/ui/pictures/looks';
 import { ItemSheet } from '@/widgets/ItemPicker';
 import { ItemTile } from '@/widgets/ItemTile';
-import type { Draft } from './draft';
+import type { Draft } from '@/books/entries/draft';
 import { linkableKinds } from './LinkedItem';
 
 export interface CategoryProps {

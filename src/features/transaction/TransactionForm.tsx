@@ -2,6 +2,7 @@ import CalendarDays from '@icons/calendar-days';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
+import { changeType, newDraft, withOneMore, type Draft } from '@/books/entries/draft';
 import type { Category } from '@/books/records/records';
 import { useFormStore } from '@/hooks/forms/useFormStore';
 import { useFields } from '@/hooks/forms/useRecordForm';
@@ -19,10 +20,10 @@ import { DateSheet } from '@/widgets/DateField';
 import { Amounts } from './Amounts';
 import { DayTotalHint } from './DayTotalHint';
 import { Details } from './Details';
-import { changeType, newDraft, withOneMore, type Draft } from './draft';
 import { Payment } from './Payment';
 import { PaymentSummary } from './PaymentSummary';
 import { SavedActions } from './SavedActions';
+import { SinceThen } from './SinceThen';
 import { Tiles } from './Tiles';
 import { TypeChoice } from './TypeChoice';
 import { useSave } from './useSave';
@@ -37,7 +38,9 @@ interface Props {
 const FIELD_FOR = {
   amount: 'lines.0.amount',
   quantity: 'lines.0.quantity',
-  unitPrice: 'lines.0.unitPrice',
+  lines: 'lines.0.amount',
+  payments: 'paid',
+  'payments.0.amount': 'paid',
 } as const;
 
 /** No amount is among these, so a key press draws only the parts that show one. */
@@ -132,6 +135,7 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
       <Stack gap="s">
         <FieldError {...date} />
         {saved && <SavedActions draft={initial} leave={leave} />}
+        {saved && <SinceThen entryId={initial.id} />}
         <Tiles
           {...choice}
           type={draft.type}

@@ -1,14 +1,15 @@
 import type { Day } from '@/books/calendar/day';
-import { sum } from '@/books/numbers/money';
+import { newDraft, type Draft } from '@/books/entries/draft';
+import { asBought, emptyLine, withItem } from '@/books/entries/draftLine';
+import { isTransaction, type Entry } from '@/books/entries/entry';
 import { newId } from '@/books/records/id';
-import { BUILT_IN, isIncome, type TransactionType } from '@/books/records/kinds';
-import type { Account, Entry } from '@/books/records/records';
+import { BUILT_IN, type TransactionType } from '@/books/records/kinds';
+import type { Account } from '@/books/records/records';
+import { itemsOf } from '@/books/stock/changes';
 import type { Routes } from '@/hooks/navigation';
 import type { Db } from '@/store/database/book';
-import { getAccount, getEntryGroup, getItem, getItems, walletsInUse } from '@/store/queries/lookups';
-import { otherSalesOn } from '@/store/queries/recent';
-import { newDraft, type Draft } from './draft';
-import { asBought, withItem } from './line';
+import { getEntry } from '@/store/queries/entries';
+import { getAccount, getItem, getItems, walletsInUse } from '@/store/queries/lookups';
 
 export interface Defaults {
   type: TransactionType;
@@ -22,45 +23,26 @@ async function payment(db: Db, accountId: string | undefined): Promise<Partial<D
   return account.kind === 'wallet' ? { walletId: account.id } : { personId: account.id };
 }
 
-async function fromEntries(db: Db, group: readonly Entry[], blank: Draft): Promise<Draft | null> {
-  const lines = group.filter(({ type }) => type !== 'transfer');
-  const paid = group.find(({ type }) => type === 'transfer');
-  const [first] = lines;
-  if (!first || first.type === 'transfer') return null;
-  const { type } = first;
-  // The entry of a day's total holds only what the day's other sales left over.
-  const others = first.origin === 'dayTotal' ? await otherSalesOn(db, first.date, first.id) : 0;
-  const items = await getItems(
-    db,
-    lines.flatMap(({ itemId }) => itemId ?? []),
-  );
+async function fromEntry(db: Db, entry: Entry | null, blank: Draft): Promise<Draft | null> {
+  if (!entry || !(entry.kind === 'dayTotal' || isTransaction(entry))) return null;
+  const { id, date, categoryId, note, digits } = entry;
+  const paidBy = await payment(db, entry.accountId);
+  const draft = { ...blank, ...paidBy, id, date, categoryId, note };
+  if (entry.kind === 'dayTotal')
+    return { ...draft, type: 'sale', dayTotal: true, lines: [{ ...emptyLine(id), amount: entry.amount }] };
+
+  const items = await getItems(db, itemsOf(entry));
+  const [partPaid] = paidBy.personId ? entry.payments : [];
   return {
-    ...blank,
-    ...(await payment(db, first.accountId)),
-    ...(paid && {
-      paid: paid.amount,
-      paidId: paid.id,
-      walletId: (isIncome(type) && paid.toAccountId) || paid.accountId,
-    }),
-    id: first.groupId ?? first.id,
-    type,
-    date: first.date,
-    categoryId: first.categoryId,
-    note: first.note,
-    dayTotal: first.origin === 'dayTotal',
-    discount: sum(lines.map(({ discount }) => discount)) || null,
-    lines: lines.map(({ id, itemId, quantity, unitPrice, amount, discount, digits }) =>
+    ...draft,
+    ...(partPaid && { paid: partPaid.amount, walletId: partPaid.walletId }),
+    otherPayments: entry.payments.slice(partPaid ? 1 : 0),
+    type: entry.kind,
+    discount: entry.discount || null,
+    lines: entry.lines.map(({ itemId, ...line }) =>
       asBought(
-        {
-          id,
-          item: items.find((item) => item.id === itemId) ?? null,
-          quantity,
-          unitPrice,
-          amount: amount + discount + others,
-          inPacks: false,
-          filledIn: false,
-        },
-        type,
+        { ...emptyLine(), ...line, item: items.find((item) => item.id === itemId) ?? null },
+        entry.kind,
         digits,
       ),
     ),
@@ -69,10 +51,10 @@ async function fromEntries(db: Db, group: readonly Entry[], blank: Draft): Promi
 
 /** The same transaction as a new one, dated today, through a wallet that is still in use, and with nothing paid on its credit. */
 function again(draft: Draft, blank: Draft, wallets: readonly Account[]): Draft {
-  const { id, date, paidId } = blank;
+  const { id, date } = blank;
   const lines = draft.lines.map((line, place) => ({ ...line, id: place === 0 ? id : newId() }));
   const walletId = wallets.find((wallet) => wallet.id === draft.walletId)?.id ?? blank.walletId;
-  return { ...draft, id, date, paidId, lines, walletId, paid: null };
+  return { ...draft, id, date, lines, walletId, paid: null, otherPayments: [] };
 }
 
 /** What the form starts from; null if the entry to edit is gone. */
@@ -86,7 +68,7 @@ export async function loadDraft(
   const blank = newDraft(params.type ?? type, today, wallet?.id ?? BUILT_IN.wallet);
   const entryId = params.entryId ?? params.againId;
   if (entryId !== undefined) {
-    const draft = await fromEntries(db, await getEntryGroup(db, entryId), blank);
+    const draft = await fromEntry(db, await getEntry(db, entryId), blank);
     return draft && params.againId ? again(draft, blank, wallets) : draft;
   }
   const item = params.itemId === undefined ? null : await getItem(db, params.itemId);

@@ -1,18 +1,14 @@
-import { looksLikeSlippedTotal, usualIfOdd } from '@/books/entries/unusualAmounts';
-import type { Thousandths } from '@/books/numbers/money';
+import { discountOf, draftTotal, subtotalOf, type Draft } from '@/books/entries/draft';
+import { faultOf, toLine, type DraftLine } from '@/books/entries/draftLine';
+import { looksLikeSlippedTotal } from '@/books/entries/unusualAmounts';
 import { currentTranslator } from '@/i18n/useTranslator';
 import type { Book } from '@/store/database/book';
-import { isPaidFor, recentAmounts } from '@/store/queries/recent';
-import { ask } from '@/ui/overlays/overlays';
-import { lookOf } from '@/ui/pictures/looks';
-import { PICTURES } from '@/ui/pictures/pictures';
+import { usualForLine } from '@/store/queries/recent';
 import { confirmAmount } from '@/widgets/confirmAmount';
-import { discountOf, subtotalOf, totalOf, type Draft } from './draft';
-import { faultOf, toLine, type DraftLine } from './line';
 
 const lineKey = ({ id, amount, quantity, inPacks }: DraftLine): string =>
   [id, amount, quantity, inPacks].join();
-const totalKey = (draft: Draft): string => [draft.id, totalOf(draft)].join();
+const totalKey = (draft: Draft): string => [draft.id, draftTotal(draft)].join();
 
 /** What `amountsAreMeant` need not ask about in a draft that is in the books. */
 export function acceptedIn(draft: Draft): string[] {
@@ -26,104 +22,18 @@ export async function amountsAreMeant(
   categoryId: string,
   accepted: Set<string>,
 ): Promise<boolean> {
-  const alike = {
-    type: draft.type,
-    origin: draft.dayTotal ? 'dayTotal' : 'transaction',
-    categoryId,
-  } as const;
+  const alike = { kind: draft.dayTotal ? 'dayTotal' : draft.type, categoryId } as const;
   for (const line of draft.lines) {
     if (faultOf(line) || accepted.has(lineKey(line))) continue;
-    const { itemId = null, ...given } = toLine(line);
-    const recent = await book.read((db) => recentAmounts(db, { ...alike, itemId }));
-    const usual = usualIfOdd(
-      itemId === null ? { amount: given.amount } : given,
-      recent,
-      currentTranslator().digits,
-    );
+    const given = toLine(line);
+    const usual = await book.read((db) => usualForLine(db, alike, given, currentTranslator().digits));
     if (usual !== null && !(await confirmAmount(given.amount, usual, line.item?.name))) return false;
     accepted.add(lineKey(line));
   }
-  const [total, subtotal] = [totalOf(draft), subtotalOf(draft)];
+  const [total, subtotal] = [draftTotal(draft), subtotalOf(draft)];
   const slipped =
     discountOf(draft) && !accepted.has(totalKey(draft)) && looksLikeSlippedTotal(total, subtotal);
   if (slipped && !(await confirmAmount(total, subtotal))) return false;
   accepted.add(totalKey(draft));
   return true;
-}
-
-/** The cash received is less than the total. */
-export function askAboutRest(rest: Thousandths): Promise<'owed' | 'letOff' | null> {
-  const { t, labelled, money } = currentTranslator();
-  return ask({
-    title: labelled(t('form.stillToPay'), money(rest)),
-    options: [
-      { value: 'owed', label: t('form.restOwed'), kind: 'soft', icon: PICTURES.user, testID: 'rest-owed' },
-      {
-        value: 'letOff',
-        label: t('form.restLetOff'),
-        kind: 'soft',
-        icon: PICTURES.tag,
-        testID: 'rest-let-off',
-      },
-    ] as const,
-  });
-}
-
-/** A wallet was tapped for something on credit that is paid in part. */
-export function askIfPaidInFull(part: Thousandths, total: Thousandths): Promise<boolean | null> {
-  const { t, money } = currentTranslator();
-  return ask({
-    title: t('form.howMuchPaid'),
-    options: [
-      {
-        value: false,
-        label: t('form.paidPart', { amount: money(part) }),
-        kind: 'soft',
-        icon: PICTURES.coins,
-        testID: 'paid-part',
-      },
-      {
-        value: true,
-        label: t('form.paidAll', { amount: money(total) }),
-        kind: 'soft',
-        icon: PICTURES.banknote,
-        testID: 'paid-all',
-      },
-    ],
-  });
-}
-
-/** Equipment is paid for once, so a second purchase is a repair or another one. Gives `first` if it is neither. */
-export async function askAboutEquipment(
-  book: Book,
-  { type, lines }: Draft,
-): Promise<{ answer: 'first' | 'repair' | 'another' | null; name?: string }> {
-  const ids = lines.map(({ id }) => id);
-  for (const { item } of type === 'purchase' ? lines : []) {
-    if (item?.kind !== 'asset' || !(await book.read((db) => isPaidFor(db, item.id, ids)))) continue;
-    const { t } = currentTranslator();
-    const answer = await ask({
-      title: t('form.equipment.title'),
-      message: t('form.equipment.paidAlready', { item: item.name }),
-      look: lookOf(item),
-      options: [
-        {
-          value: 'repair',
-          label: t('form.equipment.repair'),
-          kind: 'soft',
-          icon: PICTURES.wrench,
-          testID: 'a-repair',
-        },
-        {
-          value: 'another',
-          label: t('form.equipment.another'),
-          kind: 'soft',
-          icon: PICTURES.shoppingCart,
-          testID: 'another-one',
-        },
-      ] as const,
-    });
-    return { answer, name: item.name };
-  }
-  return { answer: 'first' };
 }

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { onCredit, stillToPay, toTransaction, type Draft } from '@/books/entries/draft';
+import type { Thousandths } from '@/books/numbers/money';
 import type { Category } from '@/books/records/records';
 import { useBook } from '@/hooks/book';
 import type { FormStore } from '@/hooks/forms/useFormStore';
@@ -8,10 +10,10 @@ import { useTranslator } from '@/i18n/useTranslator';
 import { presetCategory } from '@/presets/presetCategory';
 import { presetCategoryId } from '@/store/commands/categories';
 import { learnPrices } from '@/store/commands/prices';
-import { lessRecordedSales, recordTransaction } from '@/store/commands/transactions';
+import { recordDayTotal, recordTransaction } from '@/store/commands/transactions';
 import type { Writer } from '@/store/database/writer';
-import { onCredit, stillToPay, toTransaction, type Draft } from './draft';
-import { acceptedIn, amountsAreMeant, askAboutEquipment, askAboutRest } from './unusualAmountChecks';
+import { askAboutEquipment, askAboutRest } from './questions';
+import { acceptedIn, amountsAreMeant } from './unusualAmountChecks';
 
 /** Asks what has to be asked, then saves. */
 export function useSave(
@@ -61,12 +63,11 @@ export function useSave(
           ? await presetCategoryId(writer, presetCategory(translator, 'expense', 'repairs', 'wrench'))
           : category?.id;
         const typed = toTransaction({ ...draft, type }, categoryId);
-        const total = await recordTransaction(
-          writer,
-          draft.dayTotal ? await lessRecordedSales(writer, typed) : typed,
-        );
-        if (type === 'sale' && (saved || draft.lines.some(({ item }) => item?.salePrice === null)))
-          await learnPrices(writer);
+        if (draft.dayTotal)
+          return recordDayTotal(writer, { ...typed, amount: draft.lines[0]?.amount as Thousandths });
+        const total = await recordTransaction(writer, typed);
+        if (saved || draft.lines.some(({ item }) => item?.salePrice === null))
+          await learnPrices(writer, draft.id);
         return total;
       }
       await form.save(record, {

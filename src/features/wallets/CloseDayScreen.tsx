@@ -4,11 +4,12 @@ import { BUILT_IN } from '@/books/records/kinds';
 import { useLive } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useParams } from '@/hooks/navigation';
+import { useToday } from '@/hooks/today';
 import { useLeave } from '@/hooks/useLeave';
 import { useTranslator } from '@/i18n/useTranslator';
 import { presetCategory } from '@/presets/presetCategory';
 import { settleTill, type TillCause } from '@/store/commands/till';
-import { getAccount } from '@/store/queries/lookups';
+import { accountOn } from '@/store/queries/statements';
 import { Button } from '@/ui/Button';
 import { Fact } from '@/ui/figures/Fact';
 import { Card, Inline } from '@/ui/Layout';
@@ -21,14 +22,18 @@ import { AmountPad } from '@/widgets/AmountPad';
 export default function CloseDayScreen(): ReactElement {
   const translator = useTranslator();
   const { t, money } = translator;
-  const form = useRecordForm({
-    id: newId(),
-    walletId: useParams<'CloseDay'>()?.walletId ?? (BUILT_IN.wallet as string),
-    amount: null as number | null,
-  });
+  const form = useRecordForm(
+    {
+      id: newId(),
+      walletId: useParams<'CloseDay'>()?.walletId ?? (BUILT_IN.wallet as string),
+      amount: null as number | null,
+    },
+    { 'lines.0.amount': 'amount' },
+  );
   const { id, walletId, amount: counted } = form.values;
   const leave = useLeave(() => counted !== null);
-  const expected = useLive(getAccount, walletId)?.balance;
+  // What is dated tomorrow has not left the till yet.
+  const expected = useLive(accountOn, walletId, useToday())?.balance;
   const difference =
     counted === null || Number.isNaN(counted) || expected === undefined ? null : counted - expected;
   const amount = Math.abs(difference ?? 0);

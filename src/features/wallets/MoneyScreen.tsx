@@ -8,7 +8,7 @@ import { useLive } from '@/hooks/book';
 import { useGo } from '@/hooks/navigation';
 import { balanceFigure, balanceLabel } from '@/i18n/describeBalance';
 import { useTranslator } from '@/i18n/useTranslator';
-import { moneyAccounts } from '@/store/queries/debts';
+import { moneyAccounts } from '@/store/queries/wallets';
 import { Button } from '@/ui/Button';
 import { SignFigure } from '@/ui/figures/Fact';
 import { lookOf, MONEY_IN, MONEY_OUT } from '@/ui/pictures/looks';
@@ -30,7 +30,9 @@ export default function MoneyScreen(): ReactElement {
   const rowsOf = (wanted: string): ReactElement[] =>
     [false, true]
       .flatMap((archived) =>
-        accounts.filter((account) => account.kind === wanted && account.archived === archived),
+        accounts.filter(
+          (account) => account.kind === wanted && (account.archived || account.ended) === archived,
+        ),
       )
       .map((account) => (
         <Row
@@ -45,6 +47,7 @@ export default function MoneyScreen(): ReactElement {
           }
           look={lookOf(account)}
           figure={balanceFigure(translator, account)}
+          figureColour={account.kind === 'wallet' && account.balance < 0 ? 'out' : undefined}
           figureTestID={`balance-${account.id}`}
           onPress={() => go.navigate('Account', { accountId: account.id })}
           testID={`account-${account.id}`}

@@ -8,6 +8,10 @@ export function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
+function kindsOf(tag: unknown): unknown[] {
+  return tag instanceof z.ZodEnum ? tag.options : [...(tag as z.ZodLiteral).values];
+}
+
 /** Follows a record's schema to its thousandths, so that a field added to it needs no change here. */
 function converter(schema: z.core.$ZodType, number: (value: number) => number): Convert | null {
   if (thousandthsFields.has(schema)) return (value) => (typeof value === 'number' ? number(value) : value);
@@ -16,6 +20,15 @@ function converter(schema: z.core.$ZodType, number: (value: number) => number): 
   if (schema instanceof z.ZodArray) {
     const each = converter(schema.element, number);
     return each && ((value) => (Array.isArray(value) ? value.map(each) : value));
+  }
+  if (schema instanceof z.ZodDiscriminatedUnion) {
+    const key = schema.def.discriminator;
+    const byKind = new Map<unknown, Convert | null>(
+      schema.options.flatMap((option) =>
+        kindsOf((option as z.ZodObject).shape[key]).map((kind) => [kind, converter(option, number)] as const),
+      ),
+    );
+    return (value) => (isObject(value) && byKind.get(value[key])?.(value)) || value;
   }
   if (!(schema instanceof z.ZodObject)) return null;
   const fields = Object.entries<z.ZodType>(schema.shape).flatMap(([name, field]) => {
@@ -28,12 +41,6 @@ function converter(schema: z.core.$ZodType, number: (value: number) => number): 
         if (value[name] !== undefined) value[name] = convert(value[name]);
     return value;
   };
-}
-
-export function decimalFieldsOf(schema: z.ZodObject): string[] {
-  return Object.entries<z.ZodType>(schema.shape).flatMap(([name, field]) =>
-    converter(field, Number) ? name : [],
-  );
 }
 
 export function fromDecimal(value: number): number {

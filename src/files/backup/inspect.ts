@@ -1,26 +1,26 @@
 import { withProgress, type Progress, type Source } from '@/books/bytes';
+import type { Day } from '@/books/calendar/day';
 import { currencyDigits } from '@/books/numbers/currency';
 import { MAX_FORECASTS } from '@/books/plan/records';
 import { BUILT_IN } from '@/books/records/kinds';
+import { FORMAT } from '@/books/records/tables';
 import { isObject } from './decimals';
 import { BadFile } from './fault';
 import { plainStock, type PlainStock } from './plainStock';
-import { BACKUP_VERSION, read, type PlainMovement, type PlainTransaction } from './records';
+import { BACKUP_VERSION, isWholeEntry, read, type PlainMovement, type PlainTransaction } from './records';
 import { splitJson } from './split';
 
 /** Room for 500,000 entries that all have the longest note. */
 export const MAX_BACKUP_BYTES = 800_000_000;
 
 const SMALL_LISTS = {
-  categories: read.category,
-  accounts: read.account,
+  ...read.whole,
   items: read.item,
   startupCosts: read.startupCost,
   forecasts: read.forecast,
   oldPlans: read.plan,
   oldStartupCosts: read.startupCost,
   oldForecasts: read.forecast,
-  memos: read.memo,
 };
 type SmallLists = { [Name in keyof typeof SMALL_LISTS]: ReturnType<(typeof SMALL_LISTS)[Name]>[] };
 
@@ -29,6 +29,8 @@ export interface Inspected extends SmallLists {
   profile: ReturnType<typeof read.profile>;
   plan: ReturnType<typeof read.plan> | null;
   entries: number;
+  /** Null for a file that has none of our further keys. */
+  format: number | null;
   /** Only for a file that has none of our further keys. */
   plain: PlainStock | null;
 }
@@ -66,19 +68,22 @@ class Inspection {
   entries = 0;
   earliest = { date: '9999', id: '' };
 
-  /** Our own files list accounts and stock events first, so their long lists are checked and not held. */
-  get full(): boolean {
-    return this.seen.has('accounts') && this.seen.has('stockEvents');
+  /** Our own files show their format before their transactions, so their long lists are checked and not held. */
+  get format(): number | null {
+    if (!this.seen.has('accounts')) return null;
+    return this.seen.has('entries') ? FORMAT : this.seen.has('stockEvents') ? 1 : null;
   }
 
   add(list: string, value: unknown): void {
     const { links } = this;
-    if (list === 'transactions' || list === 'transfers') return this.addEntry(list, value);
-    if (list === 'stockEvents') {
-      const event = read.stockEvent(value, list);
-      links.has(list, event.id);
-      for (const { itemId } of [event, ...(event.inputs ?? [])]) links.needs('items', itemId);
-    } else if (list === 'movements' && !this.full) {
+    if (list === 'transactions' || list === 'transfers') return this.addRow(list, value);
+    if (list === 'entries' || list === 'stockEvents') {
+      const entry = list === 'entries' ? read.entry(value, list) : read.format1Event(value, list);
+      links.has(list, entry.id);
+      if ('itemId' in entry) links.needs('items', entry.itemId);
+      if ('lines' in entry) for (const { itemId } of entry.lines) links.needs('items', itemId);
+      if ('accountId' in entry) this.count(entry);
+    } else if (list === 'movements' && this.format === null) {
       const movement = read.movement(value, list);
       links.has(list, movement.id);
       links.needs('items', movement.itemId);
@@ -92,10 +97,11 @@ class Inspection {
     }
   }
 
-  private addEntry(list: string, value: unknown): void {
-    const { links } = this;
+  private addRow(list: string, value: unknown): void {
+    const { links, format } = this;
+    if (format === FORMAT && !isWholeEntry(value)) return;
     const entry =
-      this.full || list === 'transfers' ? read.entry(value, list) : read.plainTransaction(value, list);
+      format !== null || list === 'transfers' ? read.row(value, list) : read.plainTransaction(value, list);
     links.has('transactions', entry.id);
     links.needs(`categories (${entry.type})`, entry.categoryId);
     links.needs('items', entry.itemId);
@@ -104,13 +110,18 @@ class Inspection {
       for (const id of [entry.accountId, entry.toAccountId]) links.needs('accounts', id);
       links.needs('transactions', entry.refundOf);
     }
+    this.count(entry);
+  }
+
+  private count(entry: { id: string; date: Day }): void {
     if (entry.date < this.earliest.date) this.earliest = entry;
     this.entries += 1;
   }
 }
 
 function checkVersion(rest: Record<string, unknown>): void {
-  if (typeof rest.version === 'number' && rest.version > BACKUP_VERSION && isObject(rest.profile))
+  const above = (value: unknown, known: number): boolean => typeof value === 'number' && value > known;
+  if ((above(rest.version, BACKUP_VERSION) || above(rest.format, FORMAT)) && isObject(rest.profile))
     throw new BadFile('newer');
   if (rest.version !== BACKUP_VERSION) throw new BadFile('notABackup');
 }
@@ -135,13 +146,21 @@ export async function inspectBackup(source: Source, onProgress?: Progress): Prom
   }
   checkVersion(rest);
   if (fault !== undefined) throw fault;
-  const missing = ['categories', 'transactions', 'items', 'movements'].find((list) => !found.seen.has(list));
+  const further =
+    rest.format === FORMAT && (found.seen.has('accounts') || found.seen.has('entries'))
+      ? ['accounts', 'entries']
+      : [];
+  const missing = ['categories', 'transactions', 'items', 'movements', ...further].find(
+    (list) => !found.seen.has(list),
+  );
   if (missing) throw new BadFile('missing', missing);
 
-  const { small, links, earliest, entries, full } = found;
+  const { small, links, earliest, entries, format } = found;
+  const full = format !== null;
   const profile = read.profile(rest.profile, 'profile');
   const plan = rest.plan === null || rest.plan === undefined ? null : read.plan(rest.plan, 'plan');
-  if (full) for (const id of Object.values(BUILT_IN)) links.needs('accounts', id);
+  for (const id of Object.values(BUILT_IN))
+    if (full && (format > 1 || id !== BUILT_IN.letOff)) links.needs('accounts', id);
   for (const { planId } of [...small.oldStartupCosts, ...small.oldForecasts]) links.needs('oldPlans', planId);
   for (const { month } of [...small.forecasts, ...small.oldForecasts]) links.has('forecasts (month)', month);
   links.check();
@@ -160,6 +179,7 @@ export async function inspectBackup(source: Source, onProgress?: Progress): Prom
     profile,
     plan: plan && !plan.blank ? plan : needsPlan ? read.plan({}, 'plan') : null,
     entries,
+    format,
     plain: full ? null : plainStock(found.transactions, found.movements, small.items, stamps),
   };
 }

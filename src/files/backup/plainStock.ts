@@ -1,9 +1,10 @@
 import { compareDays, type Day } from '@/books/calendar/day';
+import { groupBy } from '@/books/collections';
+import { entrySchema, type StockEntry } from '@/books/entries/entry';
 import { newId } from '@/books/records/id';
-import type { StockEvent } from '@/books/records/records';
-import { entrySteps, eventSteps } from '@/books/stock/changes';
+import { stockChangesOf } from '@/books/stock/changes';
 import { foldStock } from '@/books/stock/fold';
-import type { FileItem, PlainMovement, PlainTransaction } from './records';
+import { entryOfPlain, type FileItem, type PlainMovement, type PlainTransaction } from './records';
 
 // A file with only the specification's keys has movements, and no entry order or stock events. This works them out.
 
@@ -14,19 +15,9 @@ type Happening = Placed | Loose;
 export interface PlainStock {
   /** Each transaction's place in entry order. */
   seqs: Map<string, number>;
-  events: StockEvent[];
+  events: StockEntry[];
   /** How many items needed an adjustment to end at the file's quantity. */
   adjusted: number;
-}
-
-function grouped<T>(things: readonly T[], keyOf: (thing: T) => string | null): Map<string | null, T[]> {
-  const groups = new Map<string | null, T[]>();
-  for (const thing of things) {
-    const group = groups.get(keyOf(thing));
-    if (group) group.push(thing);
-    else groups.set(keyOf(thing), [thing]);
-  }
-  return groups;
 }
 
 /** One item's transactions in entry order, with its other movements among them by date, the opening first. */
@@ -89,28 +80,18 @@ export function plainStock(
   const ordered = [...transactions]
     .sort((a, b) => compareDays(a.createdAt ?? now, b.createdAt ?? now))
     .map((transaction, place): Placed => ({ transaction, place }));
-  const trades = grouped(ordered, ({ transaction: { type, quantity, itemId } }) =>
+  const trades = groupBy(ordered, ({ transaction: { type, quantity, itemId } }) =>
     quantity !== null && (type === 'sale' || type === 'purchase') ? itemId : null,
   );
-  const movementsOf = grouped(movements, ({ itemId }) => itemId);
-  const before: { place: number; event: StockEvent }[] = [];
+  const movementsOf = groupBy(movements, ({ itemId }) => itemId);
+  const before: { place: number; event: StockEntry }[] = [];
   let adjusted = 0;
 
   for (const item of items) {
     const happenings = withoutClamps(
       merge(item, item.kind === 'asset' ? [] : (trades.get(item.id) ?? []), movementsOf.get(item.id) ?? []),
     );
-    const blank = {
-      itemId: item.id,
-      unitCost: null,
-      inputs: null,
-      note: '',
-      groupId: null,
-      coversSameDay: null,
-      digits,
-      createdAt: now,
-      updatedAt: now,
-    };
+    const blank = { itemId: item.id, note: '', digits, createdAt: now, updatedAt: now };
     let [place, lastDate] = [0, startDate];
     function event(
       id: string,
@@ -118,8 +99,8 @@ export function plainStock(
       date: Day,
       quantity: number,
       sold = false,
-    ): StockEvent {
-      const made: StockEvent = {
+    ): StockEntry {
+      const made: StockEntry = {
         ...blank,
         id,
         kind,
@@ -136,12 +117,11 @@ export function plainStock(
       if (date > lastDate) lastDate = date;
       if ('transaction' in happening) {
         place = happening.place + 1;
-        return entrySteps(
-          { ...happening.transaction, seq: index + 1, digits, refundOf: null, coversSameDay: null },
-          null,
+        return stockChangesOf(
+          entrySchema.parse({ ...entryOfPlain(happening.transaction), ...blank, seq: index + 1 }),
         );
       }
-      return eventSteps({
+      return stockChangesOf({
         ...event(
           happening.id,
           happening.opening ? 'opening' : 'adjust',

@@ -1,21 +1,27 @@
 import { z } from 'zod';
+import { entrySchema, type NewEntry } from '@/books/entries/entry';
+import { flatRowSchema, type FlatRow } from '@/books/entries/rows';
 import { ValidationError } from '@/books/errors';
 import { forecastSchema, planSchema, startupCostSchema } from '@/books/plan/records';
 import * as field from '@/books/records/fields';
 import { BUILT_IN, creditKind, TRANSACTION_TYPES } from '@/books/records/kinds';
-import {
-  accountSchema,
-  categorySchema,
-  entrySchema,
-  itemSchema,
-  memoSchema,
-  profileSchema,
-  stockEventSchema,
-} from '@/books/records/records';
+import { itemSchema, profileSchema } from '@/books/records/records';
+import { RECORD_SCHEMAS, TABLE_NAMES, type RecordOf, type TableName } from '@/books/records/tables';
 import { isObject, toThousandths } from './decimals';
 import { BadFile } from './fault';
+import { format1EventSchema, format1RowSchema } from './format1';
 
+/** The specification's, which never changes. What the app adds to it has the number `FORMAT`. */
 export const BACKUP_VERSION = 1;
+
+const SHAPED_TABLES = ['profiles', 'items', 'plans', 'startupCosts', 'forecasts', 'entries'] as const;
+/** The tables that the specification gives a shape of its own. */
+export type ShapedTable = (typeof SHAPED_TABLES)[number];
+export type WholeTable = Exclude<TableName, ShapedTable>;
+/** Every other table is a list under its own name, so a new table is in the backup with no change here. */
+export const WHOLE_TABLES = TABLE_NAMES.filter(
+  (name): name is WholeTable => !SHAPED_TABLES.some((shaped) => shaped === name),
+);
 
 /** Checks one record of a file, and gives it in thousandths. Its defaults are those of fields that a file may leave out. */
 function reader<Schema extends z.ZodType>(
@@ -36,7 +42,7 @@ function reader<Schema extends z.ZodType>(
 }
 
 const stamps = { createdAt: field.moment.optional(), updatedAt: field.moment.optional() };
-const { id, date, amount, quantity, unitPrice, itemId, note } = entrySchema.shape;
+const { id, date, amount, quantity, unitPrice, itemId, note } = flatRowSchema.shape;
 
 /** A transaction as the specification has it. */
 const plainTransaction = z.object({
@@ -74,19 +80,37 @@ export const read = {
   plan: reader(planSchema.extend({ updatedAt: stamps.updatedAt, blank: z.boolean().default(false) }), {
     id: 'plan',
   }),
-  category: reader(categorySchema),
-  account: reader(accountSchema),
+  whole: Object.fromEntries(WHOLE_TABLES.map((name) => [name, reader(RECORD_SCHEMAS[name])])) as {
+    [Name in WholeTable]: (value: unknown, where: string) => RecordOf<Name>;
+  },
   item: reader(fileItem),
   entry: reader(entrySchema),
+  row: reader(flatRowSchema),
+  format1Row: reader(format1RowSchema),
   plainTransaction: reader(plainTransaction),
   movement: reader(plainMovement),
-  stockEvent: reader(stockEventSchema),
+  format1Event: reader(format1EventSchema),
   startupCost: reader(startupCostSchema, { planId: CURRENT_PLAN }),
   forecast: reader(forecastSchema, { planId: CURRENT_PLAN }),
-  memo: reader(memoSchema),
 };
 
+/** A transaction that names an entry is only a part of it, written for readers of the specification's keys. */
+export function isWholeEntry(transaction: unknown): boolean {
+  return !isObject(transaction) || transaction.entryId === undefined;
+}
+
+export type SimpleRow = Omit<PlainTransaction, 'payment'> &
+  Partial<Pick<FlatRow, 'seq' | 'digits' | 'coversSameDay'>> & { accountId: string };
+
+/** The entry of one line, paid in one way. */
+export function simpleEntry({ type, itemId, quantity, unitPrice, amount, ...rest }: SimpleRow): NewEntry {
+  return { ...rest, kind: type, lines: [{ id: rest.id, itemId, quantity, unitPrice, amount }] };
+}
+
 /** With no accounts in the file, cash is the one wallet's and credit is with nobody in particular. */
-export function accountOf({ payment, type }: PlainTransaction): string {
-  return payment === 'cash' ? BUILT_IN.wallet : BUILT_IN[creditKind(type)];
+export function entryOfPlain({ payment, ...row }: PlainTransaction): NewEntry {
+  return simpleEntry({
+    ...row,
+    accountId: payment === 'cash' ? BUILT_IN.wallet : BUILT_IN[creditKind(row.type)],
+  });
 }

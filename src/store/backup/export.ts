@@ -1,44 +1,17 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
-import { sum, toDecimal } from '@/books/numbers/money';
+import { toDecimal } from '@/books/numbers/money';
+import type { TableName } from '@/books/records/tables';
 import { unitCostOf } from '@/books/stock/movement';
-import { BACKUP_VERSION } from '@/files/backup/records';
-import type { Book, Db } from '../database/book';
+import { BACKUP_VERSION, WHOLE_TABLES, type ShapedTable } from '@/files/backup/records';
+import type { Book } from '../database/book';
+import { formatOf } from '../database/migrations/migrate';
 import { consistentReader } from '../database/paging';
-import { state, stockLevels } from '../database/schema';
-import { entriesOf, PAGE, recordsOf, type Row, type Written } from './pages';
-
-async function* movementsOf(read: Book['read']): AsyncGenerator<Row[]> {
-  type Moved = [
-    itemId: string,
-    seq: number,
-    step: number,
-    date: string,
-    delta: number,
-    kind: string,
-    transactionId: string | null,
-  ];
-  for (let after: unknown[] = ['', 0, 0]; ;) {
-    const page = sql`select json_group_array(json_array(itemId, seq, step, date, delta, kind, id)) from (
-      select moved.*, entries.id from movements moved left join entries using (seq)
-      where (moved.itemId, moved.seq, step) > (${after[0]}, ${after[1]}, ${after[2]}) and delta <> 0 order by moved.itemId, moved.seq, step limit ${PAGE})`;
-    const rows = JSON.parse((await read((db) => db.values<[string]>(page)))[0]?.[0] ?? '[]') as Moved[];
-    const last = rows[rows.length - 1];
-    if (!last) return;
-    after = last;
-    yield rows.map(([itemId, seq, step, date, delta, kind, transactionId]) => {
-      const reason = kind === 'sale' || kind === 'purchase' ? kind : 'adjustment';
-      return {
-        id: `${seq}.${step}.${itemId}`.slice(0, 100),
-        itemId,
-        date,
-        delta: toDecimal(delta),
-        reason,
-        transactionId,
-      };
-    });
-  }
-}
+import { format1Lists } from '../format1/backupLists';
+import { getOpeningCash } from '../queries/wallets';
+import { entryLists, type List } from './entryLists';
+import { PAGE, recordsOf, recordSource, type Row } from './pages';
+import { summaryOf } from './summary';
 
 async function all(pages: AsyncIterable<Row[]>): Promise<Row[]> {
   const rows: Row[] = [];
@@ -46,82 +19,86 @@ async function all(pages: AsyncIterable<Row[]>): Promise<Row[]> {
   return rows;
 }
 
-async function stockLevelsById(db: Db): Promise<Map<unknown, typeof stockLevels.$inferSelect>> {
-  return new Map((await db.select().from(stockLevels)).map((shelf) => [shelf.itemId, shelf]));
+/** The specification's item has its quantity and its cost as they are now, and knows no services. */
+async function itemsOf(read: Book['read'], format: number): Promise<Row[]> {
+  const table = sql.raw(format === 1 ? 'shelves' : 'stockLevels');
+  const levels = await read((db) =>
+    db.values<[string, number, number, number]>(
+      sql`select itemId, quantity, costValue, costQuantity from ${table}`,
+    ),
+  );
+  const now = new Map<unknown, Row>(
+    levels.map(([id, quantity, costValue, costQuantity]) => [
+      id,
+      { quantity: toDecimal(quantity), unitCost: toDecimal(unitCostOf({ costValue, costQuantity })) },
+    ]),
+  );
+  return (await all(recordsOf(read, recordSource('items')))).map((item) => ({
+    ...item,
+    ...(item.kind === 'service' && { kind: 'stock', service: true }),
+    openingCost: item.unitCost,
+    ...now.get(item.id),
+  }));
 }
+
+const BLANK_PLAN = {
+  id: 'plan',
+  product: '',
+  customers: '',
+  place: '',
+  competitors: '',
+  needs: '',
+  blank: true,
+};
 
 /** The text of a backup, in parts. It throws BookChanged rather than hold half of an action. */
 export async function* backupText(book: Book, onProgress?: Progress): AsyncGenerator<string> {
-  const [{ revision = 0, lastSeq = 0 } = {}] = await book.read((db) =>
-    db.select({ revision: state.revision, lastSeq: state.lastSeq }).from(state),
-  );
+  const { revision, lastSeq } = await book.read(summaryOf);
   const read = consistentReader(book, revision);
+  const format = await read(formatOf);
+  const records = (name: TableName, only?: SQL): AsyncGenerator<Row[]> =>
+    recordsOf(read, recordSource(name), only);
+
+  const exportedAt = new Date().toISOString();
+  const [profile] = await all(records('profiles'));
+  const openingCash = toDecimal(await read(getOpeningCash));
+  const plans = await all(records('plans'));
+  const plan = plans.find(({ closedOn }) => closedOn === null) ?? { ...BLANK_PLAN, updatedAt: exportedAt };
+  const [current, old] = [sql`planId = ${plan.id}`, sql`planId <> ${plan.id}`];
+  const shaped: Record<ShapedTable, List[]> = {
+    profiles: [],
+    items: [['items', [await itemsOf(read, format)]]],
+    plans: [['oldPlans', [plans.filter((other) => other !== plan)]]],
+    startupCosts: [
+      ['startupCosts', records('startupCosts', current)],
+      ['oldStartupCosts', records('startupCosts', old)],
+    ],
+    forecasts: [
+      ['forecasts', records('forecasts', current)],
+      ['oldForecasts', records('forecasts', old)],
+    ],
+    entries: format === 1 ? format1Lists(read) : entryLists(read),
+  };
+  const lists = [...WHOLE_TABLES.map((name): List => [name, records(name)]), ...Object.values(shaped).flat()];
+
+  yield JSON.stringify({
+    version: BACKUP_VERSION,
+    format,
+    exportedAt,
+    profile: { ...profile, openingCash },
+    plan,
+  }).slice(0, -1);
   let written = 0;
-  async function* list(
-    key: string,
-    pages: AsyncIterable<Row[] | Written> | Row[][],
-    adapt?: (row: Row) => void,
-  ): AsyncGenerator<string> {
+  for (const [key, pages] of lists) {
     let comma = '';
     yield `,\n"${key}":[`;
     for await (const page of pages) {
       if (page.length === 0) continue;
-      if (adapt && Array.isArray(page)) page.forEach(adapt);
       yield `${comma}\n${Array.isArray(page) ? JSON.stringify(page).slice(1, -1) : page.text}`;
       comma = ',';
       onProgress?.(Math.min(0.99, (written += page.length) / (2 * lastSeq + PAGE)));
     }
     yield ']';
   }
-
-  const accounts = await all(recordsOf(read, 'accounts'));
-  const wallets = accounts.filter(({ kind }) => kind === 'wallet');
-  const openingCash = toDecimal(sum(wallets.map(({ opening }) => Math.round(Number(opening) * 1000))));
-  const [profile] = await all(recordsOf(read, 'profiles'));
-  const plans = await all(recordsOf(read, 'plans'));
-  const exportedAt = new Date().toISOString();
-  const blank = {
-    id: 'plan',
-    product: '',
-    customers: '',
-    place: '',
-    competitors: '',
-    needs: '',
-    updatedAt: exportedAt,
-    blank: true,
-  };
-  const plan = plans.find(({ closedOn }) => closedOn === null) ?? blank;
-  const shelfOf = await read(stockLevelsById);
-
-  yield JSON.stringify({
-    version: BACKUP_VERSION,
-    exportedAt,
-    profile: { ...profile, openingCash },
-    plan,
-  }).slice(0, -1);
-  yield* list('categories', recordsOf(read, 'categories'));
-  yield* list('accounts', [accounts]);
-  yield* list('items', recordsOf(read, 'items'), (item) => {
-    const shelf = shelfOf.get(item.id);
-    Object.assign(item, item.kind === 'service' && { kind: 'stock', service: true });
-    Object.assign(
-      item,
-      shelf && {
-        openingCost: item.unitCost,
-        unitCost: toDecimal(unitCostOf(shelf)),
-        quantity: toDecimal(shelf.quantity),
-      },
-    );
-  });
-  yield* list('stockEvents', recordsOf(read, 'stockEvents'));
-  yield* list('transactions', entriesOf(read, 'transactions'));
-  yield* list('transfers', entriesOf(read, 'transfers'));
-  yield* list('movements', movementsOf(read));
-  yield* list('startupCosts', recordsOf(read, 'startupCosts', sql`planId = ${plan.id}`));
-  yield* list('forecasts', recordsOf(read, 'forecasts', sql`planId = ${plan.id}`));
-  yield* list('oldPlans', [plans.filter((other) => other !== plan)]);
-  yield* list('oldStartupCosts', recordsOf(read, 'startupCosts', sql`planId <> ${plan.id}`));
-  yield* list('oldForecasts', recordsOf(read, 'forecasts', sql`planId <> ${plan.id}`));
-  yield* list('memos', recordsOf(read, 'memos'));
   yield '}\n';
 }

@@ -1,28 +1,30 @@
-import { withProgress, type Progress, type Source } from '@/books/bytes';
-import { isObject, toThousandths } from '@/files/backup/decimals';
+import { stage, withProgress, type Progress, type Source } from '@/books/bytes';
+import { entrySchema, type NewEntry } from '@/books/entries/entry';
+import { flatRowSchema } from '@/books/entries/rows';
+import { toThousandths } from '@/files/backup/decimals';
 import type { Inspected } from '@/files/backup/inspect';
-import { accountOf, read } from '@/files/backup/records';
+import {
+  entryOfPlain,
+  isWholeEntry,
+  read,
+  simpleEntry,
+  WHOLE_TABLES,
+  type SimpleRow,
+} from '@/files/backup/records';
 import { splitJson } from '@/files/backup/split';
 import { builtInAccounts } from '../commands/setUp';
-import { RECORDS, type Draft } from '../database/tables';
+import { insertRows } from '../database/sql';
 import type { Writer } from '../database/writer';
+import { FORMAT1_WORK } from '../format1/tables';
+import { upgradeFormat1 } from '../format1/upgrade';
 
-const TABLE_OF = { transactions: 'entries', transfers: 'entries', stockEvents: 'stockEvents' } as const;
-
-/** Replaces the whole book with a file that `inspectBackup` has passed. */
-export async function restoreBackup(
-  writer: Writer,
-  source: Source,
-  file: Inspected,
-  onProgress?: Progress,
-): Promise<void> {
+async function restoreSmallRecords(writer: Writer, file: Inspected): Promise<void> {
   const { profile, plan, plain } = file;
   const ofPlan = <Row extends object>(rows: Row[]): (Row & { planId: string })[] =>
     rows.map((row) => ({ ...row, planId: plan?.id ?? '' }));
-  await writer.replaceAll();
+  const whole = plain ? { ...file, accounts: builtInAccounts(profile.openingCash) } : file;
   await writer.put('profiles', [profile]);
-  await writer.put('categories', file.categories);
-  await writer.put('accounts', plain ? builtInAccounts(profile.openingCash) : file.accounts);
+  for (const name of WHOLE_TABLES) await writer.put(name, whole[name]);
   await writer.put(
     'items',
     file.items.map((item) =>
@@ -38,23 +40,64 @@ export async function restoreBackup(
   await writer.put('plans', [...file.oldPlans, ...(plan ? [plan] : [])]);
   await writer.put('startupCosts', [...file.oldStartupCosts, ...ofPlan(file.startupCosts)]);
   await writer.put('forecasts', [...file.oldForecasts, ...ofPlan(file.forecasts)]);
-  await writer.put('memos', file.memos);
-  await writer.put('stockEvents', plain?.events ?? []);
+}
 
-  for await (const part of splitJson(withProgress(source, onProgress))) {
-    if ('rest' in part || !Object.hasOwn(TABLE_OF, part.list)) continue;
-    const name = TABLE_OF[part.list as keyof typeof TABLE_OF];
-    if (!plain) {
-      await writer.put(
-        name,
-        part.records.filter(isObject).map(toThousandths(RECORDS[name].schema)) as Draft<typeof name>[],
-      );
-    } else if (part.list === 'transactions') {
-      const transactions = part.records.map((record) => read.plainTransaction(record, part.list));
-      await writer.put(
-        'entries',
-        transactions.map((each) => ({ ...each, accountId: accountOf(each), seq: plain.seqs.get(each.id) })),
-      );
-    }
-  }
+type Lists = Partial<Record<string, (records: unknown[], list: string) => Promise<void>>>;
+
+async function readLists(source: Source, lists: Lists, onProgress?: Progress): Promise<void> {
+  for await (const part of splitJson(withProgress(source, onProgress)))
+    if ('list' in part && Object.hasOwn(lists, part.list)) await lists[part.list]?.(part.records, part.list);
+}
+
+async function restoreFormat1(writer: Writer, source: Source, onProgress: Progress): Promise<void> {
+  const { entries: rows, stockEvents: events } = FORMAT1_WORK;
+  const into =
+    (table: typeof rows | typeof events, reader: (record: unknown, list: string) => object): Lists[string] =>
+    (records, list) =>
+      insertRows(writer.db, table, records.map((record) => reader(record, list)) as never[]);
+  const lists = {
+    stockEvents: into(events, read.format1Event),
+    transactions: into(rows, read.format1Row),
+    transfers: into(rows, read.format1Row),
+  };
+  await upgradeFormat1(writer, stage(onProgress, 0.5, 1), () =>
+    readLists(source, lists, stage(onProgress, 0, 0.5)),
+  );
+}
+
+/** Replaces the whole book with a file that `inspectBackup` has passed. */
+export async function restoreBackup(
+  writer: Writer,
+  source: Source,
+  file: Inspected,
+  onProgress: Progress = () => undefined,
+): Promise<void> {
+  const { plain, format } = file;
+  await writer.replaceAll();
+  await restoreSmallRecords(writer, file);
+  if (format === 1) return restoreFormat1(writer, source, onProgress);
+
+  await writer.put('entries', plain?.events ?? []);
+  // The writer checks each entry, so these only turn its decimals into thousandths.
+  const [entry, simple] = [toThousandths(entrySchema), toThousandths(flatRowSchema)];
+  const lists: Lists = plain
+    ? {
+        transactions: (records, list) =>
+          writer.put(
+            'entries',
+            records.map((record) => {
+              const transaction = read.plainTransaction(record, list);
+              return { ...entryOfPlain(transaction), seq: plain.seqs.get(transaction.id) };
+            }),
+          ),
+      }
+    : {
+        entries: (records) => writer.put('entries', records.map(entry) as NewEntry[]),
+        transactions: (records) =>
+          writer.put(
+            'entries',
+            records.filter(isWholeEntry).map((record) => simpleEntry(simple(record) as SimpleRow)),
+          ),
+      };
+  await readLists(source, lists, onProgress);
 }

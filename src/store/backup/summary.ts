@@ -12,6 +12,7 @@ export interface Summary {
   currency: string | null;
 }
 
+/** It reads only what every format has. */
 export async function summaryOf(db: Db): Promise<Summary> {
   const [[revision, lastSeq, entries, items, cash, currency] = []] = await db.values<
     [number, number, number, number, number, string | null]

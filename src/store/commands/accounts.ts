@@ -1,31 +1,43 @@
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import { compareDays } from '@/books/calendar/day';
+import { isRefund, type Entry } from '@/books/entries/entry';
 import { ValidationError } from '@/books/errors';
-import type { Entry } from '@/books/records/records';
-import { entries } from '../database/schema';
-import { isOneOf } from '../database/sql';
-import type { Draft } from '../database/tables';
+import type { NewRecord } from '@/books/records/tables';
+import { searchKey } from '@/books/search';
+import { accounts } from '../database/schema';
 import { neededByDeleted } from '../database/undoLog';
 import type { Writer } from '../database/writer';
-import { getEntryGroup } from '../queries/lookups';
+import { entriesWhere } from '../queries/entries';
+import { accountsWhere } from '../queries/lookups';
+import { askIfNameTaken, type NameOf } from './names';
+import { amountCovered } from './writeOffs';
 
-export async function saveAccount(writer: Writer, account: Draft<'accounts'>): Promise<void> {
+export async function saveAccount(
+  writer: Writer,
+  account: NewRecord<'accounts'>,
+  nameOf: NameOf,
+): Promise<void> {
   if (account.openingDate && account.openingDate > writer.today)
     throw new ValidationError('startInFuture', 'openingDate');
   await writer.put('accounts', [account]);
+  const change = writer.changes.accounts.get(account.id);
+  const alike = and(
+    eq(accounts.kind, account.kind),
+    or(eq(accounts.search, searchKey(account.name)), isNotNull(accounts.preset)),
+  );
+  if (change) askIfNameTaken(writer, change, await accountsWhere(writer.db, alike), nameOf);
 }
 
 /** An account with entries or an opening balance is part of the figures, so it can only be archived. */
 export async function deleteAccount(writer: Writer, id: string): Promise<void> {
   const { opening, preset } = await writer.get('accounts', id);
-  const [[used] = []] = await writer.db.values<[number]>(
-    sql`select exists (select 1 from entries where accountId = ${id}) or exists (select 1 from entries where toAccountId = ${id})`,
-  );
+  const [used] = await writer.db.values(sql`select 1 from postings where accountId = ${id} limit 1`);
   if (used || opening !== 0 || preset !== null || (await neededByDeleted(writer, id)))
     throw new ValidationError('inUse');
   await writer.remove('accounts', [id]);
 }
 
+/** Gives entries of one person to another. A write-off was about the first one's debt, so it keeps its amount. */
 async function moveEntries(
   writer: Writer,
   moved: readonly Entry[],
@@ -33,57 +45,44 @@ async function moveEntries(
   toId: string,
 ): Promise<void> {
   const swap = <Id extends string | null>(id: Id): Id | string => (id === fromId ? toId : id);
-  const swapped = moved.map((entry) => ({
-    ...entry,
-    accountId: swap(entry.accountId),
-    toAccountId: swap(entry.toAccountId),
-  }));
-  await writer.remove(
-    'entries',
-    swapped.flatMap((entry) => (entry.accountId === entry.toAccountId ? entry.id : [])),
-  );
-  await writer.put(
-    'entries',
-    swapped.filter((entry) => entry.accountId !== entry.toAccountId),
-  );
+  const [kept, pointless]: [Entry[], string[]] = [[], []];
+  for (const entry of moved) {
+    if (entry.kind === 'transfer') {
+      const [accountId, toAccountId] = [swap(entry.accountId), swap(entry.toAccountId)];
+      if (accountId === toAccountId) pointless.push(entry.id);
+      else kept.push({ ...entry, accountId, toAccountId });
+    } else if (entry.kind === 'writeOff') {
+      const amount = await amountCovered(writer.db, entry);
+      if (amount === 0) pointless.push(entry.id);
+      else kept.push({ ...entry, accountId: swap(entry.accountId), amount });
+    } else if (entry.kind === 'dispose')
+      kept.push({ ...entry, sale: entry.sale && { ...entry.sale, accountId: swap(entry.sale.accountId) } });
+    else if ('accountId' in entry) kept.push({ ...entry, accountId: swap(entry.accountId) } as Entry);
+  }
+  await writer.remove('entries', pointless);
+  await writer.put('entries', kept);
 }
 
-/** Gives an unnamed debt or payment its person, with its basket, part payment and refunds. */
+/** Gives an unnamed debt or payment its person. A refund off that debt goes with it. */
 export async function nameEntry(
   writer: Writer,
   entryId: string,
   fromId: string,
   toId: string,
 ): Promise<void> {
-  const group = await getEntryGroup(writer.db, entryId);
-  const refunds = await writer.db
-    .select()
-    .from(entries)
-    .where(
-      and(
-        isOneOf(
-          entries.refundOf,
-          group.map(({ id }) => id),
-        ),
-        eq(entries.accountId, fromId),
-      ),
-    );
-  await moveEntries(writer, [...group, ...refunds], fromId, toId);
+  const entry = await writer.get('entries', entryId);
+  const named =
+    isRefund(entry) && entry.accountId === null ? await writer.get('entries', entry.originalId) : entry;
+  await moveEntries(writer, [named], fromId, toId);
 }
 
 /** Makes one person of two. */
 export async function mergePeople(writer: Writer, fromId: string, toId: string): Promise<void> {
   const [from, to] = [await writer.get('accounts', fromId), await writer.get('accounts', toId)];
   if (from.kind !== to.kind || fromId === toId) throw new ValidationError('sameAccount');
-  await moveEntries(
-    writer,
-    await writer.db
-      .select()
-      .from(entries)
-      .where(or(eq(entries.accountId, fromId), eq(entries.toAccountId, fromId))),
-    fromId,
-    toId,
-  );
+  const affected = sql`seq in (select seq from postings where accountId = ${fromId}
+    union select seq from postings where accountId = ${toId} and role = 'writeOff')`;
+  await moveEntries(writer, await entriesWhere(writer.db, affected), fromId, toId);
   const [openingDate = null] = [from, to]
     .flatMap((each) => (each.opening === 0 ? [] : (each.openingDate ?? writer.profile.startDate)))
     .sort(compareDays);

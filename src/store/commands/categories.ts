@@ -2,11 +2,15 @@ import { and, asc, eq, max } from 'drizzle-orm';
 import { ValidationError } from '@/books/errors';
 import { newId } from '@/books/records/id';
 import type { TransactionType } from '@/books/records/kinds';
+import type { NewRecord } from '@/books/records/tables';
+import { searchKey } from '@/books/search';
+import type { Db } from '../database/book';
 import { categories } from '../database/schema';
-import type { Draft } from '../database/tables';
 import type { Writer } from '../database/writer';
+import { listCategories } from '../queries/lookups';
+import { askIfNameTaken, type NameOf } from './names';
 
-export type NewCategory = Omit<Draft<'categories'>, 'order'>;
+export type NewCategory = Omit<NewRecord<'categories'>, 'order'>;
 
 /** Adds a category at the end of its type's list. */
 export async function addCategory(writer: Writer, category: NewCategory): Promise<void> {
@@ -18,6 +22,24 @@ export async function addCategory(writer: Writer, category: NewCategory): Promis
   await writer.put('categories', [{ ...category, order: (last?.order ?? -1) + 1 }]);
 }
 
+/** Adds or edits a category. A bundled one that is renamed keeps that name in every language, and keeps its purpose. */
+export async function saveCategory(writer: Writer, category: NewCategory, nameOf: NameOf): Promise<void> {
+  const [before] = await writer.find('categories', [category.id]);
+  const renamed = before &&
+    category.label !== nameOf(before) && { preset: null, purpose: before.purpose ?? before.preset };
+  await (before
+    ? writer.update('categories', before.id, { ...category, ...renamed })
+    : addCategory(writer, category));
+  const change = writer.changes.categories.get(category.id);
+  if (change)
+    askIfNameTaken(
+      writer,
+      change,
+      (await listCategories(writer.db)).filter(({ type }) => type === category.type),
+      nameOf,
+    );
+}
+
 /** A category that the app itself files entries under, such as fees or refunds, labelled in the user's language. */
 export interface PresetCategory {
   type: TransactionType;
@@ -26,15 +48,24 @@ export interface PresetCategory {
   icon?: string;
 }
 
+/** It may have been renamed, or the user may have made one of that name herself. */
+export async function findPresetCategory(
+  db: Db,
+  { type, preset, label }: PresetCategory,
+): Promise<string | undefined> {
+  const ofType = (await listCategories(db))
+    .filter((each) => each.type === type)
+    .sort((a, b) => Number(a.archived) - Number(b.archived));
+  const found =
+    ofType.find((each) => (each.purpose ?? each.preset) === preset) ??
+    ofType.find((each) => searchKey(each.label) === searchKey(label));
+  return found?.id;
+}
+
 /** The id of that category, which is added the first time it is needed. */
 export async function presetCategoryId(writer: Writer, category: PresetCategory): Promise<string> {
-  const found = await writer.db
-    .select({ id: categories.id })
-    .from(categories)
-    .where(and(eq(categories.type, category.type), eq(categories.preset, category.preset)))
-    .orderBy(asc(categories.archived))
-    .get();
-  if (found) return found.id;
+  const found = await findPresetCategory(writer.db, category);
+  if (found) return found;
   const id = newId();
   await addCategory(writer, { ...category, id });
   return id;

@@ -1,21 +1,24 @@
-import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Day } from '@/books/calendar/day';
+import { transactionTotal } from '@/books/entries/amounts';
+import { isTransaction } from '@/books/entries/entry';
 import { ValidationError } from '@/books/errors';
 import { amountFor, ONE, share, type Thousandths } from '@/books/numbers/money';
 import { check, zeroOrMore } from '@/books/records/fields';
 import { newId } from '@/books/records/id';
-import type { Entry, Item } from '@/books/records/records';
+import type { Item } from '@/books/records/records';
+import type { NewRecord } from '@/books/records/tables';
+import { searchKey } from '@/books/search';
 import { unitCostOf } from '@/books/stock/movement';
 import type { Mix } from '@/books/stock/recipe';
-import type { Db } from '../database/book';
-import { entries, movements, stockEvents } from '../database/schema';
-import type { Draft } from '../database/tables';
+import { items, movements } from '../database/schema';
 import { neededByDeleted } from '../database/undoLog';
 import type { Writer } from '../database/writer';
-import { getItem } from '../queries/lookups';
+import { itemEntries } from '../queries/entries';
+import { getItem, itemsWhere } from '../queries/lookups';
 import { firstCategoryId, presetCategoryId, type PresetCategory } from './categories';
-import { saveGroup } from './entries';
+import { askIfNameTaken, type NameOf } from './names';
 
 /** How a new item's quantity came: it was there already, it is bought now, or its purchase is in the books. */
 export type Arrival =
@@ -31,16 +34,21 @@ function firstDay({ kind, purchaseDate }: Item, writer: Writer): Day {
   return day < writer.profile.startDate ? writer.profile.startDate : day;
 }
 
-/** Equipment is no newer than its purchase, and cost what that paid unless the user says otherwise. */
-async function takeFromPurchase(
+/** Links a purchase to its item. Equipment is no newer than its purchase, and cost what that paid unless the user says otherwise. */
+async function linkPurchase(
   writer: Writer,
   itemId: string,
   quantity: Thousandths,
   entryId: string,
 ): Promise<void> {
+  const purchase = await writer.get('entries', entryId);
+  if (!isTransaction(purchase)) throw new ValidationError('gone');
+  await writer.put('entries', [
+    { ...purchase, lines: purchase.lines.map((line) => ({ ...line, itemId, quantity, unitPrice: null })) },
+  ]);
   const { kind, purchaseDate, unitCost } = await writer.get('items', itemId);
   if (kind !== 'asset') return;
-  const { date, amount } = await writer.get('entries', entryId);
+  const [date, amount] = [purchase.date, transactionTotal(purchase)];
   await writer.update('items', itemId, {
     purchaseDate: purchaseDate !== null && purchaseDate < date ? purchaseDate : date,
     unitCost: unitCost || share(amount, ONE, quantity, 3),
@@ -50,23 +58,21 @@ async function takeFromPurchase(
 /** Gives the id of the purchase that it recorded, if it recorded one. */
 export async function addItem(
   writer: Writer,
-  draft: Draft<'items'>,
+  draft: NewRecord<'items'>,
   quantity: Thousandths,
   arrival: Arrival = { had: true },
 ): Promise<string | null> {
   await writer.put('items', [draft]);
   check(figures, { quantity });
-  if ('entryId' in arrival && quantity > 0)
-    await takeFromPurchase(writer, draft.id, quantity, arrival.entryId);
+  if ('entryId' in arrival && quantity > 0) await linkPurchase(writer, draft.id, quantity, arrival.entryId);
   const item = await writer.get('items', draft.id);
   const { id: itemId, kind } = item;
   const date = (kind === 'stock' && 'had' in arrival && arrival.since) || firstDay(item, writer);
   if (kind === 'service' || (quantity === 0 && 'had' in arrival)) return null;
   if (quantity === 0) throw new ValidationError('aboveZero', 'quantity');
   if (kind === 'asset' || 'had' in arrival)
-    await writer.put('stockEvents', [{ id: `${itemId}-opening`, kind: 'opening', itemId, date, quantity }]);
-  if ('entryId' in arrival)
-    await writer.update('entries', arrival.entryId, { itemId, quantity, unitPrice: null });
+    await writer.put('entries', [{ id: `${itemId}-opening`, kind: 'opening', itemId, date, quantity }]);
+
   if (!('walletId' in arrival)) return null;
 
   const amount = amountFor(quantity, item.unitCost, writer.digits);
@@ -80,14 +86,11 @@ export async function addItem(
   await writer.put('entries', [
     {
       id,
-      type: 'purchase',
+      kind: 'purchase',
       date,
-      amount,
       accountId: arrival.walletId,
       categoryId,
-      itemId,
-      quantity,
-      unitPrice: item.unitCost,
+      lines: [{ id, itemId, quantity, unitPrice: item.unitCost, amount }],
     },
   ]);
   return id;
@@ -101,15 +104,10 @@ async function changeCost(writer: Writer, { id: itemId, kind }: Item, unitCost: 
     .where(and(eq(movements.itemId, itemId), inArray(movements.kind, ['purchase', 'make'])))
     .limit(1);
   if (kind === 'stock' && came.length > 0)
-    return writer.put('stockEvents', [
-      { id: newId(), kind: 'cost', itemId, date: writer.today, quantity: 0, unitCost },
-    ]);
-  const earlier = await writer.db
-    .select()
-    .from(stockEvents)
-    .where(and(eq(stockEvents.itemId, itemId), eq(stockEvents.kind, 'cost')));
+    return writer.put('entries', [{ id: newId(), kind: 'cost', itemId, date: writer.today, unitCost }]);
+  const earlier = await itemEntries(writer.db, itemId, 'cost');
   await writer.remove(
-    'stockEvents',
+    'entries',
     earlier.map(({ id }) => id),
   );
   await writer.update('items', itemId, { unitCost });
@@ -118,7 +116,7 @@ async function changeCost(writer: Writer, { id: itemId, kind }: Item, unitCost: 
 /** A cost or quantity that is as the shelf has it changes nothing. A new quantity of stock is a count. */
 export async function editItem(
   writer: Writer,
-  { unitCost = 0, ...fields }: Draft<'items'>,
+  { unitCost = 0, ...fields }: NewRecord<'items'>,
   quantity: Thousandths,
 ): Promise<void> {
   const before = await getItem(writer.db, fields.id);
@@ -130,19 +128,28 @@ export async function editItem(
   const item = await writer.get('items', before.id);
   const date = firstDay(item, writer);
   if (item.kind === 'asset' && item.purchaseDate !== before.purchaseDate) {
-    const openings = await writer.db
-      .select()
-      .from(stockEvents)
-      .where(and(eq(stockEvents.itemId, item.id), eq(stockEvents.kind, 'opening')));
+    const openings = await itemEntries(writer.db, item.id, 'opening');
     await writer.put(
-      'stockEvents',
+      'entries',
       openings.map((opening) => ({ ...opening, date })),
     );
   }
   if (quantity !== before.quantity)
-    await writer.put('stockEvents', [
+    await writer.put('entries', [
       { id: newId(), kind: 'count', itemId: item.id, date: writer.today, quantity },
     ]);
+}
+
+/** Call it after an item is added or edited by hand. */
+export async function askIfItemNameTaken(writer: Writer, id: string, nameOf: NameOf): Promise<void> {
+  const change = writer.changes.items.get(id);
+  if (change?.after)
+    askIfNameTaken(
+      writer,
+      change,
+      await itemsWhere(writer.db, eq(items.search, searchKey(change.after.name))),
+      nameOf,
+    );
 }
 
 /** A recipe with no inputs is removed. */
@@ -157,73 +164,8 @@ export async function saveRecipe(writer: Writer, itemId: string, recipe: Mix): P
 export async function deleteItem(writer: Writer, id: string): Promise<void> {
   const [[used] = []] = await writer.db.values<
     [number]
-  >(sql`select exists (select 1 from movements where itemId = ${id})
-    or exists (select 1 from entries where itemId = ${id}) or exists (select 1 from stockEvents where itemId = ${id})
+  >(sql`select exists (select 1 from entryItems where itemId = ${id})
     or exists (select 1 from items, json_each(items.recipe, '$.inputs') input where input.value->>'itemId' = ${id})`);
   if (used || (await neededByDeleted(writer, id))) throw new ValidationError('inUse');
   await writer.remove('items', [id]);
-}
-
-export interface Disposal {
-  id: string;
-  itemId: string;
-  date: Day;
-  quantity: Thousandths;
-  /** Null if it was scrapped. */
-  amount: Thousandths | null;
-  accountId: string;
-  category: PresetCategory;
-}
-
-/** Selling equipment is other income. Sold or scrapped, its remaining value goes. */
-export async function disposeOf(
-  writer: Writer,
-  { id, itemId, date, quantity, amount, accountId, category }: Disposal,
-): Promise<void> {
-  const eventId = (await getDisposal(writer.db, id))?.id ?? `${id}-gone`;
-  await writer.put('stockEvents', [{ id: eventId, kind: 'dispose', itemId, date, quantity, groupId: id }]);
-  const [[had = 0] = []] = await writer.db.values<[number]>(sql`select coalesce(sum(delta), 0) from movements
-    where itemId = ${itemId} and (date <= ${date} or delta < 0) and seq <> (select seq from stockEvents where id = ${eventId})`);
-  if (quantity > had) throw new ValidationError('moreThanHad', 'quantity');
-  const sold = amount !== null && amount !== 0;
-  await saveGroup(
-    writer,
-    id,
-    sold
-      ? [
-          {
-            id,
-            type: 'otherIncome',
-            origin: 'disposal',
-            date,
-            amount,
-            accountId,
-            itemId,
-            categoryId: await presetCategoryId(writer, category),
-          },
-        ]
-      : [],
-  );
-}
-
-export async function getDisposal(db: Db, groupId: string): Promise<typeof stockEvents.$inferSelect | null> {
-  return (await db.select().from(stockEvents).where(eq(stockEvents.groupId, groupId)).get()) ?? null;
-}
-
-const LOOK_BACK = 2000;
-
-/** The latest purchases that name no item. */
-export function loosePurchases(db: Db): Promise<Entry[]> {
-  return db
-    .select()
-    .from(entries)
-    .where(
-      and(
-        sql`seq > (select lastSeq from state) - ${LOOK_BACK}`,
-        eq(entries.type, 'purchase'),
-        isNull(entries.itemId),
-      ),
-    )
-    .orderBy(desc(entries.seq))
-    .limit(30);
 }

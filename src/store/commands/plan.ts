@@ -15,10 +15,10 @@ import {
 } from '@/books/plan/records';
 import { aboveZero, check, zeroOrMore } from '@/books/records/fields';
 import { newId } from '@/books/records/id';
+import type { NewRecord } from '@/books/records/tables';
 import type { Db } from '../database/book';
 import { forecasts, plans, startupCosts } from '../database/schema';
 import { isOneOf } from '../database/sql';
-import type { Draft } from '../database/tables';
 import type { Writer } from '../database/writer';
 import { scheduledInterest } from '../queries/interest';
 import { monthlyResults } from '../queries/totals';
@@ -91,7 +91,7 @@ export async function changePlan(
 
 export async function saveStartupCost(
   writer: Writer,
-  cost: Omit<Draft<'startupCosts'>, 'planId' | 'order'>,
+  cost: Omit<NewRecord<'startupCosts'>, 'planId' | 'order'>,
 ): Promise<void> {
   const [[order = 0] = []] = await writer.db.values<[number]>(
     sql`select coalesce((select "order" from startupCosts where id = ${cost.id}), (select max("order") + 1 from startupCosts), 0)`,

@@ -1,33 +1,36 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import type { Line } from '@/books/entries/entry';
 import { decimalsIn, ONE, share, type Thousandths } from '@/books/numbers/money';
-import type { Entry } from '@/books/records/records';
-import { entries } from '../database/schema';
 import type { Writer } from '../database/writer';
 
 /** Null if it is finer than the currency, as three for 500 is. */
-function priceIn({ amount, discount, quantity, digits }: Entry): Thousandths | null {
-  const price = quantity && share(amount + discount, ONE, quantity, 3);
+function priceIn({ amount, quantity }: Line, digits: number): Thousandths | null {
+  const price = quantity && share(amount, ONE, quantity, 3);
   return price && decimalsIn(price) <= digits ? price : null;
 }
 
-async function isOnlySale({ db }: Writer, id: string, itemId: string): Promise<boolean> {
-  const others = and(eq(entries.itemId, itemId), eq(entries.type, 'sale'), ne(entries.id, id));
-  return (await db.select({ id: entries.id }).from(entries).where(others).limit(1)).length === 0;
+async function isOnlySale({ db }: Writer, seq: number, itemId: string): Promise<boolean> {
+  const others = await db.values(sql`select 1 from entryItems cross join entries using (seq)
+    where itemId = ${itemId} and kind = 'sale' and seq <> ${seq} limit 1`);
+  return others.length === 0;
 }
 
 /**
  * After a sale is put: an item with no price takes the one that it was sold at, so that its tile sells it from then
  * on. Correcting its only sale corrects that price too.
  */
-export async function learnPrices(writer: Writer): Promise<void> {
-  for (const { id, before, after } of writer.changes.entries.values()) {
-    const salePrice = after && priceIn(after);
-    if (!after?.itemId || !salePrice) continue;
-    const item = await writer.get('items', after.itemId);
+export async function learnPrices(writer: Writer, saleId: string): Promise<void> {
+  const { before, after } = writer.changes.entries.get(saleId) ?? {};
+  if (after?.kind !== 'sale') return;
+  for (const line of after.lines) {
+    const salePrice = priceIn(line, after.digits);
+    if (!line.itemId || !salePrice) continue;
+    const item = await writer.get('items', line.itemId);
+    const earlier =
+      before?.kind === 'sale' ? before.lines.find(({ itemId }) => itemId === item.id) : undefined;
     // A sale at the item's own price stores that as its unit price.
-    const taught =
-      before?.itemId === item.id && before.unitPrice === null && priceIn(before) === item.salePrice;
-    if (item.salePrice === null || (taught && (await isOnlySale(writer, id, item.id))))
+    const taught = earlier?.unitPrice === null && priceIn(earlier, after.digits) === item.salePrice;
+    if (item.salePrice === null || (taught && (await isOnlySale(writer, after.seq, item.id))))
       await writer.update('items', item.id, { salePrice });
   }
 }

@@ -1,20 +1,17 @@
-import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { ValidationError } from '@/books/errors';
-import { sum, type Thousandths } from '@/books/numbers/money';
+import type { Thousandths } from '@/books/numbers/money';
 import { check, zeroOrMore } from '@/books/records/fields';
 import { BUILT_IN, type AccountKind } from '@/books/records/kinds';
-import type { Db } from '../database/book';
-import { accounts } from '../database/schema';
-import type { Draft } from '../database/tables';
+import type { NewRecord } from '@/books/records/tables';
 import type { Writer } from '../database/writer';
-import { accountsWhere } from '../queries/lookups';
+import { getOpeningCash } from '../queries/wallets';
 
 export interface NewBook {
-  profile: Draft<'profiles'>;
+  profile: NewRecord<'profiles'>;
   openingCash: Thousandths;
-  categories: readonly Draft<'categories'>[];
-  items?: readonly Draft<'items'>[];
+  categories: readonly NewRecord<'categories'>[];
+  items?: readonly NewRecord<'items'>[];
 }
 
 const NAMES: Record<keyof typeof BUILT_IN, string> = {
@@ -23,10 +20,11 @@ const NAMES: Record<keyof typeof BUILT_IN, string> = {
   supplier: 'Unnamed supplier',
   owner: 'Home',
   writtenOff: 'Written off',
+  letOff: 'Let off',
 };
 
 /** The accounts that every book has. Screens show their `preset` names, in the current language. */
-export function builtInAccounts(openingCash: Thousandths): Draft<'accounts'>[] {
+export function builtInAccounts(openingCash: Thousandths): NewRecord<'accounts'>[] {
   return Object.entries(BUILT_IN).map(([kind, id]) => ({
     id,
     kind: kind as AccountKind,
@@ -53,15 +51,10 @@ export async function setUpBook(
   await writer.put('items', items);
 }
 
-/** The sum of the wallets' openings. */
-export async function getOpeningCash(db: Db): Promise<Thousandths> {
-  return sum((await accountsWhere(db, eq(accounts.kind, 'wallet'))).map(({ opening }) => opening));
-}
-
 /** A new opening cash changes the first wallet's opening, by the difference. */
 export async function saveBusiness(
   writer: Writer,
-  fields: Partial<Draft<'profiles'>>,
+  fields: Partial<NewRecord<'profiles'>>,
   openingCash: Thousandths,
 ): Promise<void> {
   await writer.update('profiles', writer.profile.id, fields);

@@ -24,7 +24,15 @@ export async function buyStartupCost(
   if (!equipment) {
     const categoryId = await firstCategoryId(writer, 'purchase');
     return writer.put('entries', [
-      { id, type: 'purchase', date: today, amount, accountId: walletId, note: label, categoryId },
+      {
+        id,
+        kind: 'purchase',
+        date: today,
+        accountId: walletId,
+        note: label,
+        categoryId,
+        lines: [{ id, amount }],
+      },
     ]);
   }
   const { usefulLifeMonths, category } = equipment;

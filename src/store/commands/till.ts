@@ -1,8 +1,8 @@
 import type { Thousandths } from '@/books/numbers/money';
 import { BUILT_IN } from '@/books/records/kinds';
 import type { Writer } from '../database/writer';
+import { dayTotalsOn } from '../queries/dayTotals';
 import { firstCategoryId, presetCategoryId, type PresetCategory } from './categories';
-import { recordTransfer } from './transfers';
 
 export type TillCause = 'sales' | 'putIn' | 'tookHome' | 'expense';
 
@@ -23,13 +23,28 @@ export async function settleTill(
 ): Promise<void> {
   const entry = { ...rest, date: writer.today };
   if (cause === 'tookHome')
-    return recordTransfer(writer, { ...entry, accountId: walletId, toAccountId: BUILT_IN.owner });
+    return writer.put('entries', [
+      { ...entry, kind: 'transfer', accountId: walletId, toAccountId: BUILT_IN.owner },
+    ]);
   if (cause === 'putIn')
-    return recordTransfer(writer, { ...entry, accountId: BUILT_IN.owner, toAccountId: walletId });
+    return writer.put('entries', [
+      { ...entry, kind: 'transfer', accountId: BUILT_IN.owner, toAccountId: walletId },
+    ]);
   const categoryId = await (cause === 'sales'
     ? firstCategoryId(writer, 'sale')
     : presetCategoryId(writer, category));
+  // This is money that the books did not have, so it is in no day's total.
+  const outsideTotals =
+    cause === 'sales' ? (await dayTotalsOn(writer.db, [entry.date])).map(({ id }) => id) : [];
+  const lines = [{ id: entry.id, amount: entry.amount }];
   await writer.put('entries', [
-    { ...entry, type: cause === 'sales' ? 'sale' : 'expense', accountId: walletId, categoryId },
+    {
+      ...entry,
+      kind: cause === 'sales' ? 'sale' : 'expense',
+      accountId: walletId,
+      categoryId,
+      lines,
+      outsideTotals,
+    },
   ]);
 }

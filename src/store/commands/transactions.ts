@@ -1,84 +1,108 @@
-import { z } from 'zod';
-import type { Day } from '@/books/calendar/day';
-import { discountsFor } from '@/books/entries/discount';
-import { ValidationError } from '@/books/errors';
-import { sum, type Thousandths } from '@/books/numbers/money';
-import { aboveZero, check, zeroOrMore } from '@/books/records/fields';
-import { isIncome, type Origin, type TransactionType } from '@/books/records/kinds';
-import type { Draft } from '../database/tables';
+import { transactionTotal } from '@/books/entries/amounts';
+import {
+  isTransaction,
+  type Entry,
+  type NewEntry,
+  type NewTransaction,
+  type Transaction,
+  type Transfer,
+} from '@/books/entries/entry';
+import { Question, ValidationError } from '@/books/errors';
+import { totalOf, type Thousandths } from '@/books/numbers/money';
+import { entries } from '../database/schema';
+import { isOneOf } from '../database/sql';
 import type { Writer } from '../database/writer';
-import { otherSalesOn } from '../queries/recent';
-import { saveGroup } from './entries';
+import { dayTotalsOn, recordedInTotal } from '../queries/dayTotals';
+import { getSettlement, paymentsFor } from '../queries/debtChanges';
+import { entriesWhere } from '../queries/entries';
 
-export interface Line {
-  id: string;
-  /** Before any discount. */
-  amount: Thousandths;
-  itemId?: string | null;
-  quantity?: Thousandths | null;
-  unitPrice?: Thousandths | null;
+/** Equipment is sold from its own page, where its remaining value goes with it. */
+async function refuseEquipment(writer: Writer, { lines }: NewTransaction): Promise<void> {
+  const sold = await writer.find(
+    'items',
+    lines.flatMap(({ itemId }) => itemId ?? []),
+  );
+  const equipment = sold.find(({ kind }) => kind === 'asset');
+  if (equipment) throw new ValidationError('sellEquipment', 'amount', { item: equipment.name });
 }
 
-/** What the transaction form saves: one line or a basket, paid at once, on credit, or in part. */
-export interface Transaction {
-  /** The id of its only line, or its group's. */
-  id: string;
-  type: TransactionType;
-  date: Day;
-  categoryId: string;
-  /** A wallet, or the customer or supplier when it is on credit. */
-  accountId: string;
-  lines: readonly Line[];
-  note?: string;
-  discount?: Thousandths;
-  /** What was paid at once of a transaction on credit. */
-  paid?: { id: string; amount: Thousandths; walletId: string };
-  origin?: Origin;
+/** The day's totals that a sale comes on top of. The owner is asked when the sale first meets them. */
+async function totalsLeftOutOf(
+  { db, answers }: Writer,
+  sale: Transaction,
+  before: Entry | null,
+): Promise<string[]> {
+  if (before?.kind === 'sale' && before.date === sale.date) return before.outsideTotals;
+  const totals = await dayTotalsOn(db, [sale.date]);
+  const last = totals[totals.length - 1];
+  // A total that its day's sales have used up has no room for another.
+  const hasRoom = totals.some(({ posted }) => posted > 0);
+  if (last && hasRoom && answers.inDayTotal === undefined)
+    throw new Question({ kind: 'inDayTotal', total: last.amount });
+  return hasRoom && answers.inDayTotal ? [] : totals.map(({ id }) => id);
 }
 
-const figures = z.object({ discount: zeroOrMore, paid: aboveZero.optional() });
-const lineFigures = z.object({
-  quantity: aboveZero.nullish(),
-  unitPrice: zeroOrMore.nullish(),
-  amount: aboveZero,
-});
-
-/** The user gives all that a day brought in. The sales that are in the books already must not count twice. */
-export async function lessRecordedSales(writer: Writer, total: Transaction): Promise<Transaction> {
-  const recorded = await otherSalesOn(writer.db, total.date, total.id);
-  const lines = total.lines.map((line) => {
-    if (!line.amount || recorded === 0) return line;
-    if (line.amount <= recorded) throw new ValidationError('belowRecorded', 'amount', { amount: recorded });
-    return { ...line, amount: line.amount - recorded };
-  });
-  return { ...total, lines };
-}
-
-/** Gives what it comes to. */
-export async function recordTransaction(writer: Writer, transaction: Transaction): Promise<Thousandths> {
-  const { id, lines, discount = 0, paid, ...shared } = transaction;
-  if (lines.length === 0) throw new ValidationError('required', 'amount');
-  const amounts = lines.map((line) => check(lineFigures, line).amount);
-  check(figures, { discount, paid: paid?.amount });
-  const discounts = discountsFor(amounts, discount, writer.digits);
-  const drafts = lines.map((line, place): Draft<'entries'> => {
-    const off = discounts[place] ?? 0;
-    return { ...shared, ...line, amount: line.amount - off, discount: off };
-  });
-  if (paid) {
-    if (paid.amount > sum(amounts) - discount) throw new ValidationError('paidTooMuch', 'paid');
-    const [accountId, toAccountId] = isIncome(shared.type)
-      ? [shared.accountId, paid.walletId]
-      : [paid.walletId, shared.accountId];
-    drafts.push({
-      id: paid.id,
-      type: 'transfer',
-      date: shared.date,
-      amount: paid.amount,
-      accountId,
-      toAccountId,
+/** What was on credit is now said to be paid at once. If it was paid separately, that may be the same money. */
+async function dropSameMoney(writer: Writer, before: Transaction, after: Transaction): Promise<void> {
+  const { db, answers } = writer;
+  const paidInFull =
+    before.accountId !== after.accountId && (await writer.get('accounts', after.accountId)).kind === 'wallet';
+  if (!paidInFull && before.accountId !== after.accountId) return;
+  const newlyPaid =
+    (paidInFull ? transactionTotal(after) : totalOf(after.payments)) - totalOf(before.payments);
+  const settlement = newlyPaid > 0 ? await getSettlement(db, before) : null;
+  const payments = settlement ? await paymentsFor(db, before, settlement) : [];
+  let left = Math.min(newlyPaid, totalOf(payments));
+  if (left <= 0 || answers.sameMoney === false) return;
+  if (!answers.sameMoney)
+    throw new Question({
+      kind: 'sameMoney',
+      person: await writer.get('accounts', before.accountId),
+      amount: left,
     });
+
+  const transfers = await entriesWhere(
+    db,
+    isOneOf(
+      entries.seq,
+      payments.map(({ seq }) => seq),
+    ),
+  );
+  for (const { seq, amount } of payments) {
+    const transfer = transfers.find((each) => each.seq === seq) as Transfer;
+    const rest = transfer.amount - Math.min(left, amount);
+    left -= transfer.amount - rest;
+    if (rest === 0 && !transfer.cost) await writer.remove('entries', [transfer.id]);
+    else await writer.put('entries', [{ ...transfer, amount: rest }]);
   }
-  await saveGroup(writer, id, drafts);
-  return sum(amounts) - discount;
+}
+
+/** Saves a sale, purchase, expense, other income or other outflow, new or corrected. Gives what it comes to. */
+export async function recordTransaction(writer: Writer, draft: NewTransaction): Promise<Thousandths> {
+  // It is saved first, so that a slip in a figure is shown before any question.
+  await writer.put('entries', [{ ...draft, outsideTotals: [] }]);
+  const { before = null, after } = writer.changes.entries.get(draft.id) ?? {};
+  if (!after || !isTransaction(after))
+    return transactionTotal((await writer.get('entries', draft.id)) as Transaction);
+  if (after.kind === 'sale') {
+    await refuseEquipment(writer, draft);
+    const outsideTotals = await totalsLeftOutOf(writer, after, before);
+    if (outsideTotals.length > 0) await writer.put('entries', [{ ...after, outsideTotals }]);
+  }
+  if (before && isTransaction(before)) await dropSameMoney(writer, before, after);
+  return transactionTotal(after);
+}
+
+/** The owner gives all that a day brought in. It cannot be less than the sales that are in the books already. */
+export async function recordDayTotal(
+  writer: Writer,
+  draft: Omit<Extract<NewEntry, { kind: 'dayTotal' }>, 'kind'>,
+): Promise<Thousandths> {
+  const [before] = await writer.find('entries', [draft.id]);
+  await writer.put('entries', [{ ...draft, kind: 'dayTotal' }]);
+  if (before?.kind === 'dayTotal' && before.amount === draft.amount && before.date === draft.date)
+    return draft.amount;
+  const recorded = await recordedInTotal(writer.db, draft.date, draft.id);
+  if (draft.amount <= recorded) throw new ValidationError('belowRecorded', 'amount', { amount: recorded });
+  return draft.amount;
 }

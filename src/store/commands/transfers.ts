@@ -1,24 +1,17 @@
 import { sql } from 'drizzle-orm';
-import { z } from 'zod';
-import type { Day } from '@/books/calendar/day';
-import { changeInBalance } from '@/books/figures/totals';
-import { sum, type Thousandths } from '@/books/numbers/money';
-import { check, zeroOrMore } from '@/books/records/fields';
-import { BUILT_IN } from '@/books/records/kinds';
-import type { Entry, LoanTerms } from '@/books/records/records';
+import type { Entry, Transfer } from '@/books/entries/entry';
+import { looksLikeOverpayment } from '@/books/entries/unusualAmounts';
+import { Question } from '@/books/errors';
+import { MAX_EXACT, totalOf, type Thousandths } from '@/books/numbers/money';
+import { asDebt, netChange } from '@/books/postings/debts';
+import type { LoanTerms } from '@/books/records/records';
 import type { Db } from '../database/book';
-import type { Draft } from '../database/tables';
 import type { Writer } from '../database/writer';
-import { getAccount, getEntryGroup } from '../queries/lookups';
+import { debtChanges, forgivenParts } from '../queries/debtChanges';
+import { getAccounts, type AccountWithBalance } from '../queries/lookups';
 import { presetCategoryId, type PresetCategory } from './categories';
-import { saveGroup } from './entries';
 
-export interface Transfer {
-  id: string;
-  date: Day;
-  amount: Thousandths;
-  accountId: string;
-  toAccountId: string;
+export interface NewTransfer extends Pick<Transfer, 'id' | 'date' | 'amount' | 'accountId' | 'toAccountId'> {
   note?: string;
   /** A fee, or a loan's interest: an expense, paid from where the money comes. */
   cost?: { amount: Thousandths; category: PresetCategory };
@@ -26,64 +19,67 @@ export interface Transfer {
   closing?: PresetCategory;
 }
 
-const figures = z.object({ cost: zeroOrMore });
-
-/** What a customer was let off and has not paid since, apart from these entries. */
-export async function writtenOffFor(
+/** What is owed on a person's or a loan's account, apart from one entry. A debt that was written off can still be paid. */
+async function owedApartFrom(
   db: Db,
-  accountId: string,
-  except: readonly Entry[] = [],
+  account: AccountWithBalance,
+  entry: Entry | undefined,
 ): Promise<Thousandths> {
-  const off = BUILT_IN.writtenOff;
-  const [[total = 0] = []] = await db.values<[number]>(sql`select
-    (select coalesce(sum(amount), 0) from entries where toAccountId = ${off} and +accountId = ${accountId})
-    - (select coalesce(sum(amount), 0) from entries where accountId = ${off} and +toAccountId = ${accountId})`);
-  return total - sum(except.map((entry) => changeInBalance(entry, off)));
+  const own = entry ? await debtChanges(db, sql`seq = ${entry.seq} and +accountId = ${account.id}`) : [];
+  const forgiven = (await forgivenParts(db, [account.id])).filter(({ seq }) => seq !== entry?.seq);
+  return asDebt(account.kind, account.balance) - netChange(own) + totalOf(forgiven);
 }
 
-export async function recordTransfer(
-  writer: Writer,
-  { cost, closing, ...transfer }: Transfer,
-): Promise<void> {
-  const { id, date, amount, accountId, toAccountId } = transfer;
-  check(figures, { cost: cost?.amount ?? 0 });
-  const earlier = await getEntryGroup(writer.db, id);
-  const from = await getAccount(writer.db, accountId);
-  const beyond =
-    amount - ((from?.balance ?? 0) - sum(earlier.map((entry) => changeInBalance(entry, accountId))));
-  const drafts: Draft<'entries'>[] = [{ ...transfer, type: 'transfer', origin: 'transfer' }];
-  const also = (part: string, fields: Omit<Draft<'entries'>, 'id' | 'date'>): unknown =>
-    drafts.push({ id: `${id}-${part}`, date, origin: 'transfer', ...fields });
-
-  if (cost?.amount)
-    also('cost', {
-      type: 'expense',
-      amount: cost.amount,
-      accountId,
-      categoryId: await presetCategoryId(writer, cost.category),
-    });
-  if (from?.kind === 'customer' && toAccountId !== BUILT_IN.writtenOff && beyond > 0) {
-    const regained = Math.min(amount, beyond, await writtenOffFor(writer.db, accountId, earlier));
-    if (regained > 0)
-      also('rest', {
-        type: 'transfer',
-        amount: regained,
-        accountId: BUILT_IN.writtenOff,
-        toAccountId: accountId,
-      });
+/** Asks about a payment that is well above its debt. Gives how much of it is really a loan's interest. */
+async function excessInterest(
+  { db, answers }: Writer,
+  transfer: NewTransfer,
+  before: Entry | undefined,
+): Promise<Thousandths> {
+  const { amount, accountId, toAccountId } = transfer;
+  const unchanged =
+    before?.kind === 'transfer' &&
+    before.amount === amount &&
+    before.accountId === accountId &&
+    before.toAccountId === toAccountId;
+  const account = (await getAccounts(db, [accountId, toAccountId])).find(({ id, kind }) =>
+    id === accountId ? kind === 'customer' : kind === 'supplier' || kind === 'loan',
+  );
+  if (unchanged || !account || !(amount <= MAX_EXACT)) return 0;
+  const owed = Math.max(0, await owedApartFrom(db, account, before));
+  const excess = amount - owed;
+  if (account.kind !== 'loan') {
+    if (looksLikeOverpayment(amount, owed) && !answers.allowAdvance)
+      throw new Question({ kind: 'overpaidDebt', person: account, owed, excess });
+    return 0;
   }
-  if (closing && beyond > 0)
-    also('rest', {
-      type: 'otherIncome',
-      amount: beyond,
-      accountId,
-      categoryId: await presetCategoryId(writer, closing),
-    });
-  if (closing && beyond < 0)
-    also('rest', { type: 'transfer', amount: -beyond, accountId, toAccountId: BUILT_IN.writtenOff });
-  await saveGroup(writer, earlier[0]?.groupId ?? id, drafts);
-  if (from?.kind === 'savings' && (closing || earlier.length > 0))
-    await writer.update('accounts', accountId, { archived: closing !== undefined });
+  if (excess <= 0 || !transfer.cost) return 0;
+  if (answers.excessIsInterest === undefined) throw new Question({ kind: 'overpaidLoan', owed, excess });
+  return answers.excessIsInterest ? excess : 0;
+}
+
+/** Moves money between accounts. An entry that is corrected keeps its categories. */
+export async function recordTransfer(writer: Writer, transfer: NewTransfer): Promise<Transfer> {
+  const { cost, closing, ...rest } = transfer;
+  const [before] = await writer.find('entries', [transfer.id]);
+  const earlier = before?.kind === 'transfer' ? before : undefined;
+  const excess = await excessInterest(writer, transfer, before);
+  const charged = cost && cost.amount + excess;
+  const entry = {
+    ...rest,
+    kind: 'transfer' as const,
+    amount: excess === 0 ? rest.amount : rest.amount - excess,
+    cost:
+      cost && charged !== 0
+        ? {
+            amount: charged as Thousandths,
+            categoryId: earlier?.cost?.categoryId ?? (await presetCategoryId(writer, cost.category)),
+          }
+        : null,
+    closing: closing ? (earlier?.closing ?? { categoryId: await presetCategoryId(writer, closing) }) : null,
+  };
+  await writer.put('entries', [entry]);
+  return (await writer.get('entries', entry.id)) as Transfer;
 }
 
 /** Opens a loan's account, and pays what was borrowed into a wallet today. */

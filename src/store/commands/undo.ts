@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { ValidationError } from '@/books/errors';
+import { FORMAT, TABLE_NAMES, type NewRecord, type TableName } from '@/books/records/tables';
 import { actions } from '../database/schema';
-import { TABLE_NAMES, type Draft, type TableName } from '../database/tables';
 import { forgetActions, undoRecords, type UndoRecord } from '../database/undoLog';
 import type { Writer } from '../database/writer';
 import { movedBy } from '../sheets/moved';
@@ -27,7 +27,7 @@ async function sinceImport(writer: Writer, records: readonly UndoRecord[]): Prom
 /** Takes back the last action, or a deletion or import of the last 30 days. */
 export async function undo(writer: Writer, actionId: number): Promise<void> {
   const [action] = await writer.db.select().from(actions).where(eq(actions.id, actionId));
-  if (!action) throw new ValidationError('tooLateToUndo');
+  if (action?.format !== FORMAT) throw new ValidationError('tooLateToUndo');
   const stored = await undoRecords(writer.db, actionId);
   const earlier = action.kept === 'imported' ? await sinceImport(writer, stored) : stored;
   writer.undoing = true;
@@ -39,7 +39,7 @@ export async function undo(writer: Writer, actionId: number): Promise<void> {
     );
     await writer.put(
       name,
-      records.flatMap(([, , before]): Draft<TableName>[] => (before ? [before] : [])),
+      records.flatMap(([, , before]): NewRecord<TableName>[] => (before ? [before] : [])),
     );
   }
   await forgetActions(writer.db, [actionId]);

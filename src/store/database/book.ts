@@ -1,8 +1,9 @@
 import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
+import type { Progress } from '@/books/bytes';
 import { connect, type Connection } from '@/platform/database';
-import { MIGRATIONS, upgradeFrom, versionOf, type Migration } from './migrate';
+import { formatOf, migrate, MIGRATIONS, NEW_DATABASE, type Migration } from './migrations/migrate';
 
 export type Db = SqliteRemoteDatabase & Pick<Connection, 'rows'>;
 
@@ -26,7 +27,7 @@ export interface Book {
 notifyManager.setScheduler(queueMicrotask);
 
 // A browser has no shared memory for the write-ahead log, so the one connection holds the file alone.
-const SETTINGS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;
+const SETTINGS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = FULL; 
   PRAGMA temp_store = MEMORY; PRAGMA cache_size = -8000; PRAGMA journal_size_limit = 4194304`;
 
 async function inTransaction<Result>(connection: Connection, work: () => Promise<Result>): Promise<Result> {
@@ -56,21 +57,32 @@ export function isDamage(error: unknown): boolean {
 interface Opening {
   /** Given the book as an older version left it. */
   beforeMigration?: (book: Book) => Promise<void>;
+  /** Told how far a migration has come. */
+  onProgress?: Progress;
   migrations?: readonly Migration[];
 }
 
 export async function openBook(
   name: string,
-  { beforeMigration, migrations = MIGRATIONS }: Opening = {},
+  { beforeMigration, onProgress = () => undefined, migrations = MIGRATIONS }: Opening = {},
 ): Promise<Book> {
   const connection = await connect(`${name}.db`);
   const book = bookOn(name, connection);
   try {
     await connection.exec(SETTINGS);
-    const version = await versionOf(connection, migrations);
-    if (version === migrations.length) return book;
-    await (version === 0 ? connection.exec('PRAGMA journal_mode = WAL') : beforeMigration?.(book));
-    await inTransaction(connection, () => connection.exec(upgradeFrom(version, migrations)));
+    const format = await book.read((db) => formatOf(db, migrations.length + 1));
+    if (format === 0) {
+      await connection.exec('PRAGMA journal_mode = WAL');
+      await inTransaction(connection, () => connection.exec(NEW_DATABASE));
+    } else if (format <= migrations.length) {
+      await beforeMigration?.(book);
+      await connection.exec('PRAGMA foreign_keys = OFF');
+      await book.transact((db, noteBulk) => {
+        noteBulk();
+        return migrate(db, format, migrations, onProgress);
+      });
+    }
+    await connection.exec('PRAGMA foreign_keys = ON');
     return book;
   } catch (error) {
     await connection.close().catch(() => undefined);

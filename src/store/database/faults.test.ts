@@ -6,7 +6,7 @@ import { imported } from '@test/sheets';
 import { k, newBook, TestBook } from '@test/testBook';
 import { recordTransaction } from '../commands/transactions';
 import { openBook } from './book';
-import { MIGRATIONS } from './migrate';
+import { MIGRATIONS } from './migrations/migrate';
 
 async function stocked() {
   const shop = await newBook();

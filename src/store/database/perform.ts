@@ -2,12 +2,14 @@ import { sql } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
 import { localDay, type Day } from '@/books/calendar/day';
 import { Question, ValidationError, type Answers } from '@/books/errors';
+import type { Tally } from '@/books/figures/totals';
+import { TABLE_NAMES } from '@/books/records/tables';
 import { derive, rebuild } from '../ledger/derive';
-import type { Book } from './book';
+import { getAccounts, type AccountWithBalance } from '../queries/lookups';
+import type { Book, Db } from './book';
 import { checkBook, checkChanges } from './checks';
 import { prepared, statement, type Param } from './prepared';
 import { EXACT_RANGE, profiles, state } from './schema';
-import { TABLE_NAMES } from './tables';
 import { storeUndo, type Kept } from './undoLog';
 import { Writer } from './writer';
 
@@ -26,6 +28,8 @@ export interface Done<Result> {
   result: Result;
   /** What `undo` takes; null if nothing changed, or if the whole book was replaced. */
   actionId: number | null;
+  /** The wallets that it took money from and left below zero. */
+  overdrawn: AccountWithBalance[];
 }
 
 /** So many records make a log of about 2 MB. */
@@ -36,6 +40,11 @@ const storeState = statement(
   (lastSeq: Param<number>, revision: Param<number>, turnover: Param<number>) =>
     sql`update state set lastSeq = ${lastSeq}, revision = ${revision}, turnover = ${turnover}`,
 );
+
+async function overdrawnBy(db: Db, { wallets }: Tally): Promise<AccountWithBalance[]> {
+  const lowered = [...wallets].flatMap(([id, change]) => (change < 0 ? id : []));
+  return lowered.length === 0 ? [] : (await getAccounts(db, lowered)).filter(({ balance }) => balance < 0);
+}
 
 /** SQLite's own refusals, as ValidationErrors. Any other error is a failed write. */
 function explain(error: unknown): unknown {
@@ -63,7 +72,7 @@ export async function perform<Result>(
       const result = await command(writer);
       const { replacingAll, lastSeq } = writer;
       if (!replacingAll && TABLE_NAMES.every((name) => writer.changes[name].size === 0))
-        return { result, actionId: null };
+        return { result, actionId: null, overdrawn: [] };
 
       if (writer.changes.entries.size > BULK) noteBulk();
       const onProgress: Progress = (done) => {
@@ -72,12 +81,11 @@ export async function perform<Result>(
       };
       const revision = start.state.revision + 1;
       await (replacingAll ? checkBook(writer) : checkChanges(writer));
-      const turnover = replacingAll
-        ? await rebuild(db, lastSeq, onProgress)
-        : start.state.turnover + (await derive(writer, onProgress));
-      await storeState(db, lastSeq, revision, turnover);
-      if (!replacingAll) await storeUndo(writer, revision, keep);
-      return { result, actionId: replacingAll ? null : revision };
+      const tally = await (replacingAll ? rebuild(db, lastSeq, onProgress) : derive(writer, onProgress));
+      await storeState(db, lastSeq, revision, (replacingAll ? 0 : start.state.turnover) + tally.turnover);
+      if (replacingAll) return { result, actionId: null, overdrawn: [] };
+      await storeUndo(writer, revision, keep);
+      return { result, actionId: revision, overdrawn: await overdrawnBy(db, tally) };
     });
   } catch (error) {
     throw explain(error);

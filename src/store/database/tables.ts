@@ -1,14 +1,8 @@
-import type { z } from 'zod';
-import { forecastSchema, planSchema, startupCostSchema } from '@/books/plan/records';
-import {
-  accountSchema,
-  categorySchema,
-  entrySchema,
-  itemSchema,
-  memoSchema,
-  profileSchema,
-  stockEventSchema,
-} from '@/books/records/records';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { statedAmount } from '@/books/entries/amounts';
+import { isRefund, type Entry } from '@/books/entries/entry';
+import { TABLE_NAMES, type RecordOf, type TableName } from '@/books/records/tables';
+import { searchKey } from '@/books/search';
 import {
   accounts,
   categories,
@@ -19,34 +13,67 @@ import {
   plans,
   profiles,
   startupCosts,
-  stockEvents,
 } from './schema';
 
-/** Every kind of record, each after those that it refers to. `searched` names the field behind a `search` column. */
-export const RECORDS = {
-  profiles: { table: profiles, schema: profileSchema },
-  categories: { table: categories, schema: categorySchema },
-  accounts: { table: accounts, schema: accountSchema, searched: 'name' },
-  items: { table: items, schema: itemSchema, searched: 'name' },
-  entries: { table: entries, schema: entrySchema, searched: 'note' },
-  stockEvents: { table: stockEvents, schema: stockEventSchema },
-  plans: { table: plans, schema: planSchema },
-  startupCosts: { table: startupCosts, schema: startupCostSchema },
-  forecasts: { table: forecasts, schema: forecastSchema },
-  memos: { table: memos, schema: memoSchema },
-} as const;
+export type StoredRow = { id: string } & Record<string, unknown>;
 
-export type TableName = keyof typeof RECORDS;
-export const TABLE_NAMES = Object.keys(RECORDS) as TableName[];
+interface Storage {
+  table: SQLiteTable & { id: SQLiteColumn };
+  /** Where a row is not simply its record. */
+  toRow?(record: never): StoredRow;
+  fromRow?(row: never): unknown;
+}
 
-export type RecordOf<Name extends TableName> = z.output<(typeof RECORDS)[Name]['schema']>;
+function withSearch(record: StoredRow & { name: string }): StoredRow {
+  return { ...record, search: searchKey(record.name) };
+}
 
-type Stamp = 'seq' | 'digits' | 'createdAt' | 'updatedAt';
-type InputOf<Name extends TableName> = z.input<(typeof RECORDS)[Name]['schema']>;
+type EntryColumns = typeof entries.$inferSelect;
 
-/** A record as a command gives it: the write path adds the defaults and the stamps. */
-export type Draft<Name extends TableName> = Omit<InputOf<Name>, Stamp> &
-  Partial<Pick<InputOf<Name>, Stamp & keyof InputOf<Name>>>;
+function entryToRow(entry: Entry): EntryColumns {
+  const { seq, id, kind, date, note, digits, createdAt, updatedAt, ...details } = entry;
+  return {
+    seq,
+    id,
+    kind,
+    date,
+    note,
+    digits,
+    createdAt,
+    updatedAt,
+    details,
+    amount: statedAmount(entry),
+    originalId: isRefund(entry) ? entry.originalId : null,
+    search: note && searchKey(note),
+  };
+}
+
+export function entryFromRow({
+  seq,
+  id,
+  kind,
+  date,
+  note,
+  digits,
+  createdAt,
+  updatedAt,
+  details,
+}: EntryColumns): Entry {
+  return { ...details, seq, id, kind, date, note, digits, createdAt, updatedAt } as Entry;
+}
+
+/** How each kind of record is stored. */
+export const STORAGE: Record<TableName, Storage> = {
+  profiles: { table: profiles },
+  categories: { table: categories },
+  accounts: { table: accounts, toRow: withSearch },
+  items: { table: items, toRow: withSearch },
+  entries: { table: entries, toRow: entryToRow, fromRow: entryFromRow },
+  plans: { table: plans },
+  startupCosts: { table: startupCosts },
+  forecasts: { table: forecasts },
+  memos: { table: memos },
+};
 
 export interface Change<Name extends TableName> {
   id: string;
@@ -59,12 +86,4 @@ export type Changes = { [Name in TableName]: Map<string, Change<Name>> };
 
 export function noChanges(): Changes {
   return Object.fromEntries(TABLE_NAMES.map((name) => [name, new Map()])) as Changes;
-}
-
-/** The record before and after, with the sign that each has in the totals. */
-export function sidesOf<Name extends TableName>({ before, after }: Change<Name>): [RecordOf<Name>, number][] {
-  const sides: [RecordOf<Name>, number][] = [];
-  if (before) sides.push([before, -1]);
-  if (after) sides.push([after, 1]);
-  return sides;
 }

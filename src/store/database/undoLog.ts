@@ -1,10 +1,10 @@
 import { asc, eq, sql } from 'drizzle-orm';
 import { addDays, type Day } from '@/books/calendar/day';
+import { FORMAT, TABLE_NAMES, type RecordOf, type TableName } from '@/books/records/tables';
 import type { Db } from './book';
 import { statement, type Param } from './prepared';
 import { actions, undoParts } from './schema';
 import { inParts, insertRows, isOneOf } from './sql';
-import { TABLE_NAMES, type RecordOf, type TableName } from './tables';
 import type { Writer } from './writer';
 
 export type Kept = NonNullable<(typeof actions.$inferSelect)['kept']>;
@@ -31,13 +31,16 @@ const addPart = statement(
 /** Stores what undoes this action, and forgets the actions that can no longer be undone. */
 export async function storeUndo({ db, changes, today }: Writer, id: number, kept?: Kept): Promise<void> {
   await forgetOver(db, addDays(today, -KEPT_DAYS));
-  await insertRows(db, actions, [{ id, day: today, kept: kept ?? null }]);
+  await insertRows(db, actions, [{ id, day: today, kept: kept ?? null, format: FORMAT }]);
   const earlier = TABLE_NAMES.flatMap((name) =>
     [...changes[name].values()].map((change) => [name, change.id, change.before]),
   );
-  for (const [part, records] of inParts(earlier).entries()) {
-    await addPart(db, id, part, JSON.stringify(records));
-  }
+  await storeUndoRecords(db, id, earlier);
+}
+
+export async function storeUndoRecords(db: Db, actionId: number, all: readonly unknown[]): Promise<void> {
+  for (const [part, records] of inParts(all).entries())
+    await addPart(db, actionId, part, JSON.stringify(records));
 }
 
 export async function undoRecords(db: Db, actionId: number): Promise<UndoRecord[]> {

@@ -3,33 +3,36 @@ import { ValidationError, type Answers } from '@/books/errors';
 import { currencyDigits } from '@/books/numbers/currency';
 import { check } from '@/books/records/fields';
 import type { Profile } from '@/books/records/records';
-import { searchKey } from '@/books/search';
-import type { Db } from './book';
-import { prepared, type Param } from './prepared';
-import { actions } from './schema';
-import { inParts, insertRows, isOneOf, replacing } from './sql';
 import {
-  noChanges,
-  RECORDS,
+  RECORD_SCHEMAS,
   TABLE_NAMES,
-  type Changes,
-  type Draft,
+  type NewRecord,
   type RecordOf,
   type TableName,
-} from './tables';
+} from '@/books/records/tables';
+import type { Db } from './book';
+import { prepared, type Param } from './prepared';
+import { actions, entryItems, postings } from './schema';
+import { inParts, insertRows, isOneOf, replacing } from './sql';
+import { noChanges, STORAGE, type Changes, type StoredRow } from './tables';
 
-type Row = { id: string } & Record<string, unknown>;
+type Row = StoredRow;
 type RowChanges = Map<string, { id: string; before: Row | null; after: Row | null }>;
 
 const FINDERS = new Map(
   TABLE_NAMES.map((name) => {
-    const { table } = RECORDS[name];
+    const { table } = STORAGE[name];
     return [
       name,
       prepared((db, ids: Param<readonly string[]>) => db.select().from(table).where(isOneOf(table.id, ids))),
     ];
   }),
 );
+
+function toRecords(name: TableName, rows: readonly unknown[]): Row[] {
+  const { fromRow } = STORAGE[name];
+  return (fromRow ? (rows as never[]).map(fromRow) : rows) as Row[];
+}
 
 function sameRecord(before: Row, after: Row): boolean {
   return Object.keys(after).every(
@@ -65,7 +68,8 @@ export class Writer {
   }
 
   async find<Name extends TableName>(name: Name, ids: readonly string[]): Promise<RecordOf<Name>[]> {
-    return ids.length === 0 ? [] : ((await FINDERS.get(name)?.(this.db, ids)) as RecordOf<Name>[]);
+    const rows = ids.length === 0 ? undefined : await FINDERS.get(name)?.(this.db, ids);
+    return toRecords(name, rows ?? []) as RecordOf<Name>[];
   }
 
   /** The record with this id, which must still exist. */
@@ -76,8 +80,8 @@ export class Writer {
   }
 
   /** Adds records, or replaces those with the same id, which keep their place in entry order. */
-  async put<Name extends TableName>(name: Name, drafts: readonly Draft<Name>[]): Promise<void> {
-    const { table } = RECORDS[name as TableName];
+  async put<Name extends TableName>(name: Name, drafts: readonly NewRecord<Name>[]): Promise<void> {
+    const { table, toRow } = STORAGE[name];
     for (const part of inParts(drafts as readonly unknown[] as readonly Row[])) {
       const found = this.replacingAll
         ? []
@@ -86,21 +90,26 @@ export class Writer {
             part.map(({ id }) => id),
           )) as Row[]);
       const existing = new Map(found.map((row) => [row.id, row]));
-      const rows = part.flatMap((draft) => this.accept(name, draft, existing.get(draft.id)) ?? []);
+      const records = part.flatMap((draft) => this.accept(name, draft, existing.get(draft.id)) ?? []);
+      const rows = toRow ? (records as never[]).map(toRow) : records;
       await insertRows(this.db, table, rows as never[], this.replacingAll ? '' : replacing(table, 'id'));
     }
   }
 
   /** Changes some fields of a record. */
-  async update<Name extends TableName>(name: Name, id: string, fields: Partial<Draft<Name>>): Promise<void> {
-    await this.put(name, [{ ...(await this.get(name, id)), ...fields } as unknown as Draft<Name>]);
+  async update<Name extends TableName>(
+    name: Name,
+    id: string,
+    fields: Partial<NewRecord<Name>>,
+  ): Promise<void> {
+    await this.put(name, [{ ...(await this.get(name, id)), ...fields } as unknown as NewRecord<Name>]);
   }
 
   async remove(name: TableName, ids: readonly string[]): Promise<void> {
-    const { table } = RECORDS[name];
+    const { table } = STORAGE[name];
     for (const part of inParts(ids)) {
       const gone = await this.db.delete(table).where(isOneOf(table.id, part)).returning();
-      for (const before of gone) this.note(name, before.id, before, null);
+      for (const before of toRecords(name, gone)) this.note(name, before.id, before, null);
     }
   }
 
@@ -109,14 +118,18 @@ export class Writer {
     this.replacingAll = true;
     this.lastSeq = 0;
     this.currentProfile = undefined;
-    const tables = [actions, ...TABLE_NAMES.map((name) => RECORDS[name].table).reverse()];
+    const tables = [
+      actions,
+      postings,
+      entryItems,
+      ...TABLE_NAMES.map((name) => STORAGE[name].table).reverse(),
+    ];
     for (const table of tables) await this.db.delete(table);
   }
 
   private accept(name: TableName, draft: Row, before: Row | undefined): Row | undefined {
-    const kind = RECORDS[name];
     const asGiven = this.undoing || this.replacingAll;
-    const after: Row = check(kind.schema, {
+    const after: Row = check(RECORD_SCHEMAS[name], {
       ...draft,
       seq: before?.seq ?? draft.seq ?? this.lastSeq + 1,
       digits: draft.digits ?? before?.digits ?? this.digits,
@@ -129,7 +142,7 @@ export class Writer {
     if (!asGiven && typeof after.date === 'string' && after.date !== before?.date) this.checkDate(after.date);
     if (typeof after.seq === 'number') this.lastSeq = Math.max(this.lastSeq, after.seq);
     if (name === 'profiles') this.currentProfile = after as Profile;
-    if ('searched' in kind) after.search = searchKey(after[kind.searched] as string);
+
     this.note(name, after.id, before ?? null, after);
     return after;
   }

@@ -1,66 +1,92 @@
 import { between, sql, type SQL } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
+import { FIRST_DAY } from '@/books/calendar/day';
+import { isRefund, type Entry } from '@/books/entries/entry';
 import { ValidationError } from '@/books/errors';
 import { Tally } from '@/books/figures/totals';
-import type { AccountKind } from '@/books/records/kinds';
-import { entrySteps, eventSteps, type StockChange } from '@/books/stock/changes';
+import { stockChangesOf, type StockChange } from '@/books/stock/changes';
 import { yieldToUi } from '@/platform/yieldToUi';
 import type { Db } from '../database/book';
 import { seqWindows } from '../database/paging';
 import {
-  accounts,
   balances,
   dayNotes,
   entries,
+  entryItems,
   items,
   movements,
+  postings,
   stockLevels,
   totals,
 } from '../database/schema';
-import { insertRows, isOneOf } from '../database/sql';
-import { sidesOf, type Changes } from '../database/tables';
+import { inParts, insertRows, isOneOf } from '../database/sql';
+import type { Changes } from '../database/tables';
 import type { Writer } from '../database/writer';
-import { refold, type Refolds } from './refold';
+import { entriesWhere, originalsOf, refundsOf, type Originals } from '../queries/entries';
+import { Touched, updateDerivedParts } from './derivedParts';
+import { addPostings, linkItems, removePostings, unlinkItems } from './postings';
+import { refoldStock, type Refolds } from './stock';
 import { askAboutStock } from './stockQuestions';
 import { storeTally } from './tally';
 
-function kindsOf(known: readonly { id: string; kind: AccountKind }[]): (id: string) => AccountKind {
-  const kinds = new Map(known.map(({ id, kind }) => [id, kind]));
-  return (id) => {
-    const kind = kinds.get(id);
-    if (!kind) throw new ValidationError('brokenLink');
-    return kind;
-  };
+// All that is worked out from the records: postings, stock movements, running totals and the search index.
+
+interface EntryChanges {
+  /** As they were, and as they are. A refund is among both if only its original has changed. */
+  before: Entry[];
+  after: Entry[];
+  originalBefore: Originals;
+  originalAfter: Originals;
+}
+
+async function entryChanges({ db, changes: { entries: changed } }: Writer): Promise<EntryChanges> {
+  const all = [...changed.values()];
+  const edited = all.flatMap(({ id, before, after }) => (before && after ? id : []));
+  const following = (await refundsOf(db, edited)).filter(({ id }) => !changed.has(id));
+  const before = [...all.flatMap((change) => change.before ?? []), ...following];
+  const after = [...all.flatMap((change) => change.after ?? []), ...following];
+  const originalAfter = await originalsOf(db, [...before, ...after]);
+  const originalBefore: Originals = (entry) =>
+    (isRefund(entry) && changed.get(entry.originalId)?.before) || originalAfter(entry);
+  return { before, after, originalBefore, originalAfter };
 }
 
 /** The items whose stock an action changed, each with the first place in entry order that it touched. */
-function refoldsFor(changes: Changes): Refolds {
+function refoldsFor(
+  { before, after, originalBefore, originalAfter }: EntryChanges,
+  changedItems: Changes['items'],
+): Refolds {
   const refolds: Refolds = new Map();
-  function compare(before: StockChange[], after: StockChange[]): void {
-    if (before.length === after.length && JSON.stringify(before) === JSON.stringify(after)) return;
-    for (const { itemId, seq } of [...before, ...after])
-      refolds.set(itemId, Math.min(seq, refolds.get(itemId) ?? seq));
+  const touch = (changes: readonly StockChange[]): void => {
+    for (const { itemId, seq } of changes) refolds.set(itemId, Math.min(seq, refolds.get(itemId) ?? seq));
+  };
+  const old = new Map(before.map((entry) => [entry.seq, stockChangesOf(entry, originalBefore(entry))]));
+  for (const entry of after) {
+    const [was, is] = [old.get(entry.seq), stockChangesOf(entry, originalAfter(entry))];
+    if (was && JSON.stringify(was) === JSON.stringify(is)) old.delete(entry.seq);
+    else touch(is);
   }
-  for (const { before, after } of changes.entries.values()) {
-    compare(before ? entrySteps(before, null) : [], after ? entrySteps(after, null) : []);
-  }
-  for (const { before, after } of changes.stockEvents.values()) {
-    compare(before ? eventSteps(before) : [], after ? eventSteps(after) : []);
-  }
-  for (const { id, before, after } of changes.items.values()) {
-    // A new item has no records but those of this action; Infinity only gives it a shelf.
-    if (!before) refolds.set(id, refolds.get(id) ?? Infinity);
-    else if (before.kind !== after?.kind || before.unitCost !== after.unitCost) refolds.set(id, 1);
+  old.forEach(touch);
+  for (const { id, before: was, after: is } of changedItems.values()) {
+    // A new item has no entries but those of this action; Infinity only gives it a stock level.
+    if (!was) refolds.set(id, refolds.get(id) ?? Infinity);
+    else if (was.kind !== is?.kind || was.unitCost !== is.unitCost) refolds.set(id, 1);
   }
   return refolds;
 }
 
-async function storeOpenings(db: Db, changes: Changes['accounts']): Promise<void> {
+async function storeOpenings(
+  db: Db,
+  changes: Changes['accounts'],
+  tally: Tally,
+  touched: Touched,
+): Promise<void> {
   const rows = [...changes.values()].flatMap(({ id, before, after }) => {
     if (before && after && before.kind !== after.kind) throw new ValidationError('invalid', 'kind');
-    return after
-      ? [{ accountId: id, kind: after.kind, balance: after.opening - (before?.opening ?? 0) }]
-      : [];
+    const [was, is] = [before?.opening ?? 0, after?.opening ?? 0];
+    tally.turnover += Math.abs(is) - Math.abs(was);
+    if (after && is !== was) touched.account(id, { seq: 0, date: FIRST_DAY });
+    return after ? [{ accountId: id, kind: after.kind, balance: is - was }] : [];
   });
   await insertRows(db, balances, rows, 'on conflict do update set balance = balance + excluded.balance');
   const gone = [...changes.values()].flatMap(({ id, after }) => (after ? [] : id));
@@ -73,64 +99,68 @@ async function storeNotes(db: Db, days: SQL): Promise<void> {
     select date, group_concat(distinct search) from entries where ${days} and search <> '' group by date`);
 }
 
-/** Brings all that is derived up to date with one action. Gives the change in turnover. */
-export async function derive(writer: Writer, onProgress?: Progress): Promise<number> {
-  const { db, changes } = writer;
-  const entrySides = [...changes.entries.values()].flatMap(sidesOf);
-  const accountSides = [...changes.accounts.values()].flatMap(sidesOf);
-  const accountIds = new Set(
-    entrySides.flatMap(([entry]) => [entry.accountId, entry.toAccountId ?? entry.accountId]),
-  );
-  const kindOf = kindsOf([
-    ...accountSides.map(([account]) => account),
-    ...(await writer.find('accounts', [...accountIds])),
-  ]);
+/** Brings all that is derived up to date with one action. Gives what it added to the totals. */
+export async function derive(writer: Writer, onProgress?: Progress): Promise<Tally> {
+  const { db, changes, lastSeq } = writer;
+  const [tally, touched] = [new Tally(), new Touched()];
+  const changed = await entryChanges(writer);
+  const { before, after, originalBefore, originalAfter } = changed;
 
-  const tally = new Tally();
-  let turnover = 0;
-  for (const [account, sign] of accountSides) turnover += sign * Math.abs(account.opening);
-  for (const [entry, sign] of entrySides) {
-    tally.addEntry(entry, sign, kindOf);
-    turnover += sign * entry.amount;
+  await storeOpenings(db, changes.accounts, tally, touched);
+  for (const part of inParts(before)) {
+    touched.add(
+      await removePostings(
+        db,
+        part.map(({ seq }) => seq),
+        tally,
+      ),
+    );
+    await unlinkItems(db, part, originalBefore);
   }
-  await storeOpenings(db, changes.accounts);
-  const notedDays = new Set(entrySides.flatMap(([{ note, date }]) => (note === '' ? [] : date)));
+  for (const part of inParts(after)) {
+    touched.add(await addPostings(db, part, originalAfter, tally));
+    await linkItems(db, part, originalAfter);
+  }
+  await updateDerivedParts(db, touched, lastSeq, tally);
+
+  const notedDays = new Set([...before, ...after].flatMap(({ note, date }) => (note === '' ? [] : date)));
   if (notedDays.size > 0) await storeNotes(db, isOneOf(sql`date`, notedDays));
-  await askAboutStock(writer, await refold(db, refoldsFor(changes), writer.lastSeq, tally, onProgress));
+  await askAboutStock(
+    writer,
+    await refoldStock(db, refoldsFor(changed, changes.items), lastSeq, tally, onProgress),
+  );
   await storeTally(db, tally);
-  return turnover;
+  return tally;
 }
 
-/** Works out all that is derived again, from the records alone. Gives the turnover. */
-export async function rebuild(db: Db, lastSeq: number, onProgress?: Progress): Promise<number> {
-  for (const table of [totals, balances, movements, stockLevels]) await db.delete(table);
+/** The share of a rebuild that goes to the postings. */
+const POSTING = 0.5;
+
+/** Works out all that is derived again, from the records alone. */
+export async function rebuild(db: Db, lastSeq: number, onProgress?: Progress): Promise<Tally> {
+  const [tally, touched] = [new Tally(), new Touched()];
+  for (const table of [totals, balances, postings, entryItems, movements, stockLevels])
+    await db.delete(table);
   await db.run(sql`insert into balances (accountId, kind, balance) select id, kind, opening from accounts`);
   await storeNotes(db, sql`true`);
-  const known = await db
-    .select({ id: accounts.id, kind: accounts.kind, opening: accounts.opening })
-    .from(accounts);
-  const kindOf = kindsOf(known);
-  let turnover = known.reduce((total, { opening }) => total + Math.abs(opening), 0);
+  const [[opened = 0] = []] = await db.values<[number]>(sql`select total(abs(opening)) from accounts`);
+  tally.turnover = opened;
 
-  const tally = new Tally();
-  const { type, date, amount, accountId, toAccountId, categoryId, itemId, quantity, refundOf } = entries;
-  const tallied = { type, date, amount, accountId, toAccountId, categoryId, itemId, quantity, refundOf };
   for (const [first, last] of seqWindows(1, lastSeq)) {
-    for (const entry of await db
-      .select(tallied)
-      .from(entries)
-      .where(between(entries.seq, first, last))) {
-      tally.addEntry(entry, 1, kindOf);
-      turnover += entry.amount;
-    }
+    const posted = await entriesWhere(db, between(entries.seq, first, last));
+    const originalOf = await originalsOf(db, posted);
+    touched.add(await addPostings(db, posted, originalOf, tally));
+    await linkItems(db, posted, originalOf);
     await storeTally(db, tally);
-    onProgress?.((0.4 * last) / lastSeq);
+    onProgress?.((POSTING * last) / lastSeq);
     await yieldToUi();
   }
+  await updateDerivedParts(db, touched, lastSeq, tally);
+
   const everyItem: Refolds = new Map(
     (await db.select({ id: items.id }).from(items)).map(({ id }) => [id, 1]),
   );
-  await refold(db, everyItem, lastSeq, tally, (done) => onProgress?.(0.4 + 0.6 * done));
+  await refoldStock(db, everyItem, lastSeq, tally, (done) => onProgress?.(POSTING + (1 - POSTING) * done));
   await storeTally(db, tally);
-  return turnover;
+  return tally;
 }

@@ -7,9 +7,10 @@ import { archiveCategory } from '../commands/categories';
 import { deleteItem } from '../commands/items';
 import { recordTransfer } from '../commands/transfers';
 import { undo } from '../commands/undo';
-import { accountOn, debtPage, getDebt, statementPage } from '../queries/debts';
+import { debtPage, getDebt } from '../queries/debts';
 import { accountsOn } from '../queries/earnings';
 import { getAccount } from '../queries/lookups';
+import { accountOn, statementPage } from '../queries/statements';
 
 const move = (shop, id, accountId, toAccountId, amount, more = {}) =>
   shop.act((writer) =>

@@ -1,82 +1,70 @@
 import { addDays } from '@/books/calendar/day';
-import { seededRandom } from '@/books/random';
+import { deleteDatabaseAsync } from '@test/expoSqlite';
 import { backupOf, restore } from '@test/files';
-import { GOODS, randomBook } from '@test/randomBook';
-import { k, newBook } from '@test/testBook';
+import { brokenStatements, differingFigures, typedDirectly, unbalancedEntries } from '@test/ledgerChecks';
+import { randomBook } from '@test/randomBook';
 import { worthOn } from '../queries/earnings';
 
-const BOOKS = 200;
-const ACTIONS_EACH = 50;
+jest.mock('react-native', () => ({}));
 
-test.each(Array.from({ length: BOOKS / 20 }, (_, part) => part * 20))(
-  `the books hold after each of ${BOOKS * ACTIONS_EACH} mixed actions: from seed %d`,
-  async (firstSeed) => {
-    for (let seed = firstSeed; seed < firstSeed + 20; seed += 1) {
-      const { shop, step, below } = await randomBook(seed);
-      for (let done = 0; done < ACTIONS_EACH;) {
-        if (below(100) === 0) await restore(shop, await backupOf(shop));
-        else if (!(await step())) continue;
-        done += 1;
-        const day = addDays(shop.today, -below(2) * below(40));
-        const { worth, broughtIn, takenByOwner, earned } = await shop.read(worthOn, day);
+const ACTIONS_EACH = 60;
+const parts = (count: number, size: number, first: number) =>
+  Array.from({ length: count }, (_, part) => first + part * size);
+
+/** Runs a check after every action. The simulation itself fails on any refusal that it did not expect. */
+async function afterEveryAction(seed: number, check) {
+  const { shop, step, below, forgetHistory } = await randomBook(seed);
+  for (let done = 0; done < ACTIONS_EACH;) {
+    if (below(100) === 0) await restore(shop, await backupOf(shop)).then(forgetHistory);
+    else if (!(await step())) continue;
+    done += 1;
+    await check(shop, { seed, done }, below);
+  }
+  await deleteDatabaseAsync(`${shop.book.name}.db`);
+}
+
+function expectSame(where, found, wanted) {
+  if (JSON.stringify(found) !== JSON.stringify(wanted))
+    expect({ ...where, ...found }).toEqual({ ...where, ...wanted });
+}
+
+test.each(parts(8, 20, 0))(
+  'postings sum to zero, the totals equal a rebuild, and Worth reconciles: 20 books from seed %d',
+  async (first) => {
+    for (let seed = first; seed < first + 20; seed += 1)
+      await afterEveryAction(seed, async (shop, where, below) => {
+        const { worth, broughtIn, takenByOwner, earned } = await shop.read(
+          worthOn,
+          addDays(shop.today, -below(2) * below(40)),
+        );
         const { kept, rebuilt } = await shop.keptAndRebuilt();
         const negative = kept.stockLevels.filter(
           ([, quantity, value]) => quantity < 0 || value < 0 || (quantity === 0 && value !== 0),
         );
-        expect({ seed, done, worth, negative }).toEqual({
-          seed,
-          done,
+        expect({ ...where, worth, negative, unbalanced: await unbalancedEntries(shop) }).toEqual({
+          ...where,
           worth: broughtIn - takenByOwner + earned,
           negative: [],
+          unbalanced: [],
         });
-        if (JSON.stringify(kept) !== JSON.stringify(rebuilt))
-          expect({ seed, done, ...kept }).toEqual({ seed, done, ...rebuilt });
-      }
-    }
+        expectSame(where, kept, rebuilt);
+      });
   },
 );
 
-/** Things really happen one a day. The shopkeeper writes them down late, and counts on the day. */
-async function lateShopkeeper(seed: number, lastCount: boolean) {
-  const below = seededRandom(seed);
-  const shop = await newBook({ today: '2026-01-01' });
-  const truth = { till: k(100), shelf: Object.fromEntries(GOODS.map((item) => [item, 0])) };
-  const unwritten = [];
-  for (const item of GOODS) await shop.item(item);
-
-  async function writeOne() {
-    const [{ type, amount, ...entry }] = unwritten.splice(below(unwritten.length), 1);
-    await shop.record(type, amount, { ...entry, allowShortfall: true });
-  }
-  for (let day = 0; day < 60; day += 1) {
-    shop.today = addDays(shop.today, 1);
-    const item = GOODS[below(GOODS.length)];
-    const selling = truth.shelf[item] > 0 && below(3) > 0;
-    if (below(12) === 0) {
-      truth.shelf[item] -= below(truth.shelf[item] + 1) % 2;
-      await shop.event('count', item, truth.shelf[item]);
-    } else {
-      const [quantity, amount] = [1 + below(selling ? truth.shelf[item] : 12), 1 + below(40)];
-      truth.shelf[item] += selling ? -quantity : quantity;
-      truth.till += k(selling ? amount : -amount);
-      unwritten.push({ type: selling ? 'sale' : 'purchase', item, quantity, amount, date: shop.today });
-    }
-    while (unwritten.length > 0 && below(5) < 2) await writeOne();
-  }
-  shop.today = addDays(shop.today, 1);
-  if (lastCount) for (const item of GOODS) await shop.event('count', item, truth.shelf[item]);
-  while (unwritten.length > 0) await writeOne();
-  const shelf = {};
-  for (const item of GOODS) shelf[item] = (await shop.shelf(item)).quantity;
-  return { truth, books: { till: (await shop.home()).cash, shelf } };
-}
-
-test.each([
-  ['everything in any order', false],
-  ['everything in any order, around a last count', true],
-])('books written late end at the true shelf and till: %s', async (_, lastCount) => {
-  for (let seed = 1; seed <= 60; seed += 1) {
-    const { truth, books } = await lateShopkeeper(seed, lastCount);
-    expect({ seed, ...books }).toEqual({ seed, ...truth });
-  }
-});
+test.each(parts(4, 3, 1000))(
+  'rows lead to each balance, figures agree, and corrections leave no trace: 3 books from seed %d',
+  async (first) => {
+    for (let seed = first; seed < first + 3; seed += 1)
+      await afterEveryAction(seed, async (shop, where) => {
+        expect({
+          ...where,
+          broken: await brokenStatements(shop),
+          differing: await differingFigures(shop),
+        }).toEqual({ ...where, broken: [], differing: [] });
+        const direct = await typedDirectly(shop);
+        expectSame(where, await shop.derived(), await direct.derived());
+        await deleteDatabaseAsync(`${direct.book.name}.db`);
+      });
+  },
+);

@@ -3,7 +3,7 @@ import { Question, ValidationError } from '@/books/errors';
 import { opposite, sum } from '@/books/numbers/money';
 import { movements } from '../database/schema';
 import type { Writer } from '../database/writer';
-import type { Refolded } from './refold';
+import type { Refolded } from './stock';
 
 /** Stops the action if the stock it changed needs an answer that the user has not given. */
 export async function askAboutStock(
@@ -12,16 +12,14 @@ export async function askAboutStock(
 ): Promise<void> {
   if (shortfalls.size === 0 && sameDayQuestions.length === 0) return;
   const { changes, answers, db } = writer;
-  const saved = new Set(
-    [...changes.entries.values(), ...changes.stockEvents.values()].map(({ after }) => after?.seq),
-  );
+  const saved = new Set([...changes.entries.values()].map(({ after }) => after?.seq));
 
-  const doubt = sameDayQuestions.find(({ seq }) => saved.has(seq));
-  if (doubt && answers.coversSameDay === undefined && !writer.undoing) {
+  const question = sameDayQuestions.find(({ seq }) => saved.has(seq));
+  if (question && answers.coversSameDay === undefined && !writer.undoing) {
     throw new Question({
       kind: 'sameDay',
-      itemId: doubt.itemId,
-      itemName: (await writer.get('items', doubt.itemId)).name,
+      itemId: question.itemId,
+      itemName: (await writer.get('items', question.itemId)).name,
     });
   }
 

@@ -11,9 +11,9 @@ import { each, isOneOf } from '../database/sql';
 /** For each item, the day of its earliest step. */
 type Earliest = Map<string, Day>;
 
-function earliestOf(steps: readonly StockChange[]): Earliest {
+function earliestOf(changes: readonly StockChange[]): Earliest {
   const earliest: Earliest = new Map();
-  for (const { itemId, date } of steps)
+  for (const { itemId, date } of changes)
     if (date <= (earliest.get(itemId) ?? date)) earliest.set(itemId, date);
   return earliest;
 }
@@ -60,15 +60,15 @@ const laterDays = statement(
  */
 export async function loadStockState(
   db: Db,
-  steps: readonly StockChange[],
+  changes: readonly StockChange[],
   last: number,
 ): Promise<StoredStock> {
-  if (steps.length === 0) return { movements: [], days: [] };
-  const all = earliestOf(steps);
-  const arriving = earliestOf(steps.filter(({ kind }) => kind === 'purchase' || kind === 'make'));
-  const counted = steps.flatMap(({ kind, itemId }) => (kind === 'count' ? itemId : []));
-  const sales = steps.flatMap(({ itemId, saleSeq }) => (saleSeq === null ? [] : [[itemId, saleSeq]]));
-  const concerned = steps.flatMap(({ kind, seq, saleSeq }) => (kind === 'make' ? seq : (saleSeq ?? [])));
+  if (changes.length === 0) return { movements: [], days: [] };
+  const all = earliestOf(changes);
+  const arriving = earliestOf(changes.filter(({ kind }) => kind === 'purchase' || kind === 'make'));
+  const counted = changes.flatMap(({ kind, itemId }) => (kind === 'count' ? itemId : []));
+  const sales = changes.flatMap(({ itemId, saleSeq }) => (saleSeq === null ? [] : [[itemId, saleSeq]]));
+  const concerned = changes.flatMap(({ kind, seq, saleSeq }) => (kind === 'make' ? seq : (saleSeq ?? [])));
   return {
     movements: await relevantMovements(db, all, arriving, counted, sales, concerned, last),
     days: await laterDays(db, all),

@@ -1,51 +1,65 @@
 import { and, desc, eq, gte, isNotNull } from 'drizzle-orm';
 import { addDays, type Day } from '@/books/calendar/day';
-import { sum, type Thousandths } from '@/books/numbers/money';
-import type { Entry, StockEvent } from '@/books/records/records';
+import { statedAmount } from '@/books/entries/amounts';
+import { isRefund, type Entry } from '@/books/entries/entry';
+import { asOneRow, type ListedPart } from '@/books/entries/listed';
+import { ValidationError } from '@/books/errors';
+import type { Thousandths } from '@/books/numbers/money';
 import type { Db } from '../database/book';
 import { actions, undoParts } from '../database/schema';
 import { KEPT_DAYS, type UndoRecord } from '../database/undoLog';
-import { withNames, type ListedEntry } from './entryList';
+import { postingsFor } from '../ledger/postings';
+import { getEntry } from './entries';
+import { withNames } from './listedParts';
 import { getItem } from './lookups';
 
 /** What an action took away: an entry, or something that is known by its name. */
-export type Deleted = { actionId: number; day: Day } & (
-  | { entry: ListedEntry }
+type Described =
+  | { entry: ListedPart }
   | { imported: true }
-  | { name: string; amount?: Thousandths; event?: Pick<StockEvent, 'kind' | 'date'> }
-);
+  | { name: string; amount?: Thousandths; event?: Pick<Entry, 'kind' | 'date'> };
+export type Deleted = { actionId: number; day: Day } & Described;
 
-async function asListed(db: Db, entries: readonly Entry[]): Promise<ListedEntry | undefined> {
-  const [first] = [...entries].sort((a, b) => a.seq - b.seq);
-  if (!first) return undefined;
-  const lines = entries.filter(({ type }) => type === first.type);
-  const [entry] = await withNames(db, [
-    { ...first, amount: sum(lines.map(({ amount }) => amount)), lines: lines.length },
+/** A deleted entry has no postings, so those that it would have are worked out for the amount that was given. */
+async function asListed(db: Db, entry: Entry, deleted: readonly Entry[]): Promise<ListedPart | undefined> {
+  const original = isRefund(entry)
+    ? ((await getEntry(db, entry.originalId)) ?? deleted.find(({ id }) => id === entry.originalId))
+    : undefined;
+  const stated = statedAmount(entry);
+  const derived = new Map([
+    [entry.seq, entry.kind === 'dayTotal' || entry.kind === 'writeOff' ? (stated ?? 0) : 0],
   ]);
-  return entry?.account && entry;
+  // What it refers to may have gone since, and then it cannot come back either.
+  const postings = await postingsFor(db, [entry], () => original, derived).catch((error: unknown) => {
+    if (error instanceof ValidationError) return [];
+    throw error;
+  });
+  return (await withNames(db, [{ ...entry, stated, postings }])).flatMap(asOneRow)[0];
+}
+
+function entriesAmong(records: readonly UndoRecord[]): Entry[] {
+  return records
+    .flatMap(([table, , record]) => (table === 'entries' && record ? record : []))
+    .sort((a, b) => a.seq - b.seq);
 }
 
 async function describe(
   db: Db,
   removed: readonly UndoRecord[],
-  actionId: number,
-  day: Day,
-): Promise<Deleted | undefined> {
-  const entries: Entry[] = [];
-  let event: StockEvent | undefined;
+  all: readonly Entry[],
+): Promise<Described | undefined> {
+  const [first] = entriesAmong(removed);
   for (const [table, , record] of removed) {
     if (!record) continue;
-    if (table === 'entries') entries.push(record);
-    else if (table === 'stockEvents') event = record;
-    else if (table === 'items' || table === 'accounts') return { actionId, day, name: record.name };
-    else if (table === 'startupCosts' && entries.length === 0)
-      return { actionId, day, name: record.label, amount: record.amount };
-    else if (table === 'forecasts')
-      return { actionId, day, name: record.month, amount: record.expectedIncome };
+    if (table === 'items' || table === 'accounts') return { name: record.name };
+    if (table === 'startupCosts' && !first) return { name: record.label, amount: record.amount };
+    if (table === 'forecasts') return { name: record.month, amount: record.expectedIncome };
   }
-  const entry = await asListed(db, entries);
-  if (entry) return { actionId, day, entry };
-  return event && { actionId, day, event, name: (await getItem(db, event.itemId))?.name ?? '' };
+  const entry = first && (await asListed(db, first, all));
+  if (entry) return { entry };
+  return first && 'itemId' in first
+    ? { event: first, name: (await getItem(db, first.itemId))?.name ?? '' }
+    : undefined;
 }
 
 /** What was deleted or imported in the last 30 days, the latest first. `undo` takes any of it back. */
@@ -56,12 +70,14 @@ export async function recentlyDeleted(db: Db, today: Day): Promise<Deleted[]> {
     .innerJoin(undoParts, and(eq(undoParts.actionId, actions.id), eq(undoParts.part, 0)))
     .where(and(isNotNull(actions.kept), gte(actions.day, addDays(today, -KEPT_DAYS))))
     .orderBy(desc(actions.id));
-  const described = await Promise.all(
-    kept.map(async ({ id, day, why, records }): Promise<Deleted | undefined> =>
-      why === 'imported'
-        ? { actionId: id, day, imported: true }
-        : describe(db, JSON.parse(records) as UndoRecord[], id, day),
-    ),
+  const removed = kept.map(({ why, records }) =>
+    why === 'imported' ? null : (JSON.parse(records) as UndoRecord[]),
   );
-  return described.filter((deleted) => deleted !== undefined);
+  const all = entriesAmong(removed.flatMap((records) => records ?? []));
+  const described = await Promise.all(
+    removed.map((records) => (records ? describe(db, records, all) : ({ imported: true } as const))),
+  );
+  return kept.flatMap(({ id, day }, place) =>
+    described[place] ? { ...described[place], actionId: id, day } : [],
+  );
 }

@@ -1,10 +1,11 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { addDays, FIRST_DAY, LAST_DAY, type Day, type DayRange } from '@/books/calendar/day';
 import { equipmentOver, valueOn, type EquipmentHistory } from '@/books/equipment/depreciation';
+import { certaintyOf, type Certainty } from '@/books/figures/certainty';
 import { earningsOf, type Earnings } from '@/books/figures/earnings';
 import type { Figures } from '@/books/figures/totals';
 import { sum, type Thousandths } from '@/books/numbers/money';
-import type { AccountKind } from '@/books/records/kinds';
+import { isOutside, type AccountKind } from '@/books/records/kinds';
 import type { Effect } from '@/books/stock/movement';
 import type { Goods } from '@/books/stock/stockState';
 import type { Db } from '../database/book';
@@ -12,7 +13,7 @@ import { statement, type Param } from '../database/prepared';
 import { isOneOf, listed } from '../database/sql';
 import { equipmentHistories } from './equipment';
 import { totalsOver } from './totals';
-import { unnamedSales, type Unnamed } from './unnamedSales';
+import { unnamedSales } from './unnamedSales';
 
 export async function earningsOver(
   db: Db,
@@ -23,15 +24,28 @@ export async function earningsOver(
   return earningsOf(await totalsOver(db, 'flow', range), await totalsOver(db, 'stock', range), events);
 }
 
-export type GuardedEarnings = Earnings & { unnamed: Unnamed };
+export type QualifiedEarnings = Earnings & { certainty: Certainty };
 
-export async function guardedEarnings(
+/** Earned with how sure it is. Whatever shows Earned or Worth takes the label from here. */
+export async function qualifiedEarnings(
   db: Db,
   range: DayRange,
   assets?: readonly EquipmentHistory[],
-): Promise<GuardedEarnings> {
+): Promise<QualifiedEarnings> {
   const earnings = await earningsOver(db, range, assets);
-  return { ...earnings, unnamed: await unnamedSales(db, range, earnings) };
+  const reasons = [
+    earnings.estimate && ('estimate' as const),
+    await unnamedSales(db, range, earnings),
+    (await hasStockBelowZero(db, range.to)) && ('belowZero' as const),
+  ];
+  return {
+    ...earnings,
+    certainty: certaintyOf(reasons.filter((reason) => reason !== false && reason !== null)),
+  };
+}
+
+async function hasStockBelowZero(db: Db, day: Day): Promise<boolean> {
+  return (await stockOn(db, day)).some(({ quantity }) => quantity < 0);
 }
 
 async function changesAfter(db: Db, measure: 'account' | 'item', day: Day): Promise<Map<string, Figures>> {
@@ -92,10 +106,8 @@ export interface Worth {
   earned: Thousandths;
 }
 
-const OUTSIDE: readonly AccountKind[] = ['owner', 'writtenOff'];
-
 export async function worthOn(db: Db, day: Day): Promise<Worth> {
-  const own = (await accountsOn(db, day)).filter(({ kind }) => !OUTSIDE.includes(kind));
+  const own = (await accountsOn(db, day)).filter(({ kind }) => !isOutside(kind));
   const shelf = await stockOn(db, day);
   const assets = await equipmentHistories(db);
   const [stock, equipment] = [

@@ -5,7 +5,7 @@ import { undo } from '../commands/undo';
 import { recentlyDeleted } from './deleted';
 import { entryPage } from './entryList';
 import { searchEntries } from './entrySearch';
-import { dayTotals, listTotal } from './entryTotals';
+import { totalsByDay, listTotal } from './entryTotals';
 
 const MARCH = { from: '2026-03-01', to: '2026-03-31' };
 
@@ -36,7 +36,7 @@ test('a basket is one row, and its line alone behind an item', async () => {
   expect(await rowsOf({ accountId: 'cash' })).toEqual([['paid', k(5), 1]]);
   expect(await rowsOf({ flows: ['sale>customer'] })).toEqual([['basket', k(29), 2]]);
   expect(await shop.read(listTotal, { range: MARCH })).toEqual({ income: k(29), outflow: 0, moved: k(5) });
-  expect(await shop.read(dayTotals, { range: MARCH, categoryId: 'sale' })).toEqual({
+  expect(await shop.read(totalsByDay, { range: MARCH, categoryId: 'sale' })).toEqual({
     '2026-03-05': { income: k(29), outflow: 0, moved: 0 },
   });
 });

@@ -2,17 +2,9 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Thousandths } from '@/books/numbers/money';
 import { searchKey } from '@/books/search';
 import type { Db } from '../database/book';
-import { accounts, entries, items } from '../database/schema';
+import { accounts, entries, entryItems, items, postings } from '../database/schema';
 import { isOneOf } from '../database/sql';
-import {
-  FIRST_LINE,
-  linesWhere,
-  pageOf,
-  SHOWN_AMOUNT,
-  type EntryCursor,
-  type EntryFilter,
-  type EntryPage,
-} from './entryList';
+import { pageOf, placesWhere, type EntryCursor, type EntryFilter, type EntryPage } from './entryList';
 import { hasWords } from './lookups';
 
 export interface EntrySearch extends Omit<EntryFilter, 'itemId'> {
@@ -44,18 +36,20 @@ export async function searchEntries(
   const idsOf = (wanted: string): string[] => named.flatMap(([table, id]) => (table === wanted ? id : []));
   const [itemIds, accountIds] = [idsOf('item'), idsOf('account')];
 
+  const posted = (condition: SQL): SQL =>
+    sql`exists (select 1 from postings where postings.seq = entries.seq and ${condition})`;
   const ways = [
-    accountIds.length > 0 && isOneOf(entries.accountId, accountIds),
-    accountIds.length > 0 && isOneOf(entries.toAccountId, accountIds),
-    categoryIds.length > 0 && isOneOf(entries.categoryId, categoryIds),
-    amount !== undefined && eq(SHOWN_AMOUNT, amount),
+    accountIds.length > 0 &&
+      sql`entries.seq in (select seq from postings where ${isOneOf(postings.accountId, accountIds)})`,
+    categoryIds.length > 0 && posted(isOneOf(postings.categoryId, categoryIds)),
+    amount !== undefined &&
+      sql`(entries.amount = ${amount} or entries.kind in ('dayTotal', 'writeOff', 'transfer') and ${posted(eq(postings.amount, amount))})`,
     itemIds.length > 0 &&
-      sql`entries.seq in (select coalesce((select min(seq) from entries line where line.groupId = sold.groupId and line.type = sold.type), sold.seq)
-        from entries sold where ${isOneOf(sql`sold.itemId`, itemIds)})`,
+      sql`entries.seq in (select seq from entryItems where ${isOneOf(entryItems.itemId, itemIds)})`,
   ];
-  const found = ways.flatMap((way) => (way ? [linesWhere(db, filter, after, and(way, FIRST_LINE))] : []));
-  const noted = linesWhere(db, filter, after, and(hasWords(entries.search, search), FIRST_LINE), {
+  const found = ways.flatMap((way) => (way ? [placesWhere(db, filter, after, way)] : []));
+  const noted = placesWhere(db, filter, after, hasWords(entries.search, search), {
     onDay: dayHasWords(search),
   });
-  return pageOf(db, await Promise.all([noted, ...found]));
+  return pageOf(db, await Promise.all([noted, ...found]), filter);
 }

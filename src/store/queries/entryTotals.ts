@@ -1,11 +1,11 @@
-import { sql } from 'drizzle-orm';
+import { and, between, sql } from 'drizzle-orm';
 import type { Day, DayRange } from '@/books/calendar/day';
-import { flowEnds } from '@/books/figures/totals';
 import type { Thousandths } from '@/books/numbers/money';
-import { isIncome, isOutflow, type EntryType } from '@/books/records/kinds';
+import { flowsOfType, typeOfFlow } from '@/books/postings/flows';
+import { ENTRY_TYPES, isIncome, isOutflow, type EntryType } from '@/books/records/kinds';
 import type { Db } from '../database/book';
 import { entries } from '../database/schema';
-import { matches, type EntryFilter } from './entryList';
+import { entriesIn, flowsIn, postingsIn, type EntryFilter } from './entryList';
 import { listCategories } from './lookups';
 import { totalsBy, totalsOver } from './totals';
 
@@ -17,53 +17,45 @@ export interface ListTotal {
 }
 
 type Ranged = EntryFilter & { range: DayRange };
-type Typed = { type: EntryType; amount: Thousandths };
 
-function add(total: ListTotal, { type, amount }: Typed): ListTotal {
-  total[isIncome(type) ? 'income' : isOutflow(type) ? 'outflow' : 'moved'] += amount;
+function add(total: ListTotal, type: EntryType | undefined, amount: Thousandths): ListTotal {
+  if (type) total[isIncome(type) ? 'income' : isOutflow(type) ? 'outflow' : 'moved'] += amount;
   return total;
 }
 
 const nothing = (): ListTotal => ({ income: 0, outflow: 0, moved: 0 });
 
 /** Gives the type behind a key of the running totals, or nothing if the filter leaves that key out. */
-async function typesOfKeys(
-  db: Db,
-  { types, categoryId, flows }: EntryFilter,
-): Promise<(key: string) => EntryType | undefined> {
-  const category =
-    categoryId === undefined ? undefined : (await listCategories(db)).find(({ id }) => id === categoryId);
-  return (key) => {
-    if (key !== (categoryId ?? key) || flows?.includes(key) === false) return undefined;
-    const type =
-      category?.type ??
-      (flowEnds(key).find((end) => isIncome(end) || isOutflow(end)) as EntryType | undefined) ??
-      'transfer';
-    return !types || types.includes(type) ? type : undefined;
-  };
+async function typesOfKeys(db: Db, filter: EntryFilter): Promise<(key: string) => EntryType | undefined> {
+  const { types, categoryId } = filter;
+  if (categoryId === undefined) {
+    const flows = flowsIn(filter) ?? ENTRY_TYPES.flatMap(flowsOfType);
+    return (key) => (flows.includes(key) ? typeOfFlow(key) : undefined);
+  }
+  const type = (await listCategories(db)).find(({ id }) => id === categoryId)?.type;
+  return (key) => (key === categoryId && type && (!types || types.includes(type)) ? type : undefined);
 }
 
-/** What a filtered list adds up to. Only a filter that the running totals cannot answer reads its entries. */
+/** What a filtered list adds up to. Only a filter that the running totals cannot answer reads its postings. */
 export async function listTotal(db: Db, filter: Ranged): Promise<ListTotal> {
-  const { range, categoryId, itemId, accountId, flows, weekdayOf, origin } = filter;
-  if ((origin ?? itemId ?? accountId ?? weekdayOf ?? (flows && categoryId)) !== undefined) {
-    const sums = await db
-      .select({ type: entries.type, amount: sql<number>`sum(${entries.amount})` })
-      .from(entries)
-      .where(matches(filter))
-      .groupBy(entries.type);
-    return sums.reduce(add, nothing());
+  const { range, categoryId, itemId, flows, weekdayOf, role } = filter;
+  if ((role ?? itemId ?? weekdayOf ?? (flows && categoryId)) !== undefined) {
+    // A filter by item or category meets one side of a part, and any other filter both.
+    const size =
+      (itemId ?? categoryId) === undefined ? sql`max(postings.amount, 0)` : sql`abs(postings.amount)`;
+    const sums = await db.values<
+      [string, number]
+    >(sql`select flow, sum(${size}) from entries cross join postings on postings.seq = entries.seq
+      where ${and(between(entries.date, range.from, range.to), entriesIn(filter), postingsIn(filter))} group by flow`);
+    return sums.reduce((total, [flow, amount]) => add(total, typeOfFlow(flow), amount), nothing());
   }
   const typeOf = await typesOfKeys(db, filter);
   const totals = await totalsOver(db, categoryId === undefined ? 'flow' : 'category', range);
-  return totals.reduce((total, { key, amount }) => {
-    const type = typeOf(key);
-    return type ? add(total, { type, amount }) : total;
-  }, nothing());
+  return totals.reduce((total, { key, amount }) => add(total, typeOf(key), amount), nothing());
 }
 
 /** What each day of a list that is filtered by type or category adds up to. */
-export async function dayTotals(
+export async function totalsByDay(
   db: Db,
   filter: Pick<Ranged, 'range' | 'types' | 'categoryId'>,
 ): Promise<Record<Day, ListTotal>> {
@@ -74,9 +66,7 @@ export async function dayTotals(
     filter.categoryId === undefined ? 'flow' : 'category',
     'day',
     filter.range,
-  )) {
-    const type = typeOf(key);
-    if (type) add((days[period] ??= nothing()), { type, amount });
-  }
+  ))
+    if (typeOf(key)) add((days[period] ??= nothing()), typeOf(key), amount);
   return days;
 }

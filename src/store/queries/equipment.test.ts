@@ -1,7 +1,8 @@
 import { equipmentValue } from '@/books/equipment/depreciation';
 import { earnedIn, JANUARY, MARCH, plain } from '@test/earnings';
 import { k, newBook } from '@test/testBook';
-import { addItem, disposeOf } from '../commands/items';
+import { disposeOf } from '../commands/equipment';
+import { addItem } from '../commands/items';
 import { worthOn } from './earnings';
 
 test('equipment of 1200 over 12 months, bought on 15 January, wears by whole months', () => {

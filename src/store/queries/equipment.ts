@@ -10,7 +10,7 @@ const histories = statement(
       'moves', json((select json_group_array(json_object('date', date, 'delta', delta) order by date, seq, step)
         from movements where itemId = items.id and delta <> 0)),
       'purchases', json((select json_group_array(json_object('date', date, 'amount', amount) order by date, seq)
-        from entries where itemId = items.id and type = 'purchase'))))
+        from entryItems cross join postings using (itemId, seq) where itemId = items.id and postings.kind = 'purchase'))))
     from items where kind = 'asset'`,
 );
 

@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { addMonths, monthOf, type Day, type Month } from '@/books/calendar/day';
+import type { ItemWithStock } from '@/books/stock/movement';
 import type { Db } from '../database/book';
 import { statement, type Param } from '../database/prepared';
-import { getItems, type ItemWithStock } from './lookups';
+import { getItems } from './lookups';
 
 const MAX_TILES = 12;
 

@@ -12,8 +12,8 @@ export async function scheduledInterest(db: Db, { from, to }: DayRange): Promise
     await db.values<
       [Month, Thousandths]
     >(sql`select substr(paid.date, 1, 7), sum(cost.amount) from accounts loan
-      cross join entries paid indexed by entriesByDestination on paid.toAccountId = loan.id and paid.date between ${from} and ${to}
-      cross join entries cost indexed by entriesByGroup on cost.groupId = paid.groupId and cost.type = 'expense'
+      cross join postings paid indexed by postingsByAccount on paid.accountId = loan.id and paid.date between ${from} and ${to} and paid.amount >= 0
+      cross join postings cost on cost.seq = paid.seq and cost.role = 'cost' and cost.categoryId is not null
       where loan.kind = 'loan' and loan.terms is not null group by 1`),
   );
 }

@@ -1,15 +1,15 @@
 import { and, between, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
 import { addDays, daysBetween, type Day, type DayRange } from '@/books/calendar/day';
+import type { Entry } from '@/books/entries/entry';
 import { equipmentValue } from '@/books/equipment/depreciation';
 import { sum, type Thousandths } from '@/books/numbers/money';
-import type { Origin } from '@/books/records/kinds';
-import type { StockEvent } from '@/books/records/records';
-import type { Effect, Movement } from '@/books/stock/movement';
+import type { Effect, ItemWithStock, Movement } from '@/books/stock/movement';
 import { needOf, RATE_DAYS, type Need } from '@/books/stock/shopping';
 import type { Db } from '../database/book';
-import { entries, items, movements, stockEvents } from '../database/schema';
+import { entries, items, movements } from '../database/schema';
 import { isOneOf } from '../database/sql';
-import { hasWords, IS_LOW, itemsWhere, type ItemWithStock } from './lookups';
+import { entryFromRow } from '../database/tables';
+import { hasWords, IS_LOW, itemsWhere } from './lookups';
 
 const PAGE = 60;
 
@@ -56,8 +56,7 @@ export type HistoryLine = Pick<
   Movement,
   'seq' | 'step' | 'date' | 'kind' | 'delta' | 'valueDelta' | 'quantity'
 > & {
-  entry: { id: string; origin: Origin } | null;
-  event: StockEvent | null;
+  entry: Entry;
 };
 type Place = Pick<Movement, 'date' | 'seq' | 'step'>;
 
@@ -100,12 +99,10 @@ export async function itemHistory(
       delta,
       valueDelta,
       quantity,
-      entry: { id: entries.id, origin: entries.origin },
-      event: stockEvents,
+      entry: entries,
     })
     .from(movements)
-    .leftJoin(entries, eq(entries.seq, seq))
-    .leftJoin(stockEvents, eq(stockEvents.seq, seq))
+    .innerJoin(entries, eq(entries.seq, seq))
     .where(
       and(
         within(filter),
@@ -115,7 +112,10 @@ export async function itemHistory(
     .orderBy(desc(date), desc(seq), desc(step))
     .limit(PAGE);
   const last = rows[PAGE - 1];
-  return { rows, next: last ? { date: last.date, seq: last.seq, step: last.step } : null };
+  return {
+    rows: rows.map((row) => ({ ...row, entry: entryFromRow(row.entry) })),
+    next: last ? { date: last.date, seq: last.seq, step: last.step } : null,
+  };
 }
 
 /** What is low or about to run out, the most urgent first. */

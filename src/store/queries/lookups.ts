@@ -1,13 +1,14 @@
 import { and, asc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Thousandths } from '@/books/numbers/money';
 import { BUILT_IN, type AccountKind, type ItemKind } from '@/books/records/kinds';
-import type { Account, Category, Entry, Item, Profile } from '@/books/records/records';
+import type { Account, Category, Profile } from '@/books/records/records';
 import { searchKey } from '@/books/search';
-import type { StockLevel } from '@/books/stock/movement';
+import type { ItemWithStock } from '@/books/stock/movement';
 import type { Db } from '../database/book';
 import { prepared, type Param, type Preparable } from '../database/prepared';
 import {
   accounts,
+  ADJUSTS_BALANCE,
   balances,
   categories,
   entries,
@@ -22,8 +23,11 @@ import { isOneOf } from '../database/sql';
 // The small queries that many screens share.
 
 type Selection<Row> = Promise<Row[]> & Preparable<Row[]>;
-export type AccountWithBalance = Account & { balance: Thousandths };
-export type ItemWithStock = Item & Omit<StockLevel, 'countSeq'> & { low: boolean };
+export type AccountWithBalance = Account & {
+  balance: Thousandths;
+  /** A savings group that has had its closing payout, and nothing since. */
+  ended: boolean;
+};
 
 const allProfiles = prepared((db) => db.select().from(profiles));
 
@@ -54,9 +58,12 @@ export function hasWords(
   return and(...terms.map((word) => sql`instr(${column}, ${word})`));
 }
 
+const ENDED = sql`(accounts.kind = 'savings' and balances.balance = 0
+  and exists (select 1 from postings indexed by postingsAdjusted where postings.accountId = accounts.id and ${ADJUSTS_BALANCE}))`;
+
 export function accountsWhere(db: Db, condition: SQL | undefined, limit = -1): Selection<AccountWithBalance> {
   return db
-    .select({ ...getTableColumns(accounts), balance: balances.balance })
+    .select({ ...getTableColumns(accounts), balance: balances.balance, ended: ENDED.mapWith(Boolean) })
     .from(accounts)
     .innerJoin(balances, eq(balances.accountId, accounts.id))
     .where(condition)
@@ -64,7 +71,7 @@ export function accountsWhere(db: Db, condition: SQL | undefined, limit = -1): S
     .limit(limit);
 }
 
-/** The accounts of these kinds that are not archived, by name. */
+/** The accounts of these kinds that are neither archived nor ended, by name. */
 export function listAccounts(
   db: Db,
   kinds: readonly AccountKind[],
@@ -73,7 +80,12 @@ export function listAccounts(
 ): Promise<AccountWithBalance[]> {
   return accountsWhere(
     db,
-    and(isOneOf(accounts.kind, kinds), eq(accounts.archived, false), hasWords(accounts.search, search)),
+    and(
+      isOneOf(accounts.kind, kinds),
+      eq(accounts.archived, false),
+      sql`not ${ENDED}`,
+      hasWords(accounts.search, search),
+    ),
     limit,
   );
 }
@@ -133,11 +145,4 @@ export const getItems = prepared((db, ids: Param<Iterable<string>>) =>
 
 export async function getItem(db: Db, id: string): Promise<ItemWithStock | null> {
   return (await getItems(db, [id]))[0] ?? null;
-}
-
-/** An entry with those that were saved with it, in entry order; none if it is gone. */
-export async function getEntryGroup(db: Db, id: string): Promise<Entry[]> {
-  const entry = await db.select().from(entries).where(eq(entries.id, id)).get();
-  if (!entry?.groupId) return entry ? [entry] : [];
-  return db.select().from(entries).where(eq(entries.groupId, entry.groupId)).orderBy(asc(entries.seq));
 }

@@ -1,17 +1,15 @@
 import { addMonths, monthOf, monthRange, type Day } from '@/books/calendar/day';
-import { riseOf } from '@/books/figures/earnings';
-import { flowEnds } from '@/books/figures/totals';
 import { share, sum, type Thousandths } from '@/books/numbers/money';
 import type { Base, CashOutlook } from '@/books/plan/forecast';
 import { instalmentsLeft } from '@/books/plan/loan';
+import { flowEnds, riseOf } from '@/books/postings/flows';
 import type { Db } from '../database/book';
-import { earningsOver } from './earnings';
+import { qualifiedEarnings } from './earnings';
 import { openLoans } from './goal';
 import { homeFigures } from './home';
 import { scheduledInterest } from './interest';
 import { getProfile } from './lookups';
 import { totalsOver } from './totals';
-import { hidesEarned, unnamedSales } from './unnamedSales';
 
 export async function cashOutlook(db: Db, today: Day): Promise<Omit<CashOutlook, 'ownerPay'>> {
   const { cash, month: result } = await homeFigures(db, today);
@@ -46,16 +44,14 @@ export async function recentMonth(db: Db, today: Day, digits: number): Promise<R
     addMonths(monthOf(today), place - RECENT_MONTHS),
   ).filter((month) => month >= first);
   const range = { from: `${months[0]}-01`, to: monthRange(addMonths(monthOf(today), -1)).to };
-  const all = months.length > 0 ? await earningsOver(db, range) : null;
+  const all = months.length > 0 ? await qualifiedEarnings(db, range) : null;
   if (!all || all.income === 0) return null;
   const purchases = (await totalsOver(db, 'flow', range)).reduce(
     (total, { key, amount }) => total + (flowEnds(key)[1] === 'purchase' ? amount : 0),
     0,
   );
   // Until the shelf is counted Earned is too high, and Profit is the safer figure.
-  const earned = hidesEarned(await unnamedSales(db, range, all))
-    ? all.profit + all.intoEquipment
-    : all.earned;
+  const earned = all.certainty.level === 'unknown' ? all.profit + all.intoEquipment : all.earned;
   const interest = sum([...(await scheduledInterest(db, range)).values()]);
   const average = (amount: Thousandths): Thousandths => share(amount, 1, months.length, digits);
   return {

@@ -1,88 +1,79 @@
-import { and, count, desc, eq, isNull, notInArray, sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Day } from '@/books/calendar/day';
+import type { Line, Transaction } from '@/books/entries/entry';
+import { usualIfFarFrom, usualIfOdd } from '@/books/entries/unusualAmounts';
 import type { Thousandths } from '@/books/numbers/money';
-import type { Origin, TransactionType } from '@/books/records/kinds';
-import type { Entry } from '@/books/records/records';
+import type { TransactionType } from '@/books/records/kinds';
 import type { Db } from '../database/book';
-import { prepared, type Param, type Preparable } from '../database/prepared';
-import { entries } from '../database/schema';
+import { statement, type Param } from '../database/prepared';
+import { itemEntries } from './entries';
 
 // What a form looks up before it saves.
 
 const MAX_COMPARED = 30;
 /** A category has no index, so it is looked for among the latest entries only. */
 const LOOK_BACK = 1500;
+const LATEST = sql.raw(`order by seq desc limit ${MAX_COMPARED}`);
 
-export interface Alike {
-  type: TransactionType;
-  origin: Origin;
-  categoryId: string;
-  itemId: string | null;
-}
+type Recent = [amount: Thousandths, quantity: Thousandths | null];
 
-type Recent = Pick<Entry, 'amount' | 'quantity'>;
+const ofCategory = statement(
+  (categoryId: Param<string>) => sql`select abs(amount), quantity from postings
+    where seq > (select lastSeq from state) - ${LOOK_BACK} and categoryId = ${categoryId} and itemId is null and role = 'transaction' ${LATEST}`,
+);
 
-function latest(
+const ofItem = statement(
+  (
+    kind: Param<TransactionType>,
+    itemId: Param<string>,
+  ) => sql`select abs(amount), quantity from entryItems cross join postings using (itemId, seq)
+    where itemId = ${itemId} and seq > (select lastSeq from state) - ${LOOK_BACK * 10} and kind = ${kind} and role = 'transaction' ${LATEST}`,
+);
+
+const ofDayTotals = statement(
+  () =>
+    sql`select amount, null from entries indexed by entriesDayTotals where kind = 'dayTotal' order by date desc limit ${MAX_COMPARED}`,
+);
+
+/** The usual amount for a line's item, or else for its category, if its own looks like a slipped zero. Otherwise null. */
+export async function usualForLine(
   db: Db,
-  type: Param<TransactionType>,
-  origin: Param<Origin>,
-  within: number,
-  alike?: SQL,
-): Preparable<Recent[]> {
-  return db
-    .select({ amount: entries.amount, quantity: entries.quantity })
-    .from(entries)
-    .where(
-      and(
-        alike,
-        sql`seq > (select lastSeq from state) - ${within}`,
-        eq(entries.type, type),
-        eq(entries.origin, origin),
-      ),
-    )
-    .orderBy(desc(entries.seq))
-    .limit(MAX_COMPARED);
+  { kind, categoryId }: { kind: TransactionType | 'dayTotal'; categoryId: string },
+  { itemId, amount, quantity }: Line,
+  digits: number,
+): Promise<Thousandths | null> {
+  const found = await (kind === 'dayTotal'
+    ? ofDayTotals<Recent>(db)
+    : itemId === null
+      ? ofCategory<Recent>(db, categoryId)
+      : ofItem<Recent>(db, kind, itemId));
+  const recent = found.map(([each, many]) => ({ amount: each, quantity: many }));
+  return usualIfOdd(itemId === null ? { amount } : { amount, quantity }, recent, digits);
 }
 
-const ofCategory = prepared((db, type: Param<TransactionType>, origin: Param<Origin>, id: Param<string>) =>
-  latest(db, type, origin, LOOK_BACK, and(eq(entries.categoryId, id), isNull(entries.itemId))),
-);
-const ofItem = prepared((db, type: Param<TransactionType>, origin: Param<Origin>, id: Param<string>) =>
-  latest(db, type, origin, LOOK_BACK * 10, eq(entries.itemId, id)),
-);
-
-/** The latest amounts for this item, or for this category with no item. */
-export function recentAmounts(db: Db, { type, origin, categoryId, itemId }: Alike): Promise<Recent[]> {
-  return itemId === null ? ofCategory(db, type, origin, categoryId) : ofItem(db, type, origin, itemId);
-}
-
-/** The latest amounts that were moved into an account. */
-export async function recentlyPaidInto(db: Db, accountId: string): Promise<Thousandths[]> {
-  const rows = await db
-    .select({ amount: entries.amount })
-    .from(entries)
-    .where(eq(entries.toAccountId, accountId))
-    .orderBy(desc(entries.date))
-    .limit(MAX_COMPARED);
-  return rows.map(({ amount }) => amount);
-}
-
-/** What a day's sales come to, but for the entry with this id. */
-export async function otherSalesOn(db: Db, day: Day, exceptId: string): Promise<Thousandths> {
-  const [[amount = 0] = []] = await db.values<number[]>(
-    sql`select coalesce(sum(amount), 0) from entries where date = ${day} and type = 'sale' and id <> ${exceptId}`,
-  );
-  return amount;
+/** The same for money that goes home or into savings. Other transfers have no usual size. */
+export async function usualForTransfer(
+  db: Db,
+  toAccountId: string,
+  amount: Thousandths,
+): Promise<Thousandths | null> {
+  const recent = await db.values<[number]>(sql`select amount from postings where accountId = ${toAccountId}
+    and accountId in (select id from accounts where id = ${toAccountId} and kind in ('owner', 'savings'))
+    and role = 'transfer' and amount > 0 order by date desc limit ${MAX_COMPARED}`);
+  return usualIfFarFrom(amount, recent.flat());
 }
 
 /** Whether some other purchase has paid for this equipment. */
-export async function isPaidFor(db: Db, itemId: string, exceptIds: readonly string[]): Promise<boolean> {
-  const found = await db
-    .select({ purchases: count() })
-    .from(entries)
-    .where(
-      and(eq(entries.itemId, itemId), eq(entries.type, 'purchase'), notInArray(entries.id, [...exceptIds])),
-    )
-    .get();
-  return (found?.purchases ?? 0) > 0;
+export async function isPaidFor(db: Db, itemId: string, exceptId: string): Promise<boolean> {
+  return (await itemEntries(db, itemId, 'purchase')).some(({ id }) => id !== exceptId);
+}
+
+export type LoosePurchase = Pick<Transaction, 'id' | 'date' | 'note'> & { amount: Thousandths };
+
+/** The latest purchases of one line that names no item. */
+export async function loosePurchases(db: Db): Promise<LoosePurchase[]> {
+  const rows = await db.values<[string, Day, string, number]>(sql`select id, date, note, amount from entries
+    where seq > (select lastSeq from state) - ${LOOK_BACK} and kind = 'purchase'
+      and details->>'$.lines[0].itemId' is null and details->'$.lines[1]' is null ${LATEST}`);
+  return rows.map(([id, date, note, amount]) => ({ id, date, note, amount }));
 }

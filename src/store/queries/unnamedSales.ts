@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { addDays, compareDays, FIRST_DAY, type Day, type DayRange } from '@/books/calendar/day';
+import type { Uncertainty } from '@/books/figures/certainty';
 import type { Earnings } from '@/books/figures/earnings';
 import { sum, type Thousandths } from '@/books/numbers/money';
 import type { Db } from '../database/book';
@@ -9,13 +10,7 @@ import { totalsOver } from './totals';
 
 // A sale that names no item takes nothing off the shelf. Its cost shows on the day that the shelf is next counted.
 
-/** What such sales do to Earned: it needs a `count`, its cost was `countedLater`, or it is an `estimate`. */
-export type Unnamed = 'count' | 'countedLater' | 'estimate' | null;
-
-/** Earned is too far off to be shown. */
-export function hidesEarned(unnamed: Unnamed): unnamed is 'count' | 'countedLater' {
-  return unnamed === 'count' || unnamed === 'countedLater';
-}
+export type Unnamed = Extract<Uncertainty, 'count' | 'countedLater' | 'unnamed'> | null;
 
 /** The share of the sales, of the shelf or of Earned that may be in doubt while a figure is still shown. */
 const MAX_UNCERTAIN_SHARE = 0.25;
@@ -40,7 +35,7 @@ const knownUntil = statement(
       (select min(seq) from movements where itemId = stockLevels.itemId) as firstSeq from stockLevels)
     select json_group_array(json_object('byThen', coalesce(countedThen, came), 'byNow', coalesce(counted, came),
       'value', value + missing, 'missing', missing))
-    from (select *, iif(exists (select 1 from stockEvents where date = first and kind = 'count' and seq < firstSeq),
+    from (select *, iif(exists (select 1 from entries where date = first and kind = 'count' and seq < firstSeq),
       first, date(first, '-1 day')) as came from item where first <= ${day} and value + missing > 0)`,
 );
 
@@ -49,7 +44,7 @@ const countedBefore = statement(
   (
     from: Param<Day>,
     to: Param<Day>,
-  ) => sql`select (select max(date) from stockEvents where kind = 'count' and date < ${from})
+  ) => sql`select (select max(date) from entries where kind = 'count' and date < ${from})
     from stockLevels where exists (select 1 from ${COUNTS} and date between ${from} and ${to} and valueDelta < 0) limit 1`,
 );
 
@@ -93,6 +88,6 @@ export async function unnamedSales(db: Db, range: DayRange, { income, earned }: 
   if (!carried && missing > Math.abs(earned) * MAX_UNCERTAIN_SHARE && (await mostlyUnknown('byThen')))
     return 'countedLater';
   return carried || (await soldAfter(knownBut(0, shelf, missing > 0 ? 'byThen' : 'byNow'))) > 0
-    ? 'estimate'
+    ? 'unnamed'
     : null;
 }

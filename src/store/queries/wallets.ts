@@ -1,6 +1,8 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
+import type { Thousandths } from '@/books/numbers/money';
 import type { Db } from '../database/book';
 import { accounts } from '../database/schema';
+import { isOneOf } from '../database/sql';
 import { accountsWhere, walletsInUse, type AccountWithBalance } from './lookups';
 
 /** The wallets in use, and this one even if it is archived. */
@@ -19,4 +21,16 @@ export async function stillInUse(
 ): Promise<AccountWithBalance> {
   if (account.kind !== 'wallet' || !account.archived) return account;
   return (await walletsInUse(db)).find(({ id }) => id !== except) ?? account;
+}
+
+/** The sum of the wallets' openings. */
+export async function getOpeningCash(db: Db): Promise<Thousandths> {
+  return (
+    (await db.values<[number]>(sql`select total(opening) from accounts where kind = 'wallet'`))[0]?.[0] ?? 0
+  );
+}
+
+/** Wallets, loans and savings groups, archived ones included. */
+export function moneyAccounts(db: Db): Promise<AccountWithBalance[]> {
+  return accountsWhere(db, isOneOf(accounts.kind, ['wallet', 'loan', 'savings', 'owner']));
 }

@@ -1,8 +1,9 @@
 import { imported, planned } from '@test/sheets';
 import { k, newBook } from '@test/testBook';
-import { getOpeningCash, saveBusiness } from '../commands/setUp';
+import { saveBusiness } from '../commands/setUp';
 import { undo } from '../commands/undo';
 import { getProfile } from '../queries/lookups';
+import { getOpeningCash } from '../queries/wallets';
 
 const saleOn = (date, amount) => `Date,Type,Amount\n${date},Sale,${amount}`;
 const startOf = async (shop) => [

@@ -1,11 +1,18 @@
 import type { Progress } from '@/books/bytes';
 import type { Day } from '@/books/calendar/day';
-import { changeInBalance } from '@/books/figures/totals';
-import { sum } from '@/books/numbers/money';
+import { groupBy } from '@/books/collections';
+import type { NewEntry } from '@/books/entries/entry';
+import type { FlatRow } from '@/books/entries/rows';
+import { Tally } from '@/books/figures/totals';
+import { opposite } from '@/books/numbers/money';
 import { yieldToUi } from '@/platform/yieldToUi';
+import { rowConverter } from '../commands/flatRows';
 import { addItem } from '../commands/items';
 import { inParts } from '../database/sql';
 import type { Writer } from '../database/writer';
+import { postingsFor } from '../ledger/postings';
+import { dayTotalsOn } from '../queries/dayTotals';
+import { originalsOf } from '../queries/entries';
 import { noteMoved } from './moved';
 import type { ImportPlan } from './plan';
 
@@ -17,25 +24,40 @@ export function firstDayOf({ entries }: ImportPlan): Day | undefined {
 }
 
 /** The opening cash was counted on the old start date, so it already holds what these earlier rows did. */
-async function keepTodaysCash(writer: Writer, { entries }: ImportPlan, oldStart: Day): Promise<void> {
-  const earlier = entries
-    .filter(({ date }) => date < oldStart)
-    .map((entry) => ({ ...entry, toAccountId: entry.toAccountId ?? null }));
-  const touched = await writer.find('accounts', [
-    ...new Set(earlier.flatMap(({ accountId, toAccountId }) => [accountId, toAccountId ?? accountId])),
-  ]);
-  const moved = touched
-    .filter(({ kind }) => kind === 'wallet')
-    .map(({ id, opening }) => ({
-      id,
-      opening,
-      by: -sum(earlier.map((entry) => changeInBalance(entry, id))),
-    }));
+async function keepTodaysCash(writer: Writer, oldStart: Day): Promise<void> {
+  const earlier = [...writer.changes.entries.values()].flatMap(({ after }) =>
+    after && after.date < oldStart ? after : [],
+  );
+  const tally = new Tally();
+  for (const posting of await postingsFor(writer.db, earlier, await originalsOf(writer.db, earlier)))
+    tally.addPosting(posting, 1);
+  const moved = (await writer.find('accounts', [...tally.wallets.keys()])).map(({ id, opening }) => ({
+    id,
+    opening,
+    by: opposite(tally.wallets.get(id) ?? 0),
+  }));
   for (const { id, opening, by } of moved) await writer.update('accounts', id, { opening: opening + by });
   await noteMoved(
     writer,
     moved.map(({ id, by }) => ({ id, openingBy: by })),
   );
+}
+
+/** The preview showed what the rows add, so a sale among them is in none of the book's day totals. */
+async function entriesOf(writer: Writer, rows: readonly FlatRow[]): Promise<NewEntry[]> {
+  const converter = await rowConverter(
+    writer,
+    rows.flatMap(({ refundOf }) => refundOf ?? []),
+  );
+  const made = [...groupBy(rows, ({ id, groupId }) => groupId ?? id).values()].flatMap(converter.convert);
+  await converter.finish();
+  const totals = groupBy(
+    await dayTotalsOn(writer.db, new Set(rows.map(({ date }) => date))),
+    ({ date }) => date,
+  );
+  for (const entry of made)
+    if (entry.kind === 'sale') entry.outsideTotals = totals.get(entry.date)?.map(({ id }) => id);
+  return made;
 }
 
 /** `mark` is the memo that tells the same file again. Rows before the start date move it back. */
@@ -52,14 +74,14 @@ export async function importPlan(
   if (first < startDate) {
     await writer.update('profiles', id, { startDate: first });
     await noteMoved(writer, [{ id, startDate: first }]);
-    if (keepCash) await keepTodaysCash(writer, plan, startDate);
   }
   for (const item of plan.items) await addItem(writer, item, plan.quantities.get(item.id) ?? 0);
-  const parts = inParts(plan.entries, 5000);
+  const parts = inParts(await entriesOf(writer, plan.entries), 5000);
   for (const [place, part] of parts.entries()) {
     await writer.put('entries', part);
     onProgress?.((place + 1) / parts.length);
     await yieldToUi();
   }
+  if (keepCash && first < startDate) await keepTodaysCash(writer, startDate);
   await writer.put('memos', [{ id: mark, value: writer.today }]);
 }

@@ -1,13 +1,14 @@
-import { between, sql } from 'drizzle-orm';
+import { asc, between, eq, sql } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
 import type { Day } from '@/books/calendar/day';
+import { groupBy } from '@/books/collections';
 import { equipmentEvents } from '@/books/equipment/depreciation';
 import { Journal } from '@/files/journal';
 import type { Translator } from '@/i18n/translator';
 import { summaryOf } from '../backup/summary';
 import type { Book } from '../database/book';
 import { consistentReader, seqWindows } from '../database/paging';
-import { entries, movements } from '../database/schema';
+import { entries, movements, postings } from '../database/schema';
 import { equipmentHistories } from '../queries/equipment';
 import { accountsWhere, getProfile, itemsWhere, listCategories } from '../queries/lookups';
 
@@ -34,9 +35,11 @@ export async function* journalText(
   for (const [first, last] of seqWindows(1, lastSeq)) {
     const made = await read((db) =>
       db
-        .select()
-        .from(entries)
-        .where(between(entries.seq, first, last)),
+        .select({ posting: postings, note: entries.note })
+        .from(postings)
+        .innerJoin(entries, eq(entries.seq, postings.seq))
+        .where(between(postings.seq, first, last))
+        .orderBy(asc(postings.seq), asc(postings.part), asc(postings.leg)),
     );
     const moved = await read((db) =>
       db
@@ -45,7 +48,16 @@ export async function* journalText(
         .where(sql`itemId in (select id from items) and seq between ${first} and ${last}`),
     );
     const texts = [
-      ...made.map((entry) => [entry.seq, journal.entry(entry)] as const),
+      ...[...groupBy(made, ({ posting }) => posting.seq)].map(
+        ([seq, own]) =>
+          [
+            seq,
+            journal.entry(
+              own.map(({ posting }) => posting),
+              own[0]?.note ?? '',
+            ),
+          ] as const,
+      ),
       ...moved.map((movement) => [movement.seq, journal.movement(movement)] as const),
     ];
     yield texts

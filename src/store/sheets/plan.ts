@@ -1,9 +1,11 @@
 import type { Progress } from '@/books/bytes';
 import { compareDays, latestEntryDay, type Day } from '@/books/calendar/day';
+import type { FlatRow } from '@/books/entries/rows';
 import { ONE, type Thousandths } from '@/books/numbers/money';
 import { newId } from '@/books/records/id';
 import { ACCOUNT_KINDS, isPerson, ITEM_KINDS, type TransactionType } from '@/books/records/kinds';
 import type { Account, Category, Item } from '@/books/records/records';
+import type { NewRecord } from '@/books/records/tables';
 import type { Sheet, Subject } from '@/files/sheets/columns';
 import type { DateColumn } from '@/files/sheets/dates';
 import type { NumberColumn } from '@/files/sheets/numbers';
@@ -11,15 +13,14 @@ import { LeftOut, Rows, type SheetAnswers } from '@/files/sheets/rows';
 import { vocabulary } from '@/files/sheets/vocabulary';
 import { yieldToUi } from '@/platform/yieldToUi';
 import type { Db } from '../database/book';
-import type { Draft } from '../database/tables';
 import { accountsWhere, itemsWhere, listCategories } from '../queries/lookups';
 import { NameIndex } from './names';
 import { transactionReader } from './transactions';
 
 export interface Known {
-  accounts: NameIndex<Account, Draft<'accounts'>>;
-  categories: NameIndex<Category, Draft<'categories'>>;
-  items: NameIndex<Item, Draft<'items'>>;
+  accounts: NameIndex<Account, NewRecord<'accounts'>>;
+  categories: NameIndex<Category, NewRecord<'categories'>>;
+  items: NameIndex<Item, NewRecord<'items'>>;
   firstCategories: Map<TransactionType, string>;
 }
 
@@ -35,10 +36,10 @@ export interface Choices extends SheetAnswers {
 
 /** What an import would do. Nothing has been written. */
 export interface ImportPlan {
-  entries: Draft<'entries'>[];
-  accounts: Draft<'accounts'>[];
-  categories: Draft<'categories'>[];
-  items: Draft<'items'>[];
+  entries: FlatRow[];
+  accounts: NewRecord<'accounts'>[];
+  categories: NewRecord<'categories'>[];
+  items: NewRecord<'items'>[];
   quantities: Map<string, Thousandths>;
   leftOut: LeftOut[];
   /** Some row took `plainType`. */

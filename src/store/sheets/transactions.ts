@@ -7,10 +7,10 @@ import {
   ENTRY_TYPES,
   isIncome,
   isOutflow,
+  isOutside,
   TRANSACTION_TYPES,
   type AccountKind,
   type EntryType,
-  type Origin,
   type TransactionType,
 } from '@/books/records/kinds';
 import type { Column } from '@/files/sheets/columns';
@@ -46,8 +46,7 @@ export function transactionReader(
     !rows.has('amount') ||
     rows.cells('amount').some((cell) => (rows.numbers.get('amount')?.read(cell) ?? 0) < 0);
   const costSign = signed ? usualSignOfCosts(rows, (cell) => isOutflow(typeOf(cell) ?? '')) : 1;
-  const sales = new Map<string, string>();
-  const groups = new Map<string, Origin>();
+  const refundable = new Map<string, string>();
 
   /** Money in is above zero. */
   function amountOf(): Thousandths {
@@ -89,8 +88,7 @@ export function transactionReader(
     const name = rows.text(nameColumn, 60);
     const kind = rows.text(kindColumn) === '' ? usual : kindOf(rows.text(kindColumn));
     if (!kind || (name === '' && (kind === 'loan' || kind === 'savings'))) throw new LeftOut('account', name);
-    const builtIn =
-      kind !== 'loan' && kind !== 'savings' && (name === '' || kind === 'owner' || kind === 'writtenOff');
+    const builtIn = kind !== 'loan' && kind !== 'savings' && (name === '' || isOutside(kind));
     return () => (builtIn ? BUILT_IN[kind] : known.accounts.idOf(kind, name, (id) => ({ id, kind, name })));
   }
 
@@ -112,16 +110,14 @@ export function transactionReader(
     const onCredit = type !== 'transfer' && paymentOf(rows.text('payment')) === 'credit';
     const account = accountFor('account', 'accountKind', onCredit ? creditKind(type) : 'wallet');
     const toAccount = type === 'transfer' ? accountFor('toAccount', 'toKind', undefined) : null;
-    const refundOf = rows.text('refundOf') === '' ? null : sales.get(rows.text('refundOf'));
+    const refundOf = rows.text('refundOf') === '' ? null : refundable.get(rows.text('refundOf'));
     if (refundOf === undefined) throw new LeftOut('refund');
 
     const id = `${batch}-${plan.entries.length.toString(36)}`;
     const group = rows.text('group', 60);
-    const origin = refundOf
-      ? 'refund'
-      : (groups.get(group) ?? (type === 'transfer' ? 'transfer' : 'transaction'));
-    if (group !== '') groups.set(group, origin);
-    if (type === 'sale' && rows.has('refundOf')) sales.set(rows.text('number'), id);
+
+    if ((type === 'sale' || type === 'purchase') && rows.has('refundOf'))
+      refundable.set(rows.text('number'), id);
     const filed = (under: TransactionType): string =>
       (label === '' && known.firstCategories.get(under)) ||
       known.categories.idOf(under, label, (newId) => ({
@@ -131,7 +127,7 @@ export function transactionReader(
         order: 1000 + known.categories.added.length,
       }));
     plan.entries.push({
-      ...{ id, type, date, note, origin, quantity, unitPrice, discount, refundOf },
+      ...{ id, type, date, note, quantity, unitPrice, discount, refundOf, coversSameDay: null },
       amount: Math.abs(amount),
       accountId: account(),
       toAccountId: toAccount?.() ?? null,

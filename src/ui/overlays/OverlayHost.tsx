@@ -1,5 +1,6 @@
 import CircleCheck from '@icons/circle-check';
 import CircleAlert from '@icons/circle-exclamation-point';
+import TriangleAlert from '@icons/triangle-exclamation-point';
 import Volume from '@icons/volume-2';
 import X from '@icons/x';
 import { useEffect, type ReactElement } from 'react';
@@ -9,7 +10,7 @@ import { Button, IconButton } from '../Button';
 import { Inline, Stack } from '../Layout';
 import { Icon } from '../pictures/Icon';
 import { Picture } from '../pictures/Picture';
-import { ProgressBar } from '../Status';
+import { Badge, ProgressBar } from '../Status';
 import { Text } from '../Text';
 import { radius, space, themedStyles } from '../theme';
 import { Touchable } from '../Touchable';
@@ -35,7 +36,7 @@ function NoticeBar({ except }: Props): ReactElement | null {
   }, [notice]);
   if (!notice || notice === except) return null;
 
-  const { text, failed, progress, action, listen } = notice;
+  const { text, warning, failed, progress, action, listen } = notice;
   const ink = failed ? 'out' : 'onInverse';
   return (
     <View role="alert" aria-live="polite" style={[styles.notice, failed && styles.failed]}>
@@ -58,6 +59,7 @@ function NoticeBar({ except }: Props): ReactElement | null {
             <Text type="label" colour={ink} testID="notice" maxFontSizeMultiplier={1.4}>
               {text}
             </Text>
+            {!!warning && <Badge icon={TriangleAlert} label={warning} testID="notice-warning" />}
             {progress !== undefined && <ProgressBar percent={progress * 100} label={text} tone="in" />}
           </Stack>
         </Inline>

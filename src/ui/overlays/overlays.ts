@@ -24,6 +24,8 @@ export interface Dialog<Value> {
 
 export interface Notice {
   text: string;
+  /** Something to look into, though the action went through. */
+  warning?: string;
   failed?: boolean;
   /** A long job is so far along, from 0 to 1. */
   progress?: number;

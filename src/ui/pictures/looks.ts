@@ -31,6 +31,7 @@ const USUAL: Record<EntryType | AccountKind | ItemKind, Look> = {
   savings: { shape: PICTURES.piggyBank, tint: 'pink' },
   owner: { shape: PICTURES.house, tint: 'yellow' },
   writtenOff: { shape: Ban, tint: 'neutral' },
+  letOff: { shape: Ban, tint: 'in' },
   stock: { shape: PICTURES.package, tint: 'blue' },
   asset: { shape: PICTURES.wrench, tint: 'brown' },
   service: { shape: PICTURES.handshake, tint: 'purple' },

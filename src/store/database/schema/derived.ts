@@ -2,8 +2,10 @@ import { sql, type SQL } from 'drizzle-orm';
 import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { Grain, Measure } from '@/books/figures/totals';
 import { MAX_EXACT } from '@/books/numbers/money';
+import type { Posting, Role } from '@/books/postings/posting';
 import type { AccountKind } from '@/books/records/kinds';
 import type { Effect, MovementKind } from '@/books/stock/movement';
+import { accounts, categories, items } from './';
 
 // Everything here is worked out from the records by the write path, and again by `rebuild`.
 
@@ -31,6 +33,46 @@ export const totals = sqliteTable(
     primaryKey({ columns: [table.measure, table.grain, table.period, table.key] }),
     check(EXACT_RANGE, withinExactRange('quantity', 'cost', 'shelfQuantity', 'shelfValue')),
   ],
+);
+
+/** Holds for the postings that depend on the rest of an account's history. */
+export const ADJUSTS_BALANCE = sql`role in ('writeOff', 'recovery', 'closing')`;
+
+export const postings = sqliteTable(
+  'postings',
+  {
+    seq: integer().notNull(),
+    part: integer().notNull(),
+    leg: integer().notNull(),
+    date: text().notNull(),
+    role: text().$type<Role>().notNull(),
+    flow: text().notNull(),
+    kind: text().$type<Posting['kind']>().notNull(),
+    accountId: text().references(() => accounts.id),
+    categoryId: text().references(() => categories.id),
+    itemId: text(),
+    quantity: integer(),
+    amount: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.seq, table.part, table.leg] }),
+    index('postingsByAccount')
+      .on(table.accountId, table.date)
+      .where(sql`accountId is not null`),
+    index('postingsAdjusted').on(table.accountId).where(ADJUSTS_BALANCE),
+  ],
+);
+
+/** Which entries name each item. */
+export const entryItems = sqliteTable(
+  'entryItems',
+  {
+    itemId: text()
+      .notNull()
+      .references(() => items.id),
+    seq: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.itemId, table.seq] })],
 );
 
 /** One row for every account. */

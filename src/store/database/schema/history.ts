@@ -21,6 +21,8 @@ export const actions = sqliteTable('actions', {
   id: integer().primaryKey(),
   day: text().notNull(),
   kept: text().$type<'deleted' | 'imported'>(),
+  /** The format of its undo records. A migration brings them up to date. */
+  format: integer().notNull(),
 });
 
 /** What undoes an action, some hundreds of records to a part: a JSON list of `[table, id, record before]`. */

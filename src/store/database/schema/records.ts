@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, type AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
-import type { Account, Category, Entry, Item, Profile, StockEvent } from '@/books/records/records';
+import type { EntryKind } from '@/books/entries/entry';
+import type { Account, Category, Item, Profile } from '@/books/records/records';
 
 const flag = { mode: 'boolean' } as const;
 const json = { mode: 'json' } as const;
@@ -26,6 +27,7 @@ export const categories = sqliteTable('categories', {
   order: integer().notNull(),
   archived: integer(flag).notNull(),
   preset: text(),
+  purpose: text(),
   icon: text(),
   colour: text(),
 });
@@ -72,81 +74,42 @@ export const items = sqliteTable(
   (table) => [index('itemsByName').on(table.search, table.id)],
 );
 
-// `seq` is the rowid of entries and stock events, so each of their indexes ends in entry order.
+// `seq` is the rowid, so each index ends in entry order.
 export const entries = sqliteTable(
   'entries',
   {
     seq: integer().primaryKey(),
     id: text().notNull().unique(),
-    type: text().$type<Entry['type']>().notNull(),
+    kind: text().$type<EntryKind>().notNull(),
     date: text().notNull(),
-    amount: integer().notNull(),
-    accountId: text()
-      .notNull()
-      .references(() => accounts.id),
-    toAccountId: text().references(() => accounts.id),
-    categoryId: text().references(() => categories.id),
-    itemId: text().references(() => items.id),
-    quantity: integer(),
-    unitPrice: integer(),
-    discount: integer().notNull(),
     note: text().notNull(),
-    origin: text().$type<Entry['origin']>().notNull(),
-    groupId: text(),
-    refundOf: text().references((): AnySQLiteColumn => entries.id),
-    coversSameDay: integer(flag),
+    /** The fields of its own kind. */
+    details: text(json).$type<object>().notNull(),
     digits: integer().notNull(),
     createdAt: text().notNull(),
     updatedAt: text().notNull(),
+    // The rest is copied from the entry, to find it by.
+    /** See `statedAmount`. */
+    amount: integer(),
+    originalId: text().references((): AnySQLiteColumn => entries.id),
     /** `searchKey` of the note. */
     search: text().notNull(),
   },
   (table) => [
     // With the note in it, a search reads no entry that does not match.
     index('entriesByDate').on(table.date, table.seq, table.search),
-    index('entriesByAccount').on(table.accountId, table.date),
-    index('entriesByDestination')
-      .on(table.toAccountId, table.date)
-      .where(sql`toAccountId is not null`),
-    index('entriesByItem')
-      .on(table.itemId)
-      .where(sql`itemId is not null`),
-    index('entriesByGroup')
-      .on(table.groupId)
-      .where(sql`groupId is not null`),
-    index('entriesByRefunded')
-      .on(table.refundOf)
-      .where(sql`refundOf is not null`),
-  ],
-);
-
-export const stockEvents = sqliteTable(
-  'stockEvents',
-  {
-    seq: integer().primaryKey(),
-    id: text().notNull().unique(),
-    kind: text().$type<StockEvent['kind']>().notNull(),
-    itemId: text()
-      .notNull()
-      .references(() => items.id),
-    date: text().notNull(),
-    quantity: integer().notNull(),
-    unitCost: integer(),
-    inputs: text(json).$type<StockEvent['inputs']>(),
-    reason: text().$type<StockEvent['reason']>(),
-    note: text().notNull(),
-    groupId: text(),
-    coversSameDay: integer(flag),
-    digits: integer().notNull(),
-    createdAt: text().notNull(),
-    updatedAt: text().notNull(),
-  },
-  (table) => [
-    index('stockEventsByDate').on(table.date),
-    index('stockEventsByItem').on(table.itemId),
-    index('stockEventsByGroup')
-      .on(table.groupId)
-      .where(sql`groupId is not null`),
+    index('entriesByOriginal')
+      .on(table.originalId)
+      .where(sql`originalId is not null`),
+    index('entriesDayTotals')
+      .on(table.date)
+      .where(sql`kind = 'dayTotal'`),
+    index('entriesCounts')
+      .on(table.date)
+      .where(sql`kind = 'count'`),
+    index('entriesBatches')
+      .on(table.seq)
+      .where(sql`kind = 'batch'`),
   ],
 );
 

@@ -1,8 +1,8 @@
-import { BUILT_IN } from '@/books/records/kinds';
+import { BUILT_IN } from '../records/kinds';
 import { k, newBook } from '@test/testBook';
 import { changeType, newDraft } from './draft';
-import { changeLine, priced, toLine } from './line';
-import { loadDraft } from './loadDraft';
+import { changeLine, priced, toLine } from './draftLine';
+import { loadDraft } from '@/features/transaction/loadDraft';
 
 /** Rice that came in a sack of 30 kg for 70, which no price by the kilo gives exactly. */
 async function riceShop() {

@@ -1,10 +1,9 @@
-import type { Day } from '@/books/calendar/day';
-import { ValidationError } from '@/books/errors';
-import { ONE, share, sum, type Thousandths } from '@/books/numbers/money';
-import { newId } from '@/books/records/id';
-import { BUILT_IN, creditKind, type TransactionType } from '@/books/records/kinds';
-import type { Transaction } from '@/store/commands/transactions';
-import type { ItemWithStock } from '@/store/queries/lookups';
+import type { Day } from '../calendar/day';
+import { ValidationError } from '../errors';
+import { fitsExactly, ONE, share, sum, type Thousandths } from '../numbers/money';
+import { newId } from '../records/id';
+import { BUILT_IN, creditKind, type TransactionType } from '../records/kinds';
+import { atUnitCost, unitCostOf, type ItemWithStock } from '../stock/movement';
 import {
   emptyLine,
   faultOf,
@@ -15,7 +14,8 @@ import {
   withItem,
   type DraftLine,
   type Typed,
-} from './line';
+} from './draftLine';
+import type { NewTransaction, Payment } from './entry';
 
 /** What the transaction form holds. It always has at least one line. */
 export interface Draft {
@@ -32,7 +32,8 @@ export interface Draft {
   /** The customer or supplier that a change of type put aside, in case it changes back. */
   putAside?: Partial<Record<ReturnType<typeof creditKind>, string>>;
   paid: Typed;
-  paidId: string;
+  /** Further parts of a saved entry that went through other wallets. */
+  otherPayments: Payment[];
   /** The cash handed over, to work out the change. It is not recorded. */
   received: Typed;
   note: string;
@@ -49,7 +50,7 @@ export function newDraft(type: TransactionType, date: Day, walletId: string): Dr
     date,
     walletId,
     lines: [emptyLine(id)],
-    paidId: newId(),
+    otherPayments: [],
     note: '',
     dayTotal: false,
     ...nothing,
@@ -90,14 +91,14 @@ export function subtotalOf({ lines }: Pick<Draft, 'lines'>): Thousandths {
   return sum(lines.map(({ amount }) => (isNumber(amount) ? amount : 0)));
 }
 
-export function totalOf(draft: Draft): Thousandths {
+export function draftTotal(draft: Draft): Thousandths {
   return subtotalOf(draft) - (isNumber(draft.discount) ? draft.discount : 0);
 }
 
 /** What the cash received for a sale leaves unpaid. */
 export function stillToPay(draft: Draft): Thousandths {
   const { type, personId, received } = draft;
-  return type === 'sale' && personId === null && received ? Math.max(0, totalOf(draft) - received) : 0;
+  return type === 'sale' && personId === null && received ? Math.max(0, draftTotal(draft) - received) : 0;
 }
 
 /** Puts it on credit. Cash received that falls short of the total is its part payment. */
@@ -121,27 +122,41 @@ export function changeType(draft: Draft, type: TransactionType, digits: number):
   return { type, categoryId: null, lines, ...people };
 }
 
-export function toTransaction(draft: Draft, categoryId: string | undefined): Transaction {
-  const { id, type, date, note, personId, walletId, paid, paidId, lines } = draft;
+export function toTransaction(draft: Draft, categoryId: string | undefined): NewTransaction {
+  const { id, type, date, note, personId, walletId, paid, otherPayments, lines } = draft;
   const faulty = lines.length > 1 ? lines.find(faultOf) : undefined;
   if (faulty) throw new ValidationError('lineNeedsAmount', 'amount', { item: faulty.item?.name ?? '' });
   if ((draft.discount ?? 0) < 0)
     throw new ValidationError('aboveBasket', 'amount', { amount: subtotalOf(draft) });
-  const equipment = lines.find(({ item }) => item?.kind === 'asset')?.item;
-  if (equipment && type === 'sale')
-    throw new ValidationError('sellEquipment', 'amount', { item: equipment.name });
+
   if (categoryId === undefined) throw new ValidationError('noCategory', 'categoryId');
+  const partPaid = personId !== null && paid !== null && paid !== 0 ? [{ walletId, amount: paid }] : [];
   return {
     id,
-    type,
+    kind: type,
     date,
     note,
     categoryId,
     accountId: personId ?? walletId,
     lines: lines.map(toLine),
     discount: draft.discount ?? 0,
-    paid:
-      personId !== null && paid !== null && paid !== 0 ? { id: paidId, amount: paid, walletId } : undefined,
-    origin: draft.dayTotal ? 'dayTotal' : 'transaction',
+    payments: [...partPaid, ...otherPayments],
   };
+}
+
+/** The first line of a sale that brings in less than its goods cost, its share of the discount counted. */
+export function firstBelowCost(
+  draft: Draft,
+  digits: number,
+): { item: ItemWithStock; cost: Thousandths } | undefined {
+  const kept = draftTotal(draft) / subtotalOf(draft);
+  for (const line of draft.type === 'sale' ? draft.lines : []) {
+    const { item } = line;
+    const { quantity, amount } = toLine(line);
+    if (item?.kind !== 'stock' || !isNumber(quantity) || !amount || !fitsExactly(quantity, unitCostOf(item)))
+      continue;
+    const cost = atUnitCost(item, quantity, digits);
+    if (amount * kept < cost) return { item, cost };
+  }
+  return undefined;
 }

@@ -1,9 +1,8 @@
-import { amountFor, fitsExactly, MAX_EXACT, ONE, share, type Thousandths } from '@/books/numbers/money';
-import { newId } from '@/books/records/id';
-import type { TransactionType } from '@/books/records/kinds';
-import { unitCostOf } from '@/books/stock/movement';
-import type { Line } from '@/store/commands/transactions';
-import type { ItemWithStock } from '@/store/queries/lookups';
+import type { Line } from './entry';
+import { amountFor, fitsExactly, MAX_EXACT, ONE, share, type Thousandths } from '../numbers/money';
+import { newId } from '../records/id';
+import type { TransactionType } from '../records/kinds';
+import { unitCostOf, type ItemWithStock } from '../stock/movement';
 
 // One line of the transaction form. A figure that the app filled in never replaces one that the user gave.
 

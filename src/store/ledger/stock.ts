@@ -1,15 +1,18 @@
-import { and, asc, between, eq, gte, or, sql } from 'drizzle-orm';
+import { and, asc, gte, sql } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
+import type { Batch } from '@/books/entries/entry';
 import type { Tally } from '@/books/figures/totals';
-import { entrySteps, eventSteps, type StockChange } from '@/books/stock/changes';
+import { stockChangesOf, type StockChange } from '@/books/stock/changes';
 import { foldStock, type FoldedItem } from '@/books/stock/fold';
 import type { Movement } from '@/books/stock/movement';
 import { yieldToUi } from '@/platform/yieldToUi';
 import type { Db } from '../database/book';
 import { seqWindows } from '../database/paging';
 import { prepared, statement, type Param } from '../database/prepared';
-import { entries, items, movements, stockEvents } from '../database/schema';
+import { entries, entryItems, items, movements } from '../database/schema';
 import { each, insertRows, isOneOf } from '../database/sql';
+import { entryFromRow } from '../database/tables';
+import { originalsOf } from '../queries/entries';
 import { loadStockState } from './stockState';
 import { storeTally } from './tally';
 
@@ -22,53 +25,40 @@ export interface Refolded {
   sameDayQuestions: StockChange[];
 }
 
-const batchesFrom = prepared((db, from: Param<number>) => {
-  const { seq, itemId, inputs, kind } = stockEvents;
-  return db
-    .select({ seq, itemId, inputs })
-    .from(stockEvents)
-    .where(and(gte(seq, from), eq(kind, 'batch')))
-    .orderBy(asc(seq));
-});
+const batchesFrom = prepared((db, from: Param<number>) =>
+  db
+    .select()
+    .from(entries)
+    .where(and(gte(entries.seq, from), sql`kind = 'batch'`))
+    .orderBy(asc(entries.seq)),
+);
 
 /** What was made from a refolded item is refolded too, from that batch on. */
 async function followBatches(db: Db, refolds: Refolds, from: number): Promise<void> {
-  const batches = await batchesFrom(db, from);
-  for (const batch of batches) {
-    const touched = batch.inputs?.some((input) => (refolds.get(input.itemId) ?? Infinity) <= batch.seq);
-    if (touched) refolds.set(batch.itemId, Math.min(batch.seq, refolds.get(batch.itemId) ?? Infinity));
+  for (const { seq, itemId, inputs } of (await batchesFrom(db, from)).map(entryFromRow) as Batch[]) {
+    const touched = inputs.some((input) => (refolds.get(input.itemId) ?? Infinity) <= seq);
+    if (touched) refolds.set(itemId, Math.min(seq, refolds.get(itemId) ?? Infinity));
   }
 }
 
 type Ids = Param<Iterable<string>>;
 
-const entriesIn = prepared((db, ids: Ids, first: Param<number>, last: Param<number>) => {
-  const { seq, type, date, digits, itemId, quantity, amount, refundOf, coversSameDay } = entries;
-  const saleSeq = sql<number | null>`(select sale.seq from entries sale where sale.id = entries.refundOf)`;
-  return db
-    .select({ seq, type, date, digits, itemId, quantity, amount, refundOf, coversSameDay, saleSeq })
-    .from(entries)
-    .where(and(between(seq, first, last), isOneOf(itemId, ids)));
-});
-
-const eventsIn = prepared((db, ids: Ids, first: Param<number>, last: Param<number>) =>
+const entriesIn = prepared((db, ids: Ids, first: Param<number>, last: Param<number>) =>
   db
     .select()
-    .from(stockEvents)
+    .from(entries)
     .where(
-      and(
-        between(stockEvents.seq, first, last),
-        or(isOneOf(stockEvents.itemId, ids), eq(stockEvents.kind, 'batch')),
-      ),
-    ),
+      sql`seq in (select seq from entryItems where ${isOneOf(entryItems.itemId, ids)} and seq between ${first} and ${last})`,
+    )
+    .orderBy(asc(entries.seq)),
 );
 
-async function stepsIn(db: Db, refolds: Refolds, first: number, last: number): Promise<StockChange[]> {
-  const bought = await entriesIn(db, refolds.keys(), first, last);
-  const events = await eventsIn(db, refolds.keys(), first, last);
-  return [...bought.flatMap((entry) => entrySteps(entry, entry.saleSeq)), ...events.flatMap(eventSteps)]
-    .filter((step) => step.seq >= (refolds.get(step.itemId) ?? Infinity))
-    .sort((a, b) => a.seq - b.seq || Number(a.kind === 'make') - Number(b.kind === 'make'));
+async function changesIn(db: Db, refolds: Refolds, first: number, last: number): Promise<StockChange[]> {
+  const found = (await entriesIn(db, refolds.keys(), first, last)).map(entryFromRow);
+  const originalOf = await originalsOf(db, found);
+  return found
+    .flatMap((entry) => stockChangesOf(entry, originalOf(entry)))
+    .filter(({ seq, itemId }) => seq >= (refolds.get(itemId) ?? Infinity));
 }
 
 const removeMovements = prepared((db, starts: Param<[itemId: string, seq: number][]>, last: Param<number>) =>
@@ -112,7 +102,7 @@ async function storeStockLevels(
 const REMOVING = 0.3;
 
 /** Replaces the movements of these items from the given places on, and adds the difference to the tally. */
-export async function refold(
+export async function refoldStock(
   db: Db,
   refolds: Refolds,
   lastSeq: number,
@@ -154,8 +144,8 @@ export async function refold(
     for (const movement of await removeMovements(db, starts, last)) account(movement, -1);
   }
   async function fold(first: number, last: number): Promise<void> {
-    const steps = await stepsIn(db, refolds, first, last);
-    const folded = foldStock(steps, known, await loadStockState(db, steps, last));
+    const changes = await changesIn(db, refolds, first, last);
+    const folded = foldStock(changes, known, await loadStockState(db, changes, last));
     for (const movement of folded.movements) account(movement, 1);
     refolded.sameDayQuestions.push(...folded.sameDayQuestions);
     await insertRows(db, movements, folded.movements);

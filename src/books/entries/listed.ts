@@ -1,0 +1,38 @@
+import { totalOf, type Thousandths } from '../numbers/money';
+import type { Part } from '../postings/parts';
+import type { Account, Category, Item } from '../records/records';
+import type { Entry } from './entry';
+
+type Looks = 'icon' | 'colour';
+export type ListedAccount = Pick<Account, 'id' | 'kind' | 'name' | 'preset' | Looks>;
+export type ListedCategory = Pick<Category, 'type' | 'label' | 'preset' | Looks>;
+export type ListedItem = Pick<Item, 'kind' | 'name' | 'unit' | Looks>;
+
+/** One part of an entry, with all the names that its row shows. */
+export interface ListedPart
+  extends
+    Pick<Entry, 'id' | 'seq' | 'kind' | 'date' | 'note'>,
+    Pick<Part, 'part' | 'role' | 'flow' | 'type' | 'amount' | 'accounts'> {
+  /** See `statedAmount`. */
+  stated: Thousandths | null;
+  /** The wallet or person of a transaction; where a transfer comes from. */
+  account: ListedAccount;
+  toAccount?: ListedAccount;
+  /** Further wallets that a transaction went through. */
+  otherWallets: ListedAccount[];
+  category?: ListedCategory;
+  lines: (Part['lines'][number] & { item?: ListedItem })[];
+  /** The entry's other parts, where the row stands for all of it. */
+  others?: ListedPart[];
+}
+
+/** An entry as one row. What was paid on top of a transfer is in its amount, as it is in what left the wallet. */
+export function asOneRow([first, ...others]: readonly ListedPart[]): ListedPart[] {
+  return first
+    ? [{ ...first, others, amount: first.amount + totalOf(others.filter(({ role }) => role === 'cost')) }]
+    : [];
+}
+
+export function rowKey({ seq, part }: ListedPart): string {
+  return `${seq}.${part}`;
+}

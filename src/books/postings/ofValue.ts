@@ -1,0 +1,39 @@
+import type { EquipmentEvent } from '../equipment/depreciation';
+import { opposite, type Thousandths } from '../numbers/money';
+import type { Account } from '../records/records';
+import type { Effect } from '../stock/movement';
+import { posting, type Posting, type ValueKind } from './posting';
+
+// The postings of stock, equipment and opening balances. They are not stored: the stock fold and the calendar give them.
+
+const OTHER_SIDE_OF_STOCK: Record<Effect, ValueKind> = {
+  broughtIn: 'broughtIn',
+  shortfall: 'broughtIn',
+  purchased: 'intoStock',
+  sold: 'goodsSold',
+  soldUnnamed: 'goodsSold',
+  lost: 'stockLost',
+  takenHome: 'goodsTaken',
+  batch: 'beingMade',
+};
+
+/** For one movement, or for the total of many that have the same effect. */
+export function stockPostings(effect: Effect, value: Thousandths, itemId: string | null = null): Posting[] {
+  return [posting('stock', value, { itemId }), posting(OTHER_SIDE_OF_STOCK[effect], opposite(value))];
+}
+
+const OTHER_SIDE_OF_EQUIPMENT: Record<EquipmentEvent['kind'], [kind: ValueKind, sign: 1 | -1]> = {
+  broughtIn: ['broughtIn', 1],
+  paid: ['intoEquipment', 1],
+  worn: ['depreciation', -1],
+  disposed: ['equipmentGone', -1],
+};
+
+export function equipmentPostings({ kind, amount }: EquipmentEvent, itemId: string | null = null): Posting[] {
+  const [other, sign] = OTHER_SIDE_OF_EQUIPMENT[kind];
+  return [posting('equipment', sign * amount, { itemId }), posting(other, -sign * amount)];
+}
+
+export function openingPostings({ id, kind, opening }: Account): Posting[] {
+  return [posting(kind, opening, { accountId: id }), posting('broughtIn', opposite(opening))];
+}

@@ -1,0 +1,31 @@
+import type { z } from 'zod';
+import { entrySchema } from '../entries/entry';
+import { forecastSchema, planSchema, startupCostSchema } from '../plan/records';
+import type { Unstamped } from './fields';
+import formats from './format.json';
+import { accountSchema, categorySchema, itemSchema, memoSchema, profileSchema } from './records';
+
+/** The number of the way that records are stored: in the database, in its undo log and in a backup. */
+export const FORMAT: number = formats.current;
+
+/** Every kind of record, each after those that it refers to. */
+export const RECORD_SCHEMAS = {
+  profiles: profileSchema,
+  categories: categorySchema,
+  accounts: accountSchema,
+  items: itemSchema,
+  entries: entrySchema,
+  plans: planSchema,
+  startupCosts: startupCostSchema,
+  forecasts: forecastSchema,
+  memos: memoSchema,
+};
+
+export type TableName = keyof typeof RECORD_SCHEMAS;
+
+export const TABLE_NAMES = Object.keys(RECORD_SCHEMAS) as TableName[];
+
+export type RecordOf<Name extends TableName> = z.output<(typeof RECORD_SCHEMAS)[Name]>;
+
+/** A record as a command gives it: the write path adds the defaults and the stamps. */
+export type NewRecord<Name extends TableName> = Unstamped<z.input<(typeof RECORD_SCHEMAS)[Name]>>;

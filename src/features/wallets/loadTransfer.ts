@@ -1,0 +1,71 @@
+import type { Day } from '@/books/calendar/day';
+import type { Thousandths } from '@/books/numbers/money';
+import { nextInstalment } from '@/books/plan/loan';
+import { asDebt } from '@/books/postings/debts';
+import { newId } from '@/books/records/id';
+import { isPerson, type AccountKind } from '@/books/records/kinds';
+import type { Routes } from '@/hooks/navigation';
+import type { Db } from '@/store/database/book';
+import { getEntry } from '@/store/queries/entries';
+import { getAccount } from '@/store/queries/lookups';
+import { stillInUse } from '@/store/queries/wallets';
+
+export interface TransferValues {
+  id: string;
+  date: Day;
+  accountId: string;
+  toAccountId: string;
+  amount: Thousandths | null;
+  cost: Thousandths | null;
+  note: string;
+  closing: boolean;
+}
+
+export interface LoadedTransfer {
+  kinds: { accountId: AccountKind; toAccountId: AccountKind };
+  values: TransferValues;
+}
+
+/** What is usually paid between two accounts: a loan's next instalment, or a person's whole debt. */
+export async function amountsDue(
+  db: Db,
+  fromId: string,
+  toId: string,
+): Promise<Pick<TransferValues, 'amount' | 'cost'>> {
+  const [from, to] = [await getAccount(db, fromId), await getAccount(db, toId)];
+  const instalment = to?.terms && nextInstalment(to.terms, asDebt(to.kind, to.balance));
+  if (instalment) return { amount: instalment.principal, cost: instalment.interest || null };
+  const debt = from && isPerson(from.kind) ? from.balance : to && isPerson(to.kind) ? -to.balance : 0;
+  return { amount: debt > 0 ? debt : null, cost: null };
+}
+
+export async function loadTransfer(
+  db: Db,
+  params: Routes['TransferForm'],
+  today: Day,
+): Promise<LoadedTransfer | null> {
+  const found = await getEntry(db, params.entryId ?? params.againId ?? '');
+  const model = found?.kind === 'transfer' ? found : undefined;
+  const from = await getAccount(db, model?.accountId ?? params.fromId ?? '');
+  const to = await getAccount(db, model?.toAccountId ?? params.toId ?? '');
+  if (!from || !to) return null;
+  const edited = params.entryId === undefined ? undefined : model;
+  const source = edited ? from : await stillInUse(db, from, to.id);
+  const target = edited ? to : await stillInUse(db, to, source.id);
+  const due = model
+    ? { amount: model.amount || null, cost: model.cost?.amount ?? null }
+    : await amountsDue(db, from.id, to.id);
+  return {
+    kinds: { accountId: from.kind, toAccountId: to.kind },
+    values: {
+      id: edited?.id ?? newId(),
+      date: edited?.date ?? today,
+      accountId: source.id,
+      toAccountId: target.id,
+      amount: params.amount ?? due.amount,
+      cost: due.cost,
+      note: model?.note ?? '',
+      closing: !!edited?.closing,
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import { sql } from 'drizzle-orm';
+import type { Day } from '@/books/calendar/day';
+import type { Tally } from '@/books/figures/totals';
+import type { EntryPosting } from '@/books/postings/posting';
+import { isPerson } from '@/books/records/kinds';
+import type { Db } from '../database/book';
+import { statement, type Param } from '../database/prepared';
+import { ADJUSTS_BALANCE } from '../database/schema';
+import { each } from '../database/sql';
+import { getAccounts } from '../queries/lookups';
+import { changedClosings } from './closings';
+import { changedDayTotals } from './dayTotals';
+import { repost } from './postings';
+import { storeTally } from './tally';
+import { changedWriteOffs, type Earliest } from './writeOffs';
+
+// The parts of entries whose amounts follow from other entries: day totals, write-offs and savings groups' gains.
+
+/** Where an action has changed the postings. */
+export class Touched {
+  readonly saleDays = new Set<Day>();
+  readonly accounts = new Map<string, Earliest>();
+
+  add(changed: readonly EntryPosting[]): void {
+    for (const { kind, accountId, seq, date } of changed) {
+      if (kind === 'sale') this.saleDays.add(date);
+      else if (accountId !== null && (isPerson(kind) || kind === 'savings'))
+        this.account(accountId, { seq, date });
+    }
+  }
+
+  account(id: string, { seq, date }: Earliest): void {
+    const known = this.accounts.get(id) ?? { seq, date };
+    this.accounts.set(id, { seq: Math.min(seq, known.seq), date: date < known.date ? date : known.date });
+  }
+}
+
+const adjustedAmong = statement(
+  (ids: Param<Iterable<string>>) => sql`select value from ${each(ids)}
+    where exists (select 1 from postings indexed by postingsAdjusted where accountId = value and ${ADJUSTS_BALANCE})`,
+);
+
+/** Works out again the derived parts that these changes may bear on, and posts those that differ. */
+export async function updateDerivedParts(
+  db: Db,
+  touched: Touched,
+  lastSeq: number,
+  tally: Tally,
+): Promise<void> {
+  // A day's total can be on credit, so it goes before the debts.
+  if (touched.saleDays.size > 0)
+    touched.add(await repost(db, await changedDayTotals(db, touched.saleDays), tally));
+  const ids =
+    touched.accounts.size === 0 ? [] : (await adjustedAmong<[string]>(db, touched.accounts.keys())).flat();
+  if (ids.length === 0) return;
+
+  await storeTally(db, tally);
+  for (const account of await getAccounts(db, ids)) {
+    const earliest = touched.accounts.get(account.id) as Earliest;
+    const changed =
+      account.kind === 'savings'
+        ? await changedClosings(db, account)
+        : await changedWriteOffs(db, account, earliest, lastSeq);
+    await repost(db, new Map(changed), tally);
+  }
+}

@@ -1,0 +1,124 @@
+import { sql } from 'drizzle-orm';
+import type { Entry } from '@/books/entries/entry';
+import { ValidationError } from '@/books/errors';
+import type { Tally } from '@/books/figures/totals';
+import type { Thousandths } from '@/books/numbers/money';
+import { postingsOf } from '@/books/postings/ofEntry';
+import type { EntryPosting } from '@/books/postings/posting';
+import { BUILT_IN, type AccountKind, type TransactionType } from '@/books/records/kinds';
+import { itemsOf } from '@/books/stock/changes';
+import type { Db } from '../database/book';
+import { prepared, statement, type Param } from '../database/prepared';
+import { accounts, entries, entryItems, postings } from '../database/schema';
+import { each, inParts, insertRows, isOneOf } from '../database/sql';
+import { entriesWhere, originalsOf, type Originals } from '../queries/entries';
+
+const kindsAndTypes = statement(
+  (
+    accountIds: Param<Iterable<string>>,
+  ) => sql`select (select json_group_object(id, kind) from accounts where ${isOneOf(accounts.id, accountIds)}),
+    (select json_group_object(id, type) from categories)`,
+);
+
+function lookUp<Value>(json = '{}'): (id: string) => Value {
+  const known = new Map(Object.entries(JSON.parse(json) as Record<string, Value>));
+  return (id) => {
+    const value = known.get(id);
+    if (!value) throw new ValidationError('brokenLink');
+    return value;
+  };
+}
+
+/** Every account that the postings of these entries may name. */
+function accountsOf(some: readonly (Entry | undefined)[]): Set<string> {
+  const ids = new Set<string>([BUILT_IN.writtenOff, BUILT_IN.letOff]);
+  for (const entry of some) {
+    if (!entry) continue;
+    if ('accountId' in entry && entry.accountId !== null) ids.add(entry.accountId);
+    if ('payments' in entry) for (const { walletId } of entry.payments) ids.add(walletId);
+    if (entry.kind === 'transfer') ids.add(entry.toAccountId);
+    if (entry.kind === 'dispose' && entry.sale) ids.add(entry.sale.accountId);
+  }
+  return ids;
+}
+
+/** The postings of these entries. `derived` has the amounts that follow from other entries. */
+export async function postingsFor(
+  db: Db,
+  posted: readonly Entry[],
+  originalOf: Originals,
+  derived?: ReadonlyMap<number, Thousandths>,
+): Promise<EntryPosting[]> {
+  const [[kinds, types] = []] = await kindsAndTypes<string[]>(
+    db,
+    accountsOf([...posted, ...posted.map(originalOf)]),
+  );
+  const [kindOf, typeOf] = [lookUp<AccountKind>(kinds), lookUp<TransactionType>(types)];
+  const all = posted.flatMap((entry) =>
+    postingsOf(entry, { kindOf, original: originalOf(entry), derived: derived?.get(entry.seq) }),
+  );
+  if (all.some(({ categoryId, kind }) => categoryId !== null && typeOf(categoryId) !== kind))
+    throw new ValidationError('wrongCategory', 'categoryId');
+  return all;
+}
+
+/** Stores the postings of entries, and adds them to the tally. */
+export async function addPostings(
+  db: Db,
+  posted: readonly Entry[],
+  originalOf: Originals,
+  tally: Tally,
+  derived?: ReadonlyMap<number, Thousandths>,
+): Promise<EntryPosting[]> {
+  if (posted.length === 0) return [];
+  const added = await postingsFor(db, posted, originalOf, derived);
+  for (const each of added) tally.addPosting(each, 1);
+  await insertRows(db, postings, added);
+  return added;
+}
+
+const deletePostings = prepared((db, seqs: Param<readonly number[]>) =>
+  db.delete(postings).where(isOneOf(postings.seq, seqs)).returning(),
+);
+
+export async function removePostings(db: Db, seqs: readonly number[], tally: Tally): Promise<EntryPosting[]> {
+  const removed = seqs.length === 0 ? [] : await deletePostings(db, seqs);
+  for (const each of removed) tally.addPosting(each, -1);
+  return removed;
+}
+
+/** Posts entries again, with new amounts for their derived parts. Gives the new postings. */
+export async function repost(
+  db: Db,
+  derived: ReadonlyMap<number, Thousandths>,
+  tally: Tally,
+): Promise<EntryPosting[]> {
+  const added: EntryPosting[] = [];
+  for (const seqs of inParts([...derived.keys()])) {
+    const posted = await entriesWhere(db, isOneOf(entries.seq, seqs));
+    await removePostings(db, seqs, tally);
+    added.push(...(await addPostings(db, posted, await originalsOf(db, posted), tally, derived)));
+  }
+  return added;
+}
+
+/** Notes which items these entries name, so that an item's entries can be found. */
+export function linkItems(db: Db, linked: readonly Entry[], originalOf: Originals): Promise<void> {
+  return insertRows(
+    db,
+    entryItems,
+    linked.flatMap((entry) =>
+      itemsOf(entry, originalOf(entry)).map((itemId) => ({ itemId, seq: entry.seq })),
+    ),
+  );
+}
+
+export async function unlinkItems(db: Db, linked: readonly Entry[], originalOf: Originals): Promise<void> {
+  const links = linked.flatMap((entry) =>
+    itemsOf(entry, originalOf(entry)).map((itemId) => [itemId, entry.seq]),
+  );
+  if (links.length > 0)
+    await db.run(
+      sql`delete from entryItems where (itemId, seq) in (select value->>0, value->>1 from ${each(links)})`,
+    );
+}

@@ -1,0 +1,156 @@
+import { FIRST_DAY, LAST_DAY, monthOf, monthRange } from '@/books/calendar/day';
+import { sum, totalOf } from '@/books/numbers/money';
+import { newId } from '@/books/records/id';
+import { isIncome, isOutflow, isOutside, TRANSACTION_TYPES } from '@/books/records/kinds';
+import { buildReport } from '@/features/reports/builders';
+import { ledgerTable } from '@/files/statement';
+import { Translator } from '@/i18n/translator';
+import { openBook } from '@/store/database/book';
+import { STORAGE } from '@/store/database/tables';
+import { debtPage } from '@/store/queries/debts';
+import { worthOn } from '@/store/queries/earnings';
+import { entriesWhere } from '@/store/queries/entries';
+import { entryPage } from '@/store/queries/entryList';
+import { listTotal } from '@/store/queries/entryTotals';
+import { inventoryValue } from '@/store/queries/inventory';
+import { accountsWhere } from '@/store/queries/lookups';
+import { statementPage } from '@/store/queries/statements';
+import { moneyAccounts } from '@/store/queries/wallets';
+import { journalText } from '@/store/sheets/journal';
+import { backupOf, gathered } from './files';
+import { k, TestBook } from './testBook';
+
+// What must hold of any book. Each gives the figures that disagree, so a failure shows them.
+
+const translator = new Translator('en', 'US', 'TND');
+const ALWAYS = { from: FIRST_DAY, to: LAST_DAY };
+
+async function allPages(shop: TestBook, query, filter) {
+  const rows = [];
+  for (let after = null, more = true; more; more = after !== null) {
+    const page = await shop.read(query, filter, after, 7);
+    rows.push(...page.rows);
+    after = page.next;
+  }
+  return rows;
+}
+
+const disagreeing = (figures: Record<string, number[]>) =>
+  Object.entries(figures).filter(([, [first, ...others]]) => others.some((other) => other !== first));
+
+export async function unbalancedEntries(shop: TestBook) {
+  return shop.read((db) =>
+    db.rows('select seq, part, sum(amount) from postings group by seq, part having sum(amount) <> 0'),
+  );
+}
+
+/** Each account's opening plus its rows must be its balance: on screen, in print and in the journal. */
+export async function brokenStatements(shop: TestBook) {
+  const journal = String(await gathered(journalText(shop.book, translator, shop.today)));
+  const posted = [...journal.matchAll(/^ {4}(.+?) {2}(-?[\d.]+) TND$/gm)].map(([, name, amount]) => ({
+    name,
+    amount: k(Number(amount)),
+  }));
+  const printed = (cell: string) => k(Number(cell.replace(/[^\d.]/g, ''))) * (/[-−]/.test(cell) ? -1 : 1) + 0;
+  const figures = { journal: [totalOf(posted), 0] };
+  for (const account of await shop.read(accountsWhere, undefined)) {
+    const { id, opening, balance, kind } = account;
+    const rows = await allPages(shop, statementPage, { accountId: id });
+    const [first, ...lines] = ledgerTable(translator, rows, balance).rows.map(({ cells }) => cells);
+    const inJournal = posted.filter(({ name }) => name.endsWith(`:${translator.nameOf(account)}`));
+    figures[id] = [
+      balance,
+      opening + sum(rows.map(({ change }) => change)),
+      opening + sum(lines.slice(0, -1).map((cells) => printed(cells[2]))),
+      balance + printed(first[3]) - opening,
+      ...(isOutside(kind) ? [] : [totalOf(inJournal)]),
+    ];
+  }
+  return disagreeing(figures);
+}
+
+/** The figures that two places show. */
+export async function differingFigures(shop: TestBook) {
+  const { today } = shop;
+  const month = monthRange(monthOf(today));
+  const home = await shop.home();
+  const report = (name, range = month) => shop.read(buildReport, name, { translator, range, today });
+  const debts = async (side, everyone) =>
+    sum(
+      (await allPages(shop, debtPage, { side, everyone, search: '' })).map(({ balance }) =>
+        Math.max(0, side === 'iOwe' ? -balance : balance),
+      ),
+    );
+  const [categories, cashFlow, people] = [
+    await report('categories'),
+    await report('cashFlow'),
+    await report('balances'),
+  ];
+  const listed = async (wanted) =>
+    totalOf(await allPages(shop, entryPage, { range: month, types: TRANSACTION_TYPES.filter(wanted) }));
+  const total = await shop.read(listTotal, { range: month });
+  const worth = await shop.read(worthOn, today);
+  const { transactions } = JSON.parse(String(await backupOf(shop)));
+  const exported = (wanted) =>
+    sum(
+      transactions.map(({ type, date, amount }) =>
+        wanted(type) && monthOf(date) === monthOf(today) ? k(amount) : 0,
+      ),
+    );
+  const side = ({ lines }) => totalOf(lines.filter(({ strong }) => !strong));
+  const wallets = (await shop.read(moneyAccounts)).filter(({ kind }) => kind === 'wallet');
+  const flowing = cashFlow.sections[0].lines;
+  return disagreeing({
+    cash: [
+      home.cash,
+      sum(wallets.map(({ balance }) => balance)),
+      flowing.at(-1).amount,
+      totalOf(flowing.slice(0, -1)),
+    ],
+    income: [
+      home.month.income,
+      total.income,
+      await listed(isIncome),
+      side(categories.sections[0]),
+      exported(isIncome),
+    ],
+    outflow: [
+      home.month.outflow,
+      total.outflow,
+      await listed(isOutflow),
+      side(categories.sections[1]),
+      exported(isOutflow),
+    ],
+    moved: [
+      (await shop.read(listTotal, { range: ALWAYS })).moved,
+      totalOf(await allPages(shop, entryPage, { types: ['transfer'] })),
+    ],
+    owedToMe: [
+      home.owedToMe,
+      await debts('owedToMe', false),
+      await debts('owedToMe', true),
+      side(people.sections[0]),
+    ],
+    iOwe: [home.iOwe, await debts('iOwe', false), await debts('iOwe', true), side(people.sections[1])],
+    stock: [(await shop.read(inventoryValue, today)).stock, worth.stock],
+    worth: [worth.worth, worth.broughtIn - worth.takenByOwner + worth.earned],
+  });
+}
+
+/** Another book, in which this one's entries are typed as they now stand, one action each, with no correction. */
+export async function typedDirectly(shop: TestBook) {
+  const copy = new TestBook(await openBook(newId()), shop.today);
+  const records = (name) => shop.read((db) => db.select().from(STORAGE[name].table));
+  const lists = await Promise.all(
+    ['profiles', 'categories', 'accounts', 'items'].map(async (name) => [name, await records(name)]),
+  );
+  await copy.act(async (writer) => {
+    await writer.replaceAll();
+    for (const [name, rows] of lists) await writer.put(name, rows);
+  });
+  for (const entry of await shop.read(entriesWhere, undefined))
+    await copy.act((writer) => ((writer.undoing = true), writer.put('entries', [entry])), {
+      answers: { allowShortfall: true },
+    });
+  return copy;
+}
