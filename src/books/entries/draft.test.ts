@@ -9,7 +9,11 @@ async function riceShop() {
   const shop = await newBook();
   await shop.item('rice', { salePrice: k(3), pack: { name: 'Sack', size: k(30) } });
   const entryId = await shop.record('purchase', 70, { item: 'rice', quantity: 30 });
-  await shop.act((writer) => writer.update('entries', entryId, { unitPrice: k(2.333) }));
+  await shop.act((writer) =>
+    writer.update('entries', entryId, {
+      lines: [{ id: entryId, itemId: 'rice', quantity: k(30), amount: k(70), unitPrice: k(2.333) }],
+    }),
+  );
   const lineFor = async (params) =>
     (await shop.read(loadDraft, params, { type: 'sale', today: shop.today, digits: 2 })).lines[0];
   return { entryId, lineFor };

@@ -93,16 +93,17 @@ export async function recordTransaction(writer: Writer, draft: NewTransaction): 
   return transactionTotal(after);
 }
 
-/** The owner gives all that a day brought in. It cannot be less than the sales that are in the books already. */
+/** A day's total must be more than the sales that are in the books already. Gives the rest. */
 export async function recordDayTotal(
   writer: Writer,
   draft: Omit<Extract<NewEntry, { kind: 'dayTotal' }>, 'kind'>,
 ): Promise<Thousandths> {
   const [before] = await writer.find('entries', [draft.id]);
   await writer.put('entries', [{ ...draft, kind: 'dayTotal' }]);
-  if (before?.kind === 'dayTotal' && before.amount === draft.amount && before.date === draft.date)
-    return draft.amount;
+  const unchanged =
+    before?.kind === 'dayTotal' && before.amount === draft.amount && before.date === draft.date;
   const recorded = await recordedInTotal(writer.db, draft.date, draft.id);
-  if (draft.amount <= recorded) throw new ValidationError('belowRecorded', 'amount', { amount: recorded });
-  return draft.amount;
+  if (!unchanged && draft.amount <= recorded)
+    throw new ValidationError('belowRecorded', 'amount', { amount: recorded });
+  return Math.max(0, draft.amount - recorded);
 }

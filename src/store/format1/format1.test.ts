@@ -14,7 +14,7 @@ import { openBook } from '../database/book';
 import { MIGRATIONS } from '../database/migrations/migrate';
 import { copyRows, replaceSchema } from '../database/migrations/replaceSchema';
 import { recentlyDeleted } from '../queries/deleted';
-import { getEntries } from '../queries/entries';
+import { getEntry } from '../queries/entries';
 import { listCategories } from '../queries/lookups';
 import { moneyAccounts } from '../queries/wallets';
 
@@ -56,33 +56,20 @@ describe.each(Object.keys(WAYS))('a format 1 %s', (way) => {
 
   test('keeps each basket, payment and total as one entry', async () => {
     const shop = await WAYS[way]('shop');
-    expect(
-      await shop.read(getEntries, [
-        'c1',
-        'instalment',
-        'table-sold',
-        'total1',
-        'total3',
-        'after-total',
-        'r2',
-      ]),
-    ).toEqual(
-      expect.arrayContaining(
-        [
-          {
-            id: 'c1',
-            lines: [expect.objectContaining({ id: 'c1' }), expect.objectContaining({ id: 'c2' })],
-            payments: [{ walletId: 'mobile', amount: k(4) }],
-          },
-          { id: 'instalment', amount: k(100), cost: expect.objectContaining({ amount: k(12) }) },
-          { id: 'table-sold', kind: 'dispose', sale: expect.objectContaining({ amount: k(35) }) },
-          { id: 'total1', kind: 'dayTotal', amount: k(120) },
-          { id: 'total3', kind: 'dayTotal', amount: k(260) },
-          { id: 'after-total', outsideTotals: ['total1'] },
-          { id: 'r2', originalId: 'c1', lineId: 'c2', accountId: null },
-        ].map((entry) => expect.objectContaining(entry)),
-      ),
-    );
+    const ids = ['c1', 'instalment', 'table-sold', 'total1', 'total3', 'after-total', 'r2'];
+    expect(await Promise.all(ids.map((id) => shop.read(getEntry, id)))).toMatchObject([
+      {
+        id: 'c1',
+        lines: [{ id: 'c1' }, { id: 'c2' }],
+        payments: [{ walletId: 'mobile', amount: k(4) }],
+      },
+      { id: 'instalment', amount: k(100), cost: { amount: k(12) } },
+      { id: 'table-sold', kind: 'dispose', sale: { amount: k(35) } },
+      { id: 'total1', kind: 'dayTotal', amount: k(120) },
+      { id: 'total3', kind: 'dayTotal', amount: k(260) },
+      { id: 'after-total', outsideTotals: ['total1'] },
+      { id: 'r2', originalId: 'c1', lineId: 'c2', accountId: null },
+    ]);
     const ended = async () =>
       (await shop.read(moneyAccounts))
         .filter((account) => account.ended || (account.archived && account.kind === 'savings'))

@@ -18,8 +18,8 @@ const { entries: rows, stockEvents: events } = FORMAT1_WORK;
 type Row = typeof rows.$inferSelect;
 type Converted = [entry: NewEntry, deletedBy: number | null];
 
-const REFUNDED = sql`id in (select refundOf from format1Rows)`;
-const IS_DAY_TOTAL = sql`origin = 'dayTotal' and type = 'sale' and itemId is null and not ${REFUNDED}`;
+const REFUNDED = sql`select refundOf from format1Rows where refundOf is not null`;
+const IS_DAY_TOTAL = sql`origin = 'dayTotal' and type = 'sale' and itemId is null and id not in (${REFUNDED})`;
 
 /** Equipment that was sold was a stock event and a row.  */
 function fromEvent(event: typeof events.$inferSelect, sales: Map<string, Row>): Converted {
@@ -65,10 +65,7 @@ async function convertAll(writer: Writer, onProgress: Progress): Promise<Map<num
   const totals = await db.select().from(rows).where(IS_DAY_TOTAL).orderBy(asc(rows.seq));
   const dayTotals = new Format1DayTotals(totals);
   const takenElsewhere = new Set([...sales.keys(), ...totals.map(({ id }) => id)]);
-  const converter = await rowConverter(
-    writer,
-    (await db.values<[string]>(sql`select refundOf from ${rows} where refundOf is not null`)).flat(),
-  );
+  const converter = await rowConverter(writer, (await db.values<[string]>(REFUNDED)).flat());
   const deleted: [Entry, number][] = [];
 
   function fromGroup(group: Row[]): Converted[] {

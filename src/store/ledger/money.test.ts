@@ -13,10 +13,11 @@ import { getAccount } from '../queries/lookups';
 import { accountOn, statementPage } from '../queries/statements';
 
 const move = (shop, id, accountId, toAccountId, amount, more = {}) =>
-  shop.act((writer) =>
-    recordTransfer(writer, { id, date: shop.today, amount: k(amount), accountId, toAccountId, ...more }),
+  shop.act(
+    (writer) =>
+      recordTransfer(writer, { id, date: shop.today, amount: k(amount), accountId, toAccountId, ...more }),
+    { answers: { allowAdvance: true } },
   );
-const balance = async (shop, id) => (await shop.read(getAccount, id)).balance / 1000;
 
 test('with no transfers cash is the formula of the specification, and no transfer changes Profit', async () => {
   const places = ['cash', 'bank', 'unnamedCustomer', 'unnamedSupplier', 'loan', 'owner', 'writtenOff'];
@@ -89,10 +90,10 @@ test('the cash book and the statements agree on a wallet, also before the start 
 test('a later payment reverses a write-off, also when it is edited', async () => {
   const shop = await newBook();
   await shop.account('awa', 'customer', 30);
-  await move(shop, 'off', 'awa', 'writtenOff', 20);
+  await shop.transfer('awa', 'writtenOff', 20);
   const after = async (amount) => (
     await move(shop, 'late', 'awa', 'cash', amount),
-    [await balance(shop, 'awa'), await balance(shop, 'writtenOff')]
+    [await shop.balance('awa'), await shop.balance('writtenOff')]
   );
   expect([await after(25), await after(35), await after(4)]).toEqual([
     [0, 5],
@@ -110,7 +111,7 @@ test('closing a savings group makes income of only what came out above what went
   });
   expect([await shop.home(), await shop.read(getAccount, 'group')]).toMatchObject([
     { cash: k(106), month: { income: k(6) } },
-    { balance: 0, archived: true },
+    { balance: 0, ended: true },
   ]);
 });
 
@@ -147,8 +148,11 @@ test('bad input changes nothing, and saving twice makes one record', async () =>
   const before = await shop.contents();
   await shop.record('sale', MAX_EXACT / 2000 - 0.4995, { id: 'big' });
   await expect(shop.record('expense', 600_000_000_000)).rejects.toThrow('tooLarge');
-  await expect(shop.record('sale', 0)).rejects.toMatchObject({ code: 'aboveZero', field: 'amount' });
-  await expect(shop.record('sale', NaN)).rejects.toMatchObject({ code: 'notANumber', field: 'amount' });
+  await expect(shop.record('sale', 0)).rejects.toMatchObject({ code: 'aboveZero', field: 'lines.0.amount' });
+  await expect(shop.record('sale', NaN)).rejects.toMatchObject({
+    code: 'notANumber',
+    field: 'lines.0.amount',
+  });
   await expect(shop.record('sale', 1, { date: '2026-04-02' })).rejects.toMatchObject({
     code: 'inFuture',
     field: 'date',

@@ -26,7 +26,7 @@ describe('2 in stock; sell 5', () => {
   let sale;
   beforeEach(async () => {
     await start(2);
-    await expect(sell(5)).rejects.toMatchObject({ doubt: { kind: 'shortfall', left: k(2), direct: true } });
+    await expect(sell(5)).rejects.toMatchObject({ topic: { kind: 'shortfall', left: k(2), direct: true } });
     expect(await left()).toBe(2);
     sale = await sell(5, { date: '2026-03-20', ...ANYWAY });
     expect(await left()).toBe(0);
@@ -52,14 +52,14 @@ describe('2 in stock; sell 5', () => {
     const purchase = await buy(10, 20, { date: '2026-03-10' });
     expect(await shop.shelf('soap')).toEqual({ quantity: 7, value: 14 });
     expect([await valueOf('sold'), await valueOf('shortfall')]).toEqual([-8, 0]);
-    await expect(shop.remove(purchase)).rejects.toMatchObject({ doubt: { missing: k(3), direct: false } });
+    await expect(shop.remove(purchase)).rejects.toMatchObject({ topic: { missing: k(3), direct: false } });
   });
 
   test.each([
     [true, 7],
     [false, 10],
   ])('10 of the same day ask once; covering %s gives %d', async (coversSameDay, quantity) => {
-    await expect(buy(10, 20, { date: '2026-03-20' })).rejects.toMatchObject({ doubt: { kind: 'sameDay' } });
+    await expect(buy(10, 20, { date: '2026-03-20' })).rejects.toMatchObject({ topic: { kind: 'sameDay' } });
     const id = await buy(10, 20, { date: '2026-03-20', coversSameDay });
     await buy(10, 30, { date: '2026-03-20', id });
     expect(await left()).toBe(quantity);
@@ -69,7 +69,7 @@ describe('2 in stock; sell 5', () => {
 test('two sales entered the wrong way round, and then the purchase between them, end at the true shelf', async () => {
   await start(2);
   await sell(5, { date: '2026-03-20', ...ANYWAY });
-  await expect(sell(2, { date: '2026-03-01' })).rejects.toMatchObject({ doubt: { left: 0, missing: k(2) } });
+  await expect(sell(2, { date: '2026-03-01' })).rejects.toMatchObject({ topic: { left: 0, missing: k(2) } });
   await sell(2, { date: '2026-03-01', ...ANYWAY });
   await buy(10, 20, { date: '2026-03-10' });
   expect([await left(), await valueOf('shortfall')]).toEqual([5, 0]);
@@ -114,7 +114,7 @@ test('0 in stock; buy 10; sell 8; deleting the purchase warns and gives 0', asyn
   await start(0);
   const purchase = await buy(10, 20);
   await sell(8);
-  await expect(shop.remove(purchase)).rejects.toMatchObject({ doubt: { kind: 'shortfall', missing: k(8) } });
+  await expect(shop.remove(purchase)).rejects.toMatchObject({ topic: { kind: 'shortfall', missing: k(8) } });
   await shop.remove(purchase, ANYWAY);
   expect(await left()).toBe(0);
 });

@@ -33,23 +33,7 @@ test('goods that come back return at the cost of their own sale, and the refund 
   await shop.item('soap', { quantity: 10, unitCost: 1 });
   const sale = await shop.record('sale', 20, { item: 'soap', quantity: 4 });
   await shop.record('purchase', 18, { item: 'soap', quantity: 6 });
-  const refund = (id, amount, quantity) =>
-    shop.act((writer) =>
-      writer.put('entries', [
-        {
-          id,
-          type: 'otherOutflow',
-          origin: 'refund',
-          date: shop.today,
-          amount: k(amount),
-          quantity: k(quantity),
-          accountId: 'cash',
-          categoryId: 'otherOutflow',
-          itemId: 'soap',
-          refundOf: sale,
-        },
-      ]),
-    );
+  const refund = (id, amount, quantity) => shop.refund(sale, amount, { id, quantity });
   await refund('first', 5, 1);
   expect(await shop.shelf('soap')).toEqual({ quantity: 13, value: 25 });
   expect(await earnedIn(shop)).toMatchObject({ profit: -3, costOfGoodsSold: 3, earned: 12 });

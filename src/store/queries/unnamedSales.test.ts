@@ -22,7 +22,7 @@ test('Earned waits for a count where stock is bought by item and sold as plain a
 
 test.each([
   ['a cheap item', ['soap'], 'count'],
-  ['all but a cheap item', ['rice'], 'estimate'],
+  ['all but a cheap item', ['rice'], 'unnamed'],
   ['everything', ['rice', 'soap'], null],
 ])('after plain sales, a count of %s', async (_, counted, verdict) => {
   const shop = await newBook();
@@ -47,14 +47,14 @@ test('a count in a later month gives the earlier one no figure, and makes its ow
   const both = { from: FEBRUARY.from, to: MARCH.to };
   expect(await Promise.all([FEBRUARY, MARCH, both].map((range) => verdictOf(shop, range)))).toEqual([
     'countedLater',
-    'estimate',
+    'unnamed',
     null,
   ]);
   expect((await earnedIn(shop, both)).earned).toBe(80);
 });
 
 test.each([
-  ['first', ['2026-02-01', '2026-03-01'], 'estimate'],
+  ['first', ['2026-02-01', '2026-03-01'], 'unnamed'],
   ['last', ['2026-01-31', '2026-02-28'], null],
 ])('a shelf that is counted on the %s day of each month', async (_, days, verdict) => {
   const shop = await newBook();
@@ -81,7 +81,7 @@ test('plain sales beside opening stock make an estimate, and with no stock they 
   await shop.record('sale', 160);
   expect(await verdictOf(shop)).toBeNull();
   await shop.item('soda', { quantity: 100, unitCost: 1 });
-  expect(await verdictOf(shop)).toBe('estimate');
+  expect(await verdictOf(shop)).toBe('unnamed');
 });
 
 test('an item that is first bought just after a count needs no count of its own', async () => {

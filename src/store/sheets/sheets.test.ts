@@ -7,7 +7,8 @@ import { livedIn } from '@test/randomBook';
 import { imported, planned } from '@test/sheets';
 import { k, newBook } from '@test/testBook';
 import { undo } from '../commands/undo';
-import { getProfile } from '../queries/lookups';
+import { getProfile, listAccounts } from '../queries/lookups';
+import { moneyAccounts } from '../queries/wallets';
 import { sheetPages } from './export';
 
 const clean = sample('clean.csv').toString();
@@ -120,6 +121,11 @@ test.each([1, 2, 3, 4, 5, 6])('what is exported imports back unchanged: seed %d'
   for (const subject of ['transactions', 'items', 'customers']) {
     for (const write of [writeCsv, writeXlsx]) {
       const copy = await newBook({ currency, today: shop.today });
+      // A write-off covers what is owed, which takes in the debts from before the books.
+      const opened = await shop.read(listAccounts, ['customer', 'supplier', 'savings']);
+      const ended = (await shop.read(moneyAccounts)).filter((account) => account.ended);
+      if (subject === 'transactions')
+        await copy.act((writer) => writer.put('accounts', [...opened, ...ended]));
       const { plan } = await imported(
         copy,
         await gathered(write(sheetPages(shop.book, subject, translator), translator.decimalMark)),
