@@ -175,14 +175,14 @@ tour('corrections', async (app, stop) => {
   await app.tap('let-off');
   await stop('let-off', 'amount');
   await app.tap('back');
-  await app.id('entry').filter({ hasText: '50 ' }).first().click();
+  await app.id('entry').filter({ hasText: '+' }).first().click();
   await app.tap('refund');
   await stop('send-back', 'quantity');
   await app.tap('back', 'back', 'back', 'open-money', 'account-mobile', 'delete');
   await stop('archive-wallet', 'archive-warning');
   await app.tap('cancel', 'back', 'account-loan', 'settle');
   await stop('repay', 'transfer-total');
-  await app.fill({ amount: 9_000_000 });
+  await app.fill({ amount: 3_000_000 });
   await app.tap('save');
   await stop('overpaid-loan', 'paid-ahead');
   await app.tap('confirm');

@@ -9,7 +9,7 @@ export function font(family: string, size: number): TextStyle {
   } as unknown as TextStyle;
 }
 
-export const fittingBox = { containerType: 'inline-size', display: 'block' } as unknown as ViewStyle;
+export const fittingBox = { containerType: 'inline-size' } as unknown as ViewStyle;
 
 const CHARACTER_WIDTH = 0.66;
 

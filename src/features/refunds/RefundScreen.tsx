@@ -13,9 +13,9 @@ import { presetCategory } from '@/presets/presetCategory';
 import { recordRefund } from '@/store/commands/refunds';
 import type { RefundableLine } from '@/store/queries/receipts';
 import { Button } from '@/ui/Button';
-import { Choice } from '@/ui/fields/Choice';
-import { NumberField } from '@/ui/fields/NumberField';
+import { ChoiceStrip } from '@/ui/fields/Choice';
 import { TextField } from '@/ui/fields/TextField';
+import { Stack } from '@/ui/Layout';
 import { directionOf, lookOf } from '@/ui/pictures/looks';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -57,7 +57,7 @@ function RefundForm({
   accounts,
 }: LoadedRefund): ReactElement {
   const translator = useTranslator();
-  const { t, money, day, nameOf, digits } = translator;
+  const { t, money, amount: amountShown, day, nameOf, digits } = translator;
   const today = useToday();
   const go = useGo();
   const kind = refundKindFor(original);
@@ -134,64 +134,79 @@ function RefundForm({
   }
 
   const ways = [
-    ...accounts.map((account) => ({
-      value: account.id,
-      icon: lookOf(account).shape,
-      label: account.kind === 'wallet' ? nameOf(account) : t('refund.offDebt'),
-    })),
     ...(canSplit
       ? [
           {
             value: BOTH,
             label: t('refund.both', {
-              debt: money(amount - handedBack),
-              rest: money(handedBack),
+              debt: amountShown(amount - handedBack),
+              rest: amountShown(handedBack),
               wallet: nameOf(wallet),
             }),
           },
         ]
       : []),
+    ...accounts.map((account) => ({
+      value: account.id,
+      icon: lookOf(account).shape,
+      label: account.kind === 'wallet' ? nameOf(account) : t('refund.offDebt'),
+    })),
   ];
+  const goods =
+    line.item && isStock(line) && line.quantity !== null
+      ? [
+          {
+            ...form.field('quantity'),
+            kind: 'quantity' as const,
+            label: t(`refund.${kind}.goods`, { item: line.item.name }),
+            onChange: changeQuantity,
+          },
+        ]
+      : undefined;
   const footer = (
     <>
       {ways.length > 1 && (
-        <Choice label={t(`refund.${kind}.through`)} options={ways} {...form.field('accountId')} value={way} />
+        <ChoiceStrip
+          label={t(`refund.${kind}.through`)}
+          options={ways}
+          {...form.field('accountId')}
+          value={way}
+        />
       )}
       <Button label={t('common.save')} onPress={save} testID="save" />
     </>
   );
   return (
     <Screen title={t(`refund.${kind}.title`)} footer={footer}>
-      <Text colour="muted">
-        {t(`refund.${kind}.of`, { day: day(original.date), amount: money(line.amount) })}
+      <Stack gap="s">
+        {lines.length > 1 && !refund && (
+          <ChoiceStrip
+            label={t('common.item')}
+            value={line.id}
+            options={lines.map(({ id, item }) => ({
+              value: id,
+              label: item?.name ?? t(`types.${original.kind}`),
+              icon: item && lookOf(item).shape,
+            }))}
+            onChange={chooseLine}
+          />
+        )}
+        <AmountPad
+          colour={directionOf(REFUNDS[kind].type).tint}
+          onSubmit={save}
+          factors={goods}
+          {...form.field('amount')}
+          onChange={changeAmount}
+        />
+      </Stack>
+      <Text type="caption" colour="muted">
+        {[
+          t(`refund.${kind}.of`, { day: day(original.date), amount: money(line.amount) }),
+          goods && t(`refund.${kind}.goodsHint`),
+        ]
+          .filter(Boolean)
+          .join(' ')}
       </Text>
-      {lines.length > 1 && !refund && (
-        <Choice
-          label={t('common.item')}
-          value={line.id}
-          options={lines.map(({ id, item }) => ({
-            value: id,
-            label: item?.name ?? t(`types.${original.kind}`),
-          }))}
-          onChange={chooseLine}
-        />
-      )}
-      {line.item && isStock(line) && line.quantity !== null && (
-        <NumberField
-          kind="quantity"
-          unit={line.item.unit}
-          label={t(`refund.${kind}.goods`, { item: line.item.name })}
-          hint={t(`refund.${kind}.goodsHint`)}
-          {...form.field('quantity')}
-          onChange={changeQuantity}
-        />
-      )}
-      <AmountPad
-        colour={directionOf(REFUNDS[kind].type).tint}
-        onSubmit={save}
-        {...form.field('amount')}
-        onChange={changeAmount}
-      />
       <DateField label={t('common.date')} {...form.field('date')} />
       <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
       {refund && totalOf(lines) > refund.amount && (

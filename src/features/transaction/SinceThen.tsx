@@ -3,6 +3,7 @@ import { transactionTotal } from '@/books/entries/amounts';
 import { amountPaid } from '@/books/figures/settlement';
 import { totalOf } from '@/books/numbers/money';
 import { useLive } from '@/hooks/book';
+import { lineTitle, partTitle } from '@/i18n/describeEntry';
 import { useTranslator } from '@/i18n/useTranslator';
 import { getHistory } from '@/store/queries/receipts';
 import { Card } from '@/ui/Layout';
@@ -12,7 +13,8 @@ import { EntryRow } from '@/widgets/EntryRow';
 
 /** The refunds of a sale or purchase, and what has been paid of it since. Nothing, if nothing has happened. */
 export function SinceThen({ entryId }: { entryId: string }): ReactElement | null {
-  const { t, money } = useTranslator();
+  const translator = useTranslator();
+  const { t, money, day } = translator;
   const history = useLive(getHistory, entryId);
   if (!history) return null;
   const { entry, refunds, settlement } = history;
@@ -21,7 +23,18 @@ export function SinceThen({ entryId }: { entryId: string }): ReactElement | null
   return (
     <Card flush testID="since-then">
       {refunds.map((refund) => (
-        <EntryRow key={refund.id} dated entry={refund} testID="refund-row" />
+        <EntryRow
+          key={refund.id}
+          entry={refund}
+          title={partTitle(translator, refund)}
+          detail={[
+            ...refund.lines.map((line) => line.quantity && lineTitle(translator, line, '')),
+            day(refund.date, 'short'),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          testID="refund-row"
+        />
       ))}
       {settled && (
         <Row

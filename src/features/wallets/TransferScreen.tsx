@@ -61,12 +61,8 @@ function TransferForm({ kinds, values, saved }: LoadedTransfer & { saved: boolea
     };
     const said =
       (show: typeof money) =>
-      (entry: Transfer): string => {
-        const whole = translator.labelled(title, show(statedAmount(entry) ?? 0));
-        return entry.cost && costName
-          ? `${whole} · ${t('entries.included', { label: t(`presets.${costName}`), value: show(entry.cost.amount) })}`
-          : whole;
-      };
+      (entry: Transfer): string =>
+        translator.labelled(title, show(statedAmount(entry) ?? 0));
     if (
       await form.save((writer) => recordTransfer(writer, transfer), {
         done: said(money),

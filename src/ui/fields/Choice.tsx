@@ -1,7 +1,7 @@
 import Check from '@icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Chip } from '../Chip';
+import { Chip, Strip } from '../Chip';
 import { Inline } from '../Layout';
 import { Icon, type IconShape } from '../pictures/Icon';
 import { Row, type RowProps } from '../Row';
@@ -38,6 +38,34 @@ export function Choice<Value extends string>({
         ))}
       </Inline>
     </Field>
+  );
+}
+
+/** The same in one line that scrolls sideways, where a form has no room for a label. */
+export function ChoiceStrip<Value extends string>({
+  value,
+  onChange,
+  options,
+  label,
+  testID,
+}: Omit<Props<Value>, 'error'>): ReactElement {
+  return (
+    <Strip>
+      <Inline role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            selected={option.value === value}
+            maxFontSizeMultiplier={1.3}
+            onPress={() => onChange(option.value)}
+            testID={testID && `${testID}-${option.value}`}
+          />
+        ))}
+      </Inline>
+    </Strip>
   );
 }
 

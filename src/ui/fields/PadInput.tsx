@@ -57,6 +57,7 @@ export function PadInput(props: Props): ReactElement {
   const [text, type, typed] = useNumberText(value, onChange, kind);
   const [byKeypad, setByKeypad] = useState(false);
   const [focused, setFocused] = useState(false);
+  const [justFocused, setJustFocused] = useState(false);
   // Typing into grouped digits would change what they mean, so a focused field shows them plain.
   const shown =
     focused || value === null || Number.isNaN(value)
@@ -101,11 +102,13 @@ export function PadInput(props: Props): ReactElement {
           value={shown}
           onChangeText={(next) => {
             setByKeypad(false);
+            setJustFocused(false);
             setFocused(true);
             type(next);
           }}
           onFocus={() => {
             setFocused(true);
+            setJustFocused(true);
             onActivate();
           }}
           onBlur={() => setFocused(false)}
@@ -113,6 +116,8 @@ export function PadInput(props: Props): ReactElement {
           submitBehavior="submit"
           inputMode="none"
           showSoftInputOnFocus={false}
+          // The text changes as it takes the focus, which would drop a selection that was made by the field itself.
+          selection={focused && justFocused ? { start: 0, end: shown.length } : undefined}
           selectTextOnFocus
           autoFocus={autoFocus}
           autoComplete="off"

@@ -10,7 +10,7 @@ import { Button, IconButton } from '../Button';
 import { Inline, Stack } from '../Layout';
 import { Icon } from '../pictures/Icon';
 import { Picture } from '../pictures/Picture';
-import { Badge, ProgressBar } from '../Status';
+import { ProgressBar } from '../Status';
 import { Text } from '../Text';
 import { radius, space, themedStyles } from '../theme';
 import { Touchable } from '../Touchable';
@@ -40,45 +40,55 @@ function NoticeBar({ except }: Props): ReactElement | null {
   const ink = failed ? 'out' : 'onInverse';
   return (
     <View role="alert" aria-live="polite" style={[styles.notice, failed && styles.failed]}>
-      <Inline grow wrap gap="none" style={styles.noticeBody}>
-        <Inline style={styles.noticeText}>
-          {listen && (
-            <IconButton
-              icon={Volume}
-              colour={ink}
-              label={t('common.listen')}
-              onPress={listen}
-              testID="listen-notice"
-              style={styles.listen}
-            />
+      <View style={styles.line}>
+        <Inline grow wrap gap="none" style={styles.noticeBody}>
+          <Inline style={styles.noticeText}>
+            {listen && (
+              <IconButton
+                icon={Volume}
+                colour={ink}
+                label={t('common.listen')}
+                onPress={listen}
+                testID="listen-notice"
+                style={styles.listen}
+              />
+            )}
+            {progress === undefined && !listen && (
+              <Icon shape={failed ? CircleAlert : CircleCheck} colour={ink} size={20} />
+            )}
+            <Stack grow gap="xs">
+              <Text type="label" colour={ink} testID="notice" maxFontSizeMultiplier={1.4}>
+                {text}
+              </Text>
+
+              {progress !== undefined && <ProgressBar percent={progress * 100} label={text} tone="in" />}
+            </Stack>
+          </Inline>
+          {action && (
+            <Touchable onPress={action.onPress} testID={action.testID} style={styles.action}>
+              <Text type="strong" colour={ink} style={styles.underlined} maxFontSizeMultiplier={1.4}>
+                {action.label}
+              </Text>
+            </Touchable>
           )}
-          {progress === undefined && !listen && (
-            <Icon shape={failed ? CircleAlert : CircleCheck} colour={ink} size={20} />
-          )}
-          <Stack grow gap="xs">
-            <Text type="label" colour={ink} testID="notice" maxFontSizeMultiplier={1.4}>
-              {text}
-            </Text>
-            {!!warning && <Badge icon={TriangleAlert} label={warning} testID="notice-warning" />}
-            {progress !== undefined && <ProgressBar percent={progress * 100} label={text} tone="in" />}
-          </Stack>
         </Inline>
-        {action && (
-          <Touchable onPress={action.onPress} testID={action.testID} style={styles.action}>
-            <Text type="strong" colour={ink} style={styles.underlined} maxFontSizeMultiplier={1.4}>
-              {action.label}
-            </Text>
-          </Touchable>
+        {progress === undefined && (
+          <IconButton
+            icon={X}
+            colour={ink}
+            label={t('common.close')}
+            onPress={() => notify(null)}
+            testID="close-notice"
+          />
         )}
-      </Inline>
-      {progress === undefined && (
-        <IconButton
-          icon={X}
-          colour={ink}
-          label={t('common.close')}
-          onPress={() => notify(null)}
-          testID="close-notice"
-        />
+      </View>
+      {!!warning && (
+        <Inline style={styles.warning}>
+          <Icon shape={TriangleAlert} colour="warning" size={20} />
+          <Text type="label" colour="warning" maxFontSizeMultiplier={1.2} testID="notice-warning">
+            {warning}
+          </Text>
+        </Inline>
       )}
     </View>
   );
@@ -127,12 +137,12 @@ export function OverlayHost({ except }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
+  line: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.m },
+  warning: { paddingHorizontal: space.m, paddingVertical: space.xs, backgroundColor: colours.warningSoft },
   notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    overflow: 'hidden',
     marginHorizontal: space.l,
     marginVertical: space.xs,
-    paddingLeft: space.m,
     borderRadius: radius.m,
     backgroundColor: colours.inverse,
   },
