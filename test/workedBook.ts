@@ -16,7 +16,7 @@ export async function workedBook(name: 'kiosk' | 'bakery') {
     await shop.item(id, { ...asset, kind: 'asset' });
     await shop.event('opening', id, quantity, { date: asset.purchaseDate });
   }
-  for (const [place, { type, date, amount, from, to, uses, ...rest }] of data.entries.entries()) {
+  for (const { type, date, amount, from, to, uses, ...rest } of data.entries) {
     const inputs =
       uses && Object.entries<number>(uses).map(([itemId, quantity]) => ({ itemId, quantity: k(quantity) }));
     if (from) await shop.transfer(from, to, amount, { date, allowAdvance: true });

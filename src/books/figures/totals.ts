@@ -1,5 +1,6 @@
 import { addDays, addMonths, monthOf, monthRange, type Day, type DayRange } from '../calendar/day';
 import type { Thousandths } from '../numbers/money';
+import { isDebtAccount } from '../postings/debts';
 import { flowEnds } from '../postings/flows';
 import { startsEntry, type EntryPosting } from '../postings/posting';
 import { isIncome, isOutflow } from '../records/kinds';
@@ -16,8 +17,9 @@ import type { Movement } from '../stock/movement';
  * | `item`     | its id                | `amount`, `quantity` (sold less refunded), `count` (sales), `cost` (of goods sold), `shelfQuantity`, `shelfValue` (changes) |
  * | `stock`    | an Effect             | `shelfQuantity`, `shelfValue` (changes), `quantity` (sold at an unknown cost) |
  * | `unnamed`  | `sale`                | `amount` of the sales that name no item or no quantity                  |
+ * | `raised`, `lowered` | a person's or group's id | `amount` that raised or lowered the balance, which gives a debt its age |
  */
-export type Measure = 'flow' | 'category' | 'account' | 'item' | 'stock' | 'unnamed';
+export type Measure = 'flow' | 'category' | 'account' | 'item' | 'stock' | 'unnamed' | 'raised' | 'lowered';
 
 export const FIGURES = ['amount', 'count', 'quantity', 'cost', 'shelfQuantity', 'shelfValue'] as const;
 export type Figures = Record<(typeof FIGURES)[number], number>;
@@ -70,6 +72,8 @@ export class Tally {
     if (accountId !== null) this.at('account', date, accountId).amount += change;
     if (accountId !== null && kind === 'wallet')
       this.wallets.set(accountId, (this.wallets.get(accountId) ?? 0) + change);
+    if (accountId !== null && isDebtAccount(kind) && role !== 'recovery')
+      this.at(posting.amount > 0 ? 'raised' : 'lowered', date, accountId).amount += size;
     if (categoryId !== null) this.at('category', date, categoryId).amount += size;
     if (kind === 'sale' && (itemId === null || quantity === null))
       this.at('unnamed', date, kind).amount += size;

@@ -30,6 +30,10 @@ export function asDebt(kind: AccountKind, balance: Thousandths): Thousandths {
   return kind === 'supplier' || kind === 'loan' ? opposite(balance) : balance;
 }
 
+export function isDebtAccount(kind: string): boolean {
+  return isPerson(kind) || kind === 'savings';
+}
+
 /** Whether a balance counts in "Owed to me" or "I owe". A savings group does when it has paid out ahead. */
 export function isDebt({ kind, balance }: { kind: AccountKind; balance: Thousandths }): boolean {
   return isPerson(kind) || (kind === 'savings' && balance < 0);

@@ -8,7 +8,7 @@ import { balanceFigure, balanceLabel } from '@/i18n/describeBalance';
 import type { Translator } from '@/i18n/translator';
 import { useTranslator } from '@/i18n/useTranslator';
 import { deleteAccount } from '@/store/commands/accounts';
-import type { Debt } from '@/store/queries/debts';
+import type { Debt } from '@/store/queries/debtAges';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { Inline } from '@/ui/Layout';

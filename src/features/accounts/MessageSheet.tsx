@@ -6,7 +6,7 @@ import { useToday } from '@/hooks/today';
 import { LANGUAGE_OPTIONS } from '@/i18n/languages';
 import { Translator } from '@/i18n/translator';
 import { useTranslator } from '@/i18n/useTranslator';
-import type { Debt } from '@/store/queries/debts';
+import type { Debt } from '@/store/queries/debtAges';
 import { statementPage } from '@/store/queries/statements';
 import { Choice } from '@/ui/fields/Choice';
 import { Card } from '@/ui/Layout';

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import type { Day } from '@/books/calendar/day';
 import type { Tally } from '@/books/figures/totals';
+import { isDebtAccount } from '@/books/postings/debts';
 import type { EntryPosting } from '@/books/postings/posting';
-import { isPerson } from '@/books/records/kinds';
 import type { Db } from '../database/book';
 import { statement, type Param } from '../database/prepared';
 import { ADJUSTS_BALANCE } from '../database/schema';
@@ -24,8 +24,7 @@ export class Touched {
   add(changed: readonly EntryPosting[]): void {
     for (const { kind, accountId, seq, date } of changed) {
       if (kind === 'sale') this.saleDays.add(date);
-      else if (accountId !== null && (isPerson(kind) || kind === 'savings'))
-        this.account(accountId, { seq, date });
+      else if (accountId !== null && isDebtAccount(kind)) this.account(accountId, { seq, date });
     }
   }
 

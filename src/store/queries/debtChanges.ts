@@ -3,7 +3,7 @@ import type { Day } from '@/books/calendar/day';
 import type { EntryKind, Transaction } from '@/books/entries/entry';
 import { settlementOf, type Settlement } from '@/books/figures/settlement';
 import { opposite, type Thousandths } from '@/books/numbers/money';
-import { asDebt, netChange, type DebtChange } from '@/books/postings/debts';
+import { asDebt, isDebtAccount, netChange, type DebtChange } from '@/books/postings/debts';
 import { flowEnds } from '@/books/postings/flows';
 import type { Role } from '@/books/postings/posting';
 import { isPerson, type AccountKind } from '@/books/records/kinds';
@@ -28,7 +28,7 @@ type Row = [
 const FORGIVING = sql`role in ('writeOff', 'recovery')`;
 
 function isBetweenDebts(flow: string): boolean {
-  return flowEnds(flow).every((end) => isPerson(end) || end === 'savings');
+  return flowEnds(flow).every(isDebtAccount);
 }
 
 /**

@@ -1,36 +1,13 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
-import type { Day } from '@/books/calendar/day';
 import type { Db } from '../database/book';
 import { accounts, balances } from '../database/schema';
-import { each, isOneOf } from '../database/sql';
-import { accountsWhere, getProfile, hasWords, type AccountWithBalance } from './lookups';
+import { isOneOf } from '../database/sql';
+import { withAges, type Debt } from './debtAges';
+import { accountsWhere, hasWords } from './lookups';
 
 export type Side = 'owedToMe' | 'iOwe';
-export type Debt = AccountWithBalance & { since: Day | null };
 
 const PAGE = 20;
-
-/**
- * Payments clear the oldest debt first, so what is still owed is the newest. This gives the day of the oldest
- * debt in it, for each account, by stepping back through its debts only as far as its balance reaches.
- */
-export async function withAges(db: Db, people: readonly AccountWithBalance[]): Promise<Debt[]> {
-  const found = await db.values<[string, Day]>(sql`with recursive walk (id, sign, owed, date, seq, part) as (
-      select value->>0, sign(value->>1), abs(value->>1), '9999', 0, 0 from ${each(people.map(({ id, balance }) => [id, balance]))}
-      union all
-      select id, sign, owed - abs(debt.amount), debt.date, debt.seq, debt.part from walk cross join postings debt
-        on (debt.seq, debt.part, debt.leg) = (select seq, part, leg from postings earlier indexed by postingsByAccount
-          where accountId = walk.id and (earlier.date, earlier.seq, earlier.part) < (walk.date, walk.seq, walk.part)
-            and sign(amount) = walk.sign and role <> 'recovery' order by date desc, seq desc, part desc limit 1)
-      where owed > 0)
-    select id, date from walk where owed <= 0 and seq > 0`);
-  const since = new Map(found);
-  const startDate = (await getProfile(db))?.startDate ?? null;
-  return people.map((person) => ({
-    ...person,
-    since: person.balance === 0 ? null : (since.get(person.id) ?? person.openingDate ?? startDate),
-  }));
-}
 
 export async function getDebt(db: Db, id: string): Promise<Debt | null> {
   return (await withAges(db, await accountsWhere(db, eq(accounts.id, id))))[0] ?? null;

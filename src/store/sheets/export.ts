@@ -13,7 +13,7 @@ import type { Book } from '../database/book';
 import { consistentReader, seqWindows } from '../database/paging';
 import { accounts, balances, entries } from '../database/schema';
 import { isOneOf } from '../database/sql';
-import { withAges } from '../queries/debts';
+import { withAges } from '../queries/debtAges';
 import { entriesWhere, originalsOf } from '../queries/entries';
 import { listedParts } from '../queries/listedParts';
 import { accountsWhere, itemsWhere } from '../queries/lookups';
