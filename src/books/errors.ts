@@ -1,4 +1,4 @@
-import type { Account } from './records/records';
+import type { Account } from './records/account';
 
 /**
  * A refusal that the user can understand and mend. `code` names its message (`problems.<code>` in the

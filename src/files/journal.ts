@@ -4,8 +4,10 @@ import { decimalsIn, toDecimal } from '@/books/numbers/money';
 import { typeOfFlow } from '@/books/postings/flows';
 import { equipmentPostings, openingPostings, stockPostings } from '@/books/postings/ofValue';
 import type { EntryPosting, Posting, ValueKind } from '@/books/postings/posting';
+import type { Account } from '@/books/records/account';
+import type { Category } from '@/books/records/category';
+import type { Item } from '@/books/records/item';
 import { isIncome, isOutside, type AccountKind } from '@/books/records/kinds';
-import type { Account, Category, Item } from '@/books/records/records';
 import type { Movement } from '@/books/stock/movement';
 import type { Translator } from '@/i18n/translator';
 

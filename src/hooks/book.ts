@@ -7,7 +7,7 @@ import {
   type UseInfiniteQueryOptions,
 } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState } from 'react';
-import type { Profile } from '@/books/records/records';
+import type { Profile } from '@/books/records/profile';
 import type { Book, Db } from '@/store/database/book';
 import { TabContext } from '@/ui/Screen';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { asDebt } from '@/books/postings/debts';
+import type { Account } from '@/books/records/account';
 import { newId } from '@/books/records/id';
 import type { AccountKind } from '@/books/records/kinds';
-import type { Account } from '@/books/records/records';
 import { useProfile } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useTranslator } from '@/i18n/useTranslator';

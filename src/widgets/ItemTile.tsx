@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Thousandths } from '@/books/numbers/money';
-import type { Item } from '@/books/records/records';
+import type { Item } from '@/books/records/item';
 import { useTranslator } from '@/i18n/useTranslator';
 import { lookOf } from '@/ui/pictures/looks';
 import { Picture } from '@/ui/pictures/Picture';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { CURRENCIES } from '@/books/numbers/currency';
 import { ACTIVITIES, MODULES, type Activity } from '@/books/records/kinds';
-import type { Profile } from '@/books/records/records';
+import type { Profile } from '@/books/records/profile';
 import { matching } from '@/books/search';
 import names from '@/i18n/currencyNames.generated.json';
 import { LANGUAGE_OPTIONS } from '@/i18n/languages';

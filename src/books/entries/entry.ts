@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { totalOf } from '../numbers/money';
 import * as field from '../records/fields';
+import { ingredientsSchema } from '../records/item';
 import { STOCK_REASONS, TRANSACTION_TYPES } from '../records/kinds';
-import { ingredientsSchema } from '../records/records';
 
 // An entry is one thing that the owner did. It holds what she said, and nothing that follows from other entries.
 

@@ -1,6 +1,8 @@
 import { totalOf, type Thousandths } from '../numbers/money';
 import type { Part } from '../postings/parts';
-import type { Account, Category, Item } from '../records/records';
+import type { Account } from '../records/account';
+import type { Category } from '../records/category';
+import type { Item } from '../records/item';
 import type { Entry } from './entry';
 
 type Looks = 'icon' | 'colour';

@@ -7,7 +7,7 @@ import {
   type DayRange,
 } from '../calendar/day';
 import { amountFor, ONE, roundRatio, sum, type Thousandths } from '../numbers/money';
-import type { Item } from '../records/records';
+import type { Item } from '../records/item';
 
 export type Equipment = Pick<Item, 'unitCost' | 'purchaseDate' | 'usefulLifeMonths' | 'digits'>;
 

@@ -1,6 +1,6 @@
 import { addMonthsToDay, type Day } from '../calendar/day';
 import { roundRatio, share, sum, type Thousandths } from '../numbers/money';
-import type { LoanTerms } from '../records/records';
+import type { LoanTerms } from '../records/account';
 
 /** A rate is thousandths of a percent. */
 const WHOLE = 100_000;

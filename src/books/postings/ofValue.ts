@@ -1,6 +1,6 @@
 import type { EquipmentEvent } from '../equipment/depreciation';
 import { opposite, type Thousandths } from '../numbers/money';
-import type { Account } from '../records/records';
+import type { Account } from '../records/account';
 import type { Effect } from '../stock/movement';
 import { posting, type Posting, type ValueKind } from './posting';
 

@@ -72,3 +72,7 @@ export function check<Schema extends z.ZodType>(schema: Schema, value: unknown):
   const [, code = 'invalid', least = '', most = ''] = /^([a-z]\w*)(?::(\d+):(\d+))?$/.exec(message) ?? [];
   throw new ValidationError(code, path.join('.') || undefined, { least, most });
 }
+
+export const archived = z.boolean().default(false);
+/** The key of a bundled name, shown in the current language until the user renames the thing. */
+export const preset = text(40).nullable().default(null);

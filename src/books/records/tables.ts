@@ -1,9 +1,13 @@
 import type { z } from 'zod';
 import { entrySchema } from '../entries/entry';
 import { forecastSchema, planSchema, startupCostSchema } from '../plan/records';
+import { accountSchema } from './account';
+import { categorySchema } from './category';
 import type { Unstamped } from './fields';
 import formats from './format.json';
-import { accountSchema, categorySchema, itemSchema, memoSchema, profileSchema } from './records';
+import { itemSchema } from './item';
+import { memoSchema } from './memo';
+import { profileSchema } from './profile';
 
 /** The number of the way that records are stored: in the database, in its undo log and in a backup. */
 export const FORMAT: number = formats.current;

@@ -1,6 +1,6 @@
 import type { Day } from '../calendar/day';
 import type { Thousandths } from '../numbers/money';
-import type { Item } from '../records/records';
+import type { Item } from '../records/item';
 import type { StockChange } from './changes';
 import { emptyStock, type Movement } from './movement';
 import { StockState } from './stockState';

@@ -1,6 +1,6 @@
 import type { Day } from '../calendar/day';
 import { ONE, share, type Thousandths } from '../numbers/money';
-import type { Item } from '../records/records';
+import type { Item } from '../records/item';
 
 export type ChangeKind =
   | 'opening'

@@ -1,5 +1,5 @@
 import { ONE, type Thousandths } from '../numbers/money';
-import type { Item } from '../records/records';
+import type { Item } from '../records/item';
 
 /** The rate of use is that of so many days, or of all the days of a newer item. */
 export const RATE_DAYS = 30;

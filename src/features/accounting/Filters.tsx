@@ -1,8 +1,8 @@
 import ListFilter from '@icons/list-filter';
 import X from '@icons/x';
 import { useState, type ReactElement } from 'react';
+import type { Category } from '@/books/records/category';
 import { ENTRY_TYPES, type EntryType } from '@/books/records/kinds';
-import type { Category } from '@/books/records/records';
 import { matching } from '@/books/search';
 import { useTranslator } from '@/i18n/useTranslator';
 import { Chip, Strip } from '@/ui/Chip';

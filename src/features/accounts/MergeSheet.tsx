@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Account } from '@/books/records/records';
+import type { Account } from '@/books/records/account';
 import { useBook } from '@/hooks/book';
 import { useGo } from '@/hooks/navigation';
 import { useAction } from '@/hooks/useAction';

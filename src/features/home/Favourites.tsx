@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Item } from '@/books/records/records';
+import type { Item } from '@/books/records/item';
 import { useGo } from '@/hooks/navigation';
 import { Strip } from '@/ui/Chip';
 import { ItemTile } from '@/widgets/ItemTile';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Batch } from '@/books/entries/entry';
 import { fitsExactly, ONE, share } from '@/books/numbers/money';
 import { newId } from '@/books/records/id';
-import type { Ingredient, Item } from '@/books/records/records';
+import type { Ingredient, Item } from '@/books/records/item';
 import type { Mix } from '@/books/stock/recipe';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useToday } from '@/hooks/today';

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { newId } from '@/books/records/id';
-import type { Item } from '@/books/records/records';
+import type { Item } from '@/books/records/item';
 import type { Mix } from '@/books/stock/recipe';
 import { useLive, useOnce } from '@/hooks/book';
 import { useRecordForm, type RecordForm } from '@/hooks/forms/useRecordForm';

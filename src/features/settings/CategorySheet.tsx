@@ -1,8 +1,8 @@
 import Archive from '@icons/archive';
 import type { ReactElement } from 'react';
+import type { Category } from '@/books/records/category';
 import { newId } from '@/books/records/id';
 import type { TransactionType } from '@/books/records/kinds';
-import type { Category } from '@/books/records/records';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useTranslator } from '@/i18n/useTranslator';
 import { archiveCategory, saveCategory } from '@/store/commands/categories';

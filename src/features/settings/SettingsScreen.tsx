@@ -2,7 +2,7 @@ import ChartColumn from '@icons/chart-column';
 import Trash from '@icons/trash';
 import { useState, type ReactElement } from 'react';
 import { TRANSACTION_TYPES } from '@/books/records/kinds';
-import type { Profile } from '@/books/records/records';
+import type { Profile } from '@/books/records/profile';
 import { useProfile } from '@/hooks/book';
 import { switchBook, useBookName } from '@/hooks/bookName';
 import { useGo } from '@/hooks/navigation';

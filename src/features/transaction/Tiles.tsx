@@ -1,7 +1,8 @@
 import Search from '@icons/search';
 import { useState, type ReactElement } from 'react';
+import type { Draft } from '@/books/entries/draft';
 import type { Thousandths } from '@/books/numbers/money';
-import type { Category } from '@/books/records/records';
+import type { Category } from '@/books/records/category';
 import type { ItemWithStock } from '@/books/stock/movement';
 import { useLiveSoon, useProfile } from '@/hooks/book';
 import { useToday } from '@/hooks/today';
@@ -11,7 +12,6 @@ import { Chip, Strip } from '@/ui/Chip';
 import { lookOf } from '@/ui/pictures/looks';
 import { ItemSheet } from '@/widgets/ItemPicker';
 import { ItemTile } from '@/widgets/ItemTile';
-import type { Draft } from '@/books/entries/draft';
 import { linkableKinds } from './LinkedItem';
 
 export interface CategoryProps {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { changeType, newDraft, withOneMore, type Draft } from '@/books/entries/draft';
-import type { Category } from '@/books/records/records';
+import type { Category } from '@/books/records/category';
 import { useFormStore } from '@/hooks/forms/useFormStore';
 import { useFields } from '@/hooks/forms/useRecordForm';
 import { useToday } from '@/hooks/today';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { onCredit, stillToPay, toTransaction, type Draft } from '@/books/entries/draft';
 import type { Thousandths } from '@/books/numbers/money';
-import type { Category } from '@/books/records/records';
+import type { Category } from '@/books/records/category';
 import { useBook } from '@/hooks/book';
 import type { FormStore } from '@/hooks/forms/useFormStore';
 import { useGo } from '@/hooks/navigation';

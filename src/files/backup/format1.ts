@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { flatRowSchema } from '@/books/entries/rows';
 import * as field from '@/books/records/fields';
+import { ingredientsSchema } from '@/books/records/item';
 import { STOCK_REASONS } from '@/books/records/kinds';
-import { ingredientsSchema } from '@/books/records/records';
 
 // Format 1 kept flat rows and stock events in place of entries.
 

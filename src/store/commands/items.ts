@@ -7,7 +7,7 @@ import { ValidationError } from '@/books/errors';
 import { amountFor, ONE, share, type Thousandths } from '@/books/numbers/money';
 import { check, zeroOrMore } from '@/books/records/fields';
 import { newId } from '@/books/records/id';
-import type { Item } from '@/books/records/records';
+import type { Item } from '@/books/records/item';
 import type { NewRecord } from '@/books/records/tables';
 import { searchKey } from '@/books/search';
 import { unitCostOf } from '@/books/stock/movement';

@@ -4,7 +4,7 @@ import { looksLikeOverpayment } from '@/books/entries/unusualAmounts';
 import { Question } from '@/books/errors';
 import { MAX_EXACT, totalOf, type Thousandths } from '@/books/numbers/money';
 import { asDebt, netChange } from '@/books/postings/debts';
-import type { LoanTerms } from '@/books/records/records';
+import type { LoanTerms } from '@/books/records/account';
 import type { Db } from '../database/book';
 import type { Writer } from '../database/writer';
 import { debtChanges, forgivenParts } from '../queries/debtChanges';

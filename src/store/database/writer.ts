@@ -2,7 +2,7 @@ import { latestEntryDay, type Day } from '@/books/calendar/day';
 import { ValidationError, type Answers } from '@/books/errors';
 import { currencyDigits } from '@/books/numbers/currency';
 import { check } from '@/books/records/fields';
-import type { Profile } from '@/books/records/records';
+import type { Profile } from '@/books/records/profile';
 import {
   RECORD_SCHEMAS,
   TABLE_NAMES,

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Day } from '@/books/calendar/day';
 import type { Thousandths } from '@/books/numbers/money';
 import { closingGains } from '@/books/postings/closings';
-import type { Account } from '@/books/records/records';
+import type { Account } from '@/books/records/account';
 import type { Db } from '../database/book';
 
 /** The closing payouts of a savings group whose gain or loss has changed, each with the new one. */

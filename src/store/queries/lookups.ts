@@ -1,7 +1,9 @@
 import { and, asc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Thousandths } from '@/books/numbers/money';
+import type { Account } from '@/books/records/account';
+import type { Category } from '@/books/records/category';
 import { BUILT_IN, type AccountKind, type ItemKind } from '@/books/records/kinds';
-import type { Account, Category, Profile } from '@/books/records/records';
+import type { Profile } from '@/books/records/profile';
 import { searchKey } from '@/books/search';
 import type { ItemWithStock } from '@/books/stock/movement';
 import type { Db } from '../database/book';

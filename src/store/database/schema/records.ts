@@ -1,7 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, type AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { EntryKind } from '@/books/entries/entry';
-import type { Account, Category, Item, Profile } from '@/books/records/records';
+import type { Account } from '@/books/records/account';
+import type { Category } from '@/books/records/category';
+import type { Item } from '@/books/records/item';
+import type { Profile } from '@/books/records/profile';
 
 const flag = { mode: 'boolean' } as const;
 const json = { mode: 'json' } as const;
