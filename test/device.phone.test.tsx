@@ -1,7 +1,8 @@
+import { requireOptionalNativeModule } from 'expo';
 import { printAsync } from 'expo-print';
 import { getAvailableVoicesAsync, speak } from 'expo-speech';
 import { Platform } from 'react-native';
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { disk } from './expoFileSystem';
 import { hooks } from './expoSqlite';
 import { sample } from './files';
@@ -42,10 +43,12 @@ test('leaving the app copies the books, on Android to a card as well, and erasin
   await app.tap('tab-settings', 'open-copies');
   await app.counts('copy-to-folder', Number(Platform.OS === 'android'));
   if (Platform.OS === 'android') await app.tap('copy-to-folder');
-  await app.tap('back');
+  await app.tap('back', 'ask-quantity');
   await app.become('background');
   await waitFor(() =>
-    expect(filesIn('/copies/')).toEqual([expect.stringMatching(/_auto_.*_100000_USD\.json\.gz$/)]),
+    expect(filesIn('/copies/')).toEqual(
+      Array(2).fill(expect.stringMatching(/_auto_.*_100000_USD\.json\.gz$/)),
+    ),
   );
   await app.become('active');
   await app.tap('erase');
@@ -67,8 +70,13 @@ test('a Windows spreadsheet imports, and the PIN hides the books after time away
   await app.save('confirm');
   await app.tap('use-pin', 'have-backup');
   await app.keys('12341234');
-  await app.tap('cancel', 'tab-accounting');
+  await waitFor(() => expect(screen.getByTestId('confirm')).toBeEnabled());
+  await app.save('confirm');
+  await app.tap('tab-accounting');
   await app.sees('Crêpes');
+  await app.become('inactive');
+  await app.counts('list-income', Platform.OS === 'ios' ? 0 : 1);
+  expect(requireOptionalNativeModule('Privacy').hideFromRecents).toHaveBeenLastCalledWith(true);
   await app.become('background');
   jest.setSystemTime(Date.now() + 3600_000);
   await app.become('active');

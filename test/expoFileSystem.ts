@@ -27,6 +27,10 @@ export class File extends Entry {
   delete() {
     if (!disk.delete(this.uri)) throw new Error('No such file');
   }
+  write(bytes: Uint8Array, { append = false } = {}) {
+    disk.set(this.uri, Buffer.concat([append ? disk.get(this.uri)! : Buffer.alloc(0), bytes]));
+  }
+
   rename(name: string) {
     disk.set(this.uri.replace(/[^/]*$/, name), disk.get(this.uri)!);
     this.delete();

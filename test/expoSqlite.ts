@@ -6,11 +6,22 @@ const engine = initSqlJs({ useOldExtensionFunctions: false });
 /** The "files": a database lasts from one opening to the next. */
 export const databases = new Map();
 
+let exports = 0;
+
+/** A database's file as it is now. To give it, sql.js opens the database anew and frees its statements. */
+export function fileOf(name: string): Uint8Array {
+  const database = databases.get(`${name}.db`);
+  const file = database.export();
+  database.exec('PRAGMA foreign_keys = ON');
+  exports += 1;
+  return file;
+}
+
 /** Called before every statement; a test makes it throw to fail one. */
 export const hooks: { beforeStatement?: (source: string) => void } = {};
 
 export async function openDatabaseAsync(name: string) {
-  if (!databases.has(name)) databases.set(name, new (await engine).Database());
+  if (!databases.has(name) || name === ':memory:') databases.set(name, new (await engine).Database());
   const database = databases.get(name);
   return {
     async execAsync(source: string) {
@@ -18,12 +29,13 @@ export async function openDatabaseAsync(name: string) {
       database.exec(source);
     },
     async prepareAsync(source: string) {
-      const statement = database.prepare(source);
+      let [statement, preparedAt] = [database.prepare(source), exports];
       return {
         async executeForRawResultAsync(values: unknown[]) {
           hooks.beforeStatement?.(source);
           if (values.some((value) => typeof value === 'bigint'))
             throw new Error('A phone cannot bind a BigInt');
+          if (preparedAt < exports) [statement, preparedAt] = [database.prepare(source), exports];
           statement.bind(values.map((value) => value ?? null));
           const rows: unknown[][] = [];
           while (statement.step()) rows.push(statement.get());

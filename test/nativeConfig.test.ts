@@ -47,3 +47,19 @@ test('the iOS app asks for no permission or entitlement', () => {
   expect(read('ios/Bookkeeping/Info.plist')).not.toMatch(/UsageDescription/);
   expect(read('ios/Bookkeeping/Bookkeeping.entitlements')).not.toMatch(/<key>/);
 });
+
+test.each([
+  ['android', 'org.microenterprise.privacy.PrivacyModule'],
+  ['apple', 'PrivacyModule'],
+])("the %s build links the app's privacy module", (platform, name) => {
+  const linked = execFileSync(process.execPath, [
+    'node_modules/expo/bin/autolinking',
+    'resolve',
+    '--platform',
+    platform,
+    '--json',
+  ]);
+  expect(
+    JSON.stringify(JSON.parse(String(linked)).modules.find(({ packageName }) => packageName === 'privacy')),
+  ).toContain(`"${name}"`);
+});

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { switchBook } from '@/hooks/bookName';
 import { deviceTranslator, useTranslatorStore } from '@/i18n/useTranslator';
 import { App } from '@/shell/App';
-import { open } from '@/shell/opening';
+import { open } from '@/hooks/opening';
 import { eraseBook } from '@/store/backup/erase';
 import { useOverlays } from '@/ui/overlays/overlays';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';

@@ -32,6 +32,14 @@ jest.mock(
 );
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('expo-file-system', () => require('./expoFileSystem'));
+jest.mock('expo', () => {
+  const [expo, privacy] = [jest.requireActual('expo'), { hideFromRecents: jest.fn(async () => undefined) }];
+  return {
+    ...expo,
+    requireOptionalNativeModule: (name) =>
+      name === 'Privacy' ? privacy : expo.requireOptionalNativeModule(name),
+  };
+});
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageCode: 'en', regionCode: 'US' }]),

@@ -1,5 +1,7 @@
+import CRC32 from 'crc-32';
 import { Gunzip, Gzip, strToU8 } from 'fflate';
 import type { Chunks } from '@/books/bytes';
+import { BadFile } from './backup/fault';
 
 export async function* encoded(texts: AsyncIterable<string> | Iterable<string>): AsyncGenerator<Uint8Array> {
   for await (const text of texts) yield strToU8(text);
@@ -25,6 +27,26 @@ export function gzipped(chunks: Chunks): AsyncGenerator<Uint8Array> {
   return through(new Gzip({ level: 1 }), chunks);
 }
 
-export function gunzipped(chunks: Chunks): AsyncGenerator<Uint8Array> {
-  return through(new Gunzip(), chunks);
+/** A gzip file ends with the checksum of its content, then its length. */
+const TRAILER = 8;
+
+/** Throws at the end if the content is not what was written. fflate does not compare the checksum itself. */
+export async function* gunzipped(chunks: Chunks): AsyncGenerator<Uint8Array> {
+  let [checksum, trailer] = [0, new Uint8Array(TRAILER)];
+  async function* watched(): AsyncGenerator<Uint8Array> {
+    for await (const chunk of chunks) {
+      trailer = new Uint8Array([...trailer, ...chunk.subarray(-TRAILER)].slice(-TRAILER));
+      yield chunk;
+    }
+  }
+  try {
+    for await (const part of through(new Gunzip(), watched())) {
+      checksum = CRC32.buf(part, checksum);
+      yield part;
+    }
+  } catch (error) {
+    // fflate's own errors have a number for a code.
+    throw typeof (error as { code?: unknown }).code === 'number' ? new BadFile('cutShort') : error;
+  }
+  if (new DataView(trailer.buffer).getInt32(0, true) !== checksum) throw new BadFile('cutShort');
 }

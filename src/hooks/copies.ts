@@ -1,39 +1,41 @@
 import { useQuery } from '@tanstack/react-query';
-import { localDay } from '@/books/calendar/day';
-import type { Copy } from '@/books/safety/copies';
 import { Translator } from '@/i18n/translator';
-import { listCopies, openCopy } from '@/store/backup/copies';
+import { businessIn } from '@/store/backup/copies';
+import { listOffers, type Offer } from '@/store/backup/recovery';
 import type { Book } from '@/store/database/book';
-import { restoreFrom } from './backups';
 import { useBook } from './book';
-import { notifyFailure } from './useAction';
+
+export type NamedOffer = Offer & { business: string };
+
+async function namedOffers(book: Book): Promise<NamedOffer[]> {
+  return Promise.all(
+    (await listOffers(book)).map(async (offer) => ({ ...offer, business: await businessIn(offer) })),
+  );
+}
 
 /** The automatic copies, read when a screen opens and after every action. */
-export function useCopies(): { copies: Copy[] | undefined; failed: boolean } {
+export function useCopies(): { copies: NamedOffer[] | undefined; failed: boolean } {
+  const book = useBook();
+  // An action must not wait for this list, which in a recovery waits for the action.
   const { data, isError } = useQuery(
-    { queryKey: ['copies'], queryFn: listCopies, gcTime: 0 },
-    useBook().cache,
+    { queryKey: ['copies'], queryFn: () => namedOffers(book), gcTime: 0, meta: { minor: true } },
+    book.cache,
   );
   return { copies: data, failed: isError };
 }
 
 export function describeCopy(
   translator: Translator,
-  copy: Copy,
-): { when: string; entries: string; cash: string } {
-  const moment = new Date(copy.time);
-  const clock = `${moment.getHours()}:${String(moment.getMinutes()).padStart(2, '0')}`;
+  copy: NamedOffer,
+): Record<'business' | 'when' | 'entries' | 'cash', string> {
   const { money } =
     copy.currency === translator.currency
       ? translator
       : new Translator(translator.language, translator.region, copy.currency);
   return {
-    when: `${translator.day(localDay(moment))}, ${clock}`,
+    business: copy.business,
+    when: translator.moment(copy.time),
     entries: translator.t('backup.entries', { count: copy.entries, number: translator.whole(copy.entries) }),
     cash: money(copy.cash),
   };
-}
-
-export function restoreCopy(book: Book, { name }: Copy): Promise<boolean | void> {
-  return openCopy(name).then((source) => restoreFrom(book, source), notifyFailure);
 }

@@ -10,7 +10,8 @@ interface Stored {
   wrongTries: number;
   /** Counted down only while the app is open, so neither a restart nor a changed clock shortens it. */
   waitSeconds: number;
-  language: string;
+  /** Only format 1 kept the language here. */
+  language?: string;
 }
 
 /** `stored` is undefined until it has been read, and null when there is no PIN. */
@@ -18,8 +19,20 @@ export const useLock = create<{ stored?: Stored | null; locked: boolean }>(() =>
 
 const secrets = (): Promise<typeof import('@/platform/secrets')> => import('@/platform/secrets');
 
+/** Changes that a full phone could not store. They must still count until the app is closed. */
+let unsaved: Partial<Stored> = {};
+
+/** Another tab may have changed the PIN, so every use of it starts from what is stored. */
+async function load(): Promise<Stored | null> {
+  const found = JSON.parse((await preferences.get(KEY)) ?? 'null') as Stored | null;
+  const stored = found && { ...found, ...unsaved };
+  useLock.setState({ stored });
+  return stored;
+}
+
 async function store(stored: Stored | null): Promise<void> {
   await (stored ? preferences.set(KEY, JSON.stringify(stored)) : preferences.remove(KEY));
+  unsaved = {};
   useLock.setState({ stored });
 }
 
@@ -28,38 +41,51 @@ export async function readLock(): Promise<void> {
   useLock.setState({ stored, locked: stored !== null });
 }
 
-/** Gives the recovery code, which is stored only as a hash. */
-export async function setPin(pin: string, language: string): Promise<string> {
-  const { hashSecret, newRecoveryCode } = await secrets();
-  const code = newRecoveryCode();
+export async function newRecoveryCode(): Promise<string> {
+  return (await secrets()).randomCode();
+}
+
+/** Both are stored only as hashes. */
+export async function setPin(pin: string, code: string): Promise<void> {
+  const { hashSecret } = await secrets();
   await store({
     pin: await hashSecret(pin),
     recovery: await hashSecret(code),
     wrongTries: 0,
     waitSeconds: 0,
-    language,
   });
-  return code;
 }
 
 export function removePin(): Promise<void> {
   return store(null);
 }
 
-export async function changeLock(fields: Partial<Stored>): Promise<void> {
-  const { stored } = useLock.getState();
-  // On a full phone the change cannot be kept for the next start, but it must still count now.
-  if (stored)
-    await store({ ...stored, ...fields }).catch(() => useLock.setState({ stored: { ...stored, ...fields } }));
+export async function changeLock(change: (stored: Stored) => Partial<Stored>): Promise<void> {
+  const stored = await load();
+  if (!stored) return;
+  const fields = change(stored);
+  await store({ ...stored, ...fields }).catch(() => {
+    unsaved = { ...unsaved, ...fields };
+    return load();
+  });
 }
 
 /** The try is counted before it is checked, so closing the app at the right moment does not hide it. */
-export async function trySecret(kind: 'pin' | 'recovery', secret: string): Promise<boolean> {
-  const { stored } = useLock.getState();
-  if (!stored || stored.waitSeconds > 0) return false;
-  const wrongTries = stored.wrongTries + 1;
-  await changeLock({ wrongTries, waitSeconds: waitAfter(wrongTries) });
-  const right = await (await secrets()).matchesHash(secret, stored[kind]);
-  if (right) await changeLock({ wrongTries: 0, waitSeconds: 0 });
-  return right;
+export async function tryPin(pin: string): Promise<'right' | 'wrong' | 'wait'> {
+  const stored = await load();
+  if (!stored) return 'right';
+  if (stored.waitSeconds > 0) return 'wait';
+  await changeLock(({ wrongTries }) => ({
+    wrongTries: wrongTries + 1,
+    waitSeconds: waitAfter(wrongTries + 1),
+  }));
+  if (!(await (await secrets()).matchesHash(pin, stored.pin))) return 'wrong';
+  await changeLock(() => ({ wrongTries: 0, waitSeconds: 0 }));
+  return 'right';
+}
+
+/** Twelve digits cannot be guessed by typing, so the code needs no wait. */
+export async function isRecoveryCode(code: string): Promise<boolean> {
+  const stored = await load();
+  return !stored || (await secrets()).matchesHash(code, stored.recovery);
 }

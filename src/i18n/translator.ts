@@ -1,4 +1,12 @@
-import { addDays, monthOf, monthRange, type Day, type DayRange, type Month } from '@/books/calendar/day';
+import {
+  addDays,
+  localDay,
+  monthOf,
+  monthRange,
+  type Day,
+  type DayRange,
+  type Month,
+} from '@/books/calendar/day';
 import type { ValidationError } from '@/books/errors';
 import { currencyDigits, typedDigits } from '@/books/numbers/currency';
 import { decimalsIn, toDecimal, type Thousandths } from '@/books/numbers/money';
@@ -117,6 +125,12 @@ export class Translator {
     return format.format(new Date(`${day}T12:00:00Z`));
   };
 
+  /** A day and the time on the clock. */
+  readonly moment = (time: number): string => {
+    const at = new Date(time);
+    return `${this.day(localDay(at))}, ${at.getHours()}:${String(at.getMinutes()).padStart(2, '0')}`;
+  };
+
   /** A range of days in the fewest words: a day, a month, a year, or its two ends. */
   readonly days = ({ from, to }: DayRange): string => {
     const [year, month] = [from.slice(0, 4), monthOf(from)];
@@ -147,6 +161,8 @@ export class Translator {
   readonly problem = ({ code, details }: ValidationError): string => {
     const values = { ...details };
     if (typeof details.day === 'string') values.day = this.day(details.day);
+    if (typeof details.part === 'string')
+      values.part = translate(this.language, `problems.file.parts.${details.part}`);
     if (typeof details.amount === 'number') values.amount = this.money(details.amount);
     return translate(this.language, `problems.${code}`, values, this.t('problems.invalid'));
   };

@@ -22,4 +22,4 @@ export async function matchesHash(secret: string, hashed: string): Promise<boole
 }
 
 /** Digits only, so that it is easy to copy to paper and to type on the keypad. */
-export const newRecoveryCode: () => string = customAlphabet('0123456789', CODE_LENGTH);
+export const randomCode: () => string = customAlphabet('0123456789', CODE_LENGTH);

@@ -5,6 +5,11 @@ export async function holdStorage(): Promise<boolean> {
   return true;
 }
 
+/** Call it before the first database is opened. */
+export async function prepareDatabases(): Promise<void> {
+  return undefined;
+}
+
 export function restartApp(): Promise<void> {
   return reloadAppAsync();
 }

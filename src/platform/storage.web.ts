@@ -15,6 +15,8 @@ export function holdStorage(): Promise<boolean> {
   });
 }
 
+export { fillSqlitePool as prepareDatabases } from './files/opfs';
+
 export async function restartApp(): Promise<void> {
   location.reload();
 }

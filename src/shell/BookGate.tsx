@@ -2,8 +2,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { BookContext } from '@/hooks/book';
 import { useBookName, type BookName } from '@/hooks/bookName';
+import { open } from '@/hooks/opening';
+import { keepSafe } from '@/hooks/safekeeping';
 import type { Book } from '@/store/database/book';
-import { keepCopying, open } from './opening';
 import { TroubleScreen } from './TroubleScreen';
 import { UpgradeScreen } from './UpgradeScreen';
 
@@ -15,11 +16,14 @@ function Opened({ name, children }: { name: BookName; children: ReactNode }): Re
     open(name, setUpgraded)
       .then((opened) => {
         setState({ book: opened });
-        return opened.damaged.then((damage) => setState({ book: opened, error: damage }));
+        return opened.failed.then((failure) => setState({ book: opened, error: failure }));
       })
       .catch((failure: unknown) => setState({ error: failure }));
   }, [name]);
-  useEffect(() => (book && name === 'book' ? keepCopying(book) : undefined), [book, name]);
+  useEffect(
+    () => (book && name === 'book' && error === undefined ? keepSafe(book) : undefined),
+    [book, name, error],
+  );
 
   if (error !== undefined) return <TroubleScreen error={error} book={book} />;
   if (!book) return upgraded === undefined ? null : <UpgradeScreen progress={upgraded} />;

@@ -1,7 +1,10 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { AppState, Modal, View } from 'react-native';
-import { changeLock, readLock, useLock } from '@/hooks/lock';
-import { setLanguage, useTranslator } from '@/i18n/useTranslator';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AppState, Modal, Platform, View } from 'react-native';
+import { readLock, useLock } from '@/hooks/lock';
+import { LANGUAGE_KEY } from '@/hooks/opening';
+import { setLanguage } from '@/i18n/useTranslator';
+import { preferences } from '@/platform/preferences';
+import { hideFromRecents } from '@/platform/privacy';
 import { Hidden } from '@/ui/overlays/overlays';
 import { COLUMN, themedStyles } from '@/ui/theme';
 import { lazyScreen } from './lazyScreen';
@@ -23,43 +26,63 @@ function lockAfterTimeAway(): () => void {
   return () => subscription.remove();
 }
 
+/** The lock and the trouble screens come before the book is open, so its language is kept outside it too. */
+async function start(): Promise<void> {
+  const language = await preferences.get(LANGUAGE_KEY);
+  if (language) setLanguage(language);
+  await readLock();
+  const { stored } = useLock.getState();
+  if (!language && stored?.language) setLanguage(stored.language);
+}
+
+/** iOS takes its picture for the list of recent apps after the app has become inactive. */
+function useIsInactive(): boolean {
+  const [inactive, setInactive] = useState(false);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setInactive(Platform.OS === 'ios' && state !== 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+  return inactive;
+}
+
+function Cover({ children }: { children?: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => undefined} aria-label="PIN">
+      <View style={[styles.fill, styles.page]}>
+        <View style={[styles.fill, styles.column]}>{children}</View>
+      </View>
+    </Modal>
+  );
+}
+
 /** Until the first unlock the books are not even opened. After that they are hidden, so a half-filled form is kept. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const { language } = useTranslator();
+  const inactive = useIsInactive();
   const { stored, locked } = useLock();
+  const hidden = locked || (!!stored && inactive);
   const [entered, setEntered] = useState(false);
   if (!entered && stored !== undefined && !locked) setEntered(true);
 
   useEffect(() => {
-    void readLock().then(() => {
-      const spoken = useLock.getState().stored?.language;
-      if (spoken) setLanguage(spoken);
-    });
+    void start();
     return lockAfterTimeAway();
   }, []);
-  useEffect(() => {
-    if (entered && stored && stored.language !== language) void changeLock({ language });
-  }, [entered, stored, language]);
+  useEffect(() => hideFromRecents(!!stored), [stored]);
 
   return (
     <>
-      <View style={[styles.fill, locked && styles.hidden]}>
-        <Hidden value={locked}>{entered && children}</Hidden>
+      <View style={[styles.fill, hidden && styles.hidden]}>
+        <Hidden value={hidden}>{entered && children}</Hidden>
       </View>
+
       {locked && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          onRequestClose={() => undefined}
-          aria-label="PIN"
-        >
-          <View style={[styles.fill, styles.page]}>
-            <View style={[styles.fill, styles.column]}>
-              <LockScreen />
-            </View>
-          </View>
-        </Modal>
+        <Cover>
+          <LockScreen />
+        </Cover>
       )}
     </>
   );

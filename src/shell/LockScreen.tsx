@@ -1,32 +1,61 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { CODE_LENGTH, PIN_LENGTH } from '@/books/safety/pin';
-import { changeLock, removePin, trySecret, useLock } from '@/hooks/lock';
+import { changeLock, isRecoveryCode, removePin, tryPin, useLock } from '@/hooks/lock';
 import { useTranslator } from '@/i18n/useTranslator';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
+import { NewPin } from '@/widgets/NewPin';
 import { PinPad } from '@/widgets/PinPad';
+
+const unlock = (): void => useLock.setState({ locked: false });
 
 export default function LockScreen(): ReactElement {
   const { t } = useTranslator();
   const wait = useLock(({ stored }) => stored?.waitSeconds ?? 0);
-  const [kind, setKind] = useState<'pin' | 'recovery'>('pin');
+  const [step, setStep] = useState<'pin' | 'recovery' | 'newPin'>('pin');
   const [wrong, setWrong] = useState(false);
+
   useEffect(() => {
-    const timer = wait > 0 ? setTimeout(() => void changeLock({ waitSeconds: wait - 1 }), 1000) : undefined;
-    return () => clearTimeout(timer);
+    const countDown = (): void =>
+      void changeLock(({ waitSeconds }) => ({ waitSeconds: Math.max(0, waitSeconds - 1) }));
+    const timer = wait > 0 ? setInterval(countDown, 1000) : undefined;
+    return () => clearInterval(timer);
   }, [wait]);
 
   async function attempt(secret: string): Promise<void> {
-    const right = await trySecret(kind, secret);
-    setWrong(!right);
-    // The code opens the books once, and takes the forgotten PIN with it.
-    if (right && kind === 'recovery') await removePin();
-    if (right) useLock.setState({ locked: false });
+    if (step === 'recovery') {
+      const right = await isRecoveryCode(secret);
+      setWrong(!right);
+      if (right) setStep('newPin');
+      return;
+    }
+    const outcome = await tryPin(secret);
+    setWrong(outcome === 'wrong');
+    if (outcome === 'right') unlock();
   }
-  function switchKind(): void {
+
+  function switchStep(): void {
     setWrong(false);
-    setKind(kind === 'pin' ? 'recovery' : 'pin');
+    setStep(step === 'pin' ? 'recovery' : 'pin');
   }
+
+  if (step === 'newPin') {
+    // If the PIN cannot be removed, the code has still earned the way in.
+    const without = (
+      <Button
+        kind="plain"
+        label={t('pin.goWithout')}
+        onPress={() => removePin().then(unlock, unlock)}
+        testID="no-pin"
+      />
+    );
+    return (
+      <Screen bare title={t('pin.newPin')} footer={without}>
+        <NewPin onDone={unlock} />
+      </Screen>
+    );
+  }
+
   const time = `${Math.floor(wait / 60)}:${String(wait % 60).padStart(2, '0')}`;
   return (
     <Screen
@@ -35,17 +64,17 @@ export default function LockScreen(): ReactElement {
       footer={
         <Button
           kind="plain"
-          label={t(kind === 'pin' ? 'pin.forgot' : 'pin.usePin')}
-          onPress={switchKind}
+          label={t(step === 'pin' ? 'pin.forgot' : 'pin.usePin')}
+          onPress={switchStep}
           testID="forgot-pin"
         />
       }
     >
       <PinPad
-        key={kind}
-        label={t(`pin.enter.${kind}`)}
-        length={kind === 'pin' ? PIN_LENGTH : CODE_LENGTH}
-        error={wait > 0 ? t('pin.wait', { time }) : wrong ? t('pin.wrong') : undefined}
+        key={step}
+        label={t(`pin.enter.${step}`)}
+        length={step === 'pin' ? PIN_LENGTH : CODE_LENGTH}
+        error={step === 'pin' && wait > 0 ? t('pin.wait', { time }) : wrong ? t('pin.wrong') : undefined}
         onFull={attempt}
       />
     </Screen>

@@ -1,8 +1,10 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { ProfileContext, useLive } from '@/hooks/book';
 import { useBookName } from '@/hooks/bookName';
+import { LANGUAGE_KEY } from '@/hooks/opening';
 import { useToday } from '@/hooks/today';
 import { setLanguage, useTranslator } from '@/i18n/useTranslator';
+import { preferences } from '@/platform/preferences';
 import { getProfile } from '@/store/queries/lookups';
 import { lazyScreen } from './lazyScreen';
 import { Navigation } from './Navigation';
@@ -25,6 +27,11 @@ export function ProfileGate(): ReactNode {
     document.documentElement.lang = language;
     document.title = t('appName');
   }, [language, t]);
+
+  const chosen = practice ? undefined : profile?.language;
+  useEffect(() => {
+    if (chosen) void preferences.set(LANGUAGE_KEY, chosen).catch(() => undefined);
+  }, [chosen]);
 
   if (profile === undefined) return null;
   const app = profile && (

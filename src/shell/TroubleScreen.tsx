@@ -1,15 +1,16 @@
 import LifeBuoy from '@icons/life-buoy';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ValidationError } from '@/books/errors';
 import { useBookName } from '@/hooks/bookName';
+import { setAsideAndRestart } from '@/hooks/opening';
 import { notifyFailure } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
 import { restartApp } from '@/platform/storage';
+import { listCopies } from '@/store/backup/copyList';
 import { isDamage, type Book } from '@/store/database/book';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
-import { setAsideAndRestart } from './opening';
 
 function troubleOf(
   error: unknown,
@@ -20,8 +21,10 @@ function troubleOf(
   return isDamage(error) ? 'damaged' : opened ? 'crash' : 'cannotOpen';
 }
 
-function exportBook(book: Book): Promise<unknown> {
-  return import('@/hooks/backups').then(({ exportBackup }) => exportBackup(book)).catch(notifyFailure);
+function exportBook(book: Book, damaged: boolean): Promise<unknown> {
+  return import('@/hooks/backups')
+    .then((backups): unknown => (damaged ? backups.exportDamaged : backups.exportBackup)(book))
+    .catch(notifyFailure);
 }
 
 export function TroubleScreen({
@@ -37,13 +40,30 @@ export function TroubleScreen({
   const name = useBookName();
   const trouble = troubleOf(error, book !== undefined);
 
+  const [hasCopies, setHasCopies] = useState(false);
+  useEffect(
+    () =>
+      void listCopies().then(
+        (copies) => setHasCopies(copies.length > 0),
+        () => undefined,
+      ),
+    [],
+  );
   const footer = (
     <>
+      {trouble === 'cannotOpen' && hasCopies && (
+        <Button
+          kind="soft"
+          label={t('trouble.useCopy')}
+          onPress={() => setAsideAndRestart(name)}
+          testID="set-aside"
+        />
+      )}
       {book && (
         <Button
           kind="soft"
           label={t('backup.save')}
-          onPress={() => exportBook(book)}
+          onPress={() => exportBook(book, trouble === 'damaged')}
           testID="export-backup"
         />
       )}

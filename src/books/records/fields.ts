@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { FIRST_DAY, LAST_DAY } from '../calendar/day';
 import { ValidationError } from '../errors';
 import { MAX_EXACT } from '../numbers/money';
+import { storable } from '../text';
 
 // The rules for each sort of field. Every message is the code of a ValidationError.
 
@@ -35,19 +36,19 @@ export function wholeNumber(least: number, most: number): z.ZodNumber {
 }
 
 export function text(most: number): z.ZodString {
-  return z.string('required').trim().max(most, `tooLong:0:${most}`);
+  return z.string('required').overwrite(storable).trim().max(most, `tooLong:0:${most}`);
 }
 
 export function requiredText(most: number): z.ZodString {
   return text(most).min(1, 'required');
 }
 
-export const id = z.string('required').min(1, 'required').max(100, 'tooLong:0:100');
+export const id = z.string('required').overwrite(storable).min(1, 'required').max(100, 'tooLong:0:100');
 export const day = z.iso
   .date('notADate')
   .refine((value) => value >= FIRST_DAY && value <= LAST_DAY, 'notADate');
 export const month = z.string('required').regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/, 'notADate');
-export const moment = z.string().max(40);
+export const moment = z.string().overwrite(storable).max(40);
 export const order = z.number().int();
 export const digits = wholeNumber(0, 3);
 

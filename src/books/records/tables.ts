@@ -33,3 +33,8 @@ export type RecordOf<Name extends TableName> = z.output<(typeof RECORD_SCHEMAS)[
 
 /** A record as a command gives it: the write path adds the defaults and the stamps. */
 export type NewRecord<Name extends TableName> = Unstamped<z.input<(typeof RECORD_SCHEMAS)[Name]>>;
+
+/** A record at some moment; null if it did not exist then. */
+export type RecordState = {
+  [Name in TableName]: [table: Name, id: string, record: RecordOf<Name> | null];
+}[TableName];

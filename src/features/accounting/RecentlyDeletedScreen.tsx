@@ -48,7 +48,7 @@ function DeletedCard({ deleted }: { deleted: Deleted }): ReactElement {
       )}
       <Inline wrap apart style={{ paddingHorizontal: space.l, paddingBottom: space.m }}>
         <Text type="caption" colour="muted">
-          {t('deleted.daysLeft', { count: Math.max(1, daysLeft) })}
+          {t('deleted.daysLeft', { count: Math.min(KEPT_DAYS, Math.max(1, daysLeft)) })}
         </Text>
         <Button
           kind="soft"

@@ -2,6 +2,7 @@ import ShieldCheck from '@icons/shield-check';
 import type { ReactElement } from 'react';
 import { useBook, useLiveSoon } from '@/hooks/book';
 import { useBookName } from '@/hooks/bookName';
+import { useCopyFailed } from '@/hooks/safekeeping';
 import { useTranslator } from '@/i18n/useTranslator';
 import { unsentChanges } from '@/store/backup/sent';
 import type { Book } from '@/store/database/book';
@@ -20,13 +21,15 @@ export function BackupReminder(): ReactElement | null {
   const { t, whole } = useTranslator();
   const book = useBook();
   const unsent = useLiveSoon(unsentChanges) ?? 0;
-  if (useBookName() !== 'book' || unsent < MUCH) return null;
+  const failed = useCopyFailed();
+  if (useBookName() !== 'book' || (unsent < MUCH && !failed)) return null;
 
   return (
     <Callout
       icon={ShieldCheck}
-      text={t('backup.reminder', { number: whole(unsent) })}
-      testID="backup-reminder"
+      tone={failed ? 'out' : 'accent'}
+      text={failed ? t('backup.copyFailed') : t('backup.reminder', { number: whole(unsent) })}
+      testID={failed ? 'copy-failed' : 'backup-reminder'}
     >
       <Inline wrap>
         <Button grow label={t('common.save')} onPress={() => send(book, 'save')} testID="reminder-save" />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useLive, useLiveSoon, useProfile } from '@/hooks/book';
 import { useGo } from '@/hooks/navigation';
+import { useCopyFailed } from '@/hooks/safekeeping';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
 import { favouriteItems } from '@/store/queries/favourites';
@@ -17,6 +18,7 @@ import { BalancesCard } from './BalancesCard';
 import { BelowZero } from './BelowZero';
 import { CashSign } from './CashSign';
 import { Favourites } from './Favourites';
+import { FutureEntries } from './FutureEntries';
 import { MonthCard } from './MonthCard';
 import { PlanCards } from './PlanCards';
 import { SeeAndHear } from './SeeAndHear';
@@ -31,6 +33,7 @@ export default function HomeScreen(): ReactElement {
   const figures = useLive(homeFigures, today);
   const favourites = useLiveSoon(favouriteItems, today);
 
+  const failed = useCopyFailed();
   const footer = (
     <Inline wrap>
       <Button
@@ -59,6 +62,8 @@ export default function HomeScreen(): ReactElement {
           {figures.overdrawn.map((wallet) => (
             <BelowZero key={wallet.id} wallet={wallet} cash={figures.cash} />
           ))}
+          <FutureEntries lastDay={figures.lastDay} />
+          {failed && <BackupReminder />}
           {modules.inventory && favourites.length > 0 && <Favourites items={favourites} />}
           <MonthCard result={figures.month} />
           {!figures.hasEntries && (
@@ -75,7 +80,7 @@ export default function HomeScreen(): ReactElement {
             <Shortcuts />
             <PlanCards income={figures.month.income} />
             {modules.plan && <TipCard figures={figures} />}
-            <BackupReminder />
+            {!failed && <BackupReminder />}
           </Later>
         </>
       )}

@@ -3,12 +3,14 @@ import Download from '@icons/download';
 import Share from '@icons/share-2';
 import Upload from '@icons/upload';
 import type { ReactElement } from 'react';
-import { exportBackup, pickAndRestore } from '@/hooks/backups';
+import { exportBackup } from '@/hooks/backups';
 import { useBook } from '@/hooks/book';
-import { useBookName } from '@/hooks/bookName';
+import { switchBook, useBookName } from '@/hooks/bookName';
 import { useGo } from '@/hooks/navigation';
+import { pickAndRestore } from '@/hooks/restoring';
 import { useTranslator } from '@/i18n/useTranslator';
 import { USUAL_WAY } from '@/platform/files/files';
+import { confirm } from '@/ui/overlays/overlays';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 
@@ -20,6 +22,17 @@ export function BackupSection(): ReactElement {
   const go = useGo();
   const real = useBookName() === 'book';
   const otherWay = USUAL_WAY === 'save' ? 'share' : 'save';
+  async function leavePractice(): Promise<void> {
+    if (
+      await confirm({
+        title: t('backup.restore'),
+        message: t('practice.noRestore'),
+        label: t('practice.leave'),
+      })
+    )
+      switchBook('book');
+  }
+
   return (
     <Section title={t('backup.title')}>
       <Row
@@ -38,7 +51,7 @@ export function BackupSection(): ReactElement {
       <Row
         title={t('backup.restore')}
         look={{ shape: Upload }}
-        onPress={() => pickAndRestore(book)}
+        onPress={() => (real ? pickAndRestore(book) : leavePractice())}
         testID="restore-backup"
       />
       {real && (

@@ -3,8 +3,9 @@ import Folder from '@icons/folder';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useBook } from '@/hooks/book';
-import { describeCopy, restoreCopy, useCopies } from '@/hooks/copies';
+import { describeCopy, useCopies } from '@/hooks/copies';
 import { longJob } from '@/hooks/longJob';
+import { restoreCopy } from '@/hooks/restoring';
 import { notifyFailure } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
 import { outsideFolder } from '@/platform/files/folder';
@@ -63,9 +64,10 @@ export default function CopiesScreen(): ReactElement {
       {!!copies?.length && (
         <Card flush>
           {copies.map((copy) => {
-            const { when, entries, cash } = describeCopy(translator, copy);
-            const detail =
-              copy.reason === 'auto' ? entries : `${entries} · ${t(`backup.before.${copy.reason}`)}`;
+            const { business, when, entries, cash } = describeCopy(translator, copy);
+            const detail = [business, entries, copy.reason !== 'auto' && t(`backup.before.${copy.reason}`)]
+              .filter(Boolean)
+              .join(' · ');
             return (
               <Row
                 key={copy.name}

@@ -1,23 +1,22 @@
+import KeyRound from '@icons/key-round';
 import Lock from '@icons/lock';
-import { useState, type ReactElement } from 'react';
-import { PIN_LENGTH } from '@/books/safety/pin';
+import type { ReactElement } from 'react';
 import { exportBackup } from '@/hooks/backups';
 import { useBook } from '@/hooks/book';
-import { removePin, setPin, useLock } from '@/hooks/lock';
+import { removePin, useLock } from '@/hooks/lock';
+import { useGo } from '@/hooks/navigation';
 import { notifyFailure } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
 import { Toggle } from '@/ui/fields/Choice';
-import { Card, Sign } from '@/ui/Layout';
+import { Card } from '@/ui/Layout';
 import { ask, confirm } from '@/ui/overlays/overlays';
-import { Sheet } from '@/ui/overlays/Sheet';
-import { Fitted } from '@/ui/Text';
-import { PinPad } from '@/widgets/PinPad';
+import { Row } from '@/ui/Row';
 
 export function PinSection(): ReactElement {
-  const { t, language } = useTranslator();
+  const { t } = useTranslator();
   const book = useBook();
   const hasPin = useLock(({ stored }) => !!stored);
-  const [choosing, setChoosing] = useState<{ first?: string; differed?: boolean } | null>(null);
+  const go = useGo();
 
   async function turn(on: boolean): Promise<void> {
     if (!on)
@@ -33,28 +32,7 @@ export function PinSection(): ReactElement {
         { value: false, label: t('pin.haveBackup'), kind: 'soft', testID: 'have-backup' },
       ],
     });
-    if (backUp === false || (backUp && (await exportBackup(book)))) setChoosing({});
-  }
-
-  async function entered(pin: string): Promise<void> {
-    if (pin !== choosing?.first)
-      return setChoosing(choosing?.first === undefined ? { first: pin } : { differed: true });
-    const code = await setPin(pin, language);
-    setChoosing(null);
-    const content = (
-      <Sign>
-        <Fitted type="amount" colour="onSign" align="center" testID="recovery-code">
-          {code.replace(/\d{4}(?=\d)/g, '$& ')}
-        </Fitted>
-      </Sign>
-    );
-    void ask({
-      title: t('pin.codeTitle'),
-      message: t('pin.codeWhy'),
-      content,
-      options: [],
-      dismiss: t('pin.written'),
-    });
+    if (backUp === false || (backUp && (await exportBackup(book)))) go.navigate('NewPin');
   }
 
   return (
@@ -67,15 +45,13 @@ export function PinSection(): ReactElement {
         onChange={(on) => void turn(on).catch(notifyFailure)}
         testID="use-pin"
       />
-      {choosing && (
-        <Sheet title={t('pin.title')} onClose={() => setChoosing(null)}>
-          <PinPad
-            label={t(choosing.first === undefined ? 'pin.choose' : 'pin.again')}
-            length={PIN_LENGTH}
-            error={choosing.differed ? t('pin.differed') : undefined}
-            onFull={(pin) => entered(pin).catch(notifyFailure)}
-          />
-        </Sheet>
+      {hasPin && (
+        <Row
+          title={t('pin.change')}
+          look={{ shape: KeyRound }}
+          onPress={() => go.navigate('NewPin')}
+          testID="change-pin"
+        />
       )}
     </Card>
   );

@@ -5,11 +5,13 @@ declare module '@/hooks/navigation' {
     Business: undefined;
     Categories: undefined;
     Copies: undefined;
+    NewPin: undefined;
   }
 }
 
 export const settingsScreens: Screens = {
   Business: { load: () => import('./BusinessScreen'), form: true },
+  NewPin: { load: () => import('./NewPinScreen'), form: true },
   Copies: { load: () => import('./CopiesScreen') },
   Categories: { load: () => import('./CategoriesScreen') },
 };

@@ -1,8 +1,10 @@
 import History from '@icons/archive-arrow-up';
 import { useState, type ReactElement } from 'react';
-import { useBook } from '@/hooks/book';
-import { describeCopy, restoreCopy, useCopies } from '@/hooks/copies';
+import { useBook, useOnce } from '@/hooks/book';
+import { describeCopy, useCopies } from '@/hooks/copies';
+import { restoreCopy } from '@/hooks/restoring';
 import { useTranslator } from '@/i18n/useTranslator';
+import { lastReached } from '@/store/backup/changeLog';
 import { Button } from '@/ui/Button';
 import { Callout } from '@/ui/Status';
 
@@ -11,10 +13,15 @@ export function CopyOffer(): ReactElement | null {
   const translator = useTranslator();
   const book = useBook();
   const [place, setPlace] = useState(0);
-  const { copies = [], failed } = useCopies();
+  const { copies: listed, failed } = useCopies();
+  const copies = listed ?? [];
+  const hadBooks = useOnce(lastReached) !== undefined;
   const copy = copies[place % copies.length];
   if (failed) return <Callout tone="warning" icon={History} text={translator.t('backup.copiesUnread')} />;
-  if (!copy) return null;
+  if (!copy)
+    return hadBooks && listed ? (
+      <Callout tone="warning" icon={History} text={translator.t('backup.copyGone')} />
+    ) : null;
   return (
     <Callout icon={History} text={translator.t('backup.copyFound', describeCopy(translator, copy))}>
       <Button

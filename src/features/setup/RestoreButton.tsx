@@ -1,8 +1,8 @@
 import Upload from '@icons/upload';
 import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
-import { pickAndRestore } from '@/hooks/backups';
 import { useBook } from '@/hooks/book';
+import { pickAndRestore } from '@/hooks/restoring';
 import { useTranslator } from '@/i18n/useTranslator';
 import { Button } from '@/ui/Button';
 

@@ -1,4 +1,5 @@
 import { ValidationError } from '@/books/errors';
+import { clipped } from '@/books/text';
 
 type Cause =
   | 'notABackup'
@@ -12,9 +13,24 @@ type Cause =
   | 'noSuch'
   | 'inconsistent';
 
-/** Why a file is not recognised. `where` names the key, record and field. */
+/** What the owner would call each list of a backup. Any other is part of the plan. */
+const PARTS: Record<string, string> = {
+  profile: 'business',
+  memos: 'business',
+  categories: 'categories',
+  accounts: 'accounts',
+  items: 'items',
+  movements: 'items',
+  stockEvents: 'entries',
+  entries: 'entries',
+  transactions: 'entries',
+  transfers: 'entries',
+};
+
+/** Why a file is not recognised. `list` is where the fault is, and `which` the name or date of its record. */
 export class BadFile extends ValidationError {
-  constructor(cause: Cause, where = '') {
-    super(`file.${cause}`, undefined, { where: where.slice(0, 120) });
+  constructor(cause: Cause, list = '', which = '') {
+    const part = PARTS[list.split(' ')[0] ?? ''] ?? 'plan';
+    super(`file.${cause}`, undefined, { part, which: which && ` (${clipped(which, 120)})` });
   }
 }

@@ -29,6 +29,8 @@ export interface Inspected extends SmallLists {
   profile: ReturnType<typeof read.profile>;
   plan: ReturnType<typeof read.plan> | null;
   entries: number;
+  /** Empty if the file does not say. */
+  exportedAt: string;
   /** Null for a file that has none of our further keys. */
   format: number | null;
   /** Only for a file that has none of our further keys. */
@@ -42,7 +44,7 @@ class Links {
 
   has(list: string, id: string): void {
     const ids = this.ids.get(list) ?? new Set<string>();
-    if (ids.has(id)) throw new BadFile('sameId', `${list} ${id}`);
+    if (ids.has(id)) throw new BadFile('sameId', list);
     this.ids.set(list, ids.add(id));
   }
 
@@ -52,7 +54,7 @@ class Links {
 
   check(): void {
     for (const [list, wanted] of this.wanted) {
-      for (const id of wanted) if (!this.ids.get(list)?.has(id)) throw new BadFile('noSuch', `${list} ${id}`);
+      for (const id of wanted) if (!this.ids.get(list)?.has(id)) throw new BadFile('noSuch', list);
     }
   }
 }
@@ -66,7 +68,7 @@ class Inspection {
   readonly movements: PlainMovement[] = [];
   readonly seen = new Set<string>();
   entries = 0;
-  earliest = { date: '9999', id: '' };
+  earliest = '9999';
 
   /** Our own files show their format before their transactions, so their long lists are checked and not held. */
   get format(): number | null {
@@ -113,8 +115,8 @@ class Inspection {
     this.count(entry);
   }
 
-  private count(entry: { id: string; date: Day }): void {
-    if (entry.date < this.earliest.date) this.earliest = entry;
+  private count({ date }: { date: Day }): void {
+    if (date < this.earliest) this.earliest = date;
     this.entries += 1;
   }
 }
@@ -164,7 +166,7 @@ export async function inspectBackup(source: Source, onProgress?: Progress): Prom
   for (const { planId } of [...small.oldStartupCosts, ...small.oldForecasts]) links.needs('oldPlans', planId);
   for (const { month } of [...small.forecasts, ...small.oldForecasts]) links.has('forecasts (month)', month);
   links.check();
-  if (earliest.date < profile.startDate) throw new BadFile('badValue', `transactions ${earliest.id} date`);
+  if (earliest < profile.startDate) throw new BadFile('badValue', 'transactions', earliest);
   // A file of our own may be someone's only copy, and a month too many harms no figure.
   if (!full && small.forecasts.length > MAX_FORECASTS) throw new BadFile('badValue', 'forecasts');
 
@@ -180,6 +182,7 @@ export async function inspectBackup(source: Source, onProgress?: Progress): Prom
     plan: plan && !plan.blank ? plan : needsPlan ? read.plan({}, 'plan') : null,
     entries,
     format,
+    exportedAt: typeof rest.exportedAt === 'string' ? rest.exportedAt : '',
     plain: full ? null : plainStock(found.transactions, found.movements, small.items, stamps),
   };
 }

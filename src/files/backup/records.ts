@@ -36,7 +36,11 @@ function reader<Schema extends z.ZodType>(
       return field.check(schema, convert({ ...defaults, ...value }));
     } catch (error) {
       throw error instanceof ValidationError
-        ? new BadFile('badValue', `${where} ${String(value.id ?? '')} ${error.field ?? ''}`)
+        ? new BadFile(
+            'badValue',
+            where,
+            [value.name, value.label, value.date, value.month].find((each) => typeof each === 'string'),
+          )
         : error;
     }
   };

@@ -1,20 +1,20 @@
 import { Directory } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { Chunks } from '@/books/bytes';
+import { compareDays, localDay } from '@/books/calendar/day';
 import { pickDirectory, writeTo } from './disk';
 
 const PREFIX = 'bookkeeping-copy-';
-const STAMP = new RegExp(String.raw`${PREFIX}(\d{4}-\d\d-\d\d)-(\d\d)-(\d\d)-(\d\d)`);
 const KEPT = 3;
 
-function nameAt(time: number): string {
-  return `${PREFIX}${new Date(time).toISOString().slice(0, 19).replace(/\D/g, '-')}.json`;
+/** Copies are numbered, because the clock may be wrong. */
+function nameOf(number: number): string {
+  return `${PREFIX}${String(number).padStart(6, '0')}-${localDay()}.json`;
 }
 
-/** NaN for a file that is not one of the copies. */
-function timeOf(name: string): number {
-  const [, day, ...clock] = STAMP.exec(name) ?? [];
-  return day ? Date.parse(`${day}T${clock.join(':')}Z`) : NaN;
+/** NaN for a file that is not one of the copies. Format 1 gave them a time and no number. */
+function numberOf(name: string): number {
+  return name.startsWith(PREFIX) ? Number(/^\d{6}/.exec(name.slice(PREFIX.length))?.[0] ?? 0) : NaN;
 }
 
 /** A folder outside the app, such as one on an SD card. Only Android lets an app keep one from day to day. */
@@ -26,12 +26,10 @@ export const outsideFolder = {
     const directory = new Directory(uri);
     const earlier = directory
       .list()
-      .map((file) => ({ file, time: timeOf(file.name) }))
-      .filter(({ time }) => !Number.isNaN(time))
-      .sort((a, b) => b.time - a.time);
-    // A clock that has fallen back must not make the newest copy look the oldest.
-    const time = Math.max(Date.now(), (earlier[0]?.time ?? 0) + 1000);
-    await writeTo(directory.createFile(nameAt(time), 'application/json'), chunks);
+      .map((file) => ({ file, number: numberOf(file.name) }))
+      .filter(({ number }) => !Number.isNaN(number))
+      .sort((a, b) => b.number - a.number || compareDays(b.file.name, a.file.name));
+    await writeTo(directory.createFile(nameOf((earlier[0]?.number ?? 0) + 1), 'application/json'), chunks);
     for (const { file } of earlier.slice(KEPT - 1)) file.delete();
   },
 };

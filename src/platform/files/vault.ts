@@ -1,40 +1,60 @@
-import { Directory, File, Paths } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
+import { Directory, File, Paths } from 'expo-file-system';
 import type { Chunks, Source } from '@/books/bytes';
 import { sourceOf, writeTo } from './disk';
 
-function folder(...path: string[]): Directory {
-  const directory = new Directory(Paths.document, ...path);
-  directory.create({ intermediates: true, idempotent: true });
-  return directory;
+function directory(...path: string[]): Directory {
+  const found = new Directory(Paths.document, ...path);
+  found.create({ intermediates: true, idempotent: true });
+  return found;
 }
 
-/** Where the app keeps its automatic copies, and any damaged database. */
-export const vault = {
-  async list(): Promise<{ name: string; size: number }[]> {
-    return folder('copies')
-      .list()
-      .map(({ name, size }) => ({ name, size: size ?? 0 }));
-  },
+export interface Folder {
+  list(): Promise<{ name: string; size: number }[]>;
   /** The file has its name only once it is whole. */
-  async write(name: string, chunks: Chunks): Promise<void> {
-    const file = new File(folder('copies'), 'unfinished');
-    file.create({ overwrite: true });
-    await writeTo(file, chunks);
-    file.rename(name);
-  },
-  open: async (name: string): Promise<Source> => sourceOf(new File(folder('copies'), name)),
-  remove: async (name: string): Promise<void> => new File(folder('copies'), name).delete(),
+  write(name: string, chunks: Chunks): Promise<void>;
+  append(name: string, bytes: Uint8Array): Promise<void>;
+  open(name: string): Promise<Source>;
+  remove(name: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+function folder(path: string): Folder {
+  const file = (name: string): File => new File(directory(path), name);
+  return {
+    list: async () =>
+      directory(path)
+        .list()
+        .map(({ name, size }) => ({ name, size: size ?? 0 })),
+    async write(name, chunks) {
+      const unfinished = file('unfinished');
+      unfinished.create({ overwrite: true });
+      await writeTo(unfinished, chunks);
+      unfinished.rename(name);
+    },
+    async append(name, bytes) {
+      const target = file(name);
+      if (!target.exists) target.create();
+      target.write(bytes, { append: true });
+    },
+    open: async (name) => sourceOf(file(name)),
+    remove: async (name) => file(name).delete(),
+    clear: async () => directory(path).delete(),
+  };
+}
+
+/** What the app keeps beside its database. */
+export const vault = {
+  copies: folder('copies'),
+  changes: folder('changes'),
+  damaged: folder('damaged'),
   storageBytes: async (): Promise<number> => Paths.totalDiskSpace,
-  /** Call it before the database is opened. */
+  /** Moves a database to `damaged`. Call it before the database is opened. */
   async setAside(fileName: string): Promise<void> {
-    const target = folder('damaged', String(Date.now()));
+    const target = directory('damaged', String(Date.now()));
     for (const suffix of ['-wal', '-journal', '']) {
       const file = new File(`file://${String(defaultDatabaseDirectory)}`, fileName + suffix);
       if (file.exists) await file.move(target);
     }
-  },
-  async clear(): Promise<void> {
-    for (const name of ['copies', 'damaged']) folder(name).delete();
   },
 };

@@ -1,58 +1,64 @@
 import { sourceOfBlob } from './blob';
-import type { vault as phone } from './vault';
+import { directoryNamed, handlesIn, SQLITE_POOL } from './opfs';
+import type { Folder, vault as phone } from './vault';
 
-/** expo-sqlite's pool of files. The vault's folders stand beside it. */
-const POOL = 'expo-sqlite';
-
-async function folder(name: string): Promise<FileSystemDirectoryHandle> {
-  return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
-}
-
-async function filesIn(name: string): Promise<File[]> {
-  const files: File[] = [];
-  const handles = (await folder(name)) as unknown as { values(): AsyncIterable<FileSystemFileHandle> };
-  for await (const handle of handles.values())
-    if (!handle.name.endsWith('.crswap')) files.push(await handle.getFile());
-  return files;
-}
-
-/** The browser gives the file its content only when it is closed, so it is empty or whole. */
-async function write(
-  where: string,
-  name: string,
+/** The browser gives the file its new content only when it is closed, so it is as it was or whole. */
+async function writeInto(
+  handle: FileSystemFileHandle,
   parts: AsyncIterable<Uint8Array> | Iterable<Uint8Array | Blob>,
 ): Promise<void> {
-  const directory = await folder(where);
-  const stream = await (await directory.getFileHandle(name, { create: true })).createWritable();
+  const stream = await handle.createWritable();
   try {
     for await (const part of parts) await stream.write(part as Blob);
     await stream.close();
   } catch (error) {
     await stream.abort().catch(() => undefined);
-    await directory.removeEntry(name);
     throw error;
   }
 }
 
-async function removeFolder(name: string): Promise<void> {
-  await folder(name);
-  await (await navigator.storage.getDirectory()).removeEntry(name, { recursive: true });
+function folder(path: string): Folder {
+  const handle = async (name: string, create = false): Promise<FileSystemFileHandle> =>
+    (await directoryNamed(path)).getFileHandle(name, { create });
+  const remove = async (name: string): Promise<void> => (await directoryNamed(path)).removeEntry(name);
+  return {
+    remove,
+    // A file may be removed between being listed and being read.
+    list: async () =>
+      (await Promise.all((await handlesIn(path)).map((each) => each.getFile().catch(() => [])))).flat(),
+    async write(name, chunks) {
+      await writeInto(await handle(name, true), chunks).catch(async (error: unknown) => {
+        await remove(name);
+        throw error;
+      });
+    },
+    async append(name, bytes) {
+      const target = await handle(name, true);
+      await writeInto(target, [new Uint8Array(await (await target.getFile()).arrayBuffer()), bytes]);
+    },
+    open: async (name) => sourceOfBlob(await (await handle(name)).getFile()),
+    async clear() {
+      await directoryNamed(path);
+      await (await navigator.storage.getDirectory()).removeEntry(path, { recursive: true });
+    },
+  };
 }
 
 export const vault: typeof phone = {
-  list: () => filesIn('copies'),
-  write: (name, chunks) => write('copies', name, chunks),
-  open: async (name) => sourceOfBlob(await (await (await folder('copies')).getFileHandle(name)).getFile()),
-  remove: async (name) => (await folder('copies')).removeEntry(name),
+  copies: folder('copies'),
+  changes: folder('changes'),
+  damaged: folder('damaged'),
   storageBytes: async () => (await navigator.storage.estimate()).quota ?? 0,
-  // The pool's files have no telling names, so all of them go.
-  async setAside() {
-    const time = Date.now();
-    for (const file of await filesIn(POOL)) await write('damaged', `${time}-${file.name}`, [file]);
-    await removeFolder(POOL);
-  },
-  async clear() {
-    await removeFolder('copies');
-    await removeFolder('damaged');
+  /** The pool's files are moved, which takes no room. Each begins with the path of what it holds. */
+  async setAside(fileName) {
+    const [time, damaged] = [Date.now(), await directoryNamed('damaged')];
+    for (const handle of await handlesIn(SQLITE_POOL)) {
+      const file = await handle.getFile();
+      if (!(await file.slice(0, fileName.length + 1).text()).startsWith(`/${fileName}`)) continue;
+      await (handle as unknown as { move(to: FileSystemDirectoryHandle, name: string): Promise<void> }).move(
+        damaged,
+        `${time}-${file.name}`,
+      );
+    }
   },
 };

@@ -1,13 +1,23 @@
 import pLimit from 'p-limit';
 import type { Progress, Source } from '@/books/bytes';
-import { localDay } from '@/books/calendar/day';
-import { copiesAmong, copiesToKeep, copyName, type Copy, type CopyReason } from '@/books/safety/copies';
+import type { Profile } from '@/books/records/profile';
+import {
+  copiesAmong,
+  copiesToKeep,
+  copyName,
+  dayNumberAt,
+  type Copy,
+  type CopyReason,
+} from '@/books/safety/copies';
+import { BadFile } from '@/files/backup/fault';
+import { inspectBackup } from '@/files/backup/inspect';
 import { encoded, gunzipped, gzipped } from '@/files/streams';
-import { forgetFiles } from '@/platform/files/files';
 import { outsideFolder } from '@/platform/files/folder';
 import { vault } from '@/platform/files/vault';
 import { preferences } from '@/platform/preferences';
 import type { Book } from '../database/book';
+import { thinLog } from './changeLog';
+import { listCopies } from './copyList';
 import { backupText } from './export';
 import { markSent } from './sent';
 import { summaryOf } from './summary';
@@ -16,37 +26,87 @@ export const FOLDER_KEY = 'folder';
 /** Set while the last copy to the outside folder has failed, as it does when the card is taken out. */
 export const FOLDER_FAILED_KEY = 'folderFailed';
 
-const oneAtATime = pLimit(1);
+/** One copy is made or removed at a time. */
+export const withCopies = pLimit(1);
 
-export async function listCopies(): Promise<Copy[]> {
-  return copiesAmong(await vault.list());
-}
+/** About how many times larger a copy's text is than its file. */
+const PACKED = 8;
 
 export async function openCopy(name: string): Promise<Source> {
-  const file = await vault.open(name);
-  return { ...file, chunks: () => gunzipped(file.chunks()), size: file.size * 8 };
+  const file = await vault.copies.open(name);
+  return { ...file, chunks: () => gunzipped(file.chunks()), size: file.size * PACKED };
 }
 
-async function thin(): Promise<void> {
-  const files = await vault.list();
-  const kept = copiesToKeep(copiesAmong(files), localDay(), await vault.storageBytes());
-  for (const { name } of files) if (!kept.some((copy) => copy.name === name)) await vault.remove(name);
+/** The name of the business, from the first line of a copy; empty if that cannot be read. */
+export async function businessIn({ name }: Copy): Promise<string> {
+  try {
+    for await (const chunk of (await openCopy(name)).chunks()) {
+      const [head = ''] = new TextDecoder().decode(chunk).split(',\n', 1);
+      return (JSON.parse(`${head}}`) as { profile: Profile }).profile.name;
+    }
+  } catch {
+    // Restoring it says what is wrong with it.
+  }
+  return '';
 }
 
-/** Copies the book, unless it is empty or an automatic copy would be the same as the newest one. */
-export function makeCopy(book: Book, reason: CopyReason, onProgress?: Progress): Promise<void> {
-  return oneAtATime(async () => {
+export interface Copying {
+  onProgress?: Progress;
+  /** Awaited before each part of the work. */
+  pause?: () => Promise<void>;
+}
+
+async function checkCopy(name: string, pause: Copying['pause']): Promise<void> {
+  const source = await openCopy(name);
+  async function* chunks(): AsyncGenerator<Uint8Array> {
+    for await (const chunk of source.chunks()) {
+      await pause?.();
+      yield chunk;
+    }
+  }
+  await inspectBackup({ ...source, chunks });
+}
+
+/** Drops the copies and the part of the log that are no longer needed, but only once the newest copy has been read back. */
+export function thinCopies({ pause }: Copying = {}): Promise<void> {
+  return withCopies(async () => {
+    const files = await vault.copies.list();
+    const copies = copiesAmong(files);
+    const kept = copiesToKeep(copies, await vault.storageBytes());
+    const [newest] = kept;
+    if (!newest || copies.length < 2) return;
+    await checkCopy(newest.name, pause).catch(async (error: unknown) => {
+      if (error instanceof BadFile) await vault.copies.remove(newest.name);
+      throw error;
+    });
+    for (const { name } of files)
+      if (!kept.some((copy) => copy.name === name)) await vault.copies.remove(name);
+    await thinLog(kept, newest.base);
+  });
+}
+
+/** Copies the book, unless it is empty or the newest copy is the same. Says whether it did. */
+export function makeCopy(
+  book: Book,
+  reason: CopyReason,
+  { onProgress, pause }: Copying = {},
+): Promise<boolean> {
+  return withCopies(async () => {
     const { currency, ...summary } = await book.read(summaryOf);
     const [newest] = await listCopies();
-    if (currency === null || (reason === 'auto' && newest?.revision === summary.revision)) return;
-    // A clock that has fallen back must not make the newest copy look the oldest.
-    const time = Math.max(Date.now(), (newest?.time ?? 0) + 1);
-    const name = copyName({ ...summary, currency, reason, time });
-    await vault.write(name, gzipped(encoded(backupText(book, onProgress))));
-    // The copy that is about to be restored may be the one that thinning would take.
-    if (reason !== 'auto') return;
-    await thin();
-    await copyToFolder(book);
+    const same = newest?.revision === summary.revision && newest.base === summary.base;
+    if (currency === null || (same && (reason === 'auto' || reason === newest.reason))) return false;
+    const time = Date.now();
+    const name = copyName({ ...summary, currency, reason, time, dayNumber: dayNumberAt(time, newest) });
+    const read: Book['read'] = async (query) => {
+      await pause?.();
+      return book.read(query);
+    };
+    await vault.copies.write(
+      name,
+      gzipped(encoded(backupText({ read }, onProgress, { only: summary.revision, forRestoring: true }))),
+    );
+    return true;
   });
 }
 
@@ -58,13 +118,4 @@ export async function copyToFolder(book: Book): Promise<void> {
   await outsideFolder.write(folder, encoded(backupText(book)));
   await preferences.remove(FOLDER_FAILED_KEY);
   await markSent(revision);
-}
-
-/** What has been saved outside the app is the user's own, and stays. */
-export function removeCopies(): Promise<void> {
-  return oneAtATime(async () => {
-    await vault.clear();
-    await forgetFiles();
-    for (const key of [FOLDER_KEY, FOLDER_FAILED_KEY]) await preferences.remove(key);
-  });
 }

@@ -73,14 +73,19 @@ async function* movementsOf(read: Book['read']): AsyncGenerator<Row[]> {
   }
 }
 
-export function entryLists(read: Book['read']): List[] {
+export function entryLists(read: Book['read'], forRestoring: boolean): List[] {
   return [
     ['entries', recordsOf(read, recordSource('entries'), sql`not ${IS_SIMPLE}`)],
     // Entries are most of a book, so SQLite writes their final text: parsing it to write it again takes three times as long.
     [
       'transactions',
-      pagesOf(read, entries, sql`iif(${IS_SIMPLE}, ${SIMPLE_ENTRY}, ${PARTS_OF_ENTRY})`, sql`true`),
+      pagesOf(
+        read,
+        entries,
+        sql`iif(${IS_SIMPLE}, ${SIMPLE_ENTRY}, ${forRestoring ? sql`null` : PARTS_OF_ENTRY})`,
+        sql`true`,
+      ),
     ],
-    ['movements', movementsOf(read)],
+    ['movements', forRestoring ? [] : movementsOf(read)],
   ];
 }

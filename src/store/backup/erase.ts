@@ -1,18 +1,34 @@
 import { sql } from 'drizzle-orm';
+import { forgetFiles } from '@/platform/files/files';
+import { vault } from '@/platform/files/vault';
+import { preferences } from '@/platform/preferences';
 import { emptyLog, type Book } from '../database/book';
 import { perform } from '../database/perform';
-import { removeCopies } from './copies';
+import { removeLog, withLog } from './changeLog';
+import { FOLDER_FAILED_KEY, FOLDER_KEY, withCopies } from './copies';
 import { markSent } from './sent';
 import { summaryOf } from './summary';
 
-export async function eraseBook(book: Book): Promise<void> {
-  // The copies go first: a half-erased phone would otherwise offer them at set-up.
-  await removeCopies();
+/** Empties a book, and its file's free pages, from which the erased records could otherwise still be read. */
+export async function emptyBook(book: Book): Promise<void> {
   await perform(book, (writer) => writer.replaceAll());
-  await markSent(await book.read(summaryOf));
-  // Or the erased records could still be read from the file's free pages.
   await book.read(async (db) => {
     await db.run(sql`vacuum`);
     await emptyLog(db);
   });
+}
+
+/** Erases the book and all that the app keeps of it. What has been saved outside the app is the user's own, and stays. */
+export function eraseBook(book: Book): Promise<void> {
+  return withCopies(() =>
+    withLog(async () => {
+      // The book goes last: a half-erased phone would otherwise offer its copies at set-up.
+      await removeLog();
+      for (const folder of [vault.copies, vault.damaged]) await folder.clear();
+      await forgetFiles();
+      for (const key of [FOLDER_KEY, FOLDER_FAILED_KEY]) await preferences.remove(key);
+      await emptyBook(book);
+      await markSent(await book.read(summaryOf));
+    }),
+  );
 }

@@ -51,13 +51,24 @@ const BLANK_PLAN = {
   blank: true,
 };
 
+interface Options {
+  /** The revision that it must be of. */
+  only?: number;
+  /** It is for this app alone, so the lists that only other readers need are left empty. */
+  forRestoring?: boolean;
+}
+
 /** The text of a backup, in parts. It throws BookChanged rather than hold half of an action. */
-export async function* backupText(book: Book, onProgress?: Progress): AsyncGenerator<string> {
+export async function* backupText(
+  book: Pick<Book, 'read'>,
+  onProgress?: Progress,
+  { only, forRestoring = false }: Options = {},
+): AsyncGenerator<string> {
   const { revision, lastSeq } = await book.read(summaryOf);
-  const read = consistentReader(book, revision);
+  const read = consistentReader(book, only ?? revision);
   const format = await read(formatOf);
-  const records = (name: TableName, only?: SQL): AsyncGenerator<Row[]> =>
-    recordsOf(read, recordSource(name), only);
+  const records = (name: TableName, where?: SQL): AsyncGenerator<Row[]> =>
+    recordsOf(read, recordSource(name), where);
 
   const exportedAt = new Date().toISOString();
   const [profile] = await all(records('profiles'));
@@ -77,7 +88,7 @@ export async function* backupText(book: Book, onProgress?: Progress): AsyncGener
       ['forecasts', records('forecasts', current)],
       ['oldForecasts', records('forecasts', old)],
     ],
-    entries: format === 1 ? format1Lists(read) : entryLists(read),
+    entries: format === 1 ? format1Lists(read) : entryLists(read, forRestoring),
   };
   const lists = [...WHOLE_TABLES.map((name): List => [name, records(name)]), ...Object.values(shaped).flat()];
 

@@ -18,7 +18,7 @@ import type { Writer } from '../database/writer';
 import { FORMAT1_WORK } from '../format1/tables';
 import { upgradeFormat1 } from '../format1/upgrade';
 
-async function restoreSmallRecords(writer: Writer, file: Inspected): Promise<void> {
+export async function restoreSmallRecords(writer: Writer, file: Inspected): Promise<void> {
   const { profile, plan, plain } = file;
   const ofPlan = <Row extends object>(rows: Row[]): (Row & { planId: string })[] =>
     rows.map((row) => ({ ...row, planId: plan?.id ?? '' }));

@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 import type { Thousandths } from '@/books/numbers/money';
+import type { Version } from '@/books/safety/copies';
 import type { Db } from '../database/book';
+import { statement } from '../database/prepared';
 
-export interface Summary {
-  revision: number;
+export interface Summary extends Version {
   lastSeq: number;
   entries: number;
   items: number;
@@ -12,12 +13,13 @@ export interface Summary {
   currency: string | null;
 }
 
-/** It reads only what every format has. */
+const figures = statement(
+  () => sql`select (select coalesce(sum(count), 0) from totals where measure = 'flow' and grain = 'year'), (select count(*) from items),
+    (select coalesce(sum(balance), 0) from balances where kind = 'wallet'), (select currency from profiles), * from state`,
+);
+
+/** It works on a database of any format. Format 1's state ends before `base`. */
 export async function summaryOf(db: Db): Promise<Summary> {
-  const [[revision, lastSeq, entries, items, cash, currency] = []] = await db.values<
-    [number, number, number, number, number, string | null]
-  >(sql`select revision, lastSeq,
-    (select coalesce(sum(count), 0) from totals where measure = 'flow' and grain = 'year'), (select count(*) from items),
-    (select coalesce(sum(balance), 0) from balances where kind = 'wallet'), (select currency from profiles) from state`);
-  return { revision, lastSeq, entries, items, cash, currency } as Summary;
+  const [[entries, items, cash, currency, , lastSeq, revision, , base = 0] = []] = await figures(db);
+  return { revision, base, lastSeq, entries, items, cash, currency } as Summary;
 }

@@ -1,15 +1,22 @@
 import { eq } from 'drizzle-orm';
 import { ValidationError } from '@/books/errors';
-import { FORMAT, TABLE_NAMES, type NewRecord, type TableName } from '@/books/records/tables';
+import {
+  FORMAT,
+  TABLE_NAMES,
+  type NewRecord,
+  type RecordState,
+  type TableName,
+} from '@/books/records/tables';
 import { actions } from '../database/schema';
-import { forgetActions, undoRecords, type UndoRecord } from '../database/undoLog';
+import { releaseAction, undoRecords } from '../database/undoLog';
 import type { Writer } from '../database/writer';
+import { getRevision } from '../queries/lookups';
 import { movedBy } from '../sheets/moved';
 
 /** An import may have moved the start date and the wallets' openings. What the user has changed in those records since stays. */
-async function sinceImport(writer: Writer, records: readonly UndoRecord[]): Promise<UndoRecord[]> {
+async function sinceImport(writer: Writer, records: readonly RecordState[]): Promise<RecordState[]> {
   const moved = await movedBy(writer, records);
-  const since: UndoRecord[] = [];
+  const since: RecordState[] = [];
   for (const record of records) {
     const [table, id, before] = record;
     if (table === 'profiles' && before) {
@@ -24,23 +31,29 @@ async function sinceImport(writer: Writer, records: readonly UndoRecord[]): Prom
   return since;
 }
 
-/** Takes back the last action, or a deletion or import of the last 30 days. */
-export async function undo(writer: Writer, actionId: number): Promise<void> {
-  const [action] = await writer.db.select().from(actions).where(eq(actions.id, actionId));
-  if (action?.format !== FORMAT) throw new ValidationError('tooLateToUndo');
-  const stored = await undoRecords(writer.db, actionId);
-  const earlier = action.kept === 'imported' ? await sinceImport(writer, stored) : stored;
+/** Makes records what they once were, with their stamps and their places in entry order. Null removes one. */
+export async function putBack(writer: Writer, all: readonly RecordState[]): Promise<void> {
   writer.undoing = true;
   for (const name of TABLE_NAMES) {
-    const records = earlier.filter(([table]) => table === name);
+    const records = all.filter(([table]) => table === name);
     await writer.remove(
       name,
-      records.flatMap(([, id, before]) => (before ? [] : id)),
+      records.flatMap(([, id, record]) => (record ? [] : id)),
     );
     await writer.put(
       name,
-      records.flatMap(([, , before]): NewRecord<TableName>[] => (before ? [before] : [])),
+      records.flatMap(([, , record]): NewRecord<TableName>[] => (record ? [record] : [])),
     );
   }
-  await forgetActions(writer.db, [actionId]);
+}
+
+/** Takes back the last action, or a recent deletion or import. */
+export async function undo(writer: Writer, actionId: number): Promise<void> {
+  const { db } = writer;
+  const [action] = await db.select().from(actions).where(eq(actions.id, actionId));
+  if (action?.format !== FORMAT || (action.kept === null && actionId !== (await getRevision(db))))
+    throw new ValidationError('tooLateToUndo');
+  const stored = await undoRecords(db, actionId);
+  await putBack(writer, action.kept === 'imported' ? await sinceImport(writer, stored) : stored);
+  await releaseAction(db, actionId);
 }

@@ -11,8 +11,13 @@ export interface Book {
   readonly name: string;
   /** The results of this book's live queries. */
   readonly cache: QueryClient;
-  /** Gives the error, if SQLite ever finds the file damaged. */
-  readonly damaged: Promise<unknown>;
+  /** Gives the error, if the book can no longer be used: SQLite found the file damaged, or `fail` was called. */
+  readonly failed: Promise<unknown>;
+  fail(error: unknown): void;
+  /** The revision up to which its change log goes. The undo log keeps the later actions for it. */
+  logged: number;
+  /** Tells the listener of every action, once the screens show it. Gives the function that stops that. */
+  subscribe(listener: () => void): () => void;
   /** Runs a query in its turn, so that it never sees half of an action. */
   read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
   /**
@@ -48,11 +53,18 @@ export function emptyLog(db: Db): Promise<unknown> {
   return db.rows('PRAGMA wal_checkpoint(TRUNCATE)');
 }
 
+/** The database can be read, but is not the book that it should be. */
+export class DamagedBook extends Error {}
+
 export function isDamage(error: unknown): boolean {
   return (
-    error instanceof Error && /malformed|not a database/i.test(`${error.message} ${String(error.cause)}`)
+    error instanceof DamagedBook ||
+    (error instanceof Error && /malformed|not a database/i.test(`${error.message} ${String(error.cause)}`))
   );
 }
+
+/** The name of a book that has no file. */
+export const IN_MEMORY = ':memory:';
 
 interface Opening {
   /** Given the book as an older version left it. */
@@ -66,7 +78,7 @@ export async function openBook(
   name: string,
   { beforeMigration, onProgress = () => undefined, migrations = MIGRATIONS }: Opening = {},
 ): Promise<Book> {
-  const connection = await connect(`${name}.db`);
+  const connection = await connect(name === IN_MEMORY ? name : `${name}.db`);
   const book = bookOn(name, connection);
   try {
     await connection.exec(SETTINGS);
@@ -98,11 +110,12 @@ function bookOn(name: string, connection: Connection): Book {
   const queue = pLimit(1);
   const statements = pLimit(1);
   let minorTimer: ReturnType<typeof setTimeout> | undefined;
-  let reportDamage: (error: unknown) => void;
-  const damaged = new Promise((resolve) => (reportDamage = resolve));
+  let fail: Book['fail'] = () => undefined;
+  const failed = new Promise((resolve) => (fail = resolve));
+  const listeners = new Set<() => void>();
   const rows: Db['rows'] = (source, values) =>
     statements(() => connection.rows(source, values)).catch((error: unknown) => {
-      if (isDamage(error)) reportDamage(error);
+      if (isDamage(error)) fail(error);
       throw error;
     });
   const records = drizzle(async (source, values, method) => {
@@ -117,7 +130,13 @@ function bookOn(name: string, connection: Connection): Book {
   return {
     name,
     cache,
-    damaged,
+    failed,
+    fail,
+    logged: Infinity,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
     read: (query) => queue(() => query(db)),
     async transact(work) {
       const result = await queue(async () => {
@@ -134,6 +153,7 @@ function bookOn(name: string, connection: Connection): Book {
       await cache.invalidateQueries({ predicate: (query) => !isMinor(query) });
       clearTimeout(minorTimer);
       minorTimer = setTimeout(() => void cache.invalidateQueries({ predicate: isMinor }), MINOR_DELAY_MS);
+      for (const listener of listeners) listener();
       return result;
     },
     close() {

@@ -5,7 +5,7 @@ import type { Book } from './book';
 export class BookChanged extends Error {}
 
 /** Reads a page at a time, each in its own turn, so that a sale never waits for more than one. */
-export function consistentReader(book: Book, revision: number): Book['read'] {
+export function consistentReader(book: Pick<Book, 'read'>, revision: number): Book['read'] {
   return (query) =>
     book.read(async (db) => {
       if ((await getRevision(db)) !== revision) throw new BookChanged();

@@ -4,6 +4,7 @@ import { localDay, type Day } from '@/books/calendar/day';
 import { Question, ValidationError, type Answers } from '@/books/errors';
 import type { Tally } from '@/books/figures/totals';
 import { TABLE_NAMES } from '@/books/records/tables';
+import type { Version } from '@/books/safety/copies';
 import { derive, rebuild } from '../ledger/derive';
 import { getAccounts, type AccountWithBalance } from '../queries/lookups';
 import type { Book, Db } from './book';
@@ -22,6 +23,8 @@ export interface ActionOptions {
   keep?: Kept;
   /** Called between the parts of a long refold or rebuild. Throwing from it cancels the action. */
   onProgress?: Progress;
+  /** The version that a book which is being replaced takes, when it is the same book put back. */
+  continues?: Version;
 }
 
 export interface Done<Result> {
@@ -37,8 +40,15 @@ const BULK = 5000;
 
 const readState = prepared((db) => db.select().from(state).leftJoin(profiles, undefined));
 const storeState = statement(
-  (lastSeq: Param<number>, revision: Param<number>, turnover: Param<number>) =>
-    sql`update state set lastSeq = ${lastSeq}, revision = ${revision}, turnover = ${turnover}`,
+  (
+    lastSeq: Param<number>,
+    revision: Param<number>,
+    base: Param<number>,
+    turnover: Param<number>,
+    lastDay: Param<Day>,
+    daysUsed: Param<number>,
+  ) =>
+    sql`update state set lastSeq = ${lastSeq}, revision = ${revision}, base = ${base}, turnover = ${turnover}, lastDay = ${lastDay}, daysUsed = ${daysUsed}`,
 );
 
 async function overdrawnBy(db: Db, { wallets }: Tally): Promise<AccountWithBalance[]> {
@@ -79,12 +89,18 @@ export async function perform<Result>(
         if (lastSeq > BULK) noteBulk();
         options.onProgress?.(done);
       };
-      const revision = start.state.revision + 1;
+      const next = start.state.revision + 1;
+      const { revision, base } = options.continues ?? {
+        revision: next,
+        base: replacingAll ? next : start.state.base,
+      };
+      const daysUsed = start.state.daysUsed + Number(start.state.lastDay !== today);
       await (replacingAll ? checkBook(writer) : checkChanges(writer));
       const tally = await (replacingAll ? rebuild(db, lastSeq, onProgress) : derive(writer, onProgress));
-      await storeState(db, lastSeq, revision, (replacingAll ? 0 : start.state.turnover) + tally.turnover);
+      const turnover = (replacingAll ? 0 : start.state.turnover) + tally.turnover;
+      await storeState(db, lastSeq, revision, base, turnover, today, daysUsed);
       if (replacingAll) return { result, actionId: null, overdrawn: [] };
-      await storeUndo(writer, revision, keep);
+      await storeUndo(writer, { id: revision, daysUsed, kept: keep ?? null }, book.logged);
       return { result, actionId: revision, overdrawn: await overdrawnBy(db, tally) };
     });
   } catch (error) {

@@ -1,27 +1,28 @@
 import { asc, eq, sql } from 'drizzle-orm';
 import { addDays, type Day } from '@/books/calendar/day';
-import { FORMAT, TABLE_NAMES, type RecordOf, type TableName } from '@/books/records/tables';
+import { FORMAT, TABLE_NAMES, type RecordState } from '@/books/records/tables';
 import type { Db } from './book';
 import { statement, type Param } from './prepared';
 import { actions, undoParts } from './schema';
-import { inParts, insertRows, isOneOf } from './sql';
+import { inParts, insertRows } from './sql';
 import type { Writer } from './writer';
 
 export type Kept = NonNullable<(typeof actions.$inferSelect)['kept']>;
 
-/** A record as it was before an action; null if the action added it. */
-export type UndoRecord = {
-  [Name in TableName]: [table: Name, id: string, before: RecordOf<Name> | null];
-}[TableName];
+/** Each record is as it was before the action. */
+export type UndoRecord = RecordState;
 
 export const KEPT_DAYS = 30;
 
-export async function forgetActions(db: Db, ids: readonly number[]): Promise<void> {
-  await db.delete(actions).where(isOneOf(actions.id, ids));
+/** It stays until it is in the change log, but can no longer be undone. */
+export async function releaseAction(db: Db, id: number): Promise<void> {
+  await db.update(actions).set({ kept: null }).where(eq(actions.id, id));
 }
 
+// The clock may be wrong, so a deletion goes for good only once the book has also been used on as many days.
 const forgetOver = statement(
-  (oldest: Param<Day>) => sql`delete from actions where kept is null or day < ${oldest}`,
+  (logged: Param<number>, oldest: Param<Day>, daysUsed: Param<number>) =>
+    sql`delete from actions where id <= ${logged} and (kept is null or day < ${oldest} and daysUsed < ${daysUsed} - ${KEPT_DAYS})`,
 );
 const addPart = statement(
   (actionId: Param<number>, part: Param<number>, records: Param<string>) =>
@@ -29,9 +30,14 @@ const addPart = statement(
 );
 
 /** Stores what undoes this action, and forgets the actions that can no longer be undone. */
-export async function storeUndo({ db, changes, today }: Writer, id: number, kept?: Kept): Promise<void> {
-  await forgetOver(db, addDays(today, -KEPT_DAYS));
-  await insertRows(db, actions, [{ id, day: today, kept: kept ?? null, format: FORMAT }]);
+export async function storeUndo(
+  { db, changes, today }: Writer,
+  action: Pick<typeof actions.$inferSelect, 'id' | 'daysUsed' | 'kept'>,
+  logged: number,
+): Promise<void> {
+  const { id, daysUsed } = action;
+  await forgetOver(db, Math.min(logged, id), addDays(today, -KEPT_DAYS), daysUsed);
+  await insertRows(db, actions, [{ ...action, day: today, format: FORMAT }]);
   const earlier = TABLE_NAMES.flatMap((name) =>
     [...changes[name].values()].map((change) => [name, change.id, change.before]),
   );
@@ -43,13 +49,13 @@ export async function storeUndoRecords(db: Db, actionId: number, all: readonly u
     await addPart(db, actionId, part, JSON.stringify(records));
 }
 
-export async function undoRecords(db: Db, actionId: number): Promise<UndoRecord[]> {
+export async function undoRecords(db: Db, actionId: number): Promise<RecordState[]> {
   const parts = await db
     .select()
     .from(undoParts)
     .where(eq(undoParts.actionId, actionId))
     .orderBy(asc(undoParts.part));
-  return parts.flatMap(({ records }) => JSON.parse(records) as UndoRecord[]);
+  return parts.flatMap(({ records }) => JSON.parse(records) as RecordState[]);
 }
 
 /** Whether a recently deleted record, which may yet come back, refers to this account, category or item. */

@@ -34,6 +34,15 @@ function toRecords(name: TableName, rows: readonly unknown[]): Row[] {
   return (fromRow ? (rows as never[]).map(fromRow) : rows) as Row[];
 }
 
+export async function findRecords<Name extends TableName>(
+  db: Db,
+  name: Name,
+  ids: readonly string[],
+): Promise<RecordOf<Name>[]> {
+  const rows = ids.length === 0 ? undefined : await FINDERS.get(name)?.(db, ids);
+  return toRecords(name, rows ?? []) as RecordOf<Name>[];
+}
+
 function sameRecord(before: Row, after: Row): boolean {
   return Object.keys(after).every(
     (key) => key === 'updatedAt' || JSON.stringify(before[key]) === JSON.stringify(after[key]),
@@ -67,9 +76,8 @@ export class Writer {
     return currencyDigits(this.currentProfile?.currency ?? '');
   }
 
-  async find<Name extends TableName>(name: Name, ids: readonly string[]): Promise<RecordOf<Name>[]> {
-    const rows = ids.length === 0 ? undefined : await FINDERS.get(name)?.(this.db, ids);
-    return toRecords(name, rows ?? []) as RecordOf<Name>[];
+  find<Name extends TableName>(name: Name, ids: readonly string[]): Promise<RecordOf<Name>[]> {
+    return findRecords(this.db, name, ids);
   }
 
   /** The record with this id, which must still exist. */

@@ -83,8 +83,6 @@ async function convertAll(writer: Writer, onProgress: Progress): Promise<Map<num
   }
 
   async function store(converted: readonly Converted[]): Promise<void> {
-    // A note that was cut in the middle of an emoji comes back from SQLite a little longer than it went in.
-    for (const [entry] of converted) entry.note = entry.note?.slice(0, 200);
     await writer.put(
       'entries',
       converted.flatMap(([entry, deletedBy]) => (deletedBy === null ? [entry] : [])),

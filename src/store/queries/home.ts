@@ -19,9 +19,13 @@ export interface HomeFigures {
   month: Result;
   lowStock: number;
   hasEntries: boolean;
+  /** Of the latest entry; empty if there is none. */
+  lastDay: Day;
   /** The wallets that are below zero. */
   overdrawn: AccountWithBalance[];
 }
+
+type Eight = [number, number, number, number, number, number, number, number];
 
 const BALANCES = sql`select coalesce(sum(balance), 0) from balances`;
 
@@ -35,12 +39,24 @@ const balancesNow = statement(
      (select coalesce(-sum(balance), 0) from balances where kind = 'loan' and balance < 0),
     (select count(*) from items join stockLevels on itemId = id where ${IS_LOW}), exists (select 1 from postings),
     exists (select 1 from balances where kind = 'wallet' and balance < 0),
-    exists (select 1 from totals where measure = 'flow' and grain = 'year' and (key like '%customer%' or key like '%supplier%'))`,
+    exists (select 1 from totals where measure = 'flow' and grain = 'year' and (key like '%customer%' or key like '%supplier%')),
+    coalesce((select max(date) from entries), '')`,
 );
 
 export async function homeFigures(db: Db, today: Day): Promise<HomeFigures> {
-  const [[cash = 0, owedToMe = 0, owed = 0, loans = 0, lowStock = 0, any = 0, below = 0, credit = 0] = []] =
-    await balancesNow<number[]>(db);
+  const [
+    [
+      cash = 0,
+      owedToMe = 0,
+      owed = 0,
+      loans = 0,
+      lowStock = 0,
+      any = 0,
+      below = 0,
+      credit = 0,
+      lastDay = '',
+    ] = [],
+  ] = await balancesNow<[...Eight, Day]>(db);
   const month = await resultOver(db, monthRange(monthOf(today)));
   return {
     cash,
@@ -51,6 +67,7 @@ export async function homeFigures(db: Db, today: Day): Promise<HomeFigures> {
     month,
     lowStock,
     hasEntries: any === 1,
+    lastDay,
     overdrawn: below === 1 ? await overdrawnWallets(db) : [],
   };
 }

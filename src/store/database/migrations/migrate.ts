@@ -22,7 +22,7 @@ export async function formatOf(db: Db, newest: number = FORMAT): Promise<number>
 /** What makes a new database. */
 export const NEW_DATABASE = [
   ...format2,
-  'INSERT INTO state VALUES (1, 0, 0, 0)',
+  'INSERT INTO state (id, lastSeq, revision, turnover) VALUES (1, 0, 0, 0)',
   `PRAGMA user_version = ${FORMAT}`,
 ].join(';');
 
@@ -45,7 +45,7 @@ export async function migrate(
   const { rebuild } = await import('@/store/ledger/derive');
   const [[lastSeq] = []] = await db.rows('select lastSeq from state');
   const { turnover } = await rebuild(db, Number(lastSeq), stage(onProgress, MIGRATING, 1));
-  await db.rows('update state set turnover = ?', [turnover]);
+  await db.rows('update state set turnover = ?, revision = revision + 1, base = revision + 1', [turnover]);
   const [broken] = await db.rows('PRAGMA foreign_key_check');
   if (broken) throw new Error(`The migration left a broken link in ${String(broken[0])}`);
   await db.rows(`PRAGMA user_version = ${migrations.length + 1}`);

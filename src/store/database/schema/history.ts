@@ -12,14 +12,21 @@ export const state = sqliteTable(
     revision: integer().notNull(),
     /** All amounts and opening balances added up, whatever their sign: no money total can be larger. */
     turnover: integer().notNull(),
+    /** The revision at which the whole book was last replaced. */
+    base: integer().notNull().default(0),
+    /** The day of the last action, and on how many days there have been actions. */
+    lastDay: text().notNull().default(''),
+    daysUsed: integer().notNull().default(0),
   },
   () => [check(EXACT_RANGE, withinExactRange('turnover'))],
 );
 
-/** The last action, and the deletions and imports of the last 30 days. */
+/** The last action, those that are not yet in the change log, and recent deletions and imports. */
 export const actions = sqliteTable('actions', {
   id: integer().primaryKey(),
   day: text().notNull(),
+  /** The book's count on that day. */
+  daysUsed: integer().notNull().default(0),
   kept: text().$type<'deleted' | 'imported'>(),
   /** The format of its undo records. A migration brings them up to date. */
   format: integer().notNull(),
