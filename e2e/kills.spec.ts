@@ -119,7 +119,6 @@ for (let first = 0; first < KILLS; first += PER_TEST) {
       if (onlyDatabase) expect({ run, lost }).toEqual({ run, lost: null });
       if (lost === null) expect({ run, sales: await salesIn(app) }).toEqual({ run, sales });
       else if (lost === 'changes') expect(await salesIn(app)).toBeLessThanOrEqual(sales);
-      console.log(`OUTCOME ${onlyDatabase} ${lost}`);
       // Each run is about one mishap, so what it spoiled beside the database is replaced first.
       if (onlyDatabase) continue;
       await page.reload();

@@ -130,6 +130,9 @@ test('the restore question dates the backup, and a refusal is in plain words', a
 test('books that were set up with the clock ahead take the true date', async ({ app }) => {
   await app.setUp({ today: '2027-03-20' });
   await sell(app, 1);
+  await app.open('2001-01-01');
+  await app.counts('confirm', 1);
+  await app.counts('clock-is-right', 0);
   await app.open('2026-03-20');
   await app.tap('clock-is-right');
   await app.sees('Was the date wrong when you began?');

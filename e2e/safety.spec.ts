@@ -28,7 +28,7 @@ test('the sample backup gives its figures; a restore shows both counts and can b
       movements: [],
     }),
   );
-  await app.sees('0 entries, 0 items. It replaces all that is here now: 3 entries, 2 items.');
+  await app.sees(/0 entries, 0 items\..*It replaces all that is here now: 3 entries, 2 items/s);
   await app.tap('confirm');
   await app.shows({ notice: 'Your books are restored' });
   await app.tap('open-copies');

@@ -12,6 +12,9 @@ import { confirm } from '@/ui/overlays/overlays';
 import { Screen } from '@/ui/Screen';
 import { Callout } from '@/ui/Status';
 
+/** A clock that is before the app existed cannot be right. */
+const FIRST_RELEASE_YEAR = '2026';
+
 /** The clock is before the books' start. Either a phone that lost power woke up years ago, or it was ahead at set-up. */
 export default function WrongClockScreen(): ReactElement {
   const { t, day } = useTranslator();
@@ -42,13 +45,15 @@ export default function WrongClockScreen(): ReactElement {
         onPress={() => todayIs(chosen)}
         testID="confirm"
       />
-      <Button
-        small
-        kind="plain"
-        label={t('clock.phoneIsRight')}
-        onPress={() => todayIs(clock)}
-        testID="clock-is-right"
-      />
+      {clock >= FIRST_RELEASE_YEAR && (
+        <Button
+          small
+          kind="plain"
+          label={t('clock.phoneIsRight')}
+          onPress={() => todayIs(clock)}
+          testID="clock-is-right"
+        />
+      )}
     </>
   );
   return (

@@ -1,4 +1,5 @@
 import ShieldCheck from '@icons/shield-check';
+import TriangleAlert from '@icons/triangle-exclamation-point';
 import type { ReactElement } from 'react';
 import { useBook, useLiveSoon } from '@/hooks/book';
 import { useBookName } from '@/hooks/bookName';
@@ -26,7 +27,7 @@ export function BackupReminder(): ReactElement | null {
 
   return (
     <Callout
-      icon={ShieldCheck}
+      icon={failed ? TriangleAlert : ShieldCheck}
       tone={failed ? 'out' : 'accent'}
       text={failed ? t('backup.copyFailed') : t('backup.reminder', { number: whole(unsent) })}
       testID={failed ? 'copy-failed' : 'backup-reminder'}
