@@ -1,3 +1,4 @@
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 /** Expo's template and modules ask for these. The app needs none. */
@@ -13,7 +14,25 @@ const UNWANTED = [
 const development = process.env.APP_VARIANT === 'development';
 const id = 'org.microenterprise.bookkeeping';
 
-module.exports = {
+/** Or Android starts the screen afresh when the text size changes, which empties the form and ends speech for good. */
+const keepsScreenOnTextSize = (config) =>
+  withAndroidManifest(config, (project) => {
+    const { $: activity } = AndroidConfig.Manifest.getMainActivityOrThrow(project.modResults);
+    activity['android:configChanges'] = [
+      ...new Set([...activity['android:configChanges'].split('|'), 'fontScale']),
+    ].join('|');
+    return project;
+  });
+
+/** The APK travels by Bluetooth to phones that are nearly full. */
+const SMALL_APK = {
+  buildArchs: ['armeabi-v7a', 'arm64-v8a'],
+  enableMinifyInReleaseBuilds: true,
+  enableShrinkResourcesInReleaseBuilds: true,
+  useLegacyPackaging: true,
+};
+
+module.exports = keepsScreenOnTextSize({
   name: 'Bookkeeping',
   slug: 'micro-enterprise-bookkeeping',
   version,
@@ -36,6 +55,7 @@ module.exports = {
   web: { bundler: 'metro', output: 'single' },
   plugins: [
     'expo-localization',
+    ['expo-build-properties', { android: SMALL_APK }],
     [
       'expo-splash-screen',
       {
@@ -46,4 +66,4 @@ module.exports = {
       },
     ],
   ],
-};
+});

@@ -17,19 +17,29 @@ const byRegion = Object.entries(region)
 const codes = [...new Set(byRegion.flatMap(([, used]) => used))].sort();
 const languages = readdirSync('src/i18n').flatMap((file) => /^([a-z]{2,3})\.json$/.exec(file)?.[1] ?? []);
 
-function namesIn(language) {
+function namesIn(language, nameOf) {
   const { currencies } = require(`cldr-numbers-full/main/${language}/currencies.json`).main[language].numbers;
-  return Object.fromEntries(codes.map((code) => [code, currencies[code]?.displayName]));
+  return Object.fromEntries(codes.map((code) => [code, nameOf(currencies[code] ?? { displayName: code })]));
 }
 
 const write = (file, data) => writeFileSync(file, `${JSON.stringify(data, null, 1)}\n`);
-write('src/books/currencies.generated.json', {
+write('src/books/numbers/currencies.generated.json', {
   digits: Object.fromEntries(
     codes.map((code) => [code, Number((fractions[code] ?? fractions.DEFAULT)._digits)]),
   ),
   regions: Object.fromEntries(byRegion.map(([country, used]) => [country, used[0]])),
 });
+const inEachLanguage = (nameOf) =>
+  Object.fromEntries(languages.map((language) => [language, namesIn(language, nameOf)]));
 write(
   'src/i18n/currencyNames.generated.json',
-  Object.fromEntries(languages.map((language) => [language, namesIn(language)])),
+  inEachLanguage(({ displayName }) => displayName),
+);
+write(
+  'src/i18n/spokenCurrencies.generated.json',
+  inEachLanguage((names) =>
+    ['one', 'other'].map((count) =>
+      (names[`displayName-count-${count}`] ?? names.displayName).replace(/\s*\(.*\)/, ''),
+    ),
+  ),
 );

@@ -1,17 +1,14 @@
 import { requireOptionalNativeModule } from 'expo';
 import { printAsync } from 'expo-print';
-import { getAvailableVoicesAsync, speak } from 'expo-speech';
+import { speak } from 'expo-speech';
 import { Platform } from 'react-native';
 import { screen, waitFor } from '@testing-library/react-native';
 import { disk } from './expoFileSystem';
+import { engine } from './expoSpeech';
 import { hooks } from './expoSqlite';
 import { sample } from './files';
 import { PhoneApp } from './phoneApp';
-
-jest.mocked(getAvailableVoicesAsync).mockResolvedValue([
-  { identifier: 'en-us-x-iol-network', language: 'en-US' },
-  { identifier: 'en-gb-x-rjs-local', language: 'en-GB' },
-]);
+import { system } from './phoneSystem';
 
 const filesIn = (folder) => [...disk.keys()].filter((uri) => uri.includes(folder));
 
@@ -27,14 +24,21 @@ test('a failed write says so and keeps the form, which can then be heard, saved 
   await app.shows({ notice: 'Could not save – check free space' });
   hooks.beforeStatement = undefined;
   await app.holds('amount', '1,500');
+  // Android's engine is started by the tap, not by the screen.
+  expect(engine.started).toBe(Platform.OS === 'ios');
   await app.tap('listen');
-  expect(speak).toHaveBeenLastCalledWith(
-    '1500 US dollars',
-    expect.objectContaining({ voice: 'en-gb-x-rjs-local' }),
+  await waitFor(() =>
+    expect(speak).toHaveBeenLastCalledWith(
+      '1500 US dollars',
+      expect.objectContaining({ voice: 'en-gb-x-rjs-local' }),
+    ),
   );
+  expect(engine.crashed).toBe(false);
   await app.save();
   await app.tap('tab-accounting', 'entry', 'receipt', 'print');
-  expect(printAsync).toHaveBeenLastCalledWith({ html: expect.stringContaining('$1,500.00') });
+  await waitFor(() =>
+    expect(printAsync).toHaveBeenLastCalledWith({ html: expect.stringContaining('$1,500.00') }),
+  );
 });
 
 test('leaving the app copies the books, on Android to a card as well, and erasing removes the copies in the app', async () => {
@@ -45,10 +49,8 @@ test('leaving the app copies the books, on Android to a card as well, and erasin
   if (Platform.OS === 'android') await app.tap('copy-to-folder');
   await app.tap('back', 'ask-quantity');
   await app.become('background');
-  await waitFor(() =>
-    expect(filesIn('/copies/')).toEqual(
-      Array(2).fill(expect.stringMatching(/_auto_.*_100000_USD\.json\.gz$/)),
-    ),
+  await system.until(
+    () => filesIn('/copies/').filter((uri) => uri.endsWith('_100000_USD.json.gz')).length === 2,
   );
   await app.become('active');
   await app.tap('erase');

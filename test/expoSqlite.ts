@@ -6,6 +6,9 @@ const engine = initSqlJs({ useOldExtensionFunctions: false });
 /** The "files": a database lasts from one opening to the next. */
 export const databases = new Map();
 
+/** Android closes none of these when the JavaScript reloads (expo/expo#46813). */
+export const connections = new Set<{ name: string; exclusive: boolean }>();
+
 let exports = 0;
 
 /** A database's file as it is now. To give it, sql.js opens the database anew and frees its statements. */
@@ -23,9 +26,14 @@ export const hooks: { beforeStatement?: (source: string) => void } = {};
 export async function openDatabaseAsync(name: string) {
   if (!databases.has(name) || name === ':memory:') databases.set(name, new (await engine).Database());
   const database = databases.get(name);
+  const connection = { name, exclusive: false };
+  const held = [...connections].some((other) => other.name === name && other.exclusive);
+  connections.add(connection);
   return {
     async execAsync(source: string) {
       hooks.beforeStatement?.(source);
+      if (held) throw new Error('database is locked');
+      connection.exclusive ||= /locking_mode = exclusive/i.test(source);
       database.exec(source);
     },
     async prepareAsync(source: string) {
@@ -44,7 +52,7 @@ export async function openDatabaseAsync(name: string) {
         finalizeAsync: async () => statement.free(),
       };
     },
-    closeAsync: async () => undefined,
+    closeAsync: async () => void connections.delete(connection),
   };
 }
 

@@ -63,3 +63,15 @@ test.each([
     JSON.stringify(JSON.parse(String(linked)).modules.find(({ packageName }) => packageName === 'privacy')),
   ).toContain(`"${name}"`);
 });
+
+test('the APK is for ARM only and shrunk, and keeps its screen when the text size changes', () => {
+  expect(read('android/gradle.properties').split('\n')).toEqual(
+    expect.arrayContaining([
+      'reactNativeArchitectures=armeabi-v7a,arm64-v8a',
+      'android.enableMinifyInReleaseBuilds=true',
+      'android.enableShrinkResourcesInReleaseBuilds=true',
+      'expo.useLegacyPackaging=true',
+    ]),
+  );
+  expect(read('android/app/src/main/AndroidManifest.xml')).toMatch(/configChanges="[^"]*\|fontScale\b/);
+});

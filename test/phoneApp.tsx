@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { getLocales } from 'expo-localization';
 import { shareAsync } from 'expo-sharing';
-import { AppState } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { switchBook } from '@/hooks/bookName';
 import { deviceTranslator, useTranslatorStore } from '@/i18n/useTranslator';
 import { App } from '@/shell/App';
@@ -12,10 +12,11 @@ import { act, configure, fireEvent, render, screen, waitFor } from '@testing-lib
 import { Driver } from './driver';
 import { disk } from './expoFileSystem';
 import { stored } from './keyValueStore';
+import { system } from './phoneSystem';
 
 configure({ asyncUtilTimeout: 30_000 });
 
-const settle = () => act(() => new Promise((resume) => setTimeout(resume, 20)));
+const settle = () => act(() => system.wait(20));
 const TIMERS = [
   'setTimeout',
   'clearTimeout',
@@ -42,6 +43,7 @@ export class PhoneApp extends Driver {
     jest.mocked(getLocales).mockReturnValue([{ languageCode, regionCode }]);
     // Only the date is set. The testing library takes a mocked setTimeout for fake timers, so those stay real.
     jest.useFakeTimers({ now: new Date(`${today}T12:00:00`), doNotFake: TIMERS });
+    system.become('active');
     await eraseBook(await open('book'));
     stored.clear();
     disk.clear();
@@ -104,10 +106,13 @@ export class PhoneApp extends Driver {
   }
 
   async giveFile(testId: string, content: Buffer | string, name = 'file.bin') {
-    disk.set('file:///picked', Buffer.from(content));
-    jest
-      .mocked(getDocumentAsync)
-      .mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///picked', name }] });
+    jest.mocked(getDocumentAsync).mockImplementation(async ({ copyToCacheDirectory }) => {
+      const copy =
+        Platform.OS === 'android' ? 'file:///expo-go/DocumentPicker/1' : 'file:///cache/DocumentPicker/1';
+      const uri = copyToCacheDirectory ? copy : 'content://downloads/1';
+      disk.set(uri, Buffer.from(content));
+      return { canceled: false, assets: [{ uri, name }] };
+    });
     await this.tap(testId);
   }
 
@@ -116,11 +121,16 @@ export class PhoneApp extends Driver {
     expect(() => fetch('')).toThrow('no network');
   }
 
-  async become(state: 'background' | 'active') {
-    await act(async () =>
-      jest
-        .mocked(AppState.addEventListener)
-        .mock.calls.forEach(([event, listener]) => event === 'change' && listener(state)),
-    );
+  async become(state: 'background' | 'inactive' | 'active') {
+    await act(async () => system.become(state));
+  }
+
+  /** Android's Back button goes to the sheet in front, or else to the app's handlers. Gives false if it would leave the app. */
+  async pressBack() {
+    const front = screen.UNSAFE_queryAllByType(Modal).findLast(({ props }) => props.visible !== false);
+    let handled = true;
+    await act(async () => (front ? front.props.onRequestClose() : (handled = system.pressBack())));
+    await settle();
+    return handled;
   }
 }

@@ -36,6 +36,7 @@ jest.mock('expo', () => {
   const [expo, privacy] = [jest.requireActual('expo'), { hideFromRecents: jest.fn(async () => undefined) }];
   return {
     ...expo,
+    reloadAppAsync: jest.fn(async () => undefined),
     requireOptionalNativeModule: (name) =>
       name === 'Privacy' ? privacy : expo.requireOptionalNativeModule(name),
   };
@@ -47,8 +48,5 @@ jest.mock('expo-localization', () => ({
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
-jest.mock('expo-speech', () => ({
-  getAvailableVoicesAsync: jest.fn(async () => []),
-  speak: jest.fn(),
-  stop: async () => undefined,
-}));
+jest.mock('expo-speech', () => require('./expoSpeech'));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));

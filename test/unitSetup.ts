@@ -7,3 +7,5 @@ timeoutManager.setTimeoutProvider({
   clearTimeout,
   clearInterval,
 });
+
+globalThis.requestIdleCallback = setImmediate;

@@ -35,8 +35,9 @@ export async function giveFile({
     const file = await longJob(t('backup.writing'), (report) =>
       prepareFile({ name, mimeType: MIME_TYPES[type], chunks: chunks(report) }),
     );
-    if ((await file[way]()) === false) return null;
-    if (way === 'save') notify({ text: t('backup.savedAs', { name }) });
+    const savedAs = await file[way]();
+    if (savedAs === null) return null;
+    if (savedAs) notify({ text: t('backup.savedAs', { name: savedAs }) });
     return way;
   } catch (error) {
     notifyFailure(error);

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { create } from 'zustand';
 import type { Progress } from '@/books/bytes';
 import { ValidationError } from '@/books/errors';
+import { JobProgress } from '@/ui/JobProgress';
 import { ask, useOverlays } from '@/ui/overlays/overlays';
-import { ProgressBar } from '@/ui/Status';
 
 /** A job that ends sooner than this shows nothing. */
 const QUIET_MS = 250;
@@ -11,7 +11,7 @@ const QUIET_MS = 250;
 const useDone = create(() => ({ done: 0 }));
 
 function JobBar({ title }: { title: string }): ReactElement {
-  return <ProgressBar percent={useDone(({ done }) => done) * 100} label={title} testID="job-progress" />;
+  return <JobProgress percent={useDone(({ done }) => done) * 100} label={title} testID="job-progress" />;
 }
 
 /** Shows a job's progress with a way to stop it. Once stopped, its next report throws. */

@@ -24,6 +24,8 @@ async function prepare(): Promise<void> {
   await prepareDatabases();
 }
 
+const connected: Book[] = [];
+
 /** The shares of an upgrade at which the copy before it ends, and the copy after it begins. */
 const [COPIED, MIGRATED] = [0.2, 0.9];
 
@@ -40,6 +42,7 @@ async function openNamed(name: BookName, onProgress: Progress): Promise<Book> {
       ).makeCopy(old, 'upgrade', { onProgress: stage(onProgress, 0, COPIED) });
   }
   const book = await openBook(name, { beforeMigration, onProgress: stage(onProgress, COPIED, MIGRATED) });
+  connected.push(book);
   if (name !== 'book') return book;
   if (upgraded) await copyNow(book, { onProgress: stage(onProgress, MIGRATED, 1) });
   const recovered = await checkAgainstLog(book);
@@ -57,10 +60,18 @@ export function open(name: BookName, onProgress: Progress = () => undefined): Pr
   return opening;
 }
 
+/** Android would keep the books open, with any transaction that is under way, after the JavaScript has reloaded. */
+export async function restart(): Promise<void> {
+  await Promise.allSettled(connected.splice(0).map((book) => book.close()));
+  opened.clear();
+  prepared = undefined;
+  await restartApp();
+}
+
 /** An open database cannot be moved, so it is done at the next start. */
 export async function setAsideAndRestart(name: BookName): Promise<void> {
   await preferences.set(SET_ASIDE_KEY, name);
-  await restartApp();
+  await restart();
 }
 
 export const LANGUAGE_KEY = 'language';

@@ -3,7 +3,6 @@ import { ValidationError } from '@/books/errors';
 import { BadFile } from '@/files/backup/fault';
 import { inspectBackup, type Inspected } from '@/files/backup/inspect';
 import { currentTranslator } from '@/i18n/useTranslator';
-import { pickFile } from '@/platform/files/files';
 import { listCopies } from '@/store/backup/copyList';
 import { checkOffer, recover, replaceBook, type Offer, type Recovered } from '@/store/backup/recovery';
 import { lastSent } from '@/store/backup/sent';
@@ -13,6 +12,7 @@ import { confirm, notify } from '@/ui/overlays/overlays';
 import { copyFirst, noteSent, showBadFile } from './backups';
 import { longJob } from './longJob';
 import { copyNow, recoveryNotice } from './safekeeping';
+import { takeFile } from './takeFile';
 import { notifyFailure } from './useAction';
 
 interface Contents {
@@ -132,7 +132,7 @@ function contentsOf({ profile, exportedAt, entries, items, plain }: Inspected): 
 }
 
 export async function pickAndRestore(book: Book): Promise<void> {
-  const source = await pickFile();
+  const source = await takeFile();
   if (!source) return;
   const done = await restore(book, async (checked) => {
     const file = await inspectBackup(source, checked);

@@ -2,9 +2,17 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import type { Translator } from '@/i18n/translator';
 import { currentTranslator, useTranslator } from '@/i18n/useTranslator';
-import { offlineVoices, say, type Voice } from '@/platform/speech';
+import { LISTS_VOICES_AHEAD, offlineVoices, say, type Voice } from '@/platform/speech';
+import { notify } from '@/ui/overlays/overlays';
 
-const useVoices = create<{ voices: Voice[]; asked: boolean }>(() => ({ voices: [], asked: false }));
+/** Null until the device has been asked. */
+const useVoices = create<{ voices: Voice[] | null }>(() => ({ voices: null }));
+
+let asked: Promise<void> | undefined;
+
+function askForVoices(): Promise<void> {
+  return (asked ??= offlineVoices().then((voices) => useVoices.setState({ voices })));
+}
 
 /** A voice of the language, and of the user's region if there is one. */
 function voiceFor(voices: readonly Voice[], { language, locale }: Translator): Voice | undefined {
@@ -15,29 +23,33 @@ function voiceFor(voices: readonly Voice[], { language, locale }: Translator): V
   );
 }
 
+function maySpeak(voices: readonly Voice[] | null, translator: Translator): boolean {
+  return voices === null ? !LISTS_VOICES_AHEAD : voiceFor(voices, translator) !== undefined;
+}
+
 export function canSpeak(): boolean {
-  return voiceFor(useVoices.getState().voices, currentTranslator()) !== undefined;
+  return maySpeak(useVoices.getState().voices, currentTranslator());
 }
 
 /** A voice that fails is dropped, and the next one says it. */
-export function readAloud(text: string): void {
-  const voice = voiceFor(useVoices.getState().voices, currentTranslator());
-  if (!voice) return;
+export async function readAloud(text: string): Promise<void> {
+  await askForVoices();
+  const [voices, translator] = [useVoices.getState().voices ?? [], currentTranslator()];
+  const voice = voiceFor(voices, translator);
+  if (!voice) return notify({ failed: true, text: translator.t('problems.noVoice') });
   // A voice reads 12 500 with a space as two numbers.
-  void say(text.replace(/(\d)[\u00a0\u202f](?=\d)/g, '$1'), voice, () => {
-    useVoices.setState(({ voices }) => ({ voices: voices.filter((other) => other !== voice) }));
-    readAloud(text);
+  await say(text.replace(/(\d)[\u00a0\u202f](?=\d)/g, '$1'), voice, () => {
+    useVoices.setState({ voices: voices.filter((other) => other !== voice) });
+    void readAloud(text);
   });
 }
 
-/** Whether the device has a voice of its own for the language. */
+/** False once it is known that the device has no voice of its own for the language. */
 export function useCanSpeak(): boolean {
   const translator = useTranslator();
   const installed = useVoices(({ voices }) => voices);
   useEffect(() => {
-    if (useVoices.getState().asked) return;
-    useVoices.setState({ asked: true });
-    void offlineVoices().then((voices) => useVoices.setState({ voices }));
+    if (LISTS_VOICES_AHEAD) void askForVoices();
   }, []);
-  return voiceFor(installed, translator) !== undefined;
+  return maySpeak(installed, translator);
 }

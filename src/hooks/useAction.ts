@@ -57,7 +57,7 @@ async function act<Result>(
             onPress: () => takeBack(book, actionId, text ?? '', undoKeeps),
           };
     const listen =
-      text !== undefined && canSpeak() ? (): void => readAloud(spoken?.(result) ?? text) : undefined;
+      text !== undefined && canSpeak() ? (): void => void readAloud(spoken?.(result) ?? text) : undefined;
     // Any earlier notice goes too: its Undo is no longer the last action's.
     if (text !== undefined || actionId !== null || useOverlays.getState().notice?.progress !== undefined)
       notify(

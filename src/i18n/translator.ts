@@ -11,6 +11,7 @@ import type { ValidationError } from '@/books/errors';
 import { currencyDigits, typedDigits } from '@/books/numbers/currency';
 import { decimalsIn, toDecimal, type Thousandths } from '@/books/numbers/money';
 import type { NumberStyle } from '@/books/numbers/readNumber';
+import spokenCurrencies from './spokenCurrencies.generated.json';
 import { translate, type TextKey, type TextValues } from './translate';
 
 const DAY_STYLES = {
@@ -78,18 +79,13 @@ export class Translator {
   readonly signed = (value: Thousandths): string =>
     `${['−', '', '+'][Math.sign(value) + 1]}${this.money(Math.abs(value))}`;
 
-  /** An amount for a voice to read: no grouping, no needless decimals, and the currency by name. */
+  /** An amount for a voice to read: no grouping, no needless decimals, then the currency's name, which Android would put first. */
   readonly spoken = (value: Thousandths): string => {
-    const decimals = decimalsIn(value) === 0 ? 0 : this.moneyDecimals(value);
-    const options = {
-      currency: this.currency,
-      useGrouping: false,
-      minimumFractionDigits: decimals,
-      maximumFractionDigits: decimals,
-    };
-    return new Intl.NumberFormat(this.locale, { ...options, style: 'currency', currencyDisplay: 'name' })
-      .format(toDecimal(value))
-      .replace(/\s*\(.*\)/, '');
+    const digits = decimalsIn(value) === 0 ? 0 : this.moneyDecimals(value);
+    const number = toDecimal(value).toFixed(digits).replace('.', this.decimalMark);
+    const names: Partial<Record<string, Record<string, string[]>>> = spokenCurrencies;
+    const [one, other] = names[this.language]?.[this.currency] ?? [];
+    return `${number} ${(Math.abs(toDecimal(value)) === 1 ? one : other) ?? this.currency}`;
   };
 
   /** An amount without its currency, for tables and charts. */

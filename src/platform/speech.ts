@@ -1,4 +1,5 @@
 import { getAvailableVoicesAsync, speak, stop, type Voice, type WebVoice } from 'expo-speech';
+import { Platform } from 'react-native';
 
 export type { Voice };
 
@@ -7,8 +8,23 @@ function worksOffline(voice: Voice | WebVoice): boolean {
   return 'localService' in voice ? voice.localService : !/network/i.test(voice.identifier);
 }
 
+/** Some makers' speech engines end the app as they start, so on Android only a tap on Listen starts one. */
+export const LISTS_VOICES_AHEAD: boolean = Platform.OS !== 'android';
+
+const START_MS = 5000;
+
+/** Android ends the app if listing the voices fails while its engine is starting. Saying nothing starts it first. */
+function startEngine(): Promise<unknown> {
+  return new Promise((started) => {
+    const end = (): void => started(undefined);
+    setTimeout(end, START_MS);
+    speak(' ', { onDone: end, onStopped: end, onError: end });
+  });
+}
+
 /** The voices on this device that need no network; none if it cannot speak. */
 export async function offlineVoices(): Promise<Voice[]> {
+  if (!LISTS_VOICES_AHEAD) await startEngine();
   return (await getAvailableVoicesAsync().catch(() => [])).filter(worksOffline);
 }
 

@@ -2,10 +2,9 @@ import LifeBuoy from '@icons/life-buoy';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ValidationError } from '@/books/errors';
 import { useBookName } from '@/hooks/bookName';
-import { setAsideAndRestart } from '@/hooks/opening';
+import { restart, setAsideAndRestart } from '@/hooks/opening';
 import { notifyFailure } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
-import { restartApp } from '@/platform/storage';
 import { listCopies } from '@/store/backup/copyList';
 import { isDamage, type Book } from '@/store/database/book';
 import { Button } from '@/ui/Button';
@@ -72,7 +71,7 @@ export function TroubleScreen({
       ) : (
         <Button
           label={t(onRetry ? 'trouble.backHome' : 'trouble.tryAgain')}
-          onPress={() => (onRetry ?? restartApp)()}
+          onPress={() => (onRetry ?? restart)()}
           testID="try-again"
         />
       )}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslator } from '@/i18n/useTranslator';
+import { JobProgress } from '@/ui/JobProgress';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { Screen } from '@/ui/Screen';
-import { EmptyState, ProgressBar } from '@/ui/Status';
+import { EmptyState } from '@/ui/Status';
 
 /** Shown while books from an earlier version are brought up to date. */
 export function UpgradeScreen({ progress }: { progress: number }): ReactElement {
@@ -10,7 +11,7 @@ export function UpgradeScreen({ progress }: { progress: number }): ReactElement 
   return (
     <Screen title={t('upgrade.title')}>
       <EmptyState look={{ shape: PICTURES.bookOpen }} text={t('upgrade.text')} />
-      <ProgressBar percent={progress * 100} label={t('upgrade.title')} testID="upgrade-progress" />
+      <JobProgress percent={progress * 100} label={t('upgrade.title')} testID="upgrade-progress" />
     </Screen>
   );
 }

@@ -1,5 +1,13 @@
 import { createContext, useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+  type LayoutChangeEvent,
+  type ViewProps,
+} from 'react-native';
 import { space } from './theme';
 
 const Reveal = createContext<(view: View) => void>(() => undefined);
@@ -8,16 +16,25 @@ const Reveal = createContext<(view: View) => void>(() => undefined);
 export function Scroll({ children }: { children: ReactNode }): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  function reveal(view: View): void {
+  const height = useRef(0);
+  function reveal(view: Pick<View, 'measureLayout'>): void {
     if (content.current)
       view.measureLayout(content.current, (_, top) =>
         scroll.current?.scrollTo({ y: Math.max(0, top - space.xxl) }),
       );
   }
+  /** The keyboard takes the lower part away. Android and browsers then scroll to the field by themselves; iOS does not. */
+  function keepFieldInSight({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const field =
+      Platform.OS === 'ios' && layout.height < height.current && TextInput.State.currentlyFocusedInput();
+    height.current = layout.height;
+    if (field) reveal(field);
+  }
   return (
     // In a browser, a body with nothing to focus could not be scrolled from the keyboard.
     <ScrollView
       ref={scroll}
+      onLayout={keepFieldInSight}
       keyboardShouldPersistTaps="handled"
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       contentContainerStyle={styles.fill}

@@ -9,8 +9,20 @@ export function noteTap(): void {
   lastTap = performance.now();
 }
 
+/** Timers stop once the app is left, so leaving ends the wait too. */
+function pause(): Promise<void> {
+  return new Promise((resume) => {
+    function end(): void {
+      clearTimeout(timer);
+      subscription.remove();
+      resume();
+    }
+    const timer = setTimeout(end, 250);
+    const subscription = AppState.addEventListener('change', end);
+  });
+}
+
 /** Holds work that can wait until the user has paused, or has left the app. */
 export async function untilUserIdle(): Promise<void> {
-  while (AppState.currentState === 'active' && performance.now() - lastTap < IDLE_MS)
-    await new Promise((resume) => setTimeout(resume, 250));
+  while (AppState.currentState === 'active' && performance.now() - lastTap < IDLE_MS) await pause();
 }

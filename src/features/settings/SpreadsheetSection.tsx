@@ -5,8 +5,8 @@ import { useBook, useProfile } from '@/hooks/book';
 import { giveFile } from '@/hooks/giveFile';
 import { useGo } from '@/hooks/navigation';
 import { usePickedFile } from '@/hooks/pickedFile';
+import { takeFile } from '@/hooks/takeFile';
 import { useTranslator } from '@/i18n/useTranslator';
-import { pickFile } from '@/platform/files/files';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/fields/Choice';
 import { Sheet } from '@/ui/overlays/Sheet';
@@ -36,7 +36,7 @@ export function SpreadsheetSection(): ReactElement {
   const [type, setType] = useState<'xlsx' | 'csv' | null>(null);
 
   async function pick(subject: Subject): Promise<void> {
-    const source = await pickFile();
+    const source = await takeFile();
     if (!source) return;
     usePickedFile.setState({ source });
     go.navigate('Import', { subject });

@@ -1,8 +1,13 @@
-import { Directory, FileMode, type File } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { CHUNK_BYTES, type Chunks, type Source } from '@/books/bytes';
+import { untilSheetsClosed } from '../systemSheet';
 import { yieldToUi } from '../yieldToUi';
 
 // Reading and writing a phone's files a part at a time.
+
+/** The last is where iOS puts a picked file. */
+export const SCRATCH_FOLDERS = ['incoming', 'outgoing', 'forFolder', 'DocumentPicker'] as const;
+type ScratchFolder = (typeof SCRATCH_FOLDERS)[number];
 
 export function sourceOf(file: File): Source {
   return {
@@ -40,7 +45,47 @@ export async function writeTo(file: File, chunks: Chunks): Promise<void> {
   handle.close();
 }
 
+/** An empty folder in the cache. */
+export function scratchFolder(name: ScratchFolder): Directory {
+  const folder = new Directory(Paths.cache, name);
+  if (folder.exists) folder.delete();
+  folder.create();
+  return folder;
+}
+
+export async function writeScratchFile(folder: ScratchFolder, name: string, chunks: Chunks): Promise<File> {
+  const file = new File(scratchFolder(folder), name);
+  file.create();
+  await writeTo(file, chunks);
+  return file;
+}
+
+/**
+ * Copies a finished file into a folder that the user picked, under a name that is free there, and gives that name.
+ * Android may close a handle on such a file half way, so nothing is written through one.
+ */
+export async function copyInto(directory: Directory, file: File): Promise<string> {
+  const [wanted, before] = [file.name, directory.list()];
+  for (let number = 2; ; number += 1) {
+    try {
+      if (!before.some(({ name }) => name === file.name))
+        return await file.copy(directory).then(() => file.name);
+    } catch (error) {
+      // Some of Android's folders list their files by number, so only the copy shows that a name is taken.
+      if ((error as { code?: string }).code !== 'ERR_DESTINATION_ALREADY_EXISTS') {
+        const unfinished = directory
+          .list()
+          .filter(({ uri }) => !before.some((earlier) => earlier.uri === uri));
+        unfinished.find(({ name }) => name.endsWith(file.name))?.delete();
+        throw error;
+      }
+    }
+    file.rename(wanted.replace(/(?=\.\w+$)/, `-${number}`));
+  }
+}
+
 /** The system's picker refuses when the user backs out. */
-export function pickDirectory(): Promise<Directory | null> {
+export async function pickDirectory(): Promise<Directory | null> {
+  await untilSheetsClosed();
   return Directory.pickDirectoryAsync().catch(() => null);
 }

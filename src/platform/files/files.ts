@@ -1,8 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { Chunks, Source } from '@/books/bytes';
-import { pickDirectory, sourceOf, writeTo } from './disk';
+import { untilSheetsClosed } from '../systemSheet';
+import { copyInto, pickDirectory, SCRATCH_FOLDERS, scratchFolder, sourceOf, writeScratchFile } from './disk';
 
 export interface Outgoing {
   name: string;
@@ -12,8 +14,8 @@ export interface Outgoing {
 
 /** A finished file, ready to leave the app. */
 export interface ReadyFile {
-  /** Gives false if the user backed out. */
-  save(): Promise<boolean>;
+  /** Gives the name that it was saved under, or null if the user backed out. */
+  save(): Promise<string | null>;
   /** Ends the same whether the file was sent or not. */
   share(): Promise<void>;
 }
@@ -22,32 +24,33 @@ export interface ReadyFile {
 export const USUAL_WAY: keyof ReadyFile = 'share';
 
 /** Any file: a backup that came through a chat arrives as `.bin`. */
-export async function pickFile(): Promise<Source | null> {
-  const [picked] = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })).assets ?? [];
-  return picked ? { ...sourceOf(new File(picked.uri)), name: picked.name } : null;
+export async function pickFiles(multiple: boolean): Promise<Source[]> {
+  await untilSheetsClosed();
+  // In Expo Go on Android, the picker's own copy is in a folder that the app may not read.
+  const copyToCacheDirectory = Platform.OS !== 'android';
+  const { assets } = await getDocumentAsync({ type: '*/*', multiple, copyToCacheDirectory });
+  const folder = scratchFolder('incoming');
+  const sources: Source[] = [];
+  for (const [place, { uri, name }] of (assets ?? []).entries()) {
+    const copy = new File(folder, String(place));
+    await new File(uri).copy(copy);
+    sources.push({ ...sourceOf(copy), name });
+  }
+  return sources;
 }
 
 export async function prepareFile({ name, mimeType, chunks }: Outgoing): Promise<ReadyFile> {
-  const folder = new Directory(Paths.cache, 'outgoing');
-  if (folder.exists) folder.delete();
-  folder.create();
-  const file = new File(folder, name);
-  file.create();
-  await writeTo(file, chunks);
+  const file = await writeScratchFile('outgoing', name, chunks);
   return {
-    share: () => shareAsync(file.uri, { mimeType }),
+    share: () => untilSheetsClosed().then(() => shareAsync(file.uri, { mimeType })),
     async save() {
-      const target = await pickDirectory();
-      if (target) await writeTo(target.createFile(name, mimeType), sourceOf(file).chunks());
-      return target !== null;
+      const directory = await pickDirectory();
+      return directory && copyInto(directory, file);
     },
   };
 }
 
 /** What was picked or prepared is a copy of the books too. */
 export async function forgetFiles(): Promise<void> {
-  for (const name of ['outgoing', 'DocumentPicker']) {
-    const folder = new Directory(Paths.cache, name);
-    if (folder.exists) folder.delete();
-  }
+  for (const name of SCRATCH_FOLDERS) scratchFolder(name);
 }

@@ -6,9 +6,9 @@ import type { Outgoing, ReadyFile } from './files';
 export const USUAL_WAY: keyof ReadyFile = 'save';
 const DOWNLOAD_MS = 60_000;
 
-export async function pickFile(): Promise<Source | null> {
-  const [picked] = (await getDocumentAsync({ type: '*/*', base64: false })).assets ?? [];
-  return picked?.file ? sourceOfBlob(picked.file) : null;
+export async function pickFiles(multiple: boolean): Promise<Source[]> {
+  const { assets } = await getDocumentAsync({ type: '*/*', multiple, base64: false });
+  return (assets ?? []).flatMap(({ file }) => (file ? sourceOfBlob(file) : []));
 }
 
 export async function prepareFile({ name, mimeType, chunks }: Outgoing): Promise<ReadyFile> {
@@ -17,14 +17,14 @@ export async function prepareFile({ name, mimeType, chunks }: Outgoing): Promise
   for await (const chunk of chunks) parts.push(new Blob([chunk as Uint8Array<ArrayBuffer>]));
   const file = new File(parts, name, { type: mimeType });
 
-  async function save(): Promise<boolean> {
+  async function save(): Promise<string> {
     const link = Object.assign(document.createElement('a'), {
       href: URL.createObjectURL(file),
       download: name,
     });
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_MS);
-    return true;
+    return name;
   }
   return {
     save,
@@ -32,7 +32,7 @@ export async function prepareFile({ name, mimeType, chunks }: Outgoing): Promise
       if (!navigator.canShare?.({ files: [file] })) return void (await save());
       await navigator
         .share({ files: [file] })
-        .catch((error: DOMException) => error.name === 'AbortError' || save());
+        .catch((error: DOMException) => (error.name === 'AbortError' ? undefined : save()));
     },
   };
 }

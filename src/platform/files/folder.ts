@@ -2,7 +2,7 @@ import { Directory } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { Chunks } from '@/books/bytes';
 import { compareDays, localDay } from '@/books/calendar/day';
-import { pickDirectory, writeTo } from './disk';
+import { copyInto, pickDirectory, writeScratchFile } from './disk';
 
 const PREFIX = 'bookkeeping-copy-';
 const KEPT = 3;
@@ -14,7 +14,9 @@ function nameOf(number: number): string {
 
 /** NaN for a file that is not one of the copies. Format 1 gave them a time and no number. */
 function numberOf(name: string): number {
-  return name.startsWith(PREFIX) ? Number(/^\d{6}/.exec(name.slice(PREFIX.length))?.[0] ?? 0) : NaN;
+  // At the top of a card, Android puts the card's own name first.
+  const [, rest] = name.split(new RegExp(`(?:^|:)${PREFIX}`));
+  return rest === undefined ? NaN : Number(/^\d{6}/.exec(rest)?.[0] ?? 0);
 }
 
 /** A folder outside the app, such as one on an SD card. Only Android lets an app keep one from day to day. */
@@ -29,7 +31,8 @@ export const outsideFolder = {
       .map((file) => ({ file, number: numberOf(file.name) }))
       .filter(({ number }) => !Number.isNaN(number))
       .sort((a, b) => b.number - a.number || compareDays(b.file.name, a.file.name));
-    await writeTo(directory.createFile(nameOf((earlier[0]?.number ?? 0) + 1), 'application/json'), chunks);
+    const copy = await writeScratchFile('forFolder', nameOf((earlier[0]?.number ?? 0) + 1), chunks);
+    await copyInto(directory, copy).finally(() => copy.delete());
     for (const { file } of earlier.slice(KEPT - 1)) file.delete();
   },
 };

@@ -52,7 +52,7 @@ export const vault = {
   /** Moves a database to `damaged`. Call it before the database is opened. */
   async setAside(fileName: string): Promise<void> {
     const target = directory('damaged', String(Date.now()));
-    for (const suffix of ['-wal', '-journal', '']) {
+    for (const suffix of ['-shm', '-wal', '-journal', '']) {
       const file = new File(`file://${String(defaultDatabaseDirectory)}`, fileName + suffix);
       if (file.exists) await file.move(target);
     }

@@ -28,6 +28,7 @@ export const FOLDER_FAILED_KEY = 'folderFailed';
 
 /** One copy is made or removed at a time. */
 export const withCopies = pLimit(1);
+const withFolder = pLimit(1);
 
 /** About how many times larger a copy's text is than its file. */
 const PACKED = 8;
@@ -115,7 +116,7 @@ export async function copyToFolder(book: Book): Promise<void> {
   if (folder === null) return;
   const revision = await book.read(summaryOf);
   await preferences.set(FOLDER_FAILED_KEY, 'yes');
-  await outsideFolder.write(folder, encoded(backupText(book)));
+  await withFolder(() => outsideFolder.write(folder, encoded(backupText(book))));
   await preferences.remove(FOLDER_FAILED_KEY);
   await markSent(revision);
 }

@@ -3,6 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
 import type { Progress } from '@/books/bytes';
 import { connect, type Connection } from '@/platform/database';
+import { LOCKING_MODE } from '@/platform/locking';
 import { formatOf, migrate, MIGRATIONS, NEW_DATABASE, type Migration } from './migrations/migrate';
 
 export type Db = SqliteRemoteDatabase & Pick<Connection, 'rows'>;
@@ -31,8 +32,7 @@ export interface Book {
 // By default a new result reaches its screen on a timer, which leaves the old figure on show for a frame.
 notifyManager.setScheduler(queueMicrotask);
 
-// A browser has no shared memory for the write-ahead log, so the one connection holds the file alone.
-const SETTINGS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = FULL; 
+const SETTINGS = `PRAGMA locking_mode = ${LOCKING_MODE}; PRAGMA synchronous = FULL; 
   PRAGMA temp_store = MEMORY; PRAGMA cache_size = -8000; PRAGMA journal_size_limit = 4194304`;
 
 async function inTransaction<Result>(connection: Connection, work: () => Promise<Result>): Promise<Result> {

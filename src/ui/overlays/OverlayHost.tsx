@@ -7,10 +7,10 @@ import { useEffect, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTranslator } from '@/i18n/useTranslator';
 import { Button, IconButton } from '../Button';
+import { JobProgress } from '../JobProgress';
 import { Inline, Stack } from '../Layout';
 import { Icon } from '../pictures/Icon';
 import { Picture } from '../pictures/Picture';
-import { ProgressBar } from '../Status';
 import { Text } from '../Text';
 import { radius, space, themedStyles } from '../theme';
 import { Touchable } from '../Touchable';
@@ -61,7 +61,7 @@ function NoticeBar({ except }: Props): ReactElement | null {
                 {text}
               </Text>
 
-              {progress !== undefined && <ProgressBar percent={progress * 100} label={text} tone="in" />}
+              {progress !== undefined && <JobProgress percent={progress * 100} label={text} tone="in" />}
             </Stack>
           </Inline>
           {action && (
@@ -102,7 +102,7 @@ function DialogPanel(): ReactElement | null {
   const { title, message, look, content, options, dismiss, answer } = dialog;
   return (
     <Panel title={title} onClose={() => answer(null)}>
-      <ScrollView contentContainerStyle={styles.dialog}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.dialog}>
         {!!message && (
           <Inline gap="m">
             {look && <Picture {...look} size={48} />}
