@@ -45,7 +45,7 @@ async function openNamed(name: BookName, onProgress: Progress): Promise<Book> {
   connected.push(book);
   if (name !== 'book') return book;
   if (upgraded) await copyNow(book, { onProgress: stage(onProgress, MIGRATED, 1) });
-  const recovered = await checkAgainstLog(book);
+  const recovered = await checkAgainstLog(book, onProgress);
   if (recovered) notify(recoveryNotice(recovered, currentTranslator().t('recovery.caughtUp')));
   return book;
 }

@@ -115,6 +115,24 @@ test('with the log damaged as well, the books are whole or say that changes are 
   expect(accounted).toBeGreaterThan(5);
 });
 
+test('a database that holds old pages among new ones comes back whole', async () => {
+  const { shop } = await keptBook(5, 10);
+  const older = ['state', 'balances'];
+  const before = await Promise.all(
+    older.map((table) => shop.read((db) => db.rows(`select * from ${table}`))),
+  );
+  for (const amount of [1, 2]) await shop.record('expense', amount);
+  await logChanges(shop.book);
+  const mixed = new (await initSqlJs()).Database(fileOf(shop.book.name));
+  for (const [place, table] of older.entries())
+    for (const row of before[place])
+      mixed.run(`replace into ${table} values (${row.map(() => '?').join()})`, row);
+
+  const { shop: found } = await started(shop.today, mixed.export());
+  expect([await found.contents(), await found.home()]).toEqual([await shop.contents(), await shop.home()]);
+  await found.record('expense', 3);
+});
+
 test('actions that a kill kept out of the log go into it at the next start', async () => {
   const { shop } = await keptBook(1, 5);
   for (const amount of [1, 2, 3]) await shop.record('expense', amount);

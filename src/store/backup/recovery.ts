@@ -1,10 +1,12 @@
 import { stage, type Progress, type Source } from '@/books/bytes';
+import { ValidationError } from '@/books/errors';
 import type { Replay } from '@/books/safety/changeLog';
 import { NO_BASE, type Copy, type Version } from '@/books/safety/copies';
 import { BadFile } from '@/files/backup/fault';
 import { inspectBackup, type Inspected } from '@/files/backup/inspect';
 import { DamagedBook, type Book } from '../database/book';
 import { perform } from '../database/perform';
+import { rebuild } from '../ledger/derive';
 import { readLog, withLog } from './changeLog';
 import { openCopy } from './copies';
 import { knownVersions, listCopies } from './copyList';
@@ -26,8 +28,24 @@ async function replay(book: Book, { records, revision, missing }: Replay): Promi
   return { missing: missing + refused };
 }
 
+/**
+ * A write-ahead log that lost its end after it was copied into the database lays old pages over new ones. The file may
+ * then be sound and still hold parts of two versions, so nothing that is derived can be trusted.
+ */
+function deriveAfresh(book: Book, onProgress?: Progress): Promise<void> {
+  return book.transact(async (db, noteBulk) => {
+    noteBulk();
+    const [[lastSeq] = []] = await db.rows(
+      'select max(lastSeq, coalesce((select max(seq) from entries), 0)) from state',
+    );
+    const { turnover } = await rebuild(db, Number(lastSeq), onProgress);
+    await db.rows('update state set lastSeq = ?, turnover = ?', [lastSeq, turnover]);
+    await db.rows('delete from actions where id > (select revision from state)');
+  });
+}
+
 /** Brings back what a book lacks of its own log, as when the end of its write-ahead log was lost. */
-export function catchUp(book: Book, known: Version): Promise<Recovered> {
+export function catchUp(book: Book, known: Version, onProgress?: Progress): Promise<Recovered> {
   return withLog(async () => {
     const now = await book.read(summaryOf);
     const log = await readLog(now, known.revision);
@@ -39,7 +57,12 @@ export function catchUp(book: Book, known: Version): Promise<Recovered> {
       (log.missing > 0 && newest?.base === now.base && newest.revision > now.revision)
     )
       throw new DamagedBook('The database is behind its copies');
+    await deriveAfresh(book, onProgress).catch((error: unknown) => {
+      throw error instanceof ValidationError ? new DamagedBook('Its records do not fit together') : error;
+    });
     const recovered = await replay(book, log);
+    if (recovered.missing === 0 && log.last && log.last.entries !== (await book.read(summaryOf)).entries)
+      throw new DamagedBook('It has lost older entries too');
     book.logged = log.revision;
     return recovered;
   });
