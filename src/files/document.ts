@@ -34,6 +34,9 @@ const INKS = { accent: '#1740A6', in: '#0A6A3E', out: '#AD3317' };
 /** A table of up to so many rows is not split over two pages. */
 const SHORT_TABLE = 15;
 
+/** A table of more columns is set in smaller type. */
+const WIDE_TABLE = 6;
+
 const STYLE = `@page{margin:14mm}*{box-sizing:border-box}
 body{margin:0 auto;font:10pt/1.35 Roboto,"Helvetica Neue",Arial,sans-serif;color:#191D2B;overflow-wrap:anywhere;-webkit-print-color-adjust:exact;print-color-adjust:exact}
 body.narrow{max-width:90mm}header{border-bottom:2.5pt solid ${INKS.accent};padding-bottom:7pt}
@@ -44,6 +47,7 @@ th{font-size:8.5pt;color:#565B6B;vertical-align:bottom;overflow-wrap:normal}.fig
 .strong td{font-weight:700;background:#F1F4FC;border-top:1pt solid ${INKS.accent}}
 .figures{display:flex;flex-wrap:wrap;gap:6pt}.figures div{flex:1 1 auto;padding:7pt 9pt;border-radius:5pt;background:#F1F4FC;color:#565B6B;font-size:8.5pt}
 .figures b{display:block;font-size:13pt;color:#191D2B;white-space:nowrap}.bars td{border:0;padding:1.5pt 5pt;vertical-align:middle}.bars svg{display:block;width:100%;height:9pt}
+.wide{font-size:8.5pt}.wide th{font-size:8pt}.wide th,.wide td{padding:3pt}.wide td{white-space:nowrap}
 footer{margin-top:16pt;font-size:8pt;color:#565B6B}`;
 
 function tag(name: string, text: string | undefined, kind = ''): string {
@@ -68,7 +72,7 @@ function bodyOf(block: Block, { money }: Translator): string {
       )
       .join('');
   const head = columns ? `<thead><tr>${cells('th', columns)}</tr></thead>` : '';
-  return `<table>${head}${rows.map((row) => `<tr${row.strong ? ' class="strong"' : ''}>${cells('td', row.cells)}</tr>`).join('')}</table>`;
+  return `<table${(columns?.length ?? 0) > WIDE_TABLE ? ' class="wide"' : ''}>${head}${rows.map((row) => `<tr${row.strong ? ' class="strong"' : ''}>${cells('td', row.cells)}</tr>`).join('')}</table>`;
 }
 
 export function toHtml(

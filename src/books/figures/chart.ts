@@ -9,6 +9,8 @@ export interface Bar {
   tone: 'in' | 'out' | 'accent';
   /** Planned, not real: drawn pale. */
   planned?: boolean;
+  /** More figures, under the bar on screen. */
+  detail?: string;
   testID?: string;
 }
 
@@ -34,11 +36,16 @@ export function barPath(value: number, scale: Scale): string {
   );
 }
 
+/** How far from the top a line chart draws a value. */
+export function heightOf(value: number, scale: Scale): number {
+  return 96 - placeOn(scale, value) * 0.92;
+}
+
 /** A line through the middles of equal columns. It breaks where a value is null. */
 export function linePath(values: readonly (number | null)[], scale: Scale): string {
   const path = line<number | null>()
     .defined((value) => value !== null)
     .x((_, place) => (100 * (place + 0.5)) / values.length)
-    .y((value) => 96 - placeOn(scale, value ?? 0) * 0.92);
+    .y((value) => heightOf(value ?? 0, scale));
   return path(values) ?? '';
 }

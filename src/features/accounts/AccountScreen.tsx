@@ -27,6 +27,7 @@ import { ageOf } from '@/widgets/debts';
 import { EditAccountSheet } from '@/widgets/EditAccountSheet';
 import { EntryRow, signedFigure } from '@/widgets/EntryRow';
 import { AccountActions, MainMove } from './AccountActions';
+import { LoanCard } from './LoanCard';
 import { MergeSheet } from './MergeSheet';
 
 export default function AccountScreen(): ReactElement {
@@ -76,6 +77,7 @@ export default function AccountScreen(): ReactElement {
         figure={balanceFigure(translator, account)}
         testID="account-balance"
       />
+      {kind === 'loan' && <LoanCard loan={account} />}
       <AccountActions account={account} onMerge={() => setMerging(true)} />
       <Heading type="strong">{t('common.history')}</Heading>
     </Stack>

@@ -1,7 +1,8 @@
 import Target from '@icons/target';
 import type { ReactElement } from 'react';
 import type { Thousandths } from '@/books/numbers/money';
-import { paceOf } from '@/books/plan/forecast';
+import { amountOf } from '@/books/plan/loan';
+import { paceOf } from '@/books/plan/pace';
 import { BUILT_IN } from '@/books/records/kinds';
 import { useLiveSoon, useProfile } from '@/hooks/book';
 import { useGo } from '@/hooks/navigation';
@@ -22,7 +23,7 @@ export function PlanCards({ income }: { income: Thousandths }): ReactElement | n
   const goal = useLiveSoon(goalOf, today);
   if (!goal || (!modules.plan && !goal.payment)) return null;
   const { payment, expectedIncome = 0 } = goal;
-  const pace = paceOf(expectedIncome, income, { startDate, today }, digits);
+  const pace = paceOf(expectedIncome, income, { startDate, today, digits });
   const title = t('plan.goal', { amount: money(expectedIncome) });
   const openPlan = (): void => go.navigate('Tabs', { screen: 'Plan' });
   return (
@@ -59,7 +60,7 @@ export function PlanCards({ income }: { income: Thousandths }): ReactElement | n
           title={payment.name}
           detail={t(payment.date < today ? 'loan.wasDue' : 'loan.due', { day: day(payment.date, 'short') })}
           look={lookOf({ kind: 'loan' })}
-          figure={money(payment.principal + payment.interest)}
+          figure={money(amountOf(payment))}
           figureColour={payment.date < today ? 'out' : 'text'}
           figureTestID="next-payment"
           onPress={() => go.navigate('TransferForm', { fromId: BUILT_IN.wallet, toId: payment.loanId })}

@@ -38,20 +38,25 @@ export function TipCard({ figures }: { figures: unknown }): ReactElement | null 
   }, [book, today, focused, figures]);
   if (!tip) return null;
 
-  const { id, kind, about, amount, days = 0 } = tip;
+  const { id, kind, about, amount, days = 0, range, lost = 0, estimate } = tip;
+  const text = t(`tips.${kind}`, {
+    name: about ? nameOf(about) : '',
+    amount: money(amount),
+    lost: money(lost),
+    days,
+  });
   const dismiss = async (): Promise<unknown> =>
     (await act((writer) => writer.put('memos', [{ id, value: monthOf(today) }]))) && setTip(null);
-  const open = (): void =>
-    !about
-      ? go.navigate('Reports')
-      : kind === 'oldDebt'
-        ? go.navigate('Account', { accountId: about.id })
-        : go.navigate('Item', { itemId: about.id });
+  function open(): void {
+    if (range) go.navigate('Report', { name: 'story', range });
+    else if (about && kind === 'oldDebt') go.navigate('Account', { accountId: about.id });
+    else if (about) go.navigate('Item', { itemId: about.id });
+  }
   return (
     <Callout
       tone="warning"
       icon={Lightbulb}
-      text={t(`tips.${kind}`, { name: about ? nameOf(about) : '', amount: money(amount), days })}
+      text={estimate ? `${text} ${t('tips.estimate')}` : text}
       testID="tip"
     >
       <Inline wrap>

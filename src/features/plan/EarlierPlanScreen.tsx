@@ -9,6 +9,7 @@ import { Button } from '@/ui/Button';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { Screen } from '@/ui/Screen';
 import { Comparison } from './Comparison';
+import { FundingSummary } from './Funding';
 import { Idea } from './Idea';
 import { planDocument } from './planDocument';
 import { Startup } from './Startup';
@@ -16,7 +17,8 @@ import { Startup } from './Startup';
 export default function EarlierPlanScreen(): ReactElement | null {
   const translator = useTranslator();
   const today = useToday();
-  const { name } = useProfile();
+  const { name, startDate } = useProfile();
+  const setting = { startDate, today, digits: translator.digits };
   const whole = useLive(getPlan, useParams<'EarlierPlan'>().planId);
   if (!whole) return null;
   return (
@@ -26,14 +28,18 @@ export default function EarlierPlanScreen(): ReactElement | null {
         <Button
           icon={PICTURES.printer}
           label={translator.t('common.print')}
-          onPress={() => print(planDocument(translator, name, whole, [], today))}
+          onPress={() => print(planDocument(translator, name, whole, setting, null))}
           testID="print"
         />
       }
     >
-      <Comparison months={whole.months} />
+      <Comparison whole={whole} />
       <Idea plan={whole.plan} />
-      {whole.costs.length > 0 && <Startup whole={whole} />}
+      {whole.costs.length > 0 && (
+        <Startup whole={whole}>
+          <FundingSummary whole={whole} left={null} />
+        </Startup>
+      )}
     </Screen>
   );
 }

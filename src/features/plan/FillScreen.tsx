@@ -3,36 +3,41 @@ import Down from '@icons/trending-down';
 import Up from '@icons/trending-up';
 import type { ReactElement } from 'react';
 import type { Month } from '@/books/calendar/day';
-import { SEASON_PERCENT, type Base } from '@/books/plan/forecast';
+import { SEASON_PERCENT } from '@/books/plan/forecast';
 import type { PlanNumbers } from '@/books/plan/records';
 import { usualMonth } from '@/books/plan/targets';
+import { usualTrade, type Base } from '@/books/plan/trade';
 import { useOnce } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useToday } from '@/hooks/today';
 import { useLeave } from '@/hooks/useLeave';
 import { capitalised } from '@/i18n/translator';
 import { useTranslator } from '@/i18n/useTranslator';
-import { fillFromUsual, getPlan, openMonths } from '@/store/commands/plan';
-import type { Writer } from '@/store/database/writer';
-import { recentMonth } from '@/store/queries/outlook';
+import { checkUsual, fillFromUsual, openMonths } from '@/store/commands/forecasts';
+import { cashOutlook } from '@/store/queries/outlook';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { Choice } from '@/ui/fields/Choice';
 import { Field } from '@/ui/fields/Field';
 import { NumberField } from '@/ui/fields/NumberField';
 import { Inline } from '@/ui/Layout';
+import { ask } from '@/ui/overlays/overlays';
 import { Screen } from '@/ui/Screen';
 import { Callout } from '@/ui/Status';
+import { monthName } from './sentences';
+import { useSettled } from './useSettled';
 
 type Source = 'answers' | 'recent';
 
 function FillForm({
   numbers,
   months,
+  byHand,
   bases,
 }: {
   numbers: PlanNumbers;
   months: Month[];
+  byHand: Month[];
   bases: Record<Source, Base | null>;
 }): ReactElement {
   const translator = useTranslator();
@@ -49,6 +54,7 @@ function FillForm({
     slowMonths: numbers.slowMonths,
   });
   const leave = useLeave(form.isDirty);
+  const settled = useSettled();
   const { source, income, costs, ...seasons } = form.values;
 
   /** A tap goes from usual to good to slow, and round again. */
@@ -61,9 +67,25 @@ function FillForm({
     });
   }
   const usual = { income, costs: costs ?? 0, goods: (source && bases[source]?.goods) || 0 } as Base;
-  const write = (writer: Writer): Promise<void> => fillFromUsual(writer, months, usual, seasons);
-  const save = async (): Promise<unknown> =>
-    (await form.save(write, { done: t('fill.done', { count: months.length }) })) && leave();
+
+  /** Null if she backs out. */
+  function monthsToKeep(): Promise<Month[] | null> {
+    return ask({
+      title: t('fill.byHand', { count: byHand.length }),
+      message: byHand.map((month) => monthName(translator, month)).join(', '),
+      options: [
+        { value: byHand, label: t('fill.keepMine'), kind: 'main', testID: 'keep-months' },
+        { value: [], label: t('fill.replaceMine'), kind: 'soft', testID: 'confirm' },
+      ],
+    });
+  }
+  async function save(): Promise<void> {
+    // A fault in the figures is shown before any question.
+    if (!(await form.save(async () => checkUsual(usual)))) return;
+    const keep = byHand.length > 0 ? await monthsToKeep() : [];
+    const done = (count: number): string => t('fill.done', { count });
+    if (keep && (await form.save((writer) => fillFromUsual(writer, usual, seasons, keep), { done }))) leave();
+  }
   if (months.length === 0) {
     return (
       <Screen title={t('fill.title')}>
@@ -74,7 +96,14 @@ function FillForm({
   return (
     <Screen
       title={t('fill.title')}
-      footer={<Button label={t('fill.go', { count: months.length })} onPress={save} testID="save" />}
+      footer={
+        <Button
+          label={t('fill.go', { count: months.length })}
+          onPress={save}
+          disabled={!settled && !form.isDirty()}
+          testID="save"
+        />
+      }
     >
       {sources.length > 1 && (
         <Choice
@@ -121,19 +150,15 @@ function FillForm({
 }
 
 export default function FillScreen(): ReactElement | null {
-  const { digits } = useTranslator();
-  const today = useToday();
-  const [whole, months, recent] = [
-    useOnce(getPlan),
-    useOnce(openMonths, today),
-    useOnce(recentMonth, today, digits),
-  ];
-  if (!whole || !months || recent === undefined) return null;
+  const outlook = useOnce(cashOutlook, useToday());
+  if (!outlook) return null;
+  const { numbers, whole, ahead, recent, today, digits } = outlook;
   return (
     <FillForm
-      numbers={whole.plan.numbers}
-      months={months}
-      bases={{ answers: usualMonth(whole.plan.numbers, digits), recent }}
+      numbers={numbers}
+      months={openMonths(whole.months, today)}
+      byHand={ahead.flatMap(({ month, origin }) => (origin === 'hand' ? month : []))}
+      bases={{ answers: usualMonth(numbers, digits), recent: usualTrade(recent, digits) }}
     />
   );
 }

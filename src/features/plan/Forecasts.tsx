@@ -2,14 +2,17 @@ import Plus from '@icons/plus';
 import Wand from '@icons/wand-sparkles';
 import { useState, type ReactElement } from 'react';
 import { addMonths, monthOf } from '@/books/calendar/day';
+import { isPartMonth } from '@/books/plan/pace';
 import { MAX_FORECASTS, type Forecast } from '@/books/plan/records';
 import { newId } from '@/books/records/id';
+import { useProfile } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useGo } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { capitalised } from '@/i18n/translator';
 import { useTranslator } from '@/i18n/useTranslator';
-import { saveForecast, type WholePlan } from '@/store/commands/plan';
+import { saveForecast } from '@/store/commands/plan';
+import type { PlanOutlook } from '@/store/queries/outlook';
 import { Field } from '@/ui/fields/Field';
 import { NumberField } from '@/ui/fields/NumberField';
 import { Stepper } from '@/ui/fields/Stepper';
@@ -21,7 +24,7 @@ import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { FormSheet } from '@/widgets/FormSheet';
 import { DeleteButton } from '@/widgets/RemoveButton';
-import { monthName } from './sentences';
+import { monthName, unlikeSentence } from './sentences';
 
 function ForecastSheet({
   row,
@@ -34,6 +37,7 @@ function ForecastSheet({
 }): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
+  const { startDate } = useProfile();
   const form = useRecordForm({
     id: row?.id ?? newId(),
     month: row?.month ?? month,
@@ -53,7 +57,16 @@ function ForecastSheet({
       command={(writer) => saveForecast(writer, forecast)}
       onClose={onClose}
     >
-      <Field label={t('reports.periods.month')} error={form.field('month').error} testID="month">
+      <Field
+        label={t('reports.periods.month')}
+        hint={
+          isPartMonth(values.month, startDate)
+            ? t('plan.partMonth', { day: translator.day(startDate, 'short') })
+            : undefined
+        }
+        error={form.field('month').error}
+        testID="month"
+      >
         <Card flush>
           <Stepper
             label={capitalised(translator.month(values.month))}
@@ -72,11 +85,13 @@ function ForecastSheet({
 const CELL = { minWidth: '30%', flexGrow: 1 } as const;
 const LINE = { paddingHorizontal: space.l, paddingVertical: space.xs } as const;
 
-export function Forecasts({ whole: { months } }: { whole: WholePlan }): ReactElement {
+export function Forecasts({ outlook }: { outlook: PlanOutlook }): ReactElement {
   const translator = useTranslator();
   const { t, amount } = translator;
   const go = useGo();
   const now = monthOf(useToday());
+  const { months } = outlook.whole;
+  const unlike = unlikeSentence(translator, outlook);
   const [edited, setEdited] = useState<Forecast | 'new'>();
   const free =
     Array.from({ length: MAX_FORECASTS + 1 }, (_, place) => addMonths(now, place)).find(
@@ -114,6 +129,11 @@ export function Forecasts({ whole: { months } }: { whole: WholePlan }): ReactEle
           </Inline>
         </Touchable>
       ))}
+      {!!unlike && (
+        <Text type="caption" colour="warning" style={LINE} testID="unlike-answers">
+          {unlike}
+        </Text>
+      )}
       {months.length > 0 && <Divider />}
       {months.length < MAX_FORECASTS && (
         <Row

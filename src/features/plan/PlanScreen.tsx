@@ -1,59 +1,70 @@
 import Archive from '@icons/archive';
-import Info from '@icons/info';
+import FilePlus from '@icons/file-plus';
 import type { ReactElement } from 'react';
-import { sum } from '@/books/numbers/money';
-import { cashByMonth } from '@/books/plan/forecast';
-import { fundingOf } from '@/books/plan/targets';
 import { useLive, useProfile } from '@/hooks/book';
 import { useGo } from '@/hooks/navigation';
 import { print } from '@/hooks/shareOrPrint';
 import { useToday } from '@/hooks/today';
+import { useAction, useOneAtATime } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
-import { earlierPlans, getPlan } from '@/store/commands/plan';
+import { startNextPlan } from '@/store/commands/forecasts';
+import { earlierPlans } from '@/store/commands/plan';
 import { cashOutlook } from '@/store/queries/outlook';
 import { Button, IconButton } from '@/ui/Button';
-import { Bars } from '@/ui/figures/Bars';
 import { Card, Stack } from '@/ui/Layout';
+import { ask, confirm } from '@/ui/overlays/overlays';
 import { lookOf } from '@/ui/pictures/looks';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
-import { Callout, ProgressBar } from '@/ui/Status';
+import { ProgressBar } from '@/ui/Status';
 import { Text } from '@/ui/Text';
+import { CashAhead } from './CashAhead';
 import { Comparison } from './Comparison';
 import { Forecasts } from './Forecasts';
+import { FundingRows } from './Funding';
 import { Idea } from './Idea';
 import { planDocument } from './planDocument';
 import { Review } from './Review';
-import { breakEvenSentence, cashBars, cashSentence } from './sentences';
+import { breakEvenSentence } from './sentences';
 import { Startup } from './Startup';
 import { percentDone } from './steps';
 
 export default function PlanScreen(): ReactElement {
   const translator = useTranslator();
-  const { t, money } = translator;
+  const { t } = translator;
   const go = useGo();
   const today = useToday();
   const { name } = useProfile();
-  const whole = useLive(getPlan);
+  const act = useAction();
+  const once = useOneAtATime();
   const outlook = useLive(cashOutlook, today);
   const earlier = useLive(earlierPlans) ?? [];
-  if (!whole || !outlook) return <Screen title={t('tabs.plan')} />;
+  if (!outlook) return <Screen title={t('tabs.plan')} />;
 
-  const { plan, months, costs } = whole;
+  const { whole } = outlook;
+  const { plan } = whole;
   const done = percentDone(whole);
-  // Start-up money pays for start-up costs. Only what it leaves unpaid falls on the cash.
-  const unfunded = Math.min(
-    fundingOf(plan.numbers, costs, translator.digits).missing,
-    sum(costs.map(({ bought, amount }) => (bought ? 0 : amount))),
-  );
-  const cash = cashByMonth(months, {
-    ...outlook,
-    cash: outlook.cash - unfunded,
-    ownerPay: plan.numbers.ownerPay ?? 0,
-  });
-  const printPlan = (): Promise<void> => print(planDocument(translator, name, whole, cash, today));
+  const printPlan = (): Promise<void> => print(planDocument(translator, name, whole, outlook, outlook));
+  const startNext = (): Promise<unknown> => once(() => act(startNextPlan, { done: t('review.started') }));
+  const askToStartNext = async (): Promise<unknown> =>
+    (await confirm({
+      title: t('review.newPlan'),
+      message: t('review.newPlanIs'),
+      label: t('review.newPlan'),
+    })) && startNext();
+  async function goThroughAgain(): Promise<void> {
+    const anew = await ask({
+      title: t('guide.which'),
+      message: t('review.newPlanIs'),
+      options: [
+        { value: false, label: t('guide.changeThis'), kind: 'soft', testID: 'confirm' },
+        { value: true, label: t('review.newPlan'), kind: 'soft', testID: 'guide-new-plan' },
+      ],
+    });
+    if (anew === false || (anew && (await startNext()))) go.navigate('PlanGuide', { fromStart: true });
+  }
   const progress = t('guide.done', { percent: t('common.percent', { value: done }) });
   const footer =
     done < 100 ? (
@@ -84,8 +95,8 @@ export default function PlanScreen(): ReactElement {
           <ProgressBar percent={done} label={progress} testID="plan-done" />
         </Stack>
       )}
-      <Comparison months={months} />
-      <Review months={months} />
+      <Comparison whole={whole} />
+      <Review outlook={outlook} onNextPlan={startNext} />
       <Card flush>
         <Row
           title={t('price.title')}
@@ -104,28 +115,25 @@ export default function PlanScreen(): ReactElement {
           <Row
             title={t('guide.again')}
             look={{ shape: PICTURES.graduationCap }}
-            onPress={() => go.navigate('PlanGuide')}
+            onPress={goThroughAgain}
             testID="plan-guide"
+          />
+        )}
+        {whole.months.length > 0 && (
+          <Row
+            title={t('review.newPlan')}
+            look={{ shape: FilePlus }}
+            onPress={askToStartNext}
+            testID="new-plan"
           />
         )}
       </Card>
       <Idea plan={plan} />
-      <Startup whole={whole} />
-      <Forecasts whole={whole} />
-      {cash.length > 0 && (
-        <Section padded title={t('plan.cash')}>
-          <Callout
-            icon={Info}
-            tone={cash.some((month) => month.cash < 0) ? 'out' : 'in'}
-            text={cashSentence(translator, cash)}
-            testID="cash-outlook"
-          />
-          <Bars bars={cashBars(translator, cash)} />
-          <Text type="caption" colour="muted">
-            {`${t('plan.cashFrom')} ${unfunded > 0 ? t('plan.cashUnfunded', { amount: money(unfunded) }) : ''}`}
-          </Text>
-        </Section>
-      )}
+      <Startup whole={whole}>
+        <FundingRows outlook={outlook} />
+      </Startup>
+      <Forecasts outlook={outlook} />
+      <CashAhead outlook={outlook} />
       {earlier.length > 0 && (
         <Section title={t('plan.earlier')}>
           {earlier.map(({ id, closedOn }) => (

@@ -3,15 +3,20 @@ import X from '@icons/x';
 import { useState, type ReactElement } from 'react';
 import { typedDigits } from '@/books/numbers/currency';
 import { ONE } from '@/books/numbers/money';
-import { MAX_PRODUCTS, type PlanNumbers, type Product } from '@/books/plan/records';
+import type { Outlook } from '@/books/plan/projection';
+import { MAX_PRODUCTS } from '@/books/plan/records';
+import { isBlankProduct } from '@/books/plan/targets';
 import { atUnitCost, type ItemWithStock } from '@/books/stock/movement';
 import { recipeCost } from '@/books/stock/recipe';
 import { useBook, useOnce, useProfile } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import { useToday } from '@/hooks/today';
 import { useLeave } from '@/hooks/useLeave';
 import { useTranslator } from '@/i18n/useTranslator';
-import { changePlan, getPlan } from '@/store/commands/plan';
+import { changePlan } from '@/store/commands/plan';
+import type { Writer } from '@/store/database/writer';
 import { getItems } from '@/store/queries/lookups';
+import { cashOutlook } from '@/store/queries/outlook';
 import { Button, IconButton } from '@/ui/Button';
 import { NumberField } from '@/ui/fields/NumberField';
 import { TextField } from '@/ui/fields/TextField';
@@ -19,19 +24,19 @@ import { Card, Inline } from '@/ui/Layout';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { Screen } from '@/ui/Screen';
 import { ItemSheet } from '@/widgets/ItemPicker';
+import { CountingFields } from './CountingFields';
 import { NO_PRODUCT } from './steps';
 import { WhatIf } from './WhatIf';
 
-const isFilled = ({ name, price, cost, perDay }: Product): boolean =>
-  name !== '' || (price ?? cost ?? perDay) !== null;
-
-function PriceForm({ saved }: { saved: PlanNumbers }): ReactElement {
+function PriceForm({ outlook }: { outlook: Outlook }): ReactElement {
   const { t, digits } = useTranslator();
   const book = useBook();
   const { modules } = useProfile();
   const [picking, setPicking] = useState(false);
+  const { numbers: saved } = outlook;
+  const { soldPer, fixedCosts, ownerPay, workingDays } = saved;
   const form = useRecordForm({
-    ...saved,
+    ...{ soldPer, fixedCosts, ownerPay, workingDays },
     products: saved.products.length > 0 ? saved.products : [NO_PRODUCT],
   });
   const leave = useLeave(form.isDirty);
@@ -44,18 +49,27 @@ function PriceForm({ saved }: { saved: PlanNumbers }): ReactElement {
     const cost = recipe
       ? (recipeCost(recipe, used, digits) ?? 0)
       : atUnitCost(item, ONE, typedDigits(digits));
-    form.set({ products: [...products.filter(isFilled), { name, price, cost, perDay: null }] });
+    form.set({
+      products: [...products.filter((each) => !isBlankProduct(each)), { name, price, cost, perDay: null }],
+    });
   }
-  const save = async (): Promise<unknown> =>
-    (await form.save((writer) => changePlan(writer, { numbers: form.values }), {
-      done: t('common.saved'),
-    })) && leave();
+  async function save(): Promise<void> {
+    // A row that was added and left empty is no product. It goes once the others have passed, so that a fault keeps its row.
+    async function write(writer: Writer): Promise<void> {
+      await changePlan(writer, { numbers: form.values });
+      await changePlan(writer, { numbers: { products: products.filter((each) => !isBlankProduct(each)) } });
+    }
+    if (!form.isDirty() || (await form.save(write, { done: t('common.saved') }))) leave();
+  }
+  const whatIf = (
+    <WhatIf outlook={outlook} answers={form.values} onTry={(tried) => form.set({ products: tried })} />
+  );
   return (
     <Screen
       title={t('price.title')}
       footer={<Button label={t('common.save')} onPress={save} testID="save" />}
     >
-      {saved.products.length > 0 && <WhatIf numbers={form.values} />}
+      {saved.products.length > 0 && whatIf}
       {products.map((product, place) => (
         <Card key={place}>
           <Inline gap="none" style={{ alignItems: 'flex-end' }}>
@@ -89,7 +103,7 @@ function PriceForm({ saved }: { saved: PlanNumbers }): ReactElement {
             <NumberField
               grow
               kind="quantity"
-              label={t('price.perDay')}
+              label={t(`price.sold.${form.values.soldPer}`)}
               {...form.field(`products.${place}.perDay`)}
             />
           </Inline>
@@ -119,13 +133,8 @@ function PriceForm({ saved }: { saved: PlanNumbers }): ReactElement {
       )}
       <NumberField kind="amount" label={t('price.fixedCosts')} {...form.field('fixedCosts')} />
       <NumberField kind="amount" label={t('price.ownerPay')} {...form.field('ownerPay')} />
-      <NumberField
-        kind="whole"
-        label={t('price.workingDays')}
-        {...form.field('workingDays')}
-        onChange={(days) => form.set({ workingDays: days as number })}
-      />
-      {saved.products.length === 0 && <WhatIf numbers={form.values} />}
+      <CountingFields soldPer={form.field('soldPer')} workingDays={form.field('workingDays')} />
+      {saved.products.length === 0 && whatIf}
       {picking && (
         <ItemSheet
           title={t('price.fromItems')}
@@ -139,6 +148,6 @@ function PriceForm({ saved }: { saved: PlanNumbers }): ReactElement {
 }
 
 export default function PriceScreen(): ReactElement | null {
-  const whole = useOnce(getPlan);
-  return whole ? <PriceForm saved={whole.plan.numbers} /> : null;
+  const outlook = useOnce(cashOutlook, useToday());
+  return outlook ? <PriceForm outlook={outlook} /> : null;
 }

@@ -1,79 +1,94 @@
 import CalendarCheck from '@icons/calendar-check';
 import type { ReactElement } from 'react';
 import { addMonths, monthOf } from '@/books/calendar/day';
-import { adjustedBy } from '@/books/plan/forecast';
-import { MAX_FORECASTS } from '@/books/plan/records';
+import { asGoals } from '@/books/plan/pace';
+import { project, type Outlook } from '@/books/plan/projection';
+import { MAX_FORECASTS, type Expected } from '@/books/plan/records';
+import { adjusted, adjustmentAfter, type Adjustment } from '@/books/plan/review';
+import type { Trade } from '@/books/plan/trade';
 import { useLive } from '@/hooks/book';
-import { useToday } from '@/hooks/today';
 import { useAction, useOneAtATime } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
-import { scaleForecasts, startNextPlan, type WholePlan } from '@/store/commands/plan';
+import { adjustForecast } from '@/store/commands/forecasts';
 import { getMemo } from '@/store/queries/lookups';
+import type { PlanOutlook } from '@/store/queries/outlook';
+import { tradeIn } from '@/store/queries/trade';
 import { Button } from '@/ui/Button';
 import { Callout } from '@/ui/Status';
+import { joined, shortageSentence, signedPercent } from './sentences';
 
 const REVIEWED = 'reviewed';
 
-/** Last month in plain words, once; and the next plan, when this one's year is over. */
-export function Review({ months }: Pick<WholePlan, 'months'>): ReactElement | null {
+function LastMonth({
+  outlook,
+  planned,
+  trade,
+}: {
+  outlook: Outlook;
+  planned: Expected;
+  trade: Trade;
+}): ReactElement {
   const translator = useTranslator();
-  const { t, money } = translator;
+  const { t, money, digits } = translator;
   const act = useAction();
   const once = useOneAtATime();
-  const now = monthOf(useToday());
-  const reviewed = useLive(getMemo, REVIEWED);
-  const last = months.find(({ month }) => month === addMonths(now, -1));
-  const ahead = months.filter(({ month }) => month >= now);
-
-  if (last && reviewed !== undefined && reviewed !== last.month) {
-    const [income, costs] = [
-      adjustedBy(last.expectedIncome, last.income),
-      adjustedBy(last.expectedCosts, last.runningCosts),
-    ];
-    const values = {
-      month: translator.month(last.month, 'monthName'),
-      income: money(last.income),
-      planned: money(last.expectedIncome),
-      costs: money(last.outflow),
-      plannedCosts: money(last.expectedCosts),
-    };
-    const finish = (adjust: boolean): Promise<unknown> =>
-      once(() =>
-        act(
-          async (writer) => {
-            if (adjust)
-              await scaleForecasts(
-                writer,
-                ahead.map(({ id }) => id),
-                income,
-                costs,
-              );
-            await writer.put('memos', [{ id: REVIEWED, value: last.month }]);
-          },
-          { done: t(adjust ? 'review.adjusted' : 'review.kept') },
-        ),
-      );
-    const change = (percent: number): string =>
-      `${percent < 100 ? '−' : '+'}${t('common.percent', { value: Math.abs(percent - 100) })}`;
-    const canAdjust = ahead.length > 0 && last.income > 0 && (income !== 100 || costs !== 100);
-    const offer = canAdjust ? ` ${t('review.offer', { income: change(income), costs: change(costs) })}` : '';
-    return (
-      <Callout icon={CalendarCheck} text={t('review.text', values) + offer} testID="review">
-        {canAdjust && (
-          <Button label={t('review.adjust')} onPress={() => finish(true)} testID="adjust-ahead" />
-        )}
-        <Button kind="plain" label={t('review.keep')} onPress={() => finish(false)} testID="keep-plan" />
-      </Callout>
+  const { ahead } = outlook;
+  const by = ahead.length > 0 ? adjustmentAfter(planned, trade, outlook) : null;
+  const shortage =
+    by && project({ ...outlook, ahead: ahead.map((row) => adjusted(row, by, digits)) }).shortage;
+  const finish = (adjustment: Adjustment | null): Promise<unknown> =>
+    once(() =>
+      act(
+        async (writer) => {
+          if (adjustment) await adjustForecast(writer, adjustment);
+          await writer.put('memos', [{ id: REVIEWED, value: planned.month }]);
+        },
+        { done: t(adjustment ? 'review.adjusted' : 'review.kept') },
+      ),
     );
-  }
-  const over = months.length > 0 && ahead.length <= (months.length >= MAX_FORECASTS ? 1 : 0);
-  return over ? (
+  const text = joined([
+    t('review.text', {
+      month: translator.month(planned.month, 'monthName'),
+      income: money(trade.income),
+      planned: money(planned.expectedIncome),
+      costs: money(trade.costs),
+      plannedCosts: money(planned.expectedCosts),
+    }),
+    trade.otherOutflow > 0 && t('review.besides', { amount: money(trade.otherOutflow) }),
+    shortage && `${t('review.ifItGoesOn')} ${shortageSentence(translator, shortage)}`,
+    by &&
+      t('review.offer', {
+        income: signedPercent(translator, by.income - 100),
+        costs: signedPercent(translator, by.costs - 100),
+      }),
+  ]);
+  return (
+    <Callout icon={CalendarCheck} text={text} testID="review">
+      {by && <Button label={t('review.adjust')} onPress={() => finish(by)} testID="adjust-ahead" />}
+      <Button kind="plain" label={t('review.keep')} onPress={() => finish(null)} testID="keep-plan" />
+    </Callout>
+  );
+}
+
+/** Last month in plain words, once; and the next plan, when this one's year is over. */
+export function Review({
+  outlook,
+  onNextPlan,
+}: {
+  outlook: PlanOutlook;
+  onNextPlan: () => unknown;
+}): ReactElement | null {
+  const { t } = useTranslator();
+  const { whole, numbers, ahead, today } = outlook;
+  const month = addMonths(monthOf(today), -1);
+  const [reviewed, trade] = [useLive(getMemo, REVIEWED), useLive(tradeIn, month)];
+  if (reviewed === undefined || !trade) return null;
+  const planned = asGoals(whole.months, numbers, outlook).find((row) => row.month === month);
+  if (planned && reviewed !== month) return <LastMonth outlook={outlook} planned={planned} trade={trade} />;
+  const { length } = whole.months;
+  return length > 0 && ahead.length <= (length >= MAX_FORECASTS ? 1 : 0) ? (
     <Callout icon={CalendarCheck} text={t('review.yearOver')}>
-      <Button
-        label={t('review.nextPlan')}
-        onPress={() => once(() => act(startNextPlan, { done: t('common.saved') }))}
-        testID="next-plan"
-      />
+      <Button label={t('review.nextPlan')} onPress={onNextPlan} testID="next-plan" />
     </Callout>
   ) : null;
 }

@@ -1,86 +1,155 @@
-import { monthOf, type Day } from '@/books/calendar/day';
+import { monthOf } from '@/books/calendar/day';
 import { sum } from '@/books/numbers/money';
-import { fundingOf, usualMonth } from '@/books/plan/targets';
-import type { Block, Printable } from '@/files/document';
+import { fundingOf, SOURCES } from '@/books/plan/funding';
+import { asGoals, type Setting } from '@/books/plan/pace';
+import { leftAfterPay, type Outlook } from '@/books/plan/projection';
+import { usualMonth } from '@/books/plan/targets';
+import type { Block, Printable, TableRow } from '@/files/document';
 import type { Translator } from '@/i18n/translator';
 import type { WholePlan } from '@/store/commands/plan';
+import { projectionBlocks } from './projectionBlocks';
 import {
   breakEvenSentence,
-  cashBars,
-  cashSentence,
   comparisonBars,
   fundingSentence,
+  joined,
   monthName,
-  type CashMonths,
+  productName,
+  unlikeSentence,
 } from './sentences';
 import { IDEA } from './steps';
 
-function priceBlocks(translator: Translator, { plan: { numbers } }: WholePlan): Block[] {
-  const { t, money, quantity } = translator;
-  const shown = (value: number | null, show = money): string => (value === null ? '–' : show(value));
-  if (numbers.products.length === 0) return [];
+function priceBlocks(
+  translator: Translator,
+  { plan: { numbers } }: WholePlan,
+  outlook: Outlook | null,
+): Block[] {
+  const { t, money, quantity, whole } = translator;
+  const products = numbers.products.filter(({ price, cost }) => (price ?? cost) !== null);
+  if (products.length === 0) return [];
+  const shown = (value: number | null, show = money): string =>
+    value === null ? t('plan.paper.notGiven') : show(value);
+  const month = usualMonth(numbers, translator.digits);
+  const line = (label: string, value: string, strong = false): TableRow => ({
+    cells: [label, value],
+    strong,
+  });
   return [
     {
       title: t('price.title'),
-      columns: ['', t('price.price'), t('price.cost'), t('price.perDay')],
-      rows: numbers.products.map(({ name, price, cost, perDay }) => ({
-        cells: [name || t('price.one'), shown(price), shown(cost), shown(perDay, quantity)],
+      columns: [
+        t('plan.idea.product'),
+        t('price.price'),
+        t('price.cost'),
+        t(`price.sold.${numbers.soldPer}`),
+      ],
+      rows: products.map((product) => ({
+        cells: [
+          numbers.products.length > 1
+            ? productName(translator, numbers, product)
+            : product.name || t('price.one'),
+          shown(product.price),
+          shown(product.cost),
+          shown(product.perDay, quantity),
+        ],
       })),
     },
     {
-      figures: [
-        { label: t('price.fixedCosts'), value: shown(numbers.fixedCosts) },
-        { label: t('price.ownerPay'), value: shown(numbers.ownerPay) },
-        {
-          label: t('price.left'),
-          value: shown(usualMonth(numbers, translator.digits)?.leftAfterPay ?? null),
-        },
-      ],
+      title: t('loan.aMonth'),
+      rows: [
+        numbers.soldPer === 'day' && line(t('price.workingDays'), whole(numbers.workingDays)),
+        !!month && line(t('presets.sales'), money(month.income)),
+        !!month && line(t('plan.paper.goods'), money(month.goods)),
+        line(t('price.fixedCosts'), shown(numbers.fixedCosts)),
+        line(t('price.ownerPay'), shown(numbers.ownerPay)),
+        !!month && line(t('price.left'), money(month.leftAfterPay), true),
+      ].filter((row) => row !== false),
     },
-    { text: breakEvenSentence(translator, numbers) },
+    {
+      text: joined([breakEvenSentence(translator, numbers), outlook && unlikeSentence(translator, outlook)]),
+    },
   ];
 }
 
-function startupBlocks(translator: Translator, { plan: { numbers }, costs }: WholePlan): Block[] {
+function startupBlocks(
+  translator: Translator,
+  { plan: { numbers }, costs }: WholePlan,
+  outlook: Outlook | null,
+): Block[] {
   const { t, money } = translator;
-  const funding = fundingOf(numbers, costs, translator.digits);
-  if (costs.length === 0) return [];
-  return [
-    {
+  const funding = fundingOf(numbers, costs, outlook && leftAfterPay(outlook));
+  const { savings = 0, grant = 0, loan = null } = outlook?.toCome ?? {};
+  const toCome = { ownSavings: savings, grant, loan: loan?.amount ?? 0 };
+  const sources = SOURCES.filter((source) => numbers[source]).map((source) => ({
+    cells: [
+      t(`plan.sources.${source}`),
+      !outlook
+        ? ''
+        : toCome[source] > 0
+          ? t('plan.paper.toCome', { amount: money(toCome[source]) })
+          : t('plan.received'),
+      money(numbers[source] ?? 0),
+    ],
+  }));
+  const keptBack = sum(SOURCES.map((source) => numbers[source] ?? 0)) - funding.found;
+  const blocks: (Block | false)[] = [
+    costs.length > 0 && {
       title: t('plan.startup'),
       rows: [
         ...costs.map(({ label, amount, bought }) => ({
-          cells: [bought ? `${label} (${t('plan.bought')})` : label, money(amount)],
+          cells: [label, t(bought ? 'plan.bought' : 'plan.paper.toBuy'), money(amount)],
         })),
-        { cells: [t('common.total'), money(funding.needed)], strong: true },
+        { cells: [t('common.total'), '', money(funding.needed)], strong: true },
       ],
     },
-    {
-      figures: (['ownSavings', 'grant', 'loan'] as const).map((source) => ({
-        label: t(`plan.sources.${source}`),
-        value: money(numbers[source] ?? 0),
-      })),
+    sources.length > 0 && {
+      title: t('plan.paper.funding'),
+      rows: [
+        ...sources,
+        ...(keptBack > 0 ? [{ cells: [t('plan.paper.keptBack'), '', money(-keptBack)] }] : []),
+        { cells: [t('common.total'), '', money(funding.found)], strong: true },
+      ],
     },
-    { text: fundingSentence(translator, funding) },
+    costs.length > 0 && { text: fundingSentence(translator, funding) },
   ];
+  return blocks.filter((block) => block !== false);
 }
 
-function forecastBlocks(translator: Translator, { months }: WholePlan, today: Day): Block[] {
+/** Only months that are over are added up, and against their own plan. An earlier plan lists its other months too. */
+function actualBlocks(
+  translator: Translator,
+  { months, plan }: WholePlan,
+  setting: Setting,
+  listAll: boolean,
+): Block[] {
   const { t, amount } = translator;
-  if (months.length === 0) return [];
-  const begun = months.filter(({ month }) => month <= monthOf(today));
-  const total = (
-    rows: typeof months,
-    figure: 'expectedIncome' | 'expectedCosts' | 'income' | 'outflow',
-  ): number => sum(rows.map((row) => row[figure]));
-  const cells = (label: string, rows: typeof months, actual: boolean): string[] => [
+  const now = monthOf(plan.closedOn ?? setting.today);
+  const goals = asGoals(months, plan.numbers, setting);
+  const over = goals.filter(({ month }) => month < now);
+  const total = {
+    expectedIncome: sum(over.map(({ expectedIncome }) => expectedIncome)),
+    expectedCosts: sum(over.map(({ expectedCosts }) => expectedCosts)),
+    income: sum(over.map(({ income }) => income)),
+    outflow: sum(over.map(({ outflow }) => outflow)),
+  };
+  const cells = (label: string, row: typeof total, lived = true): string[] => [
     label,
-    ...(['expectedIncome', 'income', 'expectedCosts', 'outflow'] as const).map((figure) =>
-      actual || figure.startsWith('expected') ? amount(total(rows, figure)) : '',
-    ),
+    amount(row.expectedIncome),
+    lived ? amount(row.income) : '',
+    amount(row.expectedCosts),
+    lived ? amount(row.outflow) : '',
   ];
+  const rest = goals.flatMap((row) => {
+    const name = monthName(translator, row.month);
+    if (row.month < now) return [];
+    if (listAll) return { cells: cells(name, row, false) };
+    return row.month === now && row.income + row.outflow > 0
+      ? { cells: cells(`${name} (${t('plan.soFar')})`, row) }
+      : [];
+  });
+  if (over.length + rest.length === 0) return [];
   const table: Block = {
-    title: t('plan.forecast'),
+    title: t('plan.versus'),
     columns: [
       translator.symbol,
       t('plan.plannedIncome'),
@@ -89,56 +158,48 @@ function forecastBlocks(translator: Translator, { months }: WholePlan, today: Da
       t('plan.actualCosts'),
     ],
     rows: [
-      ...months.map((row) => ({
-        cells: cells(monthName(translator, row.month), [row], begun.includes(row)),
-      })),
-      { cells: cells(t('common.total'), months, begun.length > 0), strong: true },
+      ...over.map((row) => ({ cells: cells(monthName(translator, row.month), row) })),
+      ...(over.length > 1
+        ? [{ cells: cells(t('plan.paper.monthsOver', { count: over.length }), total), strong: true }]
+        : []),
+      ...rest,
     ],
   };
-  // A month that has only begun would be set against all that was planned for it.
-  const over = begun.filter(({ month }) => month < monthOf(today));
-  const [first] = over;
-  const soFar = first && {
-    ...first,
-    expectedIncome: total(over, 'expectedIncome'),
-    expectedCosts: total(over, 'expectedCosts'),
-    income: total(over, 'income'),
-    outflow: total(over, 'outflow'),
-  };
-  return soFar
-    ? [table, { title: `${t('plan.versus')} · ${t('plan.soFar')}`, bars: comparisonBars(translator, soFar) }]
-    : [table];
+  return [
+    table,
+    ...(over.length > 0 ? [{ bars: comparisonBars(translator, total) }] : []),
+    ...(months.some(({ month, outflow }) => month <= now && outflow > 0)
+      ? [{ text: t('plan.paper.actualHolds') }]
+      : []),
+  ];
 }
 
-/** The plan for a lender or a grant programme. What has not been written is left out. */
+/** The plan for a lender or a grant programme. What has not been written is left out. An earlier plan has no outlook. */
 export function planDocument(
   translator: Translator,
   business: string,
   whole: WholePlan,
-  cash: CashMonths,
-  today: Day,
+  setting: Setting,
+  outlook: Outlook | null,
 ): Printable {
   const { t } = translator;
   const [first, last] = [whole.months[0], whole.months[whole.months.length - 1]];
+  const ahead = outlook && projectionBlocks(translator, outlook);
   return {
     business,
     title: t('plan.documentTitle'),
     subtitle: first && last && `${monthName(translator, first.month)} – ${monthName(translator, last.month)}`,
     blocks: [
+      ...(ahead?.summary ?? []),
       ...IDEA.filter((field) => whole.plan[field] !== '').map((field) => ({
         title: t(`plan.idea.${field}`),
         text: whole.plan[field],
       })),
-      ...priceBlocks(translator, whole),
-      ...startupBlocks(translator, whole),
-      ...forecastBlocks(translator, whole, today),
-      ...(cash.length > 0
-        ? [
-            { title: t('plan.cash'), bars: cashBars(translator, cash) },
-            { text: cashSentence(translator, cash) },
-          ]
-        : []),
+      ...priceBlocks(translator, whole, outlook),
+      ...startupBlocks(translator, whole, outlook),
+      ...(ahead?.details ?? []),
+      ...actualBlocks(translator, whole, setting, !outlook),
     ],
-    footer: t('reports.footer', { day: translator.day(today) }),
+    footer: t('plan.paper.footer', { day: translator.day(setting.today) }),
   };
 }

@@ -2,7 +2,7 @@ import type { Screens } from '@/hooks/navigation';
 
 declare module '@/hooks/navigation' {
   interface Routes {
-    PlanGuide: undefined;
+    PlanGuide: { fromStart: true } | undefined;
     PlanPrice: undefined;
     PlanLoan: undefined;
     PlanFill: undefined;

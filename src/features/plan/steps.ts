@@ -29,9 +29,12 @@ export function isAnswered({ plan, costs, months }: WholePlan, step: Step): bool
     case 'ownerPay':
       return numbers[step] !== null;
     case 'startup':
-      return costs.length > 0;
+      return costs.length > 0 || numbers.nothingToBuy;
     case 'funding':
-      return (numbers.ownSavings ?? numbers.grant ?? numbers.loan) !== null;
+      return (
+        (numbers.ownSavings ?? numbers.grant ?? numbers.loan) !== null ||
+        (numbers.nothingToBuy && costs.length === 0)
+      );
     case 'forecast':
       return months.length > 0;
     default:

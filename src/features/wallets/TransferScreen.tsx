@@ -11,7 +11,8 @@ import { useLeave } from '@/hooks/useLeave';
 import { moveTitle } from '@/i18n/describeEntry';
 import { useTranslator } from '@/i18n/useTranslator';
 import { presetCategory } from '@/presets/presetCategory';
-import { recordTransfer } from '@/store/commands/transfers';
+import { transferWithSavings } from '@/store/commands/loans';
+import { getAccount } from '@/store/queries/lookups';
 import { usualForTransfer } from '@/store/queries/recent';
 import { Button } from '@/ui/Button';
 import { Toggle } from '@/ui/fields/Choice';
@@ -35,6 +36,7 @@ function TransferForm({ kinds, values, saved }: LoadedTransfer & { saved: boolea
   const { t, money, spoken } = translator;
   const go = useGo();
   const book = useBook();
+  const today = useToday();
   const form = useRecordForm(values, { 'cost.amount': 'cost' });
   const leave = useLeave(form.isDirty);
   const { accountId: from, toAccountId: to } = kinds;
@@ -50,7 +52,7 @@ function TransferForm({ kinds, values, saved }: LoadedTransfer & { saved: boolea
 
   async function save(): Promise<void> {
     if (!(await isMeant())) return;
-    const { amount, cost, closing, ...rest } = form.values;
+    const { amount, cost, savings, closing, ...rest } = form.values;
     const transfer = {
       ...rest,
       amount: amount ?? 0,
@@ -59,12 +61,14 @@ function TransferForm({ kinds, values, saved }: LoadedTransfer & { saved: boolea
         : undefined,
       closing: closing ? presetCategory(translator, 'otherIncome', 'savingsGain', 'piggyBank') : undefined,
     };
+    const lender = await book.read((db) => getAccount(db, transfer.toAccountId));
+    const forced = { amount: savings ?? 0, name: t('loan.savingsWith', { name: lender?.name ?? '' }) };
     const said =
       (show: typeof money) =>
       (entry: Transfer): string =>
-        translator.labelled(title, show(statedAmount(entry) ?? 0));
+        translator.labelled(title, show((statedAmount(entry) ?? 0) + forced.amount));
     if (
-      await form.save((writer) => recordTransfer(writer, transfer), {
+      await form.save((writer) => transferWithSavings(writer, transfer, forced), {
         done: said(money),
         spoken: said(spoken),
       })
@@ -77,7 +81,7 @@ function TransferForm({ kinds, values, saved }: LoadedTransfer & { saved: boolea
     const was = form.values;
     const next = { ...was, [side]: id };
     const [old, due] = await book.read((db) =>
-      Promise.all([was, next].map((each) => amountsDue(db, each.accountId, each.toAccountId))),
+      Promise.all([was, next].map((each) => amountsDue(db, each.accountId, each.toAccountId, today))),
     );
     form.set({ [side]: id, ...(!saved && was.amount === old?.amount && was.cost === old.cost && due) });
   }
@@ -96,7 +100,7 @@ function TransferForm({ kinds, values, saved }: LoadedTransfer & { saved: boolea
     );
   };
   const other = from === 'wallet' && to !== 'wallet' ? 'toAccountId' : 'accountId';
-  const cost = amountOrZero(form.values.cost);
+  const cost = amountOrZero(form.values.cost) + amountOrZero(form.values.savings);
   const footer = (
     <>
       {cost > 0 && (
@@ -120,6 +124,9 @@ function TransferForm({ kinds, values, saved }: LoadedTransfer & { saved: boolea
         {...form.field('amount')}
       />
       {costName && <NumberField kind="amount" label={t(`presets.${costName}`)} {...form.field('cost')} />}
+      {(values.savings ?? form.values.savings) !== null && (
+        <NumberField kind="amount" label={t('loan.forcedSavings')} {...form.field('savings')} />
+      )}
       {from === 'savings' && (
         <Card flush>
           <Toggle title={t('money.closing')} detail={t('money.closingMeans')} {...form.field('closing')} />

@@ -1,12 +1,12 @@
 import type { Day } from '@/books/calendar/day';
 import type { Thousandths } from '@/books/numbers/money';
-import { nextInstalment } from '@/books/plan/loan';
-import { asDebt } from '@/books/postings/debts';
+import { paymentDue } from '@/books/plan/repayment';
 import { newId } from '@/books/records/id';
 import { isPerson, type AccountKind } from '@/books/records/kinds';
 import type { Routes } from '@/hooks/navigation';
 import type { Db } from '@/store/database/book';
 import { getEntry } from '@/store/queries/entries';
+import { loanStanding } from '@/store/queries/loans';
 import { getAccount } from '@/store/queries/lookups';
 import { stillInUse } from '@/store/queries/wallets';
 
@@ -17,6 +17,8 @@ export interface TransferValues {
   toAccountId: string;
   amount: Thousandths | null;
   cost: Thousandths | null;
+  /** The forced savings that go with a loan's payment. */
+  savings: Thousandths | null;
   note: string;
   closing: boolean;
 }
@@ -26,17 +28,23 @@ export interface LoadedTransfer {
   values: TransferValues;
 }
 
-/** What is usually paid between two accounts: a loan's next instalment, or a person's whole debt. */
+/** What is usually paid between two accounts: what is due on a loan, or a person's whole debt. */
 export async function amountsDue(
   db: Db,
   fromId: string,
   toId: string,
-): Promise<Pick<TransferValues, 'amount' | 'cost'>> {
+  today: Day,
+): Promise<Pick<TransferValues, 'amount' | 'cost' | 'savings'>> {
   const [from, to] = [await getAccount(db, fromId), await getAccount(db, toId)];
-  const instalment = to?.terms && nextInstalment(to.terms, asDebt(to.kind, to.balance));
-  if (instalment) return { amount: instalment.principal, cost: instalment.interest || null };
+  const instalment = to?.terms && paymentDue((await loanStanding(db, to)).left, today);
+  if (instalment)
+    return {
+      amount: instalment.principal || null,
+      cost: instalment.interest || null,
+      savings: instalment.savings || null,
+    };
   const debt = from && isPerson(from.kind) ? from.balance : to && isPerson(to.kind) ? -to.balance : 0;
-  return { amount: debt > 0 ? debt : null, cost: null };
+  return { amount: debt > 0 ? debt : null, cost: null, savings: null };
 }
 
 export async function loadTransfer(
@@ -53,8 +61,8 @@ export async function loadTransfer(
   const source = edited ? from : await stillInUse(db, from, to.id);
   const target = edited ? to : await stillInUse(db, to, source.id);
   const due = model
-    ? { amount: model.amount || null, cost: model.cost?.amount ?? null }
-    : await amountsDue(db, from.id, to.id);
+    ? { amount: model.amount || null, cost: model.cost?.amount ?? null, savings: null }
+    : await amountsDue(db, from.id, to.id, today);
   return {
     kinds: { accountId: from.kind, toAccountId: to.kind },
     values: {
@@ -64,6 +72,7 @@ export async function loadTransfer(
       toAccountId: target.id,
       amount: params.amount ?? due.amount,
       cost: due.cost,
+      savings: due.savings,
       note: model?.note ?? '',
       closing: !!edited?.closing,
     },

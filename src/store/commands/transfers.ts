@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
+import { statedAmount } from '@/books/entries/amounts';
 import type { Entry, Transfer } from '@/books/entries/entry';
 import { looksLikeOverpayment } from '@/books/entries/unusualAmounts';
 import { Question } from '@/books/errors';
 import { MAX_EXACT, totalOf, type Thousandths } from '@/books/numbers/money';
 import { asDebt, netChange } from '@/books/postings/debts';
-import type { LoanTerms } from '@/books/records/account';
 import type { Db } from '../database/book';
 import type { Writer } from '../database/writer';
 import { debtChanges, forgivenParts } from '../queries/debtChanges';
@@ -58,6 +58,14 @@ async function excessInterest(
   return answers.excessIsInterest ? excess : 0;
 }
 
+/** A loan's terms follow a correction of the entry that brought all of it, unless they name a fixed payment. */
+async function correctTerms(writer: Writer, before: Transfer, after: Transfer): Promise<void> {
+  const [{ terms = null } = {}] = await writer.find('accounts', [after.accountId]);
+  if (terms?.payment !== null || terms.amount !== statedAmount(before)) return;
+  const corrected = { ...terms, amount: statedAmount(after) ?? 0, fee: after.cost?.amount ?? 0 };
+  await writer.update('accounts', after.accountId, { terms: corrected });
+}
+
 /** Moves money between accounts. An entry that is corrected keeps its categories. */
 export async function recordTransfer(writer: Writer, transfer: NewTransfer): Promise<Transfer> {
   const { cost, closing, ...rest } = transfer;
@@ -79,20 +87,7 @@ export async function recordTransfer(writer: Writer, transfer: NewTransfer): Pro
     closing: closing ? (earlier?.closing ?? { categoryId: await presetCategoryId(writer, closing) }) : null,
   };
   await writer.put('entries', [entry]);
-  return (await writer.get('entries', entry.id)) as Transfer;
-}
-
-/** Opens a loan's account, and pays what was borrowed into a wallet today. */
-export async function takeLoan(
-  writer: Writer,
-  { id, name, terms, walletId }: { id: string; name: string; terms: LoanTerms; walletId: string },
-): Promise<void> {
-  await writer.put('accounts', [{ id, kind: 'loan', name, terms }]);
-  await recordTransfer(writer, {
-    id,
-    date: writer.today,
-    amount: terms.amount,
-    accountId: id,
-    toAccountId: walletId,
-  });
+  const saved = (await writer.get('entries', entry.id)) as Transfer;
+  if (earlier?.accountId === saved.accountId) await correctTerms(writer, earlier, saved);
+  return saved;
 }

@@ -1,38 +1,63 @@
-import { and, eq, isNotNull, lt } from 'drizzle-orm';
+import { and, asc, eq, gte, isNotNull, isNull, lt } from 'drizzle-orm';
 import { compareDays, monthOf, type Day, type Month } from '@/books/calendar/day';
-import { sum, type Thousandths } from '@/books/numbers/money';
-import { nextInstalment, type Instalment } from '@/books/plan/loan';
+import { currencyDigits } from '@/books/numbers/currency';
+import type { Thousandths } from '@/books/numbers/money';
+import type { Instalment } from '@/books/plan/loan';
+import { asGoals, isPartMonth, type Setting } from '@/books/plan/pace';
+import type { Expected } from '@/books/plan/records';
+import { paymentDue } from '@/books/plan/repayment';
 import type { Db } from '../database/book';
 import { prepared, type Param } from '../database/prepared';
-import { accounts, balances, forecasts } from '../database/schema';
-import { accountsWhere } from './lookups';
+import { accounts, balances, forecasts, plans, profiles } from '../database/schema';
+import { loanStanding } from './loans';
+import { accountsWhere, getProfile } from './lookups';
 
 /** The loans with a schedule that are not yet paid off. */
-export const openLoans = prepared((db) =>
+const openLoans = prepared((db) =>
   accountsWhere(db, and(eq(accounts.kind, 'loan'), isNotNull(accounts.terms), lt(balances.balance, 0))),
 );
 
-const forecastFor = prepared((db, month: Param<Month>) =>
-  db.select({ income: forecasts.expectedIncome }).from(forecasts).where(eq(forecasts.month, month)),
-);
+const forecastsFrom = prepared((db, first: Param<Month>) => {
+  const { month, expectedIncome, expectedCosts } = forecasts;
+  return db
+    .select({ month, expectedIncome, expectedCosts, startDate: profiles.startDate })
+    .from(forecasts)
+    .innerJoin(plans, and(eq(plans.id, forecasts.planId), isNull(plans.closedOn)))
+    .crossJoin(profiles)
+    .where(gte(month, first))
+    .orderBy(asc(month))
+    .limit(2);
+});
+
+export async function settingOf(db: Db, today: Day): Promise<Setting> {
+  const profile = await getProfile(db);
+  return { today, startDate: profile?.startDate ?? today, digits: currencyDigits(profile?.currency ?? '') };
+}
+
+async function goalThisMonth(db: Db, today: Day): Promise<Expected | undefined> {
+  const rows = await forecastsFrom(db, monthOf(today));
+  const [first] = rows;
+  if (first?.month !== monthOf(today)) return undefined;
+  const plan = isPartMonth(first.month, first.startDate)
+    ? await db.select().from(plans).where(isNull(plans.closedOn)).get()
+    : undefined;
+  return plan ? asGoals(rows, plan.numbers, await settingOf(db, today))[0] : first;
+}
 
 export interface Goal {
   expectedIncome?: Thousandths;
-  /** The next instalments of all loans together. */
-  monthlyPayments: Thousandths;
   payment?: Instalment & { loanId: string; name: string };
 }
 
 /** What Home shows of the plan: this month's goal, and the loan payment that is due first. */
 export async function goalOf(db: Db, today: Day): Promise<Goal> {
-  const [forecast] = await forecastFor(db, monthOf(today));
-  const payments = (await openLoans(db)).flatMap(({ id, name, terms, balance }) => {
-    const next = terms && nextInstalment(terms, -balance);
-    return next ? { ...next, loanId: id, name } : [];
-  });
+  const payments: NonNullable<Goal['payment']>[] = [];
+  for (const loan of await openLoans(db)) {
+    const due = paymentDue((await loanStanding(db, loan)).left, today);
+    if (due) payments.push({ ...due, loanId: loan.id, name: loan.name });
+  }
   return {
-    expectedIncome: forecast?.income,
-    monthlyPayments: sum(payments.map(({ principal, interest }) => principal + interest)),
+    expectedIncome: (await goalThisMonth(db, today))?.expectedIncome,
     payment: payments.sort((a, b) => compareDays(a.date, b.date))[0],
   };
 }

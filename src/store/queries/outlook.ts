@@ -1,64 +1,117 @@
-import { addMonths, monthOf, monthRange, type Day } from '@/books/calendar/day';
-import { share, sum, type Thousandths } from '@/books/numbers/money';
-import type { Base, CashOutlook } from '@/books/plan/forecast';
-import { instalmentsLeft } from '@/books/plan/loan';
-import { flowEnds, riseOf } from '@/books/postings/flows';
+import { and, lt, sql } from 'drizzle-orm';
+import { addMonths, LAST_DAY, monthOf, type Day } from '@/books/calendar/day';
+import { groupBy } from '@/books/collections';
+import { totalOf, type Thousandths } from '@/books/numbers/money';
+import type { Debt } from '@/books/plan/debts';
+import { monthsAhead } from '@/books/plan/forecast';
+import {
+  earliestFunding,
+  fundingStart,
+  fundingToCome,
+  plannedBorrowing,
+  type Borrowing,
+  type FundingFacts,
+} from '@/books/plan/funding';
+import { termsOf } from '@/books/plan/offer';
+import type { Outlook } from '@/books/plan/projection';
+import { usualMonth } from '@/books/plan/targets';
+import { USUAL_MONTHS } from '@/books/plan/trade';
+import { asDebt } from '@/books/postings/debts';
+import { riseOf } from '@/books/postings/flows';
+import { getPlan, grantEntryId, type WholePlan } from '../commands/plan';
 import type { Db } from '../database/book';
-import { qualifiedEarnings } from './earnings';
-import { openLoans } from './goal';
-import { homeFigures } from './home';
-import { scheduledInterest } from './interest';
-import { getProfile } from './lookups';
-import { totalsOver } from './totals';
+import { accounts, balances } from '../database/schema';
+import { isOneOf } from '../database/sql';
+import { getEntry } from './entries';
+import { settingOf } from './goal';
+import { borrowings, loanHistory } from './loans';
+import { accountsWhere } from './lookups';
+import { totalsBy, totalsOver } from './totals';
+import { grantsAsIncome, putInBy, recentTrade, tradeIn } from './trade';
 
-export async function cashOutlook(db: Db, today: Day): Promise<Omit<CashOutlook, 'ownerPay'>> {
-  const { cash, month: result } = await homeFigures(db, today);
-  const instalments = (await openLoans(db)).flatMap(({ terms, balance }) =>
-    terms ? instalmentsLeft(terms, -balance) : [],
+async function balanceOf(db: Db, kind: 'wallet' | 'supplier', only = sql`true`): Promise<Thousandths> {
+  const [[total = 0] = []] = await db.values<[number]>(
+    sql`select total(balance) from balances where kind = ${kind} and ${only}`,
   );
-  const range = monthRange(monthOf(today));
-  const interest = (await scheduledInterest(db, range)).get(monthOf(today)) ?? 0;
+  return total;
+}
+
+/** All suppliers as one debt. A month repaid what it paid them above what it bought on credit. */
+async function supplierDebt(db: Db, today: Day): Promise<Debt[]> {
+  const owed = asDebt('supplier', await balanceOf(db, 'supplier', sql`balance < 0`));
+  if (owed === 0) return [];
+  const flows = await totalsBy(db, 'flow', 'month', {
+    from: addMonths(monthOf(today), -USUAL_MONTHS),
+    to: today,
+  });
+  const repayments = [...groupBy(flows, ({ period }) => period)].map(([month, own]) => ({
+    date: `${month}-01`,
+    principal: riseOf(own, 'supplier') + riseOf(own, 'letOff'),
+    interest: 0,
+  }));
+  return [{ id: 'suppliers', kind: 'supplier', name: '', owed, repayments, saved: 0, terms: null }];
+}
+
+async function debtsNow(db: Db, today: Day): Promise<Debt[]> {
+  const debts: Debt[] = [];
+  const owing = and(isOneOf(accounts.kind, ['loan', 'savings']), lt(balances.balance, 0));
+  for (const account of await accountsWhere(db, owing)) {
+    const { id, name, terms } = account;
+    const kind = account.kind === 'loan' ? 'loan' : 'savings';
+    debts.push({ id, kind, name, terms, ...(await loanHistory(db, account)) });
+  }
+  return [...debts, ...(await supplierDebt(db, today))];
+}
+
+async function fundingFacts(
+  db: Db,
+  { plan, costs }: WholePlan,
+  { cash, fundedOn, loan }: { cash: Thousandths; fundedOn: Day; loan: Borrowing | null },
+): Promise<FundingFacts> {
+  const gift = await getEntry(db, grantEntryId(plan.id));
+  const done = [loan?.date, gift?.date, ...costs.map(({ boughtOn }) => boughtOn)];
+  const from = fundingStart(
+    fundedOn,
+    done.flatMap((day) => day ?? []),
+  );
+  const flows = await totalsOver(db, 'flow', { from, to: LAST_DAY });
+  const { grant } = plan.numbers;
+  const asIncome = await grantsAsIncome(
+    db,
+    { from: earliestFunding(fundedOn), to: LAST_DAY },
+    grant ? [grant] : [],
+  );
   return {
-    cash,
-    today,
-    result: { income: result.income, outflow: result.outflow - interest },
-    instalments,
-    takenHome: riseOf(await totalsOver(db, 'flow', range), 'owner'),
+    cashBefore: cash - riseOf(flows, 'wallet'),
+    putIn: putInBy(flows) - (gift?.kind === 'transfer' ? gift.amount : 0),
+    grantReceived: !!gift || asIncome > 0,
+    loanId: loan?.loanId ?? null,
   };
 }
 
-const RECENT_MONTHS = 3;
-/** A first month that began later than this is too short to count as one. */
-const LATEST_START = '07';
+export type PlanOutlook = Outlook & { whole: WholePlan; funding: FundingFacts };
 
-export interface RecentMonth extends Base {
-  earned: Thousandths;
-  takenHome: Thousandths;
-}
-
-/** The average of the last whole months, without equipment or scheduled interest; null if there has been none with income. */
-export async function recentMonth(db: Db, today: Day, digits: number): Promise<RecentMonth | null> {
-  const startDate = (await getProfile(db))?.startDate ?? today;
-  const first = addMonths(monthOf(startDate), startDate.slice(8) > LATEST_START ? 1 : 0);
-  const months = Array.from({ length: RECENT_MONTHS }, (_, place) =>
-    addMonths(monthOf(today), place - RECENT_MONTHS),
-  ).filter((month) => month >= first);
-  const range = { from: `${months[0]}-01`, to: monthRange(addMonths(monthOf(today), -1)).to };
-  const all = months.length > 0 ? await qualifiedEarnings(db, range) : null;
-  if (!all || all.income === 0) return null;
-  const purchases = (await totalsOver(db, 'flow', range)).reduce(
-    (total, { key, amount }) => total + (flowEnds(key)[1] === 'purchase' ? amount : 0),
-    0,
-  );
-  // Until the shelf is counted Earned is too high, and Profit is the safer figure.
-  const earned = all.certainty.level === 'unknown' ? all.profit + all.intoEquipment : all.earned;
-  const interest = sum([...(await scheduledInterest(db, range)).values()]);
-  const average = (amount: Thousandths): Thousandths => share(amount, 1, months.length, digits);
+/** The current plan, with all that the books say about where it starts from. */
+export async function cashOutlook(db: Db, today: Day): Promise<PlanOutlook> {
+  const [whole, setting] = [await getPlan(db), await settingOf(db, today)];
+  const { numbers } = whole.plan;
+  const cash = await balanceOf(db, 'wallet');
+  const isFunded = (numbers.ownSavings ?? numbers.grant ?? numbers.loan) !== null;
+  const fundedOn = numbers.fundedOn ?? (isFunded ? setting.startDate : today);
+  const loan = numbers.loan ? plannedBorrowing(numbers, await borrowings(db), fundedOn) : null;
+  const funding = await fundingFacts(db, whole, { cash, fundedOn, loan });
+  // The planned loan may have been entered with no terms of its own.
+  const terms =
+    loan && numbers.loanQuote && termsOf(loan.amount, numbers.loanQuote, loan.date, setting.digits);
   return {
-    income: average(all.income),
-    goods: average(purchases - all.intoEquipment),
-    costs: average(all.outflow - all.intoEquipment - interest),
-    earned: average(earned + interest),
-    takenHome: average(all.takenByOwner),
+    ...{ ...setting, whole, numbers, cash, funding },
+    debts: (await debtsNow(db, today)).map((debt) =>
+      debt.id === loan?.loanId ? { ...debt, terms: debt.terms ?? terms } : debt,
+    ),
+    thisMonth: await tradeIn(db, monthOf(today)),
+    recent: await recentTrade(db, setting, usualMonth(numbers, setting.digits)),
+    ahead: monthsAhead(whole.months, numbers, setting),
+    toBuy: totalOf(whole.costs.filter(({ bought }) => !bought)),
+    toCome: fundingToCome(numbers, funding),
   };
 }

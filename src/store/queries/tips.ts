@@ -1,20 +1,32 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { addDays, addMonths, daysBetween, monthOf, monthRange, type Day } from '@/books/calendar/day';
+import {
+  addDays,
+  addMonths,
+  daysBetween,
+  monthOf,
+  monthRange,
+  type Day,
+  type DayRange,
+} from '@/books/calendar/day';
 import type { Thousandths } from '@/books/numbers/money';
 import type { Db } from '../database/book';
 import { items, memos } from '../database/schema';
 import { debtPage } from './debts';
-import { earningsOver } from './earnings';
+import { qualifiedEarnings } from './earnings';
 import { getProfile, itemsWhere } from './lookups';
 
 export interface Tip {
   /** The memo that dismisses it, for this month. */
   id: string;
-  kind: 'tookTooMuch' | 'oldDebt' | 'belowCost' | 'idleStock';
+  kind: 'tookTooMuch' | 'tookInLoss' | 'oldDebt' | 'belowCost' | 'idleStock';
   /** The account or item that it is about. */
   about?: { id: string; name: string; preset?: string | null };
   amount: Thousandths;
   days?: number;
+  /** For money taken home: the month, what it lost, and whether that is an estimate. */
+  range?: DayRange;
+  lost?: Thousandths;
+  estimate?: boolean;
 }
 
 const OLD_DAYS = 30;
@@ -22,9 +34,11 @@ const IDLE_DAYS = 60;
 const FEW = 10;
 
 async function* tips(db: Db, today: Day): AsyncGenerator<Omit<Tip, 'id'>> {
-  const last = await earningsOver(db, monthRange(addMonths(monthOf(today), -1)));
-  if (last.takenByOwner > Math.max(0, last.earned))
-    yield { kind: 'tookTooMuch', amount: last.takenByOwner - last.earned };
+  const range = monthRange(addMonths(monthOf(today), -1));
+  const { earned, takenByOwner: taken, certainty } = await qualifiedEarnings(db, range);
+  const month = { range, estimate: certainty.level !== 'exact' };
+  if (earned < 0 && taken > 0) yield { kind: 'tookInLoss', amount: taken, lost: -earned, ...month };
+  else if (earned >= 0 && taken > earned) yield { kind: 'tookTooMuch', amount: taken - earned, ...month };
   for (const debt of (await debtPage(db, { side: 'owedToMe', search: '', everyone: false }, null)).rows) {
     const days = daysBetween(debt.since ?? today, today);
     if (debt.kind === 'customer' && days >= OLD_DAYS)

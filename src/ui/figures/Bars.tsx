@@ -44,6 +44,11 @@ export function Bars({ bars }: { bars: readonly Bar[] }): ReactElement {
             </Figure>
           </Inline>
           <BarShape bar={bar} scale={scale} />
+          {!!bar.detail && (
+            <Text type="caption" colour="muted">
+              {bar.detail}
+            </Text>
+          )}
         </View>
       ))}
     </Stack>

@@ -1,4 +1,4 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import type { PlanNumbers } from '@/books/plan/records';
 
 export const plans = sqliteTable('plans', {
@@ -24,12 +24,16 @@ export const startupCosts = sqliteTable('startupCosts', {
   entryId: text(),
 });
 
-export const forecasts = sqliteTable('forecasts', {
-  id: text().primaryKey(),
-  planId: text()
-    .notNull()
-    .references(() => plans.id),
-  month: text().notNull().unique(),
-  expectedIncome: integer().notNull(),
-  expectedCosts: integer().notNull(),
-});
+export const forecasts = sqliteTable(
+  'forecasts',
+  {
+    id: text().primaryKey(),
+    planId: text()
+      .notNull()
+      .references(() => plans.id),
+    month: text().notNull(),
+    expectedIncome: integer().notNull(),
+    expectedCosts: integer().notNull(),
+  },
+  (table) => [uniqueIndex('forecastsByMonth').on(table.month, table.planId)],
+);
