@@ -24,18 +24,19 @@ export const cashAhead = async (shop: TestBook) =>
 
 /** A book whose plan is answered and filled in. */
 export async function bakery({
+  currency = 'USD',
   openingCash = 0,
   today = '2026-03-01',
   startDate = '',
   numbers = {},
   seasons = NO_SEASONS,
 } = {}) {
-  const shop = await newBook({ openingCash, today, startDate: startDate || today });
+  const shop = await newBook({ currency, openingCash, today, startDate: startDate || today });
   await shop.act(async (writer) => {
     await changePlan(writer, {
       numbers: { products: [BREAD], fixedCosts: k(300), ownerPay: k(600), ...numbers },
     });
-    await fillFromUsual(writer, usualMonth((await getPlan(writer.db)).plan.numbers, 2), seasons);
+    await fillFromUsual(writer, usualMonth((await getPlan(writer.db)).plan.numbers, writer.digits), seasons);
   });
   return shop;
 }

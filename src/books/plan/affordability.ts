@@ -16,7 +16,7 @@ export function householdNeed({ numbers, recent, thisMonth, digits }: Outlook): 
 /** What has to be known before a loan is called affordable. */
 export type Missing =
   | { kind: 'months'; count: number }
-  | { kind: 'household' | 'stockCount' }
+  | { kind: 'household' | 'costs' | 'stockCount' }
   | { kind: 'terms'; debt: DebtAhead };
 
 /** Why a loan that a usual month can pay is still a risk. */
@@ -108,6 +108,7 @@ export function checkLoan(
 
   const missing = [
     recent.length < USUAL_MONTHS && ({ kind: 'months', count: USUAL_MONTHS - recent.length } as const),
+    !!books && usual?.costs === 0 && ({ kind: 'costs' } as const),
     household === null && ({ kind: 'household' } as const),
     // Only the estimate of the stock pays for the loan: what came in and went out would not.
     !!books &&

@@ -1,4 +1,4 @@
-import { addMonths, addMonthsToDay, monthOf, monthRange, type Day } from '../calendar/day';
+import { addMonths, addMonthsToDay, monthOf, monthRange, type Day, type Month } from '../calendar/day';
 import { share, sum, type Thousandths } from '../numbers/money';
 import { quoteSchema, type LoanTerms, type Quote } from '../records/account';
 import { amountOf, perMonth, scheduleOf, usualPayment, type Instalment } from './loan';
@@ -6,7 +6,7 @@ import { termsOf } from './offer';
 import { instalmentsLeft, type LoanHistory, type Repayment } from './repayment';
 import { USUAL_MONTHS } from './trade';
 
-/** A loan, a savings group that has paid out ahead, or all suppliers together. */
+/** A loan, a savings group that has paid out ahead, or suppliers. */
 export interface Debt extends LoanHistory {
   id: string;
   kind: 'loan' | 'savings' | 'supplier';
@@ -52,6 +52,16 @@ function habitOf(repayments: readonly Repayment[], today: Day, digits: number): 
     interest: share(interest, 1, counted.length, digits),
   };
   return isPayment(habit) ? habit : null;
+}
+
+/**
+ * Credit that is paid and taken again pays for goods, which are costs already. A supplier's debt is being paid off if
+ * it fell and nothing was bought on credit since, or if it has only fallen, in every month of a usual run.
+ */
+export function isBeingPaidOff(months: readonly Repayment[], lastBought: Month = ''): boolean {
+  const since = months.filter(({ date }) => monthOf(date) > lastBought);
+  const fell = ({ principal }: Repayment): boolean => principal > 0;
+  return since.length > 0 || (months.length >= USUAL_MONTHS && months.slice(0, USUAL_MONTHS).every(fell));
 }
 
 function byHabit({ owed, repayments }: Debt, habit: Split, today: Day): Instalment[] {

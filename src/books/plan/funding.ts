@@ -67,20 +67,33 @@ export interface Funding {
   needed: Thousandths;
   /** Less what a lender keeps back. */
   found: Thousandths;
+  /** Of what the sources leave unpaid, the part that the cash balance pays, and the part that nothing does. */
+  fromCash: Thousandths;
   missing: Thousandths;
   /** Null where that cannot be said yet. */
   paybackMonths: number | 'never' | null;
 }
 
-/** `left` is what a usual month leaves after the owner's pay. */
+/** What the projection says: the cash once all is found and bought, and what a usual month leaves after the owner's pay. */
+export interface Prospects {
+  cashAfterStart: Thousandths;
+  left: Thousandths | null;
+}
+
+/** An earlier plan has no prospects. */
 export function fundingOf(
   { ownSavings, grant, loan, loanQuote }: PlanNumbers,
-  costs: readonly { amount: Thousandths }[],
-  left: Thousandths | null,
+  costs: readonly { amount: Thousandths; bought: boolean }[],
+  prospects: Prospects | null,
 ): Funding {
-  const needed = totalOf(costs);
+  const [needed, toBuy] = [totalOf(costs), totalOf(costs.filter(({ bought }) => !bought))];
   const keptBack = loan && loanQuote ? loanQuote.fee + loanQuote.deposit : 0;
   const found = (ownSavings ?? 0) + (grant ?? 0) + (loan ?? 0) - keptBack;
+  const unfunded = Math.max(0, needed - found);
+  const missing = prospects
+    ? Math.min(Math.max(0, -prospects.cashAfterStart), Math.max(toBuy, unfunded))
+    : Math.min(toBuy, unfunded);
+  const left = prospects?.left ?? null;
   const paybackMonths = left === null || needed === 0 ? null : left > 0 ? Math.ceil(needed / left) : 'never';
-  return { needed, found, missing: Math.max(0, needed - found), paybackMonths };
+  return { needed, found, fromCash: Math.max(0, unfunded - missing), missing, paybackMonths };
 }

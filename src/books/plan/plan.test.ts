@@ -77,7 +77,7 @@ test('nothing that can be typed gives NaN or Infinity', () => {
         breakEven(tried),
         month,
         month && expectedIn('2026-05', month, { goodMonths: [5], slowMonths: [] }, setting),
-        fundingOf(tried, [{ amount: 5000 }], month?.leftAfterPay ?? null),
+        fundingOf(tried, [{ amount: 5000 }], { cashAfterStart: 0, left: month?.leftAfterPay ?? null }),
       ].flatMap((answer) => Object.values(answer ?? {}));
       expect(figures.filter((figure) => typeof figure === 'number' && !Number.isFinite(figure))).toEqual([]);
     }),

@@ -3,7 +3,7 @@ import { groupBy } from '../collections';
 import { opposite, share, sum, type Thousandths } from '../numbers/money';
 import { debtAhead, MAX_MONTHS_AHEAD, newLoanAhead, type Debt, type DebtAhead, type NewLoan } from './debts';
 import { averageMonth, followAnswers, plannedMonth, type MonthAhead } from './forecast';
-import type { ToCome } from './funding';
+import type { Prospects, ToCome } from './funding';
 import { addedUp } from './loan';
 import { daysLeft, daysOf, forOpenDays, type Setting } from './pace';
 import { outcomeOf, type Doings, type Outcome } from './plannedEntries';
@@ -82,15 +82,28 @@ function startOf({ ahead, today }: Outlook): Day {
   return first > today ? first : today;
 }
 
+function plannedLoans({ toCome: { loan } }: Outlook): NewLoan[] {
+  return loan ? [loan] : [];
+}
+
+function startingWith({ toBuy, toCome }: Outlook, newLoans: readonly NewLoan[]): Doings {
+  return {
+    startup: toBuy,
+    putIn: toCome.savings + toCome.grant,
+    borrowed: newLoans.map(({ amount, quote }) => ({
+      amount,
+      fee: quote?.fee ?? 0,
+      deposit: quote?.deposit ?? 0,
+    })),
+  };
+}
+
 /**
  * Each month's cash, result and debts, if the plan holds. `newLoans` are those still to be taken, which are the plan's
  * own unless others are tried.
  */
-export function project(
-  outlook: Outlook,
-  newLoans: readonly NewLoan[] = outlook.toCome.loan ? [outlook.toCome.loan] : [],
-): Projection {
-  const { today, digits, ahead, toBuy, toCome } = outlook;
+export function project(outlook: Outlook, newLoans: readonly NewLoan[] = plannedLoans(outlook)): Projection {
+  const { today, digits, ahead, toBuy } = outlook;
   const [now, start, pay] = [monthOf(today), startOf(outlook), payOf(outlook)];
   const debts = [
     ...outlook.debts.map((debt) => debtAhead(debt, today, digits)),
@@ -100,15 +113,7 @@ export function project(
     debts.flatMap(({ instalments }) => instalments),
     ({ date }) => (date < today ? now : monthOf(date)),
   );
-  const starting: Doings = {
-    startup: toBuy,
-    putIn: toCome.savings + toCome.grant,
-    borrowed: newLoans.map(({ amount, quote }) => ({
-      amount,
-      fee: quote?.fee ?? 0,
-      deposit: quote?.deposit ?? 0,
-    })),
-  };
+  const starting = startingWith(outlook, newLoans);
   const owed = sum(outlook.debts.map((debt) => debt.owed));
   let [cash, stillOwed] = [outlook.cash, owed];
   let shortage = null as Shortage | null;
@@ -169,6 +174,11 @@ export function leftOver(
 export function leftAfterPay(outlook: Outlook): Thousandths | null {
   const month = plannedMonth(outlook.ahead, outlook.numbers, outlook);
   return month && leftOver(month, payOf(outlook), { debts: [] });
+}
+
+export function prospectsOf(outlook: Outlook): Prospects {
+  const { cashChange } = outcomeOf(startingWith(outlook, plannedLoans(outlook)));
+  return { cashAfterStart: outlook.cash + cashChange, left: leftAfterPay(outlook) };
 }
 
 /** The outlook with other answers on price and cost, as it would be once they are saved. */

@@ -1,4 +1,4 @@
-import { share, type Thousandths } from '../numbers/money';
+import { MAX_EXACT, share, type Thousandths } from '../numbers/money';
 import { isPartMonth, type Setting } from './pace';
 import type { Expected } from './records';
 import type { Trade } from './trade';
@@ -30,9 +30,11 @@ export function adjustmentAfter(planned: Expected, trade: Trade, { startDate }: 
 }
 
 export function adjusted<Row extends Expected>(row: Row, by: Adjustment, digits: number): Row {
+  const scaled = (amount: Thousandths, percent: number): Thousandths =>
+    amount > MAX_EXACT / 2 ? amount : share(amount, percent, 100, digits);
   return {
     ...row,
-    expectedIncome: share(row.expectedIncome, by.income, 100, digits),
-    expectedCosts: share(row.expectedCosts, by.costs, 100, digits),
+    expectedIncome: scaled(row.expectedIncome, by.income),
+    expectedCosts: scaled(row.expectedCosts, by.costs),
   };
 }

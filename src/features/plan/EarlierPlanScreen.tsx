@@ -37,7 +37,7 @@ export default function EarlierPlanScreen(): ReactElement | null {
       <Idea plan={whole.plan} />
       {whole.costs.length > 0 && (
         <Startup whole={whole}>
-          <FundingSummary whole={whole} left={null} />
+          <FundingSummary whole={whole} prospects={null} />
         </Startup>
       )}
     </Screen>

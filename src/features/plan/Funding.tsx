@@ -1,8 +1,8 @@
 import Gift from '@icons/gift';
 import { useState, type ReactElement } from 'react';
 import type { Thousandths } from '@/books/numbers/money';
-import { fundingOf, SOURCES } from '@/books/plan/funding';
-import { leftAfterPay } from '@/books/plan/projection';
+import { fundingOf, SOURCES, type Prospects } from '@/books/plan/funding';
+import { prospectsOf } from '@/books/plan/projection';
 import type { PlanNumbers } from '@/books/plan/records';
 import { BUILT_IN } from '@/books/records/kinds';
 import { useRecordForm, type RecordForm } from '@/hooks/forms/useRecordForm';
@@ -134,18 +134,17 @@ function GrantSheet({ amount, onClose }: { amount: Thousandths; onClose: () => v
   );
 }
 
-/** `left` is what a usual month leaves after the owner's pay. */
 export function FundingSummary({
   whole: { plan, costs },
-  left,
+  prospects,
   onPress,
 }: {
   whole: WholePlan;
-  left: Thousandths | null;
+  prospects: Prospects | null;
   onPress?: () => void;
 }): ReactElement {
   const translator = useTranslator();
-  const funding = fundingOf(plan.numbers, costs, left);
+  const funding = fundingOf(plan.numbers, costs, prospects);
   return (
     <Row
       title={translator.t('plan.found', { amount: translator.money(funding.found) })}
@@ -168,7 +167,7 @@ export function FundingRows({ outlook }: { outlook: PlanOutlook }): ReactElement
   if (whole.costs.length === 0 && !SOURCES.some((source) => numbers[source])) return null;
   return (
     <>
-      <FundingSummary whole={whole} left={leftAfterPay(outlook)} onPress={() => setSheet('sources')} />
+      <FundingSummary whole={whole} prospects={prospectsOf(outlook)} onPress={() => setSheet('sources')} />
       {toCome.savings > 0 && (
         <Row
           title={t('plan.sources.ownSavings')}

@@ -6,9 +6,9 @@ import { costOf, termsOf } from '@/books/plan/offer';
 import { MAX_OFFERS, type Offer } from '@/books/plan/records';
 import { check, zeroOrMore } from '@/books/records/fields';
 import { useLive } from '@/hooks/book';
-import { useGo } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { useAction } from '@/hooks/useAction';
+import { useLeave } from '@/hooks/useLeave';
 import { useTranslator } from '@/i18n/useTranslator';
 import { changePlan } from '@/store/commands/plan';
 import { cashOutlook, type PlanOutlook } from '@/store/queries/outlook';
@@ -18,6 +18,7 @@ import { NumberField } from '@/ui/fields/NumberField';
 import { TextField } from '@/ui/fields/TextField';
 import { Card, Inline, Stack } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
+import { Revealed } from '@/ui/Scroll';
 import { Figure, Text } from '@/ui/Text';
 import { radius, space, useTint } from '@/ui/theme';
 import { QuoteFields, type QuoteField } from '@/widgets/QuoteFields';
@@ -60,7 +61,6 @@ function InShort({ cost, check }: Pick<Weighed, 'cost' | 'check'>): ReactElement
 function LoanForm({ outlook }: { outlook: PlanOutlook }): ReactElement {
   const translator = useTranslator();
   const { t, money } = translator;
-  const go = useGo();
   const act = useAction();
   const form = useOfferForm(outlook);
   const [household, setHousehold] = useState(householdNeed(outlook));
@@ -68,6 +68,8 @@ function LoanForm({ outlook }: { outlook: PlanOutlook }): ReactElement {
   const [taking, setTaking] = useState(false);
   const { numbers, toCome, funding, today, digits } = outlook;
   const { values, offer } = form;
+  // Trying figures loses nothing, but an offer that is being compared was meant to stay.
+  const leave = useLeave(() => numbers.offers.length > 0 && offer !== null && form.isDirty());
   const need = household === null ? null : orRefusal(() => check(zeroOrMore, household));
 
   const isKept = (id: string): boolean => numbers.offers.some((each) => each.id === id);
@@ -88,13 +90,13 @@ function LoanForm({ outlook }: { outlook: PlanOutlook }): ReactElement {
   const plan = async ({ amount, quote }: Offer): Promise<unknown> =>
     (await act((writer) => changePlan(writer, { numbers: { loan: amount, loanQuote: quote } }), {
       done: t('common.saved'),
-    })) &&
-    go.isFocused() &&
-    go.goBack();
+    })) && leave();
 
   return (
     <Screen title={t('loan.title')} footer={shown && <InShort {...shown} />}>
-      <NumberField kind="amount" label={t('loan.amount')} {...form.field('amount')} testID="loan-amount" />
+      <Revealed on={values.id}>
+        <NumberField kind="amount" label={t('loan.amount')} {...form.field('amount')} testID="loan-amount" />
+      </Revealed>
       <QuoteFields key={values.id} values={values} field={form.field as QuoteField} />
       {shown && <LoanFigures cost={shown.cost} />}
       <NumberField
@@ -128,7 +130,7 @@ function LoanForm({ outlook }: { outlook: PlanOutlook }): ReactElement {
       {shown && offer && (
         <>
           <TextField label={t('loan.lender')} maxLength={60} {...form.field('name')} testID="loan-name" />
-          {offers.length < MAX_OFFERS && (
+          {offers.length <= MAX_OFFERS && (
             <Button
               kind="soft"
               icon={Columns}
@@ -154,7 +156,7 @@ function LoanForm({ outlook }: { outlook: PlanOutlook }): ReactElement {
               planned={isPlanned && toCome.loan !== null}
               offerId={offer.id}
               onClose={() => setTaking(false)}
-              onTaken={go.goBack}
+              onTaken={() => leave()}
             />
           )}
         </>

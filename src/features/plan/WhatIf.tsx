@@ -142,7 +142,9 @@ export function WhatIf({ outlook, answers, onTry }: Props): ReactElement {
           )}
           <Divider />
           <Trials answers={answers} onTry={onTry} />
-          {!!projection?.months.length && <CashCallout projection={projection} testID="tried-cash" />}
+          {projection && tried.ahead.some(({ origin }) => origin === 'answers') && (
+            <CashCallout projection={projection} testID="tried-cash" />
+          )}
           {!!unlike && (
             <Text type="caption" colour="warning">
               {unlike}

@@ -2,7 +2,7 @@ import { monthOf } from '@/books/calendar/day';
 import { sum } from '@/books/numbers/money';
 import { fundingOf, SOURCES } from '@/books/plan/funding';
 import { asGoals, type Setting } from '@/books/plan/pace';
-import { leftAfterPay, type Outlook } from '@/books/plan/projection';
+import { prospectsOf, type Outlook } from '@/books/plan/projection';
 import { usualMonth } from '@/books/plan/targets';
 import type { Block, Printable, TableRow } from '@/files/document';
 import type { Translator } from '@/i18n/translator';
@@ -77,17 +77,18 @@ function startupBlocks(
   outlook: Outlook | null,
 ): Block[] {
   const { t, money } = translator;
-  const funding = fundingOf(numbers, costs, outlook && leftAfterPay(outlook));
+  const funding = fundingOf(numbers, costs, outlook && prospectsOf(outlook));
   const { savings = 0, grant = 0, loan = null } = outlook?.toCome ?? {};
   const toCome = { ownSavings: savings, grant, loan: loan?.amount ?? 0 };
+  function status(source: (typeof SOURCES)[number]): string {
+    if (toCome[source] === 0) return t('plan.received');
+    return toCome[source] === numbers[source]
+      ? t('plan.paper.allToCome')
+      : t('plan.paper.toCome', { amount: money(toCome[source]) });
+  }
   const sources = SOURCES.filter((source) => numbers[source]).map((source) => ({
     cells: [
-      t(`plan.sources.${source}`),
-      !outlook
-        ? ''
-        : toCome[source] > 0
-          ? t('plan.paper.toCome', { amount: money(toCome[source]) })
-          : t('plan.received'),
+      [t(`plan.sources.${source}`), ...(outlook ? [status(source)] : [])].join(' – '),
       money(numbers[source] ?? 0),
     ],
   }));
@@ -97,17 +98,17 @@ function startupBlocks(
       title: t('plan.startup'),
       rows: [
         ...costs.map(({ label, amount, bought }) => ({
-          cells: [label, t(bought ? 'plan.bought' : 'plan.paper.toBuy'), money(amount)],
+          cells: [`${label} – ${t(bought ? 'plan.bought' : 'plan.paper.toBuy')}`, money(amount)],
         })),
-        { cells: [t('common.total'), '', money(funding.needed)], strong: true },
+        { cells: [t('common.total'), money(funding.needed)], strong: true },
       ],
     },
     sources.length > 0 && {
       title: t('plan.paper.funding'),
       rows: [
         ...sources,
-        ...(keptBack > 0 ? [{ cells: [t('plan.paper.keptBack'), '', money(-keptBack)] }] : []),
-        { cells: [t('common.total'), '', money(funding.found)], strong: true },
+        ...(keptBack > 0 ? [{ cells: [t('plan.paper.keptBack'), money(-keptBack)] }] : []),
+        { cells: [t('common.total'), money(funding.found)], strong: true },
       ],
     },
     costs.length > 0 && { text: fundingSentence(translator, funding) },

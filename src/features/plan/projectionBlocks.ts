@@ -5,12 +5,14 @@ import { isPartMonth } from '@/books/plan/pace';
 import {
   isUnderWay,
   leftAfterPay,
+  leftOver,
   monthlyPayments,
   project,
   type Outlook,
   type ProjectedMonth,
   type Projection,
 } from '@/books/plan/projection';
+import { usualMonth } from '@/books/plan/targets';
 import { USUAL_MONTHS, usualTrade } from '@/books/plan/trade';
 import type { Block, TableRow } from '@/files/document';
 import { describeQuote, yearlyRateText } from '@/i18n/describeLoan';
@@ -30,6 +32,9 @@ function summaryBlocks(translator: Translator, outlook: Outlook, projection: Pro
     [t('plan.paper.debtsAMonth'), payments || null],
     [t('plan.paper.lowestCash'), months.length > 0 ? Math.min(...months.map(({ cash }) => cash)) : null],
   ];
+  const answered = usualMonth(outlook.numbers, outlook.digits);
+  const byPrice = answered && leftOver(answered, projection.pay, { debts: [] });
+  const overdue = sum(debts.map((debt) => debt.overdue));
   const { length } = outlook.recent;
   const real = usualTrade(outlook.recent, outlook.digits);
   return [
@@ -38,6 +43,11 @@ function summaryBlocks(translator: Translator, outlook: Outlook, projection: Pro
       text: joined([
         cashSentence(translator, projection),
         left !== null && payments > Math.max(0, left) && t('plan.paper.notCovered'),
+        byPrice !== null &&
+          left !== null &&
+          byPrice < left &&
+          t('plan.paper.priceLeavesLess', { amount: money(byPrice) }),
+        overdue > 0 && t('plan.paper.overdue', { amount: money(overdue) }),
         real
           ? t(real.exact ? 'plan.paper.byBooks' : 'plan.paper.byEstimate', {
               count: Math.min(length, USUAL_MONTHS),

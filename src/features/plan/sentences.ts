@@ -38,10 +38,11 @@ export function breakEvenSentence(translator: Translator, answers: PriceAnswers)
 
 export function fundingSentence(
   { t, money }: Translator,
-  { needed, missing, paybackMonths }: Funding,
+  { needed, fromCash, missing, paybackMonths }: Funding,
 ): string {
   return joined([
     needed > 0 && (missing > 0 ? t('plan.missing', { amount: money(missing) }) : t('plan.covered')),
+    fromCash > 0 && t('plan.fromCash', { amount: money(fromCash) }),
     paybackMonths === 'never' && t('plan.neverBack'),
     typeof paybackMonths === 'number' && t('plan.earnedBack', { count: paybackMonths }),
   ]);

@@ -1,6 +1,6 @@
 import { ValidationError } from '@/books/errors';
 import type { NewLoan } from '@/books/plan/debts';
-import { checkOffer, costOf, quoteOf, type LoanCost } from '@/books/plan/offer';
+import { checkOffer, costOf, quoteOf } from '@/books/plan/offer';
 import type { Outlook } from '@/books/plan/projection';
 import type { Offer } from '@/books/plan/records';
 import { newId } from '@/books/records/id';
@@ -26,9 +26,8 @@ export function orRefusal<Result>(work: () => Result): Result | ValidationError 
   }
 }
 
-export interface OfferForm extends Pick<RecordForm<OfferValues>, 'values' | 'field'> {
+export interface OfferForm extends Pick<RecordForm<OfferValues>, 'values' | 'field' | 'isDirty'> {
   /** Null until the form holds a whole offer. */
-  cost: LoanCost | null;
   offer: Offer | null;
   /** Keeps what is typed, and shows another offer, or an empty form for the same amount. */
   open(other?: Offer): Promise<void>;
@@ -50,7 +49,7 @@ export function useOfferForm({ toCome, today, digits }: Outlook): OfferForm {
   const blank = (): OfferValues => offerValues(amount === null ? {} : { amount });
   return {
     values,
-    cost,
+    isDirty: form.isDirty,
     offer,
     field(path) {
       const bound = form.field(path);

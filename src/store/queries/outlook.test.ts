@@ -269,6 +269,21 @@ describe('the loan check', () => {
     expect(await checked(shop, SMALL)).toMatchObject({ verdict: 'tooMuch', room: { usual: k(-44) } });
   });
 
+  test('does not count goods twice where they are bought on credit and paid the month after', async () => {
+    const shop = await bakery({ today: '2026-01-01' });
+    for (const [month, bought, paid] of [
+      ['01', 1200, 0],
+      ['02', 1400, 1200],
+      ['03', 832, 1400],
+    ] as const) {
+      await trade(shop, `2026-${month}`, 2600, 0);
+      await shop.record('purchase', bought, { account: 'unnamedSupplier' });
+      if (paid > 0) await shop.transfer('cash', 'unnamedSupplier', paid);
+    }
+    shop.today = '2026-04-01';
+    expect(await checked(shop, SMALL)).toMatchObject({ others: [], room: { usual: k(456) } });
+  });
+
   test('takes the plan’s pay or what she takes home, whichever is more', async () => {
     const shop = await after([2600], { ownerPay: k(1000) });
     expect(await checked(shop, LOAN)).toMatchObject({ verdict: 'tooMuch', room: { usual: k(-205.67) } });
@@ -313,6 +328,10 @@ describe('the loan check', () => {
     const shop = await after([2600, 2600, 2600]);
     await shop.account('uncle', 'loan', -120);
     expect(await missing(shop)).toEqual(['unsure', 'terms']);
+    const salesOnly = await bakery({ today: '2026-01-01' });
+    for (const month of ['2026-01', '2026-02', '2026-03']) await trade(salesOnly, month, 2600, 0, 0);
+    salesOnly.today = '2026-04-01';
+    expect(await missing(salesOnly)).toEqual(['unsure', 'costs']);
   });
 });
 

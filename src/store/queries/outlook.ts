@@ -1,8 +1,8 @@
-import { and, lt, sql } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import { addMonths, LAST_DAY, monthOf, type Day } from '@/books/calendar/day';
 import { groupBy } from '@/books/collections';
-import { totalOf, type Thousandths } from '@/books/numbers/money';
-import type { Debt } from '@/books/plan/debts';
+import { sum, totalOf, type Thousandths } from '@/books/numbers/money';
+import { isBeingPaidOff, type Debt } from '@/books/plan/debts';
 import { monthsAhead } from '@/books/plan/forecast';
 import {
   earliestFunding,
@@ -24,32 +24,44 @@ import { accounts, balances } from '../database/schema';
 import { isOneOf } from '../database/sql';
 import { getEntry } from './entries';
 import { settingOf } from './goal';
+import { homeFigures } from './home';
 import { borrowings, loanHistory } from './loans';
 import { accountsWhere } from './lookups';
 import { totalsBy, totalsOver } from './totals';
 import { grantsAsIncome, putInBy, recentTrade, tradeIn } from './trade';
 
-async function balanceOf(db: Db, kind: 'wallet' | 'supplier', only = sql`true`): Promise<Thousandths> {
-  const [[total = 0] = []] = await db.values<[number]>(
-    sql`select total(balance) from balances where kind = ${kind} and ${only}`,
-  );
-  return total;
-}
-
-/** All suppliers as one debt. A month repaid what it paid them above what it bought on credit. */
-async function supplierDebt(db: Db, today: Day): Promise<Debt[]> {
-  const owed = asDebt('supplier', await balanceOf(db, 'supplier', sql`balance < 0`));
-  if (owed === 0) return [];
-  const flows = await totalsBy(db, 'flow', 'month', {
-    from: addMonths(monthOf(today), -USUAL_MONTHS),
-    to: today,
+/** Each supplier whose debt is being paid off, and all the others as one. */
+async function supplierDebts(db: Db, today: Day): Promise<Debt[]> {
+  const owing = await accountsWhere(db, and(eq(accounts.kind, 'supplier'), lt(balances.balance, 0)));
+  if (owing.length === 0) return [];
+  const [range, ids] = [
+    { from: addMonths(monthOf(today), -USUAL_MONTHS), to: today },
+    owing.map(({ id }) => id),
+  ];
+  const changes = groupBy(await totalsBy(db, 'account', 'month', range, ids), ({ key }) => key);
+  const bought = groupBy(await totalsBy(db, 'lowered', 'month', range, ids), ({ key }) => key);
+  const all = owing.map(({ id, name, preset, balance }): Debt => {
+    const months = (changes.get(id) ?? []).map(({ period, amount }) => ({
+      date: `${period}-01`,
+      principal: amount,
+      interest: 0,
+    }));
+    const repayments = isBeingPaidOff(months, bought.get(id)?.pop()?.period) ? months : [];
+    return {
+      id,
+      kind: 'supplier',
+      name: preset ? '' : name,
+      owed: asDebt('supplier', balance),
+      repayments,
+      saved: 0,
+      terms: null,
+    };
   });
-  const repayments = [...groupBy(flows, ({ period }) => period)].map(([month, own]) => ({
-    date: `${month}-01`,
-    principal: riseOf(own, 'supplier') + riseOf(own, 'letOff'),
-    interest: 0,
-  }));
-  return [{ id: 'suppliers', kind: 'supplier', name: '', owed, repayments, saved: 0, terms: null }];
+  const others = all.filter(({ repayments }) => repayments.length === 0);
+  return [
+    ...all.filter(({ repayments }) => repayments.length > 0),
+    ...others.slice(0, 1).map((first) => ({ ...first, name: '', owed: sum(others.map(({ owed }) => owed)) })),
+  ];
 }
 
 async function debtsNow(db: Db, today: Day): Promise<Debt[]> {
@@ -60,7 +72,7 @@ async function debtsNow(db: Db, today: Day): Promise<Debt[]> {
     const kind = account.kind === 'loan' ? 'loan' : 'savings';
     debts.push({ id, kind, name, terms, ...(await loanHistory(db, account)) });
   }
-  return [...debts, ...(await supplierDebt(db, today))];
+  return [...debts, ...(await supplierDebts(db, today))];
 }
 
 async function fundingFacts(
@@ -95,7 +107,7 @@ export type PlanOutlook = Outlook & { whole: WholePlan; funding: FundingFacts };
 export async function cashOutlook(db: Db, today: Day): Promise<PlanOutlook> {
   const [whole, setting] = [await getPlan(db), await settingOf(db, today)];
   const { numbers } = whole.plan;
-  const cash = await balanceOf(db, 'wallet');
+  const { cash } = await homeFigures(db, today);
   const isFunded = (numbers.ownSavings ?? numbers.grant ?? numbers.loan) !== null;
   const fundedOn = numbers.fundedOn ?? (isFunded ? setting.startDate : today);
   const loan = numbers.loan ? plannedBorrowing(numbers, await borrowings(db), fundedOn) : null;
