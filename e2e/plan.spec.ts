@@ -171,7 +171,13 @@ test('two quick taps pass one question, nothing to buy is an answer, and a new p
   await bakery(app);
   await app.tap('plan-guide');
   await app.fill({ answer: 'Bread' });
-  await app.id('next').dblclick({ delay: 80 });
+  // The second tap lands as soon as the next question is there.
+  await app.id('next').evaluate(async (first: HTMLElement) => {
+    first.click();
+    while (first.isConnected) await new Promise(requestAnimationFrame);
+    document.querySelector<HTMLElement>('[data-testid=next]')!.click();
+    await new Promise(requestAnimationFrame);
+  });
   for (let place = 3; place <= 6; place += 1) {
     await expect(app.page.getByRole('heading', { level: 1 })).toHaveText(new RegExp(`^${place - 1} `));
     await app.fill({ answer: 'Yes' });

@@ -22,10 +22,11 @@ export function adjustmentAfter(planned: Expected, trade: Trade, { startDate }: 
   if (trade.income === 0 || isPartMonth(planned.month, startDate)) return null;
   const off = (percent: number): number => Math.abs(percent - 100);
   const income = percentOf(planned.expectedIncome, trade.income);
-  const paid = percentOf(planned.expectedCosts, trade.costs);
+  // No costs at all means that they were not recorded.
+  const paid = trade.costs === 0 ? 100 : percentOf(planned.expectedCosts, trade.costs);
   // Goods that went on the shelf were paid for and not used, and the months ahead will not buy them again.
   const used = percentOf(planned.expectedCosts, trade.income - trade.earned);
-  const costs = paid > income ? Math.min(paid, Math.max(used, income)) : paid;
+  const costs = paid > income && trade.costs > 0 ? Math.min(paid, Math.max(used, income)) : paid;
   return off(income) > NEAR || off(costs) > NEAR ? { income, costs } : null;
 }
 

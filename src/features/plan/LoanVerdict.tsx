@@ -40,7 +40,7 @@ export function LoanVerdict({
               ? shortage && shortageSentence(translator, shortage)
               : t(`loan.risks.${risk}`),
           ),
-          !room && t('loan.cannotTell'),
+          !room && household >= 0 && t('loan.cannotTell'),
         ];
   const left = (label: string, amount: Thousandths, testID: string): ReactElement => (
     <Fact label={label} figure={signed(amount)} colour={amount < 0 ? 'out' : 'in'} testID={testID} />

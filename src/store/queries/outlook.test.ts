@@ -213,6 +213,16 @@ test('a month off plan is offered a change, which an oven does not swell', async
   });
 });
 
+test('costs that were not recorded are not cut', async () => {
+  const shop = await bakery();
+  await trade(shop, '2026-03', 1560, 0, 0);
+  const [row] = (await shop.read(getPlan)).months;
+  expect(adjustmentAfter(row, await shop.read(tradeIn, '2026-03'), await outlookOf(shop))).toEqual({
+    income: 60,
+    costs: 100,
+  });
+});
+
 test.each([true, false])(
   'a business begun on the 25th has a goal for its 7 days; filled in by the app: %p',
   async (filled) => {
