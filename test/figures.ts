@@ -1,11 +1,10 @@
 import { addMonths, monthOf, monthRange } from '@/books/calendar/day';
-import { getPlan } from '@/store/commands/plan';
 import { getDebt } from '@/store/queries/debts';
 import { earningsOver, worthOn } from '@/store/queries/earnings';
-import { goalOf } from '@/store/queries/goal';
 import { homeFigures } from '@/store/queries/home';
 import { accountsWhere, getProfile, itemsWhere } from '@/store/queries/lookups';
 import { totalsOver } from '@/store/queries/totals';
+import { planFigures } from './planFigures';
 
 const byKey = (rows, key, valueOf) =>
   Object.fromEntries(
@@ -15,7 +14,6 @@ const byKey = (rows, key, valueOf) =>
 /** Every figure of a book, as plain data: today's, and each month's since its start. */
 export async function allFigures(db, today: string) {
   const accounts = await accountsWhere(db, undefined);
-  const { plan, costs, months: planned } = await getPlan(db);
   const months = {};
   for (let month = monthOf((await getProfile(db)).startDate); month <= monthOf(today);) {
     const range = monthRange(month);
@@ -45,6 +43,6 @@ export async function allFigures(db, today: string) {
     ages,
     stock: byKey(await itemsWhere(db, undefined), 'id', ({ quantity, value }) => [quantity, value]),
     months,
-    plan: { numbers: plan.numbers, costs, months: planned, goal: await goalOf(db, today) },
+    plan: await planFigures(db, today),
   };
 }

@@ -164,7 +164,8 @@ export async function inspectBackup(source: Source, onProgress?: Progress): Prom
   for (const id of Object.values(BUILT_IN))
     if (full && (format > 1 || id !== BUILT_IN.letOff)) links.needs('accounts', id);
   for (const { planId } of [...small.oldStartupCosts, ...small.oldForecasts]) links.needs('oldPlans', planId);
-  for (const { month } of [...small.forecasts, ...small.oldForecasts]) links.has('forecasts (month)', month);
+  for (const { month } of small.forecasts) links.has('forecasts (month)', month);
+  for (const { month, planId } of small.oldForecasts) links.has('oldForecasts (month)', `${planId} ${month}`);
   links.check();
   if (earliest < profile.startDate) throw new BadFile('badValue', 'transactions', earliest);
   // A file of our own may be someone's only copy, and a month too many harms no figure.

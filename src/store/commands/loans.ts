@@ -5,6 +5,7 @@ import { checkTerms, quoteOf } from '@/books/plan/offer';
 import type { Offer } from '@/books/plan/records';
 import { forcedSavingsId, type LoanTerms } from '@/books/records/account';
 import { check, zeroOrMore } from '@/books/records/fields';
+import { clipped } from '@/books/text';
 import type { Writer } from '../database/writer';
 import type { PresetCategory } from './categories';
 import { changePlan, getPlan } from './plan';
@@ -19,7 +20,7 @@ async function saveWithLender(
   if (check(z.object({ savings: zeroOrMore }), { savings: amount }).savings === 0) return;
   const toAccountId = forcedSavingsId(loanId);
   if ((await writer.find('accounts', [toAccountId])).length === 0)
-    await writer.put('accounts', [{ id: toAccountId, kind: 'savings', name: name.slice(0, 60) }]);
+    await writer.put('accounts', [{ id: toAccountId, kind: 'savings', name: clipped(name, 60) }]);
   await recordTransfer(writer, { id: `${id}-saved`, date, amount, accountId, toAccountId });
 }
 

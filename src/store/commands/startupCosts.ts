@@ -3,6 +3,7 @@ import { isTransaction } from '@/books/entries/entry';
 import { ValidationError } from '@/books/errors';
 import { ONE, share, type Thousandths } from '@/books/numbers/money';
 import { BUILT_IN } from '@/books/records/kinds';
+import { clipped } from '@/books/text';
 import type { Writer } from '../database/writer';
 import { firstCategoryId, type PresetCategory } from './categories';
 import { addItem } from './items';
@@ -41,7 +42,7 @@ export async function buyStartupCost(
     ]);
   }
   const { usefulLifeMonths, category } = equipment;
-  const name = label.trim().slice(0, 60);
+  const name = clipped(label.trim(), 60);
   const item = { id, kind: 'asset', name, unitCost: amount, purchaseDate: today, usefulLifeMonths } as const;
   const entryId = await addItem(writer, item, ONE, { walletId, category });
   await writer.update('startupCosts', cost.id, { entryId });

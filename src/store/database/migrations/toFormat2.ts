@@ -2,6 +2,7 @@ import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
 import { LAST_DAY } from '@/books/calendar/day';
 import { groupBy } from '@/books/collections';
+import { addPlanDefaults } from '@/store/format1/planDefaults';
 import { FORMAT1_TABLES, FORMAT1_WORK } from '@/store/format1/tables';
 import { upgradeFormat1 } from '@/store/format1/upgrade';
 import type { Db } from '../book';
@@ -48,6 +49,7 @@ export async function toFormat2(db: Db, onProgress: Progress): Promise<void> {
     const kept = await keptActions(db);
     const writer = new Writer(db, LAST_DAY, {}, 0, undefined);
     writer.replacingAll = true;
+    await addPlanDefaults(db);
 
     const deleted = await upgradeFormat1(writer, onProgress, async () => {
       for (const name of ['entries', 'stockEvents'] as const) {
