@@ -6,7 +6,7 @@ const moduleNameMapper = {
   '^expo-sqlite/kv-store$': '<rootDir>/test/keyValueStore.ts',
 };
 const roots = ['<rootDir>/src', '<rootDir>/test'];
-const ES_MODULES = 'd3-[a-z]+|lucide|@kayahr|@noble|saxen|react-error-boundary';
+const ES_MODULES = 'd3-[a-z]+|lucide|@exodus|ensure-string|@noble|react-error-boundary';
 
 const phone = (platform) => {
   const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];

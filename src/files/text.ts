@@ -1,11 +1,15 @@
-import { TextDecoder as PortableDecoder } from '@kayahr/text-encoding/no-encodings';
-import '@kayahr/text-encoding/encodings/utf-16be';
-import '@kayahr/text-encoding/encodings/utf-16le';
-import '@kayahr/text-encoding/encodings/windows-1252';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { ensureString } from 'ensure-string';
 
-/** A phone's own TextDecoder reads UTF-8 only. */
-export function decoderFor(encoding: string, fatal: boolean): Pick<TextDecoder, 'decode'> {
-  return /^utf-8$/i.test(encoding)
-    ? new TextDecoder(encoding, { fatal })
-    : new PortableDecoder(encoding, { fatal });
+// A phone's own TextDecoder reads UTF-8 only, and the libraries use the global one.
+globalThis.TextDecoder = TextDecoder;
+
+/** A whole file in UTF-8, UTF-16 or Windows-1252. */
+export function textOf(bytes: Uint8Array): string {
+  return ensureString(bytes);
+}
+
+/** For JSON and XML, which come a part at a time: they are UTF-8 unless a byte-order mark says otherwise. */
+export function decoderFor(start: Uint8Array): Pick<globalThis.TextDecoder, 'decode'> {
+  return new TextDecoder(getBOMEncoding(start) ?? 'utf-8', { fatal: true });
 }

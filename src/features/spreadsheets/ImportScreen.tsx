@@ -1,77 +1,59 @@
-import Info from '@icons/info';
 import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { stage } from '@/books/bytes';
-import { TRANSACTION_TYPES } from '@/books/records/kinds';
-import type { Column, Sheet, Subject } from '@/files/sheets/columns';
+import type { Subject } from '@/files/sheets/columns';
+import type { SheetFile } from '@/files/sheets/readFile';
 import { copyFirst } from '@/hooks/backups';
-import { useBook, useProfile } from '@/hooks/book';
+import { useBook } from '@/hooks/book';
 import { longJob } from '@/hooks/longJob';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useAction, useOneAtATime } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
-import { getMemo } from '@/store/queries/lookups';
-import { firstDayOf, importPlan } from '@/store/sheets/import';
+import type { Answers } from '@/store/sheets/choices';
+import { importPlan } from '@/store/sheets/import';
 import type { ImportPlan } from '@/store/sheets/plan';
 import { Button } from '@/ui/Button';
-import { Choice, Toggle } from '@/ui/fields/Choice';
-import { Card } from '@/ui/Layout';
-import { confirm } from '@/ui/overlays/overlays';
+import { Stack } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
-import { Callout } from '@/ui/Status';
-import { ColumnFields } from './ColumnFields';
-import { Preview } from './Preview';
-import { fingerprintOf, usePlan, useSheets, type Answered } from './useImport';
+import { Text } from '@/ui/Text';
+import { space, useColours } from '@/ui/theme';
+import { ColumnFields, MissingColumns, Tabs, UnusedColumns } from './ColumnFields';
+import { LeftOutRows, Matches } from './LeftOut';
+import { FirstRows, NewCategories, Summary } from './Preview';
+import { Doubts, Past, UnsaidFields } from './Questions';
+import { usePlan, useSheetFile } from './useImport';
 
-/** One column of each list must be in the file. */
-const NEEDED: Record<Subject, Column[][]> = {
-  transactions: [['date'], ['amount', 'moneyIn', 'moneyOut', 'unitPrice']],
-  items: [['name']],
-  customers: [['person']],
-};
+function Reading({ subject }: { subject: Subject }): ReactElement {
+  const { t } = useTranslator();
+  return (
+    <Screen title={t(`sheets.import.${subject}`)}>
+      <Stack style={{ padding: space.xl }} testID="reading-file">
+        <ActivityIndicator size="large" color={useColours().accent} aria-label={t('common.working')} />
+        <Text colour="muted" align="center">
+          {t('sheets.reading')}
+        </Text>
+      </Stack>
+    </Screen>
+  );
+}
 
-function ImportForm({
-  sheets,
-  first,
-  subject,
-}: {
-  sheets: Sheet[];
-  first: Sheet;
-  subject: Subject;
-}): ReactElement {
-  const { t, day, whole, quantity } = useTranslator();
+function ImportForm({ file, subject }: { file: SheetFile; subject: Subject }): ReactElement {
+  const { t, whole } = useTranslator();
   const go = useGo();
   const book = useBook();
   const act = useAction();
   const once = useOneAtATime();
-  const { startDate } = useProfile();
-  const [sheet, setSheet] = useState(first);
-  const [answers, setAnswers] = useState<Answered>({ plainType: 'sale' });
-  const [keepCash, setKeepCash] = useState(true);
-  const plan = usePlan(sheet, subject, answers);
-  const [missing] =
-    NEEDED[subject].find((columns) => !columns.some((column) => sheet.columns.includes(column))) ?? [];
-  const { dateDoubt, numberDoubt } = plan ?? {};
-  const ready = plan && !missing && !dateDoubt && !numberDoubt ? plan : undefined;
-  const count =
-    ready?.[({ transactions: 'entries', items: 'items', customers: 'accounts' } as const)[subject]].length ??
-    0;
-  const firstDay = ready && firstDayOf(ready);
+  const [answers, answer] = useState<Answers>({});
+  const { result: plan, stale } = usePlan(file, subject, answers);
+  if (!plan) return <Reading subject={subject} />;
+  const { count } = plan.summary;
+  const settled = (!plan.dateDoubt || !!plan.order) && (!plan.numberDoubt || !!plan.mark);
+  const ready = settled && plan.layouts.some(({ missing }) => !missing);
 
   async function bringIn(planned: ImportPlan): Promise<void> {
-    const fingerprint = fingerprintOf(planned);
-    const before = await book.read((db) => getMemo(db, fingerprint));
-    if (
-      before !== null &&
-      !(await confirm({
-        title: t('sheets.againTitle'),
-        message: t('sheets.again', { day: day(before) }),
-        label: t('sheets.importAgain'),
-      }))
-    )
-      return;
     if (!(await copyFirst(book, 'import'))) return;
     const done = await longJob(t('sheets.importing'), (report) =>
-      act((writer) => importPlan(writer, planned, { mark: fingerprint, keepCash }, stage(report, 0, 0.5)), {
+      act((writer) => importPlan(writer, planned, stage(report, 0, 0.5)), {
         keep: 'imported',
         done: t('sheets.imported', { number: whole(count) }),
         onProgress: stage(report, 0.5, 1),
@@ -79,6 +61,7 @@ function ImportForm({
     );
     if (done) go.goBack();
   }
+  const shared = { plan, answer };
   return (
     <Screen
       title={t(`sheets.import.${subject}`)}
@@ -87,98 +70,36 @@ function ImportForm({
         count > 0 && (
           <Button
             label={t('sheets.go', { count, number: whole(count) })}
-            onPress={() => once(() => bringIn(ready))}
+            disabled={stale}
+            onPress={() => once(() => bringIn(plan))}
             testID="confirm"
           />
         )
       }
     >
-      {sheets.length > 1 && (
-        <Choice
-          label={t('sheets.sheet')}
-          value={sheet.name}
-          options={sheets.map(({ name }) => ({ value: name, label: name }))}
-          onChange={(name) => setSheet(sheets.find((each) => each.name === name) ?? first)}
-        />
+      {!settled && <Doubts {...shared} />}
+      {ready && <Summary plan={plan} />}
+      <MissingColumns plan={plan} />
+      {ready && (
+        <>
+          <UnusedColumns {...shared} />
+          <UnsaidFields {...shared} />
+          <Doubts {...shared} />
+          <Past {...shared} />
+          <FirstRows plan={plan} />
+          <NewCategories {...shared} />
+          <Matches {...shared} all={answers.again === 'all'} />
+          <LeftOutRows {...shared} />
+        </>
       )}
-      {missing && (
-        <Callout
-          tone="warning"
-          icon={Info}
-          text={t('sheets.whichColumn', { column: t(`sheets.columns.${missing}`) })}
-          testID="missing-column"
-        />
-      )}
-      {dateDoubt && (
-        <Choice
-          label={t('sheets.whichDate', { text: dateDoubt.text })}
-          value={null}
-          options={(['dayFirst', 'monthFirst'] as const).map((value) => ({
-            value,
-            label: `${t(`sheets.${value}`)}: ${day(dateDoubt[value])}`,
-          }))}
-          onChange={(order) => setAnswers({ ...answers, order })}
-          testID="order"
-        />
-      )}
-      {numberDoubt && (
-        <Choice
-          label={t('sheets.whichNumber', { text: numberDoubt.text })}
-          value={null}
-          options={(['.', ','] as const).map((value) => ({
-            value,
-            label: t(numberDoubt.text.includes(value) ? 'sheets.decimals' : 'sheets.thousands', {
-              number: quantity(numberDoubt[value]).replace(
-                /\D(?=\d{3}$)/,
-                numberDoubt.text.includes(value) ? '$&' : '',
-              ),
-            }),
-          }))}
-          onChange={(mark) => setAnswers({ ...answers, mark })}
-          testID="mark"
-        />
-      )}
-      {ready && <Preview plan={ready} count={count} />}
-      {ready?.untyped && (
-        <Choice
-          label={t('sheets.whichType')}
-          value={answers.plainType}
-          options={TRANSACTION_TYPES.map((value) => ({ value, label: t(`types.${value}`) }))}
-          onChange={(plainType) => setAnswers({ ...answers, plainType })}
-          testID="plain-type"
-        />
-      )}
-      {firstDay && firstDay < startDate && (
-        <Callout
-          tone="warning"
-          icon={Info}
-          text={t('sheets.movesStart', { from: day(startDate), to: day(firstDay) })}
-          testID="moves-start"
-        >
-          <Card flush>
-            <Toggle
-              title={t('sheets.keepCash')}
-              detail={t('sheets.keepCashMeans')}
-              value={keepCash}
-              onChange={setKeepCash}
-              testID="keep-cash"
-            />
-          </Card>
-        </Callout>
-      )}
-      <ColumnFields sheet={sheet} subject={subject} onChange={setSheet} />
+      <Tabs {...shared} />
+      <ColumnFields {...shared} />
     </Screen>
   );
 }
 
 export default function ImportScreen(): ReactElement {
-  const { t } = useTranslator();
   const { subject } = useParams<'Import'>();
-  const sheets = useSheets(subject);
-  const first = sheets?.find(({ header }) => header >= 0) ?? sheets?.[0];
-  return sheets && first ? (
-    <ImportForm sheets={sheets} first={first} subject={subject} />
-  ) : (
-    <Screen title={t(`sheets.import.${subject}`)} />
-  );
+  const file = useSheetFile(subject);
+  return file ? <ImportForm file={file} subject={subject} /> : <Reading subject={subject} />;
 }

@@ -13,9 +13,6 @@ const PLAIN = String.raw`[^"{}[\]]*`;
 /** An object with nothing nested, a string, a bracket, or the start of a string that is not all here yet. */
 const TOKENS = String.raw`\{${PLAIN}(?:${STRING}${PLAIN})*\}|${STRING}|[{}[\]"]`;
 
-/** JSON is UTF-8, unless an editor has saved it with the byte-order mark of UTF-16. */
-const BY_FIRST_BYTE: Record<number, string> = { 0xff: 'utf-16le', 0xfe: 'utf-16be' };
-
 export type Part = { list: string; records: unknown[] } | { rest: Record<string, unknown> };
 
 function parse(text: string): unknown {
@@ -85,7 +82,7 @@ export async function* splitJson(chunks: AsyncIterable<Uint8Array>): AsyncGenera
   const splitter = new Splitter();
   let decoder: ReturnType<typeof decoderFor> | undefined;
   for await (const chunk of chunks) {
-    decoder ??= decoderFor(BY_FIRST_BYTE[chunk[0] ?? 0] ?? 'utf-8', true);
+    decoder ??= decoderFor(chunk);
     let text: string;
     try {
       text = decoder.decode(chunk, { stream: true });

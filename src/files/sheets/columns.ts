@@ -1,27 +1,38 @@
-import { withProgress, type Progress, type Source } from '@/books/bytes';
-import { readCsv } from './csv';
-import { readXlsx } from './readXlsx';
-import { badSheet, MAX_COLUMNS, MAX_ROWS, MAX_SHEET_BYTES, type Cell, type Table } from './table';
-import { vocabulary } from './vocabulary';
+import type { TransactionType } from '@/books/records/kinds';
 
+/** What a column can hold, the commonest first. */
 export const COLUMNS = {
   transactions: [
     'date',
-    'type',
-    'category',
     'amount',
     'moneyIn',
     'moneyOut',
+    'sales',
+    'purchases',
+    'expenses',
     'note',
+    'type',
+    'category',
     'item',
     'quantity',
     'unitPrice',
+    'discount',
     'payment',
+    'status',
+    'paid',
+    'customer',
+    'supplier',
+    'balance',
+    'reference',
+    'fee',
+    'otherIncome',
+    'otherOutflow',
+    'month',
+    'year',
     'account',
     'accountKind',
     'toAccount',
     'toKind',
-    'discount',
     'number',
     'group',
     'refundOf',
@@ -42,80 +53,71 @@ export const COLUMNS = {
 export type Subject = keyof typeof COLUMNS;
 export type Column = (typeof COLUMNS)[Subject][number];
 
-export interface Sheet {
-  name: string;
-  table: Table;
-  /** The row that names the columns; −1 if there is none. */
-  header: number;
-  /** What each column holds; null for one that is left out. */
-  columns: (Column | null)[];
+/** What each column of a tab holds, by its place; null for one that is not used. */
+export type Columns = (Column | null)[];
+
+/** A type, or only which way the money went. */
+export type Nature = TransactionType | 'in' | 'out';
+
+/** The columns that say by themselves what their figures are. A table can have several of each. */
+export const NATURE_OF: Partial<Record<Column, Nature>> = {
+  moneyIn: 'in',
+  moneyOut: 'out',
+  sales: 'sale',
+  purchases: 'purchase',
+  expenses: 'expense',
+  fee: 'expense',
+  otherIncome: 'otherIncome',
+  otherOutflow: 'otherOutflow',
+};
+
+export function columnFor(nature: Nature): Column {
+  return (Object.keys(NATURE_OF) as Column[]).find((column) => NATURE_OF[column] === nature) ?? 'amount';
 }
 
-const HEADER_WITHIN = 30;
-
-export function isBlank(cell: Cell | undefined): boolean {
-  return cell === undefined || (typeof cell === 'string' && cell.trim() === '');
+/** 1 for money in, and −1 for money out. */
+export function wayOf(nature: Nature): 1 | -1 {
+  return nature === 'in' || nature === 'sale' || nature === 'otherIncome' ? 1 : -1;
 }
 
-function headerOf(
-  table: Table,
-  columnOf: (cell: Cell) => Column | undefined,
-): Pick<Sheet, 'header' | 'columns'> & { score: number } {
-  const candidates = table.slice(0, HEADER_WITHIN).map((row, header) => {
-    const found = row.map(columnOf);
-    const columns = found.map((column, place) => (column && found.indexOf(column) === place ? column : null));
-    return { header, columns, score: columns.filter(Boolean).length };
-  });
-  return candidates.reduce((best, next) => (next.score > best.score ? next : best), {
-    header: -1,
-    columns: [],
-    score: 0,
-  });
+/** 0 for a column that does not say. */
+export function wayOfColumn(column: string | null | undefined): 1 | -1 | 0 {
+  const nature = NATURE_OF[column as Column];
+  return nature ? wayOf(nature) : 0;
 }
 
-async function bytesOf(source: Source, onProgress?: Progress): Promise<Uint8Array> {
-  if (source.size > MAX_SHEET_BYTES) throw badSheet('tooBig');
-  const bytes = new Uint8Array(source.size);
-  let filled = 0;
-  for await (const chunk of withProgress(source, onProgress)) {
-    bytes.set(chunk, filled);
-    filled += chunk.length;
-  }
-  return bytes;
+/** Each figure in such a column is an entry. */
+export function holdsEntries(column: string | null | undefined): boolean {
+  return column === 'amount' || (!!column && column in NATURE_OF);
 }
 
-/** The sheets of a CSV or .xlsx file that hold anything, known by its content and not its name. */
-export async function readSheets(source: Source, subject: Subject, onProgress?: Progress): Promise<Sheet[]> {
-  const bytes = await bytesOf(source, onProgress);
-  const columnOf = vocabulary<Column>(COLUMNS[subject], (column) => `sheets.columns.${column}`);
-  const startsWith = (...start: number[]): boolean => start.every((byte, place) => bytes[place] === byte);
-  if (startsWith(0xd0, 0xcf, 0x11)) throw badSheet('oldExcel');
-  const score = (rows: string[][]): number =>
-    headerOf(rows, columnOf).score * 1000 + rows.filter((row) => row.length > 1).length;
-  const tables = startsWith(0x50, 0x4b, 3, 4)
-    ? readXlsx(bytes)
-    : [{ name: source.name, table: readCsv(bytes, score) }];
+export function mayRepeat(column: Column): boolean {
+  return column === 'note' || holdsEntries(column);
+}
 
-  const sheets = tables.flatMap(({ name, table }): Sheet[] => {
-    const width = table.reduce(
-      (most, row) => Math.max(most, row.findLastIndex((cell) => !isBlank(cell)) + 1),
-      0,
-    );
-    if (table.length > MAX_ROWS || width > MAX_COLUMNS) throw badSheet('tooBig');
-    const { header, columns, score: named } = headerOf(table, columnOf);
-    // One known word in a wide row is more likely a note than a header.
-    const headed = named > 1 || (named === 1 && !table[header]?.some((cell) => /\d/.test(String(cell))));
-    return width === 0
-      ? []
-      : [
-          {
-            name,
-            table,
-            header: headed ? header : -1,
-            columns: Array.from({ length: width }, (_, place) => (headed && columns[place]) || null),
-          },
-        ];
-  });
-  if (sheets.length === 0) throw badSheet('empty');
-  return sheets;
+export const DATES: readonly string[] = ['date', 'purchaseDate', 'since'];
+/** Numbers that may have three decimals. */
+export const MEASURES: readonly string[] = [
+  'quantity',
+  'unitPrice',
+  'unitCost',
+  'salePrice',
+  'reorderLevel',
+  'usefulLifeMonths',
+];
+
+export function holdsNumbers(column: string): boolean {
+  return (
+    holdsEntries(column) ||
+    MEASURES.includes(column) ||
+    ['discount', 'paid', 'balance', 'owes'].includes(column)
+  );
+}
+
+/** The first column that a table cannot be imported without, if it lacks one. */
+export function missingColumn(subject: Subject, columns: Columns, datedByTitle: boolean): Column | undefined {
+  if (subject !== 'transactions')
+    return columns.includes(COLUMNS[subject][0]) ? undefined : COLUMNS[subject][0];
+  if (!columns.includes('date') && !datedByTitle) return 'date';
+  return columns.some(holdsEntries) || columns.includes('unitPrice') ? undefined : 'amount';
 }

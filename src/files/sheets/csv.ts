@@ -1,48 +1,71 @@
-import { analyse } from 'chardet';
 import Papa from 'papaparse';
 import { decimalsIn, toDecimal } from '@/books/numbers/money';
-import { decoderFor } from '../text';
-import { badSheet, MAX_ROWS, type Written } from './table';
+import { badSheet, TabCollector, type Pause, type Tab, type Written } from './table';
 
-/** What spreadsheets in our languages save, the surest first. */
-const ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8'];
-const SURE = 80;
-const SAMPLE_BYTES = 8192;
-
-function textOf(bytes: Uint8Array): string {
-  const first = Math.max(
-    0,
-    bytes.findIndex((byte) => byte > 127),
-  );
-  const guesses = analyse(bytes.subarray(first, first + SAMPLE_BYTES));
-  return decoderFor(
-    ENCODINGS.find((wanted) =>
-      guesses.some(({ name, confidence }) => name === wanted && confidence >= SURE),
-    ) ?? 'windows-1252',
-    false,
-  ).decode(bytes);
-}
+const SAMPLE = 8192;
+/** So much text is parsed at a time, and no row may be longer. */
+const PART = 128 * 1024;
 
 /** A spreadsheet runs text that starts like this as a formula, so it is written with an apostrophe first. */
 const FORMULA = /^'*[=+\-@\t\r]/;
 
-/** A title above the header misleads a guess from the first lines, so the separator is the one that `score` likes best. */
-export function readCsv(bytes: Uint8Array, score: (rows: string[][]) => number): string[][] {
-  const text = textOf(bytes).replace(/\r\n?/g, '\n');
-  if (/[\0-\x08]/.test(text.slice(0, SAMPLE_BYTES))) throw badSheet('unreadable');
-  const scored = ['\t', ';', ',', '|'].map((delimiter) => ({
-    delimiter,
-    score: score(Papa.parse<string[]>(text.slice(0, SAMPLE_BYTES), { delimiter, preview: 30 }).data),
-  }));
-  const { delimiter } = scored.reduce((best, next) => (next.score > best.score ? next : best));
-  const spaced = new RegExp(`("(?:[^"]|"")*")|([${delimiter}]) +(?=")`, 'g');
-  const { data, errors } = Papa.parse<string[]>(text.includes(' "') ? text.replace(spaced, '$1$2') : text, {
-    delimiter,
-    preview: MAX_ROWS + 1,
-    transform: (cell) => (cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell),
+/** Banks write `="0012"` to keep a spreadsheet from dropping the zeros. */
+function cleaned(cell: string): string {
+  if (cell === '') return cell;
+  if (cell[0] === "'" && FORMULA.test(cell)) return cell.slice(1).trim();
+  return cell[0] === '=' ? cell.replace(/^="(.*)"$/, '$1').trim() : cell.trim();
+}
+
+/** A title above the header misleads a guess from the first lines, so the separator is the one that finds most headers. */
+function delimiterOf(text: string, headerWords: (cells: string[]) => number): string {
+  const scored = ['\t', ';', ',', '|'].map((delimiter) => {
+    const { data } = Papa.parse<string[]>(text.slice(0, SAMPLE), { delimiter, preview: 30 });
+    const split = data.filter((cells) => cells.length > 1);
+    return { delimiter, score: Math.max(0, ...split.map(headerWords)) * 1000 + split.length };
   });
-  if (errors[0]) throw badSheet('quotes', (errors[0].row ?? 0) + 1);
-  return data;
+  return scored.reduce((best, next) => (next.score > best.score ? next : best)).delimiter;
+}
+
+export function readCsv(
+  given: string,
+  headerWords: (cells: string[]) => number,
+  pause: Pause,
+): Promise<Tab[]> {
+  if (/[\0-\x08]/.test(given.slice(0, SAMPLE))) throw badSheet('unreadable');
+  const lines = given.replace(/\r\n?/g, '\n');
+  const delimiter = delimiterOf(lines, headerWords);
+  const spaced = new RegExp(`("[^"]*")|([${delimiter}]) +(?=")`, 'g');
+  const text = lines.includes(' "') ? lines.replace(spaced, '$1$2') : lines;
+  const collector = new TabCollector();
+  let [line, parts] = [0, 0];
+
+  function take({ data, errors, meta }: Papa.ParseResult<string[]>): void {
+    const read = (parts += 1) * PART;
+    // A fault in the row that this part cuts in two shows again with the next part, if it is one.
+    const fault = errors.find(({ row = 0 }) => row < data.length);
+    if (fault) throw badSheet('quotes', line + (fault.row ?? 0) + 1);
+    for (const cells of data) collector.add('', (line += 1), cells.map(cleaned), cells.length);
+    if (Math.min(read, text.length) - meta.cursor > PART)
+      throw text.slice(meta.cursor, read).includes('\n') ? badSheet('quotes', line + 1) : badSheet('tooBig');
+  }
+  return new Promise((resolve, reject) => {
+    const config: Papa.ParseConfig<string[]> & Pick<Papa.ParseLocalConfig<string[]>, 'chunk' | 'chunkSize'> =
+      {
+        delimiter,
+        newline: '\n',
+        chunkSize: PART,
+        chunk(results, parser) {
+          parser.pause();
+          Promise.resolve(results)
+            .then(take)
+            .then(() => pause(results.meta.cursor / text.length))
+            .then(() => parser.resume())
+            .catch(reject);
+        },
+        complete: () => resolve(collector.tabs([''])),
+      };
+    Papa.parse(text, config);
+  });
 }
 
 /** Where the decimal mark is a comma, spreadsheets expect semicolons. */

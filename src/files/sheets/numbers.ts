@@ -5,74 +5,104 @@ import type { Cell } from './table';
 
 export type DecimalMark = '.' | ',';
 
-const SIGNS = String.raw`(?:[a-z]{1,2}\s?)?[$€£¥₦₹₵₡₲৳](?:\s?(?:us|ca))?|f?\s?cfa|f|fr|[kut]shs?|rs|r|s/|bs|dh|dt|ar|q|l|${CURRENCIES.join('|')}`;
-const CURRENCY = new RegExp(String.raw`^(?:${SIGNS})\.?(?![a-z])|(?:${SIGNS})\.?$`, 'gi');
+const NAMES = String.raw`f?\s?cfa|f|frs?|frw|fbu|fc|francs?|(?:[kut]|ug)?shs?|shillings?|bob|rs|rp|r|s/|bs|gs|dh|dt|ar|mk|q|l|pesos?|sole?s?|euros?|dollars?|naira|cedis?|${CURRENCIES.join('|')}`;
+const SIGNS = String.raw`(?:[a-z]{1,3}\s?)?[$€£¥₦₹₵¢₡₲৳](?:\s?(?:us|ca|mxn|cop))?|${NAMES}`;
+/** N and K are naira and kwacha before a number only: 5k is five thousand. */
+const CURRENCY = new RegExp(String.raw`^(?:${SIGNS}|n|k)\.?(?![a-z])|(?:${SIGNS})\.?$`, 'gi');
+const CURRENCY_WORD = new RegExp(`^(?:${NAMES})s?$`, 'i');
+/** "No cents", as in 100/=, 30/- and 40,-. The dash is no minus. */
+const NO_CENTS = /(\d)\s*(?:\/[=\-–]?|[.,][-–—]{1,2}|=)$/;
+const LONGEST = 40;
 
-/** The digits of a cell, without its currency and its sign. */
+export function isCurrency(word: string): boolean {
+  return CURRENCY_WORD.test(word);
+}
+
+/** The digits of a cell, without its currency and its sign. A bank may write CR or DR for the sign. */
 function bare(cell: string): { digits: string; sign: number } {
-  let [digits, sign] = [cell.trim(), 1];
+  if (!/[^\d.,]/.test(cell)) return { digits: cell, sign: 1 };
+  if (cell.length > LONGEST || !/\d/.test(cell)) return { digits: '', sign: 1 };
+  let [digits, sign] = [
+    cell.replace(/\s*(cr|dr)\.?$/i, ''),
+    /dr\.?$/i.test(cell) && !/idr$/i.test(cell) ? -1 : 1,
+  ];
+  if (/(idr|scr|xdr)$/i.test(cell)) digits = cell;
   for (let round = 0; round < 2 && /[^\d.,]/.test(digits); round += 1) {
+    digits = digits.replace(NO_CENTS, '$1');
     const [, inner = digits.replace(/^\+/, ''), after = inner, before = after] =
       /^(?:\((.*)\)|[-−–](.*)|(.*)[-−–])$/.exec(digits) ?? [];
     if (/^[(\-−–]|[-−–]$/.test(digits)) sign = -1;
-    digits = before.trim().replace(CURRENCY, '').trim();
+    digits = before.trim().replace(CURRENCY, '').trim().replace(NO_CENTS, '$1');
   }
   return { digits, sign };
+}
+
+/** A spreadsheet shows a worked-out amount rounded, and that is the amount its user saw. */
+function rounded(value: number, style: NumberStyle): Thousandths {
+  const step = 10 ** (3 - allowedDecimals(style));
+  return Math.sign(value) * Math.round(Number((Math.abs(value * ONE) / step).toPrecision(15))) * step;
+}
+
+/** With its sign; NaN if it is no number. `mark` is what the file or the user has shown the decimal mark to be. */
+export function numberIn(cell: Cell, style: NumberStyle, mark?: DecimalMark): Thousandths {
+  if (typeof cell === 'number') return rounded(cell, style);
+  // The scientific format drops digits, so it is taken only where it still reaches the currency's last one.
+  const [, fraction, power] = /^-?\d[.,](\d+)E([+-]\d+)$/i.exec(cell) ?? [];
+  if (fraction && fraction.length - Number(power) >= style.digits)
+    return rounded(Number(cell.replace(',', '.')), style);
+  const { digits, sign } = bare(cell);
+  if (/^\d+[.,]\d{5,}$/.test(digits)) return rounded(sign * Number(digits.replace(',', '.')), style);
+  return sign * readNumber(digits, style, TWO_WAYS.test(digits) ? mark : undefined);
+}
+
+/** A quantity without its unit, as in "2 kg" or "x3". */
+export function withoutUnit(cell: Cell): Cell {
+  return typeof cell === 'string'
+    ? (/^[x×]?\s*(-?\d[\d.,]*)\s*[^\d\s.,/%][^\d]*$|^[x×]\s*(\d+)$/i.exec(cell)?.slice(1).join('') ?? cell)
+    : cell;
+}
+
+/** Good enough to tell what a column holds, before its decimal mark is settled. */
+export function roughNumber(cell: Cell | undefined): Thousandths {
+  const read = (kind: NumberStyle['kind']): Thousandths =>
+    numberIn(cell ?? '', { kind, digits: 2, decimalMark: '.' });
+  const amount = read('amount');
+  return Number.isNaN(amount) ? read('measure') : amount;
+}
+
+/** The dash that accountants write for nothing, perhaps beside a currency. */
+export function isDash(cell: Cell): boolean {
+  return typeof cell === 'string' && /^(?:[$€£]\s*)?(?:[-–—]+|nil|n\/a)(?:\s*[$€£])?$/i.test(cell);
 }
 
 /** The decimal mark that a cell's own shape proves. */
 function provenMark(digits: string): DecimalMark | undefined {
   const marks = (digits.match(/[.,]/g) ?? []) as DecimalMark[];
   const last = marks[marks.length - 1];
-  if (TWO_WAYS.test(digits)) return undefined;
+  if (TWO_WAYS.test(digits) || /[^\d.,\s'’]/.test(digits)) return undefined;
   return marks.length > 1 && marks.every((mark) => mark === last) ? (last === '.' ? ',' : '.') : last;
 }
 
-export function decimalMarkOf(cells: readonly Cell[]): DecimalMark | undefined {
-  const marks = new Set(
-    [...new Set(cells)].flatMap((cell) =>
-      typeof cell === 'string' ? (provenMark(bare(cell).digits) ?? []) : [],
-    ),
-  );
-  return marks.size === 1 ? [...marks][0] : undefined;
-}
+/** A number such as 2.500, and what it is with each decimal mark. */
+export type NumberDoubt = { text: string } & Record<DecimalMark, Thousandths>;
 
-export interface NumberColumn {
-  /** With its sign; NaN if it is no number. */
-  read: (cell: Cell) => Thousandths;
-  doubt?: { text: string } & Record<DecimalMark, Thousandths>;
-}
-
-/** `mark` is what the column, the rest of the file or the user has shown the decimal mark to be. */
-export function numberColumn(cells: readonly Cell[], style: NumberStyle, mark?: DecimalMark): NumberColumn {
-  const step = 10 ** (3 - allowedDecimals(style));
-  function read(cell: Cell, known = mark): Thousandths {
-    // A spreadsheet shows a worked-out amount rounded, and that is the amount its user saw.
-    if (typeof cell === 'number')
-      return Math.sign(cell) * Math.round(Number((Math.abs(cell * ONE) / step).toPrecision(15))) * step;
-    // The scientific format drops digits, so it is taken only where it still reaches the currency's last one.
-    const [, fraction, power] = /^-?\d[.,](\d+)E([+-]\d+)$/i.exec(cell.trim()) ?? [];
-    if (fraction && fraction.length - Number(power) >= style.digits)
-      return read(Number(cell.replace(',', '.')));
-    const { digits, sign } = bare(cell);
-    return sign * readNumber(digits, style, TWO_WAYS.test(digits) ? known : undefined);
-  }
+/** The decimal marks that a column's cells prove, and a cell that either mark could read. */
+export function marksIn(
+  cells: Iterable<Cell>,
+  style: NumberStyle,
+): { marks: Set<DecimalMark>; doubt?: NumberDoubt } {
+  const marks = new Set<DecimalMark>();
+  let doubt: NumberDoubt | undefined;
   // Where the currency has no cents, an amount such as 2.500 leaves no doubt.
-  const settled = mark !== undefined || (style.kind === 'amount' && style.digits === 0);
-  const twoWays = settled
-    ? undefined
-    : cells.find(
-        (cell) =>
-          typeof cell === 'string' &&
-          TWO_WAYS.test(bare(cell).digits) &&
-          !Number.isNaN(read(cell, '.') + read(cell, ',')),
-      );
-  const known = new Map<Cell, Thousandths>();
-  return {
-    read: (cell) => known.get(cell) ?? (known.set(cell, read(cell)).get(cell) as Thousandths),
-    doubt:
-      twoWays === undefined
-        ? undefined
-        : { text: String(twoWays), '.': read(twoWays, '.'), ',': read(twoWays, ',') },
-  };
+  const settled = style.kind === 'amount' && style.digits === 0;
+  for (const cell of cells) {
+    if (typeof cell !== 'string') continue;
+    const { digits } = bare(cell);
+    const proven = provenMark(digits);
+    if (proven) marks.add(proven);
+    if (doubt || settled || !TWO_WAYS.test(digits)) continue;
+    const [point, comma] = [numberIn(cell, style, '.'), numberIn(cell, style, ',')];
+    if (!Number.isNaN(point + comma)) doubt = { text: cell, '.': point, ',': comma };
+  }
+  return { marks, doubt };
 }

@@ -1,20 +1,76 @@
 import { ValidationError } from '@/books/errors';
 
-/** Only an .xlsx knows that a cell is a number. Its dates come as `YYYY-MM-DD`. */
+/** Only a workbook knows that a cell is a number. Its dates come as `YYYY-MM-DD`. */
 export type Cell = string | number;
-export type Table = Cell[][];
+
+/** A row that holds something, up to its last such cell. */
+export interface Row {
+  /** Counts from 1, as a spreadsheet does. */
+  line: number;
+  cells: Cell[];
+  /** How many cells a line of text has, empty ones included. Zero in a workbook, where no cell can slip sideways. */
+  width: number;
+}
+
+/** One sheet of a workbook, or all of a text file. */
+export interface Tab {
+  name: string;
+  rows: Row[];
+}
 
 /** A cell to write. An amount or quantity is thousandths. */
 export type Written = string | { day: string } | { thousandths: number } | null;
 
-export const MAX_SHEET_BYTES = 40_000_000;
-export const MAX_UNPACKED_BYTES = 200_000_000;
-export const MAX_ROWS = 200_000;
+/** Gives the screen a turn, and says how much is done. It throws if the user has stopped the job. */
+export type Pause = (done: number) => Promise<void>;
+
+// With these, the largest import stays within a heap of 256 MB.
+export const MAX_FILE_BYTES = 20_000_000;
+export const MAX_ROWS = 110_000;
 export const MAX_COLUMNS = 100;
+export const MAX_CELLS = 2_200_000;
+export const MAX_TABS = 400;
 
 export function badSheet(
-  cause: 'unreadable' | 'tooBig' | 'oldExcel' | 'empty' | 'quotes',
+  cause: 'unreadable' | 'tooBig' | 'tooBigAtOnce' | 'locked' | 'empty' | 'quotes',
   line = 0,
 ): ValidationError {
   return new ValidationError(`sheet.${cause}`, undefined, { line });
+}
+
+export function isBlank(cell: Cell | undefined): boolean {
+  return cell === undefined || cell === '';
+}
+
+/** Gathers a file's rows, and refuses it as soon as it passes a limit. */
+export class TabCollector {
+  private readonly byName = new Map<string, Row[]>();
+  private rows = 0;
+  private cells = 0;
+
+  /** The cells have no spaces around them. */
+  add(tab: string, line: number, cells: readonly Cell[], width = 0): void {
+    let used = cells.length;
+    while (used > 0 && isBlank(cells[used - 1])) used -= 1;
+    if (used === 0) return;
+    const rows = this.byName.get(tab) ?? [];
+    if (rows.length === 0) this.byName.set(tab, rows);
+    this.rows += 1;
+    this.cells += used;
+    if (used > MAX_COLUMNS || this.rows > MAX_ROWS || this.cells > MAX_CELLS || this.byName.size > MAX_TABS)
+      throw badSheet('tooBig');
+    rows.push({
+      line: Math.max(line, (rows[rows.length - 1]?.line ?? 0) + 1),
+      cells: cells.slice(0, used),
+      width,
+    });
+  }
+
+  /** Those of the named tabs that hold anything. */
+  tabs(names: readonly string[]): Tab[] {
+    return names.flatMap((name) => {
+      const rows = this.byName.get(name);
+      return rows ? { name, rows } : [];
+    });
+  }
 }

@@ -3,36 +3,93 @@ import { LANGUAGES } from '@/i18n/languages';
 import { translate } from '@/i18n/translate';
 import type { Cell } from './table';
 
-/** Without case, accents, marks, or what stands in brackets. */
-export function wordKey(cell: Cell): string {
-  return searchKey(
+/** No word that the app knows is further into a text than this. */
+const READ = 200;
+const LONGEST_PHRASE = 6;
+
+/** The words of a text, without case, accents, marks or the s of a plural. */
+export function wordsOf(cell: Cell): string[] {
+  const words = searchKey(
     String(cell)
+      .slice(0, READ)
       .replace(/([a-z])([A-Z][a-z])/g, '$1 $2')
-      .replace(/\(.*?\)|\[.*?\]/g, ' ')
-      .replace(/[_.:*#°º'’/$€-]/g, ' '),
+      .replace(/[°º]/g, ''),
+  );
+  return (words.match(/[a-z\u00df-\u1fff]+|\d+|[#%]/g) ?? []).map((word) =>
+    word.length > 3 && word.endsWith('s') ? word.slice(0, -1) : word,
   );
 }
 
-/** Gives a reader of the words for some values in every language: each one's label, its own name and its `sheets.also` list. */
-export function vocabulary<Value extends string>(
-  values: readonly Value[],
-  labelKey: (value: Value) => string,
-): (cell: Cell) => Value | undefined {
-  const known = new Map<string, Value>();
-  for (const value of [...values].reverse()) {
-    for (const language of Object.keys(LANGUAGES)) {
-      for (const word of translate(language, `sheets.also.${value}`, undefined, value).split(','))
-        known.set(wordKey(word), value);
-    }
-  }
-  for (const value of values)
-    for (const language of Object.keys(LANGUAGES))
-      known.set(wordKey(translate(language, labelKey(value))), value);
-  for (const value of values) known.set(wordKey(value), value);
-  const seen = new Map<Cell, Value | undefined>();
-  return (cell) => {
-    if (!seen.has(cell))
-      seen.set(cell, known.get(wordKey(cell)) ?? known.get(wordKey(cell).replace(/s$| [a-z]{3}$/, '')));
-    return seen.get(cell);
+/** Works something out once for each different cell. A sheet has few, in many rows. */
+export function remembered<Key, Value>(work: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    let value = known.get(key);
+    if (value === undefined && !known.has(key)) known.set(key, (value = work(key)));
+    return value as Value;
   };
+}
+
+export interface Meaning<Value> {
+  value: Value;
+  /** The place of the phrase in its list, where the likeliest come first. */
+  rank: number;
+}
+
+/** For each language, the phrases under these keys of its file. */
+export function inEveryLanguage(...keys: string[]): string[][] {
+  return Object.keys(LANGUAGES).map((language) =>
+    keys.flatMap((key) => translate(language, key, undefined, '-').split(',')),
+  );
+}
+
+/** The phrases that stand for some values. */
+export class Vocabulary<Value extends string> {
+  private phrases: Map<string, Meaning<Value>[]> | undefined;
+
+  constructor(
+    private readonly values: readonly Value[],
+    private readonly listsOf: (value: Value) => string[][],
+  ) {}
+
+  /** What these words mean as a whole. */
+  meanings(words: readonly string[]): Meaning<Value>[] {
+    return (this.phrases ??= this.load()).get(words.join(' ')) ?? [];
+  }
+
+  exactly(cell: Cell): Value | undefined {
+    return this.meanings(wordsOf(cell))[0]?.value;
+  }
+
+  /** The values that some of the words stand for, taking the longest phrases, and the words that are left. */
+  within(
+    words: readonly string[],
+    passOver?: (place: number) => boolean,
+  ): { found: Value[]; rest: string[] } {
+    const [found, rest]: [Value[], string[]] = [[], []];
+    for (let start = 0; start < words.length;) {
+      let length = Math.min(LONGEST_PHRASE, words.length - start);
+      while (length > 0 && this.meanings(words.slice(start, start + length)).length === 0) length -= 1;
+      if (length === 1 && passOver?.(start)) length = 0;
+      if (length === 0) rest.push(words[start] ?? '');
+      else for (const { value } of this.meanings(words.slice(start, start + length))) found.push(value);
+      start += length || 1;
+    }
+    return { found, rest };
+  }
+
+  private load(): Map<string, Meaning<Value>[]> {
+    const phrases = new Map<string, Meaning<Value>[]>();
+    for (const value of this.values) {
+      for (const listed of this.listsOf(value)) {
+        listed.forEach((phrase, rank) => {
+          const key = wordsOf(phrase).join(' ');
+          const known = phrases.get(key) ?? [];
+          if (key !== '' && !known.some((each) => each.value === value))
+            phrases.set(key, [...known, { value, rank }]);
+        });
+      }
+    }
+    return phrases;
+  }
 }

@@ -9,6 +9,7 @@ import type { Db } from '../database/book';
 import { actions, undoParts } from '../database/schema';
 import { KEPT_DAYS, type UndoRecord } from '../database/undoLog';
 import { postingsFor } from '../ledger/postings';
+import { importSummary, type ImportSummary } from '../sheets/summary';
 import { getEntry } from './entries';
 import { withNames } from './listedParts';
 import { getItem } from './lookups';
@@ -16,7 +17,7 @@ import { getItem } from './lookups';
 /** What an action took away: an entry, or something that is known by its name. */
 type Described =
   | { entry: ListedPart }
-  | { imported: true }
+  | { imported: ImportSummary | null }
   | { name: string; amount?: Thousandths; event?: Pick<Entry, 'kind' | 'date'> };
 export type Deleted = { actionId: number; day: Day } & Described;
 
@@ -75,7 +76,9 @@ export async function recentlyDeleted(db: Db, today: Day): Promise<Deleted[]> {
   );
   const all = entriesAmong(removed.flatMap((records) => records ?? []));
   const described = await Promise.all(
-    removed.map((records) => (records ? describe(db, records, all) : ({ imported: true } as const))),
+    removed.map(async (records, place): Promise<Described | undefined> =>
+      records ? describe(db, records, all) : { imported: await importSummary(db, kept[place]?.id ?? 0) },
+    ),
   );
   return kept.flatMap(({ id, day }, place) =>
     described[place] ? { ...described[place], actionId: id, day } : [],

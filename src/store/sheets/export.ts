@@ -1,67 +1,60 @@
 import { and, between, ne, sql } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
+import { FIRST_DAY, LAST_DAY, type DayRange } from '@/books/calendar/day';
 import { isRefund, isTransaction, type Entry } from '@/books/entries/entry';
-import type { ListedAccount, ListedPart } from '@/books/entries/listed';
+import type { ListedPart } from '@/books/entries/listed';
 import { ONE } from '@/books/numbers/money';
+import { isIncome, isOutflow } from '@/books/records/kinds';
 import { unitCostOf } from '@/books/stock/movement';
 import { COLUMNS, type Column, type Subject } from '@/files/sheets/columns';
 import type { Written } from '@/files/sheets/table';
 import type { Pages } from '@/files/sheets/writeSheet';
 import type { Translator } from '@/i18n/translator';
-import { summaryOf } from '../backup/summary';
 import type { Book } from '../database/book';
-import { consistentReader, seqWindows } from '../database/paging';
+import { consistentReader } from '../database/paging';
 import { accounts, balances, entries } from '../database/schema';
-import { isOneOf } from '../database/sql';
+import { inParts, isOneOf, listed } from '../database/sql';
 import { withAges } from '../queries/debtAges';
 import { entriesWhere, originalsOf } from '../queries/entries';
 import { listedParts } from '../queries/listedParts';
-import { accountsWhere, itemsWhere } from '../queries/lookups';
+import { accountsWhere, getRevision, itemsWhere } from '../queries/lookups';
+import { rowsOfPart } from './bookRows';
 
 type Row = Partial<Record<Column, Written>>;
 
 const figure = (thousandths: number | null): Written => (thousandths === null ? null : { thousandths });
 
-/** A row for each line of a part. Where wallets shared it, the first takes all and hands the others their share. */
 function partRows({ t, nameOf }: Translator, part: ListedPart, entry: Entry): Row[] {
-  const { date, type, category, account, toAccount, otherWallets, accounts: changes } = part;
-  const between = (from: ListedAccount, to?: ListedAccount): Row => ({
-    date: { day: date },
-    type: t(`types.${to ? 'transfer' : type}`),
-    account: nameOf(from),
-    accountKind: t(`money.kind.${from.kind}`),
-    toAccount: to && nameOf(to),
-    toKind: to && t(`money.kind.${to.kind}`),
-  });
   const note = part.part === 0 || entry.kind === 'dayTotal' || entry.kind === 'writeOff' ? entry.note : '';
-  if (toAccount) return [{ ...between(account, toAccount), amount: figure(part.amount), note }];
-  const lines = part.lines.map(({ amount, item, quantity }, place): Row => {
-    const given = isTransaction(entry) ? entry.lines[place] : undefined;
+  return rowsOfPart(part).map(({ type, amount, account, toAccount, line }, place) => {
+    const given = line && isTransaction(entry) ? entry.lines[place] : undefined;
     return {
-      ...between(account),
-      note,
-      category: category && nameOf(category),
+      date: { day: part.date },
+      type: t(`types.${type}`),
+      category: line && part.category && nameOf(part.category),
       amount: figure(amount),
-      item: item?.name,
-      quantity: figure(quantity),
+      note: line || part.toAccount ? note : '',
+      moneyIn: figure(isIncome(type) ? amount : null),
+      moneyOut: figure(isOutflow(type) ? amount : null),
+      item: line?.item?.name,
+      quantity: figure(line?.quantity ?? null),
       unitPrice: figure(given?.unitPrice ?? null),
+      account: nameOf(account),
+      accountKind: t(`money.kind.${account.kind}`),
+      toAccount: toAccount && nameOf(toAccount),
+      toKind: toAccount && t(`money.kind.${toAccount.kind}`),
       discount: figure((given && given.amount - amount) || null),
     };
   });
-  const shares = otherWallets.map((wallet, place): Row => {
-    const change = changes[place + 1]?.change ?? 0;
-    return {
-      ...(change > 0 ? between(account, wallet) : between(wallet, account)),
-      amount: figure(Math.abs(change)),
-    };
-  });
-  return [...lines, ...shares];
 }
+
+/** So many entries make a page, which a phone writes to a workbook without holding the screen for long. */
+const PAGE = 1000;
 
 async function* transactionRows(
   read: Book['read'],
   translator: Translator,
-  lastSeq: number,
+  { from, to }: DayRange,
   onProgress?: Progress,
 ): AsyncGenerator<Row[]> {
   const whole = (value?: number): Written => figure(value === undefined ? null : value * ONE);
@@ -71,23 +64,25 @@ async function* transactionRows(
   /** The number of the first row of each entry that has a refund. */
   const firstRows = new Map(refunded.map(([id]) => [id, 0]));
   let count = 0;
-  for (const [first, last] of seqWindows(1, lastSeq)) {
-    const found = await read((db) => entriesWhere(db, between(entries.seq, first, last)));
-    const parts = await read((db) =>
-      listedParts(
-        db,
-        found.map(({ seq }) => seq),
+  const pages = inParts(
+    listed<number>(
+      await read((db) =>
+        db.values(sql`select json_group_array(seq) from entries where ${between(entries.date, from, to)}`),
       ),
-    );
+    ).sort((a, b) => a - b),
+    PAGE,
+  );
+  for (const [page, seqs] of pages.entries()) {
+    const found = await read((db) => entriesWhere(db, isOneOf(entries.seq, seqs)));
+    const parts = await read((db) => listedParts(db, seqs));
     const originalOf = await read((db) => originalsOf(db, found));
     yield found.flatMap((entry, place) => {
-      const rows = (parts[place] ?? []).flatMap((part) =>
-        part.amount === 0 ? [] : partRows(translator, part, entry),
-      );
+      const rows = (parts[place] ?? []).flatMap((part) => partRows(translator, part, entry));
       const [start, original] = [count + 1, originalOf(entry)];
       if (firstRows.has(entry.id)) firstRows.set(entry.id, start);
+      // A sale from before the period has no row to point to.
       const refundOf =
-        isRefund(entry) && original && isTransaction(original)
+        isRefund(entry) && original && isTransaction(original) && firstRows.get(original.id)
           ? (firstRows.get(original.id) ?? 0) + original.lines.findIndex(({ id }) => id === entry.lineId)
           : undefined;
       return rows.map((row, at) => ({
@@ -97,7 +92,7 @@ async function* transactionRows(
         refundOf: whole(at === 0 ? refundOf : undefined),
       }));
     });
-    onProgress?.(last / lastSeq);
+    onProgress?.((page + 1) / pages.length);
   }
 }
 
@@ -130,22 +125,44 @@ async function debtRows(read: Book['read'], { t, nameOf }: Translator): Promise<
   }));
 }
 
-const NOT_WRITTEN: readonly Column[] = ['moneyIn', 'moneyOut', 'payment'];
+const WRITTEN: Record<Subject, readonly Column[]> = {
+  ...COLUMNS,
+  transactions: [
+    'date',
+    'type',
+    'category',
+    'amount',
+    'note',
+    'moneyIn',
+    'moneyOut',
+    'item',
+    'quantity',
+    'unitPrice',
+    'account',
+    'accountKind',
+    'toAccount',
+    'toKind',
+    'discount',
+    'number',
+    'group',
+    'refundOf',
+  ],
+};
 
-/** The header, then the rows, a page at a time. */
+/** The header, then the rows, a page at a time. Items and debts are as they stand, whatever the period. */
 export async function* sheetPages(
   book: Book,
   subject: Subject,
   translator: Translator,
   onProgress?: Progress,
+  period: DayRange = { from: FIRST_DAY, to: LAST_DAY },
 ): Pages {
-  const { revision, lastSeq } = await book.read(summaryOf);
-  const read = consistentReader(book, revision);
-  const columns = COLUMNS[subject].filter((column) => !NOT_WRITTEN.includes(column));
+  const read = consistentReader(book, await book.read(getRevision));
+  const columns = WRITTEN[subject];
   yield [columns.map((column) => translator.t(`sheets.columns.${column}`))];
   const pages =
     subject === 'transactions'
-      ? transactionRows(read, translator, lastSeq, onProgress)
+      ? transactionRows(read, translator, period, onProgress)
       : [await (subject === 'items' ? itemRows : debtRows)(read, translator)];
   for await (const rows of pages) yield rows.map((row) => columns.map((column) => row[column] ?? null));
 }

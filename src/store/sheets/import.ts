@@ -1,87 +1,95 @@
 import type { Progress } from '@/books/bytes';
-import type { Day } from '@/books/calendar/day';
 import { groupBy } from '@/books/collections';
 import type { NewEntry } from '@/books/entries/entry';
 import type { FlatRow } from '@/books/entries/rows';
-import { Tally } from '@/books/figures/totals';
 import { opposite } from '@/books/numbers/money';
-import { yieldToUi } from '@/platform/yieldToUi';
+import type { Pause } from '@/files/sheets/table';
 import { rowConverter } from '../commands/flatRows';
 import { addItem } from '../commands/items';
 import { inParts } from '../database/sql';
 import type { Writer } from '../database/writer';
-import { postingsFor } from '../ledger/postings';
 import { dayTotalsOn } from '../queries/dayTotals';
-import { originalsOf } from '../queries/entries';
-import { noteMoved } from './moved';
+import { noteMoved, type Moved } from './moved';
+import { balanceChanges, SET_UP_MEMO } from './past';
+import { pausing } from './pausing';
 import type { ImportPlan } from './plan';
+import { noteSummary } from './summary';
 
-export function firstDayOf({ entries }: ImportPlan): Day | undefined {
-  return entries.reduce<Day | undefined>(
-    (first, { date }) => (first && first < date ? first : date),
-    undefined,
+async function moveOpenings(writer: Writer, moved: readonly Moved[]): Promise<void> {
+  const changes = new Map(moved.map(({ id, openingBy = 0 }) => [id, openingBy]));
+  const accounts = await writer.find('accounts', [...changes.keys()]);
+  await writer.put(
+    'accounts',
+    accounts.map((each) => ({ ...each, opening: each.opening + (changes.get(each.id) ?? 0) })),
   );
+  await noteMoved(writer, moved);
 }
 
-/** The opening cash was counted on the old start date, so it already holds what these earlier rows did. */
-async function keepTodaysCash(writer: Writer, oldStart: Day): Promise<void> {
-  const earlier = [...writer.changes.entries.values()].flatMap(({ after }) =>
-    after && after.date < oldStart ? after : [],
+/** Takes out of each opening balance what the rows of the past add to it. */
+async function keepToday(writer: Writer, { setUpDay }: ImportPlan): Promise<void> {
+  const past = [...writer.changes.entries.values()].flatMap(({ after }) =>
+    after && after.date < setUpDay ? after : [],
   );
-  const tally = new Tally();
-  for (const posting of await postingsFor(writer.db, earlier, await originalsOf(writer.db, earlier)))
-    tally.addPosting(posting, 1);
-  const moved = (await writer.find('accounts', [...tally.wallets.keys()])).map(({ id, opening }) => ({
-    id,
-    opening,
-    by: opposite(tally.wallets.get(id) ?? 0),
-  }));
-  for (const { id, opening, by } of moved) await writer.update('accounts', id, { opening: opening + by });
-  await noteMoved(
+  const changes = [...(await balanceChanges(writer.db, past))];
+  await moveOpenings(
     writer,
-    moved.map(({ id, by }) => ({ id, openingBy: by })),
+    changes.map(([id, { by, entryId }]) => ({ id, openingBy: opposite(by), entryId })),
   );
 }
 
 /** The preview showed what the rows add, so a sale among them is in none of the book's day totals. */
-async function entriesOf(writer: Writer, rows: readonly FlatRow[]): Promise<NewEntry[]> {
+async function addEntries(writer: Writer, rows: readonly FlatRow[], step: Pause): Promise<void> {
   const converter = await rowConverter(
     writer,
     rows.flatMap(({ refundOf }) => refundOf ?? []),
   );
-  const made = [...groupBy(rows, ({ id, groupId }) => groupId ?? id).values()].flatMap(converter.convert);
-  await converter.finish();
   const totals = groupBy(
     await dayTotalsOn(writer.db, new Set(rows.map(({ date }) => date))),
     ({ date }) => date,
   );
-  for (const entry of made)
-    if (entry.kind === 'sale') entry.outsideTotals = totals.get(entry.date)?.map(({ id }) => id);
-  return made;
+  const groups = groupBy(
+    rows.filter(({ groupId }) => groupId !== null),
+    ({ groupId }) => groupId,
+  );
+  const parts = inParts(rows, 2500);
+  for (const [place, part] of parts.entries()) {
+    const made = part.flatMap((row): NewEntry[] => {
+      const group = groups.get(row.groupId) ?? [row];
+      return group[0] === row ? converter.convert(group) : [];
+    });
+    for (const entry of made)
+      if (entry.kind === 'sale') entry.outsideTotals = totals.get(entry.date)?.map(({ id }) => id);
+    await writer.put('entries', made);
+    await step((place + 1) / parts.length);
+  }
+  await converter.finish();
 }
 
-/** `mark` is the memo that tells the same file again. Rows before the start date move it back. */
-export async function importPlan(
-  writer: Writer,
-  plan: ImportPlan,
-  { mark, keepCash }: { mark: string; keepCash: boolean },
-  onProgress?: Progress,
-): Promise<void> {
+/** Rows before the start date move it back. */
+export async function importPlan(writer: Writer, plan: ImportPlan, onProgress?: Progress): Promise<void> {
   const { id, startDate } = writer.profile;
-  const first = firstDayOf(plan) ?? startDate;
+  const first = plan.days?.from ?? startDate;
+  const step = pausing(onProgress);
   await writer.put('accounts', plan.accounts);
   await writer.put('categories', plan.categories);
   if (first < startDate) {
     await writer.update('profiles', id, { startDate: first });
+    await writer.put('memos', [{ id: SET_UP_MEMO, value: plan.setUpDay }]);
     await noteMoved(writer, [{ id, startDate: first }]);
   }
-  for (const item of plan.items) await addItem(writer, item, plan.quantities.get(item.id) ?? 0);
-  const parts = inParts(await entriesOf(writer, plan.entries), 5000);
-  for (const [place, part] of parts.entries()) {
-    await writer.put('entries', part);
-    onProgress?.((place + 1) / parts.length);
-    await yieldToUi();
+  await writer.put('items', plan.items);
+  const stocked = plan.items.filter((item) => plan.quantities.get(item.id));
+  for (const [place, item] of stocked.entries()) {
+    await addItem(writer, item, plan.quantities.get(item.id) ?? 0);
+    if (place % 100 === 99) await step(place / stocked.length);
   }
-  if (keepCash && first < startDate) await keepTodaysCash(writer, startDate);
-  await writer.put('memos', [{ id: mark, value: writer.today }]);
+  for (const debt of plan.debts) await writer.update('accounts', debt.id, { openingDate: debt.since });
+  await moveOpenings(
+    writer,
+    plan.debts.map((debt) => ({ id: debt.id, openingBy: debt.amount })),
+  );
+  await addEntries(writer, plan.entries, step);
+  if (plan.keepToday && first < plan.setUpDay) await keepToday(writer, plan);
+  await writer.put('memos', plan.memos);
+  await noteSummary(writer, plan.summary);
 }

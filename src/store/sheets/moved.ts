@@ -4,11 +4,13 @@ import { newId } from '@/books/records/id';
 import type { UndoRecord } from '../database/undoLog';
 import type { Writer } from '../database/writer';
 
-/** What an import did to a record that was there before it: to the start date, or to a wallet's opening. */
+/** What an import did to a record, apart from adding it: to the start date, or to an account's opening. */
 export interface Moved {
   id: string;
   startDate?: Day;
   openingBy?: Thousandths;
+  /** One of the rows of the past that the opening makes up for. */
+  entryId?: string;
 }
 
 const PREFIX = 'moved ';

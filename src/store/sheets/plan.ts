@@ -1,159 +1,176 @@
-import type { Progress } from '@/books/bytes';
-import { compareDays, latestEntryDay, type Day } from '@/books/calendar/day';
+import { latestEntryDay, type Day, type DayRange } from '@/books/calendar/day';
 import type { FlatRow } from '@/books/entries/rows';
-import { ONE, type Thousandths } from '@/books/numbers/money';
 import type { Account } from '@/books/records/account';
-import type { Category } from '@/books/records/category';
-import { newId } from '@/books/records/id';
-import type { Item } from '@/books/records/item';
-import { ACCOUNT_KINDS, isPerson, ITEM_KINDS, type TransactionType } from '@/books/records/kinds';
+import type { TransactionType } from '@/books/records/kinds';
 import type { NewRecord } from '@/books/records/tables';
-import type { Sheet, Subject } from '@/files/sheets/columns';
-import type { DateColumn } from '@/files/sheets/dates';
-import type { NumberColumn } from '@/files/sheets/numbers';
-import { LeftOut, Rows, type SheetAnswers } from '@/files/sheets/rows';
-import { vocabulary } from '@/files/sheets/vocabulary';
-import { yieldToUi } from '@/platform/yieldToUi';
+import { FileCells, shortened, type Doubts, type UsedTable } from '@/files/sheets/cells';
+import { completeTables, usualTabs } from '@/files/sheets/chooseTables';
+import { missingColumn, type Column, type Columns, type Subject } from '@/files/sheets/columns';
+import type { Layout } from '@/files/sheets/layouts';
+import type { SheetFile } from '@/files/sheets/readFile';
+import type { Pause } from '@/files/sheets/table';
+import type { Check } from '@/files/sheets/totals';
 import type { Db } from '../database/book';
-import { accountsWhere, itemsWhere, listCategories } from '../queries/lookups';
-import { NameIndex } from './names';
-import { transactionReader } from './transactions';
+import { choiceMemos, choicesFor, columnsWith, type Answers } from './choices';
+import type { OpenCategory } from './filing';
+import { ListReader, peopleOfThePast, type ListRead } from './lists';
+import { knownIn, type Known, type PresetNames } from './names';
+import { setUpDay, withoutPastStock } from './past';
+import { planTransactions, totalsOf, type ListedMatch } from './planTransactions';
+import type { Remark } from './remarks';
+import type { ImportSummary } from './summary';
 
-export interface Known {
-  accounts: NameIndex<Account, NewRecord<'accounts'>>;
-  categories: NameIndex<Category, NewRecord<'categories'>>;
-  items: NameIndex<Item, NewRecord<'items'>>;
-  firstCategories: Map<TransactionType, string>;
-}
-
-export interface Choices extends SheetAnswers {
+export interface Setting {
   subject: Subject;
   today: Day;
   digits: number;
-  /** What a row is when nothing in the file says so. */
-  plainType: TransactionType;
-  /** Every name that a built-in account or category goes by. */
-  presetNames: (preset: string) => string[];
+  presetNames: PresetNames;
+}
+
+/** A layout of the tabs that come in, and how it is read. */
+export interface LayoutInUse {
+  layout: Layout;
+  /** The tab or the title of its first table. */
+  name: string;
+  columns: Columns;
+  /** A column that it needs. Without it, none of its rows comes in. */
+  missing?: Column;
+  /** The places of columns of amounts that are not used. */
+  unused: number[];
+  /** Given if some rows took these because the file does not say. */
+  plainType?: TransactionType;
+  walletUnsaid: boolean;
+  walletId?: string;
 }
 
 /** What an import would do. Nothing has been written. */
-export interface ImportPlan {
+export interface ImportPlan extends Doubts, ListRead {
   entries: FlatRow[];
   accounts: NewRecord<'accounts'>[];
-  categories: NewRecord<'categories'>[];
+  categories: (NewRecord<'categories'> & { open?: OpenCategory })[];
   items: NewRecord<'items'>[];
-  quantities: Map<string, Thousandths>;
-  leftOut: LeftOut[];
-  /** Some row took `plainType`. */
-  untyped: boolean;
-  dateDoubt?: DateColumn['doubt'];
-  numberDoubt?: NumberColumn['doubt'];
+  memos: NewRecord<'memos'>[];
+  summary: ImportSummary;
+  days?: DayRange;
+  setUpDay: Day;
+  keepToday: boolean;
+  matches: ListedMatch[];
+  /** The rows that look like totals or balances but could be entries. Those that stay out are in `leftOut` too. */
+  doubtful: Remark[];
+  checks: (Check & { tab: string })[];
+  layouts: LayoutInUse[];
+  tabs: { name: string; used: boolean; rows: number }[];
+  wallets: Account[];
+  /** The book's things and the new ones, by id. */
+  known: Known;
 }
 
-async function knownIn(db: Db, { presetNames }: Choices): Promise<Known> {
-  const known: Known = {
-    accounts: new NameIndex(),
-    categories: new NameIndex(),
-    items: new NameIndex(),
-    firstCategories: new Map(),
-  };
-  const namesOf = (own: string, preset: string | null): string[] => [
-    own,
-    ...(preset ? presetNames(preset) : []),
-  ];
-  for (const account of await accountsWhere(db, undefined))
-    known.accounts.know(account.kind, namesOf(account.name, account.preset), account);
-  for (const item of await itemsWhere(db, undefined)) known.items.know('', [item.name], item);
-  for (const category of await listCategories(db)) {
-    known.categories.know(category.type, namesOf(category.label, category.preset), category);
-    if (!category.archived && !known.firstCategories.has(category.type))
-      known.firstCategories.set(category.type, category.id);
-  }
-  return known;
+/** Rows that are left out, or are in the books already, bring in none of the names that they have. */
+function namedBy(entries: readonly FlatRow[]): (thing: { id: string }) => boolean {
+  const ids = new Set<string | null>();
+  for (const { accountId, toAccountId, categoryId, itemId } of entries)
+    ids.add(accountId).add(toAccountId).add(categoryId).add(itemId);
+  return ({ id }) => ids.has(id);
 }
-
-function itemReader(rows: Rows, { items }: Known, plan: ImportPlan, today: Day): () => void {
-  const kindOf = vocabulary(ITEM_KINDS, (kind) => `stock.kinds.${kind}`);
-  return () => {
-    const name = rows.name('name');
-    const kind = rows.text('kind') === '' ? 'stock' : kindOf(rows.text('kind'));
-    const life = rows.number('usefulLifeMonths');
-    if (items.find('', name)) throw new LeftOut('known', name);
-    if (!kind) throw new LeftOut('type', rows.text('kind'));
-    if (life !== null && (life % ONE !== 0 || life === 0 || life > 1200 * ONE))
-      throw new LeftOut('amount', rows.text('usefulLifeMonths'));
-    const figures = {
-      unitCost: rows.number('unitCost') ?? 0,
-      salePrice: rows.number('salePrice'),
-      reorderLevel: rows.number('reorderLevel'),
-    };
-    const item = {
-      name,
-      kind,
-      ...figures,
-      unit: rows.text('unit', 30),
-      purchaseDate: rows.day('purchaseDate', today),
-      usefulLifeMonths: life && life / ONE,
-    };
-    const quantity = rows.number('quantity') ?? (kind === 'asset' ? ONE : 0);
-    plan.quantities.set(
-      items.idOf('', name, (id) => ({ ...item, id })),
-      quantity,
-    );
-  };
-}
-
-function personReader(rows: Rows, { accounts }: Known, today: Day): () => void {
-  const kindOf = vocabulary(ACCOUNT_KINDS, (kind) => `money.kind.${kind}`);
-  return () => {
-    const name = rows.name('person');
-    const kind = rows.text('accountKind') === '' ? 'customer' : kindOf(rows.text('accountKind'));
-    if (!isPerson(kind)) throw new LeftOut('type', rows.text('accountKind'));
-    if (accounts.find(kind, name)) throw new LeftOut('known', name);
-    const person = {
-      name,
-      kind,
-      opening: (kind === 'customer' ? 1 : -1) * (rows.number('owes', true) ?? 0) || 0,
-      openingDate: rows.day('since', today),
-    };
-    accounts.idOf(kind, name, (id) => ({ ...person, id }));
-  };
-}
-
-const ROWS_AT_A_TIME = 5000;
 
 export async function planImport(
   db: Db,
-  sheet: Sheet,
-  choices: Choices,
-  onProgress?: Progress,
+  file: SheetFile,
+  setting: Setting,
+  answers: Answers,
+  pause: Pause,
 ): Promise<ImportPlan> {
-  const { subject, today } = choices;
-  const known = await knownIn(db, choices);
-  const rows = new Rows(sheet, choices.digits, choices);
-  const plan: ImportPlan = {
-    entries: [],
-    accounts: known.accounts.added,
-    categories: known.categories.added,
-    items: known.items.added,
-    quantities: new Map(),
-    leftOut: rows.leftOut,
-    untyped: false,
-    dateDoubt: [...rows.dates.values()].find(({ doubt }) => doubt)?.doubt,
-    numberDoubt: [...rows.numbers.values()].find(({ doubt }) => doubt)?.doubt,
-  };
-  const read =
+  const { subject, today, digits } = setting;
+  const [known, before] = [await knownIn(db, setting.presetNames), await setUpDay(db)];
+  const choices = await choicesFor(db, new Set(file.tables.map(({ layout }) => layout)), answers);
+  const columnsOf = (layout: Layout): Columns => columnsWith(layout, subject, choices.get(layout));
+  const usual = usualTabs(file.tables, subject, columnsOf);
+  const isChosen = (tab: string): boolean => answers.tabs?.[tab] ?? usual.has(tab);
+  const chosen = file.tables
+    .map((table, index): UsedTable => ({ ...table, index, columns: columnsOf(table.layout) }))
+    .filter(({ tab }) => isChosen(tab));
+  const used = completeTables(chosen, subject, columnsOf);
+
+  const { order, mark } = (used[0] && choices.get(used[0].layout)) ?? {};
+  const cells = new FileCells(used, digits, latestEntryDay(today), { order, mark });
+  const list: ListRead = { quantities: new Map(), debts: [], leftOut: [], changed: [] };
+  const money =
     subject === 'transactions'
-      ? transactionReader(rows, known, plan, choices.plainType, latestEntryDay(today), newId())
-      : subject === 'items'
-        ? itemReader(rows, known, plan, today)
-        : personReader(rows, known, today);
-  for (let from = 0; from < sheet.table.length; from += ROWS_AT_A_TIME) {
-    rows.each(read, from, from + ROWS_AT_A_TIME);
-    onProgress?.(from / sheet.table.length);
-    await yieldToUi();
+      ? await planTransactions(db, used, { file, cells, known, choices, answers, today }, pause)
+      : undefined;
+  for (const table of money ? [] : used) {
+    const reader = new ListReader(
+      cells.of(table),
+      cells.dayReader(Number(today.slice(0, 4))),
+      known,
+      today,
+      list,
+    );
+    await (subject === 'items'
+      ? reader.items(pause)
+      : reader.people(await peopleOfThePast(db, before), pause));
   }
-  // Our own export is in entry order. Any other file is taken to have happened in date order.
-  if (!rows.has('refundOf')) plan.entries.sort((a, b) => compareDays(a.date, b.date));
-  return plan;
+
+  const { entries = [], tables = [], matches = [], repeatedTab } = money ?? {};
+  const { days, income, outflow } = totalsOf(entries);
+  const keepToday = answers.keepToday ?? true;
+  if (keepToday && days && days.from < before) withoutPastStock(entries, before, known.items);
+  const isWanted = money ? namedBy(entries) : (): boolean => true;
+  const [accounts, items] = [known.accounts.added.filter(isWanted), known.items.added.filter(isWanted)];
+  const count = {
+    transactions: entries.length,
+    items: items.length,
+    customers: accounts.length + list.debts.length,
+  }[subject];
+
+  const firsts = chosen.filter(
+    (table, place) =>
+      table.tab !== repeatedTab &&
+      !chosen.slice(0, place).some(({ layout, tab }) => layout === table.layout && tab !== repeatedTab),
+  );
+  const layouts = firsts.map(({ layout, columns, tab, titles }): LayoutInUse => {
+    const own = tables.filter(({ table }) => table.layout === layout);
+    return {
+      layout,
+      columns,
+      name: shortened((chosen.every((table) => table.tab === tab) && titles[titles.length - 1]) || tab, 30),
+      missing: used.some((table) => table.layout === layout)
+        ? undefined
+        : (missingColumn(subject, columns, false) ?? 'date'),
+      unused: layout.amounts.filter(
+        (place) => !columns[place] && choices.get(layout)?.columns?.[place] !== null,
+      ),
+      plainType: own.find(({ plainTypeUsed }) => plainTypeUsed)?.plainTypeUsed,
+      walletUnsaid: own.some(({ walletUnsaid }) => walletUnsaid),
+      walletId: known.wallets.find(({ id }) => id === choices.get(layout)?.walletId)?.id,
+    };
+  });
+  return {
+    ...cells.doubts,
+    ...list,
+    year: money?.assumedYear,
+    entries,
+    accounts,
+    items,
+    categories: known.categories.added
+      .filter(isWanted)
+      .map((each) => ({ ...each, open: money?.openCategories.get(each.id) })),
+    memos: choiceMemos([...choices].filter(([layout]) => used.some((table) => table.layout === layout))),
+    summary: { file: shortened(file.name, 100), subject, count, income, outflow },
+    days,
+    setUpDay: before,
+    keepToday,
+    matches,
+    doubtful: tables.flatMap(({ doubtful }) => doubtful),
+    leftOut: money ? tables.flatMap(({ leftOut }) => leftOut) : list.leftOut,
+    checks: tables.flatMap(({ table, checks }) => checks.map((check) => ({ ...check, tab: table.tab }))),
+    layouts,
+    tabs: [...new Set(file.tables.map(({ tab }) => tab))].map((name) => ({
+      name,
+      used: isChosen(name) && name !== repeatedTab,
+      rows: file.tables.reduce((total, { tab, rows }) => total + (tab === name ? rows.length : 0), 0),
+    })),
+    wallets: known.wallets.filter(({ archived }) => !archived),
+    known,
+  };
 }

@@ -92,7 +92,7 @@ test.each([
   [false, 100 + 1505.75 - 1203],
 ])('rows before the start date move it; keeping the cash %s gives %d', async (keepCash, cash) => {
   const shop = await newBook({ startDate: '2026-03-20' });
-  const { actionId } = await imported(shop, clean, 'transactions', keepCash);
+  const { actionId } = await imported(shop, clean, 'transactions', { keepToday: keepCash });
   expect([(await shop.read(getProfile)).startDate, (await shop.home()).cash]).toEqual([
     '2026-03-05',
     k(cash),

@@ -1,0 +1,79 @@
+import { sum, type Thousandths } from '@/books/numbers/money';
+import { LeftOut, type TableCells } from './cells';
+import { isNewestFirst, type Line } from './lines';
+import { balanceSteps, fits } from './runningBalance';
+import { findTotals, type Check } from './totals';
+
+const [TOTAL, SUM, BALANCE] = (['total', 'sum', 'balance'] as const).map((cause) => new LeftOut(cause));
+
+/** A row with no label whose only figure is the balance that it starts with, or that was there already. */
+function isCarried(lines: readonly Line[], place: number): boolean {
+  const { figures, balance, worded } = lines[place] as Line;
+  if (balance === null || figures.some(({ amount }) => Math.abs(amount) !== Math.abs(balance))) return false;
+  if (figures.length === 0) return !worded || place === 0;
+  if (place > 0) return lines[place - 1]?.balance === balance && !worded;
+  return !worded && lines.length > 1 && lines.every((line, at) => at === 0 || line.worded || !line.dated);
+}
+
+function netOf({ figures, leftOut }: Line, paidOnly: boolean): Thousandths {
+  return leftOut
+    ? 0
+    : sum(
+        figures.map((figure) =>
+          figure.leftOut || (paidOnly && figure.unpaid) ? 0 : figure.way * Math.abs(figure.amount),
+        ),
+      );
+}
+
+/** One check for the whole column: its last balance beside ours, and the line at which the two first part. */
+function checkBalance(lines: readonly Line[], cells: TableCells): Check[] {
+  // With no such column, an opening and a closing row check the rows between them.
+  const byRows = !cells.has('balance');
+  if (byRows && lines[0]?.leftOut !== BALANCE) return [];
+  const rows = lines.flatMap((line) => {
+    if (line.leftOut === TOTAL || line.leftOut === SUM) return [];
+    const written = line.leftOut === BALANCE ? line.figures[0]?.amount : undefined;
+    // A balance that is carried down may be taken out of the column, to bring it to nothing.
+    const balance = written && (byRows || line.balance === 0) ? written : line.balance;
+    return { line, net: netOf(line, false), loose: 0, balance };
+  });
+  const filled = rows.filter(({ net, balance }) => net !== 0 && balance !== null);
+  const steps = balanceSteps(rows, isNewestFirst(lines)).filter(
+    ({ assumed, net, change }) => !assumed || net === change,
+  );
+  // "Balance" may also be each day's own net, or what a customer still owes.
+  const follows = steps.filter(fits).length * 2 > steps.length;
+  if (
+    !follows &&
+    (cells.has('paid') ||
+      cells.has('customer') ||
+      (filled.length > 0 && filled.every(({ net, balance }) => net === balance)))
+  )
+    return [];
+  const wrong = steps.filter(
+    ({ rows: own, net, change }) =>
+      change !== net && change !== sum(own.map(({ line }) => netOf(line, true))),
+  );
+  const sheet = steps[steps.length - 1]?.rows.findLast(Boolean)?.balance;
+  if (sheet === undefined || sheet === null) return [];
+  const line = (wrong[0] ?? steps[0])?.rows.findLast(Boolean)?.line.row.line ?? 0;
+  return [{ line, of: 'balance', sheet, ours: sheet + sum(wrong.map(({ net, change }) => net - change)) }];
+}
+
+/**
+ * Leaves out the rows of a table that are balances and totals, but for those that the user has said are entries.
+ * Gives the sheet's own sums beside ours.
+ */
+export function checkSums(
+  lines: readonly Line[],
+  cells: TableCells,
+  isEntry: (line: Line) => boolean,
+): Check[] {
+  lines.forEach((line, place) => {
+    if (!line.label && line.leftOut?.cause !== 'failed' && isCarried(lines, place)) line.label = 'balance';
+  });
+  const totals = findTotals(lines, isEntry);
+  for (const line of lines) if (line.label === 'balance' && !isEntry(line)) line.leftOut = BALANCE;
+  for (const { line } of totals) line.leftOut = line.label ? TOTAL : SUM;
+  return [...totals.flatMap(({ checks }) => checks), ...checkBalance(lines, cells)];
+}

@@ -1,0 +1,303 @@
+import { ONE, sum } from '@/books/numbers/money';
+import { columnFor, holdsEntries, NATURE_OF, wayOf, type Column, type Nature } from './columns';
+import type { Senses, Shape } from './guessColumns';
+import { sensesOf, withoutCurrency, type Sense } from './headers';
+import type { Profile } from './profile';
+import { balanceSteps, fits, type Step } from './runningBalance';
+import type { Row } from './table';
+import { wordsOf } from './vocabulary';
+import { labelIn, natureIn, paymentIn } from './words';
+
+/** Settles which columns of figures are entries, from the other columns and from what the figures add up to. */
+class MoneyColumns {
+  /** Columns that are not used because another holds their sum, or their parts. */
+  readonly explained: number[] = [];
+
+  constructor(
+    private readonly senses: Senses,
+    private readonly shape: Shape,
+    private readonly profile: Profile,
+  ) {}
+
+  /** Receipts over Cash and Bank makes both of them money in. */
+  takeGroups(): void {
+    for (const place of this.shape.places) {
+      const nature = natureIn(this.shape.groups[place] ?? '') ?? this.sideOf(this.shape.groups[place] ?? '');
+      const open = [undefined, 'amount', 'wallet', 'topic', 'cost', 'creditSide'].includes(
+        this.senses[place],
+      );
+      if (nature && open && this.profile.numbers(place, this.shape.headers[place] ? 1 : 0) >= 0.5)
+        this.senses[place] = columnFor(nature);
+    }
+  }
+
+  /** With a quantity and a price, the amount is the column that is their product, whatever each is called. */
+  findProduct(): void {
+    const { senses, profile } = this;
+    const open = this.figures(undefined, 'amount');
+    const [quantity, price] = [senses.indexOf('quantity'), senses.indexOf('unitPrice')];
+    const totals = [...open, ...this.where('sales', 'purchases', 'moneyIn', 'moneyOut', 'expenses')];
+    for (const many of quantity >= 0 ? [quantity] : price >= 0 ? [...open, ...this.where('sales')] : [])
+      for (const each of price >= 0 ? [price] : [...open, ...this.where('cost')])
+        for (const total of totals) {
+          const product = (row: Row): number =>
+            ((profile.value(row, many) ?? 0) * (profile.value(row, each) ?? 0)) / ONE;
+          if (new Set([many, each, total]).size < 3 || !profile.follows(total, product)) continue;
+          // Gross sales are the product too, where the amount is what is left after a discount.
+          if (quantity >= 0 && price >= 0 && senses.some(holdsEntries)) return;
+          [senses[many], senses[each], senses[total]] = ['quantity', 'unitPrice', senses[total] ?? 'amount'];
+          return;
+        }
+  }
+
+  /** A column that adds up its neighbours must not come in beside them. */
+  findRowTotals(): void {
+    const { senses, profile } = this;
+    for (const place of this.shape.places.filter((each) => holdsEntries(senses[each]))) {
+      const total = senses[place] as Column;
+      const [nature, isTotal] = [
+        NATURE_OF[total],
+        /total/i.test(labelIn(this.shape.headers[place] ?? '') ?? ''),
+      ];
+      if (!holdsEntries(total) || (nature && !isTotal)) continue;
+      const parts = [-1, 1].map((step) => this.partsOf(place, step)).find(Boolean) ?? [];
+      const named = parts.every(
+        (part) => holdsEntries(senses[part]) || /^(wallet|topic|creditSide)$/.test(senses[part] ?? ''),
+      );
+      const isCosts = nature ? wayOf(nature) < 0 : parts.some((part) => senses[part] === 'topic') && named;
+      if (
+        parts.length > 0 &&
+        (named || isCosts) &&
+        !parts.some((part) => senses[part] === 'derived' || senses[part] === 'fee')
+      ) {
+        for (const part of parts)
+          if (!holdsEntries(senses[part])) senses[part] = nature || !isCosts ? total : 'expenses';
+        // It stays for the rows that are not divided among them.
+        const undivided = profile.rows.some(
+          (row) => profile.value(row, place) && !parts.some((part) => profile.value(row, part)),
+        );
+        if (total === 'amount' && undivided && parts.every((part) => senses[part] !== 'amount')) continue;
+        senses[place] = undefined;
+        this.explained.push(place);
+      } else if (parts.length > 0) {
+        for (const part of parts) senses[part] = undefined;
+        this.explained.push(...parts);
+      } else if (
+        isTotal &&
+        this.directed(nature && wayOf(nature)).some((other) => other !== place && senses[other] !== 'fee')
+      ) {
+        // A day's net is no entry, and neither is a total that has more in it than the columns show.
+        senses[place] = undefined;
+      }
+    }
+  }
+
+  /** Gives a role to each column whose header leaves it open. */
+  settleOpenHeaders(): void {
+    const { senses } = this;
+    const has = (...wanted: Sense[]): boolean => this.where(...wanted).length > 0;
+    const [amount, paired] = [has('amount'), has('debit') || has('moneyOut')];
+    const named = (place: number, sense: Sense): boolean =>
+      sensesOf(this.shape.headers[place] ?? '', 'transactions').some(({ value }) => value === sense);
+    // Beside an amount, and with nothing opposite it, "Received" is how much of it was paid.
+    const [received, ...others] = this.directed();
+    if (
+      amount &&
+      received !== undefined &&
+      others.length === 0 &&
+      !has('paid', 'debit', 'creditSide') &&
+      named(received, 'paid')
+    )
+      senses[received] = 'paid';
+    for (const place of this.where('creditSide'))
+      senses[place] =
+        paired || !(amount || has('wallet') || this.directed(1).length > 0) ? 'moneyIn' : 'wallet';
+    this.give('debit', 'moneyOut');
+    if (!amount && !has('unitPrice'))
+      this.give(
+        'paid',
+        this.directed(1).length > 0
+          ? has('customer') && this.directed(-1).length === 0
+            ? 'paid'
+            : 'moneyOut'
+          : 'amount',
+      );
+    const goods =
+      has('quantity', 'item') &&
+      (this.directed(1).length > 0 || this.where('unitPrice').some((place) => !named(place, 'cost')));
+    if (!amount && !goods) this.give('cost', 'moneyOut');
+    if (!has('amount', 'unitPrice')) {
+      const costs = has('topic') || this.directed(-1).length > 0;
+      if (this.directed(1).length === 0)
+        this.give(
+          'wallet',
+          costs ||
+            this.where('wallet').some((place) => paymentIn(this.shape.headers[place] ?? '') === 'credit')
+            ? 'sales'
+            : 'amount',
+        );
+      if (!has('quantity') && (this.where('topic').length > 1 || this.directed().length > 0))
+        this.give('topic', 'expenses');
+    }
+    if (senses.some((sense) => holdsEntries(sense) && sense !== 'fee') || has('unitPrice')) return;
+    const [only, second] = this.figures(
+      undefined,
+      'fee',
+      'topic',
+      ...(has('item') ? [] : ['quantity' as const]),
+    );
+    if (only !== undefined && second === undefined)
+      senses[only] = senses[only] === 'topic' ? 'expenses' : 'amount';
+  }
+
+  /** The same sales in a second currency, or before tax, are not more sales. */
+  dropRestated(): void {
+    const seen = new Set<string>();
+    for (const place of this.directed()) {
+      const words = wordsOf(this.shape.headers[place] ?? '');
+      const key = [this.shape.groups[place], ...withoutCurrency(words)].join(' ');
+      const twins = this.where(this.senses[place] as Sense).length > 1;
+      const derived = sensesOf(words.join(' '), 'transactions').some(({ value }) => value === 'derived');
+      if (twins && (derived || (seen.has(key) && withoutCurrency(words).length < words.length)))
+        this.senses[place] = undefined;
+      seen.add(key);
+    }
+  }
+
+  /** The column that follows the rows is the running balance, and it tells which of Debit and Credit is money in. */
+  followBalance(sides: readonly number[]): void {
+    const { senses } = this;
+    const fitting = (place: number): Step<unknown>[] => this.steps(place).filter(fits);
+    const unnamed = this.figures(undefined, 'wallet', 'derived').find((place) => this.isBalance(place));
+    const balance = this.where('balance')[0] ?? unnamed;
+    if (balance === undefined) return;
+    senses[balance] = 'balance';
+    const withFees = fitting(balance).length;
+    for (const place of this.where('fee')) {
+      senses[place] = undefined;
+      if (fitting(balance).length <= withFees) senses[place] = 'fee';
+    }
+    const votes = fitting(balance).map(
+      ({ net, change, assumed }) => Math.sign(net * change) * (assumed ? 1 : 2),
+    );
+    if (sum(votes) >= 0) return;
+    for (const place of sides)
+      if (holdsEntries(senses[place])) senses[place] = senses[place] === 'moneyIn' ? 'moneyOut' : 'moneyIn';
+  }
+
+  /** With no known header at all, a running balance can still tell the two columns before it apart. */
+  findByBalance(): number[] {
+    const { senses } = this;
+    const open = this.figures(undefined, 'balance');
+    if (senses.some(holdsEntries) || open.length < 2 || open.length > 3) return [];
+    const [balance, sides] = [
+      this.where('balance')[0] ?? open[open.length - 1] ?? 0,
+      open.filter((place) => senses[place] !== 'balance').slice(0, open.length - 1),
+    ];
+    sides.forEach(
+      (place, side) => (senses[place] = sides.length === 1 ? 'amount' : side === 0 ? 'moneyIn' : 'moneyOut'),
+    );
+    if (this.isBalance(balance)) return sides.length === 1 ? [] : sides;
+    for (const place of sides) senses[place] = undefined;
+    return [];
+  }
+
+  where(...wanted: (Sense | undefined)[]): number[] {
+    return this.shape.places.filter((place) => wanted.includes(this.senses[place]));
+  }
+
+  give(sense: Sense, column: Column): void {
+    for (const place of this.where(sense)) this.senses[place] = column;
+  }
+
+  private figures(...wanted: (Sense | undefined)[]): number[] {
+    return this.where(...wanted).filter(
+      (place) =>
+        this.profile.holdsAmounts(place) || (this.senses[place] && this.profile.numbers(place) > 0.5),
+    );
+  }
+
+  /** The columns of money that goes this way, or either. */
+  private directed(way?: number): number[] {
+    return this.shape.places.filter((place) => {
+      const nature = NATURE_OF[this.senses[place] as Column];
+      return nature && (way ?? wayOf(nature)) === wayOf(nature);
+    });
+  }
+
+  private sideOf(group: string): Nature | undefined {
+    const [sense] = sensesOf(group, 'transactions').filter(
+      ({ value }) => value in NATURE_OF || value === 'debit' || value === 'creditSide',
+    );
+    return sense && (NATURE_OF[sense.value as Column] ?? (sense.value === 'debit' ? 'out' : 'in'));
+  }
+
+  /** The two or more columns next to this one that add up to it. */
+  private partsOf(total: number, step: number): number[] | undefined {
+    const { profile, senses } = this;
+    const isPart = (place: number): boolean =>
+      this.shape.places.includes(place) &&
+      profile.numbers(place, 1) >= 0.5 &&
+      !/^(quantity|unitPrice|balance|paid|date|number|other|discount)$/.test(senses[place] ?? '');
+    let found: number[] | undefined;
+    const parts: number[] = [];
+    for (let place = total + step; isPart(place); place += step) {
+      parts.push(place);
+      const adds = profile.follows(total, (row) => sum(parts.map((part) => profile.value(row, part) ?? 0)));
+      // A column that is empty so far is a part too.
+      if (parts.length > 1 && adds && (!found || profile.cells(place).length < profile.rows.length / 4))
+        found = [...parts];
+    }
+    return found;
+  }
+
+  /** With no header to say so, a few steps that fit by chance are not enough. */
+  private isBalance(place: number): boolean {
+    const steps = this.steps(place);
+    return steps.length > 1 && steps.filter(fits).length >= 0.8 * steps.length;
+  }
+
+  private steps(balance: number): Step<unknown>[] {
+    const { profile, senses } = this;
+    const figure = (row: Row, place: number): number => {
+      const [value, nature] = [profile.value(row, place) ?? 0, NATURE_OF[senses[place] as Column]];
+      return nature ? wayOf(nature) * Math.abs(value) : value;
+    };
+    const [amounts, directed] = [this.where('amount'), this.directed()];
+    const rows = profile.rows.map((row) => {
+      const total = (places: number[]): number => sum(places.map((place) => figure(row, place)));
+      const divided = directed.some((place) => senses[place] !== 'fee' && profile.value(row, place));
+      return {
+        net: total(directed),
+        loose: divided ? 0 : total(amounts),
+        balance: profile.value(row, balance),
+      };
+    });
+    return balanceSteps(rows, profile.newestFirst(senses.indexOf('date')));
+  }
+}
+
+/** Changes `senses`, and gives the columns that are accounted for though they are not used. */
+export function settleMoney(senses: Senses, shape: Shape, profile: Profile, heading?: Nature): number[] {
+  // The app's own export needs no guessing.
+  if (senses.includes('refundOf')) return [];
+  const columns = new MoneyColumns(senses, shape, profile);
+  columns.takeGroups();
+  const sides = columns.where('debit', 'creditSide');
+  columns.findProduct();
+  columns.findRowTotals();
+  const found =
+    columns.where('debit', 'creditSide', 'wallet', 'topic', 'cost', 'paid').length === 0
+      ? columns.findByBalance()
+      : [];
+  columns.settleOpenHeaders();
+  columns.dropRestated();
+  columns.followBalance([...sides, ...found]);
+  if (
+    heading &&
+    !senses.includes('type') &&
+    !senses.some((sense) => sense && sense !== 'fee' && sense in NATURE_OF)
+  )
+    columns.give('amount', columnFor(heading));
+  return columns.explained;
+}

@@ -1,0 +1,288 @@
+import { monthOf } from '@/books/calendar/day';
+import type { Thousandths } from '@/books/numbers/money';
+import type { Figure, Line } from './lines';
+import type { Cell } from './table';
+import { natureIn } from './words';
+
+// Tells the rows that are sums of others from those that are entries, and checks our figures against them.
+
+/** One of the sheet's own figures, beside what the rows that come in give for it. */
+export interface Check {
+  line: number;
+  of: 'total' | 'balance';
+  sheet: Thousandths;
+  ours: Thousandths;
+}
+
+/** A column's figures down to some row. `lost` is in `all` but does not come in, and `carried` is in no other. */
+interface Sums {
+  all: Thousandths;
+  in: Thousandths;
+  out: Thousandths;
+  carried: Thousandths;
+  lost: Thousandths;
+}
+const NOTHING: Sums = { all: 0, in: 0, out: 0, carried: 0, lost: 0 };
+
+/** The sums of every column at a row from which a total may count. Those of all columns together are under `EVERY`. */
+interface Mark {
+  rows: number;
+  sums: Map<number, Sums>;
+}
+const EVERY = -1;
+const RECENT_MARKS = 40;
+
+/** What a total may stand for. A cash book's takes in its opening balance, and a list with types has one for each way. */
+function readingsOf(now: Mark, from: Mark, place: number, labelled: boolean): Thousandths[] {
+  const since = (column: number, key: keyof Sums): Thousandths =>
+    (now.sums.get(column) ?? NOTHING)[key] - (from.sums.get(column) ?? NOTHING)[key];
+  const [all, carried] = [since(place, 'all'), since(place, 'carried')];
+  const net = since(place, 'in') - since(place, 'out');
+  const more = labelled
+    ? [since(place, 'in'), since(place, 'out'), net + carried, since(EVERY, 'in') - since(EVERY, 'out')]
+    : [];
+  return [all, all + carried, net, ...more].map(Math.abs);
+}
+
+/** How a row with no label can differ from the entries around it. */
+type Oddity = 'bare' | 'undated' | 'unworded';
+
+function oddityOf({ dated, worded }: Line): Oddity | undefined {
+  return dated ? (worded ? undefined : 'unworded') : worded ? 'undated' : 'bare';
+}
+
+interface Beliefs {
+  /** Rows that differ so from the entries are totals if their figures fit. */
+  odd: Set<Oddity>;
+  /** A total with no label may have just one row above it. */
+  singles: boolean;
+  /** These rows say "total", but each is all that the sheet has of its day. */
+  dayTotals: Set<Line>;
+}
+
+interface Found {
+  line: Line;
+  /** How many rows it adds up; 0 if it does not fit them. */
+  rows: number;
+  checks: Check[];
+}
+
+class Scan {
+  readonly found: Found[] = [];
+  private readonly now: Mark = { rows: 0, sums: new Map() };
+  private readonly start = this.mark();
+  private marks = [this.start];
+  private dayStart = this.start;
+  private monthStart = this.start;
+  private largest = 0;
+
+  constructor(
+    private readonly lines: readonly Line[],
+    private readonly beliefs: Beliefs,
+    isEntry: (line: Line) => boolean,
+  ) {
+    const last = lines.findLastIndex((line) => line.figures.length > 0 && !line.label);
+    const onTop: Line[] = [];
+    let day = '';
+    lines.forEach((line, place) => {
+      const certain = isEntry(line) || beliefs.dayTotals.has(line);
+      if (!certain && line.label === 'balance') return this.carry(line);
+      if (!certain && line.label === 'total' && this.now.rows === 0) return void onTop.push(line);
+      const total = certain
+        ? undefined
+        : line.label
+          ? this.labelled(line)
+          : this.unlabelled(line, place, place === last);
+      if (total) {
+        this.found.push(total);
+        return this.startStretch();
+      }
+      if (line.day && line.day !== day) {
+        this.dayStart = this.mark();
+        if (monthOf(line.day) !== monthOf(day)) this.monthStart = this.dayStart;
+        day = line.day;
+      }
+      this.add(line);
+    });
+    for (const line of onTop)
+      this.found.push(this.fitting(line, [this.start], 1) ?? this.differing(line, [this.start]));
+  }
+
+  private mark(): Mark {
+    return {
+      rows: this.now.rows,
+      sums: new Map([...this.now.sums].map(([place, sums]) => [place, { ...sums }])),
+    };
+  }
+
+  private sumsOf(place: number): Sums {
+    const sums = this.now.sums.get(place) ?? { ...NOTHING };
+    this.now.sums.set(place, sums);
+    return sums;
+  }
+
+  private startStretch(): void {
+    this.marks = [this.mark(), ...this.marks.slice(0, RECENT_MARKS)];
+    this.largest = 0;
+  }
+
+  private carry(line: Line): void {
+    if (this.now.rows > (this.marks[0]?.rows ?? 0)) this.marks.unshift(this.mark());
+    for (const { place, amount } of line.figures) this.sumsOf(place).carried += amount;
+  }
+
+  private add({ figures, leftOut }: Line): void {
+    if (figures.length > 0) this.now.rows += 1;
+    for (const figure of figures) {
+      const [sums, size] = [this.sumsOf(figure.place), Math.abs(figure.amount)];
+      if (leftOut?.cause === 'failed') continue;
+      sums.all += figure.amount;
+      this.largest = Math.max(this.largest, size);
+      if (leftOut ?? figure.leftOut) sums.lost += size;
+      if (figure.way === 0) continue;
+      sums[figure.way > 0 ? 'in' : 'out'] += size;
+      this.sumsOf(EVERY)[figure.way > 0 ? 'in' : 'out'] += size;
+    }
+  }
+
+  private lostSince(from: Mark, { place }: Figure): Thousandths {
+    return (this.now.sums.get(place)?.lost ?? 0) - (from.sums.get(place)?.lost ?? 0);
+  }
+
+  private fitting(line: Line, marks: readonly Mark[], leastRows: number): Found | undefined {
+    const figures = line.figures.filter(({ leftOut }) => !leftOut);
+    const from = marks.find(
+      (mark) =>
+        this.now.rows - mark.rows >= leastRows &&
+        figures.every(({ place, amount }) =>
+          readingsOf(this.now, mark, place, !!line.label).includes(Math.abs(amount)),
+        ),
+    );
+    if (!from || figures.length === 0) return undefined;
+    const checks = figures.map((figure): Check => {
+      const sheet = Math.abs(figure.amount);
+      return {
+        line: line.row.line,
+        of: 'total',
+        sheet,
+        ours: Math.abs(sheet - this.lostSince(from, figure)),
+      };
+    });
+    return { line, rows: this.now.rows - from.rows, checks };
+  }
+
+  /** A total that does not fit is set beside the sum that is nearest to it. */
+  private differing(line: Line, marks: readonly Mark[]): Found {
+    const checks = line.figures.flatMap((figure): Check[] => {
+      const sheet = Math.abs(figure.amount);
+      const sums = marks.flatMap((mark) =>
+        readingsOf(this.now, mark, figure.place, true)
+          .slice(0, 5)
+          .map((sum) => Math.abs(sum - this.lostSince(mark, figure))),
+      );
+      const ours = sums
+        .filter(Boolean)
+        .reduce(
+          (best, next) => (Math.abs(next - sheet) < Math.abs(best - sheet) ? next : best),
+          sums[0] ?? 0,
+        );
+      return figure.leftOut ? [] : [{ line: line.row.line, of: 'total', sheet, ours }];
+    });
+    return { line, rows: 0, checks };
+  }
+
+  private labelled(line: Line): Found | undefined {
+    const marks = [...this.marks, this.dayStart, this.monthStart, this.start];
+    const fitting = this.fitting(line, marks, line.label === 'maybeTotal' && line.dated ? 2 : 1);
+    if (fitting) return fitting;
+    if (line.label === 'profit') return { line, rows: 0, checks: [] };
+    const differing = this.differing(line, [this.marks[0] ?? this.start, this.start]);
+    const isSmall =
+      differing.checks.length > 0 && differing.checks.every(({ sheet, ours }) => sheet * 2 < ours);
+    if (line.label === 'maybeTotal')
+      return line.dated || !this.beliefs.odd.has('undated') || isSmall ? undefined : differing;
+    return line.dated && isSmall ? undefined : differing;
+  }
+
+  private unlabelled(line: Line, place: number, isLast: boolean): Found | undefined {
+    const oddity = oddityOf(line);
+    if (!oddity || line.figures.length === 0 || line.leftOut?.cause === 'failed') return undefined;
+    const [last = this.start] = this.marks;
+    const marks =
+      last.rows === this.now.rows
+        ? [...this.marks, this.start]
+        : [last, this.start, this.monthStart, this.dayStart];
+    if (this.beliefs.odd.has(oddity)) {
+      const least = oddity === 'undated' ? 3 : this.beliefs.singles && oddity === 'bare' ? 1 : 2;
+      const fitting = this.fitting(line, marks, least);
+      if (fitting || oddity !== 'bare' || this.now.rows < 2) return fitting;
+      // A sum that was not brought up to date.
+      const differing = this.differing(line, [last, this.start]);
+      const isNear = differing.checks.every(({ sheet, ours }) => Math.abs(sheet - ours) * 4 <= ours);
+      return isNear && line.figures.some(({ amount }) => Math.abs(amount) > this.largest)
+        ? differing
+        : undefined;
+    }
+    // It looks like any entry, so only its place or its several figures can show that the fit is no accident.
+    const setApart = line.row.line > (this.lines[place - 1]?.row.line ?? 0) + 1 && (!line.dated || isLast);
+    if (line.worded || !(isLast || setApart || line.figures.length > 1)) return undefined;
+    return this.fitting(line, [last, this.start], setApart ? 2 : 3);
+  }
+}
+
+/** Rows such as "Total sales" that add up nothing, and come day after day or stand for all the rows, are entries. */
+function dayTotalsAmong(lines: readonly Line[], found: readonly Found[]): Set<Line> {
+  const labelled = found.filter(({ line }) => line.label && line.dated);
+  if (labelled.filter(({ rows }) => rows > 0).length * 2 > labelled.length) return new Set();
+  const totals = lines.filter(
+    ({ label, dated, figures }) => label && label !== 'balance' && dated && figures.length > 0,
+  );
+  const ordinary = new Map<number, number>();
+  const times = new Map<Cell, number>();
+  for (const { label, figures } of lines)
+    if (!label) for (const { place } of figures) ordinary.set(place, (ordinary.get(place) ?? 0) + 1);
+  for (const { labelText } of totals) times.set(labelText, (times.get(labelText) ?? 0) + 1);
+  return new Set(
+    totals.filter(({ labelText, figures }) => {
+      const repeats = times.get(labelText) ?? 0;
+      return (
+        figures.every(({ place }) => (ordinary.get(place) ?? 0) < repeats) ||
+        (repeats > 1 && natureIn(labelText))
+      );
+    }),
+  );
+}
+
+/** The rows of a table that are totals. `isEntry` holds for those that the user has said are not. */
+export function findTotals(lines: readonly Line[], isEntry: (line: Line) => boolean): Found[] {
+  const counts = (some: readonly Line[]): Map<Oddity | undefined, number> => {
+    const counted = new Map<Oddity | undefined, number>();
+    for (const line of some)
+      if (!line.label && line.figures.length > 0)
+        counted.set(oddityOf(line), (counted.get(oddityOf(line)) ?? 0) + 1);
+    return counted;
+  };
+  const all = counts(lines);
+  const hopeful: Beliefs = {
+    odd: new Set(['bare', 'undated', 'unworded']),
+    singles: true,
+    dayTotals: new Set(),
+  };
+  if (all.size === 1 && all.has(undefined) && !lines.some(({ label }) => label)) return [];
+  const { found } = new Scan(lines, hopeful, isEntry);
+
+  // A way of differing tells totals from entries only if few entries are left that differ so too.
+  const unlabelled = found.filter(({ line }) => !line.label);
+  const [taken, exact] = [unlabelled, unlabelled.filter(({ rows }) => rows > 1)].map((some) =>
+    counts(some.map(({ line }) => line)),
+  );
+  const odd = [...hopeful.odd].filter((oddity) => {
+    const left = (all.get(oddity) ?? 0) - (taken?.get(oddity) ?? 0);
+    return left === 0 || left < (exact?.get(oddity) ?? 0);
+  });
+  return new Scan(
+    lines,
+    { odd: new Set(odd), singles: (exact?.get('bare') ?? 0) > 0, dayTotals: dayTotalsAmong(lines, found) },
+    isEntry,
+  ).found;
+}

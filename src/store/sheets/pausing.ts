@@ -1,0 +1,17 @@
+import type { Progress } from '@/books/bytes';
+import type { Pause } from '@/files/sheets/table';
+import { yieldToUi } from '@/platform/yieldToUi';
+
+/** A turn for the screen costs a frame, so it gets one only after this much work. */
+const WORK_MS = 40;
+
+/** For a job in many small parts. Its bar never goes back. */
+export function pausing(onProgress?: Progress): Pause {
+  let [since, furthest] = [0, 0];
+  return async (done) => {
+    onProgress?.((furthest = Math.max(furthest, done)));
+    if (Math.abs(Date.now() - since) < WORK_MS) return;
+    await yieldToUi();
+    since = Date.now();
+  };
+}
