@@ -21,7 +21,7 @@ import { ColumnFields, MissingColumns, Tabs, UnusedColumns } from './ColumnField
 import { LeftOutRows, Matches } from './LeftOut';
 import { FirstRows, NewCategories, Summary } from './Preview';
 import { Doubts, Past, UnsaidFields } from './Questions';
-import { usePlan, useSheetFile } from './useImport';
+import { usePlan, useSheetFile, type PlanProps } from './useImport';
 
 function Reading({ subject }: { subject: Subject }): ReactElement {
   const { t } = useTranslator();
@@ -37,30 +37,27 @@ function Reading({ subject }: { subject: Subject }): ReactElement {
   );
 }
 
-function ImportForm({ file, subject }: { file: SheetFile; subject: Subject }): ReactElement {
+interface FormProps {
+  subject: Subject;
+  answers: Answers;
+  answer: PlanProps['answer'];
+  onConfirm: (plan: ImportPlan) => unknown;
+}
+
+function ImportForm({
+  file,
+  subject,
+  answers,
+  answer,
+  onConfirm,
+}: FormProps & { file: SheetFile }): ReactElement {
   const { t, whole } = useTranslator();
-  const go = useGo();
-  const book = useBook();
-  const act = useAction();
-  const once = useOneAtATime();
-  const [answers, answer] = useState<Answers>({});
   const { result: plan, stale } = usePlan(file, subject, answers);
   if (!plan) return <Reading subject={subject} />;
   const { count } = plan.summary;
   const settled = (!plan.dateDoubt || !!plan.order) && (!plan.numberDoubt || !!plan.mark);
   const ready = settled && plan.layouts.some(({ missing }) => !missing);
 
-  async function bringIn(planned: ImportPlan): Promise<void> {
-    if (!(await copyFirst(book, 'import'))) return;
-    const done = await longJob(t('sheets.importing'), (report) =>
-      act((writer) => importPlan(writer, planned, stage(report, 0, 0.5)), {
-        keep: 'imported',
-        done: t('sheets.imported', { number: whole(count) }),
-        onProgress: stage(report, 0.5, 1),
-      }),
-    );
-    if (done) go.goBack();
-  }
   const shared = { plan, answer };
   return (
     <Screen
@@ -71,7 +68,7 @@ function ImportForm({ file, subject }: { file: SheetFile; subject: Subject }): R
           <Button
             label={t('sheets.go', { count, number: whole(count) })}
             disabled={stale}
-            onPress={() => once(() => bringIn(plan))}
+            onPress={() => onConfirm(plan)}
             testID="confirm"
           />
         )
@@ -98,8 +95,47 @@ function ImportForm({ file, subject }: { file: SheetFile; subject: Subject }): R
   );
 }
 
+function PickedFile(props: FormProps): ReactElement {
+  const file = useSheetFile(props.subject);
+  return file ? <ImportForm {...props} file={file} /> : <Reading subject={props.subject} />;
+}
+
+/** An import of more rows than this needs the memory that the file's cells take, so the screen lets go of them. */
+const LARGE = 20_000;
+
 export default function ImportScreen(): ReactElement {
+  const { t, whole } = useTranslator();
   const { subject } = useParams<'Import'>();
-  const file = useSheetFile(subject);
-  return file ? <ImportForm file={file} subject={subject} /> : <Reading subject={subject} />;
+  const go = useGo();
+  const book = useBook();
+  const act = useAction();
+  const once = useOneAtATime();
+  const [answers, answer] = useState<Answers>({});
+  const [large, setLarge] = useState<ImportPlan>();
+
+  async function bringIn(plan: ImportPlan): Promise<void> {
+    if (!(await copyFirst(book, 'import'))) return;
+    if (plan.summary.count > LARGE) setLarge(plan);
+    const done = await longJob(t('sheets.importing'), (report) =>
+      act((writer) => importPlan(writer, plan, stage(report, 0, 0.5)), {
+        keep: 'imported',
+        done: t('sheets.imported', { number: whole(plan.summary.count) }),
+        onProgress: stage(report, 0.5, 1),
+      }),
+    );
+    if (done) go.goBack();
+    else setLarge(undefined);
+  }
+  return large ? (
+    <Screen title={t(`sheets.import.${subject}`)}>
+      <Summary plan={large} />
+    </Screen>
+  ) : (
+    <PickedFile
+      subject={subject}
+      answers={answers}
+      answer={answer}
+      onConfirm={(plan) => once(() => bringIn(plan))}
+    />
+  );
 }

@@ -2,12 +2,12 @@ import type { Day } from '@/books/calendar/day';
 import { MAX_EXACT, type Thousandths } from '@/books/numbers/money';
 import type { NumberStyle } from '@/books/numbers/readNumber';
 import { DATES, holdsNumbers, MEASURES, type Column, type Columns } from './columns';
-import { periodIn, type DateOrder } from './dates';
+import { periodIn, withoutTime, type DateOrder } from './dates';
 import { dateEvidence, DayReader, type DateDoubt } from './days';
 import type { Table } from './layouts';
 import { isDash, marksIn, numberIn, withoutUnit, type DecimalMark, type NumberDoubt } from './numbers';
 import type { Cell, Row } from './table';
-import { remembered } from './vocabulary';
+import { remembered } from './remembered';
 
 /** The causes that the owner should look into. */
 export const FAULTS = [
@@ -85,8 +85,14 @@ export class TableCells {
   }
 
   text(row: Row, column: Column, most = Infinity): string {
-    const cell = this.cell(row, column);
-    return cell === '' || isDash(cell) ? '' : shortened(String(cell), most);
+    const place = this.places[column];
+    const cell = place === undefined ? '' : (row.cells[place] ?? '');
+    if (typeof cell === 'number') return String(cell);
+    return cell === '' || (cell.length < 4 && isDash(cell))
+      ? ''
+      : cell.length > most
+        ? shortened(cell, most)
+        : cell;
   }
 
   /** Null for an empty cell or a dash, and NaN for one that is no number. */
@@ -137,8 +143,11 @@ export class FileCells {
       const columns = table.columns.map((column, place) => {
         const cells = new Set<Cell>();
         if (!column || !(DATES.includes(column) || holdsNumbers(column))) return cells;
-        for (const row of table.rows) cells.add(row.cells[place] ?? '');
-        if (DATES.includes(column)) dates.push({ cells, month: months.findLast(Boolean) ?? 0 });
+        const isDate = DATES.includes(column);
+        table.rows.forEach(({ cells: own }) =>
+          cells.add(isDate ? withoutTime(own[place] ?? '') : (own[place] ?? '')),
+        );
+        if (isDate) dates.push({ cells, month: months.findLast(Boolean) ?? 0 });
         else numbers.push({ cells, ...marksIn(cells, this.styleOf(column)) });
         return cells;
       });

@@ -1,8 +1,9 @@
 import { sum, type Thousandths } from '@/books/numbers/money';
 import { LeftOut, type TableCells } from './cells';
+import type { Check } from './columnSums';
 import { isNewestFirst, type Line } from './lines';
 import { balanceSteps, fits } from './runningBalance';
-import { findTotals, type Check } from './totals';
+import { findTotals } from './totals';
 
 const [TOTAL, SUM, BALANCE] = (['total', 'sum', 'balance'] as const).map((cause) => new LeftOut(cause));
 

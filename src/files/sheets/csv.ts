@@ -5,6 +5,8 @@ import { badSheet, TabCollector, type Pause, type Tab, type Written } from './ta
 const SAMPLE = 8192;
 /** So much text is parsed at a time, and no row may be longer. */
 const PART = 128 * 1024;
+/** Empty ones included: all that a spreadsheet has. */
+const MAX_LINES = 1_100_000;
 
 /** A spreadsheet runs text that starts like this as a formula, so it is written with an apostrophe first. */
 const FORMULA = /^'*[=+\-@\t\r]/;
@@ -45,6 +47,7 @@ export function readCsv(
     const fault = errors.find(({ row = 0 }) => row < data.length);
     if (fault) throw badSheet('quotes', line + (fault.row ?? 0) + 1);
     for (const cells of data) collector.add('', (line += 1), cells.map(cleaned), cells.length);
+    if (line > MAX_LINES) throw badSheet('tooBig');
     if (Math.min(read, text.length) - meta.cursor > PART)
       throw text.slice(meta.cursor, read).includes('\n') ? badSheet('quotes', line + 1) : badSheet('tooBig');
   }

@@ -61,12 +61,20 @@ function parts(year: string, month: number | string, day: string): DateParts | n
 }
 
 const TIME =
-  /(?:t|\b)\d{1,2}(?::\d\d|h\d\d)(?::\d\d(?:[.,]\d+)?)?\s*(?:[ap]\.? ?m\b\.?)?(?:\s*(?:z|utc|gmt)?(?:\s*[+-]\d\d:?\d\d$)?)/;
+  /(?:t|\b)\d{1,2}(?::\d\d|h\d\d)(?::\d\d(?:[.,]\d+)?)?\s*(?:[ap]\.? ?m\b\.?)?(?:\s*(?:z|utc|gmt)?(?:\s*[+-]\d\d:?\d\d$)?)/i;
 const LONGEST = 60;
 
+const both = (found: DateParts | null): Readings => ({ dayFirst: found, monthFirst: found });
+
+/** A statement has another time on every row, but few days. */
+export function withoutTime(cell: Cell): Cell {
+  return typeof cell === 'string' && cell.length > 10 && cell.length <= LONGEST
+    ? cell.replace(TIME, ' ')
+    : cell;
+}
+
 export function readingsOf(cell: Cell): Readings {
-  const both = (found: DateParts | null): Readings => ({ dayFirst: found, monthFirst: found });
-  if (String(cell).length > LONGEST) return both(null);
+  if (String(cell).length > LONGEST || !/\d/.test(String(cell))) return both(null);
   const text = searchKey(String(cell)).replace(TIME, ' ').trim();
   if (/^\d{5}([.,]\d+)?$/.test(text)) return readingsOf(addDays('1899-12-30', parseInt(text, 10)));
   const packed = /^((?:19|20)\d\d)([01]\d)(\d\d)(?:\d{6})?$|^(\d\d)(\d\d)(20\d\d)$/.exec(text);

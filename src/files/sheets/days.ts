@@ -5,11 +5,12 @@ import {
   looksLikeDate,
   periodIn,
   readingsOf,
+  withoutTime,
   type DateOrder,
   type DateParts,
 } from './dates';
 import type { Cell } from './table';
-import { remembered } from './vocabulary';
+import { remembered } from './remembered';
 
 /** A cell that can be read both ways. */
 export type DateDoubt = { text: string; yearless?: true } & Record<DateOrder, Day>;
@@ -109,10 +110,12 @@ export class DayReader {
   }
 
   read(cell: Cell): Day | null {
-    const parts = this.partsOf(cell);
+    const parts = this.partsOf(withoutTime(cell));
     if (!parts) return null;
     if (parts.year > 0) {
-      [this.year, this.month, this.yearGiven] = [parts.year, parts.month, true];
+      this.year = parts.year;
+      this.month = parts.month;
+      this.yearGiven = true;
       return this.whole(parts);
     }
     const isDayAlone =

@@ -3,7 +3,8 @@ import { looksLikeDate } from './dates';
 import { knownHeaders, PARTLY, sensesOf, type Sense } from './headers';
 import { roughNumber } from './numbers';
 import { badSheet, isBlank, MAX_TABS, type Cell, type Row, type Tab } from './table';
-import { remembered, wordsOf } from './vocabulary';
+import { remembered } from './remembered';
+import { wordsOf } from './vocabulary';
 import { labelIn, natureOfHeading } from './words';
 
 /** Rows under one header. A tab can hold several, side by side or one under another. */
@@ -59,10 +60,14 @@ function listHeader(rows: readonly Row[], subject: Subject): number[] {
 function headerRows(rows: readonly Row[], senses: Senses): number[] {
   const headers: number[] = [];
   let sawData = false;
+  const figure = remembered(isFigure);
+  const isWords = ({ cells }: Row): boolean => !cells.some(figure);
   rows.forEach((row, place) => {
     const early = headers.length === 0 && place < HEADER_WITHIN;
     const onlyWords = isWords(row);
-    if (!onlyWords && !early) return;
+    const next = rows[place + 1];
+    const headsFigures = [next, rows[place + 2]].some((below) => onlyWords && below && !isWords(below));
+    if (!headsFigures && !early) return;
     const known = filled(row).flatMap((cell) => (isFigure(cell) ? [] : (senses(cell)[0] ?? [])));
     const exact = known.filter(({ rank }) => rank < PARTLY).map(({ value }) => value);
     const dated = onlyWords
@@ -70,7 +75,6 @@ function headerRows(rows: readonly Row[], senses: Senses): number[] {
       : exact.includes('date') && exact.length > 2;
     const whole = onlyWords && exact.length === filled(row).length && exact.includes('amount');
     const repeated = row.cells.join() === rows[headers[headers.length - 1] ?? -1]?.cells.join();
-    const next = rows[place + 1];
     const first = early && !sawData && onlyWords && !!next && !isWords(next);
     if (repeated || (filled(row).length > 1 && (first || ((dated || whole) && known.length > 1))))
       headers.push(place);
@@ -136,12 +140,14 @@ function groupsOver(upper: readonly string[], places: readonly number[]): string
 /** Cuts a table where a line such as EXPENSES stands by itself. */
 function sections(table: FoundTable, natureOf: (cell: Cell) => Nature | undefined): FoundTable[] {
   const found = [{ ...table, rows: [] as Row[] }];
+  const [first, last] = [Math.min(...table.places), Math.max(...table.places)];
   for (const row of table.rows) {
-    let [count, text]: [number, Cell] = [0, ''];
-    for (const place of table.places) {
+    let count = 0;
+    let text: Cell = '';
+    for (let place = first; place <= last && count < 2; place += 1) {
       if (isBlank(row.cells[place])) continue;
       text = row.cells[place] ?? '';
-      if ((count += 1) > 1) break;
+      count += 1;
     }
     if (count === 1 && natureOf(text))
       found.push({ ...table, titles: [...table.titles, String(text)], rows: [] });

@@ -9,9 +9,9 @@ import {
   type Subject,
 } from './columns';
 import { looksLikeDate } from './dates';
-import type { FoundTable } from './findTables';
 import { settleMoney } from './guessMoney';
 import { PARTLY, sensesOf, type Sense } from './headers';
+import type { Senses, Shape } from './openColumns';
 import type { Profile } from './profile';
 import type { Cell } from './table';
 import type { Meaning } from './vocabulary';
@@ -24,9 +24,6 @@ import {
   paymentIn,
   topicsIn,
 } from './words';
-
-export type Senses = (Sense | undefined)[];
-export type Shape = Pick<FoundTable, 'places' | 'sharedDate' | 'headers' | 'groups'>;
 
 export interface Guess {
   columns: Columns;

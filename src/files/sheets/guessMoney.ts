@@ -1,23 +1,17 @@
 import { ONE, sum } from '@/books/numbers/money';
 import { columnFor, holdsEntries, NATURE_OF, wayOf, type Column, type Nature } from './columns';
-import type { Senses, Shape } from './guessColumns';
+import { BalanceColumn } from './guessBalance';
 import { sensesOf, withoutCurrency, type Sense } from './headers';
+import { OpenColumns, type Senses, type Shape } from './openColumns';
 import type { Profile } from './profile';
-import { balanceSteps, fits, type Step } from './runningBalance';
 import type { Row } from './table';
 import { wordsOf } from './vocabulary';
 import { labelIn, natureIn, paymentIn } from './words';
 
 /** Settles which columns of figures are entries, from the other columns and from what the figures add up to. */
-class MoneyColumns {
+class MoneyColumns extends OpenColumns {
   /** Columns that are not used because another holds their sum, or their parts. */
   readonly explained: number[] = [];
-
-  constructor(
-    private readonly senses: Senses,
-    private readonly shape: Shape,
-    private readonly profile: Profile,
-  ) {}
 
   /** Receipts over Cash and Bank makes both of them money in. */
   takeGroups(): void {
@@ -164,67 +158,6 @@ class MoneyColumns {
     }
   }
 
-  /** The column that follows the rows is the running balance, and it tells which of Debit and Credit is money in. */
-  followBalance(sides: readonly number[]): void {
-    const { senses } = this;
-    const fitting = (place: number): Step<unknown>[] => this.steps(place).filter(fits);
-    const unnamed = this.figures(undefined, 'wallet', 'derived').find((place) => this.isBalance(place));
-    const balance = this.where('balance')[0] ?? unnamed;
-    if (balance === undefined) return;
-    senses[balance] = 'balance';
-    const withFees = fitting(balance).length;
-    for (const place of this.where('fee')) {
-      senses[place] = undefined;
-      if (fitting(balance).length <= withFees) senses[place] = 'fee';
-    }
-    const votes = fitting(balance).map(
-      ({ net, change, assumed }) => Math.sign(net * change) * (assumed ? 1 : 2),
-    );
-    if (sum(votes) >= 0) return;
-    for (const place of sides)
-      if (holdsEntries(senses[place])) senses[place] = senses[place] === 'moneyIn' ? 'moneyOut' : 'moneyIn';
-  }
-
-  /** With no known header at all, a running balance can still tell the two columns before it apart. */
-  findByBalance(): number[] {
-    const { senses } = this;
-    const open = this.figures(undefined, 'balance');
-    if (senses.some(holdsEntries) || open.length < 2 || open.length > 3) return [];
-    const [balance, sides] = [
-      this.where('balance')[0] ?? open[open.length - 1] ?? 0,
-      open.filter((place) => senses[place] !== 'balance').slice(0, open.length - 1),
-    ];
-    sides.forEach(
-      (place, side) => (senses[place] = sides.length === 1 ? 'amount' : side === 0 ? 'moneyIn' : 'moneyOut'),
-    );
-    if (this.isBalance(balance)) return sides.length === 1 ? [] : sides;
-    for (const place of sides) senses[place] = undefined;
-    return [];
-  }
-
-  where(...wanted: (Sense | undefined)[]): number[] {
-    return this.shape.places.filter((place) => wanted.includes(this.senses[place]));
-  }
-
-  give(sense: Sense, column: Column): void {
-    for (const place of this.where(sense)) this.senses[place] = column;
-  }
-
-  private figures(...wanted: (Sense | undefined)[]): number[] {
-    return this.where(...wanted).filter(
-      (place) =>
-        this.profile.holdsAmounts(place) || (this.senses[place] && this.profile.numbers(place) > 0.5),
-    );
-  }
-
-  /** The columns of money that goes this way, or either. */
-  private directed(way?: number): number[] {
-    return this.shape.places.filter((place) => {
-      const nature = NATURE_OF[this.senses[place] as Column];
-      return nature && (way ?? wayOf(nature)) === wayOf(nature);
-    });
-  }
-
   private sideOf(group: string): Nature | undefined {
     const [sense] = sensesOf(group, 'transactions').filter(
       ({ value }) => value in NATURE_OF || value === 'debit' || value === 'creditSide',
@@ -250,31 +183,6 @@ class MoneyColumns {
     }
     return found;
   }
-
-  /** With no header to say so, a few steps that fit by chance are not enough. */
-  private isBalance(place: number): boolean {
-    const steps = this.steps(place);
-    return steps.length > 1 && steps.filter(fits).length >= 0.8 * steps.length;
-  }
-
-  private steps(balance: number): Step<unknown>[] {
-    const { profile, senses } = this;
-    const figure = (row: Row, place: number): number => {
-      const [value, nature] = [profile.value(row, place) ?? 0, NATURE_OF[senses[place] as Column]];
-      return nature ? wayOf(nature) * Math.abs(value) : value;
-    };
-    const [amounts, directed] = [this.where('amount'), this.directed()];
-    const rows = profile.rows.map((row) => {
-      const total = (places: number[]): number => sum(places.map((place) => figure(row, place)));
-      const divided = directed.some((place) => senses[place] !== 'fee' && profile.value(row, place));
-      return {
-        net: total(directed),
-        loose: divided ? 0 : total(amounts),
-        balance: profile.value(row, balance),
-      };
-    });
-    return balanceSteps(rows, profile.newestFirst(senses.indexOf('date')));
-  }
 }
 
 /** Changes `senses`, and gives the columns that are accounted for though they are not used. */
@@ -282,17 +190,18 @@ export function settleMoney(senses: Senses, shape: Shape, profile: Profile, head
   // The app's own export needs no guessing.
   if (senses.includes('refundOf')) return [];
   const columns = new MoneyColumns(senses, shape, profile);
+  const balance = new BalanceColumn(senses, shape, profile);
   columns.takeGroups();
   const sides = columns.where('debit', 'creditSide');
   columns.findProduct();
   columns.findRowTotals();
   const found =
     columns.where('debit', 'creditSide', 'wallet', 'topic', 'cost', 'paid').length === 0
-      ? columns.findByBalance()
+      ? balance.findByBalance()
       : [];
   columns.settleOpenHeaders();
   columns.dropRestated();
-  columns.followBalance([...sides, ...found]);
+  balance.followBalance([...sides, ...found]);
   if (
     heading &&
     !senses.includes('type') &&

@@ -5,7 +5,7 @@ import { holdsEntries, wayOfColumn, type Column } from './columns';
 import type { RowDay } from './rowDays';
 import { balanceSteps, fits } from './runningBalance';
 import type { Cell, Row } from './table';
-import { remembered } from './vocabulary';
+import { remembered } from './remembered';
 import { labelIn, paymentIn, type Label } from './words';
 
 /** An amount of a row, which is one entry unless the row is a total. */
@@ -103,6 +103,8 @@ export function lineReader(cells: TableCells): (row: Row, day: RowDay) => Line |
   const figuresOf = figuresReader(cells);
   const [date, isOwnExport] = [cells.placeOf('date'), cells.has('refundOf')];
   const places = layout.sharedDate === undefined ? layout.places : [layout.sharedDate, ...layout.places];
+  // A row with a date has its label, if any, near its start or in a column that is used.
+  const near = places.filter((place, order) => columns[place] || order < 5);
   const labelOf = remembered((cell: string) =>
     /[a-z\u00c0-\u1fff]{2}/i.test(cell) ? (labelIn(cell) ?? 'words') : undefined,
   );
@@ -128,7 +130,7 @@ export function lineReader(cells: TableCells): (row: Row, day: RowDay) => Line |
       balance: Number.isNaN(balance) ? null : balance,
       leftOut: undefined,
     };
-    for (const place of line.worded ? [] : places) {
+    for (const place of line.worded ? [] : dated ? near : places) {
       const cell = row.cells[place];
       if (typeof cell !== 'string' || cell === '' || (place === date && dated) || cells.numberAt(row, place))
         continue;

@@ -2,7 +2,7 @@ import type { Thousandths } from '@/books/numbers/money';
 import { looksLikeDate, readingsOf } from './dates';
 import { isDash, roughNumber, withoutUnit } from './numbers';
 import { isBlank, type Cell, type Row } from './table';
-import { remembered } from './vocabulary';
+import { remembered } from './remembered';
 import { labelIn } from './words';
 
 const SAMPLED_CELLS = 80;

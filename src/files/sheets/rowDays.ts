@@ -3,7 +3,8 @@ import { LeftOut, type FileCells, type UsedTable } from './cells';
 import { looksLikeDate, monthNamed } from './dates';
 import type { DayReader } from './days';
 import type { Cell, Row } from './table';
-import { remembered, wordsOf } from './vocabulary';
+import { remembered } from './remembered';
+import { wordsOf } from './vocabulary';
 import { labelIn, saysNothingElse } from './words';
 
 /** A row's day, or why it has none. `own` is false where it takes that of the rows above. */
@@ -27,12 +28,12 @@ function daysOf(table: UsedTable, reader: DayReader, latest: Day): RowDay[] {
   const isLabel = remembered(
     (cell: Cell) => /^\D/.test(String(cell)) && (DITTO.test(String(cell)) || !!labelIn(cell)),
   );
-  const pair = remembered((day: Day | LeftOut): RowDay[] => [true, false].map((own) => ({ day, own })));
+  const pair = remembered((day: Day | LeftOut) => ({ own: { day, own: true }, below: { day, own: false } }));
   let above: RowDay = NO_DAY;
 
   function start(cell: Cell, day: Day | null): RowDay {
     const found = !day ? new LeftOut('date', cell) : day > latest ? new LeftOut('future', cell) : day;
-    const [own = NO_DAY, below = NO_DAY] = pair(found);
+    const { own, below } = pair(found);
     above = below;
     return own;
   }
@@ -46,7 +47,8 @@ function daysOf(table: UsedTable, reader: DayReader, latest: Day): RowDay[] {
   if (title) start(title, reader.read(title));
 
   return table.rows.map((row) => {
-    const [cell = '', lone] = [row.cells[date], loneCell(row)];
+    const cell = date < 0 ? '' : (row.cells[date] ?? '');
+    const lone = loneCell(row);
     if (month >= 0 || year >= 0) {
       const named = row.cells[month] ?? '';
       reader.enterPeriod(

@@ -1,4 +1,5 @@
 import { ValidationError } from '@/books/errors';
+import { remembered } from './remembered';
 
 /** Only a workbook knows that a cell is a number. Its dates come as `YYYY-MM-DD`. */
 export type Cell = string | number;
@@ -25,14 +26,18 @@ export type Written = string | { day: string } | { thousandths: number } | null;
 export type Pause = (done: number) => Promise<void>;
 
 // With these, the largest import stays within a heap of 256 MB.
-export const MAX_FILE_BYTES = 20_000_000;
+export const MAX_FILE_BYTES = 15_000_000;
 export const MAX_ROWS = 110_000;
 export const MAX_COLUMNS = 100;
-export const MAX_CELLS = 2_200_000;
+export const MAX_CELLS = 2_000_000;
+const MAX_TEXTS = 700_000;
+/** The items and people that one file may add. */
+export const MAX_NAMES = 10_000;
+export const MAX_CATEGORIES = 500;
 export const MAX_TABS = 400;
 
 export function badSheet(
-  cause: 'unreadable' | 'tooBig' | 'tooBigAtOnce' | 'locked' | 'empty' | 'quotes',
+  cause: 'unreadable' | 'tooBig' | 'tooManyNames' | 'tooBigAtOnce' | 'locked' | 'empty' | 'quotes',
   line = 0,
 ): ValidationError {
   return new ValidationError(`sheet.${cause}`, undefined, { line });
@@ -47,6 +52,12 @@ export class TabCollector {
   private readonly byName = new Map<string, Row[]>();
   private rows = 0;
   private cells = 0;
+  private texts = 0;
+  /** Equal texts that come near each other are kept once. */
+  private readonly shared = remembered((text: string) => {
+    if ((this.texts += 1) > MAX_TEXTS) throw badSheet('tooBig');
+    return text;
+  });
 
   /** The cells have no spaces around them. */
   add(tab: string, line: number, cells: readonly Cell[], width = 0): void {
@@ -59,9 +70,14 @@ export class TabCollector {
     this.cells += used;
     if (used > MAX_COLUMNS || this.rows > MAX_ROWS || this.cells > MAX_CELLS || this.byName.size > MAX_TABS)
       throw badSheet('tooBig');
+    const kept = cells.slice(0, used);
+    for (let place = 0; place < used; place += 1) {
+      const cell = kept[place];
+      if (cell && typeof cell === 'string') kept[place] = this.shared(cell);
+    }
     rows.push({
       line: Math.max(line, (rows[rows.length - 1]?.line ?? 0) + 1),
-      cells: cells.slice(0, used),
+      cells: kept,
       width,
     });
   }

@@ -1,48 +1,12 @@
 import { monthOf } from '@/books/calendar/day';
-import type { Thousandths } from '@/books/numbers/money';
-import type { Figure, Line } from './lines';
+import { ColumnSums, type Found } from './columnSums';
+import type { Line } from './lines';
 import type { Cell } from './table';
 import { natureIn } from './words';
 
 // Tells the rows that are sums of others from those that are entries, and checks our figures against them.
 
-/** One of the sheet's own figures, beside what the rows that come in give for it. */
-export interface Check {
-  line: number;
-  of: 'total' | 'balance';
-  sheet: Thousandths;
-  ours: Thousandths;
-}
-
-/** A column's figures down to some row. `lost` is in `all` but does not come in, and `carried` is in no other. */
-interface Sums {
-  all: Thousandths;
-  in: Thousandths;
-  out: Thousandths;
-  carried: Thousandths;
-  lost: Thousandths;
-}
-const NOTHING: Sums = { all: 0, in: 0, out: 0, carried: 0, lost: 0 };
-
-/** The sums of every column at a row from which a total may count. Those of all columns together are under `EVERY`. */
-interface Mark {
-  rows: number;
-  sums: Map<number, Sums>;
-}
-const EVERY = -1;
 const RECENT_MARKS = 40;
-
-/** What a total may stand for. A cash book's takes in its opening balance, and a list with types has one for each way. */
-function readingsOf(now: Mark, from: Mark, place: number, labelled: boolean): Thousandths[] {
-  const since = (column: number, key: keyof Sums): Thousandths =>
-    (now.sums.get(column) ?? NOTHING)[key] - (from.sums.get(column) ?? NOTHING)[key];
-  const [all, carried] = [since(place, 'all'), since(place, 'carried')];
-  const net = since(place, 'in') - since(place, 'out');
-  const more = labelled
-    ? [since(place, 'in'), since(place, 'out'), net + carried, since(EVERY, 'in') - since(EVERY, 'out')]
-    : [];
-  return [all, all + carried, net, ...more].map(Math.abs);
-}
 
 /** How a row with no label can differ from the entries around it. */
 type Oddity = 'bare' | 'undated' | 'unworded';
@@ -60,17 +24,10 @@ interface Beliefs {
   dayTotals: Set<Line>;
 }
 
-interface Found {
-  line: Line;
-  /** How many rows it adds up; 0 if it does not fit them. */
-  rows: number;
-  checks: Check[];
-}
-
 class Scan {
   readonly found: Found[] = [];
-  private readonly now: Mark = { rows: 0, sums: new Map() };
-  private readonly start = this.mark();
+  private readonly sums = new ColumnSums();
+  private readonly start = this.sums.mark();
   private marks = [this.start];
   private dayStart = this.start;
   private monthStart = this.start;
@@ -87,7 +44,7 @@ class Scan {
     lines.forEach((line, place) => {
       const certain = isEntry(line) || beliefs.dayTotals.has(line);
       if (!certain && line.label === 'balance') return this.carry(line);
-      if (!certain && line.label === 'total' && this.now.rows === 0) return void onTop.push(line);
+      if (!certain && line.label === 'total' && this.sums.rows === 0) return void onTop.push(line);
       const total = certain
         ? undefined
         : line.label
@@ -98,105 +55,33 @@ class Scan {
         return this.startStretch();
       }
       if (line.day && line.day !== day) {
-        this.dayStart = this.mark();
+        this.dayStart = this.sums.mark();
         if (monthOf(line.day) !== monthOf(day)) this.monthStart = this.dayStart;
         day = line.day;
       }
-      this.add(line);
+      this.sums.add(line);
+      for (const { amount } of line.figures) this.largest = Math.max(this.largest, Math.abs(amount));
     });
     for (const line of onTop)
-      this.found.push(this.fitting(line, [this.start], 1) ?? this.differing(line, [this.start]));
-  }
-
-  private mark(): Mark {
-    return {
-      rows: this.now.rows,
-      sums: new Map([...this.now.sums].map(([place, sums]) => [place, { ...sums }])),
-    };
-  }
-
-  private sumsOf(place: number): Sums {
-    const sums = this.now.sums.get(place) ?? { ...NOTHING };
-    this.now.sums.set(place, sums);
-    return sums;
+      this.found.push(this.sums.fitting(line, [this.start], 1) ?? this.sums.differing(line, [this.start]));
   }
 
   private startStretch(): void {
-    this.marks = [this.mark(), ...this.marks.slice(0, RECENT_MARKS)];
+    this.marks = [this.sums.mark(), ...this.marks.slice(0, RECENT_MARKS)];
     this.largest = 0;
   }
 
   private carry(line: Line): void {
-    if (this.now.rows > (this.marks[0]?.rows ?? 0)) this.marks.unshift(this.mark());
-    for (const { place, amount } of line.figures) this.sumsOf(place).carried += amount;
-  }
-
-  private add({ figures, leftOut }: Line): void {
-    if (figures.length > 0) this.now.rows += 1;
-    for (const figure of figures) {
-      const [sums, size] = [this.sumsOf(figure.place), Math.abs(figure.amount)];
-      if (leftOut?.cause === 'failed') continue;
-      sums.all += figure.amount;
-      this.largest = Math.max(this.largest, size);
-      if (leftOut ?? figure.leftOut) sums.lost += size;
-      if (figure.way === 0) continue;
-      sums[figure.way > 0 ? 'in' : 'out'] += size;
-      this.sumsOf(EVERY)[figure.way > 0 ? 'in' : 'out'] += size;
-    }
-  }
-
-  private lostSince(from: Mark, { place }: Figure): Thousandths {
-    return (this.now.sums.get(place)?.lost ?? 0) - (from.sums.get(place)?.lost ?? 0);
-  }
-
-  private fitting(line: Line, marks: readonly Mark[], leastRows: number): Found | undefined {
-    const figures = line.figures.filter(({ leftOut }) => !leftOut);
-    const from = marks.find(
-      (mark) =>
-        this.now.rows - mark.rows >= leastRows &&
-        figures.every(({ place, amount }) =>
-          readingsOf(this.now, mark, place, !!line.label).includes(Math.abs(amount)),
-        ),
-    );
-    if (!from || figures.length === 0) return undefined;
-    const checks = figures.map((figure): Check => {
-      const sheet = Math.abs(figure.amount);
-      return {
-        line: line.row.line,
-        of: 'total',
-        sheet,
-        ours: Math.abs(sheet - this.lostSince(from, figure)),
-      };
-    });
-    return { line, rows: this.now.rows - from.rows, checks };
-  }
-
-  /** A total that does not fit is set beside the sum that is nearest to it. */
-  private differing(line: Line, marks: readonly Mark[]): Found {
-    const checks = line.figures.flatMap((figure): Check[] => {
-      const sheet = Math.abs(figure.amount);
-      const sums = marks.flatMap((mark) =>
-        readingsOf(this.now, mark, figure.place, true)
-          .slice(0, 5)
-          .map((sum) => Math.abs(sum - this.lostSince(mark, figure))),
-      );
-      const ours = sums
-        .filter(Boolean)
-        .reduce(
-          (best, next) => (Math.abs(next - sheet) < Math.abs(best - sheet) ? next : best),
-          sums[0] ?? 0,
-        );
-      return figure.leftOut ? [] : [{ line: line.row.line, of: 'total', sheet, ours }];
-    });
-    return { line, rows: 0, checks };
+    if (this.sums.rows > (this.marks[0]?.rows ?? 0)) this.marks.unshift(this.sums.mark());
+    this.sums.carry(line);
   }
 
   private labelled(line: Line): Found | undefined {
     const marks = [...this.marks, this.dayStart, this.monthStart, this.start];
-    const fitting = this.fitting(line, marks, line.label === 'maybeTotal' && line.dated ? 2 : 1);
+    const fitting = this.sums.fitting(line, marks, line.label === 'maybeTotal' && line.dated ? 2 : 1);
     if (fitting) return fitting;
     if (line.label === 'profit') return { line, rows: 0, checks: [] };
-    const differing = this.differing(line, [this.marks[0] ?? this.start, this.start]);
+    const differing = this.sums.differing(line, [this.marks[0] ?? this.start, this.start]);
     const isSmall =
       differing.checks.length > 0 && differing.checks.every(({ sheet, ours }) => sheet * 2 < ours);
     if (line.label === 'maybeTotal')
@@ -209,15 +94,15 @@ class Scan {
     if (!oddity || line.figures.length === 0 || line.leftOut?.cause === 'failed') return undefined;
     const [last = this.start] = this.marks;
     const marks =
-      last.rows === this.now.rows
+      last.rows === this.sums.rows
         ? [...this.marks, this.start]
         : [last, this.start, this.monthStart, this.dayStart];
     if (this.beliefs.odd.has(oddity)) {
       const least = oddity === 'undated' ? 3 : this.beliefs.singles && oddity === 'bare' ? 1 : 2;
-      const fitting = this.fitting(line, marks, least);
-      if (fitting || oddity !== 'bare' || this.now.rows < 2) return fitting;
+      const fitting = this.sums.fitting(line, marks, least);
+      if (fitting || oddity !== 'bare' || this.sums.rows < 2) return fitting;
       // A sum that was not brought up to date.
-      const differing = this.differing(line, [last, this.start]);
+      const differing = this.sums.differing(line, [last, this.start]);
       const isNear = differing.checks.every(({ sheet, ours }) => Math.abs(sheet - ours) * 4 <= ours);
       return isNear && line.figures.some(({ amount }) => Math.abs(amount) > this.largest)
         ? differing
@@ -226,7 +111,7 @@ class Scan {
     // It looks like any entry, so only its place or its several figures can show that the fit is no accident.
     const setApart = line.row.line > (this.lines[place - 1]?.row.line ?? 0) + 1 && (!line.dated || isLast);
     if (line.worded || !(isLast || setApart || line.figures.length > 1)) return undefined;
-    return this.fitting(line, [last, this.start], setApart ? 2 : 3);
+    return this.sums.fitting(line, [last, this.start], setApart ? 2 : 3);
   }
 }
 
@@ -255,6 +140,7 @@ function dayTotalsAmong(lines: readonly Line[], found: readonly Found[]): Set<Li
 
 /** The rows of a table that are totals. `isEntry` holds for those that the user has said are not. */
 export function findTotals(lines: readonly Line[], isEntry: (line: Line) => boolean): Found[] {
+  if (lines.every((line) => !line.label && !oddityOf(line))) return [];
   const counts = (some: readonly Line[]): Map<Oddity | undefined, number> => {
     const counted = new Map<Oddity | undefined, number>();
     for (const line of some)
@@ -268,7 +154,6 @@ export function findTotals(lines: readonly Line[], isEntry: (line: Line) => bool
     singles: true,
     dayTotals: new Set(),
   };
-  if (all.size === 1 && all.has(undefined) && !lines.some(({ label }) => label)) return [];
   const { found } = new Scan(lines, hopeful, isEntry);
 
   // A way of differing tells totals from entries only if few entries are left that differ so too.

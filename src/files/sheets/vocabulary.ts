@@ -20,16 +20,6 @@ export function wordsOf(cell: Cell): string[] {
   );
 }
 
-/** Works something out once for each different cell. A sheet has few, in many rows. */
-export function remembered<Key, Value>(work: (key: Key) => Value): (key: Key) => Value {
-  const known = new Map<Key, Value>();
-  return (key) => {
-    let value = known.get(key);
-    if (value === undefined && !known.has(key)) known.set(key, (value = work(key)));
-    return value as Value;
-  };
-}
-
 export interface Meaning<Value> {
   value: Value;
   /** The place of the phrase in its list, where the likeliest come first. */

@@ -40,6 +40,7 @@ export async function rowConverter(writer: Writer, refunded: Iterable<string>): 
     gainCategoryId,
     convert(group) {
       const made = entriesOfRows(group, context, gainCategoryId);
+      if (originals.size === 0) return made;
       for (const entry of made)
         if ('lines' in entry)
           for (const { id } of entry.lines) if (originals.has(id)) originals.set(id, entry);

@@ -1,7 +1,8 @@
 import type { Category } from '@/books/records/category';
 import { TRANSACTION_TYPES, type TransactionType } from '@/books/records/kinds';
-import { wayOf } from '@/files/sheets/columns';
-import { remembered, Vocabulary, wordsOf } from '@/files/sheets/vocabulary';
+import { wayOf, type Nature } from '@/files/sheets/columns';
+import { remembered } from '@/files/sheets/remembered';
+import { Vocabulary, wordsOf } from '@/files/sheets/vocabulary';
 import { natureIn, TOPICS, topicsIn } from '@/files/sheets/words';
 import type { Known } from './names';
 
@@ -9,6 +10,17 @@ import type { Known } from './names';
 export interface Filed {
   type: TransactionType;
   categoryId: () => string;
+  open?: OpenCategory;
+}
+
+/** A new category whose type the file does not give, so that the user may. */
+export interface OpenCategory {
+  key: string;
+  types: readonly TransactionType[];
+}
+
+export function typeFor(nature: Nature): TransactionType {
+  return nature === 'in' ? 'sale' : nature === 'out' ? 'expense' : nature;
 }
 
 /** The bundled category for what has no other. Sales and purchases go under the book's first. */
@@ -37,7 +49,13 @@ export class Categories {
       : this.own(first);
   });
 
+  private readonly owned: Map<string, Filed>;
+  private readonly bundledOf = remembered((type: TransactionType) =>
+    remembered((preset: string) => this.findBundled(type, preset)),
+  );
+
   constructor(private readonly known: Known) {
+    this.owned = new Map(known.ownCategories.map(({ id, type }) => [id, { type, categoryId: () => id }]));
     const inUse = new Map(known.ownCategories.flatMap((each) => (each.archived ? [] : [[each.id, each]])));
     const names = new Vocabulary([...inUse.keys()], (id) => {
       const { label, preset } = inUse.get(id) as Category;
@@ -52,7 +70,7 @@ export class Categories {
           : this.bundled(TOPICS[topic], topic),
       );
       const nature = natureIn(text);
-      const said = nature && this.usual(nature === 'in' ? 'sale' : nature === 'out' ? 'expense' : nature);
+      const said = nature && this.usual(typeFor(nature));
       // "Sales" and "Goods" say less than "Transport" does, as in "transport of goods".
       const isBroad = ({ type }: Filed): boolean => type === 'sale' || type === 'purchase';
       return [
@@ -69,7 +87,8 @@ export class Categories {
   named(label: string, types: readonly TransactionType[]): Filed | undefined {
     for (const type of types) {
       const found = this.known.categories.find(type, label);
-      if (found && 'archived' in found && 'purpose' in found) return this.own(found as Category);
+      const own = found && this.owned.get(found.id);
+      if (own) return own;
     }
     return undefined;
   }
@@ -90,8 +109,12 @@ export class Categories {
     };
   }
 
-  /** It may have been renamed, or the user may have made one of that name herself. */
   bundled(type: TransactionType, preset: string): Filed {
+    return this.bundledOf(type)(preset);
+  }
+
+  /** It may have been renamed, or the user may have made one of that name herself. */
+  private findBundled(type: TransactionType, preset: string): Filed {
     const names = this.known.namesOf('', preset).slice(1);
     const found = this.known.ownCategories.find(
       (each) =>
@@ -103,7 +126,7 @@ export class Categories {
     return found ? this.own(found) : this.labelled(type, names[0] ?? preset, preset);
   }
 
-  private own({ id, type }: Category): Filed {
-    return { type, categoryId: () => id };
+  private own({ id }: Category): Filed {
+    return this.owned.get(id) as Filed;
   }
 }

@@ -37,6 +37,14 @@ async function keepToday(writer: Writer, { setUpDay }: ImportPlan): Promise<void
   );
 }
 
+/** Checking takes a third of an import's time, and a field that is left to its default needs no check. */
+function leaveToDefaults(entry: NewEntry): void {
+  entry.note ||= undefined;
+  if (!('lines' in entry)) return;
+  entry.discount ||= undefined;
+  if (entry.payments?.length === 0) entry.payments = undefined;
+}
+
 /** The preview showed what the rows add, so a sale among them is in none of the book's day totals. */
 async function addEntries(writer: Writer, rows: readonly FlatRow[], step: Pause): Promise<void> {
   const converter = await rowConverter(
@@ -57,8 +65,10 @@ async function addEntries(writer: Writer, rows: readonly FlatRow[], step: Pause)
       const group = groups.get(row.groupId) ?? [row];
       return group[0] === row ? converter.convert(group) : [];
     });
-    for (const entry of made)
+    made.forEach((entry) => {
       if (entry.kind === 'sale') entry.outsideTotals = totals.get(entry.date)?.map(({ id }) => id);
+      leaveToDefaults(entry);
+    });
     await writer.put('entries', made);
     await step((place + 1) / parts.length);
   }

@@ -4,7 +4,8 @@ import { newId } from '@/books/records/id';
 import type { Item } from '@/books/records/item';
 import type { NewRecord } from '@/books/records/tables';
 import { searchKey } from '@/books/search';
-import { remembered } from '@/files/sheets/vocabulary';
+import { remembered } from '@/files/sheets/remembered';
+import { badSheet, MAX_CATEGORIES, MAX_NAMES } from '@/files/sheets/table';
 import type { Db } from '../database/book';
 import { accountsWhere, itemsWhere, listCategories, type AccountWithBalance } from '../queries/lookups';
 
@@ -14,6 +15,8 @@ export class NameIndex<Thing extends { id: string }, New extends { id: string }>
   readonly byId = new Map<string, Thing | New>();
   private readonly scopes = remembered(() => new Map<string, Thing | New>());
   private readonly keyOf = remembered(searchKey);
+
+  constructor(private readonly most: number) {}
 
   know(scope: string, names: readonly string[], thing: Thing): void {
     this.byId.set(thing.id, thing);
@@ -27,6 +30,7 @@ export class NameIndex<Thing extends { id: string }, New extends { id: string }>
   idOf(scope: string, name: string, make: (id: string) => New): string {
     const found = this.find(scope, name);
     if (found) return found.id;
+    if (this.added.length >= this.most) throw badSheet('tooManyNames');
     const made = make(newId());
     this.added.push(made);
     this.byId.set(made.id, made);
@@ -53,9 +57,9 @@ export async function knownIn(db: Db, presetNames: PresetNames): Promise<Known> 
     things.sort((a, b) => Number(a.archived) - Number(b.archived));
   const accounts = inUseFirst(await accountsWhere(db, undefined));
   const known: Known = {
-    accounts: new NameIndex(),
-    categories: new NameIndex(),
-    items: new NameIndex(),
+    accounts: new NameIndex(MAX_NAMES),
+    categories: new NameIndex(MAX_CATEGORIES),
+    items: new NameIndex(MAX_NAMES),
     ownCategories: inUseFirst(await listCategories(db)),
     wallets: accounts.filter(({ kind }) => kind === 'wallet'),
     namesOf: (own, preset) => [own, ...(preset ? presetNames(preset) : [])],

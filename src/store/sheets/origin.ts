@@ -30,8 +30,10 @@ export function referenceOf(text: string): string {
   return text === '' || !/\d/.test(text) ? '' : text.replace(/\s/g, '').toUpperCase().slice(-40);
 }
 
-/** Gives the function that makes the ids of one import. `place` tells the entries of one row apart. */
-export function idMaker(checksum: number): (origin: Omit<Origin, 'file'>, place: number) => string {
+/** Makes the ids of one import. `place` tells the entries of one row apart. */
+export type IdMaker = (origin: Omit<Origin, 'file'>, place: number) => string;
+
+export function idMaker(checksum: number): IdMaker {
   const start = `${idPrefix(checksum.toString(36))}${newId().slice(2, 12)}.`;
   return ({ row, walletKnown, reference }, place) =>
     `${start}${row}.${place}${walletKnown ? 'w' : ''}${reference && BEFORE_REFERENCE + reference}`;

@@ -3,7 +3,7 @@ import { searchKey } from '@/books/search';
 import { LeftOut, shortened, type TableCells } from '@/files/sheets/cells';
 import type { Column } from '@/files/sheets/columns';
 import type { Row } from '@/files/sheets/table';
-import { remembered } from '@/files/sheets/vocabulary';
+import { remembered } from '@/files/sheets/remembered';
 import { ACCOUNT_KIND_WORDS, paymentIn, walletNameIn } from '@/files/sheets/words';
 import type { Known } from './names';
 
@@ -54,7 +54,7 @@ export class Paying {
   private readonly kindOf = remembered(
     (text: string) => ACCOUNT_KIND_WORDS.exactly(text) ?? ACCOUNT_KINDS.find((kind) => kind === text),
   );
-  private readonly readers: [place: number, read: (text: string) => Way][];
+  private readonly readers: ((row: Row) => Way)[];
   private readonly ofHeader: (place: number) => Way;
 
   constructor(
@@ -62,22 +62,21 @@ export class Paying {
     private readonly accounts: Accounts,
   ) {
     const { layout, columns, rows } = cells.table;
+    const readerOf = (place: number): ((text: string) => Way) => {
+      // As a type, "Credit" by itself is a direction.
+      if (columns[place] === 'type')
+        return (text) => (/\s/.test(text) && paymentIn(text) === 'credit' ? { onCredit: true } : UNSAID);
+      const texts = [...new Set(rows.map((row) => String(row.cells[place] ?? '')))].slice(0, 100);
+      const namesWallets =
+        columns[place] === 'payment' && texts.filter((text) => !paymentIn(text)).length <= MAX_NEW_WALLETS;
+      const yesIsCredit = paymentIn(layout.headers[place] ?? '') === 'credit';
+      return (text) => this.wayIn(text, namesWallets, yesIsCredit);
+    };
     this.readers = cells
       .placesOf((column) => /^(payment|status|type)$/.test(column))
       .map((place) => {
-        if (columns[place] === 'type')
-          return [
-            place,
-            remembered((text) =>
-              /\s/.test(text) && paymentIn(text) === 'credit' ? { onCredit: true } : UNSAID,
-            ),
-          ];
-        const texts = new Set(rows.map((row) => String(row.cells[place] ?? '')));
-        const namesWallets =
-          columns[place] === 'payment' &&
-          [...texts].filter((text) => !paymentIn(text)).length <= MAX_NEW_WALLETS;
-        const yesIsCredit = paymentIn(layout.headers[place] ?? '') === 'credit';
-        return [place, remembered((text) => this.wayIn(text, namesWallets, yesIsCredit))];
+        const read = remembered(readerOf(place));
+        return (row) => read(String(row.cells[place] ?? ''));
       });
     this.ofHeader = remembered((place) => {
       const header = layout.headers[place] ?? '';
@@ -94,8 +93,8 @@ export class Paying {
 
   wayOf(row: Row, place: number): Way {
     let way = this.ofHeader(place);
-    for (const [column, read] of this.readers) {
-      const said = read(String(row.cells[column] ?? ''));
+    for (let order = 0; order < this.readers.length; order += 1) {
+      const said = this.readers[order]?.(row) ?? UNSAID;
       if (said !== UNSAID)
         way =
           way === UNSAID
@@ -120,7 +119,8 @@ export class Paying {
     kindColumn: Column,
     usual: AccountKind | undefined,
   ): string | LeftOut | undefined {
-    const [name, kindText] = [this.cells.text(row, nameColumn, 60), this.cells.text(row, kindColumn)];
+    const name = this.cells.text(row, nameColumn, 60);
+    const kindText = this.cells.text(row, kindColumn);
     if (name === '' && kindText === '') return undefined;
     const kind = kindText === '' ? usual : this.kindOf(kindText);
     if (!kind || (name === '' && (kind === 'loan' || kind === 'savings')))

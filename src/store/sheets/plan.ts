@@ -9,10 +9,10 @@ import { missingColumn, type Column, type Columns, type Subject } from '@/files/
 import type { Layout } from '@/files/sheets/layouts';
 import type { SheetFile } from '@/files/sheets/readFile';
 import type { Pause } from '@/files/sheets/table';
-import type { Check } from '@/files/sheets/totals';
+import type { Check } from '@/files/sheets/columnSums';
 import type { Db } from '../database/book';
+import type { OpenCategory } from './categories';
 import { choiceMemos, choicesFor, columnsWith, type Answers } from './choices';
-import type { OpenCategory } from './filing';
 import { ListReader, peopleOfThePast, type ListRead } from './lists';
 import { knownIn, type Known, type PresetNames } from './names';
 import { setUpDay, withoutPastStock } from './past';

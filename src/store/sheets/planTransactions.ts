@@ -102,6 +102,7 @@ export async function planTransactions(
     entriesAfterAll: new Set(answers.entriesAfterAll),
     openCategories: new Map(),
     people: new Map(),
+    figures: 0,
   };
   const { days, assumedYear } = rowDays(used, cells, {
     fileName: file.name,
