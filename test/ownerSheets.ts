@@ -190,6 +190,55 @@ export const LAYOUTS: OwnerSheet[] = [
     'Fecha,Concepto,Cantidad / 13/03/2026,Venta,100 / 14/03/2026,Renta,60',
     '03-13 +100 Sales; 03-14 -60 Rent',
   ],
+  [
+    'a stock sheet',
+    'Date,Product,Opening stock,Added,Sold,Price,Total sales / 13/03/2026,Soda,10,5,3,2,6 / 13/03/2026,Water,20,0,4,1.5,6',
+    '03-13 +6 Sales; 03-13 +6 Sales',
+    'unused 2,3',
+  ],
+  [
+    'stock as a column of a day book',
+    'Date,Sales,Stock purchases,Stock / 13/03/2026,100,40,5',
+    '03-13 +100 Sales; 03-13 -40 Goods; 03-13 -5 Goods',
+  ],
+  [
+    'a cash book with two sides',
+    ',CASH RECEIVED,,,CASH PAID,, / Date,Particulars,Amount,Date,Particulars,Amount / 01/03/2026,To Balance b/d,500,13/03/2026,By Rent,60 / 14/03/2026,To Sales,140,31/03/2026,By Balance c/d,580 / ,,640,,,640',
+    '03-13 -60 Rent; 03-14 +140 Sales',
+    'agrees',
+  ],
+  [
+    'two sides under two rows of headers',
+    'Fecha,Ingresos,,Egresos, / ,Concepto,Monto,Concepto,Monto / 13/03/2026,Ventas,100,Luz,20 / 14/03/2026,Ventas,50,,',
+    '03-13 +100 Sales; 03-13 -20 Power and water; 03-14 +50 Sales',
+  ],
+  [
+    'the till as the balance',
+    'Jour;Recettes;Dépenses;Caisse / 13/03/2026;100;20;580 / 14/03/2026;50;;630 / 15/03/2026;10;;640',
+    '03-13 +100 Sales; 03-13 -20 Other costs; 03-14 +50 Sales; 03-15 +10 Sales',
+    'agrees',
+  ],
+  [
+    'thousands with no cents',
+    'Date,Item,Qty,Unit Price (₦),Amount (₦) / 13/03/2026,Noodles,5,₦200,"₦1,000" / 13/03/2026,Milo,2,"₦1,500","₦3,000"',
+    '03-13 +1000 Sales; 03-13 +3000 Sales',
+  ],
+  [
+    'the amount of an expense, beside the sales',
+    'Date,Expenses,Amount,Sales / 13/03/2026,Bus,5,100 / 14/03/2026,Rent,60,80',
+    '03-13 -5 Transport; 03-13 +100 Sales; 03-14 -60 Rent; 03-14 +80 Sales',
+  ],
+  [
+    'an amount that is not the sales',
+    'Date,Sales,Amount / 13/03/2026,100,5 / 14/03/2026,80,60',
+    '03-13 +100 Sales; 03-14 +80 Sales',
+    'unused 2',
+  ],
+  [
+    'a type that could go either way',
+    'Date,Type,Amount / 13/03/2026,Income,100 / 14/03/2026,Expense,30 / 15/03/2026,Loan,200',
+    '03-13 +100 Sales; 03-14 -30 Other costs',
+  ],
 ];
 
 export const NOT_ENTRIES: OwnerSheet[] = [
@@ -295,6 +344,29 @@ export const NOT_ENTRIES: OwnerSheet[] = [
     'Fecha,Concepto,Monto,Estado / 13/03/2026,Pan,10,Aprobado / 14/03/2026,Pan,5,Rechazado / 15/03/2026,Pan,7,Anulada',
     '03-13 +10 Sales',
   ],
+  [
+    'a dated total of two rows',
+    'Date,Debit,Credit / 13/03/2026,,100 / 14/03/2026,20, / 31/03/2026,20,100',
+    '03-13 +100 Sales; 03-14 -20 Other costs',
+    'agrees',
+  ],
+  [
+    'what comes from last month',
+    'Fecha,Detalle,Entrada,Salida / 01/03/2026,Viene del mes anterior,300, / 13/03/2026,Ventas,100, / 14/03/2026,Arriendo del mes anterior,,60 / 31/03/2026,Pasa al mes siguiente,,340',
+    '03-13 +100 Sales; 03-14 -60 Rent',
+    'agrees',
+  ],
+  [
+    'an opening in other words',
+    'Fecha,Descripción,Ingreso,Egreso / 13/03/2026,Caja chica inicial,1000, / 14/03/2026,Tacos,350,',
+    '03-14 +350 Sales',
+  ],
+  [
+    'a total in another language',
+    'Tarehe,Maelezo,Kiasi / 13/03/2026,Mkate,10 / 14/03/2026,Maziwa,5 / ,Jumla,15',
+    '03-13 +10 Sales; 03-14 +5 Sales',
+    'agrees',
+  ],
 ];
 
 export const STATEMENTS: OwnerSheet[] = [
@@ -378,6 +450,12 @@ export const STATEMENTS: OwnerSheet[] = [
     '03-13 +1300 Sales; 03-14 +2600 Sales',
     'unused 2',
   ],
+  [
+    'a first row that goes as its type does',
+    'Date;Type;Montant;Solde / 13/03/2026;Facture;50;950 / 14/03/2026;Client;200;1150 / 15/03/2026;Facture;30;1120',
+    '03-13 -50 Other costs; 03-14 +200 Sales; 03-15 -30 Other costs',
+    'agrees',
+  ],
 ];
 
 export const PAYING: OwnerSheet[] = [
@@ -430,5 +508,10 @@ export const PAYING: OwnerSheet[] = [
     'ways of writing no cents',
     'Date;Amount / 13/03/2026;Ksh 1,200/= / 14/03/2026;30/- / 15/03/2026;€ 40,- / 16/03/2026;50.- / 17/03/2026;60/= KSh / 18/03/2026;2.50',
     '03-13 +1200 Sales; 03-14 +30 Sales; 03-15 +40 Sales; 03-16 +50 Sales; 03-17 +60 Sales; 03-18 +2.5 Sales',
+  ],
+  [
+    'what is due and what is paid',
+    'Date,Customer,Amount Due,Amount Paid / 13/03/2026,Awa,50,20 / 14/03/2026,Ben,30,30',
+    '03-13 +50 Sales @Awa; 03-13 20 Awa>Cash; 03-14 +30 Sales',
   ],
 ];

@@ -5,7 +5,15 @@ import { DATES, holdsNumbers, MEASURES, type Column, type Columns } from './colu
 import { periodIn, withoutTime, type DateOrder } from './dates';
 import { dateEvidence, DayReader, type DateDoubt } from './days';
 import type { Table } from './layouts';
-import { isDash, marksIn, numberIn, withoutUnit, type DecimalMark, type NumberDoubt } from './numbers';
+import {
+  isDash,
+  marksIn,
+  numberIn,
+  withoutUnit,
+  type DecimalMark,
+  type Marks,
+  type NumberDoubt,
+} from './numbers';
 import type { Cell, Row } from './table';
 import { remembered } from './remembered';
 
@@ -132,10 +140,10 @@ export class FileCells {
     private readonly latest: Day,
     answers: Spelling,
   ) {
-    const [dates, numbers]: [
-      { cells: Set<Cell>; month: number }[],
-      (ReturnType<typeof marksIn> & { cells: Set<Cell> })[],
-    ] = [[], []];
+    const [dates, numbers]: [{ cells: Set<Cell>; month: number }[], (Marks & { cells: Set<Cell> })[]] = [
+      [],
+      [],
+    ];
     for (const table of tables) {
       const months = [table.tab, ...table.titles].map(
         (title) => periodIn(title, Number(latest.slice(0, 4))).month,
@@ -162,11 +170,12 @@ export class FileCells {
     const only = (marks: Set<DecimalMark>): DecimalMark | undefined =>
       marks.size === 1 ? [...marks][0] : undefined;
     const fileMark = only(new Set(numbers.flatMap(({ marks }) => [...marks])));
+    const answer = answers.mark ?? numbers.find((column) => column.likely)?.likely;
     for (const { cells, marks, doubt: numberDoubt } of numbers) {
       const mark = only(marks) ?? fileMark;
-      this.marks.set(cells, mark ?? answers.mark);
+      this.marks.set(cells, mark ?? answer);
       if (!mark && numberDoubt && !this.doubts.numberDoubt)
-        Object.assign(this.doubts, { numberDoubt, mark: answers.mark });
+        Object.assign(this.doubts, { numberDoubt, mark: answer });
     }
   }
 

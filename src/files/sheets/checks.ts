@@ -4,12 +4,15 @@ import type { Check } from './columnSums';
 import { isNewestFirst, type Line } from './lines';
 import { balanceSteps, fits } from './runningBalance';
 import { findTotals } from './totals';
+import { speaksOfStart } from './words';
 
 const [TOTAL, SUM, BALANCE] = (['total', 'sum', 'balance'] as const).map((cause) => new LeftOut(cause));
 
-/** A row with no label whose only figure is the balance that it starts with, or that was there already. */
+/** A row with no known label whose only figure is the balance that the table starts with, or that was there already. */
 function isCarried(lines: readonly Line[], place: number): boolean {
-  const { figures, balance, worded } = lines[place] as Line;
+  const { row, figures, balance, worded } = lines[place] as Line;
+  if (place === 0 && figures.length === 1 && figures[0]?.way === 1 && row.cells.some(speaksOfStart))
+    return true;
   if (balance === null || figures.some(({ amount }) => Math.abs(amount) !== Math.abs(balance))) return false;
   if (figures.length === 0) return !worded || place === 0;
   if (place > 0) return lines[place - 1]?.balance === balance && !worded;

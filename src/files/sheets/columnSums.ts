@@ -68,6 +68,7 @@ export class ColumnSums {
   }
 
   carry({ figures }: Line): void {
+    if (figures.length > 0) this.now.rows += 1;
     for (const { place, amount } of figures) this.sumsOf(place).carried += amount;
   }
 

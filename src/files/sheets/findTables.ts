@@ -56,6 +56,12 @@ function listHeader(rows: readonly Row[], subject: Subject): number[] {
   );
 }
 
+/** A second row of headers, such as Cash and Bank, leaves the cell under Date empty. */
+function dividesFurther(header: Row | undefined, below: Row, senses: Senses): boolean {
+  const date = header?.cells.findIndex((cell) => senses(cell)[0]?.value === 'date') ?? -1;
+  return date >= 0 && isBlank(below.cells[date]) && isWords(below) && filled(below).length > 1;
+}
+
 /** Under the first, a row has to be plainly a header: an entry taken for one would take the rows below it along. */
 function headerRows(rows: readonly Row[], senses: Senses): number[] {
   const headers: number[] = [];
@@ -68,6 +74,7 @@ function headerRows(rows: readonly Row[], senses: Senses): number[] {
     const next = rows[place + 1];
     const headsFigures = [next, rows[place + 2]].some((below) => onlyWords && below && !isWords(below));
     if (!headsFigures && !early) return;
+    if (headers[headers.length - 1] === place - 1 && dividesFurther(rows[place - 1], row, senses)) return;
     const known = filled(row).flatMap((cell) => (isFigure(cell) ? [] : (senses(cell)[0] ?? [])));
     const exact = known.filter(({ rank }) => rank < PARTLY).map(({ value }) => value);
     const dated = onlyWords
@@ -91,10 +98,8 @@ function headersAt(
 ): { headers: string[]; upper: string[]; depth: number } {
   const [above, own, below] = [-1, 0, 1].map((step) => rows[place + step]);
   const texts = (row?: Row): string[] => row?.cells.map(String) ?? [];
-  const date = texts(own).findIndex((cell) => senses(cell)[0]?.value === 'date');
-  const divides =
-    below && date >= 0 && isBlank(below.cells[date]) && isWords(below) && filled(below).length > 1;
-  if (!divides) return { headers: texts(own), upper: above && isWords(above) ? texts(above) : [], depth: 1 };
+  if (!below || !dividesFurther(own, below, senses))
+    return { headers: texts(own), upper: above && isWords(above) ? texts(above) : [], depth: 1 };
   const length = Math.max(texts(own).length, below.cells.length);
   const headers = Array.from({ length }, (_, column) => texts(below)[column] || texts(own)[column] || '');
   return { headers, upper: texts(own), depth: 2 };

@@ -47,7 +47,9 @@ export class BalanceColumn extends OpenColumns {
   /** With no header to say so, a few steps that fit by chance are not enough. */
   private isBalance(place: number): boolean {
     const steps = this.steps(place);
-    return steps.length > 1 && steps.filter(fits).length >= 0.8 * steps.length;
+    return (
+      steps.filter(({ assumed }) => !assumed).length > 1 && steps.filter(fits).length >= 0.8 * steps.length
+    );
   }
 
   private steps(balance: number): Step<unknown>[] {

@@ -45,7 +45,7 @@ function fitsCells({ value, rank }: Meaning<Sense>, place: number, profile: Prof
   if (/^(number|group|refundOf|month|year|other)$/.test(value)) return true;
   return (
     profile.numbers(place) <
-    (rank < PARTLY && /^(name|person|item|note|customer|supplier|account)$/.test(value) ? 2 : 0.5)
+    (rank < PARTLY && /^(name|person|item|note|customer|supplier)$/.test(value) ? 2 : 0.5)
   );
 }
 
@@ -126,10 +126,13 @@ function byCells(senses: Senses, { headers }: Shape, places: readonly number[], 
   claim('status', [undefined, 'note'], isState, 0.8);
   claim('category', ['account'], (cell) => !isWay(cell) && (natureIn(cell) ?? topicsIn(cell)[0]), 0.5);
   // A bare "No." counts the rows, which is no reference.
-  claim('reference', ['number'], (cell) => /[a-z].*\d|\d.*[a-z]|\d{6}/i.test(String(cell)), 0.8);
+  claim('reference', ['number'], (cell) => /[a-z].*\d|\d.*[a-z]/i.test(String(cell)), 0.8);
   const reference = senses.indexOf('reference');
   if (reference >= 0 && profile.countsUp(reference) && /^\W*(ref|id)\w*\W*$/i.test(headers[reference] ?? ''))
     senses[reference] = 'number';
+  // The number of a telephone or a meter comes again on other days.
+  if (reference >= 0 && profile.recursOnOtherDays(reference, senses.indexOf('date')))
+    senses[reference] = 'other';
 
   const isText = (cell: Cell): boolean => /[a-z]{3}/i.test(String(cell)) && !looksLikeDate(cell);
   const unnamed = places.filter(

@@ -1,12 +1,12 @@
 import { ONE, sum } from '@/books/numbers/money';
-import { columnFor, holdsEntries, NATURE_OF, wayOf, type Column, type Nature } from './columns';
+import { columnFor, holdsEntries, NATURE_OF, wayOf, wayOfColumn, type Column, type Nature } from './columns';
 import { BalanceColumn } from './guessBalance';
 import { sensesOf, withoutCurrency, type Sense } from './headers';
 import { OpenColumns, type Senses, type Shape } from './openColumns';
 import type { Profile } from './profile';
 import type { Row } from './table';
 import { wordsOf } from './vocabulary';
-import { labelIn, natureIn, paymentIn } from './words';
+import { labelIn, natureIn, paymentIn, TOPICS, topicsIn } from './words';
 
 /** Settles which columns of figures are entries, from the other columns and from what the figures add up to. */
 class MoneyColumns extends OpenColumns {
@@ -131,7 +131,7 @@ class MoneyColumns extends OpenColumns {
             : 'amount',
         );
       if (!has('quantity') && (this.where('topic').length > 1 || this.directed().length > 0))
-        this.give('topic', 'expenses');
+        for (const place of this.where('topic')) senses[place] = this.columnOfTopic(place);
     }
     if (senses.some((sense) => holdsEntries(sense) && sense !== 'fee') || has('unitPrice')) return;
     const [only, second] = this.figures(
@@ -142,6 +142,27 @@ class MoneyColumns extends OpenColumns {
     );
     if (only !== undefined && second === undefined)
       senses[only] = senses[only] === 'topic' ? 'expenses' : 'amount';
+  }
+
+  /** Beside columns that give their direction, an amount repeats them. One that does not is money of its own. */
+  settleAmountBeside(): void {
+    const { senses, profile } = this;
+    const directed = this.directed().filter((place) => senses[place] !== 'fee');
+    for (const place of directed.length > 0 ? this.where('amount') : []) {
+      const parts = (row: Row): number[] =>
+        directed.map((part) => wayOfColumn(senses[part]) * Math.abs(profile.value(row, part) ?? 0));
+      const repeats = [sum, (values: number[]): number => sum(values.map(Math.abs))].some((add) =>
+        profile.follows(place, (row) =>
+          parts(row).some(Boolean) ? add(parts(row)) : (profile.value(row, place) ?? 0),
+        ),
+      );
+      const before =
+        profile.numbers(place - 1) < 0.3 && senses[place - 1] !== 'type'
+          ? natureIn(this.shape.headers[place - 1] ?? '')
+          : undefined;
+      if (before) senses[place] = columnFor(before);
+      else if (!repeats && profile.cells(place).length > 0) senses[place] = undefined;
+    }
   }
 
   /** The same sales in a second currency, or before tax, are not more sales. */
@@ -156,6 +177,12 @@ class MoneyColumns extends OpenColumns {
         this.senses[place] = undefined;
       seen.add(key);
     }
+  }
+
+  /** A loan may be money in or money out, so that is left to the user. */
+  private columnOfTopic(place: number): Column | undefined {
+    const types = topicsIn(this.shape.headers[place] ?? '').map((topic) => TOPICS[topic]);
+    return types[0] && types.every((type) => wayOf(type) < 0) ? columnFor(types[0]) : undefined;
   }
 
   private sideOf(group: string): Nature | undefined {
@@ -200,6 +227,7 @@ export function settleMoney(senses: Senses, shape: Shape, profile: Profile, head
       ? balance.findByBalance()
       : [];
   columns.settleOpenHeaders();
+  columns.settleAmountBeside();
   columns.dropRestated();
   balance.followBalance([...sides, ...found]);
   if (

@@ -64,7 +64,11 @@ const STRONGEST: Record<Subject, readonly Sense[]> = {
 function headerWords(subject: Subject): Vocabulary<Sense> {
   const senses = subject === 'transactions' ? UNSETTLED : (['derived', 'other'] as const);
   return new Vocabulary<Sense>([...COLUMNS[subject], ...senses], (sense) =>
-    inEveryLanguage(`sheets.columns.${sense}`, `sheets.also.${sense}`),
+    inEveryLanguage(
+      `sheets.columns.${sense}`,
+      `sheets.also.${sense}`,
+      ...(subject === 'items' && sense === 'quantity' ? ['sheets.also.inStock'] : []),
+    ),
   );
 }
 

@@ -1,6 +1,6 @@
 import CRC32 from 'crc-32';
 import { groupBy } from '@/books/collections';
-import type { Nature, Subject } from './columns';
+import { wayOf, type Nature, type Subject } from './columns';
 import { monthNamed } from './dates';
 import type { FoundTable } from './findTables';
 import { guessColumns, type Guess } from './guessColumns';
@@ -41,11 +41,19 @@ function hintOfHeaders(headers: readonly string[]): Nature | undefined {
 }
 
 export function withLayouts(found: readonly FoundTable[], subject: Subject, fileName: string): Table[] {
-  const described = found.map((table) => {
+  const namesOf = ({ titles, tab }: FoundTable): string[] => [...titles].reverse().concat(tab);
+  const described = found.map((table, order) => {
     const headers = table.places.map((place) => table.headers[place] ?? '');
-    const names = [...table.titles].reverse().concat(table.tab);
+    const names = namesOf(table);
     const heading = firstOf(names, natureOfHeading);
-    const hint = heading ?? firstOf(names, natureIn) ?? hintOfHeaders(headers) ?? natureIn(fileName);
+    // A cash book has money in on one side and money out on the other.
+    const beside = [found[order - 1], found[order + 1]].find(
+      (other) => other?.headers === table.headers && other.places !== table.places,
+    );
+    const besideIs = beside && firstOf(namesOf(beside), natureOfHeading);
+    const opposite = besideIs && (wayOf(besideIs) > 0 ? 'out' : 'in');
+    const hint =
+      heading ?? opposite ?? firstOf(names, natureIn) ?? hintOfHeaders(headers) ?? natureIn(fileName);
     const words = table.places.flatMap((place) => {
       const named = wordsOf(`${table.groups[place] ?? ''} ${table.headers[place] ?? ''}`).filter(
         (word) => !/^\d/.test(word) && !monthNamed(word),

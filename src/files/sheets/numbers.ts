@@ -86,23 +86,29 @@ function provenMark(digits: string): DecimalMark | undefined {
 /** A number such as 2.500, and what it is with each decimal mark. */
 export type NumberDoubt = { text: string } & Record<DecimalMark, Thousandths>;
 
-/** The decimal marks that a column's cells prove, and a cell that either mark could read. */
-export function marksIn(
-  cells: Iterable<Cell>,
-  style: NumberStyle,
-): { marks: Set<DecimalMark>; doubt?: NumberDoubt } {
-  const marks = new Set<DecimalMark>();
-  let doubt: NumberDoubt | undefined;
+export interface Marks {
+  /** Those that some cell proves. */
+  marks: Set<DecimalMark>;
+  doubt?: NumberDoubt;
+  /** Several amounts such as 1,000 and 2,500, and none with cents, are thousands. */
+  likely?: DecimalMark;
+}
+
+export function marksIn(cells: Iterable<Cell>, style: NumberStyle): Marks {
+  const found: Marks = { marks: new Set() };
   // Where the currency has no cents, an amount such as 2.500 leaves no doubt.
   const settled = style.kind === 'amount' && style.digits === 0;
   for (const cell of cells) {
     if (typeof cell !== 'string') continue;
     const { digits } = bare(cell);
     const proven = provenMark(digits);
-    if (proven) marks.add(proven);
-    if (doubt || settled || !TWO_WAYS.test(digits)) continue;
+    if (proven) found.marks.add(proven);
+    if (found.likely || settled || !TWO_WAYS.test(digits)) continue;
     const [point, comma] = [numberIn(cell, style, '.'), numberIn(cell, style, ',')];
-    if (!Number.isNaN(point + comma)) doubt = { text: cell, '.': point, ',': comma };
+    const isMoney = style.kind === 'amount' && style.digits < 3;
+    if (isMoney && (found.doubt || Number.isNaN(point + comma)))
+      found.likely = digits.includes(',') ? '.' : ',';
+    if (!Number.isNaN(point + comma)) found.doubt ??= { text: cell, '.': point, ',': comma };
   }
-  return { marks, doubt };
+  return found;
 }

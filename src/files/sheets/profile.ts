@@ -1,5 +1,5 @@
 import type { Thousandths } from '@/books/numbers/money';
-import { looksLikeDate, readingsOf } from './dates';
+import { looksLikeDate, readingsOf, withoutTime } from './dates';
 import { isDash, roughNumber, withoutUnit } from './numbers';
 import { isBlank, type Cell, type Row } from './table';
 import { remembered } from './remembered';
@@ -87,6 +87,13 @@ export class Profile {
       (row) => Math.abs(Math.abs(this.value(row, place) ?? 0) - Math.abs(expected(row))) <= 10,
     );
     return rows.length > 0 && close.length >= 0.75 * rows.length;
+  }
+
+  recursOnOtherDays(place: number, date: number): boolean {
+    const rows = this.rows.filter(({ cells }) => !isBlank(cells[place]) && !isBlank(cells[date]));
+    const values = new Set(rows.map(({ cells }) => cells[place]));
+    const pairs = new Set(rows.map(({ cells }) => `${cells[place]} ${withoutTime(cells[date] ?? '')}`));
+    return pairs.size > 1.2 * values.size;
   }
 
   /** Whether the dates of a column go down the page from the newest. */

@@ -98,7 +98,7 @@ class Scan {
         ? [...this.marks, this.start]
         : [last, this.start, this.monthStart, this.dayStart];
     if (this.beliefs.odd.has(oddity)) {
-      const least = oddity === 'undated' ? 3 : this.beliefs.singles && oddity === 'bare' ? 1 : 2;
+      const least = oddity === 'undated' && !isLast ? 3 : this.beliefs.singles && oddity === 'bare' ? 1 : 2;
       const fitting = this.sums.fitting(line, marks, least);
       if (fitting || oddity !== 'bare' || this.sums.rows < 2) return fitting;
       // A sum that was not brought up to date.
@@ -111,7 +111,9 @@ class Scan {
     // It looks like any entry, so only its place or its several figures can show that the fit is no accident.
     const setApart = line.row.line > (this.lines[place - 1]?.row.line ?? 0) + 1 && (!line.dated || isLast);
     if (line.worded || !(isLast || setApart || line.figures.length > 1)) return undefined;
-    return this.sums.fitting(line, [last, this.start], setApart ? 2 : 3);
+    const isFullest =
+      isLast && this.lines.every((other) => other === line || other.figures.length < line.figures.length);
+    return this.sums.fitting(line, [last, this.start], setApart || isFullest ? 2 : 3);
   }
 }
 

@@ -138,9 +138,17 @@ export function labelIn(text: Cell): Label | undefined {
   const { found, rest } = LABEL_WORDS.within(words);
   if (found.length === 0) return undefined;
   if (found.includes('carried')) return 'balance';
-  if (saysNothingElse(rest))
+  // "Last month" is a balance, but not "Sales of last month".
+  if (saysNothingElse(rest) && !(found.every((label) => label === 'balance') && natureIn(text)))
     return (['balance', 'profit', 'total'] as const).find((label) => found.includes(label));
   return found.includes('total') ? 'maybeTotal' : undefined;
+}
+
+const START_WORDS = new Vocabulary(['start'], listOf);
+
+/** As "Petty cash at the start" does, and "Opening day sales" does not. */
+export function speaksOfStart(text: Cell): boolean {
+  return START_WORDS.within(wordsOf(text)).found.length > 0 && !natureIn(text);
 }
 
 const TAB_WORDS = new Vocabulary(['summaryTab', 'itemsTab', 'customersTab'], listOf);

@@ -31,6 +31,8 @@ export class Filing {
   private readonly typeWord = remembered(typeIn);
   private readonly isGeneral = remembered(isTypeWord);
   private readonly byBalance: Map<Figure, 1 | -1>;
+  /** The first row has no balance before it, so it goes the way that the other rows of its type do. */
+  private readonly wayOfType = new Map<string, number>();
   private readonly habits: Habits;
 
   constructor(
@@ -41,6 +43,10 @@ export class Filing {
     private readonly choices: FilingChoices,
   ) {
     this.byBalance = cells.has('balance') ? directByBalance(lines) : new Map();
+    for (const { row, figures } of this.byBalance.size > 0 && cells.has('type') ? lines : []) {
+      const [text, way] = [cells.text(row, 'type'), figures[0] && this.byBalance.get(figures[0])];
+      if (way && text !== '') this.wayOfType.set(text, (this.wayOfType.get(text) ?? way) === way ? way : 0);
+    }
     this.habits = habitsOf(cells, lines, categories, textOf);
   }
 
@@ -58,11 +64,11 @@ export class Filing {
     // Below zero among money in, it went out. With the odd sign among costs, it may have come back or be a slip.
     if (figure.way < 0 && hasOddSign && !shown) return new LeftOut('costCameIn');
     const sure = shown ?? (figure.way > 0 && hasOddSign ? -1 : figure.way);
-    const way = sure || (habits.signed ? Math.sign(figure.amount) : 0);
+    const way = sure || (habits.signed ? Math.sign(figure.amount) : (this.wayOfType.get(typeText) ?? 0));
 
     if (word === 'debtPayment')
       return { type: word, way: (way || (cells.text(row, 'customer') ? 1 : -1)) > 0 ? 1 : -1 };
-    if (word === 'refund') return sure > 0 ? categories.usual('otherIncome') : this.refund();
+    if (word === 'refund') return way > 0 ? categories.usual('otherIncome') : this.refund();
     // A row with money both in and out has a type for one of them at most.
     const isOverruled = sure * wayOfWord(word) < 0 && (!isType(word) || figures.length > 1);
     const said = isOverruled ? 0 : wayOfWord(word);
@@ -70,7 +76,7 @@ export class Filing {
     if (said < 0 && (sure ? sure > 0 : hasOddSign)) return new LeftOut('costCameIn');
 
     const known = said || way;
-    const isUnknown = typeText !== '' && !word && known === 0;
+    const isUnknown = typeText !== '' && !word && known === 0 && this.byBalance.size === 0;
     if (isUnknown && this.isStray(typeText)) return new LeftOut('type', typeText);
     const types = said && isType(word) ? [word] : this.typesOfColumn(NATURE_OF[column], known);
     const label =
@@ -93,7 +99,8 @@ export class Filing {
   /** Among known types, an unknown word is a fault. In a column of unknown words, each is a category. */
   private isStray(typeText: string): boolean {
     const { typeWords } = this.habits;
-    return typeWords.filter(Boolean).length * 2 >= typeWords.length && !this.categories.inText(typeText)[0];
+    const ways = new Set(this.categories.inText(typeText).map(({ type }) => wayOfWord(type)));
+    return typeWords.filter(Boolean).length * 2 >= typeWords.length && ways.size !== 1;
   }
 
   /** "Expenses" takes in what is bought for sale, unless that has a column of its own. */

@@ -81,6 +81,12 @@ test.each([
     'No.,Date,Amount / 1,13/03/2026,3 / 2,14/03/2026,10 / 3,15/03/2026,5',
     '03-13 +3 Sales',
   ],
+  [
+    'a meter is paid each month',
+    'Date,Ref,Amount / 13/01/2026,M77,-9 / 13/02/2026,M77,-9',
+    'Date,Ref,Amount / 13/03/2026,M77,-9',
+    '03-13 -9 Other costs',
+  ],
 ])('when %s, only what is new comes in', async (_, first, second, expected) => {
   expect(await newAfter(first, second)).toBe(expected);
 });
