@@ -239,6 +239,32 @@ export const LAYOUTS: OwnerSheet[] = [
     'Date,Type,Amount / 13/03/2026,Income,100 / 14/03/2026,Expense,30 / 15/03/2026,Loan,200',
     '03-13 +100 Sales; 03-14 -30 Other costs',
   ],
+  [
+    'no year, from December to March',
+    'Date,Sales / 28/12,1 / 02/03,2 / 03/03,4 / 04/03,8 / 05/03,17 / 06/03,9',
+    '2025-12-28 +1 Sales; 03-02 +2 Sales; 03-03 +4 Sales; 03-04 +8 Sales; 03-05 +17 Sales; 03-06 +9 Sales',
+  ],
+  [
+    'no year, and one day that has not come',
+    'Date,Sales / 01/03,1 / 02/03,2 / 03/03,4 / 04/03,8 / 05/03,17 / 16/04,9',
+    '03-01 +1 Sales; 03-02 +2 Sales; 03-03 +4 Sales; 03-04 +8 Sales; 03-05 +17 Sales',
+  ],
+  [
+    'units under the headers',
+    'Fecha;Concepto;Debe;Haber;Saldo / dd/mm/aaaa;-;COP;COP;COP / 13/03/2026;Venta;300;;800 / 14/03/2026;Luz;;45;755',
+    '03-13 +300 Sales; 03-14 -45 Power and water',
+    'agrees',
+  ],
+  [
+    'headers broken over two rows',
+    'Date,Money,Money / ,in,out / 13/03/2026,300,45',
+    '03-13 +300 Sales; 03-13 -45 Other costs',
+  ],
+  [
+    'a year in the title, and another in a remark',
+    'December 2025 / Printed by the till in 2026 / Date,Sales / 13/12,100',
+    '2025-12-13 +100 Sales',
+  ],
 ];
 
 export const NOT_ENTRIES: OwnerSheet[] = [

@@ -52,7 +52,7 @@ function Checks({ plan }: { plan: ImportPlan }): ReactElement | null {
       <Callout
         tone="warning"
         icon={TriangleAlert}
-        text={sentences.join('\n')}
+        text={sentences.join('\n\n')}
         testID={differing.length > 0 ? 'totals-differ' : 'import-faults'}
       />
     );

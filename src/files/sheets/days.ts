@@ -61,6 +61,8 @@ export function dateEvidence(
 
 /** Months so far apart are on two sides of a new year. */
 const NEW_YEAR = 10;
+/** So are these, where nothing gives the year. */
+const HALF_YEAR = 6;
 
 /** Reads a file's dates in their order, and fills in what each leaves out from the titles and dates before it. */
 export class DayReader {
@@ -133,7 +135,12 @@ export class DayReader {
 
   private moveTo(month: number, day: number): void {
     const hasCome = (year: number): boolean => (dayOf({ year, month, day }) ?? '') <= this.latest;
-    if (this.month > 0 && this.month - month >= NEW_YEAR && hasCome(this.year + 1)) this.year += 1;
+    if (
+      this.month > 0 &&
+      this.month - month >= (this.yearGiven ? NEW_YEAR : HALF_YEAR) &&
+      hasCome(this.year + 1)
+    )
+      this.year += 1;
     else if (
       this.month > 0 &&
       month - this.month >= NEW_YEAR &&

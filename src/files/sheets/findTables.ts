@@ -1,7 +1,7 @@
 import { COLUMNS, holdsEntries, NATURE_OF, type Nature, type Subject } from './columns';
 import { looksLikeDate } from './dates';
 import { knownHeaders, PARTLY, sensesOf, type Sense } from './headers';
-import { roughNumber } from './numbers';
+import { isDash, roughNumber } from './numbers';
 import { badSheet, isBlank, MAX_TABS, type Cell, type Row, type Tab } from './table';
 import { remembered } from './remembered';
 import { wordsOf } from './vocabulary';
@@ -56,10 +56,15 @@ function listHeader(rows: readonly Row[], subject: Subject): number[] {
   );
 }
 
-/** A second row of headers, such as Cash and Bank, leaves the cell under Date empty. */
+/** A second row of headers, such as Cash and Bank, has nothing under Date, or only how it is written. */
 function dividesFurther(header: Row | undefined, below: Row, senses: Senses): boolean {
   const date = header?.cells.findIndex((cell) => senses(cell)[0]?.value === 'date') ?? -1;
-  return date >= 0 && isBlank(below.cells[date]) && isWords(below) && filled(below).length > 1;
+  return (
+    date >= 0 &&
+    (isBlank(below.cells[date]) || /^[-(\[]|^[djm/.-]+[ya]+$/i.test(String(below.cells[date]))) &&
+    isWords(below) &&
+    filled(below).length > 1
+  );
 }
 
 /** Under the first, a row has to be plainly a header: an entry taken for one would take the rows below it along. */
@@ -100,9 +105,15 @@ function headersAt(
   const texts = (row?: Row): string[] => row?.cells.map(String) ?? [];
   if (!below || !dividesFurther(own, below, senses))
     return { headers: texts(own), upper: above && isWords(above) ? texts(above) : [], depth: 1 };
-  const length = Math.max(texts(own).length, below.cells.length);
-  const headers = Array.from({ length }, (_, column) => texts(below)[column] || texts(own)[column] || '');
-  return { headers, upper: texts(own), depth: 2 };
+  const [upper, lower] = [texts(own), texts(below).map((text) => (isDash(text) ? '' : text))];
+  // A header with just one cell under it goes on there, perhaps with its unit.
+  const isAlone = (column: number): boolean => !!upper[column] && !(lower[column + 1] && !upper[column + 1]);
+  const headers = Array.from({ length: Math.max(upper.length, lower.length) }, (_, column) =>
+    isAlone(column) && lower[column]
+      ? `${upper[column]} (${lower[column]})`
+      : lower[column] || upper[column] || '',
+  );
+  return { headers, upper, depth: 2 };
 }
 
 /** Where each of the tables that stand side by side starts. */

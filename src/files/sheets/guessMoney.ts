@@ -16,6 +16,7 @@ class MoneyColumns extends OpenColumns {
   /** Receipts over Cash and Bank makes both of them money in. */
   takeGroups(): void {
     for (const place of this.shape.places) {
+      if (this.shape.headers[place]?.startsWith(this.shape.groups[place] ?? '')) continue;
       const nature = natureIn(this.shape.groups[place] ?? '') ?? this.sideOf(this.shape.groups[place] ?? '');
       const open = [undefined, 'amount', 'wallet', 'topic', 'cost', 'creditSide'].includes(
         this.senses[place],

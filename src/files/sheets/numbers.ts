@@ -58,7 +58,7 @@ export function numberIn(cell: Cell, style: NumberStyle, mark?: DecimalMark): Th
 /** A quantity without its unit, as in "2 kg" or "x3". */
 export function withoutUnit(cell: Cell): Cell {
   return typeof cell === 'string'
-    ? (/^[x×]?\s*(-?\d[\d.,]*)\s*[^\d\s.,/%][^\d]*$|^[x×]\s*(\d+)$/i.exec(cell)?.slice(1).join('') ?? cell)
+    ? (/^[x×]?\s*(-?\d[\d.,]*)\s*[a-zà-ÿ]\D*$|^[x×]\s*(\d+)$/i.exec(cell)?.slice(1).join('') ?? cell)
     : cell;
 }
 

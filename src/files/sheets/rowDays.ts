@@ -66,6 +66,31 @@ function daysOf(table: UsedTable, reader: DayReader, latest: Day): RowDay[] {
   });
 }
 
+function readDays(
+  tables: readonly UsedTable[],
+  file: FileCells,
+  reader: DayReader,
+  fileName: string,
+  latest: Day,
+): RowDay[][] {
+  // A file's name often has the day on which it was saved, which says nothing of its rows.
+  const name = fileName.replace(/\.\w+$/, '');
+  if (!looksLikeDate(name) && !/\d{6}|\d\D\d+\D\d/.test(name)) reader.enter(name);
+  let backToTab = reader.bookmark();
+  return tables.map((table, place) => {
+    const isBeside = tables[place - 1]?.tab === table.tab && (table.layout.places[0] ?? 0) > 0;
+    if (isBeside) backToTab();
+    else backToTab = reader.bookmark();
+    // "March 2026" says more than "Printed on 2 April 2027" does, wherever each stands.
+    const titles = [table.tab, ...table.titles];
+    const isPeriod = (title: string): boolean => saysNothingElse(wordsOf(title)) && !looksLikeDate(title);
+    for (const title of [...titles.filter((each) => !isPeriod(each)), ...titles.filter(isPeriod)])
+      reader.enter(title);
+    reader.startColumn(file.cellsOf(table, table.columns.indexOf('date')));
+    return daysOf(table, reader, latest);
+  });
+}
+
 /** So few days still to come are slips of the pen, and no sign of an earlier year. */
 const SLIPS = 0.2;
 
@@ -78,24 +103,18 @@ export function rowDays(
   file: FileCells,
   { fileName, latest, year }: { fileName: string; latest: Day; year?: number },
 ): { days: RowDay[][]; assumedYear?: number } {
-  const thisYear = Number(latest.slice(0, 4));
-  for (let tried = year ?? thisYear; ; tried -= 1) {
-    const reader = file.dayReader(tried);
-    // A file's name often has the day on which it was saved, so it counts only for a month with its year.
-    if (!looksLikeDate(fileName.replace(/\.\w+$/, '')) && !/\d{6}|\d\D\d+\D\d/.test(fileName))
-      reader.enter(fileName.replace(/\.\w+$/, ''));
-    let backToTab = reader.bookmark();
-    const days = tables.map((table, place) => {
-      const isBeside = tables[place - 1]?.tab === table.tab && (table.layout.places[0] ?? 0) > 0;
-      if (isBeside) backToTab();
-      else backToTab = reader.bookmark();
-      for (const title of [table.tab, ...table.titles]) reader.enter(title);
-      reader.startColumn(file.cellsOf(table, table.columns.indexOf('date')));
-      return daysOf(table, reader, latest);
-    });
-    if (!reader.assumedYear) return { days };
-    const own = days.flat().filter((each) => each.own);
-    const early = own.filter(({ day }) => day instanceof LeftOut && day.cause === 'future').length;
-    if (year || tried < thisYear - 1 || early <= SLIPS * own.length) return { days, assumedYear: tried };
+  function startingIn(first: number): { days: RowDay[][]; assumedYear?: number; early: number; last?: Day } {
+    const reader = file.dayReader(first);
+    const days = readDays(tables, file, reader, fileName, latest);
+    if (!reader.assumedYear) return { days, early: 0 };
+    const own = days.flat().flatMap((each) => (each.own ? [each.day] : []));
+    const early = own.filter((day) => day instanceof LeftOut && day.cause === 'future').length / own.length;
+    return { days, assumedYear: first, early, last: own.findLast((day) => typeof day === 'string') };
   }
+  const thisYear = Number(latest.slice(0, 4));
+  const recent = startingIn(year ?? thisYear);
+  if (year || !recent.early) return recent;
+  // A few days of December before a whole January start in the year before, and end where they did.
+  const earlier = startingIn(thisYear - 1);
+  return recent.early > SLIPS || earlier.last === recent.last ? earlier : recent;
 }

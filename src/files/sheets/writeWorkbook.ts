@@ -15,10 +15,17 @@ const SHORT_DATE = 'm/d/yy';
 /** What XML cannot hold, and the library lets through: two non-characters, and half of a pair. */
 const NOT_XML = /[\ud800-\udbff][\udc00-\udfff]|([\ud800-\udfff\ufffe\uffff])/g;
 
+const LIKE_AN_ESCAPE = /_(?=x[\da-f]{4}_)/gi;
+/** The library writes a text as the result of a formula, and would read `&amp;` in that back as `&`. */
+const FORMULA_TEXT = /t="str"><v([^<]*)<\/v>/g;
+
 function cellOf(cell: Written): CellObject | undefined {
   if (cell === null || cell === '') return undefined;
   if (typeof cell === 'string')
-    return { t: 's', v: cell.replace(NOT_XML, (fine, odd) => (odd ? '\ufffd' : fine)) };
+    return {
+      t: 's',
+      v: cell.replace(NOT_XML, (fine, odd) => (odd ? '\ufffd' : fine)).replace(LIKE_AN_ESCAPE, '_x005F_'),
+    };
   return 'day' in cell
     ? { t: 'n', v: daysBetween('1899-12-30', cell.day), z: SHORT_DATE }
     : { t: 'n', v: toDecimal(cell.thousandths) };
@@ -39,7 +46,9 @@ function written(
   // The library would otherwise take the formats of the last workbook that it read.
   Object.assign(workbook, { SSF: { 0: 'General', 14: SHORT_DATE } });
   const files = unzipSync(new Uint8Array(write(workbook, { type: 'array', ignoreEC: false })));
-  const sheet = strFromU8(files[SHEET] as Uint8Array).replace(/<dimension [^>]*>/, '');
+  const sheet = strFromU8(files[SHEET] as Uint8Array)
+    .replace(/<dimension [^>]*>/, '')
+    .replace(FORMULA_TEXT, 't="inlineStr"><is><t$1</t></is>');
   return { files, sheet: sheet.split(/<\/?sheetData>/) };
 }
 

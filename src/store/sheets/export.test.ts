@@ -42,7 +42,14 @@ test('a workbook of several pages has every row, and any note', async () => {
     shop,
     `Date,Type,Amount\n${Array.from({ length: 2100 }, (_, row) => `2026-03-13,Sale,${row + 1}`).join('\n')}`,
   );
-  const notes = ['=1+1', 'Café <b> & "moulu" 🍞', 'two\nlines', 'odd \uffff\ufffe end', '007'];
+  const notes = [
+    '=1+1',
+    'Café <b> & "moulu" 🍞',
+    'two\nlines',
+    'odd \uffff\ufffe end',
+    '007',
+    'Tom &amp; Co',
+  ];
   for (const note of notes) await shop.record('expense', 1.5, { note });
   // It has formats of its own, which must not get into the next workbook.
   await planned(shop, sample('libreoffice.xlsx'));

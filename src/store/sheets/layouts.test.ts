@@ -83,6 +83,7 @@ test.each([
     ['Savon 4 800 250'],
     [],
   ],
+  ['a list with a minus behind', 'Name,Stock\nCandle,3-', ['Candle 0 0 0'], ['belowZero']],
   [
     'the list among other tabs',
     workbook({

@@ -4,7 +4,7 @@ import { LeftOut, shortened, type TableCells } from '@/files/sheets/cells';
 import type { Column } from '@/files/sheets/columns';
 import type { Row } from '@/files/sheets/table';
 import { remembered } from '@/files/sheets/remembered';
-import { ACCOUNT_KIND_WORDS, paymentIn, walletNameIn } from '@/files/sheets/words';
+import { ACCOUNT_KIND_WORDS, natureIn, paymentIn, walletNameIn } from '@/files/sheets/words';
 import type { Known } from './names';
 
 /** How something was paid. With no wallet, the sheet does not say. */
@@ -83,7 +83,8 @@ export class Paying {
       // Beside Debit, Credit is a direction.
       const isSide = columns[place] === 'moneyIn' || columns[place] === 'moneyOut';
       const way = this.wayIn(header, false, false);
-      return way.onCredit && ((isSide && !layout.groups[place]) || paymentIn(header) !== 'credit')
+      return way.onCredit &&
+        ((isSide && !natureIn(layout.groups[place] ?? '')) || paymentIn(header) !== 'credit')
         ? UNSAID
         : way.onCredit || way.walletId
           ? way
