@@ -30,7 +30,7 @@ export const MAX_FILE_BYTES = 15_000_000;
 export const MAX_ROWS = 110_000;
 export const MAX_COLUMNS = 100;
 export const MAX_CELLS = 2_000_000;
-const MAX_TEXTS = 700_000;
+const MAX_TEXTS = 450_000;
 /** The items and people that one file may add. */
 export const MAX_NAMES = 10_000;
 export const MAX_CATEGORIES = 500;

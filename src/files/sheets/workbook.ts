@@ -5,6 +5,9 @@ import { badSheet, MAX_COLUMNS, TabCollector, type Cell, type Pause, type Tab } 
 import { xlsxParts } from './xlsxParts';
 import { Archive } from './zip';
 
+// One way in keeps the library in one chunk of the browser build, and out of the one that every start loads.
+export { writeWorkbook } from './writeWorkbook';
+
 // The library reads an .xls or .ods in one call, with the screen held, so these have limits of their own.
 const MAX_OLD_BYTES = 4_000_000;
 const MAX_ODS_UNPACKED = 20_000_000;

@@ -13,5 +13,5 @@ export async function* writeCsv(pages: Pages, decimalMark: string): AsyncGenerat
 
 /** The workbook library is large, so it is loaded only for a workbook. */
 export async function* writeXlsx(pages: Pages): AsyncGenerator<Uint8Array> {
-  yield* (await import('./writeWorkbook')).writeWorkbook(pages);
+  yield* (await import('./workbook')).writeWorkbook(pages);
 }

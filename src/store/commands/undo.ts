@@ -11,25 +11,7 @@ import { actions } from '../database/schema';
 import { releaseAction, undoRecords } from '../database/undoLog';
 import type { Writer } from '../database/writer';
 import { getRevision } from '../queries/lookups';
-import { movedBy } from '../sheets/moved';
-
-/** An import may have moved the start date and the wallets' openings. What the user has changed in those records since stays. */
-async function sinceImport(writer: Writer, records: readonly RecordState[]): Promise<RecordState[]> {
-  const moved = await movedBy(writer, records);
-  const since: RecordState[] = [];
-  for (const record of records) {
-    const [table, id, before] = record;
-    if (table === 'profiles' && before) {
-      const untouched = moved.some(({ startDate }) => startDate === writer.profile.startDate);
-      if (untouched) since.push([table, id, { ...writer.profile, startDate: before.startDate }]);
-    } else if (table === 'accounts' && before) {
-      const by = moved.find((each) => each.id === id)?.openingBy ?? 0;
-      const now = await writer.get(table, id);
-      since.push([table, id, { ...now, opening: now.opening - by }]);
-    } else since.push(record);
-  }
-  return since;
-}
+import { sinceImport } from '../sheets/undoImport';
 
 /** Makes records what they once were, with their stamps and their places in entry order. Null removes one. */
 export async function putBack(writer: Writer, all: readonly RecordState[]): Promise<void> {
