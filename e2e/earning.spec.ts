@@ -205,7 +205,7 @@ test.describe(() => {
     await app.tap('report-summary');
     await app.id('line').first().waitFor();
     const { text } = await app.printed('summary');
-    expect(text.match(/^\S+ 202[56](\t[-\d\u202f]+){5}$/gm)).toHaveLength(6);
+    expect(text.match(/^\S+ 202[56]\tD’après le cahier(\t[-\d\u202f]+){5}$/gm)).toHaveLength(6);
     await app.tap('back', 'cash-book-cash');
     expect((await app.printed('cashBook')).text).toContain(await app.id('closing-balance').innerText());
     await app.tap('back');

@@ -11,20 +11,23 @@ const byKey = (rows, key, valueOf) =>
     rows.map((row) => [row[key], valueOf(row)]).filter(([, value]) => [value].flat().some(Boolean)),
   );
 
+/** Format 1 had none of these figures. */
+const nonZero = (figures) => Object.fromEntries(Object.entries(figures).filter(([, value]) => value !== 0));
+
 /** Every figure of a book, as plain data: today's, and each month's since its start. */
 export async function allFigures(db, today: string) {
   const accounts = await accountsWhere(db, undefined);
   const months = {};
   for (let month = monthOf((await getProfile(db)).startDate); month <= monthOf(today);) {
     const range = monthRange(month);
-    const { accounts: balances, ...worth } = await worthOn(db, range.to);
+    const { accounts: balances, estimatedStock, lots, ...worth } = await worthOn(db, range.to);
     const amounts = async (measure) =>
       byKey(await totalsOver(db, measure, range), 'key', (row) => row.amount);
-    const { letOff, ...earnings } = await earningsOver(db, range);
+    const { letOff, intoLots, estimated, ...earnings } = await earningsOver(db, range);
     months[month] = {
       ...earnings,
-      ...(letOff !== 0 && { letOff }),
-      worth,
+      ...nonZero({ letOff, intoLots, estimated }),
+      worth: { ...worth, ...nonZero({ estimatedStock, lots }) },
       balances: byKey(balances, 'id', ({ balance }) => balance),
       flows: await amounts('flow'),
       categories: await amounts('category'),

@@ -1,4 +1,4 @@
-import { FIRST_DAY, LAST_DAY, monthOf, monthRange } from '@/books/calendar/day';
+import { addDays, FIRST_DAY, LAST_DAY, monthOf, monthRange } from '@/books/calendar/day';
 import { sum, totalOf } from '@/books/numbers/money';
 import { newId } from '@/books/records/id';
 import { isIncome, isOutflow, isOutside, TRANSACTION_TYPES } from '@/books/records/kinds';
@@ -8,7 +8,7 @@ import { Translator } from '@/i18n/translator';
 import { openBook } from '@/store/database/book';
 import { STORAGE } from '@/store/database/tables';
 import { debtPage } from '@/store/queries/debts';
-import { worthOn } from '@/store/queries/earnings';
+import { earningsOver, worthOn } from '@/store/queries/earnings';
 import { entriesWhere } from '@/store/queries/entries';
 import { entryPage } from '@/store/queries/entryList';
 import { listTotal } from '@/store/queries/entryTotals';
@@ -99,6 +99,14 @@ export async function differingFigures(shop: TestBook) {
     );
   const side = ({ lines }) => totalOf(lines.filter(({ strong }) => !strong));
   const wallets = (await shop.read(moneyAccounts)).filter(({ kind }) => kind === 'wallet');
+  const cut = addDays(today, -11);
+  const pieces = [
+    { from: FIRST_DAY, to: addDays(cut, -9) },
+    { from: addDays(cut, -8), to: cut },
+    { from: addDays(cut, 1), to: today },
+  ];
+  const story = await report('story');
+  const steps = story.sections[0].lines;
   const flowing = cashFlow.sections[0].lines;
   return disagreeing({
     cash: [
@@ -133,6 +141,19 @@ export async function differingFigures(shop: TestBook) {
     ],
     iOwe: [home.iOwe, await debts('iOwe', false), await debts('iOwe', true), side(people.sections[1])],
     stock: [(await shop.read(inventoryValue, today)).stock, worth.stock],
+    earned: [
+      worth.earned,
+      sum(await Promise.all(pieces.map(async (range) => (await shop.read(earningsOver, range)).earned))),
+    ],
+    story: [
+      story.headline.amount,
+      totalOf(
+        steps.slice(
+          0,
+          steps.findIndex(({ link }) => link?.report === 'profitAndLoss'),
+        ),
+      ),
+    ],
     worth: [worth.worth, worth.broughtIn - worth.takenByOwner + worth.earned],
   });
 }
@@ -142,7 +163,7 @@ export async function typedDirectly(shop: TestBook) {
   const copy = new TestBook(await openBook(newId()), shop.today);
   const records = (name) => shop.read((db) => db.select().from(STORAGE[name].table));
   const lists = await Promise.all(
-    ['profiles', 'categories', 'accounts', 'items'].map(async (name) => [name, await records(name)]),
+    ['profiles', 'categories', 'accounts', 'items', 'tags'].map(async (name) => [name, await records(name)]),
   );
   await copy.act(async (writer) => {
     await writer.replaceAll();

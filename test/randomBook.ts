@@ -1,19 +1,24 @@
 import { addDays } from '@/books/calendar/day';
 import { ValidationError } from '@/books/errors';
 import { seededRandom } from '@/books/random';
+import { NO_GOODS } from '@/books/stock/recipe';
 import { mergePeople } from '@/store/commands/accounts';
+import { addCategory } from '@/store/commands/categories';
 import { deleteEntry } from '@/store/commands/entries';
 import { disposeOf } from '@/store/commands/equipment';
-import { editItem } from '@/store/commands/items';
+import { editItem } from '@/store/commands/itemCorrections';
+import { addItem } from '@/store/commands/items';
 import { changePlan, saveForecast, saveStartupCost } from '@/store/commands/plan';
 import { recordRefund } from '@/store/commands/refunds';
+import { recordShelfValue } from '@/store/commands/shelfValue';
+import { closeTag } from '@/store/commands/tags';
 import { recordDayTotal, recordTransaction } from '@/store/commands/transactions';
 import { recordTransfer } from '@/store/commands/transfers';
 import { undo } from '@/store/commands/undo';
 import { recordWriteOff } from '@/store/commands/writeOffs';
 import { entriesWhere } from '@/store/queries/entries';
 import { listTotal } from '@/store/queries/entryTotals';
-import { getItem } from '@/store/queries/lookups';
+import { getItem, listItems } from '@/store/queries/lookups';
 import { faultsOf } from './refusals';
 import { k, newBook, preset } from './testBook';
 
@@ -49,6 +54,13 @@ export async function randomBook(seed: number) {
     usefulLifeMonths: 7,
   });
 
+  await shop.item('meal', { kind: 'service', unitCost: 2 });
+  await shop.act((writer) => addCategory(writer, { ...preset('purchase', 'equipment'), id: 'tools' }));
+  const tags = [
+    await shop.tag('flock', 'lot', 20),
+    await shop.tag('bale', 'lot'),
+    await shop.tag('stall', 'activity'),
+  ];
   let [made, entries, people] = [0, [], ['awa', 'ben']];
   let last = null;
   /** The entries of each deletion that can still be taken back. */
@@ -63,6 +75,8 @@ export async function randomBook(seed: number) {
     amount: amount(),
     ...(below(5) > 0 && { itemId: pick(GOODS), quantity: quantity() }),
   });
+  const tag = () => (below(4) === 0 ? pick(tags) : null);
+  const ofOven = (kind) => entries.filter((entry) => entry.kind === kind && entry.itemId === 'oven');
   const payments = () =>
     Array.from({ length: below(3) }, () => ({ walletId: pick(WALLETS), amount: 1000 + below(4) * 1000 }));
   const faultsWith = (...changed) =>
@@ -86,6 +100,7 @@ export async function randomBook(seed: number) {
         categoryId: kind,
         accountId: pick(accounts()),
         note: pick(NOTES),
+        tag: tag(),
         lines: [line(own)],
         ...more(),
       });
@@ -94,9 +109,17 @@ export async function randomBook(seed: number) {
   const stock =
     (kind, more = () => ({})) =>
     () =>
-      put({ id: id(), kind, itemId: pick(GOODS), date: date(), quantity: quantity(), ...more() });
+      put({ id: id(), kind, itemId: pick(GOODS), date: date(), quantity: quantity(), tag: tag(), ...more() });
   const transfer = (from, to, more = {}) => {
-    const entry = { id: id(), date: date(), amount: amount(), accountId: from, toAccountId: to, ...more };
+    const entry = {
+      id: id(),
+      date: date(),
+      amount: amount(),
+      accountId: from,
+      toAccountId: to,
+      tag: tag(),
+      ...more,
+    };
     return {
       command: (writer) => recordTransfer(writer, entry),
       refusals: from === to ? ['sameAccount'] : [],
@@ -116,6 +139,82 @@ export async function randomBook(seed: number) {
       () => ['cash'],
       () => ({ lines: [{ id: id(), itemId: 'oven', amount: amount() * 2 }] }),
     ),
+    // A meal may use the very goods that are sold beside it.
+    meal: trade(
+      'sale',
+      () => WALLETS,
+      () => ({ lines: [{ id: id(), itemId: 'meal', quantity: quantity(), amount: amount() }, line()] }),
+    ),
+    plain: () =>
+      trade(
+        pick(['sale', 'sale', 'purchase']),
+        () => WALLETS,
+        () => ({ lines: [{ id: id(), amount: amount() }] }),
+      )(),
+    async machine() {
+      const [bought] = (await shop.read(listItems, ['asset'])).filter(
+        (item) => item.id !== 'oven' && item.quantity > 0,
+      );
+      const machine = {
+        id: id(),
+        name: 'Machine',
+        kind: 'asset',
+        unitCost: amount(),
+        purchaseDate: date(),
+        usefulLifeMonths: 5,
+      };
+      const tool = {
+        id: id(),
+        kind: 'purchase',
+        date: date(),
+        categoryId: 'tools',
+        accountId: 'cash',
+        tag: tag(),
+        lines: [{ id: id(), amount: amount() }],
+      };
+      const command = pick([
+        (writer) => recordTransaction(writer, tool),
+        (writer) => addItem(writer, machine, k(1), { walletId: 'cash' }),
+        (writer) =>
+          bought ? editItem(writer, { ...bought, purchaseDate: date() }, bought.quantity) : Promise.resolve(),
+      ]);
+      const hasRefunds = entries.some(({ originalId }) => originalId === `${bought?.id}-bought`);
+      return hasRefunds ? null : { command, refusals: [] };
+    },
+    shelf() {
+      const word = { id: id(), date: date(), worth: below(3) * amount() };
+      const counts = GOODS.map((itemId) => ({
+        id: id(),
+        kind: 'count',
+        itemId,
+        date: shop.today,
+        quantity: quantity(),
+        reason: 'soldUnnamed',
+      }));
+      return {
+        command: pick([
+          (writer) => recordShelfValue(writer, word),
+          (writer) => writer.put('entries', counts),
+        ]),
+        refusals: [],
+      };
+    },
+    settings() {
+      const recipe = pick([
+        null,
+        NO_GOODS,
+        ...[1, 2].map((many) => ({
+          makes: k(4),
+          inputs: GOODS.slice(0, many).map((itemId) => ({ itemId, quantity: quantity() })),
+        })),
+      ]);
+      const [{ tagId }, closed] = [pick(tags), below(2) === 0];
+      return {
+        command: (writer) =>
+          writer.update('items', 'meal', { recipe }).then(() => closeTag(writer, tagId, closed)),
+        refusals: [],
+      };
+    },
     async dayTotal() {
       const entry = {
         id: id(),
@@ -123,6 +222,7 @@ export async function randomBook(seed: number) {
         amount: amount() * 3,
         accountId: pick([...WALLETS, people[0]]),
         categoryId: 'sale',
+        tag: tag(),
       };
       const { income } = await shop.read(listTotal, {
         range: { from: entry.date, to: entry.date },
@@ -150,6 +250,7 @@ export async function randomBook(seed: number) {
         date: date(),
         accountId: pick([...people, 'mill']),
         amount: amount() * (1 + below(3)),
+        tag: tag(),
       };
       const owed = (await shop.balance(entry.accountId)) * (entry.accountId === 'mill' ? -1 : 1);
       return {
@@ -178,7 +279,7 @@ export async function randomBook(seed: number) {
     },
     adjust: stock('adjust', () => ({ quantity: pick([-1, 1]) * quantity() })),
     takenHome: stock('takenHome'),
-    count: stock('count', () => ({ date: shop.today, reason: pick([null, 'soldUnnamed']) })),
+    count: stock('count', () => ({ date: shop.today, reason: pick([null, 'other', 'soldUnnamed']) })),
     batch: stock('batch', () => ({
       itemId: pick(['bread', 'soap']),
       inputs: [{ itemId: pick(['flour', 'bread']), quantity: quantity() }],
@@ -202,7 +303,7 @@ export async function randomBook(seed: number) {
       return {
         command: (writer) =>
           disposeOf(writer, { ...entry, category: preset('otherIncome', 'equipmentSold') }),
-        refusals: entries.filter(({ kind }) => kind === 'dispose').length >= OVENS ? ['moreThanHad'] : [],
+        refusals: ofOven('dispose').length >= OVENS ? ['moreThanHad'] : [],
       };
     },
     editTransaction() {
@@ -213,6 +314,7 @@ export async function randomBook(seed: number) {
         { date: date() },
         { accountId: pick([...WALLETS, ...(entry.kind === 'sale' ? people : ['mill'])]) },
         { payments: payments() },
+        { tag: tag() },
         { lines: [{ ...first, amount: amount() }, ...rest] },
         { lines: [line(first.id), ...rest] },
         { lines: [...rest, line()] },
@@ -240,7 +342,7 @@ export async function randomBook(seed: number) {
     },
     remove() {
       const entry = any();
-      if (!entry || (entry.itemId === 'oven' && entry.kind === 'opening')) return null;
+      if (!entry || (entry.kind === 'opening' && !GOODS.includes(entry.itemId))) return null;
       const gone = entries.filter((each) => each.id === entry.id || each.originalId === entry.id);
       return {
         command: (writer) => deleteEntry(writer, entry.id),
@@ -264,7 +366,10 @@ export async function randomBook(seed: number) {
       if (!deletion) return null;
       return {
         command: (writer) => undo(writer, actionId),
-        refusals: faultsWith(...deletion.gone),
+        refusals:
+          ofOven('dispose').length >= OVENS && deletion.gone[0].kind === 'dispose'
+            ? ['moreThanHad']
+            : faultsWith(...deletion.gone),
         after: () => deleted.delete(actionId),
       };
     },
@@ -305,6 +410,7 @@ export async function randomBook(seed: number) {
       inDayTotal: either(),
       sameMoney: either(),
       excessIsInterest: either(),
+      correctsPast: either(),
     };
     const outcome = await shop.act(action.command, { answers, keep: action.keep }).catch((error) => {
       if (error instanceof ValidationError && action.refusals.includes(error.code)) return null;

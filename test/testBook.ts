@@ -2,9 +2,12 @@ import { sql } from 'drizzle-orm';
 import { newId } from '@/books/records/id';
 import { TRANSACTION_TYPES } from '@/books/records/kinds';
 import { TABLE_NAMES } from '@/books/records/tables';
+import { unitCostOf } from '@/books/stock/movement';
 import { deleteEntry } from '@/store/commands/entries';
+import { editItem } from '@/store/commands/itemCorrections';
 import { recordRefund } from '@/store/commands/refunds';
 import { setUpBook } from '@/store/commands/setUp';
+import { recordShelfValue } from '@/store/commands/shelfValue';
 import { recordDayTotal, recordTransaction } from '@/store/commands/transactions';
 import { recordTransfer } from '@/store/commands/transfers';
 import { recordWriteOff } from '@/store/commands/writeOffs';
@@ -83,6 +86,8 @@ export class TestBook {
       quantity,
       note,
       payments,
+      tag,
+      category = type,
       ...answers
     }: Record<string, any> = {},
   ) {
@@ -93,7 +98,8 @@ export class TestBook {
           id,
           kind: type,
           date,
-          categoryId: type,
+          categoryId: category,
+          tag,
           accountId: account,
           note,
           lines,
@@ -158,6 +164,34 @@ export class TestBook {
       recordDayTotal(writer, { id, date, amount: k(amount), accountId: account, categoryId: 'sale' }),
     );
     return id;
+  }
+
+  /** Adds a lot or an activity. Gives what its entries carry. */
+  async tag(id: string, kind, units?: number) {
+    await this.act((writer) => writer.put('tags', [{ id, kind, name: id, units: maybe(units) }]));
+    return { tagId: id, kind };
+  }
+
+  /** Says what the shelf is worth. Gives the entry's id. */
+  async shelfWorth(worth: number, date = this.today) {
+    const id = newId();
+    await this.act((writer) => recordShelfValue(writer, { id, date, worth: k(worth) }));
+    return id;
+  }
+
+  /** Edits an item as its form would. Its further fields are in thousandths. */
+  editItem(id: string, { quantity, unitCost, answers, ...rest }: Record<string, any>) {
+    return this.act(
+      async (writer) => {
+        const item = await getItem(writer.db, id);
+        await editItem(
+          writer,
+          { ...item, ...rest, unitCost: maybe(unitCost) ?? unitCostOf(item) },
+          maybe(quantity) ?? item.quantity,
+        );
+      },
+      { answers },
+    );
   }
 
   async balance(id: string) {

@@ -18,6 +18,12 @@ export class ValidationError extends Error {
 export type QuestionTopic =
   | { kind: 'shortfall'; itemId: string; itemName: string; left: number; missing: number; direct: boolean }
   | { kind: 'sameDay'; itemId: string; itemName: string }
+  /** Goods came or went on a day whose count found more, or fewer, than the books had. */
+  | { kind: 'inCount'; itemName: string; arrived: boolean }
+  /** A new cost would change what was earned since this day. */
+  | { kind: 'pastCost'; itemName: string; since: string }
+  /** Equipment is added while this purchase of equipment names no item. */
+  | { kind: 'sameEquipment'; itemName: string; day: string; amount: number }
   /** A sale on a day that has a total. */
   | { kind: 'inDayTotal'; total: number }
   /** Something on credit is now said to be paid at once, and this much of it was paid separately. */
@@ -35,8 +41,10 @@ export class Question extends Error {
 
 export interface Answers {
   allowShortfall?: boolean;
-  /** Whether goods entered now arrived before the same day's sales that ran short. */
+  /** Whether what is entered now came before the same day's count, or its sales that ran short. */
   coversSameDay?: boolean;
+  correctsPast?: boolean;
+  sameEquipment?: boolean;
   inDayTotal?: boolean;
   sameMoney?: boolean;
   /** Whether what is paid above a loan's balance is interest. */

@@ -1,13 +1,21 @@
 import type { Day } from '@/books/calendar/day';
 import type { EquipmentEvent } from '@/books/equipment/depreciation';
-import { decimalsIn, toDecimal } from '@/books/numbers/money';
+import type { Estimate } from '@/books/estimate/estimate';
+import { decimalsIn, toDecimal, type Thousandths } from '@/books/numbers/money';
 import { typeOfFlow } from '@/books/postings/flows';
-import { equipmentPostings, openingPostings, stockPostings } from '@/books/postings/ofValue';
+import {
+  equipmentPostings,
+  estimatePostings,
+  lotPostings,
+  openingPostings,
+  stockPostings,
+} from '@/books/postings/ofValue';
 import type { EntryPosting, Posting, ValueKind } from '@/books/postings/posting';
 import type { Account } from '@/books/records/account';
 import type { Category } from '@/books/records/category';
 import type { Item } from '@/books/records/item';
 import { isIncome, isOutside, type AccountKind } from '@/books/records/kinds';
+import type { Tag } from '@/books/records/tag';
 import type { Movement } from '@/books/stock/movement';
 import type { Translator } from '@/i18n/translator';
 
@@ -23,7 +31,7 @@ const ROOTS: Record<AccountKind, string> = {
   writtenOff: 'expenses:debts written off',
   letOff: 'income:debts let off',
 };
-/** Stock and equipment have an account for each item. */
+/** Stock and equipment have an account for each item, and lots one for each lot. */
 const VALUE_ACCOUNTS: Record<ValueKind, string> = {
   stock: 'assets:stock',
   equipment: 'assets:equipment',
@@ -36,6 +44,11 @@ const VALUE_ACCOUNTS: Record<ValueKind, string> = {
   stockLost: 'expenses:stock lost',
   depreciation: 'expenses:depreciation',
   equipmentGone: 'expenses:equipment sold or scrapped',
+  estimatedStock: 'assets:estimated stock',
+  estimatedCost: 'expenses:estimated cost of goods',
+  lot: 'assets:lots',
+  heldInLots: 'expenses:held in lots',
+  putInLots: 'expenses:goods put into lots',
 };
 
 /** A line break, two spaces, a colon, a semicolon and a bar all mean something in a journal. */
@@ -55,7 +68,9 @@ export class Journal {
     accounts: readonly Account[],
     categories: readonly Category[],
     items: readonly Item[],
+    private readonly tags: readonly Tag[],
   ) {
+    for (const { id, name } of tags) this.name(`lot ${id}`, `${VALUE_ACCOUNTS.lot}:${plain(name)}`);
     for (const account of accounts) {
       const alone = isOutside(account.kind);
       this.name(
@@ -92,7 +107,12 @@ export class Journal {
   entry(postings: readonly EntryPosting[], note: string): string {
     const { date = '', flow = '' } = postings[0] ?? {};
     const title = [this.translator.t(`types.${typeOfFlow(flow)}`), plain(note)].filter(Boolean).join(' | ');
-    return this.transaction(date, title, postings);
+    const tag = this.tags.find(({ id }) => postings.some(({ tagId }) => tagId === id));
+    return this.transaction(
+      date,
+      tag ? `${title}  ; ${tag.kind}: ${plain(tag.name).replace(/,/g, '')}` : title,
+      postings,
+    );
   }
 
   movement({ itemId, date, kind, effect, valueDelta }: Movement): string {
@@ -103,11 +123,23 @@ export class Journal {
     );
   }
 
-  equipment(itemId: string, event: EquipmentEvent): string {
+  equipment(itemId: string | null, event: EquipmentEvent): string {
     return this.transaction(
       event.date,
       this.translator.t('stock.kinds.asset'),
       equipmentPostings(event, itemId),
+    );
+  }
+
+  estimate(date: Day, change: Estimate): string {
+    return this.transaction(date, plain(this.translator.t('reports.estimateLine')), estimatePostings(change));
+  }
+
+  lot({ id, name }: Tag, date: Day, change: Thousandths): string {
+    return this.transaction(
+      date,
+      `${this.translator.t('tags.kinds.lot')} | ${plain(name)}`,
+      lotPostings(change, id),
     );
   }
 
@@ -119,7 +151,8 @@ export class Journal {
     this.names.set(key, name);
   }
 
-  private nameOf({ kind, accountId, categoryId, itemId }: Posting): string {
+  private nameOf({ kind, accountId, categoryId, itemId, tagId }: Posting): string {
+    if (kind === 'lot') return this.names.get(`lot ${tagId}`) ?? '';
     const key =
       accountId !== null
         ? `account ${accountId}`

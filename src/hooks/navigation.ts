@@ -5,7 +5,8 @@ import type { Day, DayRange } from '@/books/calendar/day';
 import type { Entry, EntryKind, StockEntry } from '@/books/entries/entry';
 import type { Thousandths } from '@/books/numbers/money';
 import type { Role } from '@/books/postings/posting';
-import type { EntryType, ItemKind, TransactionType } from '@/books/records/kinds';
+import type { EntryType, TransactionType } from '@/books/records/kinds';
+import type { TagLink } from '@/books/records/tag';
 import type { Effect } from '@/books/stock/movement';
 import type { Subject } from '@/files/sheets/columns';
 
@@ -25,6 +26,7 @@ export interface Routes {
         quantity?: Thousandths;
         accountId?: string;
         dayTotal?: boolean;
+        tag?: TagLink;
       }
     | undefined;
   Receipt: { entryId: string };
@@ -38,6 +40,8 @@ export interface Routes {
     role?: Role;
     categoryId?: string;
     itemId?: string;
+    tagId?: string;
+    outsideLots?: boolean;
     flows?: string[];
     weekdayOf?: Day;
   };
@@ -50,12 +54,22 @@ export interface Routes {
   WriteOffForm: { entryId: string } | { accountId: string };
   CloseDay: { walletId: string } | undefined;
   Item: { itemId: string };
-  /** Edits `itemId`, or adds an item, as `newId` if that is given. */
-  ItemForm: { itemId?: string; newId?: string; kind?: ItemKind; name?: string } | undefined;
+  /** Edits `itemId`, or adds an item: as `newId` if that is given, or as the equipment that `purchaseId` bought. */
+  ItemForm: { itemId?: string; newId?: string; purchaseId?: string } | undefined;
   DisposalForm: { entryId: string } | { againId: string } | { itemId: string };
   /** The movements of one item behind a figure. A sign of −1 shows what left the shelf as a cost. */
-  Movements: { itemId: string; range: DayRange; effects?: Effect[]; label: string; sign: 1 | -1 };
-  StockCount: { afterPlainSales: true } | undefined;
+  Movements: {
+    itemId: string;
+    range: DayRange;
+    effects?: Effect[];
+    soldAs?: string;
+    label: string;
+    sign: 1 | -1;
+  };
+  StockCount: undefined;
+  ShelfValueForm: { entryId: string } | undefined;
+  /** This month's lots and activities. */
+  Tags: undefined;
   ShoppingList: undefined;
   /** What was really earned this month: where Home's Profit leads. */
   Story: undefined;
@@ -92,6 +106,7 @@ const FORM_OF = {
   refund: 'RefundForm',
   supplierReturn: 'RefundForm',
   dispose: 'DisposalForm',
+  shelfValue: 'ShelfValueForm',
 } as const satisfies Record<Exclude<EntryKind, StockEntry['kind']>, keyof Routes>;
 
 /** Opens an entry in the form that made it, and says whether it has one: a stock entry is edited on its item's page. */

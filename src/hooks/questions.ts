@@ -1,7 +1,9 @@
 import CalendarCheck from '@icons/calendar-check';
 import Check from '@icons/check';
+import ClipboardCheck from '@icons/clipboard-check';
 import Plus from '@icons/plus';
 import TriangleAlert from '@icons/triangle-exclamation-point';
+import { monthOf } from '@/books/calendar/day';
 import type { Answers, QuestionTopic } from '@/books/errors';
 import { currentTranslator } from '@/i18n/useTranslator';
 import { ask, confirm, type Dialog, type Option } from '@/ui/overlays/overlays';
@@ -42,7 +44,7 @@ async function askAboutShortfall(topic: Topic<'shortfall'>, deleting: boolean): 
 
 /** Puts a command's question to the user. Gives null if she backs out. */
 export async function answerTo(topic: QuestionTopic, deleting: boolean): Promise<Answers | null> {
-  const { t, money, nameOf } = currentTranslator();
+  const { t, money, nameOf, day, month } = currentTranslator();
   switch (topic.kind) {
     case 'shortfall':
       return askAboutShortfall(topic, deleting);
@@ -57,6 +59,51 @@ export async function answerTo(topic: QuestionTopic, deleting: boolean): Promise
         [
           { label: t('stockQuestion.before'), testID: 'came-before' },
           { label: t('stockQuestion.after'), testID: 'came-after' },
+        ],
+      );
+    case 'inCount':
+      return either(
+        'coversSameDay',
+        {
+          title: t('questions.inCount.title'),
+          message: t(topic.arrived ? 'questions.inCount.more' : 'questions.inCount.fewer', {
+            item: topic.itemName,
+          }),
+          look: { shape: ClipboardCheck },
+        },
+        [
+          { label: t('questions.inCount.yes'), icon: Check, testID: 'in-count' },
+          { label: t('questions.inCount.no'), icon: Plus, testID: 'after-count' },
+        ],
+      );
+    case 'pastCost':
+      return either(
+        'correctsPast',
+        {
+          title: t('questions.pastCost.title'),
+          message: t('questions.pastCost.text', { item: topic.itemName, month: month(monthOf(topic.since)) }),
+          look: { shape: CalendarCheck },
+        },
+        [
+          { label: t('questions.pastCost.yes'), testID: 'from-the-start' },
+          { label: t('questions.pastCost.no'), testID: 'from-today' },
+        ],
+      );
+    case 'sameEquipment':
+      return either(
+        'sameEquipment',
+        {
+          title: t('questions.sameEquipment.title'),
+          message: t('questions.sameEquipment.text', {
+            item: topic.itemName,
+            day: day(topic.day),
+            amount: money(topic.amount),
+          }),
+          look: lookOf({ kind: 'asset' }),
+        },
+        [
+          { label: t('questions.sameEquipment.yes'), icon: Check, testID: 'same-equipment' },
+          { label: t('questions.sameEquipment.no'), icon: Plus, testID: 'other-equipment' },
         ],
       );
     case 'inDayTotal':

@@ -97,7 +97,12 @@ export function describeEntry(
 ): { title: string; detail: string } {
   const { t, quantity } = translator;
   const { type, role, lines, note } = row;
-  const details = [...accountNames(translator, row, without), ...otherAmounts(translator, row), note];
+  const details = [
+    row.tagName ?? '',
+    ...accountNames(translator, row, without),
+    ...otherAmounts(translator, row),
+    note,
+  ];
   const joined = (parts: (string | false)[]): string => parts.filter(Boolean).join(' · ');
   const [first] = lines;
   if (!first?.item) return { title: partTitle(translator, row), detail: joined(details) };

@@ -1,6 +1,7 @@
 import { newId } from '@/books/records/id';
 import { ACTIVITIES, type Activity, type ItemKind, type TransactionType } from '@/books/records/kinds';
 import type { NewRecord } from '@/books/records/tables';
+import { NO_GOODS } from '@/books/stock/recipe';
 import type { TextKey } from '@/i18n/translate';
 import type { Translator } from '@/i18n/translator';
 import type { PictureName } from '@/ui/pictures/pictures';
@@ -78,6 +79,9 @@ const ITEMS = {
 } as const satisfies Record<After<'goods.'>, Suggestion>;
 export type ItemName = keyof typeof ITEMS;
 
+/** Their costs are expenses, such as power and fuel. */
+const USE_NO_GOODS: readonly ItemName[] = ['charging', 'ride', 'delivery'];
+
 export const KITS: Record<Activity, { icon: PictureName; categories: CategoryName[]; items: ItemName[] }> = {
   shop: {
     icon: 'store',
@@ -132,6 +136,7 @@ export function starterItem({ t }: Translator, name: ItemName): NewRecord<'items
     name: t(`goods.${name}`),
     kind: unit ? 'stock' : 'service',
     unit: unit ? t(`units.${unit}`) : '',
+    recipe: USE_NO_GOODS.includes(name) ? NO_GOODS : null,
     icon,
     colour,
   };

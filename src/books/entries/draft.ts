@@ -3,6 +3,7 @@ import { ValidationError } from '../errors';
 import { fitsExactly, ONE, share, sum, type Thousandths } from '../numbers/money';
 import { newId } from '../records/id';
 import { BUILT_IN, creditKind, type TransactionType } from '../records/kinds';
+import { isInLot, type TagLink } from '../records/tag';
 import { atUnitCost, unitCostOf, type ItemWithStock } from '../stock/movement';
 import {
   emptyLine,
@@ -37,6 +38,7 @@ export interface Draft {
   /** The cash handed over, to work out the change. It is not recorded. */
   received: Typed;
   note: string;
+  tag: TagLink | null;
   dayTotal: boolean;
 }
 
@@ -52,6 +54,7 @@ export function newDraft(type: TransactionType, date: Day, walletId: string): Dr
     lines: [emptyLine(id)],
     otherPayments: [],
     note: '',
+    tag: null,
     dayTotal: false,
     ...nothing,
   };
@@ -123,7 +126,7 @@ export function changeType(draft: Draft, type: TransactionType, digits: number):
 }
 
 export function toTransaction(draft: Draft, categoryId: string | undefined): NewTransaction {
-  const { id, type, date, note, personId, walletId, paid, otherPayments, lines } = draft;
+  const { id, type, date, note, personId, walletId, paid, otherPayments, lines, tag } = draft;
   const faulty = lines.length > 1 ? lines.find(faultOf) : undefined;
   if (faulty) throw new ValidationError('lineNeedsAmount', 'amount', { item: faulty.item?.name ?? '' });
   if ((draft.discount ?? 0) < 0)
@@ -136,6 +139,7 @@ export function toTransaction(draft: Draft, categoryId: string | undefined): New
     kind: type,
     date,
     note,
+    tag,
     categoryId,
     accountId: personId ?? walletId,
     lines: lines.map(toLine),
@@ -150,7 +154,7 @@ export function firstBelowCost(
   digits: number,
 ): { item: ItemWithStock; cost: Thousandths } | undefined {
   const kept = draftTotal(draft) / subtotalOf(draft);
-  for (const line of draft.type === 'sale' ? draft.lines : []) {
+  for (const line of draft.type === 'sale' && !isInLot(draft) ? draft.lines : []) {
     const { item } = line;
     const { quantity, amount } = toLine(line);
     if (item?.kind !== 'stock' || !isNumber(quantity) || !amount || !fitsExactly(quantity, unitCostOf(item)))
@@ -159,4 +163,14 @@ export function firstBelowCost(
     if (amount * kept < cost) return { item, cost };
   }
   return undefined;
+}
+
+/** The first item of a purchase that costs more than it is sold for, its share of the discount counted. */
+export function firstAbovePrice(draft: Draft): ItemWithStock | undefined {
+  const kept = draftTotal(draft) / subtotalOf(draft);
+  const found = (draft.type === 'purchase' && !isInLot(draft) ? draft.lines : []).find((line) => {
+    const { quantity, amount } = toLine(line);
+    return !!line.item?.salePrice && !!quantity && amount * kept * ONE > line.item.salePrice * quantity;
+  });
+  return found?.item ?? undefined;
 }

@@ -99,7 +99,14 @@ export function stepLine(line: DraftLine, by: 1 | -1, digits: number): DraftLine
 
 /** The books hold the base unit, whatever pack it was entered in. */
 export function toLine({ id, item, quantity, unitPrice, amount, inPacks }: DraftLine): Line {
-  const line = { id, itemId: item?.id ?? null, quantity, unitPrice, amount: amount as Thousandths };
+  const line = {
+    id,
+    itemId: item?.id ?? null,
+    quantity,
+    unitPrice,
+    amount: amount as Thousandths,
+    recipe: null,
+  };
   if (!inPacks || !item?.pack || !isNumber(quantity)) return line;
   const { size } = item.pack;
   return {

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { totalOf } from '../numbers/money';
 import * as field from '../records/fields';
-import { ingredientsSchema } from '../records/item';
+import { ingredientsSchema, recipeSchema } from '../records/item';
 import { STOCK_REASONS, TRANSACTION_TYPES } from '../records/kinds';
+import { tagLinkSchema } from '../records/tag';
 
 // An entry is one thing that the owner did. It holds what she said, and nothing that follows from other entries.
 
@@ -11,13 +12,15 @@ export const MAX_PAYMENTS = 20;
 
 const link = field.id.nullable().default(null);
 const quantity = field.aboveZero.nullable().default(null);
-/** Whether the goods arrived before the sales of the same day that ran short. Null until that is asked. */
+/** Whether it came before the same day's count, or the same day's sales that ran short. Null until that is asked. */
 const coversSameDay = z.boolean().nullable().default(null);
 
 const common = {
   id: field.id,
   date: field.day,
   note: field.text(200).default(''),
+  /** A refund follows its original's. */
+  tag: tagLinkSchema.nullable().default(null),
   ...field.stamps,
 };
 
@@ -28,6 +31,8 @@ const lineSchema = z.object({
   unitPrice: field.zeroOrMore.nullable().default(null),
   /** Before the entry's discount. */
   amount: field.aboveZero,
+  /** For something sold that is made to order: its recipe on that day, whose inputs leave the shelf in its place. */
+  recipe: recipeSchema.nullable().default(null),
 });
 export type Line = z.output<typeof lineSchema>;
 
@@ -130,9 +135,9 @@ const ofItem = { ...common, itemId: field.id };
 const reason = z.enum(STOCK_REASONS).nullable().default(null);
 
 const stockSchemas = [
-  z.object({ ...ofItem, kind: z.enum(['opening', 'takenHome']), quantity: field.aboveZero }),
+  z.object({ ...ofItem, kind: z.enum(['opening', 'takenHome']), quantity: field.aboveZero, coversSameDay }),
   z
-    .object({ ...ofItem, kind: z.literal('adjust'), quantity: field.signed, reason })
+    .object({ ...ofItem, kind: z.literal('adjust'), quantity: field.signed, reason, coversSameDay })
     .refine((entry) => entry.quantity !== 0, { path: ['quantity'], error: 'aboveZero' }),
   z.object({ ...ofItem, kind: z.literal('count'), quantity: field.zeroOrMore, reason }),
   z.object({ ...ofItem, kind: z.literal('cost'), unitCost: field.zeroOrMore }),
@@ -165,6 +170,10 @@ const disposalSchema = z.object({
 });
 export type Disposal = z.output<typeof disposalSchema>;
 
+const shelfValueSchema = z.object({ ...common, kind: z.literal('shelfValue'), worth: field.zeroOrMore });
+/** About what all the goods on the shelf cost, by the owner's own word. */
+export type ShelfValue = z.output<typeof shelfValueSchema>;
+
 export const entrySchema = z.discriminatedUnion('kind', [
   transactionSchema,
   dayTotalSchema,
@@ -172,6 +181,7 @@ export const entrySchema = z.discriminatedUnion('kind', [
   transferSchema,
   writeOffSchema,
   disposalSchema,
+  shelfValueSchema,
   ...stockSchemas,
 ]);
 export type Entry = z.output<typeof entrySchema>;

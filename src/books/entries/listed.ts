@@ -17,6 +17,8 @@ export interface ListedPart
     Pick<Part, 'part' | 'role' | 'flow' | 'type' | 'amount' | 'accounts'> {
   /** See `statedAmount`. */
   stated: Thousandths | null;
+  /** The name of its lot or activity. */
+  tagName?: string | null;
   /** The wallet or person of a transaction; where a transfer comes from. */
   account: ListedAccount;
   toAccount?: ListedAccount;

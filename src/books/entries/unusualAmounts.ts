@@ -53,3 +53,7 @@ export function looksLikeSlippedCount(found: Thousandths, expected: Thousandths)
 export function looksLikeOverpayment(amount: Thousandths, owed: Thousandths): boolean {
   return owed > 0 && amount > owed * 2;
 }
+
+export function looksLikeSlippedWorth(worth: Thousandths, expected: Thousandths): boolean {
+  return expected > 0 && (worth >= expected * FAR || worth * FAR <= expected);
+}

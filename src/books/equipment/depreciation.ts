@@ -28,9 +28,16 @@ export function equipmentValue(asset: Equipment, quantity: Thousandths, day: Day
   );
 }
 
+/** A purchase of equipment that names no item wears over this many months, until it is given its own. */
+export const USUAL_LIFE_MONTHS = 36;
+
 export interface EquipmentHistory extends Equipment {
   id: string;
   name: string;
+  /** It is only a purchase in the Equipment category. `id` is that entry's, and a unit is one unit of money. */
+  unnamed: boolean;
+  /** The activity that it was bought for, which bears its wear. */
+  tagId: string | null;
   /** In date order. */
   moves: readonly { date: Day; delta: Thousandths }[];
   /** The purchases linked to it, in date order. */
@@ -44,14 +51,30 @@ export interface EquipmentEvent {
   amount: Thousandths;
 }
 
+export function costOf({ moves, unitCost, digits }: EquipmentHistory): Thousandths {
+  return amountFor(sum(moves.map(({ delta }) => Math.max(0, delta))), unitCost, digits);
+}
+
 /** What each of its purchases paid towards its cost. Anything above that is a plain cost. */
-function payments({ moves, purchases, unitCost, digits }: EquipmentHistory): EquipmentHistory['purchases'] {
-  let unpaid = amountFor(sum(moves.map(({ delta }) => Math.max(0, delta))), unitCost, digits);
-  return purchases.map(({ date, amount }) => {
+function payments(asset: EquipmentHistory): EquipmentHistory['purchases'] {
+  let unpaid = costOf(asset);
+  return asset.purchases.map(({ date, amount }) => {
     const paid = Math.min(amount, unpaid);
     unpaid -= paid;
     return { date, amount: paid };
   });
+}
+
+/** An older book may have equipment leave before it came. It then leaves on the day that it came. */
+export function inPossibleOrder(moves: EquipmentHistory['moves']): EquipmentHistory['moves'] {
+  const first = moves.findIndex(({ delta }) => delta > 0);
+  const arrival = moves[first];
+  if (!arrival) return moves;
+  return [
+    arrival,
+    ...moves.slice(0, first).map(({ delta }) => ({ date: arrival.date, delta })),
+    ...moves.slice(first + 1),
+  ];
 }
 
 const arrivalOf = ({ moves }: EquipmentHistory): Day => moves[0]?.date ?? '';

@@ -1,23 +1,82 @@
+import type { EstimateOver } from '../estimate/estimate';
+import { WANDER } from '../estimate/rates';
+import { smallestAmount, type Thousandths } from '../numbers/money';
+import type { Earnings } from './earnings';
+
 /** Why Earned, and with it Worth, is not exact. */
 export type Uncertainty =
   /** Goods went out that were not in stock, or whose cost is not known. */
   | 'estimate'
-  /** Sales name no item, and their cost counts in another period. */
+  /** Some sales do not say what goods they used. */
   | 'unnamed'
+  /** Some goods were bought as a sum. */
+  | 'lumps'
+  /** A count, or the owner's word on the shelf, also tells of other days. */
+  | 'otherDays'
+  /** Counts tell how many were sold, but not which, and they were bought at several prices. */
+  | 'averaged'
   /** Some stock is below zero on the last day. */
-  | 'belowZero'
-  /** So many sales name no item that the shelf must be counted. */
-  | 'count'
-  /** It was counted only after the period. */
-  | 'countedLater';
+  | 'belowZero';
+
+/** How the cost of the goods is known: from the items sold, from counts, between two values of the shelf, or from the usual margin. */
+export type Basis = 'items' | 'counts' | 'shelfValues' | 'margin';
 
 export interface Certainty {
   level: 'exact' | 'estimate' | 'unknown';
   reasons: Uncertainty[];
+  basis: Basis;
+  /** The least and the most that Earned is likely to be. */
+  least: Thousandths;
+  most: Thousandths;
 }
 
-export function certaintyOf(reasons: readonly Uncertainty[]): Certainty {
-  const hiding = reasons.filter((reason) => reason === 'count' || reason === 'countedLater');
-  if (hiding.length > 0) return { level: 'unknown', reasons: hiding };
-  return { level: reasons.length > 0 ? 'estimate' : 'exact', reasons: [...reasons] };
+export interface Doubts {
+  estimate: EstimateOver | null;
+  /** What was sold with no cost at all, in books that have no goods to estimate one from. */
+  unpriced: Thousandths;
+  averaged: boolean;
+  belowZero: boolean;
+}
+
+function estimateReasons({ flow, hadGoods, counted, stock, broughtIn }: EstimateOver): Uncertainty[] {
+  const changes = stock !== broughtIn;
+  const reasons = [
+    ...(flow.uncosted !== 0 && (changes || (hadGoods && !counted)) ? (['unnamed'] as const) : []),
+    ...(flow.lumps === 0 ? [] : (['lumps'] as const)),
+  ];
+  return reasons.length === 0 && changes ? ['otherDays'] : reasons;
+}
+
+function basisOf(estimate: EstimateOver | null, estimated: boolean): Basis {
+  if (estimated) return estimate?.enclosed ? 'shelfValues' : 'margin';
+  return estimate?.hadGoods && estimate.flow.uncosted !== 0 ? 'counts' : 'items';
+}
+
+export function certaintyOf(
+  earnings: Earnings,
+  { estimate, averaged, belowZero, unpriced }: Doubts,
+  digits: number,
+): Certainty {
+  const estimated = estimate ? estimateReasons(estimate) : [];
+  const reasons: Uncertainty[] = [
+    ...estimated,
+    ...(earnings.estimate ? (['estimate'] as const) : []),
+    ...(averaged && estimated.length === 0 ? (['averaged'] as const) : []),
+    ...(belowZero ? (['belowZero'] as const) : []),
+  ];
+  const [less, more] = estimate && estimated.length > 0 && !estimate.counted ? estimate.margins : [0, 0];
+  const stale =
+    reasons.length === 0
+      ? 0
+      : WANDER *
+        (Math.abs(earnings.costOfGoodsSold) + (estimate?.counted ? Math.abs(estimate.flow.lumps) : 0));
+  const coin = smallestAmount(digits);
+  const rounded = (margin: number): Thousandths => Math.ceil(margin / coin) * coin;
+  return {
+    level: reasons.length > 0 ? 'estimate' : 'exact',
+    reasons,
+    basis: basisOf(estimate, estimated.length > 0),
+    least: earnings.earned - rounded(more + stale + (estimated.length > 0 ? 0 : unpriced)),
+    most: earnings.earned + rounded(less + stale),
+  };
 }

@@ -15,11 +15,13 @@ import type { Movement } from '../stock/movement';
  * | `category` | its id                | `amount`                                                                |
  * | `account`  | its id                | `amount` (change in balance)                                            |
  * | `item`     | its id                | `amount`, `quantity` (sold less refunded), `count` (sales), `cost` (of goods sold), `shelfQuantity`, `shelfValue` (changes) |
- * | `stock`    | an Effect             | `shelfQuantity`, `shelfValue` (changes), `quantity` (sold at an unknown cost) |
- * | `unnamed`  | `sale`                | `amount` of the sales that name no item or no quantity                  |
+ * | `stock`    | an Effect             | `shelfQuantity`, `shelfValue` (changes), `quantity` (sold at an unknown cost), `amount` (proceeds) |
+ * | `unnamed`  | an item's id          | `shelfQuantity`, `shelfValue` that were sold without naming it          |
+ * | `goods`    | `uncosted`, `lumps`, `found`, `counts` | `amount`, as in `GoodsFlow`; `count` of items counted  |
  * | `raised`, `lowered` | a person's or group's id | `amount` that raised or lowered the balance, which gives a debt its age |
  */
-export type Measure = 'flow' | 'category' | 'account' | 'item' | 'stock' | 'unnamed' | 'raised' | 'lowered';
+export type Measure =
+  'flow' | 'category' | 'account' | 'item' | 'stock' | 'unnamed' | 'goods' | 'raised' | 'lowered';
 
 export const FIGURES = ['amount', 'count', 'quantity', 'cost', 'shelfQuantity', 'shelfValue'] as const;
 export type Figures = Record<(typeof FIGURES)[number], number>;
@@ -52,6 +54,12 @@ export function resultOf(flows: readonly { key: string; amount: Thousandths }[])
   return { income, outflow, profit: income - outflow };
 }
 
+/** Goods found extra, or found gone with no word that they were lost. Purchases and sales with no item may be why. */
+function isUnexplained({ kind, effect, delta, leftAs }: Movement): boolean {
+  if (kind === 'count' || kind === 'alreadyCounted') return effect !== 'broughtIn' && leftAs === null;
+  return kind === 'adjust' && (delta > 0 || effect === 'soldUnnamed');
+}
+
 /** Changes to the running totals. A sign of 1 adds a posting or movement, and −1 takes it away. */
 export class Tally {
   private readonly days = new Totals('day');
@@ -62,7 +70,7 @@ export class Tally {
   readonly wallets = new Map<string, Thousandths>();
 
   addPosting(posting: EntryPosting, sign: number): void {
-    const { kind, date, role, flow, accountId, categoryId, itemId, quantity } = posting;
+    const { kind, date, role, flow, accountId, categoryId, itemId, quantity, goods } = posting;
     const [change, size] = [sign * posting.amount, sign * Math.abs(posting.amount)];
     if (startsEntry(posting)) this.at('flow', date, flow).count += sign;
     if (posting.amount > 0) {
@@ -75,23 +83,33 @@ export class Tally {
     if (accountId !== null && isDebtAccount(kind) && role !== 'recovery')
       this.at(posting.amount > 0 ? 'raised' : 'lowered', date, accountId).amount += size;
     if (categoryId !== null) this.at('category', date, categoryId).amount += size;
-    if (kind === 'sale' && (itemId === null || quantity === null))
-      this.at('unnamed', date, kind).amount += size;
+    if (goods === 'sale' && kind === 'sale') this.at('goods', date, 'uncosted').amount += size;
+    if (goods === 'lump') this.at('goods', date, 'lumps').amount += change;
     if (itemId === null || (kind !== 'sale' && role !== 'refund')) return;
     const item = this.at('item', date, itemId);
+    if (kind === 'sale') item.count += sign;
+    // A lot bears the cost of what it sells, so that says nothing of what the item earns.
+    if (goods === 'lot') return;
     item.amount -= change;
     item.quantity -= Math.sign(change) * (quantity ?? 0);
-    if (kind === 'sale') item.count += sign;
   }
 
-  addMovement({ itemId, date, effect, delta, valueDelta, unknownCost }: Movement, sign: number): void {
+  addMovement(movement: Movement, sign: number): void {
+    const { itemId, date, kind, effect, delta, valueDelta, unknownCost, proceeds, soldAs } = movement;
     const [item, stock] = [this.at('item', date, itemId), this.at('stock', date, effect)];
-    for (const total of [item, stock]) {
+    for (const total of effect === 'soldUnnamed'
+      ? [item, stock, this.at('unnamed', date, itemId)]
+      : [item, stock]) {
       total.shelfQuantity += sign * delta;
       total.shelfValue += sign * valueDelta;
     }
     if (effect === 'sold') item.cost -= sign * valueDelta;
+    if (soldAs !== null) this.at('item', date, soldAs).cost -= sign * valueDelta;
     stock.quantity += sign * unknownCost;
+    stock.amount += sign * proceeds;
+    this.at('goods', date, 'uncosted').amount -= sign * proceeds;
+    if (isUnexplained(movement)) this.at('goods', date, 'found').amount += sign * valueDelta;
+    if (kind === 'count') this.at('goods', date, 'counts').count += sign;
   }
 
   /** Gives the changes so far, by day, month and year, and forgets them. */

@@ -1,16 +1,35 @@
 import { discountedLines } from '../entries/amounts';
-import type { DayTotal, Disposal, Entry, Payment, Refund, Transaction, Transfer } from '../entries/entry';
+import type {
+  DayTotal,
+  Disposal,
+  Entry,
+  Line,
+  Payment,
+  Refund,
+  Transaction,
+  Transfer,
+} from '../entries/entry';
 import { refundedLine, REFUNDS } from '../entries/refunds';
 import { ValidationError } from '../errors';
 import { opposite, totalOf, type Thousandths } from '../numbers/money';
-import { BUILT_IN, isIncome, isPerson, type AccountKind, type TransactionType } from '../records/kinds';
+import {
+  BUILT_IN,
+  isIncome,
+  isPerson,
+  type AccountKind,
+  type ItemKind,
+  type TransactionType,
+} from '../records/kinds';
+import { isInLot } from '../records/tag';
 import { flowKey, type FlowEnd } from './flows';
-import { DERIVED_PART, posting, type EntryPosting, type Posting, type Role } from './posting';
+import { DERIVED_PART, posting, type EntryPosting, type GoodsLine, type Posting, type Role } from './posting';
 
 // Which way money goes, for each kind of entry. No other code knows it.
 
 export interface PostingContext {
   kindOf(accountId: string): AccountKind;
+  itemKindOf(itemId: string): ItemKind;
+  isForEquipment(categoryId: string): boolean;
   /** For a refund, the entry that it takes back. */
   original?: Entry;
   /**
@@ -75,34 +94,42 @@ function recovery(sides: Posting[], derived: Thousandths, account: Account): Mov
   return person && derived !== 0 ? [forgiven('recovery', person, derived, account)] : [];
 }
 
-function ofTransaction(entry: Transaction, account: Account): Move[] {
+function goodsIn(entry: Transaction, line: Line, context: PostingContext): GoodsLine | null {
+  if (entry.kind === 'sale') return isInLot(entry) ? 'lot' : line.recipe?.inputs.length === 0 ? null : 'sale';
+  if (entry.kind !== 'purchase') return null;
+  const kind = line.itemId === null ? null : context.itemKindOf(line.itemId);
+  if (kind === 'asset' || (kind === null && context.isForEquipment(entry.categoryId))) return 'equipment';
+  if (isInLot(entry)) return 'lot';
+  return kind === 'stock' && line.quantity !== null ? 'named' : 'lump';
+}
+
+function ofTransaction(entry: Transaction, context: PostingContext, account: Account): Move[] {
   const { kind, categoryId } = entry;
-  const lines = discountedLines(entry).map(({ amount, itemId, quantity }) =>
-    posting(kind, amount, { categoryId, itemId, quantity }),
-  );
+  const lines = discountedLines(entry).map((line) => {
+    const { amount, itemId, quantity } = line;
+    return posting(kind, amount, { categoryId, itemId, quantity, goods: goodsIn(entry, line, context) });
+  });
   return paidFor('transaction', kind, lines, entry, account);
 }
 
-function ofDayTotal({ accountId, categoryId }: DayTotal, unnamed: Thousandths, account: Account): Move[] {
-  const sales = posting('sale', unnamed, { categoryId });
+function ofDayTotal(entry: DayTotal, unnamed: Thousandths, account: Account): Move[] {
+  const { accountId, categoryId } = entry;
+  const sales = posting('sale', unnamed, { categoryId, goods: isInLot(entry) ? 'lot' : 'sale' });
   return [{ ...between('dayTotal', 'sale', [sales], [account(accountId, unnamed, TRADING)]), derived: true }];
 }
 
-function ofRefund(
-  entry: Refund,
-  original: Entry | undefined,
-  derived: Thousandths,
-  account: Account,
-): Move[] {
+function ofRefund(entry: Refund, context: PostingContext, account: Account): Move[] {
+  const { original, derived = 0 } = context;
   const { kind, amount, categoryId, quantity, payments } = entry;
-  const { itemId } = refundedLine(entry, original);
+  const line = refundedLine(entry, original);
+  const goods = goodsIn(original as Transaction, line, context);
   const accountId = entry.accountId ?? (original as Transaction).accountId;
   const { type } = REFUNDS[kind];
   return [
     ...paidFor(
       kind,
       type,
-      [posting(type, amount, { categoryId, itemId, quantity })],
+      [posting(type, amount, { categoryId, itemId: line.itemId, quantity, goods })],
       { accountId, payments },
       account,
     ),
@@ -140,7 +167,8 @@ function ofDisposal({ itemId, sale }: Disposal, account: Account): Move[] {
   return [between('disposal', 'otherIncome', [income], [account(sale.accountId, sale.amount, TRADING)])];
 }
 
-function movesOf(entry: Entry, { kindOf, original, derived = 0 }: PostingContext): Move[] {
+function movesOf(entry: Entry, context: PostingContext): Move[] {
+  const { kindOf, derived = 0 } = context;
   const account: Account = (accountId, amount, allowed) => {
     const kind = kindOf(accountId);
     if (allowed && !allowed.includes(kind)) throw new ValidationError('wrongAccount', 'accountId');
@@ -152,12 +180,12 @@ function movesOf(entry: Entry, { kindOf, original, derived = 0 }: PostingContext
     case 'expense':
     case 'otherIncome':
     case 'otherOutflow':
-      return ofTransaction(entry, account);
+      return ofTransaction(entry, context, account);
     case 'dayTotal':
       return ofDayTotal(entry, derived, account);
     case 'refund':
     case 'supplierReturn':
-      return ofRefund(entry, original, derived, account);
+      return ofRefund(entry, context, account);
     case 'transfer':
       return ofTransfer(entry, derived, account);
     case 'writeOff':
@@ -171,19 +199,27 @@ function movesOf(entry: Entry, { kindOf, original, derived = 0 }: PostingContext
     case 'count':
     case 'cost':
     case 'batch':
+    case 'shelfValue':
       return [];
   }
+}
+
+/** Equipment is no cost of a lot or an activity: its wear is. */
+function bearsTag({ kind, categoryId, goods }: Posting): boolean {
+  return categoryId === null ? kind === 'writtenOff' || kind === 'letOff' : goods !== 'equipment';
 }
 
 /** What an entry does to wallets, people, loans, savings, the owner, income and costs. */
 export function postingsOf(entry: Entry, context: PostingContext): EntryPosting[] {
   const { seq, date } = entry;
+  const { tag } = context.original ?? entry;
   return movesOf(entry, context).flatMap(({ role, from, to, derived }, place) => {
     const flow = flowKey(from[0]?.kind as FlowEnd, to[0]?.kind as FlowEnd);
     const part = derived ? DERIVED_PART : place;
     return [...from, ...to].map((side, leg) => ({
       ...side,
       amount: leg < from.length ? opposite(side.amount) : side.amount,
+      tagId: tag && bearsTag(side) ? tag.tagId : null,
       seq,
       part,
       leg,

@@ -1,4 +1,5 @@
 import type { EquipmentEvent } from '../equipment/depreciation';
+import type { Estimate } from '../estimate/estimate';
 import { opposite, type Thousandths } from '../numbers/money';
 import type { Account } from '../records/account';
 import type { Effect } from '../stock/movement';
@@ -12,6 +13,8 @@ const OTHER_SIDE_OF_STOCK: Record<Effect, ValueKind> = {
   purchased: 'intoStock',
   sold: 'goodsSold',
   soldUnnamed: 'goodsSold',
+  ingredient: 'goodsSold',
+  toLot: 'putInLots',
   lost: 'stockLost',
   takenHome: 'goodsTaken',
   batch: 'beingMade',
@@ -36,4 +39,18 @@ export function equipmentPostings({ kind, amount }: EquipmentEvent, itemId: stri
 
 export function openingPostings({ id, kind, opening }: Account): Posting[] {
   return [posting(kind, opening, { accountId: id }), posting('broughtIn', opposite(opening))];
+}
+
+/** A change in the estimate of what is on the shelf. What was not brought in is a cost, or takes one back. */
+export function estimatePostings({ stock, broughtIn }: Estimate): Posting[] {
+  return [
+    posting('estimatedStock', stock),
+    posting('broughtIn', opposite(broughtIn)),
+    posting('estimatedCost', broughtIn - stock),
+  ];
+}
+
+/** A change in what a lot holds. */
+export function lotPostings(change: Thousandths, tagId: string | null = null): Posting[] {
+  return [posting('lot', change, { tagId }), posting('heldInLots', opposite(change))];
 }

@@ -18,7 +18,9 @@ export interface Part {
 }
 
 /** The postings are one entry's, in order. */
-export function partsOf(postings: readonly Omit<EntryPosting, 'seq' | 'date' | 'leg' | 'kind'>[]): Part[] {
+export function partsOf(
+  postings: readonly Omit<EntryPosting, 'seq' | 'date' | 'leg' | 'kind' | 'goods' | 'tagId'>[],
+): Part[] {
   const parts: Part[] = [];
   let last: Part | undefined;
   for (const { part, role, flow, amount, accountId, categoryId, itemId, quantity } of postings) {

@@ -14,7 +14,15 @@ export type ValueKind =
   | 'goodsSold'
   | 'stockLost'
   | 'depreciation'
-  | 'equipmentGone';
+  | 'equipmentGone'
+  | 'estimatedStock'
+  | 'estimatedCost'
+  | 'lot'
+  | 'heldInLots'
+  | 'putInLots';
+
+/** What a line of a sale or purchase means for the shelf. A `lump` is goods bought with no item or no quantity. */
+export type GoodsLine = 'sale' | 'named' | 'lump' | 'equipment' | 'lot';
 
 /**
  * What something does to one account. Value comes from the accounts whose amount is below zero and goes to those whose
@@ -28,10 +36,23 @@ export interface Posting {
   categoryId: string | null;
   itemId: string | null;
   quantity: Thousandths | null;
+  goods: GoodsLine | null;
+  /** Only income and costs have one. */
+  tagId: string | null;
 }
 
 export function posting(kind: Posting['kind'], amount: Thousandths, about: Partial<Posting> = {}): Posting {
-  return { kind, amount, accountId: null, categoryId: null, itemId: null, quantity: null, ...about };
+  return {
+    kind,
+    amount,
+    accountId: null,
+    categoryId: null,
+    itemId: null,
+    quantity: null,
+    goods: null,
+    tagId: null,
+    ...about,
+  };
 }
 
 /** By how much these postings raise the accounts of one kind. */

@@ -8,12 +8,16 @@ export const ingredientsSchema = z
   .refine((inputs) => new Set(inputs.map((input) => input.itemId)).size === inputs.length, 'sameItemTwice');
 export type Ingredient = z.output<typeof ingredientsSchema>[number];
 
+/** A service's recipe may have no inputs, which says that it uses no goods. */
+export const recipeSchema = z.object({ makes: field.aboveZero, inputs: ingredientsSchema });
+export type Recipe = z.output<typeof recipeSchema>;
+
 export const itemSchema = z.object({
   id: field.id,
   name: field.requiredText(60),
   kind: z.enum(ITEM_KINDS),
   unit: field.text(30).default(''),
-  /** For stock, the opening cost: what a unit costs now comes from the fold. */
+  /** For stock, the opening cost: what a unit costs now comes from the fold. 0 is a cost that is not known. */
   unitCost: field.zeroOrMore.default(0),
   salePrice: field.zeroOrMore.nullable().default(null),
   reorderLevel: field.zeroOrMore.nullable().default(null),
@@ -23,7 +27,7 @@ export const itemSchema = z.object({
     .object({ name: field.requiredText(30), size: field.aboveZero })
     .nullable()
     .default(null),
-  recipe: z.object({ makes: field.aboveZero, inputs: ingredientsSchema }).nullable().default(null),
+  recipe: recipeSchema.nullable().default(null),
   digits: field.digits,
   archived: field.archived,
   ...field.look,

@@ -8,6 +8,7 @@ import formats from './format.json';
 import { itemSchema } from './item';
 import { memoSchema } from './memo';
 import { profileSchema } from './profile';
+import { tagSchema } from './tag';
 
 /** The number of the way that records are stored: in the database, in its undo log and in a backup. */
 export const FORMAT: number = formats.current;
@@ -18,6 +19,7 @@ export const RECORD_SCHEMAS = {
   categories: categorySchema,
   accounts: accountSchema,
   items: itemSchema,
+  tags: tagSchema,
   entries: entrySchema,
   plans: planSchema,
   startupCosts: startupCostSchema,

@@ -1,12 +1,27 @@
 import type { Day } from '../calendar/day';
 import type { Thousandths } from '../numbers/money';
 import type { Item } from '../records/item';
+import { isInLot } from '../records/tag';
 import type { StockChange } from './changes';
-import { emptyStock, type Movement } from './movement';
-import { StockState } from './stockState';
+import { emptyStock, type Movement, type StockLevel } from './movement';
+import { StockState, type Goods } from './stockState';
 import { partOf, StockStep } from './stockStep';
 
-export type FoldedItem = Pick<Item, 'kind' | 'unitCost'>;
+export interface FoldedItem extends Pick<Item, 'kind' | 'unitCost'> {
+  /** Where the opening cost is not known, what the first purchase cost stands in for it. */
+  standIn?: Goods | null;
+}
+
+/** Whether a step came before the same day's sales that ran short, or before its count. */
+export interface SameDayQuestion {
+  change: StockChange;
+  about: 'shortfall' | 'count';
+}
+
+function firstLevel({ kind, unitCost, standIn }: FoldedItem): StockLevel {
+  if (kind !== 'stock') return emptyStock(0);
+  return standIn ? emptyStock(standIn.value, standIn.quantity) : emptyStock(unitCost);
+}
 
 /** What was folded before. It need not be all of it: `loadStockState` in the store says what matters. */
 export interface StoredStock {
@@ -18,8 +33,7 @@ export interface StoredStock {
 
 export interface Folded {
   movements: Movement[];
-  /** The steps that may cover a shortfall of their own day. */
-  sameDayQuestions: StockChange[];
+  sameDayQuestions: SameDayQuestion[];
 }
 
 /** Equipment has a quantity that no transaction changes, and movements without value. A service has neither. */
@@ -52,14 +66,18 @@ function take(change: StockChange, step: StockStep, state: StockState, batchCost
       return step.takeOut(quantity, 'purchased', change.amount);
     case 'use':
       return step.takeOut(quantity, 'batch');
+    case 'ingredient':
+      return step.takeOut(quantity, 'ingredient');
     case 'takenHome':
       return step.takeOut(quantity, 'takenHome');
     case 'dispose':
       return step.takeOut(quantity, 'lost');
     case 'adjust':
-      return quantity > 0
-        ? step.bringIn(quantity, 'lost')
-        : step.takeOut(-quantity, change.soldUnnamed ? 'soldUnnamed' : 'lost');
+      if (quantity > 0) return step.bringIn(quantity, 'lost');
+      return step.takeOut(
+        -quantity,
+        isInLot(change) ? 'toLot' : change.reason === 'soldUnnamed' ? 'soldUnnamed' : 'lost',
+      );
     case 'count':
       return step.count(quantity);
     case 'cost':
@@ -77,7 +95,7 @@ export function foldStock(
   const batchCosts = new Map<number, Thousandths>();
   const folded: Folded = { movements: [], sameDayQuestions: [] };
   for (const [id, item] of items)
-    states.set(id, new StockState(emptyStock(item.kind === 'stock' ? item.unitCost : 0)));
+    states.set(id, new StockState(firstLevel(item), item.kind === 'stock' && item.unitCost === 0));
 
   function remember(movement: Movement): void {
     states.get(movement.itemId)?.remember(movement);
@@ -98,7 +116,8 @@ export function foldStock(
       state.changeOn(movement.date, movement.delta);
       folded.movements.push(movement);
     }
-    if (step.needsSameDayAnswer) folded.sameDayQuestions.push(change);
+    if (step.question && item.kind === 'stock')
+      folded.sameDayQuestions.push({ change, about: step.question });
   }
   return folded;
 }

@@ -12,6 +12,7 @@ export type ChangeKind =
   | 'takenHome'
   | 'count'
   | 'use'
+  | 'ingredient'
   | 'make'
   | 'cost'
   | 'dispose';
@@ -24,10 +25,19 @@ export const STOCKING: readonly MovementKind[] = ['opening', 'purchase', 'make',
 
 /**
  * Where a movement's value counts in Earned and Worth. A `shortfall` is brought in, as an estimate.
- * `soldUnnamed` is cost of goods sold too, but no sale of this item stands against it.
+ * `soldUnnamed` and `ingredient` are cost of goods sold too, but no sale of this item stands against them.
  */
 export type Effect =
-  'broughtIn' | 'shortfall' | 'purchased' | 'sold' | 'soldUnnamed' | 'lost' | 'takenHome' | 'batch';
+  | 'broughtIn'
+  | 'shortfall'
+  | 'purchased'
+  | 'sold'
+  | 'soldUnnamed'
+  | 'ingredient'
+  | 'lost'
+  | 'takenHome'
+  | 'batch'
+  | 'toLot';
 
 /** An item after a record. Its unit cost is `costValue ÷ costQuantity`, which is never rounded. */
 export interface StockLevel {
@@ -37,6 +47,8 @@ export interface StockLevel {
   costQuantity: Thousandths;
   /** The place in entry order of the last count, or 0. */
   countSeq: number;
+  /** How much of the quantity came with no cost of its own. It is taken to leave first. */
+  uncosted: Thousandths;
 }
 
 export interface Movement extends StockLevel {
@@ -52,14 +64,19 @@ export interface Movement extends StockLevel {
   valueDelta: Thousandths;
   /** The record that it concerns: the one that ran short, the sale that is returned, the batch it went into. */
   about: number | null;
-  /** For a shortfall, how the missing goods left. */
+  /** For a shortfall, how the missing goods left. For a count, `lost` if the owner said so. */
   leftAs: Effect | null;
   /** How much was sold with no known cost. */
   unknownCost: Thousandths;
+  /** What the goods were sold for, if they have a cost. */
+  proceeds: Thousandths;
+  /** For an ingredient, the item that was sold. */
+  soldAs: string | null;
+  tagId: string | null;
 }
 
-export function emptyStock(unitCost: Thousandths): StockLevel {
-  return { quantity: 0, value: 0, costValue: unitCost, costQuantity: ONE, countSeq: 0 };
+export function emptyStock(costValue: Thousandths, costQuantity: Thousandths = ONE): StockLevel {
+  return { quantity: 0, value: 0, costValue, costQuantity, countSeq: 0, uncosted: 0 };
 }
 
 type Costed = Pick<StockLevel, 'costValue' | 'costQuantity'>;
@@ -74,4 +91,4 @@ export function unitCostOf(level: Costed): Thousandths {
   return atUnitCost(level, ONE, 3);
 }
 
-export type ItemWithStock = Item & Omit<StockLevel, 'countSeq'> & { low: boolean };
+export type ItemWithStock = Item & Omit<StockLevel, 'countSeq' | 'uncosted'> & { low: boolean };

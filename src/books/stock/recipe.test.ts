@@ -1,4 +1,4 @@
-import { recipeCost } from './recipe';
+import { recipeCost, scaledInputs } from './recipe';
 
 const items = ['salt', 'yeast'].map((id) => ({ id, costValue: 10_000, costQuantity: 3000 }));
 const inputs = items.map(({ id }) => ({ itemId: id, quantity: 1000 }));
@@ -13,4 +13,19 @@ test('a very cheap unit keeps its third decimal, as it does on its own page', ()
 
 test.each([null, 0, NaN])('a recipe that makes %p has no cost yet', (makes) => {
   expect(recipeCost({ makes, inputs }, items, 2)).toBeNull();
+});
+
+test('a new yield scales only the inputs that the recipe filled in', () => {
+  const recipe = {
+    makes: 40_000,
+    inputs: [
+      { itemId: 'flour', quantity: 10_000 },
+      { itemId: 'salt', quantity: 200 },
+    ],
+  };
+  const typed = [{ itemId: 'flour', quantity: 12_000 }, recipe.inputs[1]];
+  expect(scaledInputs(typed, recipe, 38_000, ['flour']).map(({ quantity }) => quantity)).toEqual([
+    12_000, 190,
+  ]);
+  expect(scaledInputs(typed, null, 38_000, [])).toEqual(typed);
 });

@@ -27,24 +27,33 @@ export class StockState {
   private readonly counts: Movement[] = [];
   private lastCounted: Day = '';
 
-  constructor(public level: StockLevel) {}
+  /** The movements of the latest record. A sale can take an item as itself, and in several recipes. */
+  latest: Movement[] = [];
+
+  constructor(
+    public level: StockLevel,
+    readonly lacksOpeningCost: boolean,
+  ) {}
 
   remember(movement: Movement): void {
     const { kind, seq, date, delta, valueDelta, about, leftAs } = movement;
     if (movement.countSeq !== this.level.countSeq) this.shortfalls.clear();
     this.level = movement;
+    if (this.latest[0]?.seq === seq) this.latest.push(movement);
+    else this.latest = [movement];
     this.stocked ||= STOCKING.includes(kind);
     if (kind === 'count') {
       this.counts.push(movement);
       if (date > this.lastCounted) this.lastCounted = date;
     } else if (kind === 'shortfall' && leftAs) {
-      this.shortfalls.set(date + seq, { seq, date, leftAs, quantity: delta, value: valueDelta });
+      if (add(this.shortfalls.get(date + seq), delta, valueDelta) === undefined)
+        this.shortfalls.set(date + seq, { seq, date, leftAs, quantity: delta, value: valueDelta });
     } else if (kind === 'sale') {
       this.sales.set(seq, { quantity: -delta, value: -valueDelta });
     } else if (about !== null && kind === 'cover') {
       if (add(this.shortfalls.get(date + about), delta, valueDelta) === 0)
         this.shortfalls.delete(date + about);
-    } else if (about !== null && (kind === 'return' || kind === 'realCost')) {
+    } else if (about !== null && (kind === 'return' || (kind === 'realCost' && movement.effect === 'sold'))) {
       add(this.sales.get(about), -delta, -valueDelta);
     }
   }
@@ -78,6 +87,12 @@ export class StockState {
       missing -= part;
     }
     return parts;
+  }
+
+  /** The last count of a day, if it found a gain or a loss. */
+  differenceOn(day: Day): Movement | undefined {
+    const count = day > this.lastCounted ? undefined : this.counts.filter(({ date }) => date === day).pop();
+    return count?.effect === 'broughtIn' || count?.delta === 0 ? undefined : count;
   }
 
   /** The count that already held whatever happened on this day. */

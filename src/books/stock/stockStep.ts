@@ -1,23 +1,37 @@
 import { exact, ONE, opposite, share, type Thousandths } from '../numbers/money';
 import type { StockChange } from './changes';
-import { atUnitCost, type Effect, type Movement, type MovementKind, type StockLevel } from './movement';
+import {
+  atUnitCost,
+  type ChangeKind,
+  type Effect,
+  type Movement,
+  type MovementKind,
+  type StockLevel,
+} from './movement';
 import type { StockState } from './stockState';
 
-type Extras = Partial<Pick<Movement, 'date' | 'about' | 'leftAs' | 'unknownCost'>>;
+type Extras = Partial<Pick<Movement, 'date' | 'about' | 'leftAs' | 'unknownCost' | 'proceeds' | 'soldAs'>>;
+
+/** What these became has its value already, so a correction of their cost goes straight to goods sold. */
+const PASSED_ON: readonly Effect[] = ['batch', 'ingredient', 'toLot'];
+
+const MAY_PRECEDE_COUNT: readonly ChangeKind[] = ['purchase', 'make', 'sale', 'takenHome', 'adjust'];
 
 /** One step being worked out on one item: the ways in which goods can come in and go out. */
 export class StockStep {
-  /** A shortfall of the same day may be covered, and the user has not said whether it is. */
-  needsSameDayAnswer = false;
+  /** What this step may have come before on its own day, if the user has not said whether it did. */
+  question: 'shortfall' | 'count' | null = null;
   private readonly level: StockLevel;
   private readonly movements: Movement[] = [];
+  private readonly earlier: readonly Movement[];
 
   constructor(
     private readonly change: StockChange,
     private readonly state: StockState,
   ) {
-    const { quantity, value, costValue, costQuantity, countSeq } = state.level;
-    this.level = { quantity, value, costValue, costQuantity, countSeq };
+    const { quantity, value, costValue, costQuantity, countSeq, uncosted } = state.level;
+    this.level = { quantity, value, costValue, costQuantity, countSeq, uncosted };
+    this.earlier = state.latest.filter(({ seq }) => seq === change.seq);
   }
 
   /** Goods come in, at the unit cost unless their value is known. */
@@ -27,7 +41,8 @@ export class StockStep {
     knownValue?: Thousandths,
     about: number | null = null,
   ): void {
-    const count = this.state.countAfter(this.change.date);
+    const count = this.countThatHeld(quantity);
+    if (knownValue && this.change.kind === 'make' && !count) this.standIn(knownValue, quantity);
     const value = knownValue ?? (count ? this.atCountCost(count, quantity) : this.atUnitCost(quantity));
     this.move(this.change.kind, effect, quantity, value, { about });
     if (count) this.undoGain(count, quantity, value);
@@ -36,12 +51,14 @@ export class StockStep {
 
   /** Goods go out, at the unit cost unless their own cost is known and leaves some value for the rest. */
   takeOut(quantity: Thousandths, effect: Effect, knownValue = Infinity): void {
-    const { kind, date, seq } = this.change;
+    const { kind, date, seq, amount, soldAs } = this.change;
     const about = kind === 'use' ? seq : null;
-    const count = this.state.countAfter(date);
+    const count = this.countThatHeld(-quantity);
     const missing = count ? [] : this.state.runsOut(date, quantity);
     const wasThere = count ? quantity : Math.min(quantity, this.level.quantity);
-    const unknownCost = kind === 'sale' && this.level.costValue === 0 ? wasThere : 0;
+    const [sold, costed] = [kind === 'sale' || kind === 'ingredient', this.level.costValue > 0];
+    const unknownCost = !sold ? 0 : costed ? Math.min(wasThere, this.level.uncosted) : wasThere;
+    const proceeds = sold && costed ? amount : 0;
     for (const [day, part] of missing)
       this.move('shortfall', 'shortfall', part, this.atUnitCost(part), {
         date: day,
@@ -54,39 +71,66 @@ export class StockStep {
       : leavesSome
         ? knownValue
         : this.costOfLeaving(quantity);
-    if (count) this.move('alreadyCounted', count.effect, quantity, value, { date: count.date });
-    this.move(kind, effect, -quantity, opposite(value), { about, unknownCost });
+    if (count)
+      this.move('alreadyCounted', count.effect, quantity, value, { date: count.date, leftAs: count.leftAs });
+    this.move(kind, effect, -quantity, opposite(value), { about, unknownCost, proceeds, soldAs });
   }
 
   count(found: Thousandths): void {
     const delta = found - this.level.quantity;
     const value = delta < 0 ? opposite(this.costOfLeaving(-delta)) : this.atUnitCost(delta);
-    const sold = delta <= 0 && this.change.soldUnnamed;
+    const { reason } = this.change;
+    const sold = delta <= 0 && reason === 'soldUnnamed';
     this.level.countSeq = this.change.seq;
     this.move(
       'count',
       !this.state.stocked && delta >= 0 ? 'broughtIn' : sold ? 'soldUnnamed' : 'lost',
       delta,
       value,
+      { leftAs: delta < 0 && reason !== null && !sold ? 'lost' : null },
     );
   }
 
   revalue(unitCost: Thousandths): void {
-    Object.assign(this.level, { costValue: unitCost, costQuantity: ONE });
+    Object.assign(this.level, { costValue: unitCost, costQuantity: ONE, uncosted: 0 });
     this.move('cost', 'broughtIn', 0, this.atUnitCost(this.level.quantity) - this.level.value);
   }
 
   /** Every movement carries the shelf as the whole step left it, so that the fold can go on from any record. */
   finish(): Movement[] {
     this.noteUnitCost();
-    for (const movement of this.movements) Object.assign(movement, this.level);
+    for (const movement of [...this.earlier, ...this.movements]) Object.assign(movement, this.level);
     return this.movements;
+  }
+
+  /**
+   * The count that held this change already: a later day's, or its own day's if the user says so. She is asked about
+   * any arrival after a surplus, but about goods that leave only if they are most of what was missing.
+   */
+  private countThatHeld(delta: Thousandths): Movement | undefined {
+    const { kind, date, coversSameDay } = this.change;
+    const [later, own] = [this.state.countAfter(date), this.state.differenceOn(date)];
+    if (later || !own || !MAY_PRECEDE_COUNT.includes(kind)) return later;
+    const part = delta / own.delta;
+    if (part < 0 || (delta < 0 && (part <= 0.5 || part > 1))) return undefined;
+    if (coversSameDay === null) this.question = 'count';
+    return coversSameDay ? own : undefined;
+  }
+
+  /** Goods that have no cost take that of the first batch. A purchase does this from the start: see `FoldedItem`. */
+  private standIn(costValue: Thousandths, costQuantity: Thousandths): void {
+    if (this.level.costValue > 0 || this.level.quantity === 0) return;
+    Object.assign(this.level, { costValue, costQuantity });
+    this.move('cost', 'broughtIn', 0, this.atUnitCost(this.level.quantity));
   }
 
   /** The count held these goods at its own cost. What they really cost goes to those still here, and the rest was sold. */
   private undoGain(count: Movement, quantity: Thousandths, value: Thousandths): void {
     const counted = this.atCountCost(count, quantity);
-    this.move('alreadyCounted', count.effect, -quantity, opposite(counted), { date: count.date });
+    this.move('alreadyCounted', count.effect, -quantity, opposite(counted), {
+      date: count.date,
+      leftAs: count.leftAs,
+    });
     const gone = quantity - Math.min(quantity, this.level.quantity);
     const fairShare =
       gone === quantity ? value - counted : share(value - counted, gone, quantity, this.change.digits);
@@ -100,15 +144,17 @@ export class StockStep {
     this.noteUnitCost();
     for (const { seq: about, date, leftAs, quantity: open, value } of this.state.shortfallsFrom(arrival)) {
       if (left === 0) return;
-      if (date === arrival && coversSameDay === null) this.needsSameDayAnswer = true;
+      if (date === arrival && coversSameDay === null) this.question ??= 'shortfall';
       if (date === arrival && !coversSameDay) continue;
       const quantity = Math.min(left, open);
       const estimate = partOf(value, quantity, open, digits);
       const correction = estimate - this.costOfLeaving(quantity);
       this.move('cover', 'shortfall', -quantity, opposite(estimate), { date, about });
-      // The batch has its value already, so its ingredients' real cost goes straight to goods sold.
       if (correction !== 0)
-        this.move('realCost', leftAs === 'batch' ? 'soldUnnamed' : leftAs, 0, correction, { date, about });
+        this.move('realCost', PASSED_ON.includes(leftAs) ? 'soldUnnamed' : leftAs, 0, correction, {
+          date,
+          about,
+        });
       left -= quantity;
     }
   }
@@ -142,10 +188,12 @@ export class StockStep {
     const { level, change } = this;
     level.quantity = exact(level.quantity + delta);
     level.value = exact(level.value + valueDelta);
+    if (delta < 0) level.uncosted = Math.max(0, level.uncosted + delta);
+    else if (effect === 'broughtIn' && this.state.lacksOpeningCost) level.uncosted += delta;
     this.movements.push({
       itemId: change.itemId,
       seq: change.seq,
-      step: this.movements.length,
+      step: this.earlier.length + this.movements.length,
       date: extras.date ?? change.date,
       kind,
       effect,
@@ -154,6 +202,9 @@ export class StockStep {
       about: extras.about ?? null,
       leftAs: extras.leftAs ?? null,
       unknownCost: extras.unknownCost ?? 0,
+      proceeds: extras.proceeds ?? 0,
+      soldAs: extras.soldAs ?? null,
+      tagId: kind === change.kind || kind === 'shortfall' ? (change.tag?.tagId ?? null) : null,
       ...level,
     });
   }

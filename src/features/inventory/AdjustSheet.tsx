@@ -16,6 +16,7 @@ import { AgainButton } from '@/widgets/AgainButton';
 import { DateField } from '@/widgets/DateField';
 import { DeleteEntryButton } from '@/widgets/DeleteEntry';
 import { FormSheet } from '@/widgets/FormSheet';
+import { TagField } from '@/widgets/TagPicker';
 import { MissingReason, type Missing } from './MissingReason';
 
 type Why = StockReason | 'home';
@@ -41,11 +42,12 @@ export function AdjustSheet({
     id: event?.id ?? newId(),
     way: (event?.kind === 'adjust' && event.quantity > 0 ? 'more' : 'fewer') as 'fewer' | 'more',
     reason: (event?.kind === 'takenHome' ? 'home' : (given ?? 'other')) as Why,
-    missing: (given === 'soldUnnamed' ? given : null) as Missing,
+    missing: (given === null || given === 'soldUnnamed' ? given : 'other') as Missing | null,
     quantity: event && 'quantity' in event ? Math.abs(event.quantity) : null,
     unitCost: event?.kind === 'cost' ? event.unitCost : null,
     date: event?.date ?? today,
     note: event?.note ?? '',
+    tag: event?.tag ?? null,
   });
   const { way, reason, missing, quantity, ...shared } = form.values;
   const saved = event?.id === shared.id ? event : undefined;
@@ -55,7 +57,7 @@ export function AdjustSheet({
     const record = { ...saved, ...shared, itemId: item.id, quantity: quantity as number };
     if (event && !adjusting)
       return writer.put('entries', [{ ...record, kind: event.kind, reason: missing } as NewEntry]);
-    if (reason === 'home') return writer.put('entries', [{ ...record, kind: 'takenHome' }]);
+    if (reason === 'home') return writer.put('entries', [{ ...record, kind: 'takenHome', tag: null }]);
     return writer.put('entries', [
       {
         ...record,
@@ -111,6 +113,7 @@ export function AdjustSheet({
       {(adjusting || event.kind === 'opening') && (
         <DateField label={t('common.date')} {...form.field('date')} />
       )}
+      {adjusting && item.kind === 'stock' && reason !== 'home' && <TagField {...form.field('tag')} />}
       <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
       {saved && adjusting && (
         <AgainButton onPress={() => form.reset({ ...form.values, id: newId(), date: today })} />

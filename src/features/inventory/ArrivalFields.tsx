@@ -55,7 +55,7 @@ export function ArrivalFields({ value, onChange, onLink }: Props): ReactElement 
       {bought && purchases.length > 0 && (
         <PickerField
           label={t('stock.whichPurchase')}
-          text={options.find(({ id }) => id === chosen)?.title ?? ''}
+          text={options.find(({ id }) => id === chosen)?.title ?? t('common.saved')}
           onPress={() => setOpen(true)}
           testID="which-purchase"
         />

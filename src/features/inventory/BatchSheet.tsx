@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { Batch } from '@/books/entries/entry';
-import { fitsExactly, ONE, share } from '@/books/numbers/money';
+import { ONE } from '@/books/numbers/money';
 import { newId } from '@/books/records/id';
 import type { Ingredient, Item } from '@/books/records/item';
-import type { Mix } from '@/books/stock/recipe';
+import { scaledInputs, type Mix } from '@/books/stock/recipe';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
@@ -15,7 +15,7 @@ import { DeleteEntryButton } from '@/widgets/DeleteEntry';
 import { FormSheet } from '@/widgets/FormSheet';
 import { Ingredients } from './Ingredients';
 
-/** Starts as the recipe. Making more or fewer scales what goes in, which can then still be corrected. */
+/** Starts as the recipe. Making more or fewer scales the inputs that the owner has not typed or saved. */
 export function BatchSheet({
   item,
   event,
@@ -35,16 +35,11 @@ export function BatchSheet({
     { quantity: 'makes' },
   );
   const { id, makes, inputs, date } = form.values;
+  const [typed, setTyped] = useState<string[]>([]);
   const saved = id === event?.id;
 
   function scale(next: number | null): void {
-    const scaled = inputs.map((input) => {
-      const usual = base.inputs.find(({ itemId }) => itemId === input.itemId)?.quantity;
-      return usual && next && fitsExactly(usual, (next * ONE) / base.makes) && Number.isSafeInteger(next)
-        ? { ...input, quantity: share(usual, next, base.makes, 3) }
-        : input;
-    });
-    form.set({ makes: next, inputs: scaled });
+    form.set({ makes: next, inputs: scaledInputs(inputs, event ? null : item.recipe, next, typed) });
   }
   const save = (writer: Writer): Promise<void> =>
     writer.put('entries', [
@@ -59,7 +54,11 @@ export function BatchSheet({
         {...form.field('makes')}
         onChange={scale}
       />
-      <Ingredients makingId={item.id} form={form as never} />
+      <Ingredients
+        makingId={item.id}
+        form={form as never}
+        onTyped={(itemId) => setTyped([...typed, itemId])}
+      />
       <DateField label={t('common.date')} {...form.field('date')} />
       {saved && <AgainButton onPress={() => form.reset({ ...form.values, id: newId(), date: today })} />}
       {saved && <DeleteEntryButton entryId={id} onGone={onClose} />}

@@ -20,10 +20,12 @@ export function Ingredients({
   form,
   makingId,
   onNew,
+  onTyped,
 }: {
   makingId: string;
   /** Offers an ingredient that is not an item yet. */
   onNew?: () => void;
+  onTyped?: (itemId: string) => void;
   form: Pick<RecordForm<Mix>, 'values' | 'field' | 'set'>;
 }): ReactElement {
   const { t, money, digits } = useTranslator();
@@ -41,6 +43,7 @@ export function Ingredients({
     <>
       {inputs.map(({ itemId }, place) => {
         const { name = '', unit = '' } = itemOf(itemId) ?? {};
+        const field = form.field(`inputs.${place}.quantity`);
         return (
           <Inline key={itemId} gap="none" style={{ alignItems: 'flex-end' }}>
             <Stack grow>
@@ -48,7 +51,11 @@ export function Ingredients({
                 kind="quantity"
                 unit={unit}
                 label={unit ? `${name} (${unit})` : name}
-                {...form.field(`inputs.${place}.quantity`)}
+                {...field}
+                onChange={(quantity) => {
+                  onTyped?.(itemId);
+                  field.onChange(quantity);
+                }}
               />
             </Stack>
             <IconButton

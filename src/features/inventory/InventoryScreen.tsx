@@ -6,6 +6,7 @@ import { useLive, usePages } from '@/hooks/book';
 import { useGo } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
+import { unnamedEquipment } from '@/store/queries/equipment';
 import { INVENTORY_VIEWS, inventoryValue, itemPage, type InventoryView } from '@/store/queries/inventory';
 import { Button } from '@/ui/Button';
 import { Chip, Strip } from '@/ui/Chip';
@@ -19,7 +20,7 @@ import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
 import { space } from '@/ui/theme';
 import { BatchSheet } from './BatchSheet';
-import { ItemRow } from './ItemRow';
+import { ItemRow, UnnamedEquipment } from './ItemRow';
 
 export default function InventoryScreen(): ReactElement {
   const { t, money } = useTranslator();
@@ -30,9 +31,28 @@ export default function InventoryScreen(): ReactElement {
   const { rows, more } = usePages(itemPage, { view, search });
   const value = useLive(inventoryValue, useToday());
 
+  const unnamed = useLive(unnamedEquipment) ?? [];
+  const offered = search !== '' ? [] : view === 'asset' ? unnamed : view === 'all' ? unnamed.slice(-1) : [];
+
+  /** A search hides the filters, so it drops them. Archived items are found only under their own, which stays in view. */
+  function find(text: string): void {
+    setSearch(text);
+    if (view !== 'archived') setView('all');
+  }
+
   const header = (
     <Stack gap="s" style={{ paddingHorizontal: space.l, paddingBottom: space.s }}>
-      <SearchBox value={search} onChange={setSearch} />
+      <SearchBox value={search} onChange={find} />
+      {search !== '' && view === 'archived' && (
+        <Strip>
+          <Chip
+            label={t('stock.views.archived')}
+            selected
+            onPress={() => setView('all')}
+            testID="view-archived"
+          />
+        </Strip>
+      )}
       {!!value?.items && search === '' && (
         <>
           <Card flush>
@@ -77,9 +97,18 @@ export default function InventoryScreen(): ReactElement {
                 />
               ),
             )}
+            <Chip
+              icon={PICTURES.boxes}
+              label={t('reports.names.tags')}
+              onPress={() => go.navigate('Tags')}
+              testID="open-tags"
+            />
           </Strip>
         </>
       )}
+      {offered.map((asset) => (
+        <UnnamedEquipment key={asset.id} asset={asset} />
+      ))}
     </Stack>
   );
   const empty =
@@ -103,7 +132,11 @@ export default function InventoryScreen(): ReactElement {
         renderItem={({ item }) => <ItemRow item={item} onMake={() => setMaking(item)} />}
         onEndReached={more}
         ListHeaderComponent={header}
-        ListEmptyComponent={rows && <EmptyState look={lookOf({ kind: 'stock' })} text={empty} />}
+        ListEmptyComponent={
+          rows && offered.length === 0 ? (
+            <EmptyState look={lookOf({ kind: 'stock' })} text={empty} />
+          ) : undefined
+        }
       />
       {making && <BatchSheet item={making} onClose={() => setMaking(undefined)} />}
     </Screen>

@@ -1,30 +1,52 @@
+import Info from '@icons/info';
 import type { ReactElement } from 'react';
+import type { EquipmentHistory } from '@/books/equipment/depreciation';
 import { ONE } from '@/books/numbers/money';
 import { newId } from '@/books/records/id';
 import { BUILT_IN, ITEM_KINDS } from '@/books/records/kinds';
 import { unitCostOf, type ItemWithStock } from '@/books/stock/movement';
+import { NO_GOODS } from '@/books/stock/recipe';
 import { useOnce, useProfile } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
-import { useParams } from '@/hooks/navigation';
+import { useParams, type Routes } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { useLeave } from '@/hooks/useLeave';
 import { useTranslator } from '@/i18n/useTranslator';
 import { equipmentCategory } from '@/presets/presetCategory';
-import { addItem, askIfItemNameTaken, editItem, type Arrival } from '@/store/commands/items';
+import { arrivalOfEquipment } from '@/store/commands/equipmentPurchases';
+import { editItem } from '@/store/commands/itemCorrections';
+import { addItem, askIfItemNameTaken, type Arrival } from '@/store/commands/items';
+import type { Db } from '@/store/database/book';
 import type { Writer } from '@/store/database/writer';
+import { unnamedEquipment } from '@/store/queries/equipment';
 import { getItem } from '@/store/queries/lookups';
 import { Button } from '@/ui/Button';
-import { Choice } from '@/ui/fields/Choice';
+import { Choice, Toggle } from '@/ui/fields/Choice';
 import { LookField } from '@/ui/fields/LookField';
 import { NumberField } from '@/ui/fields/NumberField';
 import { TextField } from '@/ui/fields/TextField';
-import { Inline } from '@/ui/Layout';
+import { Card, Inline } from '@/ui/Layout';
 import { lookOf } from '@/ui/pictures/looks';
 import { Screen } from '@/ui/Screen';
+import { Callout } from '@/ui/Status';
 import { DateField } from '@/widgets/DateField';
 import { ArrivalFields, type ArrivalValues } from './ArrivalFields';
 
-function ItemForm({ item }: { item: ItemWithStock | null }): ReactElement {
+interface Loaded {
+  item: ItemWithStock | null;
+  /** The purchase that new equipment came with. */
+  bought?: EquipmentHistory;
+}
+
+async function load(db: Db, params: Routes['ItemForm']): Promise<Loaded> {
+  const unnamed = params?.purchaseId === undefined ? [] : await unnamedEquipment(db);
+  return {
+    item: await getItem(db, params?.itemId ?? ''),
+    bought: unnamed.find(({ id }) => id === params?.purchaseId),
+  };
+}
+
+function ItemForm({ item, bought }: Loaded): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const params = useParams<'ItemForm'>();
@@ -33,35 +55,39 @@ function ItemForm({ item }: { item: ItemWithStock | null }): ReactElement {
   const form = useRecordForm(
     {
       id: item?.id ?? params?.newId ?? newId(),
-      name: item?.name ?? params?.name ?? '',
-      kind: item?.kind ?? params?.kind ?? 'stock',
+      name: item?.name ?? bought?.name.slice(0, 60) ?? '',
+      kind: item?.kind ?? (bought ? 'asset' : 'stock'),
       unit: item?.unit ?? '',
-      unitCost: item && unitCostOf(item),
+      unitCost: item && (unitCostOf(item) || null),
+      noGoods: item?.recipe?.inputs.length === 0,
       salePrice: item?.salePrice ?? null,
       quantity: item?.quantity ?? null,
       reorderLevel: item?.reorderLevel ?? null,
-      purchaseDate: item ? item.purchaseDate : today,
-      usefulLifeMonths: item?.usefulLifeMonths ?? null,
+      purchaseDate: item ? item.purchaseDate : (bought?.purchaseDate ?? today),
+      usefulLifeMonths: (item ?? bought)?.usefulLifeMonths ?? null,
       packName: item?.pack?.name ?? '',
       packSize: item?.pack?.size ?? null,
       icon: item?.icon ?? null,
       colour: item?.colour ?? null,
       since: today,
       arrival: {
-        how: params?.name ? 'bought' : 'had',
+        how: bought ? 'bought' : 'had',
         walletId: BUILT_IN.wallet,
-        entryId: null,
+        entryId: bought?.id ?? null,
       } as ArrivalValues,
     },
-    { 'pack.name': 'packName', 'pack.size': 'packSize', date: 'since' },
+    { 'pack.name': 'packName', 'pack.size': 'packSize', date: item ? 'purchaseDate' : 'since' },
   );
   const leave = useLeave(form.isDirty);
-  const { quantity, packName, packSize, arrival, since, ...values } = form.values;
+  const { quantity, packName, packSize, arrival, since, noGoods, ...values } = form.values;
   const [stock, asset] = [values.kind === 'stock', values.kind === 'asset'];
+
+  const asksAboutGoods = values.kind === 'service' && !item?.recipe?.inputs.length;
 
   async function write(writer: Writer): Promise<void> {
     const draft = {
       ...values,
+      ...(asksAboutGoods && { recipe: noGoods ? NO_GOODS : null }),
       unitCost: values.unitCost ?? 0,
       salePrice: asset ? null : values.salePrice,
       reorderLevel: stock ? values.reorderLevel : null,
@@ -73,7 +99,7 @@ function ItemForm({ item }: { item: ItemWithStock | null }): ReactElement {
           : null,
     };
 
-    const bought = {
+    const paid = {
       walletId: arrival.walletId,
       category: asset ? equipmentCategory(translator) : undefined,
     };
@@ -81,11 +107,17 @@ function ItemForm({ item }: { item: ItemWithStock | null }): ReactElement {
       arrival.how === 'had'
         ? { had: true, since }
         : arrival.entryId === null
-          ? bought
+          ? paid
           : { entryId: arrival.entryId };
-    await (item
-      ? editItem(writer, draft, quantity ?? 0)
-      : addItem(writer, draft, quantity ?? (asset ? ONE : 0), came));
+    if (item) await editItem(writer, draft, quantity ?? 0);
+    else if (asset)
+      await addItem(
+        writer,
+        draft,
+        quantity ?? ONE,
+        await arrivalOfEquipment(writer, draft, quantity ?? ONE, came),
+      );
+    else await addItem(writer, draft, quantity ?? 0, came);
     await askIfItemNameTaken(writer, draft.id, translator.nameOf);
   }
   async function save(): Promise<void> {
@@ -121,8 +153,13 @@ function ItemForm({ item }: { item: ItemWithStock | null }): ReactElement {
         />
       </Inline>
       <Inline wrap>
-        {(stock || asset) && (
-          <NumberField grow kind="price" label={t('stock.unitCost')} {...form.field('unitCost')} />
+        {(stock || asset || asksAboutGoods) && (
+          <NumberField
+            grow
+            kind="price"
+            label={t(asksAboutGoods ? 'recipe.oneCosts' : 'stock.unitCost')}
+            {...form.field('unitCost')}
+          />
         )}
         {!asset && (
           <NumberField grow kind="price" label={t('stock.salePrice')} {...form.field('salePrice')} />
@@ -151,6 +188,14 @@ function ItemForm({ item }: { item: ItemWithStock | null }): ReactElement {
             <NumberField grow kind="whole" label={t('stock.life')} {...form.field('usefulLifeMonths')} />
           )}
         </Inline>
+      )}
+      {asset && item && values.unitCost !== (item.unitCost || null) && (
+        <Callout icon={Info} text={t('stock.correctsEquipment')} testID="corrects-equipment" />
+      )}
+      {asksAboutGoods && (
+        <Card flush>
+          <Toggle title={t('stock.noGoods')} detail={t('stock.noGoodsMeans')} {...form.field('noGoods')} />
+        </Card>
       )}
       {asset && <DateField label={t('stock.purchaseDate')} {...form.field('purchaseDate')} />}
       {!item && (asset || (stock && !!quantity)) && (
@@ -182,6 +227,6 @@ function ItemForm({ item }: { item: ItemWithStock | null }): ReactElement {
 }
 
 export default function ItemFormScreen(): ReactElement | null {
-  const item = useOnce(getItem, useParams<'ItemForm'>()?.itemId ?? '');
-  return item === undefined ? null : <ItemForm item={item} />;
+  const loaded = useOnce(load, useParams<'ItemForm'>());
+  return loaded ? <ItemForm {...loaded} /> : null;
 }

@@ -1,14 +1,14 @@
 import TriangleAlert from '@icons/triangle-exclamation-point';
 import type { ReactElement } from 'react';
 import type { Day } from '@/books/calendar/day';
-import { equipmentValue } from '@/books/equipment/depreciation';
+import { equipmentValue, valueOn, type EquipmentHistory } from '@/books/equipment/depreciation';
 import type { Thousandths } from '@/books/numbers/money';
 import type { ItemWithStock } from '@/books/stock/movement';
 import { useGo } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
 import { Button } from '@/ui/Button';
-import { Inline, Stack } from '@/ui/Layout';
+import { Card, Inline, Stack } from '@/ui/Layout';
 import { lookOf } from '@/ui/pictures/looks';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
@@ -49,7 +49,7 @@ export function ItemRow({ item, onMake }: { item: ItemWithStock; onMake: () => v
       >
         <LowBadge item={item} />
       </Row>
-      {item.recipe && !item.archived && (
+      {item.kind === 'stock' && item.recipe && !item.archived && (
         <Inline style={{ paddingLeft: 70, paddingRight: space.l, paddingBottom: space.s }}>
           <Button
             small
@@ -63,5 +63,23 @@ export function ItemRow({ item, onMake }: { item: ItemWithStock; onMake: () => v
         </Inline>
       )}
     </Stack>
+  );
+}
+
+/** A purchase of equipment that is not an item yet. Tapping it makes it one. */
+export function UnnamedEquipment({ asset }: { asset: EquipmentHistory }): ReactElement {
+  const { t, money } = useTranslator();
+  const go = useGo();
+  return (
+    <Card flush>
+      <Row
+        title={asset.name || t('stock.unnamedEquipment')}
+        detail={t('stock.nameIt')}
+        look={lookOf({ kind: 'asset' })}
+        figure={money(valueOn(asset, useToday()))}
+        onPress={() => go.navigate('ItemForm', { purchaseId: asset.id })}
+        testID="unnamed-equipment"
+      />
+    </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { StockEntry } from '@/books/entries/entry';
+import { isInLot } from '@/books/records/tag';
 import type { ItemWithStock } from '@/books/stock/movement';
 import { usePages } from '@/hooks/book';
 import { useGo, useOpenEntry } from '@/hooks/navigation';
@@ -40,9 +41,11 @@ export function MovementList({ item, header, valueSign, ...filter }: Props): Rea
     return (
       <Row
         title={
-          line.kind === 'adjust' && line.entry.kind === 'adjust' && line.entry.reason
-            ? t(`stock.reasons.${line.entry.reason}`)
-            : t(`stock.moves.${line.kind}`)
+          line.kind === 'adjust' && line.delta < 0 && isInLot(line.entry)
+            ? t('tags.putIn')
+            : line.kind === 'adjust' && line.entry.kind === 'adjust' && line.entry.reason
+              ? t(`stock.reasons.${line.entry.reason}`)
+              : t(`stock.moves.${line.kind}`)
         }
         detail={[
           day(line.date),

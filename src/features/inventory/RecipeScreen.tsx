@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { ONE } from '@/books/numbers/money';
 import { newId } from '@/books/records/id';
 import type { Item } from '@/books/records/item';
 import type { Mix } from '@/books/stock/recipe';
@@ -38,7 +39,7 @@ function useNewIngredient(form: RecordForm<Mix>): () => void {
 
 function RecipeForm({ item }: { item: Item }): ReactElement {
   const { t } = useTranslator();
-  const form = useRecordForm<Mix>(item.recipe ?? { makes: null, inputs: [] });
+  const form = useRecordForm<Mix>(item.recipe ?? { makes: item.kind === 'service' ? ONE : null, inputs: [] });
   const leave = useLeave(form.isDirty);
   const addNew = useNewIngredient(form);
   const write = (writer: Writer): Promise<void> => saveRecipe(writer, item.id, form.values);
@@ -48,8 +49,13 @@ function RecipeForm({ item }: { item: Item }): ReactElement {
       title={`${t('recipe.title')} · ${item.name}`}
       footer={<Button label={t('common.save')} onPress={save} testID="save" />}
     >
-      <Text colour="muted">{t('recipe.why')}</Text>
-      <NumberField kind="quantity" unit={item.unit} label={t('recipe.makes')} {...form.field('makes')} />
+      <Text colour="muted">{t(item.kind === 'service' ? 'recipe.whyService' : 'recipe.why')}</Text>
+      <NumberField
+        kind="quantity"
+        unit={item.unit}
+        label={t(item.kind === 'service' ? 'recipe.enoughFor' : 'recipe.makes')}
+        {...form.field('makes')}
+      />
       <Ingredients makingId={item.id} form={form} onNew={addNew} />
     </Screen>
   );

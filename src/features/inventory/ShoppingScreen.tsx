@@ -7,7 +7,7 @@ import { useGo } from '@/hooks/navigation';
 import { share } from '@/hooks/shareOrPrint';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
-import { shoppingList } from '@/store/queries/inventory';
+import { shoppingList } from '@/store/queries/shopping';
 import { Button } from '@/ui/Button';
 import { List } from '@/ui/List';
 import { lookOf } from '@/ui/pictures/looks';

@@ -13,5 +13,6 @@ export const inventoryScreens: Screens = {
   DisposalForm: { load: () => import('./DisposalScreen'), form: true },
   Movements: { load: () => import('./MovementsScreen') },
   StockCount: { load: () => import('./CountScreen'), form: true },
+  ShelfValueForm: { load: () => import('./ShelfValueScreen'), form: true },
   ShoppingList: { load: () => import('./ShoppingScreen') },
 };

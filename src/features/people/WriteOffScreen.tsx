@@ -3,6 +3,7 @@ import type { Day } from '@/books/calendar/day';
 import type { Thousandths } from '@/books/numbers/money';
 import { asDebt } from '@/books/postings/debts';
 import { newId } from '@/books/records/id';
+import type { TagLink } from '@/books/records/tag';
 import { useOnce } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useParams, type Routes } from '@/hooks/navigation';
@@ -20,11 +21,12 @@ import { Text } from '@/ui/Text';
 import { AmountPad } from '@/widgets/AmountPad';
 import { DateField } from '@/widgets/DateField';
 import { DeleteEntryButton } from '@/widgets/DeleteEntry';
+import { TagField } from '@/widgets/TagPicker';
 
 interface Loaded {
   person: AccountWithBalance;
   saved: boolean;
-  values: { id: string; date: Day; amount: Thousandths | null; note: string };
+  values: { id: string; date: Day; amount: Thousandths | null; note: string; tag: TagLink | null };
 }
 
 async function load(db: Db, params: Routes['WriteOffForm'], today: Day): Promise<Loaded | null> {
@@ -38,6 +40,7 @@ async function load(db: Db, params: Routes['WriteOffForm'], today: Day): Promise
     date: entry?.date ?? today,
     amount: amount > 0 ? amount : null,
     note: entry?.note ?? '',
+    tag: entry?.tag ?? null,
   };
   return { person, saved: entry !== null, values };
 }
@@ -64,6 +67,7 @@ function WriteOffForm({ person, saved, values }: Loaded): ReactElement {
       <Text colour="muted">{t(`money.explain.${kind}`, { name: nameOf(person) })}</Text>
       <AmountPad onSubmit={save} {...form.field('amount')} />
       <DateField label={t('common.date')} {...form.field('date')} />
+      <TagField {...form.field('tag')} />
       <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
       {saved && <DeleteEntryButton entryId={values.id} onGone={leave} />}
     </Screen>

@@ -116,7 +116,7 @@ export async function fillPracticeBook(writer: Writer, translator: Translator): 
     salePrice: PRICES[id][1] && money(PRICES[id][1]),
     reorderLevel: id in GOODS ? 25 * ONE : null,
     pack: id === 'rice' ? { name: t('units.sack'), size: 50 * ONE } : null,
-    recipe: id === 'bread' ? { makes: 20 * ONE, inputs: [{ itemId: 'flour', quantity: 4 * ONE }] } : null,
+    ...(id === 'bread' && { recipe: { makes: 20 * ONE, inputs: [{ itemId: 'flour', quantity: 4 * ONE }] } }),
   }));
   await setUpBook(writer, {
     profile: {

@@ -2,6 +2,7 @@ import type { Day } from '@/books/calendar/day';
 import type { NewEntry } from '@/books/entries/entry';
 import { amountFor, ONE, totalOf, type Thousandths } from '@/books/numbers/money';
 import { BUILT_IN } from '@/books/records/kinds';
+import { NO_GOODS } from '@/books/stock/recipe';
 
 type Undated<Given> = Given extends unknown ? Omit<Given, 'id' | 'date'> & { id?: string } : never;
 
@@ -48,6 +49,7 @@ export class PracticeEntries {
         itemId,
         quantity,
         unitPrice,
+        recipe: itemId === 'charging' ? NO_GOODS : null,
         amount: amountFor(quantity, unitPrice, 3),
       };
     });

@@ -102,6 +102,7 @@ export function ReportsScreen(): ReactElement {
         {row('items', PICTURES.tag)}
         {row('weekdays', CalendarDays)}
         {row('trend', Trend)}
+        {row('tags', PICTURES.boxes)}
       </Section>
       <Section title={t('reports.toShow')}>
         {row('summary', PICTURES.handshake)}

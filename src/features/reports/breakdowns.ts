@@ -58,7 +58,7 @@ export function monthWithin(month: Month, last: Day): DayRange {
 }
 
 /** The result of each of these months, the last of them only up to the last day of a report. */
-export async function resultsWithin(db: Db, months: Month[], last: Day): ReturnType<typeof monthlyResults> {
+async function resultsWithin(db: Db, months: Month[], last: Day): ReturnType<typeof monthlyResults> {
   const results = await monthlyResults(db, months);
   const part = await resultOver(db, monthWithin(monthOf(last), last));
   return results.map((result) => (result.month === monthOf(last) ? { ...result, ...part } : result));

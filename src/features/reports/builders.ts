@@ -3,17 +3,34 @@ import type { Db } from '@/store/database/book';
 import { hasEntriesOn } from '@/store/queries/entries';
 import { categories, trend, weekdays } from './breakdowns';
 import { cashFlow, moved, wallets } from './cashFlow';
-import { profitAndLoss, story, taken } from './earned';
-import { behindStock, equipment, shelf, stock } from './goods';
+import { story, taken } from './earned';
+import { estimate } from './estimate';
+import { behindStock, equipment, ingredients, shelf, stock } from './goods';
 import { item, items } from './items';
+import { profitAndLoss } from './profitAndLoss';
 import { soFar, type Report, type ReportRequest } from './report';
 import { summary } from './summary';
+import { lots, tag, tags } from './tags';
 import { balances, broughtIn, worth } from './worth';
 
 const BUILDERS = {
-  ...{ story, profitAndLoss, worth, cashFlow, categories, trend, items, weekdays, summary },
+  ...{ story, profitAndLoss, worth, cashFlow, categories, trend, items, weekdays, summary, tags },
   // These open from a figure of another report.
-  ...{ shelf, stock, equipment, balances, broughtIn, moved, wallets, taken, item },
+  ...{
+    shelf,
+    stock,
+    equipment,
+    balances,
+    broughtIn,
+    moved,
+    wallets,
+    taken,
+    item,
+    ingredients,
+    estimate,
+    lots,
+    tag,
+  },
   ...{
     bought: behindStock('bought'),
     sold: behindStock('sold'),

@@ -1,38 +1,60 @@
 import Hourglass from '@icons/hourglass';
+import type { Certainty } from '@/books/figures/certainty';
 import type { Earnings } from '@/books/figures/earnings';
-import { opposite, totalOf } from '@/books/numbers/money';
 import { flowEnds, riseOf } from '@/books/postings/flows';
 import { isIncome, isOutflow, TRANSACTION_TYPES, type AccountKind } from '@/books/records/kinds';
+import type { Translator } from '@/i18n/translator';
 import type { Db } from '@/store/database/book';
-import { earningsOver, qualifiedEarnings, type QualifiedEarnings } from '@/store/queries/earnings';
+import {
+  earningsOver,
+  qualifiedEarnings,
+  type QualifiedEarnings,
+  type Shared,
+} from '@/store/queries/earnings';
+import { getProfile, listItems } from '@/store/queries/lookups';
 import { totalsOver, type KeyTotal } from '@/store/queries/totals';
 import { lookOf } from '@/ui/pictures/looks';
 import { PICTURES } from '@/ui/pictures/pictures';
-import { categoryLines } from './breakdowns';
+import { lookOfTag } from '@/ui/pictures/tagLook';
 import { linkToFlows } from './cashFlow';
 import {
+  ESTIMATE_LOOK,
   nonZero,
   totalled,
   type Builder,
   type Line,
-  type Link,
   type Report,
   type ReportRequest,
 } from './report';
 
+export function earnedLabel({ t }: Translator, { level }: Certainty): string {
+  return t(level === 'exact' ? 'reports.earned' : 'reports.earnedAbout');
+}
+
+export async function shelfQuestion(db: Db): Promise<Report['askShelf']> {
+  return {
+    byItem: !!(await getProfile(db))?.modules.inventory && (await listItems(db, ['stock'], '', 1)).length > 0,
+  };
+}
+
 /** Earned, with all that has to be said beside it. */
 export async function labelledEarnings(
   db: Db,
-  { translator: { t }, range }: ReportRequest,
-): Promise<QualifiedEarnings & Pick<Report, 'notes' | 'needsCount' | 'headline'>> {
-  const earnings = await qualifiedEarnings(db, range);
-  const { level, reasons } = earnings.certainty;
-  const label = t(level === 'exact' ? 'reports.earned' : 'reports.earnedAbout');
+  { translator, range }: ReportRequest,
+  shared?: Shared,
+): Promise<QualifiedEarnings & Pick<Report, 'notes' | 'estimateOf' | 'askShelf' | 'headline'>> {
+  const earnings = await qualifiedEarnings(db, range, shared);
+  const { level, reasons, basis } = earnings.certainty;
   return {
     ...earnings,
-    notes: reasons.map((reason) => t(`reports.notes.${reason}`)),
-    needsCount: reasons.includes('count'),
-    headline: level === 'unknown' ? undefined : { label, amount: earnings.earned, testID: 'month-earned' },
+    notes: reasons.map((reason) => translator.t(`reports.notes.${reason}`)),
+    estimateOf: level === 'exact' ? undefined : range,
+    askShelf: basis === 'margin' ? await shelfQuestion(db) : undefined,
+    headline: {
+      label: earnedLabel(translator, earnings.certainty),
+      amount: earnings.earned,
+      testID: 'month-earned',
+    },
   };
 }
 
@@ -98,6 +120,20 @@ export const story: Builder = async (db, request) => {
       link: { report: 'lost' },
     },
     {
+      label: t('reports.estimateLine'),
+      detail: t(all.estimated < 0 ? 'reports.estimateUsed' : 'reports.estimateUnused'),
+      amount: all.estimated,
+      look: ESTIMATE_LOOK,
+      link: { report: 'estimate' },
+      testID: 'estimate-line',
+    },
+    {
+      label: t(all.intoLots < 0 ? 'reports.lessInLots' : 'reports.moreInLots'),
+      amount: all.intoLots,
+      look: lookOfTag({ kind: 'lot' }),
+      link: { report: 'lots' },
+    },
+    {
       label: t('reports.equipmentBought'),
       amount: all.intoEquipment,
       look: lookOf({ kind: 'asset' }),
@@ -130,7 +166,7 @@ export const story: Builder = async (db, request) => {
   ];
   const afterwards: Line[] = [
     {
-      label: t('reports.earned'),
+      label: earnedLabel(request.translator, all.certainty),
       amount: all.earned,
       strong: true,
       look: { shape: PICTURES.star, tint: 'in' },
@@ -170,62 +206,9 @@ export const story: Builder = async (db, request) => {
     ...all,
     sections: [
       {
-        lines:
-          all.certainty.level === 'unknown'
-            ? [profit]
-            : nonZero([profit, ...steps.map((line) => ({ ...line, signed: true })), ...afterwards]),
+        lines: nonZero([profit, ...steps.map((line) => ({ ...line, signed: true })), ...afterwards]),
       },
       { title: t('reports.whyCash'), lines: nonZero([profit, ...elsewhere, cash]) },
-    ],
-  };
-};
-
-const entriesOf = (wanted: (type: string) => boolean): Link => ({
-  entries: { types: TRANSACTION_TYPES.filter(wanted) },
-});
-
-export const profitAndLoss: Builder = async (db, request) => {
-  const { t } = request.translator;
-  const all = await labelledEarnings(db, request);
-  const paid = await categoryLines(db, request, isOutflow);
-  const flows = await totalsOver(db, 'flow', request.range);
-  const costs: Line[] = [
-    ...paid,
-    { label: t('reports.lessIntoStock'), amount: -all.intoStock, link: { report: 'bought' } },
-    { label: t('reports.lessIntoEquipment'), amount: -all.intoEquipment, link: { report: 'equipment' } },
-    { label: t('reports.names.sold'), amount: all.costOfGoodsSold, link: { report: 'sold' } },
-    {
-      label: t(all.stockLost < 0 ? 'reports.stockFound' : 'reports.names.lost'),
-      amount: all.stockLost,
-      link: { report: 'lost' },
-    },
-    { label: t('reports.wear'), amount: all.depreciation, link: { report: 'equipment' } },
-    { label: t('reports.equipmentGone'), amount: all.equipmentGone, link: { report: 'equipment' } },
-    {
-      label: t('moves.writtenOff'),
-      amount: all.writtenOff,
-      link: linkToFlows(flows, 'writtenOff'),
-    },
-    { label: t('moves.letOff'), amount: opposite(all.letOff), link: linkToFlows(flows, 'letOff') },
-  ];
-  const total = (lines: Line[], link?: Link): Line[] => [
-    ...nonZero(lines).map((line) => ({ ...line, look: undefined })),
-    { label: t('common.total'), amount: totalOf(lines), strong: true, link },
-  ];
-  return {
-    ...all,
-    sections: [
-      {
-        title: t('common.income'),
-        lines: total(await categoryLines(db, request, isIncome), entriesOf(isIncome)),
-      },
-      {
-        title: t('reports.costs'),
-        lines:
-          all.certainty.level === 'unknown' || nonZero(costs).length === paid.length
-            ? total(paid, entriesOf(isOutflow))
-            : total(costs),
-      },
     ],
   };
 };

@@ -7,12 +7,22 @@ import {
 } from '@/books/equipment/depreciation';
 import { totalOf, type Thousandths } from '@/books/numbers/money';
 import type { Effect } from '@/books/stock/movement';
+import type { Translator } from '@/i18n/translator';
 import type { Db } from '@/store/database/book';
-import { stockByItem, stockOn } from '@/store/queries/earnings';
+import { estimateOn, stockByItem, stockOn } from '@/store/queries/earnings';
 import { equipmentHistories } from '@/store/queries/equipment';
 import { getItems, getProfile } from '@/store/queries/lookups';
+import { ShelfEstimate } from '@/store/queries/shelfEstimate';
 import { lookOf } from '@/ui/pictures/looks';
-import { largestFirst, nonZero, totalled, type Builder, type Line, type ReportRequest } from './report';
+import {
+  ESTIMATE_LOOK,
+  largestFirst,
+  nonZero,
+  totalled,
+  type Builder,
+  type Line,
+  type ReportRequest,
+} from './report';
 
 /** The days from the start date to the last of a report. */
 export async function sinceStart(db: Db, request: ReportRequest): Promise<ReportRequest> {
@@ -25,25 +35,26 @@ export async function sinceStart(db: Db, request: ReportRequest): Promise<Report
 /** The items behind one figure of stock. A sign of −1 shows what left the shelf as a cost. */
 export async function itemLines(
   db: Db,
-  { range }: ReportRequest,
+  { range, about }: ReportRequest,
   label: string,
   effects: Effect[],
   sign: 1 | -1,
 ): Promise<Line[]> {
-  const amounts = await stockByItem(db, effects, range);
+  const soldAs = about?.itemId;
+  const amounts = await stockByItem(db, effects, range, soldAs);
   return nonZero(
     (await getItems(db, amounts.keys())).map((item) => ({
       label: item.name,
       amount: sign * (amounts.get(item.id) ?? 0),
       look: lookOf(item),
-      link: { movements: { itemId: item.id, label, effects, sign }, range },
+      link: { movements: { itemId: item.id, label, effects, sign, soldAs }, range },
     })),
   ).sort(largestFirst);
 }
 
 const TRACED = {
   bought: ['purchased'],
-  sold: ['sold', 'soldUnnamed'],
+  sold: ['sold', 'soldUnnamed', 'ingredient'],
   lost: ['lost'],
   goodsTaken: ['takenHome'],
 } satisfies Record<string, Effect[]>;
@@ -62,6 +73,16 @@ function traced(db: Db, request: ReportRequest, name: Traced): Promise<Line[]> {
 export function behindStock(name: Traced): Builder {
   return async (db, request) => ({ sections: [totalled(request, await traced(db, request, name))] });
 }
+
+/** What the sales of one item took from the shelf by its recipe. */
+export const ingredients: Builder = async (db, request) => ({
+  sections: [
+    totalled(
+      request,
+      await itemLines(db, request, request.translator.t('reports.names.ingredients'), ['ingredient'], -1),
+    ),
+  ],
+});
 
 export const shelf: Builder = async (db, request) => {
   const { t } = request.translator;
@@ -88,7 +109,16 @@ export const stock: Builder = async (db, request) => {
     look: lookOf(item),
     link: { movements: { itemId: item.id, label, sign: 1 }, range },
   }));
-  return { period: day(range.to), sections: [totalled(request, nonZero(lines).sort(largestFirst))] };
+  const unlisted: Line = {
+    label: t('reports.estimateLine'),
+    amount: (await estimateOn(await ShelfEstimate.of(db), range.to)).stock,
+    look: ESTIMATE_LOOK,
+    workedOut: true,
+  };
+  return {
+    period: day(range.to),
+    sections: [totalled(request, nonZero([...lines.sort(largestFirst), unlisted]))],
+  };
 };
 
 type AmountOf = (asset: EquipmentHistory) => Thousandths;
@@ -97,10 +127,19 @@ export function happened(wanted: EquipmentEvent['kind'], range: DayRange): Amoun
   return (asset) => totalOf(equipmentOver(asset, range).filter(({ kind }) => kind === wanted));
 }
 
-export function equipmentLines(assets: readonly EquipmentHistory[], amountOf: AmountOf): Line[] {
+export function equipmentLines(
+  { t }: Translator,
+  assets: readonly EquipmentHistory[],
+  amountOf: AmountOf,
+): Line[] {
   const look = lookOf({ kind: 'asset' });
   return nonZero(
-    assets.map((asset) => ({ label: asset.name, amount: amountOf(asset), look, link: { itemId: asset.id } })),
+    assets.map((asset) => ({
+      label: asset.name || t('stock.unnamedEquipment'),
+      amount: amountOf(asset),
+      look,
+      link: asset.unnamed ? { entry: { id: asset.id, kind: 'purchase' } } : { itemId: asset.id },
+    })),
   );
 }
 
@@ -117,6 +156,8 @@ export const equipment: Builder = async (db, request) => {
     [t('reports.valueOn', { day: day(range.to) }), (asset) => valueOn(asset, range.to)],
   ];
   return {
-    sections: parts.map(([title, amountOf]) => totalled(request, equipmentLines(assets, amountOf), title)),
+    sections: parts.map(([title, amountOf]) =>
+      totalled(request, equipmentLines(request.translator, assets, amountOf), title),
+    ),
   };
 };

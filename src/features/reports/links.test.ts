@@ -33,10 +33,7 @@ async function shownBy(shop, link, range, seen) {
   const totals = report.sections.flatMap(({ lines }) =>
     lines.filter(({ strong }) => strong || lines.length === 1),
   );
-  // A story that withholds Earned says why in its place.
-  return link.report === 'story' && !report.headline
-    ? null
-    : [report.headline, ...totals].map((line) => line?.amount);
+  return [report.headline, ...totals].map((line) => line?.amount);
 }
 
 async function follow(shop, name, range, about, seen) {
@@ -44,10 +41,11 @@ async function follow(shop, name, range, about, seen) {
   if (seen.has(key)) return seen.get(key);
   const report = await build(shop, name, range, { about });
   seen.set(key, report);
-  for (const { label, amount, link, strong } of linesOf(report)) {
-    expect([key, label, !!link || strong]).toEqual([key, label, true]);
-    // Wear has no records, so equipment opens its own page.
-    const shown = link && !link.itemId && (await shownBy(shop, link, link.range ?? range, seen));
+  for (const { label, amount, link, strong, workedOut } of linesOf(report)) {
+    expect([key, label, !!link || strong || workedOut]).toEqual([key, label, true]);
+    // Wear has no records, so equipment opens its own page or its purchase. A lot opens its whole life.
+    const opensPage = link?.itemId || link?.entry || (name === 'lots' && link?.report);
+    const shown = link && !opensPage && (await shownBy(shop, link, link.range ?? range, seen));
     if (shown && amount !== 0)
       expect([key, label, shown.map(Math.abs)]).toEqual([
         key,
@@ -69,7 +67,7 @@ test.each(['kiosk', 'bakery', 1, 2, 3, 4])(
       MARCH,
       { from: '2026-02-11', to: addDays(shop.today, 30) },
     ])
-      for (const name of REPORTS.filter((each) => each !== 'weekdays'))
+      for (const name of [...REPORTS.filter((each) => each !== 'weekdays'), 'tags'])
         await follow(shop, name, range, undefined, seen);
     expect(seen.size).toBeGreaterThan(REPORTS.length * 5);
   },
@@ -97,21 +95,55 @@ test('an item that lost money is among the worst, however few there are', async 
   expect((await build(shop, 'items', MARCH)).sections.map(figuresOf)).toEqual([
     [['soap', 3]],
     [['rice', -1]],
+    [],
   ]);
 });
 
-test("the lender's summary withholds or marks a month whose cost is in another", async () => {
-  const shop = await newBook();
+test("the lender's summary has a figure for every month, and says how each is known", async () => {
+  const shop = await newBook({ startDate: '2025-12-01' });
   await shop.item('soda');
-  await shop.record('purchase', 100, { item: 'soda', quantity: 100, date: '2026-02-01' });
-  await shop.record('sale', 160, { date: '2026-02-20' });
-  await shop.event('count', 'soda', 20, { reason: 'soldUnnamed' });
-  const { headline, printed } = await build(shop, 'summary', MARCH, { forPaper: true });
-  expect(printed.find(({ columns }) => columns).rows.map(({ cells }) => cells[4])).toEqual([
-    '0.00',
-    '–',
-    '≈ -80.00',
-    '80.00',
+  await shop.record('purchase', 200, { item: 'soda', quantity: 200, date: '2025-12-01' });
+  await shop.record('sale', 20, { item: 'soda', quantity: 10, date: '2025-12-20' });
+  for (const date of ['2026-01-20', '2026-02-05', '2026-03-05']) {
+    await shop.record('sale', 80, { date });
+    if (date < '2026-03')
+      await shop.event('count', 'soda', date < '2026-02' ? 150 : 110, {
+        date: date < '2026-02' ? '2026-01-31' : '2026-02-10',
+        reason: 'soldUnnamed',
+      });
+  }
+  const { printed, notes } = await build(shop, 'summary', MARCH, { forPaper: true });
+  expect(printed.find(({ columns }) => columns).rows.map(({ cells }) => [cells[1], cells[5]])).toEqual([
+    ['From the records', '10.00'],
+    ['From stock counts', '40.00'],
+    ['From stock counts', '40.00'],
+    ['Estimate, from the usual margin', expect.stringMatching(/^≈ (39\.9|40\.0)/)],
+    ['', expect.stringMatching(/^≈ (129\.9|130\.0)/)],
   ]);
-  expect(headline).toMatchObject({ label: 'Really earned', amount: k(80) });
+  expect(printed[0].figures.map(({ label }) => label)).toEqual([
+    'Income',
+    'Really earned (estimate)',
+    'The business is worth (estimate)',
+  ]);
+  expect(notes).toEqual([
+    expect.stringMatching(/^Really earned is likely between \$1[12]\d.* and \$1[34]\d/),
+  ]);
+});
+
+test('Best and worst items ranks what a count found sold, and what a service is said to cost', async () => {
+  const shop = await newBook();
+  await shop.item('soda', { quantity: 120, unitCost: 1, salePrice: k(1.5) });
+  await shop.item('flour', { quantity: 10, unitCost: 2 });
+  await shop.item('haircut', { kind: 'service', unitCost: 2 });
+  await shop.record('sale', 177);
+  await shop.record('sale', 30, { item: 'haircut', quantity: 3 });
+  for (const item of ['soda', 'flour']) await shop.event('count', item, 2, { reason: 'soldUnnamed' });
+  expect((await build(shop, 'items', MARCH)).sections.map(figuresOf)).toEqual([
+    [
+      ['soda', 59],
+      ['haircut', 24],
+    ],
+    [],
+    [['flour', 16]],
+  ]);
 });

@@ -1,7 +1,10 @@
+import EqualApproximately from '@icons/equal-approximately';
 import { latestEntryDay, type Day, type DayRange } from '@/books/calendar/day';
+import type { Entry } from '@/books/entries/entry';
 import type { Bar } from '@/books/figures/chart';
 import { totalOf, type Thousandths } from '@/books/numbers/money';
 import type { AccountKind } from '@/books/records/kinds';
+import type { Tag } from '@/books/records/tag';
 import type { Block, Printable } from '@/files/document';
 import type { Routes } from '@/hooks/navigation';
 import type { Translator } from '@/i18n/translator';
@@ -14,13 +17,15 @@ export type Link =
   | { movements: Omit<Routes['Movements'], 'range'>; range?: DayRange }
   | { report: Routes['Report']['name']; about?: About; range?: DayRange }
   | { accountId: string; range?: DayRange }
-  | { itemId: string };
+  | { itemId: string }
+  | { entry: Pick<Entry, 'id' | 'kind'> };
 
 /** What a report that opens from a figure is narrowed to. */
 export interface About {
   /** In place of the report's own. */
   title?: string;
   itemId?: string;
+  tagId?: string;
   kind?: AccountKind;
   flows?: string[];
 }
@@ -34,6 +39,8 @@ export interface Line {
   strong?: boolean;
   /** Shown with its plus or minus, as a step in a sum. */
   signed?: boolean;
+  /** It comes from a rule and not from records, so it may open nothing. */
+  workedOut?: boolean;
   /** Draws the amount as a bar too. */
   tone?: Bar['tone'];
   link?: Link;
@@ -44,8 +51,14 @@ export interface Line {
 export interface Report {
   headline?: Pick<Line, 'label' | 'amount' | 'signed' | 'testID'>;
   notes?: string[];
-  /** Earned cannot be told until the shelf is counted, which the notes offer. */
-  needsCount?: boolean;
+  /** The headline is an estimate of these days. On screen, the page that it opens has the notes. */
+  estimateOf?: DayRange;
+  /** The shelf's value would narrow the estimate. `byItem` says that there are items to count. */
+  askShelf?: { byItem: boolean };
+  /** The lot or activity that it is about. */
+  tag?: Tag;
+  /** In place of the usual words for a report with no lines. */
+  empty?: string;
   sections: { title?: string; lines: Line[] }[];
   /** In place of the sections, on paper. */
   printed?: Block[];
@@ -131,3 +144,5 @@ export function toPrintable(
     footer: translator.t('reports.footer', { day: translator.day(today) }),
   };
 }
+
+export const ESTIMATE_LOOK: Look = { shape: EqualApproximately, tint: 'warning' };

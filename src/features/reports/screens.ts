@@ -7,6 +7,7 @@ import type { TOGETHER } from './together';
 declare module '@/hooks/navigation' {
   interface Routes {
     Report: { name: ReportName; range: DayRange; about?: About };
+    TagForm: { tagId: string } | undefined;
     CashBook: { accountId: string; range: DayRange };
   }
 }
@@ -17,6 +18,8 @@ function loader(name: keyof typeof TOGETHER): Loader {
 
 export const reportsScreens: Screens = {
   Story: { load: loader('ReportScreen') },
+  Tags: { load: loader('ReportScreen') },
+  TagForm: { load: () => import('./TagScreen'), form: true },
   Report: { load: loader('ReportScreen') },
   Reports: { load: loader('ReportsScreen') },
   CashBook: { load: loader('CashBookScreen') },

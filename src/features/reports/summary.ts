@@ -1,13 +1,12 @@
 import { monthOf, type Month } from '@/books/calendar/day';
+import type { Certainty } from '@/books/figures/certainty';
 import { sum } from '@/books/numbers/money';
 import { isIncome, TRANSACTION_TYPES } from '@/books/records/kinds';
 import type { Block } from '@/files/document';
 import { capitalised, type Translator } from '@/i18n/translator';
-import type { Db } from '@/store/database/book';
-import { qualifiedEarnings, worthOn, type QualifiedEarnings } from '@/store/queries/earnings';
-import { equipmentHistories } from '@/store/queries/equipment';
+import { qualifiedEarnings, sharedFigures, worthOn, type QualifiedEarnings } from '@/store/queries/earnings';
 import type { AccountWithBalance } from '@/store/queries/lookups';
-import { monthsUpTo, monthWithin, resultsWithin } from './breakdowns';
+import { monthsUpTo, monthWithin } from './breakdowns';
 import { labelledEarnings } from './earned';
 import { sinceStart } from './goods';
 import type { Builder, Line, ReportRequest } from './report';
@@ -37,40 +36,37 @@ function byKind({ translator: { t } }: ReportRequest, own: AccountWithBalance[])
 const labelOf = (translator: Translator, month: Month): string =>
   capitalised(translator.month(month, 'shortMonth'));
 
-async function monthTable(
-  db: Db,
-  { translator, range }: ReportRequest,
-  months: Month[],
-  total: QualifiedEarnings,
-): Promise<Block> {
+type MonthEarned = QualifiedEarnings & { month: Month };
+
+/** Beside each month's figure stands how it is known. */
+function howKnown({ t }: Translator, { reasons, basis }: Certainty): string {
+  return t(reasons.length > 0 && basis === 'items' ? 'reports.basis.guessedCosts' : `reports.basis.${basis}`);
+}
+
+function monthTable(translator: Translator, months: readonly MonthEarned[], total: QualifiedEarnings): Block {
   const { t, amount } = translator;
-  const assets = await equipmentHistories(db);
-  const cells = (label: string, each: QualifiedEarnings): string[] => [
-    label,
+  const figures = (each: QualifiedEarnings): string[] => [
     ...[each.income, each.outflow, each.profit].map(amount),
-    each.certainty.level === 'unknown'
-      ? '–'
-      : `${each.certainty.level === 'estimate' ? '≈ ' : ''}${amount(each.earned)}`,
+    `${each.certainty.level === 'exact' ? '' : '≈ '}${amount(each.earned)}`,
     amount(each.takenByOwner),
   ];
-  const rows = await Promise.all(
-    months.map(async (month) => ({
-      cells: cells(
-        labelOf(translator, month),
-        await qualifiedEarnings(db, monthWithin(month, range.to), assets),
-      ),
-    })),
-  );
   return {
+    wordColumns: 2,
     columns: [
       translator.symbol,
+      t('reports.howKnown'),
       t('common.income'),
       t('common.expenses'),
       t('common.profit'),
       t('reports.earned'),
       t('moves.tookHome'),
     ],
-    rows: [...rows, { cells: cells(t('common.total'), total), strong: true }],
+    rows: [
+      ...months.map((each) => ({
+        cells: [labelOf(translator, each.month), howKnown(translator, each.certainty), ...figures(each)],
+      })),
+      { cells: [t('common.total'), '', ...figures(total)], strong: true },
+    ],
   };
 }
 
@@ -81,10 +77,14 @@ export const summary: Builder = async (db, request) => {
   const whole = await sinceStart(db, request);
   const months = monthsUpTo(monthOf(range.to), 6).filter((month) => month >= monthOf(whole.range.from));
   const six = { from: `${months[0] ?? monthOf(range.to)}-01`, to: range.to };
-  const total = await labelledEarnings(db, { ...request, range: six });
-  const standing = await worthOn(db, range.to);
+  const shared = await sharedFigures(db);
+  const total = await labelledEarnings(db, { ...request, range: six }, shared);
+  const standing = await worthOn(db, range.to, shared);
+  const earned: MonthEarned[] = [];
+  for (const month of months)
+    earned.push({ month, ...(await qualifiedEarnings(db, monthWithin(month, range.to), shared)) });
   const { has, owes } = await hasAndOwes(db, whole, standing, (own) => byKind(request, own));
-  const sales = (await resultsWithin(db, months, range.to)).map(({ income, month }): Line => ({
+  const sales = earned.map(({ income, month }): Line => ({
     label: labelOf(translator, month),
     amount: income,
     tone: 'in',
@@ -95,6 +95,15 @@ export const summary: Builder = async (db, request) => {
     period: translator.days(six),
     sections: [
       { title: t('common.income'), lines: sales },
+      {
+        title: t('reports.earned'),
+        lines: earned.map(({ month, earned: amount, certainty }): Line => ({
+          label: labelOf(translator, month),
+          detail: howKnown(translator, certainty),
+          amount,
+          link: { report: 'story', range: monthWithin(month, range.to) },
+        })),
+      },
       { title: t('reports.has'), lines: has },
       { title: t('reports.owes'), lines: owes },
     ],
@@ -107,19 +116,28 @@ export const summary: Builder = async (db, request) => {
     { label: t('common.income'), amount: total.income },
     ...(total.headline ? [total.headline] : []),
     {
-      label: worthLabel(translator, (await qualifiedEarnings(db, whole.range)).certainty),
+      label: worthLabel(translator, (await qualifiedEarnings(db, whole.range, shared)).certainty),
       amount: standing.worth,
     },
   ];
+  const { level, least, most } = total.certainty;
   return {
     ...onScreen,
+    notes:
+      level === 'exact'
+        ? []
+        : [
+            [t('estimate.between', { least: money(least), most: money(most) }), ...(total.notes ?? [])].join(
+              ' ',
+            ),
+          ],
     printed: [
       { figures: figures.map((figure) => ({ label: figure.label, value: money(figure.amount) })) },
       {
         title: t('common.income'),
         bars: sales.map(({ label, amount: value }) => ({ label, value, tone: 'in' })),
       },
-      await monthTable(db, request, months, total),
+      monthTable(translator, earned, total),
       { title: t('reports.has'), rows: rows(has) },
       { title: t('reports.owes'), rows: rows(owes) },
     ],

@@ -3,13 +3,23 @@ import { sum, totalOf } from '@/books/numbers/money';
 import { asDebt, isDebt } from '@/books/postings/debts';
 import type { Translator } from '@/i18n/translator';
 import type { Db } from '@/store/database/book';
-import { accountsOn, worthOn, type Balance, type Worth } from '@/store/queries/earnings';
+import {
+  accountsOn,
+  estimateOn,
+  sharedFigures,
+  worthOn,
+  type Balance,
+  type Worth,
+} from '@/store/queries/earnings';
 import { equipmentHistories } from '@/store/queries/equipment';
 import { getAccounts, type AccountWithBalance } from '@/store/queries/lookups';
+import { ShelfEstimate } from '@/store/queries/shelfEstimate';
 import { lookOf } from '@/ui/pictures/looks';
+import { lookOfTag } from '@/ui/pictures/tagLook';
 import { labelledEarnings } from './earned';
 import { equipmentLines, happened, itemLines, sinceStart } from './goods';
 import {
+  ESTIMATE_LOOK,
   largestFirst,
   nonZero,
   totalled,
@@ -29,7 +39,7 @@ async function named(db: Db, balances: readonly Balance[]): Promise<AccountWithB
 export async function hasAndOwes(
   db: Db,
   { translator: { t, nameOf }, range }: ReportRequest,
-  { accounts, stock, equipment }: Worth,
+  { accounts, stock, estimatedStock, lots, equipment }: Worth,
   arrange = (own: AccountWithBalance[]): AccountWithBalance[] => own,
 ): Promise<{ has: Line[]; owes: Line[] }> {
   const own = arrange(
@@ -59,10 +69,16 @@ export async function hasAndOwes(
   ];
   const things: Line[] = [
     {
-      label: t('reports.names.stock'),
-      amount: stock,
+      label: t(estimatedStock === 0 ? 'reports.names.stock' : 'reports.stockAbout'),
+      amount: stock + estimatedStock,
       look: lookOf({ kind: 'stock' }),
       link: { report: 'stock' },
+    },
+    {
+      label: t('reports.names.lots'),
+      amount: lots,
+      look: lookOfTag({ kind: 'lot' }),
+      link: { report: 'lots' },
     },
     {
       label: t('reports.names.equipment'),
@@ -87,14 +103,16 @@ export function worthLabel({ t }: Translator, { level }: Certainty): string {
 
 export const worth: Builder = async (db, request) => {
   const { t, day } = request.translator;
-  const figures = await worthOn(db, request.range.to);
+  const shared = await sharedFigures(db);
+  const figures = await worthOn(db, request.range.to, shared);
   const whole = await sinceStart(db, request);
   const { has, owes } = await hasAndOwes(db, whole, figures);
-  const { notes, needsCount, certainty } = await labelledEarnings(db, whole);
+  const { notes, estimateOf, askShelf, certainty } = await labelledEarnings(db, whole, shared);
   return {
     period: day(request.range.to),
     notes,
-    needsCount,
+    estimateOf,
+    askShelf,
     headline: {
       label: worthLabel(request.translator, certainty),
       amount: figures.worth,
@@ -185,8 +203,18 @@ export const broughtIn: Builder = async (db, request) => {
     look: lookOf(each),
     link: { accountId: each.id, range: ever },
   }));
-  const goods = await itemLines(db, whole, t('reports.broughtIn'), ['broughtIn', 'shortfall'], 1);
-  const equipment = equipmentLines(await equipmentHistories(db), happened('broughtIn', ever));
+  const unlisted = (await estimateOn(await ShelfEstimate.of(db), ever.to)).broughtIn;
+  const goods = [
+    ...(await itemLines(db, whole, t('reports.broughtIn'), ['broughtIn', 'shortfall'], 1)),
+    ...nonZero([
+      { label: t('reports.estimateLine'), amount: unlisted, look: ESTIMATE_LOOK, workedOut: true },
+    ]),
+  ];
+  const equipment = equipmentLines(
+    request.translator,
+    await equipmentHistories(db),
+    happened('broughtIn', ever),
+  );
   return {
     period: day(ever.to),
     headline: { label: t('reports.broughtIn'), amount: totalOf([...money, ...goods, ...equipment]) },

@@ -1,4 +1,7 @@
 import type { ReactElement } from 'react';
+import { subtotalOf, type Draft } from '@/books/entries/draft';
+import { changeLine, type DraftLine } from '@/books/entries/draftLine';
+import { isInLot } from '@/books/records/tag';
 import { useProfile } from '@/hooks/book';
 import type { FormStore } from '@/hooks/forms/useFormStore';
 import { useFields } from '@/hooks/forms/useRecordForm';
@@ -7,8 +10,6 @@ import { directionOf } from '@/ui/pictures/looks';
 import { AmountPad, type Factor } from '@/widgets/AmountPad';
 import { Basket } from './Basket';
 import { belowCostWarning } from './belowCost';
-import { subtotalOf, type Draft } from '@/books/entries/draft';
-import { changeLine, type DraftLine } from '@/books/entries/draftLine';
 import { PackToggle, quantityLabel } from './PackToggle';
 
 /** One line's amount, quantity and price; or a basket and its total. */
@@ -53,7 +54,7 @@ export function Amounts({
   const change = (fields: Partial<DraftLine>): void =>
     form.set({ lines: [changeLine(line, fields, digits)] });
   const counted = line.quantity !== null || line.unitPrice !== null || line.item !== null;
-  const asked = !draft.dayTotal && (draft.type !== 'sale' || askQuantity);
+  const asked = !draft.dayTotal && (draft.type !== 'sale' || askQuantity || isInLot(draft));
   const factors = (): Factor[] => [
     {
       ...field('lines.0.quantity'),

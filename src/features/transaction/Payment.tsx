@@ -16,6 +16,7 @@ import { Inline } from '@/ui/Layout';
 import { lookOf } from '@/ui/pictures/looks';
 import { space } from '@/ui/theme';
 import { AccountSheet } from '@/widgets/AccountPicker';
+import { TagChip } from '@/widgets/TagPicker';
 import { askIfPaidInFull } from './questions';
 
 async function payers(
@@ -42,7 +43,13 @@ const NARROW = { stacked: true, maxFontSizeMultiplier: 1.15 };
 /** A wallet, or credit. Naming the person is optional: closing the list leaves the debt unnamed. */
 export function Payment({ form, naming, onNaming, onMore }: Props): ReactElement {
   const { t, labelled, nameOf } = useTranslator();
-  const { type, walletId, personId, paid } = useFields(form, ['type', 'walletId', 'personId', 'paid']).values;
+  const { type, walletId, personId, paid, tag } = useFields(form, [
+    'type',
+    'walletId',
+    'personId',
+    'paid',
+    'tag',
+  ]).values;
   const kind = creditKind(type);
   const { wallets = [], person } = useLiveSoon(payers, personId) ?? {};
   const partPaid = personId !== null && isNumber(paid) && paid > 0;
@@ -96,6 +103,7 @@ export function Payment({ form, naming, onNaming, onMore }: Props): ReactElement
         >
           {[...paidAtOnce.slice(0, 1), credit, ...paidAtOnce.slice(1)]}
         </ScrollView>
+        <TagChip value={tag} onChange={(chosen) => form.set({ tag: chosen })} />
         <Chip {...NARROW} icon={ChevronDown} label={t('form.more')} onPress={onMore} testID="more" />
       </Inline>
       {naming && (

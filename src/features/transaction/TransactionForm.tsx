@@ -97,7 +97,11 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
   const record = useSave(form, initial, saved, category, () => setNaming(true));
 
   const startNext = (): void =>
-    form.reset({ ...newDraft(draft.type, draft.date, draft.walletId), categoryId: draft.categoryId });
+    form.reset({
+      ...newDraft(draft.type, draft.date, draft.walletId),
+      categoryId: draft.categoryId,
+      tag: form.now().tag,
+    });
   const save = (another: boolean): Promise<unknown> => record(another ? startNext : leave);
 
   return (

@@ -1,7 +1,13 @@
-import { firstBelowCost, type Draft } from '@/books/entries/draft';
+import { firstAbovePrice, firstBelowCost, type Draft } from '@/books/entries/draft';
 import type { Translator } from '@/i18n/translator';
 
 export function belowCostWarning({ t, money, digits }: Translator, draft: Draft): string | undefined {
+  const dear = firstAbovePrice(draft);
+  if (dear)
+    return t(draft.lines.length > 1 ? 'form.lineAbovePrice' : 'form.abovePrice', {
+      item: dear.name,
+      price: money(dear.salePrice ?? 0),
+    });
   const found = firstBelowCost(draft, digits);
   if (!found) return undefined;
   return draft.lines.length > 1

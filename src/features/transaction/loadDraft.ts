@@ -10,6 +10,7 @@ import type { Routes } from '@/hooks/navigation';
 import type { Db } from '@/store/database/book';
 import { getEntry } from '@/store/queries/entries';
 import { getAccount, getItem, getItems, walletsInUse } from '@/store/queries/lookups';
+import { getTag } from '@/store/queries/tags';
 
 export interface Defaults {
   type: TransactionType;
@@ -25,9 +26,9 @@ async function payment(db: Db, accountId: string | undefined): Promise<Partial<D
 
 async function fromEntry(db: Db, entry: Entry | null, blank: Draft): Promise<Draft | null> {
   if (!entry || !(entry.kind === 'dayTotal' || isTransaction(entry))) return null;
-  const { id, date, categoryId, note, digits } = entry;
+  const { id, date, categoryId, note, digits, tag } = entry;
   const paidBy = await payment(db, entry.accountId);
-  const draft = { ...blank, ...paidBy, id, date, categoryId, note };
+  const draft = { ...blank, ...paidBy, id, date, categoryId, note, tag };
   if (entry.kind === 'dayTotal')
     return { ...draft, type: 'sale', dayTotal: true, lines: [{ ...emptyLine(id), amount: entry.amount }] };
 
@@ -39,7 +40,7 @@ async function fromEntry(db: Db, entry: Entry | null, blank: Draft): Promise<Dra
     otherPayments: entry.payments.slice(partPaid ? 1 : 0),
     type: entry.kind,
     discount: entry.discount || null,
-    lines: entry.lines.map(({ itemId, ...line }) =>
+    lines: entry.lines.map(({ itemId, recipe, ...line }) =>
       asBought(
         { ...emptyLine(), ...line, item: items.find((item) => item.id === itemId) ?? null },
         entry.kind,
@@ -69,7 +70,9 @@ export async function loadDraft(
   const entryId = params.entryId ?? params.againId;
   if (entryId !== undefined) {
     const draft = await fromEntry(db, await getEntry(db, entryId), blank);
-    return draft && params.againId ? again(draft, blank, wallets) : draft;
+    if (!draft || !params.againId) return draft;
+    const open = draft.tag && (await getTag(db, draft.tag.tagId))?.closedOn === null;
+    return { ...again(draft, blank, wallets), tag: open ? draft.tag : null };
   }
   const item = params.itemId === undefined ? null : await getItem(db, params.itemId);
   const lines = blank.lines.map((line) => {
@@ -80,5 +83,11 @@ export async function loadDraft(
     );
     return item ? withItem({ ...line, quantity, inPacks }, item, blank.type, digits) : line;
   });
-  return { ...blank, ...(await payment(db, params.accountId)), lines, dayTotal: params.dayTotal ?? false };
+  return {
+    ...blank,
+    ...(await payment(db, params.accountId)),
+    lines,
+    dayTotal: params.dayTotal ?? false,
+    tag: params.tag ?? null,
+  };
 }

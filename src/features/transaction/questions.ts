@@ -2,8 +2,9 @@ import type { Draft } from '@/books/entries/draft';
 import type { Thousandths } from '@/books/numbers/money';
 import { currentTranslator } from '@/i18n/useTranslator';
 import type { Book } from '@/store/database/book';
-import { isPaidFor } from '@/store/queries/recent';
-import { ask } from '@/ui/overlays/overlays';
+import { equipmentStanding } from '@/store/queries/recent';
+import { ask, type Option } from '@/ui/overlays/overlays';
+import type { IconShape } from '@/ui/pictures/Icon';
 import { lookOf } from '@/ui/pictures/looks';
 import { PICTURES } from '@/ui/pictures/pictures';
 
@@ -49,36 +50,40 @@ export function askIfPaidInFull(part: Thousandths, total: Thousandths): Promise<
   });
 }
 
-/** Equipment is paid for once, so a second purchase is a repair or another one. Gives `first` if it is neither. */
+export type EquipmentAnswer = 'itsPrice' | 'repair' | 'another';
+
+/** A purchase names equipment that the books have already. Gives null if the user backs out. */
 export async function askAboutEquipment(
   book: Book,
-  { id, type, lines }: Draft,
-): Promise<{ answer: 'first' | 'repair' | 'another' | null; name?: string }> {
+  { type, lines }: Draft,
+  initial: Draft | null,
+): Promise<Map<string, EquipmentAnswer> | null> {
+  const { t } = currentTranslator();
+  const answers = new Map<string, EquipmentAnswer>();
   for (const { item } of type === 'purchase' ? lines : []) {
-    if (item?.kind !== 'asset' || !(await book.read((db) => isPaidFor(db, item.id, id)))) continue;
-    const { t } = currentTranslator();
+    const asBefore = initial?.type === type && initial.lines.some((line) => line.item?.id === item?.id);
+    if (item?.kind !== 'asset' || asBefore) continue;
+    const { had, paid } = await book.read((db) => equipmentStanding(db, item.id));
+    if (!had) continue;
+    const option = (value: EquipmentAnswer, icon: IconShape, testID: string): Option<EquipmentAnswer> => ({
+      value,
+      icon,
+      testID,
+      kind: 'soft',
+      label: t(`form.equipment.${value}`),
+    });
     const answer = await ask({
       title: t('form.equipment.title'),
-      message: t('form.equipment.paidAlready', { item: item.name }),
+      message: t(paid ? 'form.equipment.paidAlready' : 'form.equipment.hadAlready', { item: item.name }),
       look: lookOf(item),
       options: [
-        {
-          value: 'repair',
-          label: t('form.equipment.repair'),
-          kind: 'soft',
-          icon: PICTURES.wrench,
-          testID: 'a-repair',
-        },
-        {
-          value: 'another',
-          label: t('form.equipment.another'),
-          kind: 'soft',
-          icon: PICTURES.shoppingCart,
-          testID: 'another-one',
-        },
-      ] as const,
+        option('another', PICTURES.shoppingCart, 'another-one'),
+        option('repair', PICTURES.wrench, 'a-repair'),
+        ...(paid ? [] : [option('itsPrice', PICTURES.coins, 'its-price')]),
+      ],
     });
-    return { answer, name: item.name };
+    if (answer === null) return null;
+    answers.set(item.id, answer);
   }
-  return { answer: 'first' };
+  return answers;
 }

@@ -4,11 +4,11 @@ import type { Thousandths } from '@/books/numbers/money';
 import type { Category } from '@/books/records/category';
 import { useBook } from '@/hooks/book';
 import type { FormStore } from '@/hooks/forms/useFormStore';
-import { useGo } from '@/hooks/navigation';
 import { useOneAtATime } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
 import { presetCategory } from '@/presets/presetCategory';
 import { presetCategoryId } from '@/store/commands/categories';
+import { asFurtherEquipment } from '@/store/commands/equipmentPurchases';
 import { learnPrices } from '@/store/commands/prices';
 import { recordDayTotal, recordTransaction } from '@/store/commands/transactions';
 import type { Writer } from '@/store/database/writer';
@@ -25,7 +25,6 @@ export function useSave(
 ): (onDone: () => void) => Promise<unknown> {
   const translator = useTranslator();
   const book = useBook();
-  const go = useGo();
   const once = useOneAtATime();
   const [accepted] = useState(() => new Set(saved ? acceptedIn(initial) : []));
 
@@ -45,24 +44,19 @@ export function useSave(
     once(async () => {
       if (!(await isSettled(form.now()))) return;
       const draft = form.now();
-      const sameItems =
-        saved &&
-        draft.type === initial.type &&
-        draft.lines.every(({ item }) => initial.lines.some((line) => line.item?.id === item?.id));
-      const { answer, name } = sameItems
-        ? { answer: 'first', name: '' }
-        : await askAboutEquipment(book, draft);
-      if (answer === 'another') go.navigate('ItemForm', { kind: 'asset', name });
-      if (answer === 'another' || answer === null) return;
+      const equipment = await askAboutEquipment(book, draft, saved ? initial : null);
+      if (!equipment) return;
       if (category && !(await amountsAreMeant(book, draft, category.id, accepted))) return;
 
-      const repair = answer === 'repair' && draft.lines.length === 1;
+      const repair = [...equipment.values()].includes('repair') && draft.lines.length === 1;
+      const further = [...equipment].flatMap(([itemId, answer]) => (answer === 'another' ? itemId : []));
       const type = repair ? 'expense' : draft.type;
       async function record(writer: Writer): Promise<number> {
         const categoryId = repair
           ? await presetCategoryId(writer, presetCategory(translator, 'expense', 'repairs', 'wrench'))
           : category?.id;
-        const typed = toTransaction({ ...draft, type }, categoryId);
+        let typed = toTransaction({ ...draft, type }, categoryId);
+        for (const itemId of further) typed = await asFurtherEquipment(writer, typed, itemId);
         if (draft.dayTotal)
           return recordDayTotal(writer, { ...typed, amount: draft.lines[0]?.amount as Thousandths });
         const total = await recordTransaction(writer, typed);

@@ -1,22 +1,20 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Day } from '@/books/calendar/day';
-import { transactionTotal } from '@/books/entries/amounts';
+import { discountedLines } from '@/books/entries/amounts';
 import { isTransaction } from '@/books/entries/entry';
+import { purchaseIdOf } from '@/books/equipment/ownPurchase';
 import { ValidationError } from '@/books/errors';
 import { amountFor, ONE, share, type Thousandths } from '@/books/numbers/money';
 import { check, zeroOrMore } from '@/books/records/fields';
-import { newId } from '@/books/records/id';
 import type { Item } from '@/books/records/item';
 import type { NewRecord } from '@/books/records/tables';
 import { searchKey } from '@/books/search';
-import { unitCostOf } from '@/books/stock/movement';
 import type { Mix } from '@/books/stock/recipe';
-import { items, movements } from '../database/schema';
+import { items } from '../database/schema';
 import { neededByDeleted } from '../database/undoLog';
 import type { Writer } from '../database/writer';
-import { itemEntries } from '../queries/entries';
-import { getItem, itemsWhere } from '../queries/lookups';
+import { itemsWhere } from '../queries/lookups';
 import { firstCategoryId, presetCategoryId, type PresetCategory } from './categories';
 import { askIfNameTaken, type NameOf } from './names';
 
@@ -27,7 +25,7 @@ export type Arrival =
 const figures = z.object({ quantity: zeroOrMore });
 
 /** Equipment comes into the books on the day it was bought, or on the start date if that was earlier. */
-function firstDay({ kind, purchaseDate }: Item, writer: Writer): Day {
+export function firstDay({ kind, purchaseDate }: Item, writer: Writer): Day {
   if (purchaseDate !== null && purchaseDate > writer.today)
     throw new ValidationError('startInFuture', 'purchaseDate');
   const day = (kind === 'asset' && purchaseDate) || writer.today;
@@ -42,13 +40,21 @@ async function linkPurchase(
   entryId: string,
 ): Promise<void> {
   const purchase = await writer.get('entries', entryId);
-  if (!isTransaction(purchase)) throw new ValidationError('gone');
+  const loose = isTransaction(purchase)
+    ? discountedLines(purchase).find((line) => line.itemId === null)
+    : undefined;
+  if (!isTransaction(purchase) || !loose) throw new ValidationError('gone');
   await writer.put('entries', [
-    { ...purchase, lines: purchase.lines.map((line) => ({ ...line, itemId, quantity, unitPrice: null })) },
+    {
+      ...purchase,
+      lines: purchase.lines.map((line) =>
+        line.id === loose.id ? { ...line, itemId, quantity, unitPrice: null } : line,
+      ),
+    },
   ]);
   const { kind, purchaseDate, unitCost } = await writer.get('items', itemId);
   if (kind !== 'asset') return;
-  const [date, amount] = [purchase.date, transactionTotal(purchase)];
+  const [date, amount] = [purchase.date, loose.amount];
   await writer.update('items', itemId, {
     purchaseDate: purchaseDate !== null && purchaseDate < date ? purchaseDate : date,
     unitCost: unitCost || share(amount, ONE, quantity, 3),
@@ -82,7 +88,7 @@ export async function addItem(
   const categoryId = await (arrival.category
     ? presetCategoryId(writer, arrival.category)
     : firstCategoryId(writer, 'purchase'));
-  const id = `${itemId}-bought`;
+  const id = purchaseIdOf(itemId);
   await writer.put('entries', [
     {
       id,
@@ -94,50 +100,6 @@ export async function addItem(
     },
   ]);
   return id;
-}
-
-/** While nothing has been bought or made, a new cost corrects the opening cost. After that it holds from now on. */
-async function changeCost(writer: Writer, { id: itemId, kind }: Item, unitCost: Thousandths): Promise<void> {
-  const came = await writer.db
-    .select()
-    .from(movements)
-    .where(and(eq(movements.itemId, itemId), inArray(movements.kind, ['purchase', 'make'])))
-    .limit(1);
-  if (kind === 'stock' && came.length > 0)
-    return writer.put('entries', [{ id: newId(), kind: 'cost', itemId, date: writer.today, unitCost }]);
-  const earlier = await itemEntries(writer.db, itemId, 'cost');
-  await writer.remove(
-    'entries',
-    earlier.map(({ id }) => id),
-  );
-  await writer.update('items', itemId, { unitCost });
-}
-
-/** A cost or quantity that is as the shelf has it changes nothing. A new quantity of stock is a count. */
-export async function editItem(
-  writer: Writer,
-  { unitCost = 0, ...fields }: NewRecord<'items'>,
-  quantity: Thousandths,
-): Promise<void> {
-  const before = await getItem(writer.db, fields.id);
-  if (!before) throw new ValidationError('gone');
-  await writer.update('items', before.id, fields);
-  check(figures, { quantity });
-  if (unitCost !== unitCostOf(before)) await changeCost(writer, before, unitCost);
-
-  const item = await writer.get('items', before.id);
-  const date = firstDay(item, writer);
-  if (item.kind === 'asset' && item.purchaseDate !== before.purchaseDate) {
-    const openings = await itemEntries(writer.db, item.id, 'opening');
-    await writer.put(
-      'entries',
-      openings.map((opening) => ({ ...opening, date })),
-    );
-  }
-  if (quantity !== before.quantity)
-    await writer.put('entries', [
-      { id: newId(), kind: 'count', itemId: item.id, date: writer.today, quantity },
-    ]);
 }
 
 /** Call it after an item is added or edited by hand. */

@@ -2,6 +2,7 @@ import { transactionTotal } from '@/books/entries/amounts';
 import {
   isTransaction,
   type Entry,
+  type Line,
   type NewEntry,
   type NewTransaction,
   type Transaction,
@@ -9,21 +10,44 @@ import {
 } from '@/books/entries/entry';
 import { Question, ValidationError } from '@/books/errors';
 import { totalOf, type Thousandths } from '@/books/numbers/money';
+import type { Item } from '@/books/records/item';
 import { entries } from '../database/schema';
 import { isOneOf } from '../database/sql';
 import type { Writer } from '../database/writer';
 import { dayTotalsOn, recordedInTotal } from '../queries/dayTotals';
 import { getSettlement, paymentsFor } from '../queries/debtChanges';
 import { entriesWhere } from '../queries/entries';
+import { madeToOrder } from '../queries/inventory';
+import { keepEquipmentInStep } from './equipmentPurchases';
 
 /** Equipment is sold from its own page, where its remaining value goes with it. */
-async function refuseEquipment(writer: Writer, { lines }: NewTransaction): Promise<void> {
-  const sold = await writer.find(
-    'items',
-    lines.flatMap(({ itemId }) => itemId ?? []),
-  );
+function refuseEquipment(sold: readonly Item[]): void {
   const equipment = sold.find(({ kind }) => kind === 'asset');
   if (equipment) throw new ValidationError('sellEquipment', 'amount', { item: equipment.name });
+}
+
+/** A line takes its item's recipe when it is first sold, so a later change of the recipe leaves the past alone. */
+async function withRecipes(
+  { db }: Writer,
+  sale: Transaction,
+  before: Entry | null,
+  sold: readonly Item[],
+): Promise<Line[]> {
+  const withRecipe = sold.filter(({ recipe }) => recipe !== null);
+  const toOrder =
+    withRecipe.length === 0
+      ? []
+      : await madeToOrder(
+          db,
+          withRecipe.map(({ id }) => id),
+        );
+  return sale.lines.map((line) => {
+    const earlier =
+      before?.kind === 'sale' ? before.lines.find(({ itemId }) => itemId === line.itemId) : undefined;
+    const item = toOrder.includes(line.itemId ?? '') ? sold.find(({ id }) => id === line.itemId) : undefined;
+    const recipe = (earlier ?? item)?.recipe ?? null;
+    return { ...line, recipe };
+  });
 }
 
 /** The day's totals that a sale comes on top of. The owner is asked when the sale first meets them. */
@@ -85,11 +109,18 @@ export async function recordTransaction(writer: Writer, draft: NewTransaction): 
   if (!after || !isTransaction(after))
     return transactionTotal((await writer.get('entries', draft.id)) as Transaction);
   if (after.kind === 'sale') {
-    await refuseEquipment(writer, draft);
+    const sold = await writer.find(
+      'items',
+      after.lines.flatMap(({ itemId }) => itemId ?? []),
+    );
+    refuseEquipment(sold);
+    const lines = await withRecipes(writer, after, before, sold);
     const outsideTotals = await totalsLeftOutOf(writer, after, before);
-    if (outsideTotals.length > 0) await writer.put('entries', [{ ...after, outsideTotals }]);
+    if (outsideTotals.length > 0 || lines.some(({ recipe }) => recipe))
+      await writer.put('entries', [{ ...after, lines, outsideTotals }]);
   }
   if (before && isTransaction(before)) await dropSameMoney(writer, before, after);
+  await keepEquipmentInStep(writer, draft.id);
   return transactionTotal(after);
 }
 

@@ -4,6 +4,7 @@ import { ValidationError } from '@/books/errors';
 import type { Thousandths } from '@/books/numbers/money';
 import { asDebt } from '@/books/postings/debts';
 import { aboveZero, check } from '@/books/records/fields';
+import type { TagLink } from '@/books/records/tag';
 import type { Db } from '../database/book';
 import type { Writer } from '../database/writer';
 import { forgivenParts } from '../queries/debtChanges';
@@ -20,7 +21,11 @@ export async function amountCovered(db: Db, { accountId, seq }: WriteOff): Promi
  */
 export async function recordWriteOff(
   writer: Writer,
-  draft: Pick<WriteOff, 'id' | 'date' | 'accountId'> & { amount: Thousandths; note?: string },
+  draft: Pick<WriteOff, 'id' | 'date' | 'accountId'> & {
+    amount: Thousandths;
+    note?: string;
+    tag?: TagLink | null;
+  },
 ): Promise<Thousandths> {
   const { amount } = check(z.object({ amount: aboveZero }), draft);
   const [found] = await writer.find('entries', [draft.id]);

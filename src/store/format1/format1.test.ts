@@ -43,12 +43,43 @@ const WAYS = {
 
 const figuresOf = (shop: TestBook) => shop.read(allFigures, shop.today);
 
+/**
+ * The shop has plain sales and one purchase with no item, whose goods format 1 never charged. For each month: what the
+ * estimate now adds to Earned, and the shortfall that the purchase paid for and is no longer brought in.
+ */
+const ESTIMATES = {
+  figures: { '2026-01': [-36.9, 0], '2026-02': [19.67, -1.99], '2026-03': [-100.12, 0] },
+  broughtBack: { '2026-01': [-36.92, 0], '2026-02': [19.68, -1.99], '2026-03': [-119.95, 0] },
+};
+
+/** Format 1's figures, with those two and the sums that hold them changed, and every other as it was. */
+function shopFigures(which: keyof typeof ESTIMATES = 'figures') {
+  const figures = expected('shop')[which];
+  let [earned, broughtIn] = [0, 0];
+  for (const [name, changes] of Object.entries(ESTIMATES[which])) {
+    const [month, [estimated, brought]] = [figures.months[name], changes.map(k)];
+    [earned, broughtIn] = [earned + estimated, broughtIn + brought];
+    Object.assign(month, {
+      estimated,
+      earned: month.earned + estimated,
+      thingsBroughtIn: month.thingsBroughtIn + brought,
+    });
+    Object.assign(month.worth, {
+      estimatedStock: earned + broughtIn,
+      worth: month.worth.worth + earned + broughtIn,
+      earned: month.worth.earned + earned,
+      broughtIn: month.worth.broughtIn + broughtIn,
+    });
+  }
+  return figures;
+}
+
 afterEach(() => (hooks.beforeStatement = undefined));
 
 describe.each(Object.keys(WAYS))('a format 1 %s', (way) => {
-  test('keeps every figure, holds together, and comes back whole from a new backup', async () => {
+  test('keeps every figure but the estimate, holds together, and comes back whole from a new backup', async () => {
     const [shop, copy] = [await WAYS[way]('shop'), await newBook()];
-    expect(await figuresOf(shop)).toEqual(expected('shop').figures);
+    expect(await figuresOf(shop)).toEqual(shopFigures());
     expect(await brokenStatements(shop)).toEqual([]);
     await restore(copy, await backupOf(shop));
     expect(await copy.contents()).toEqual(await shop.contents());
@@ -105,7 +136,7 @@ test('all of Recently deleted can still be taken back', async () => {
   expect(deleted).toHaveLength(expected('shop').deleted);
   for (const { actionId } of deleted)
     await shop.act((writer) => undo(writer, actionId), { answers: { allowShortfall: true } });
-  expect(await figuresOf(shop)).toEqual(expected('shop').broughtBack);
+  expect(await figuresOf(shop)).toEqual(shopFigures('broughtBack'));
 });
 
 test('the spreadsheet of a format 1 book gives its months again', async () => {
@@ -121,7 +152,7 @@ test('the copy that is made before migrating is a format 1 backup of the whole b
     beforeMigration: async (book) =>
       void (await restore(copy, await backupOf(new TestBook(book, copy.today)))),
   });
-  expect(await figuresOf(copy)).toEqual(expected('shop').figures);
+  expect(await figuresOf(copy)).toEqual(shopFigures());
 });
 
 const dump = (name: string) => {
@@ -171,7 +202,7 @@ test('a later migration can replace a table that others refer to, and its databa
       for (const table of [...TABLE_NAMES, 'state']) await copyRows(db, table);
     });
   const shop = new TestBook(await openBook(name, { migrations: [...MIGRATIONS, toFormat3] }), '2026-03-20');
-  expect(await figuresOf(shop)).toEqual(expected('shop').figures);
+  expect(await figuresOf(shop)).toEqual(shopFigures());
   const upgraded = dump(name);
   expect(JSON.stringify(upgraded.schema)).toContain('phone');
   await expect(openBook(name)).rejects.toThrow('newerDatabase');

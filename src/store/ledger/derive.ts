@@ -25,8 +25,8 @@ import type { Writer } from '../database/writer';
 import { entriesWhere, originalsOf, refundsOf, type Originals } from '../queries/entries';
 import { Touched, updateDerivedParts } from './derivedParts';
 import { addPostings, linkItems, removePostings, unlinkItems } from './postings';
-import { refoldStock, type Refolds } from './stock';
-import { askAboutStock } from './stockQuestions';
+import { reachBack, refoldStock, type Refolds } from './stock';
+import { askAboutStock, checkEquipmentDates } from './stockQuestions';
 import { storeTally } from './tally';
 
 // All that is worked out from the records: postings, stock movements, running totals and the search index.
@@ -52,13 +52,16 @@ async function entryChanges({ db, changes: { entries: changed } }: Writer): Prom
 }
 
 /** The items whose stock an action changed, each with the first place in entry order that it touched. */
-function refoldsFor(
+async function refoldsFor(
+  db: Db,
   { before, after, originalBefore, originalAfter }: EntryChanges,
   changedItems: Changes['items'],
-): Refolds {
-  const refolds: Refolds = new Map();
+): Promise<Refolds> {
+  const [refolds, purchases]: [Refolds, Refolds] = [new Map(), new Map()];
   const touch = (changes: readonly StockChange[]): void => {
-    for (const { itemId, seq } of changes) refolds.set(itemId, Math.min(seq, refolds.get(itemId) ?? seq));
+    for (const { kind, itemId, seq } of changes)
+      for (const places of kind === 'purchase' ? [refolds, purchases] : [refolds])
+        places.set(itemId, Math.min(seq, places.get(itemId) ?? seq));
   };
   const old = new Map(before.map((entry) => [entry.seq, stockChangesOf(entry, originalBefore(entry))]));
   for (const entry of after) {
@@ -72,6 +75,7 @@ function refoldsFor(
     if (!was) refolds.set(id, refolds.get(id) ?? Infinity);
     else if (was.kind !== is?.kind || was.unitCost !== is.unitCost) refolds.set(id, 1);
   }
+  await reachBack(db, refolds, purchases);
   return refolds;
 }
 
@@ -125,10 +129,15 @@ export async function derive(writer: Writer, onProgress?: Progress): Promise<Tal
 
   const notedDays = new Set([...before, ...after].flatMap(({ note, date }) => (note === '' ? [] : date)));
   if (notedDays.size > 0) await storeNotes(db, isOneOf(sql`date`, notedDays));
-  await askAboutStock(
-    writer,
-    await refoldStock(db, refoldsFor(changed, changes.items), lastSeq, tally, onProgress),
+  const refolded = await refoldStock(
+    db,
+    await refoldsFor(db, changed, changes.items),
+    lastSeq,
+    tally,
+    onProgress,
   );
+  await checkEquipmentDates(db, [...before, ...after]);
+  await askAboutStock(writer, refolded);
   await storeTally(db, tally);
   return tally;
 }

@@ -5,19 +5,25 @@ import type { Tally } from '@/books/figures/totals';
 import type { Thousandths } from '@/books/numbers/money';
 import { postingsOf } from '@/books/postings/ofEntry';
 import type { EntryPosting } from '@/books/postings/posting';
-import { BUILT_IN, type AccountKind, type TransactionType } from '@/books/records/kinds';
+import { BUILT_IN, type AccountKind, type ItemKind, type TransactionType } from '@/books/records/kinds';
+import type { TagKind } from '@/books/records/tag';
 import { itemsOf } from '@/books/stock/changes';
 import type { Db } from '../database/book';
 import { prepared, statement, type Param } from '../database/prepared';
-import { accounts, entries, entryItems, postings } from '../database/schema';
+import { accounts, entries, entryItems, items, postings, tags } from '../database/schema';
 import { each, inParts, insertRows, isOneOf } from '../database/sql';
 import { entriesWhere, originalsOf, type Originals } from '../queries/entries';
 
 const kindsAndTypes = statement(
   (
     accountIds: Param<Iterable<string>>,
+    itemIds: Param<string[]>,
+    tagIds: Param<string[]>,
   ) => sql`select (select json_group_object(id, kind) from accounts where ${isOneOf(accounts.id, accountIds)}),
-    (select json_group_object(id, type) from categories)`,
+    (select json_group_object(id, type) from categories),
+    (select json_group_object(id, kind) from items where ${isOneOf(items.id, itemIds)}),
+    (select json_group_object(id, kind) from tags where ${isOneOf(tags.id, tagIds)}),
+    (select json_group_array(id) from categories where coalesce(purpose, preset) = 'equipment')`,
 );
 
 function lookUp<Value>(json = '{}'): (id: string) => Value {
@@ -49,13 +55,24 @@ export async function postingsFor(
   originalOf: Originals,
   derived?: ReadonlyMap<number, Thousandths>,
 ): Promise<EntryPosting[]> {
-  const [[kinds, types] = []] = await kindsAndTypes<string[]>(
+  const named = [...posted, ...posted.map(originalOf)];
+  const [[kinds, types, itemKinds, tagKinds, forEquipment = '[]'] = []] = await kindsAndTypes<string[]>(
     db,
-    accountsOf([...posted, ...posted.map(originalOf)]),
+    accountsOf(named),
+    named.flatMap((entry) => (entry?.kind === 'purchase' ? itemsOf(entry) : [])),
+    posted.flatMap(({ tag }) => tag?.tagId ?? []),
   );
-  const [kindOf, typeOf] = [lookUp<AccountKind>(kinds), lookUp<TransactionType>(types)];
+  const [typeOf, tagKindOf] = [lookUp<TransactionType>(types), lookUp<TagKind>(tagKinds)];
+  const equipmentCategories = JSON.parse(forEquipment) as string[];
+  const context = {
+    kindOf: lookUp<AccountKind>(kinds),
+    itemKindOf: lookUp<ItemKind>(itemKinds),
+    isForEquipment: (id: string) => equipmentCategories.includes(id),
+  };
+  if (posted.some(({ tag }) => tag && tagKindOf(tag.tagId) !== tag.kind))
+    throw new ValidationError('brokenLink');
   const all = posted.flatMap((entry) =>
-    postingsOf(entry, { kindOf, original: originalOf(entry), derived: derived?.get(entry.seq) }),
+    postingsOf(entry, { ...context, original: originalOf(entry), derived: derived?.get(entry.seq) }),
   );
   if (all.some(({ categoryId, kind }) => categoryId !== null && typeOf(categoryId) !== kind))
     throw new ValidationError('wrongCategory', 'categoryId');

@@ -2,9 +2,11 @@ import { and, asc, gte, sql } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
 import type { Batch } from '@/books/entries/entry';
 import type { Tally } from '@/books/figures/totals';
+import type { ItemKind } from '@/books/records/kinds';
 import { stockChangesOf, type StockChange } from '@/books/stock/changes';
-import { foldStock, type FoldedItem } from '@/books/stock/fold';
+import { foldStock, type FoldedItem, type SameDayQuestion } from '@/books/stock/fold';
 import type { Movement } from '@/books/stock/movement';
+import type { Goods } from '@/books/stock/stockState';
 import { yieldToUi } from '@/platform/yieldToUi';
 import type { Db } from '../database/book';
 import { seqWindows } from '../database/paging';
@@ -22,7 +24,7 @@ export type Refolds = Map<string, number>;
 export interface Refolded {
   /** By how much each record's shortfall of an item grew, with the shortfall or cover that tells of it. */
   shortfalls: Map<string, { growth: number; movement: Movement }>;
-  sameDayQuestions: StockChange[];
+  sameDayQuestions: SameDayQuestion[];
 }
 
 const batchesFrom = prepared((db, from: Param<number>) =>
@@ -71,12 +73,38 @@ const removeMovements = prepared((db, starts: Param<[itemId: string, seq: number
     .returning(),
 );
 
-const foldedItems = prepared((db, ids: Ids) =>
-  db
-    .select({ id: items.id, kind: items.kind, unitCost: items.unitCost })
-    .from(items)
-    .where(isOneOf(items.id, ids)),
+// Only a fold that starts from nothing needs the stand-in, since every movement carries the cost on.
+const foldedItems = statement(
+  (
+    ids: Ids,
+  ) => sql`select id, kind, unitCost, iif(unitCost = 0 and not exists (select 1 from movements where itemId = items.id),
+      (select json_object('value', amount, 'quantity', quantity) from entryItems cross join postings using (itemId, seq)
+        where itemId = items.id and goods = 'named' and postings.kind = 'purchase' order by entryItems.seq limit 1), null)
+    from items where ${isOneOf(items.id, ids)}`,
 );
+
+async function itemsToFold(db: Db, ids: Iterable<string>): Promise<Map<string, FoldedItem>> {
+  const rows = await foldedItems<[string, ItemKind, number, string | null]>(db, ids);
+  return new Map(
+    rows.map(([id, kind, unitCost, standIn]) => [
+      id,
+      { kind, unitCost, standIn: JSON.parse(standIn ?? 'null') as Goods | null },
+    ]),
+  );
+}
+
+const firstBought = statement(
+  (
+    purchases: Param<Refolds>,
+  ) => sql`select items.id from ${each(purchases)} purchase cross join items on items.id = purchase.value->>0
+    where kind = 'stock' and unitCost = 0
+      and not exists (select 1 from movements where itemId = items.id and seq < purchase.value->>1 and kind = 'purchase')`,
+);
+
+/** A first purchase stands in for an opening cost that is not known, so a change to it reaches back to the start. */
+export async function reachBack(db: Db, refolds: Refolds, purchases: Refolds): Promise<void> {
+  if (purchases.size > 0) for (const [id] of await firstBought<[string]>(db, purchases)) refolds.set(id, 1);
+}
 
 const replaceStockLevels = statement(
   (ids: Ids) => sql`replace into stockLevels (itemId, quantity, value, costValue, costQuantity)
@@ -113,8 +141,6 @@ export async function refoldStock(
   if (refolds.size === 0) return refolded;
   const from = [...refolds.values()].reduce((least, seq) => Math.min(least, seq));
   if (from <= lastSeq) await followBatches(db, refolds, from);
-  const rows = await foldedItems(db, refolds.keys());
-  const known = new Map(rows.map((item) => [item.id, item]));
 
   function account(movement: Movement, sign: number): void {
     tally.addMovement(movement, sign);
@@ -153,6 +179,7 @@ export async function refoldStock(
 
   // All the old movements go first. `loadStockState` looks by date, and would pass over those still to go in every window.
   await inWindows(remove, [0, REMOVING]);
+  const known = await itemsToFold(db, refolds.keys());
   await inWindows(fold, [REMOVING, 1]);
   await storeStockLevels(db, [...refolds.keys()], known);
   return refolded;

@@ -1,7 +1,12 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Day } from '@/books/calendar/day';
+import type { Entry } from '@/books/entries/entry';
 import { Question, ValidationError } from '@/books/errors';
 import { opposite, sum } from '@/books/numbers/money';
-import { movements } from '../database/schema';
+import type { Db } from '../database/book';
+import { statement, type Param } from '../database/prepared';
+import { items, movements } from '../database/schema';
+import { isOneOf } from '../database/sql';
 import type { Writer } from '../database/writer';
 import type { Refolded } from './stock';
 
@@ -14,16 +19,22 @@ export async function askAboutStock(
   const { changes, answers, db } = writer;
   const saved = new Set([...changes.entries.values()].map(({ after }) => after?.seq));
 
-  const question = sameDayQuestions.find(({ seq }) => saved.has(seq));
+  const question = sameDayQuestions.find(({ change }) => saved.has(change.seq));
   if (question && answers.coversSameDay === undefined && !writer.undoing) {
-    throw new Question({
-      kind: 'sameDay',
-      itemId: question.itemId,
-      itemName: (await writer.get('items', question.itemId)).name,
-    });
+    const { itemId, kind, quantity } = question.change;
+    const itemName = (await writer.get('items', itemId)).name;
+    const arrived = kind === 'adjust' ? quantity > 0 : kind === 'purchase' || kind === 'make';
+    throw new Question(
+      question.about === 'count'
+        ? { kind: 'inCount', itemName, arrived }
+        : { kind: 'sameDay', itemId, itemName },
+    );
   }
 
-  const grown = [...shortfalls.values()].filter(({ growth }) => growth > 0);
+  // A customer does not wait while the cook is asked about her salt.
+  const grown = [...shortfalls.values()].filter(
+    ({ growth, movement }) => growth > 0 && movement.leftAs !== 'ingredient',
+  );
   const own = grown.find(({ movement }) => movement.kind === 'shortfall' && saved.has(movement.seq));
   const { movement } = own ?? grown[0] ?? {};
   if (!movement) return;
@@ -43,4 +54,22 @@ export async function askAboutStock(
     left: own ? opposite(sum(moved.map(({ delta }) => delta))) : 0,
     missing: grown.reduce((total, other) => total + (other.movement.itemId === itemId ? other.growth : 0), 0),
   });
+}
+
+const goneBeforeItCame = statement(
+  (
+    ids: Param<string[]>,
+  ) => sql`select date from (select date, sum(sum(delta)) over (partition by itemId order by date) as had
+    from items cross join movements on itemId = items.id where ${isOneOf(items.id, ids)} and items.kind = 'asset' and effect <> 'shortfall'
+    group by itemId, date) where had < 0 order by date limit 1`,
+);
+
+/** Refuses a change that has equipment leave before it came. */
+export async function checkEquipmentDates(db: Db, changed: readonly Entry[]): Promise<void> {
+  const ids = changed.flatMap((entry) => ('itemId' in entry ? entry.itemId : []));
+  const [[day] = []] = ids.length === 0 ? [] : await goneBeforeItCame<[Day]>(db, ids);
+  if (day === undefined) return;
+  throw changed.some(({ kind }) => kind === 'opening')
+    ? new ValidationError('goneBeforeItCame', 'date', { day })
+    : new ValidationError('moreThanHad', 'quantity');
 }

@@ -6,7 +6,7 @@ import { gathered } from '@test/files';
 import { livedIn } from '@test/randomBook';
 import { k, newBook } from '@test/testBook';
 import { workedBook } from '@test/workedBook';
-import { editItem } from '../commands/items';
+import { editItem } from '../commands/itemCorrections';
 import { journalText } from '../sheets/journal';
 import { earningsOver, stockOn, worthOn } from './earnings';
 import { getItem, getProfile } from './lookups';
@@ -91,14 +91,16 @@ test.each(['kiosk', 'bakery', 1, 2, 3, 4, 5, 6])(
       });
       return k(parseFloat(/"total","([^"]+)"/i.exec(csv)[1])) + 0;
     };
-    const { accounts, worth, stock, equipment } = await shop.read(worthOn, shop.today);
+    const { accounts, worth, stock, estimatedStock, lots, equipment } = await shop.read(worthOn, shop.today);
     const { earned } = await shop.read(earningsOver, { from: FIRST_DAY, to: shop.today });
     expect([
       total('^assets', '^liabilities'),
       0 - total('^income', '^expenses'),
       total('^assets:stock'),
       total('^assets:equipment'),
-    ]).toEqual([worth, earned, stock, equipment]);
+      total('^assets:estimated'),
+      total('^assets:lots'),
+    ]).toEqual([worth, earned, stock, equipment, estimatedStock, lots]);
     expect(totalOf('cashflow')).toBe((await shop.home()).cash);
     for (const { id, name, balance } of accounts.filter((account) => account.name === account.id))
       expect([id, total(`^(assets|liabilities):.*:${name}$`)]).toEqual([id, balance]);

@@ -1,10 +1,15 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { addDays, FIRST_DAY, LAST_DAY, type Day, type DayRange } from '@/books/calendar/day';
 import { equipmentOver, valueOn, type EquipmentHistory } from '@/books/equipment/depreciation';
+import { LIVE_DAYS } from '@/books/estimate/counts';
+import { NO_ESTIMATE, type Estimate, type EstimateOver } from '@/books/estimate/estimate';
 import { certaintyOf, type Certainty } from '@/books/figures/certainty';
 import { earningsOf, type Earnings } from '@/books/figures/earnings';
 import type { Figures } from '@/books/figures/totals';
+import { heldOver, lotOn } from '@/books/lots/lot';
+import { currencyDigits } from '@/books/numbers/currency';
 import { sum, type Thousandths } from '@/books/numbers/money';
+import { estimatePostings, lotPostings } from '@/books/postings/ofValue';
 import { isOutside, type AccountKind } from '@/books/records/kinds';
 import type { Effect } from '@/books/stock/movement';
 import type { Goods } from '@/books/stock/stockState';
@@ -12,16 +17,37 @@ import type { Db } from '../database/book';
 import { statement, type Param } from '../database/prepared';
 import { isOneOf, listed } from '../database/sql';
 import { equipmentHistories } from './equipment';
+import { flowOver } from './goodsFlows';
+import { getProfile } from './lookups';
+import { lotsAround, lotsOpenOn } from './lots';
+import { ShelfEstimate } from './shelfEstimate';
 import { totalsOver } from './totals';
-import { unnamedSales } from './unnamedSales';
 
-export async function earningsOver(
-  db: Db,
-  range: DayRange,
-  assets?: readonly EquipmentHistory[],
-): Promise<Earnings> {
-  const events = (assets ?? (await equipmentHistories(db))).flatMap((asset) => equipmentOver(asset, range));
-  return earningsOf(await totalsOver(db, 'flow', range), await totalsOver(db, 'stock', range), events);
+/** What the figures of one report share, so that it is read once. */
+export interface Shared {
+  assets: readonly EquipmentHistory[];
+  shelf: ShelfEstimate | null;
+}
+
+export async function sharedFigures(db: Db): Promise<Shared> {
+  return { assets: await equipmentHistories(db), shelf: await ShelfEstimate.of(db) };
+}
+
+async function estimated(db: Db, range: DayRange, shared?: Shared): Promise<[Earnings, EstimateOver | null]> {
+  const { assets, shelf } = shared ?? (await sharedFigures(db));
+  const estimate = shelf && (await shelf.over(range));
+  const held = sum((await lotsAround(db, range)).map((lot) => heldOver(lot, range)));
+  const earnings = earningsOf(
+    await totalsOver(db, 'flow', range),
+    await totalsOver(db, 'stock', range),
+    assets.flatMap((asset) => equipmentOver(asset, range)),
+    [...estimatePostings(estimate ?? NO_ESTIMATE), ...lotPostings(held)],
+  );
+  return [earnings, estimate];
+}
+
+export async function earningsOver(db: Db, range: DayRange, shared?: Shared): Promise<Earnings> {
+  return (await estimated(db, range, shared))[0];
 }
 
 export type QualifiedEarnings = Earnings & { certainty: Certainty };
@@ -30,18 +56,42 @@ export type QualifiedEarnings = Earnings & { certainty: Certainty };
 export async function qualifiedEarnings(
   db: Db,
   range: DayRange,
-  assets?: readonly EquipmentHistory[],
+  shared?: Shared,
 ): Promise<QualifiedEarnings> {
-  const earnings = await earningsOver(db, range, assets);
-  const reasons = [
-    earnings.estimate && ('estimate' as const),
-    await unnamedSales(db, range, earnings),
-    (await hasStockBelowZero(db, range.to)) && ('belowZero' as const),
-  ];
+  const [earnings, estimate] = await estimated(db, range, shared);
+  const doubts = {
+    estimate,
+    unpriced: earnings.estimate ? (await flowOver(db, range)).uncosted : 0,
+    averaged:
+      !!estimate?.counted &&
+      estimate.flow.uncosted !== 0 &&
+      estimate.flow.found !== 0 &&
+      (await hasMixedPrices(db, range)),
+    belowZero: await hasStockBelowZero(db, range.to),
+  };
   return {
     ...earnings,
-    certainty: certaintyOf(reasons.filter((reason) => reason !== false && reason !== null)),
+    certainty: certaintyOf(earnings, doubts, currencyDigits((await getProfile(db))?.currency ?? '')),
   };
+}
+
+/** What the estimate adds to the shelf and to what was brought in, at the end of a day. */
+export async function estimateOn(shelf: ShelfEstimate | null, day: Day): Promise<Estimate> {
+  return shelf ? shelf.over({ from: FIRST_DAY, to: day }) : NO_ESTIMATE;
+}
+
+// A movement carries the average cost after it, which is its own only if the shelf held nothing at another price.
+const mixedPurchase = statement(
+  (
+    from: Param<Day>,
+    to: Param<Day>,
+  ) => sql`select 1 from items cross join movements indexed by movementsByDate
+    on itemId = items.id and date between ${from} and ${to}
+    where movements.kind = 'purchase' and abs(1.0 * valueDelta / delta - 1.0 * costValue / costQuantity) > 0.0005 limit 1`,
+);
+
+async function hasMixedPrices(db: Db, { from, to }: DayRange): Promise<boolean> {
+  return (await mixedPurchase(db, addDays(from, -LIVE_DAYS), to)).length > 0;
 }
 
 async function hasStockBelowZero(db: Db, day: Day): Promise<boolean> {
@@ -96,7 +146,10 @@ export async function stockOn(db: Db, day: Day): Promise<(Goods & { id: string }
 
 export interface Worth {
   accounts: Balance[];
+  /** The value of the items, and what the estimate adds to it. */
   stock: Thousandths;
+  estimatedStock: Thousandths;
+  lots: Thousandths;
   equipment: Thousandths;
   /** What the business has, less what it owes. */
   worth: Thousandths;
@@ -106,24 +159,28 @@ export interface Worth {
   earned: Thousandths;
 }
 
-export async function worthOn(db: Db, day: Day): Promise<Worth> {
+export async function worthOn(db: Db, day: Day, given?: Shared): Promise<Worth> {
   const own = (await accountsOn(db, day)).filter(({ kind }) => !isOutside(kind));
   const shelf = await stockOn(db, day);
-  const assets = await equipmentHistories(db);
-  const [stock, equipment] = [
+  const shared = given ?? (await sharedFigures(db));
+  const estimatedStock = (await estimateOn(shared.shelf, day)).stock;
+  const [stock, equipment, lots] = [
     sum(shelf.map(({ value }) => value)),
-    sum(assets.map((asset) => valueOn(asset, day))),
+    sum(shared.assets.map((asset) => valueOn(asset, day))),
+    sum((await lotsOpenOn(db, day)).map((lot) => lotOn(lot, day).held)),
   ];
   const { earned, takenByOwner, thingsBroughtIn } = await earningsOver(
     db,
     { from: FIRST_DAY, to: day },
-    assets,
+    shared,
   );
   return {
     accounts: own,
+    estimatedStock,
+    lots,
     stock,
     equipment,
-    worth: sum(own.map(({ balance }) => balance)) + stock + equipment,
+    worth: sum(own.map(({ balance }) => balance)) + stock + estimatedStock + lots + equipment,
     broughtIn: sum(own.map(({ opening }) => opening)) + thingsBroughtIn,
     takenByOwner,
     earned,
@@ -135,11 +192,13 @@ export async function stockByItem(
   db: Db,
   effects: readonly Effect[],
   { from, to }: DayRange,
+  soldAs?: string,
 ): Promise<Map<string, Thousandths>> {
   return new Map(
     await db.values<
       [string, number]
     >(sql`select item.id, sum(valueDelta) from items item cross join movements indexed by movementsByDate
-      on itemId = item.id and date between ${from} and ${to} where ${isOneOf(sql`effect`, effects)} group by item.id`),
+      on itemId = item.id and date between ${from} and ${to} where ${isOneOf(sql`effect`, effects)}
+      and ${soldAs === undefined ? sql`true` : sql`soldAs = ${soldAs}`} group by item.id`),
   );
 }

@@ -17,6 +17,9 @@ export interface EntryFilter {
   categoryId?: string;
   /** Lists a basket's line for this item, not the whole basket. */
   itemId?: string;
+  tagId?: string;
+  /** Leaves out what lots bought and sold. */
+  outsideLots?: boolean;
   /** Keys of the `flow` totals. */
   flows?: readonly string[];
   /** Only the same day of the week as this day. */
@@ -44,13 +47,15 @@ export function flowsIn({ types, flows }: EntryFilter): readonly string[] | unde
 
 /** Holds for the postings that a filter asks for; undefined if it asks for whole entries. */
 export function postingsIn(filter: EntryFilter): SQL | undefined {
-  const { role, categoryId, itemId } = filter;
+  const { role, categoryId, itemId, tagId, outsideLots } = filter;
   const flows = flowsIn(filter);
   return and(
     flows && isOneOf(postings.flow, flows),
     role && eq(postings.role, role),
     categoryId === undefined ? undefined : eq(postings.categoryId, categoryId),
     itemId === undefined ? undefined : eq(postings.itemId, itemId),
+    tagId === undefined ? undefined : eq(postings.tagId, tagId),
+    outsideLots ? sql`postings.goods is not 'lot'` : undefined,
   );
 }
 

@@ -38,11 +38,13 @@ async function typesOfKeys(db: Db, filter: EntryFilter): Promise<(key: string) =
 
 /** What a filtered list adds up to. Only a filter that the running totals cannot answer reads its postings. */
 export async function listTotal(db: Db, filter: Ranged): Promise<ListTotal> {
-  const { range, categoryId, itemId, flows, weekdayOf, role } = filter;
-  if ((role ?? itemId ?? weekdayOf ?? (flows && categoryId)) !== undefined) {
-    // A filter by item or category meets one side of a part, and any other filter both.
+  const { range, categoryId, itemId, flows, weekdayOf, role, tagId } = filter;
+  if ((role ?? itemId ?? tagId ?? weekdayOf ?? (flows && categoryId)) !== undefined) {
+    // A filter by item, category or tag meets one side of a part, and any other filter both.
     const size =
-      (itemId ?? categoryId) === undefined ? sql`max(postings.amount, 0)` : sql`abs(postings.amount)`;
+      (itemId ?? categoryId ?? tagId) === undefined
+        ? sql`max(postings.amount, 0)`
+        : sql`abs(postings.amount)`;
     const sums = await db.values<
       [string, number]
     >(sql`select flow, sum(${size}) from entries cross join postings on postings.seq = entries.seq

@@ -1,15 +1,17 @@
 import { and, between, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
-import { addDays, daysBetween, type Day, type DayRange } from '@/books/calendar/day';
+import type { Day, DayRange } from '@/books/calendar/day';
 import type { Entry } from '@/books/entries/entry';
-import { equipmentValue } from '@/books/equipment/depreciation';
+import { equipmentValue, valueOn } from '@/books/equipment/depreciation';
 import { sum, type Thousandths } from '@/books/numbers/money';
 import type { Effect, ItemWithStock, Movement } from '@/books/stock/movement';
-import { needOf, RATE_DAYS, type Need } from '@/books/stock/shopping';
+import { recipeCost } from '@/books/stock/recipe';
 import type { Db } from '../database/book';
+import { statement, type Param } from '../database/prepared';
 import { entries, items, movements } from '../database/schema';
 import { isOneOf } from '../database/sql';
 import { entryFromRow } from '../database/tables';
-import { hasWords, IS_LOW, itemsWhere } from './lookups';
+import { unnamedEquipment } from './equipment';
+import { getItem, getItems, hasWords, IS_LOW, itemsWhere } from './lookups';
 
 const PAGE = 60;
 
@@ -45,10 +47,14 @@ export async function inventoryValue(
     sql`select coalesce(sum(value), 0), count(*) from stockLevels`,
   );
   const assets = await itemsWhere(db, eq(items.kind, 'asset'));
+  const unnamed = await unnamedEquipment(db);
   return {
     stock,
-    items: count,
-    equipment: sum(assets.map((asset) => equipmentValue(asset, asset.quantity, today))),
+    items: count + unnamed.length,
+    equipment: sum([
+      ...assets.map((asset) => equipmentValue(asset, asset.quantity, today)),
+      ...unnamed.map((asset) => valueOn(asset, today)),
+    ]),
   };
 }
 
@@ -65,13 +71,16 @@ export interface HistoryFilter {
   /** With a range, it is about value: a movement of value alone is listed too. */
   range?: DayRange;
   effects?: readonly Effect[];
+  /** Only what went into sales of this item. */
+  soldAs?: string;
 }
 
-function within({ itemId, range, effects }: HistoryFilter): SQL | undefined {
+function within({ itemId, range, effects, soldAs }: HistoryFilter): SQL | undefined {
   return and(
     eq(movements.itemId, itemId),
     range ? between(movements.date, range.from, range.to) : ne(movements.kind, 'realCost'),
     effects && isOneOf(movements.effect, effects),
+    soldAs === undefined ? undefined : eq(movements.soldAs, soldAs),
   );
 }
 
@@ -118,23 +127,31 @@ export async function itemHistory(
   };
 }
 
-/** What is low or about to run out, the most urgent first. */
-export async function shoppingList(db: Db, today: Day): Promise<(ItemWithStock & Need)[]> {
-  const rates = new Map(
-    (
-      await db.values<
-        [string, number, Day]
-      >(sql`select item.id, -sum(delta), (select min(date) from movements where itemId = item.id)
-      from items item cross join movements indexed by movementsByDate on itemId = item.id and date > ${addDays(today, -RATE_DAYS)}
-      where movements.kind in ('sale', 'use') group by item.id`)
-    ).map(([id, ...rate]) => [id, rate]),
+const neverStocked = statement(
+  (
+    ids: Param<string[]>,
+  ) => sql`select id from items join stockLevels on itemId = id where ${isOneOf(items.id, ids)} and recipe is not null and quantity = 0
+    and not exists (select 1 from movements where itemId = items.id and kind in ('make', 'purchase'))`,
+);
+
+/** Those of these items that have a recipe, are not on the shelf and were never made or bought. A sale uses their inputs. */
+export async function madeToOrder(db: Db, ids: string[]): Promise<string[]> {
+  return (await neverStocked<[string]>(db, ids)).flat();
+}
+
+/** What an item's page needs to know of its cost, beyond the item. */
+export async function costFacts(
+  db: Db,
+  itemId: string,
+): Promise<{ toOrder: boolean; byRecipe: Thousandths | null; uncosted: Thousandths }> {
+  const item = await getItem(db, itemId);
+  const inputs = await getItems(db, item?.recipe?.inputs.map((input) => input.itemId) ?? []);
+  const [[uncosted = 0] = []] = await db.values<[number]>(
+    sql`select total(delta) from movements where itemId = ${itemId} and effect = 'broughtIn' and delta > 0 and ${item?.kind === 'stock' && item.unitCost === 0 ? 1 : 0}`,
   );
-  const stock = await itemsWhere(db, and(eq(items.kind, 'stock'), eq(items.archived, false)));
-  return stock
-    .flatMap((item) => {
-      const [used = 0, came = today] = rates.get(item.id) ?? [];
-      const need = needOf(item, used, Math.max(1, Math.min(RATE_DAYS, daysBetween(came, today) + 1)));
-      return need ? { ...item, ...need } : [];
-    })
-    .sort((a, b) => (a.daysLeft ?? Infinity) - (b.daysLeft ?? Infinity) || 0);
+  return {
+    toOrder: (await madeToOrder(db, [itemId])).length > 0,
+    byRecipe: item?.recipe ? recipeCost(item.recipe, inputs, item.digits) : null,
+    uncosted,
+  };
 }

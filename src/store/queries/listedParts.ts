@@ -7,7 +7,7 @@ import { accounts, items } from '../database/schema';
 import { each, isOneOf, listed } from '../database/sql';
 import { listCategories } from './lookups';
 
-export type Heading = Pick<ListedPart, 'id' | 'seq' | 'kind' | 'date' | 'note' | 'stated'>;
+export type Heading = Pick<ListedPart, 'id' | 'seq' | 'kind' | 'date' | 'note' | 'stated' | 'tagName'>;
 export type Posted = Heading & { postings: Parameters<typeof partsOf>[0] };
 
 const accountLooks = prepared((db, ids: Param<Set<string>>) => {
@@ -35,7 +35,7 @@ export async function withNames(db: Db, posted: readonly Posted[]): Promise<List
   const account = byId(await accountLooks(db, accountIds));
   const category = byId(await listCategories(db));
   const item = byId(await itemLooks(db, itemIds));
-  return posted.map(({ id, seq, kind, date, note, stated, postings: own }) =>
+  return posted.map(({ id, seq, kind, date, note, stated, tagName, postings: own }) =>
     partsOf(own).map(({ part, role, flow, type, amount, accounts: changed, categoryId, lines }) => {
       const [first, ...others] = changed.map((each) => account.get(each.id) as ListedAccount);
       return {
@@ -45,6 +45,7 @@ export async function withNames(db: Db, posted: readonly Posted[]): Promise<List
         date,
         note,
         stated,
+        tagName,
         part,
         role,
         flow,
@@ -66,6 +67,7 @@ const postedEntries = statement(
   (
     seqs: Param<readonly number[]>,
   ) => sql`select json_group_array(json_object('id', entries.id, 'seq', seq, 'kind', kind, 'date', date, 'note', note, 'stated', amount,
+      'tagName', (select name from tags where tags.id = details->>'$.tag.tagId'),
       'postings', json((select json_group_array(json_object('part', part, 'role', role, 'flow', flow, 'amount', amount,
         'accountId', accountId, 'categoryId', categoryId, 'itemId', itemId, 'quantity', quantity)) from postings where seq = entries.seq))))
     from ${each(seqs)} wanted cross join entries on seq = wanted.value`,

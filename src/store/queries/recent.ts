@@ -2,11 +2,12 @@ import { sql } from 'drizzle-orm';
 import type { Day } from '@/books/calendar/day';
 import type { Line, Transaction } from '@/books/entries/entry';
 import { usualIfFarFrom, usualIfOdd } from '@/books/entries/unusualAmounts';
-import type { Thousandths } from '@/books/numbers/money';
+import { costOf } from '@/books/equipment/depreciation';
+import { totalOf, type Thousandths } from '@/books/numbers/money';
 import type { TransactionType } from '@/books/records/kinds';
 import type { Db } from '../database/book';
 import { statement, type Param } from '../database/prepared';
-import { itemEntries } from './entries';
+import { equipmentHistories } from './equipment';
 
 // What a form looks up before it saves.
 
@@ -63,9 +64,14 @@ export async function usualForTransfer(
   return usualIfFarFrom(amount, recent.flat());
 }
 
-/** Whether some other purchase has paid for this equipment. */
-export async function isPaidFor(db: Db, itemId: string, exceptId: string): Promise<boolean> {
-  return (await itemEntries(db, itemId, 'purchase')).some(({ id }) => id !== exceptId);
+/** Whether the books have had this equipment, and whether its purchases have paid all that it cost. */
+export async function equipmentStanding(db: Db, itemId: string): Promise<{ had: boolean; paid: boolean }> {
+  const asset = (await equipmentHistories(db)).find(({ id }) => id === itemId);
+  if (!asset) return { had: false, paid: false };
+  return {
+    had: asset.moves.length > 0,
+    paid: asset.purchases.length > 0 && totalOf(asset.purchases) >= costOf(asset),
+  };
 }
 
 export type LoosePurchase = Pick<Transaction, 'id' | 'date' | 'note'> & { amount: Thousandths };

@@ -1,8 +1,10 @@
 import { asc, between, eq, sql } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
-import type { Day } from '@/books/calendar/day';
+import { addMonths, monthOf, monthRange, type Day, type DayRange } from '@/books/calendar/day';
 import { groupBy } from '@/books/collections';
 import { equipmentEvents } from '@/books/equipment/depreciation';
+import { NO_ESTIMATE } from '@/books/estimate/estimate';
+import { heldChanges } from '@/books/lots/lot';
 import { Journal } from '@/files/journal';
 import type { Translator } from '@/i18n/translator';
 import { summaryOf } from '../backup/summary';
@@ -11,8 +13,11 @@ import { consistentReader, seqWindows } from '../database/paging';
 import { entries, movements, postings } from '../database/schema';
 import { equipmentHistories } from '../queries/equipment';
 import { accountsWhere, getProfile, itemsWhere, listCategories } from '../queries/lookups';
+import { withDays } from '../queries/lots';
+import { ShelfEstimate } from '../queries/shelfEstimate';
+import { allTags } from '../queries/tags';
 
-/** The whole book as a journal, in parts. Equipment wears up to `until`. */
+/** The whole book as a journal, in parts. Equipment wears up to `until`, and each month ends with its estimate. */
 export async function* journalText(
   book: Book,
   translator: Translator,
@@ -22,11 +27,13 @@ export async function* journalText(
   const { revision, lastSeq } = await book.read(summaryOf);
   const read = consistentReader(book, revision);
   const [profile, accounts] = [await read(getProfile), await read((db) => accountsWhere(db, undefined))];
+  const tags = await read(allTags);
   const journal = new Journal(
     translator,
     accounts,
     await read(listCategories),
     await read((db) => itemsWhere(db, undefined)),
+    tags,
   );
   yield (
     journal.header(profile?.name ?? '') +
@@ -68,6 +75,24 @@ export async function* journalText(
   }
   for (const asset of await read(equipmentHistories))
     yield equipmentEvents(asset, until)
-      .map((event) => journal.equipment(asset.id, event))
+      .map((event) => journal.equipment(asset.unnamed ? null : asset.id, event))
       .join('');
+  for (const lot of await read((db) =>
+    withDays(
+      db,
+      tags.filter(({ kind }) => kind === 'lot'),
+    ),
+  ))
+    yield heldChanges(lot)
+      .map(({ date, amount }) => journal.lot(lot, date, amount))
+      .join('');
+  const shelf = await read(ShelfEstimate.of);
+  for (const range of shelf && profile ? monthsFrom(profile.startDate, shelf.lastDay) : [])
+    yield journal.estimate(range.to, await read(async () => (await shelf?.over(range)) ?? NO_ESTIMATE));
+}
+
+/** Each month from one day to another, the last only as far as that day. */
+function* monthsFrom(first: Day, last: Day): Generator<DayRange> {
+  for (let month = monthOf(first); month <= monthOf(last); month = addMonths(month, 1))
+    yield { from: `${month}-01`, to: month === monthOf(last) ? last : monthRange(month).to };
 }

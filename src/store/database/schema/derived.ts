@@ -2,10 +2,10 @@ import { sql, type SQL } from 'drizzle-orm';
 import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { Grain, Measure } from '@/books/figures/totals';
 import { MAX_EXACT } from '@/books/numbers/money';
-import type { Posting, Role } from '@/books/postings/posting';
+import type { GoodsLine, Posting, Role } from '@/books/postings/posting';
 import type { AccountKind } from '@/books/records/kinds';
 import type { Effect, MovementKind } from '@/books/stock/movement';
-import { accounts, categories, items } from './';
+import { accounts, categories, items, tags } from './';
 
 // Everything here is worked out from the records by the write path, and again by `rebuild`.
 
@@ -52,6 +52,8 @@ export const postings = sqliteTable(
     categoryId: text().references(() => categories.id),
     itemId: text(),
     quantity: integer(),
+    goods: text().$type<GoodsLine>(),
+    tagId: text().references(() => tags.id),
     amount: integer().notNull(),
   },
   (table) => [
@@ -59,6 +61,12 @@ export const postings = sqliteTable(
     index('postingsByAccount')
       .on(table.accountId, table.date)
       .where(sql`accountId is not null`),
+    index('postingsByTag')
+      .on(table.tagId, table.date)
+      .where(sql`tagId is not null`),
+    index('postingsOfEquipment')
+      .on(table.itemId)
+      .where(sql`goods = 'equipment'`),
     index('postingsAdjusted').on(table.accountId).where(ADJUSTS_BALANCE),
   ],
 );
@@ -100,11 +108,15 @@ export const movements = sqliteTable(
     about: integer(),
     leftAs: text().$type<Effect>(),
     unknownCost: integer().notNull(),
+    proceeds: integer().notNull(),
+    soldAs: text(),
+    tagId: text(),
     quantity: integer().notNull(),
     value: integer().notNull(),
     costValue: integer().notNull(),
     costQuantity: integer().notNull(),
     countSeq: integer().notNull(),
+    uncosted: integer().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.itemId, table.seq, table.step] }),
@@ -112,6 +124,9 @@ export const movements = sqliteTable(
     index('movementsByRecord')
       .on(table.about)
       .where(sql`about is not null`),
+    index('movementsByTag')
+      .on(table.tagId, table.date)
+      .where(sql`tagId is not null`),
     index('movementsCounted')
       .on(table.itemId, table.date)
       .where(sql`kind = 'count'`),

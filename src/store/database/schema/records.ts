@@ -5,6 +5,7 @@ import type { Account } from '@/books/records/account';
 import type { Category } from '@/books/records/category';
 import type { Item } from '@/books/records/item';
 import type { Profile } from '@/books/records/profile';
+import type { Tag } from '@/books/records/tag';
 
 const flag = { mode: 'boolean' } as const;
 const json = { mode: 'json' } as const;
@@ -77,6 +78,17 @@ export const items = sqliteTable(
   (table) => [index('itemsByName').on(table.search, table.id)],
 );
 
+export const tags = sqliteTable('tags', {
+  id: text().primaryKey(),
+  kind: text().$type<Tag['kind']>().notNull(),
+  name: text().notNull(),
+  units: integer(),
+  closedOn: text(),
+  digits: integer().notNull(),
+  icon: text(),
+  colour: text(),
+});
+
 // `seq` is the rowid, so each index ends in entry order.
 export const entries = sqliteTable(
   'entries',
@@ -110,6 +122,9 @@ export const entries = sqliteTable(
     index('entriesCounts')
       .on(table.date)
       .where(sql`kind = 'count'`),
+    index('entriesShelfValues')
+      .on(table.date)
+      .where(sql`kind = 'shelfValue'`),
     index('entriesBatches')
       .on(table.seq)
       .where(sql`kind = 'batch'`),
