@@ -1,5 +1,5 @@
 import { sum, type Thousandths } from '../numbers/money';
-import type { GoodsFlow } from './flow';
+import { boughtForSale, salesIn, type GoodsFlow } from './flow';
 import type { Mark } from './stretch';
 
 /** A walk along the shelf may take this many days. */
@@ -9,14 +9,29 @@ export const LIVE_DAYS = 30;
 /** The share of the shelf that a count may skip and still tell its value, roughly. */
 const MAX_SKIPPED = 0.25;
 
-/** What a walk found of each item: its `weight` is its value, or what it turns over if that is more. */
-export function countKind(items: readonly { counted: boolean; weight: Thousandths }[]): Mark['kind'] | null {
-  const skipped = sum(items.map(({ counted, weight }) => (counted ? 0 : weight)));
-  if (skipped > MAX_SKIPPED * sum(items.map(({ weight }) => weight))) return null;
-  return skipped > 0 ? 'roughCount' : 'count';
+/** One item, as a walk left it. */
+export interface WalkedItem {
+  counted: boolean;
+  /** There is some, and its cost is not known. */
+  uncosted: boolean | null;
+  /** Its value, or what it turns over if that is more. */
+  weight: Thousandths;
 }
 
-/** Where goods are bought as a sum, a count that comes to under half of the owner's last word left out goods that are not items. */
-export function isOfPartOnly({ book, lumps }: GoodsFlow, lastWord: Thousandths): boolean {
-  return lumps > 0 && book < lastWord / 2;
+/** Null if the walk does not tell the value of the shelf. */
+export function countKind(items: readonly WalkedItem[]): Mark['kind'] | null {
+  const all = sum(items.map(({ weight }) => weight));
+  const skipped = sum(items.map(({ counted, weight }) => (counted ? 0 : weight)));
+  const uncosted = items.filter((item) => item.uncosted).length;
+  if (all === 0 || skipped > MAX_SKIPPED * all || uncosted > MAX_SKIPPED * items.length) return null;
+  return skipped > 0 || uncosted > 0 ? 'roughCount' : 'count';
+}
+
+/**
+ * Goods that are bought as a sum may not be items at all. A count has left such goods out if it comes to under half of
+ * the owner's last word, or if more would be gone than all the sales have brought.
+ */
+export function isOfPartOnly(sofar: GoodsFlow, lastWord: Thousandths): boolean {
+  const { book, lumps } = sofar;
+  return lumps > 0 && (book < lastWord / 2 || boughtForSale(sofar) - book > salesIn(sofar));
 }

@@ -8,6 +8,7 @@ const FIELDS = [
   'lumps',
   'shortfall',
   'broughtIn',
+  'firstCounts',
   'found',
   'known',
   'costed',
@@ -23,6 +24,8 @@ export interface GoodsFlow {
   lumps: Thousandths;
   shortfall: Thousandths;
   broughtIn: Thousandths;
+  /** The part of that which was only found, by the first count of an item. */
+  firstCounts: Thousandths;
   /** What counts found extra, or below zero found gone, with no word that it was lost. */
   found: Thousandths;
   /** The cost of the sales whose cost is known, and what those brought. */
@@ -49,7 +52,8 @@ export function flowOf(totals: readonly Pick<Total, 'key' | 'amount' | 'shelfVal
   const flow = { ...NO_FLOW };
   for (const { key, amount, shelfValue } of totals) {
     flow.book += shelfValue;
-    if (key === 'lumps' || key === 'found' || key === 'uncosted') flow[key] += amount;
+    if (key === 'lumps' || key === 'found' || key === 'firstCounts' || key === 'uncosted')
+      flow[key] += amount;
     else if (key === 'purchased' || key === 'shortfall' || key === 'broughtIn') flow[key] += shelfValue;
     else if (key === 'sold' || key === 'ingredient') {
       flow.known -= shelfValue;

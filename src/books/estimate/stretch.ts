@@ -18,18 +18,27 @@ export interface Mark {
 
 /** Goods that appear among the items may be on the shelf already: bought as a sum, or in the owner's first word. */
 export interface Hidden {
-  /** The first day with either, and the shortfalls before it, which were brought in. */
-  since: { day: Day; shortfall: Thousandths } | null;
+  /** The first day with either, and what had appeared before, which was brought in. */
+  since: { day: Day; appeared: Thousandths } | null;
   word: Mark | null;
+}
+
+/** Goods that the items gained with no word from the owner on where they came from. */
+export function appearedIn({
+  shortfall,
+  firstCounts,
+}: Pick<GoodsFlow, 'shortfall' | 'firstCounts'>): Thousandths {
+  return shortfall + firstCounts;
 }
 
 /** How much of what the items show as brought in was not. */
 export function explained({ since, word }: Hidden, sofar: GoodsFlow, day: Day): Thousandths {
   if (!since || day < since.day) return 0;
   const inWord = word && day >= word.day ? Math.max(0, word.unlisted) : 0;
+  const listed = ({ broughtIn, firstCounts }: GoodsFlow): Thousandths => broughtIn - firstCounts;
   return (
-    clamp(sofar.shortfall - since.shortfall, 0, sofar.lumps + inWord) +
-    clamp(sofar.broughtIn - (word?.sofar.broughtIn ?? 0), 0, inWord)
+    clamp(appearedIn(sofar) - since.appeared, 0, sofar.lumps + inWord) +
+    clamp(listed(sofar) - listed(word?.sofar ?? sofar), 0, inWord)
   );
 }
 

@@ -17,7 +17,7 @@ import type { Movement } from '../stock/movement';
  * | `item`     | its id                | `amount`, `quantity` (sold less refunded), `count` (sales), `cost` (of goods sold), `shelfQuantity`, `shelfValue` (changes) |
  * | `stock`    | an Effect             | `shelfQuantity`, `shelfValue` (changes), `quantity` (sold at an unknown cost), `amount` (proceeds) |
  * | `unnamed`  | an item's id          | `shelfQuantity`, `shelfValue` that were sold without naming it          |
- * | `goods`    | `uncosted`, `lumps`, `found`, `counts` | `amount`, as in `GoodsFlow`; `count` of items counted  |
+ * | `goods`    | `uncosted`, `lumps`, `found`, `firstCounts`, `counts` | `amount`, as in `GoodsFlow`; `count` of items counted  |
  * | `raised`, `lowered` | a person's or group's id | `amount` that raised or lowered the balance, which gives a debt its age |
  */
 export type Measure =
@@ -109,6 +109,8 @@ export class Tally {
     stock.amount += sign * proceeds;
     this.at('goods', date, 'uncosted').amount -= sign * proceeds;
     if (isUnexplained(movement)) this.at('goods', date, 'found').amount += sign * valueDelta;
+    if (kind === 'count' && effect === 'broughtIn')
+      this.at('goods', date, 'firstCounts').amount += sign * valueDelta;
     if (kind === 'count') this.at('goods', date, 'counts').count += sign;
   }
 

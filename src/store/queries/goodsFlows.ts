@@ -2,6 +2,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import {
   addMonths,
   compareDays,
+  FIRST_DAY,
   monthOf,
   monthRange,
   type Day,
@@ -9,7 +10,7 @@ import {
   type Month,
 } from '@/books/calendar/day';
 import { groupBy } from '@/books/collections';
-import { flowOf, NO_FLOW, type GoodsFlow, type Slice } from '@/books/estimate/flow';
+import { flowOf, minus, NO_FLOW, type GoodsFlow, type Slice } from '@/books/estimate/flow';
 import type { PriceList } from '@/books/estimate/prices';
 import { PERIOD_LENGTH, spansOf, Tally, type Grain, type Span } from '@/books/figures/totals';
 import type { Db } from '../database/book';
@@ -60,7 +61,7 @@ export async function slicesOver(db: Db, { from, to }: DayRange): Promise<Slice[
 }
 
 /** What was entered on a day after one of its entries. A day's total is of the whole day, so it is not among them. */
-export async function flowAfter(db: Db, day: Day, seq: number): Promise<GoodsFlow> {
+async function flowAfter(db: Db, day: Day, seq: number): Promise<GoodsFlow> {
   const later = (
     await db.values<[number]>(
       sql`select seq from entries where date = ${day} and seq > ${seq} and kind <> 'dayTotal'`,
@@ -87,9 +88,20 @@ const firstLump = statement(
     sql`select period from totals where measure = 'goods' and grain = ${grain} and period >= ${from} and key = 'lumps' order by period limit 1`,
 );
 
-export async function firstLumpDay(db: Db): Promise<Day | null> {
+/** The day and the place in entry order of the first purchase of goods as a sum. */
+export async function firstLumpEntry(db: Db): Promise<{ day: Day; seq: number } | null> {
   const [[month] = []] = await firstLump<[string]>(db, 'month', '');
-  return month === undefined ? null : ((await firstLump<[Day]>(db, 'day', month))[0]?.[0] ?? null);
+  const [[day] = []] = month === undefined ? [] : await firstLump<[Day]>(db, 'day', month);
+  if (day === undefined) return null;
+  const [[seq = 0] = []] = await db.values<[number]>(
+    sql`select min(seq) from entries cross join postings using (seq) where entries.date = ${day} and goods = 'lump'`,
+  );
+  return { day, seq };
+}
+
+/** All that the books say up to one entry of a day. */
+export async function flowUpTo(db: Db, day: Day, seq: number): Promise<GoodsFlow> {
+  return minus(await flowOver(db, { from: FIRST_DAY, to: day }), await flowAfter(db, day, seq));
 }
 
 const prices = statement(

@@ -148,6 +148,15 @@ describe('the owner says what her shelf is worth', () => {
     expect(await figureOf(shop)).toEqual(before);
   });
 
+  test.each([
+    ['all of it', 600, { earned: 400, worth: 500, broughtIn: 100 }],
+    ['a corner of it', 60, { earned: 200, worth: 300, broughtIn: 100 }],
+  ])('or counts %s for the first time, which finds goods that she bought', async (_, quantity, figures) => {
+    await shop.item('soap', { unitCost: 1 });
+    await shop.event('count', 'soap', quantity);
+    expect(plain(await shop.read(worthOn, shop.today))).toMatchObject(figures);
+  });
+
   test('and then buys, and says it again, on the same day', async () => {
     await shop.shelfWorth(600);
     await shop.record('purchase', 500);

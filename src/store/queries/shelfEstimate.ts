@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { addDays, compareDays, FIRST_DAY, type Day, type DayRange } from '@/books/calendar/day';
+import { addDays, FIRST_DAY, type Day, type DayRange } from '@/books/calendar/day';
 import {
   estimateAt,
   isKnown,
@@ -11,6 +11,7 @@ import {
 import { hasDoubt, minus, type GoodsFlow } from '@/books/estimate/flow';
 import {
   after,
+  appearedIn,
   positionsOf,
   startOf,
   type Hidden,
@@ -21,13 +22,24 @@ import {
 import { closedStretch, mayLackOpening, openStretch, type Records } from '@/books/estimate/stretches';
 import { currencyDigits } from '@/books/numbers/currency';
 import type { Db } from '../database/book';
-import { firstLumpDay, flowOver, priceListOver, slicesOver } from './goodsFlows';
+import { firstLumpEntry, flowOver, flowUpTo, priceListOver, slicesOver } from './goodsFlows';
 import { ShelfMarks } from './shelfMarks';
 
 /** Rates are measured over at least so many days. */
 const MEASURED_DAYS = 28;
 
 type Worked = { stretch: Stretch; positions: Position[] };
+
+/** A purchase may be typed after its day's sales, so it can explain their shortfalls. It cannot explain an earlier count. */
+async function hiddenIn(db: Db, word: Mark | null): Promise<Hidden> {
+  const lump = await firstLumpEntry(db);
+  if (word && (!lump || word.day < lump.day))
+    return { word, since: { day: word.day, appeared: appearedIn(word.sofar) } };
+  if (!lump) return { word, since: null };
+  const { shortfall } = await flowOver(db, { from: FIRST_DAY, to: addDays(lump.day, -1) });
+  const { firstCounts } = await flowUpTo(db, lump.day, lump.seq);
+  return { word, since: { day: lump.day, appeared: appearedIn({ shortfall, firstCounts }) } };
+}
 
 /**
  * Estimates the shelf on any day. It reads only the stretch that holds that day, and no more than a year of it day by
@@ -53,12 +65,13 @@ export class ShelfEstimate {
     );
     if (!startDate || !currency || !lastDay || !doubtful) return null;
     const marks = await ShelfMarks.of(db, startDate);
-    const word = await marks.firstWord();
-    const [day] = [(await firstLumpDay(db)) ?? [], word?.day ?? []].flat().sort(compareDays);
-    const since = day
-      ? { day, shortfall: (await flowOver(db, { from: FIRST_DAY, to: addDays(day, -1) })).shortfall }
-      : null;
-    return new ShelfEstimate(db, marks, { since, word }, lastDay, currencyDigits(currency));
+    return new ShelfEstimate(
+      db,
+      marks,
+      await hiddenIn(db, await marks.firstWord()),
+      lastDay,
+      currencyDigits(currency),
+    );
   }
 
   /** From the end of the day before a range to the end of its last. */

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
-import { addDays, compareDays, FIRST_DAY, type Day } from '@/books/calendar/day';
+import { addDays, compareDays, type Day } from '@/books/calendar/day';
 import type { ShelfValue } from '@/books/entries/entry';
-import { countKind, isOfPartOnly, LIVE_DAYS, WALK_DAYS } from '@/books/estimate/counts';
-import { minus, NO_FLOW, type GoodsFlow } from '@/books/estimate/flow';
+import { countKind, isOfPartOnly, LIVE_DAYS, WALK_DAYS, type WalkedItem } from '@/books/estimate/counts';
+import { NO_FLOW } from '@/books/estimate/flow';
 import { daysApart } from '@/books/estimate/restockings';
 import type { Mark } from '@/books/estimate/stretch';
 import { sum, type Thousandths } from '@/books/numbers/money';
@@ -10,7 +10,7 @@ import type { Db } from '../database/book';
 import { statement, type Param } from '../database/prepared';
 import { listed } from '../database/sql';
 import { entriesWhere } from './entries';
-import { flowAfter, flowOver } from './goodsFlows';
+import { flowUpTo } from './goodsFlows';
 
 const countingDays = statement(
   () => sql`select json_group_array(json_array(day.period, day.count)) from totals month cross join totals day
@@ -48,6 +48,7 @@ const walk = statement(
   ) => sql`with last as (select max(seq) as seq from entries where kind = 'count' and date = ${day})
     select last.seq, json_group_array(json_object(
       'counted', exists (select 1 from movements indexed by movementsCounted where itemId = items.id and kind = 'count' and date between ${begun} and ${day}),
+      'uncosted', (select quantity > 0 and costValue = 0 from ${OWN} and date <= ${day} order by date desc, seq desc limit 1),
       'weight', max(coalesce((select value from ${OWN} and date <= ${day} and +seq <= last.seq order by date desc, seq desc limit 1), 0),
         (select total(max(0, -valueDelta)) from ${OWN} and date between ${lately} and ${day} and +seq <= last.seq))))
     from last cross join items where kind = 'stock' and not archived`,
@@ -119,7 +120,7 @@ export class ShelfMarks {
     if (count && !isOfPartOnly(count.sofar, word?.worth ?? 0) && (word?.day !== day || count.seq > word.seq))
       return count;
     if (word?.day !== day) return null;
-    const sofar = await this.flowUpTo(day, word.seq);
+    const sofar = await flowUpTo(this.db, day, word.seq);
     return { kind: 'word', day, sofar, unlisted: word.worth - sofar.book };
   }
 
@@ -130,14 +131,10 @@ export class ShelfMarks {
       addDays(day, 1 - WALK_DAYS),
       addDays(day, -LIVE_DAYS),
     );
-    const kind = seq === null ? null : countKind(JSON.parse(items) as Parameters<typeof countKind>[0]);
+    const kind = seq === null ? null : countKind(JSON.parse(items) as WalkedItem[]);
     return seq === null || kind === null
       ? null
-      : { kind, day, seq, sofar: await this.flowUpTo(day, seq), unlisted: 0 };
-  }
-
-  private async flowUpTo(day: Day, seq: number): Promise<GoodsFlow> {
-    return minus(await flowOver(this.db, { from: FIRST_DAY, to: day }), await flowAfter(this.db, day, seq));
+      : { kind, day, seq, sofar: await flowUpTo(this.db, day, seq), unlisted: 0 };
   }
 }
 

@@ -1,0 +1,61 @@
+import { BUSINESSES, COURSES, drawnBusiness, monthsOf } from '@test/habitBooks';
+import { HABITS } from '@test/habits';
+
+jest.mock('react-native', () => ({}));
+
+// Prints the tables of docs/earned.md. It takes too long for every run: HABIT_SEEDS=5 npx jest habitTable
+const SEEDS = Array.from({ length: Number(process.env.HABIT_SEEDS ?? 0) }, (_, place) => place + 1);
+const QUARTER = ['2026-01', '2026-02', '2026-03'];
+
+const percent = (share) => `${(100 * share).toFixed(1)}%`;
+const worst = (all) => Math.max(0, ...all.map(({ off }) => Math.abs(off)));
+
+function row(name, books) {
+  const months = books.flatMap((book) => book.months);
+  const estimates = months.filter(({ level }) => level !== 'exact');
+  const held = estimates.filter(({ least, real, most }) => least <= real && real <= most);
+  const figures = [
+    worst(books),
+    worst(months),
+    worst(months.filter(({ level }) => level === 'exact')),
+    held.length / estimates.length,
+  ];
+  return `| ${[name, books.length, ...figures.map(percent)].join(' | ')} |`;
+}
+
+async function booksOf(businesses, habits, seeds, course?) {
+  const books = [];
+  for (const business of businesses)
+    for (const habit of habits)
+      for (const seed of seeds) books.push(await monthsOf(business, habit, seed, QUARTER, course));
+  return books;
+}
+
+(SEEDS.length > 0 ? test : test.skip)(
+  'every steady business is near the truth, for every habit and seed',
+  async () => {
+    const [rows, steady] = [[], []];
+    const drawn = Array.from({ length: 8 * SEEDS.length }, (_, place) => drawnBusiness(200 + place));
+    for (const [name, businesses, seeds] of [
+      ...Object.entries(BUSINESSES).map(([key, one]) => [key, [one], SEEDS]),
+      ['drawn at random', drawn, [7]],
+    ]) {
+      const books = await booksOf(businesses, HABITS, seeds);
+      steady.push(...books);
+      rows.push(row(name, books));
+    }
+    const uncounted = HABITS.filter(({ counts }) => counts === 'never');
+    for (const [name, course] of Object.entries(COURSES))
+      for (const tells of [[], ['2026-03-31']])
+        rows.push(
+          row(
+            tells.length > 0 ? '… after one answer' : name,
+            await booksOf(Object.values(BUSINESSES), uncounted, SEEDS.slice(0, 2), { ...course, tells }),
+          ),
+        );
+    process.stdout.write(`${rows.join('\n')}\n`);
+    expect(worst(steady)).toBeLessThanOrEqual(0.12);
+    expect(worst(steady.flatMap(({ months }) => months))).toBeLessThanOrEqual(0.2);
+  },
+  3_600_000,
+);
