@@ -1,4 +1,5 @@
 import type { EstimateOver } from '../estimate/estimate';
+import type { GoodsFlow } from '../estimate/flow';
 import { WANDER } from '../estimate/rates';
 import { smallestAmount, type Thousandths } from '../numbers/money';
 import type { Earnings } from './earnings';
@@ -35,6 +36,8 @@ export interface Doubts {
   /** What was sold with no cost at all, in books that have no goods to estimate one from. */
   unpriced: Thousandths;
   averaged: boolean;
+  /** The month before. Goods that were bought as a sum then, and counted, are sold now at a cost that is only a guess. */
+  before: GoodsFlow;
   belowZero: boolean;
 }
 
@@ -54,13 +57,15 @@ function basisOf(estimate: EstimateOver | null, estimated: boolean): Basis {
 
 export function certaintyOf(
   earnings: Earnings,
-  { estimate, averaged, belowZero, unpriced }: Doubts,
+  { estimate, averaged, before, belowZero, unpriced }: Doubts,
   digits: number,
 ): Certainty {
   const estimated = estimate ? estimateReasons(estimate) : [];
   const reasons: Uncertainty[] = [
     ...estimated,
-    ...(earnings.estimate ? (['estimate'] as const) : []),
+    ...(earnings.estimate || (before.lumps > 0 && before.found > 0 && earnings.costOfGoodsSold > 0)
+      ? (['estimate'] as const)
+      : []),
     ...(averaged && estimated.length === 0 ? (['averaged'] as const) : []),
     ...(belowZero ? (['belowZero'] as const) : []),
   ];

@@ -27,6 +27,7 @@ import { AmountPad } from '@/widgets/AmountPad';
 import { confirmAmount } from '@/widgets/confirmAmount';
 import { DateField } from '@/widgets/DateField';
 import { DeleteEntryButton } from '@/widgets/DeleteEntry';
+import { TagField } from '@/widgets/TagPicker';
 import { amountsDue, loadTransfer, type LoadedTransfer } from './loadTransfer';
 
 type Side = 'accountId' | 'toAccountId';
@@ -133,6 +134,7 @@ function TransferForm({ kinds, values, saved }: LoadedTransfer & { saved: boolea
         </Card>
       )}
       {from !== to && side(other === 'accountId' ? 'toAccountId' : 'accountId')}
+      {costName && <TagField {...form.field('tag')} />}
       <DateField label={t('common.date')} {...form.field('date')} />
       <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
       {saved && <AgainButton onPress={() => go.replace('TransferForm', { againId: values.id })} />}

@@ -3,6 +3,7 @@ import type { Thousandths } from '@/books/numbers/money';
 import { paymentDue } from '@/books/plan/repayment';
 import { newId } from '@/books/records/id';
 import { isPerson, type AccountKind } from '@/books/records/kinds';
+import type { TagLink } from '@/books/records/tag';
 import type { Routes } from '@/hooks/navigation';
 import type { Db } from '@/store/database/book';
 import { getEntry } from '@/store/queries/entries';
@@ -20,6 +21,7 @@ export interface TransferValues {
   /** The forced savings that go with a loan's payment. */
   savings: Thousandths | null;
   note: string;
+  tag: TagLink | null;
   closing: boolean;
 }
 
@@ -74,6 +76,7 @@ export async function loadTransfer(
       cost: due.cost,
       savings: due.savings,
       note: model?.note ?? '',
+      tag: edited?.tag ?? null,
       closing: !!edited?.closing,
     },
   };

@@ -91,7 +91,15 @@ export function plainStock(
     const happenings = withoutClamps(
       merge(item, item.kind === 'asset' ? [] : (trades.get(item.id) ?? []), movementsOf.get(item.id) ?? []),
     );
-    const blank = { itemId: item.id, note: '', digits, createdAt: now, updatedAt: now };
+    const blank = {
+      itemId: item.id,
+      note: '',
+      tag: null,
+      coversSameDay: null,
+      digits,
+      createdAt: now,
+      updatedAt: now,
+    };
     let [place, lastDate] = [0, startDate];
     function event(
       id: string,

@@ -5,6 +5,7 @@ import { looksLikeOverpayment } from '@/books/entries/unusualAmounts';
 import { Question } from '@/books/errors';
 import { MAX_EXACT, totalOf, type Thousandths } from '@/books/numbers/money';
 import { asDebt, netChange } from '@/books/postings/debts';
+import type { TagLink } from '@/books/records/tag';
 import type { Db } from '../database/book';
 import type { Writer } from '../database/writer';
 import { debtChanges, forgivenParts } from '../queries/debtChanges';
@@ -13,6 +14,7 @@ import { presetCategoryId, type PresetCategory } from './categories';
 
 export interface NewTransfer extends Pick<Transfer, 'id' | 'date' | 'amount' | 'accountId' | 'toAccountId'> {
   note?: string;
+  tag?: TagLink | null;
   /** A fee, or a loan's interest: an expense, paid from where the money comes. */
   cost?: { amount: Thousandths; category: PresetCategory };
   /** The savings group ends with this payout. What came out above what went in is filed here. */

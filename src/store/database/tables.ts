@@ -13,6 +13,7 @@ import {
   plans,
   profiles,
   startupCosts,
+  tags,
 } from './schema';
 
 export type StoredRow = { id: string } & Record<string, unknown>;
@@ -68,6 +69,7 @@ export const STORAGE: Record<TableName, Storage> = {
   categories: { table: categories },
   accounts: { table: accounts, toRow: withSearch },
   items: { table: items, toRow: withSearch },
+  tags: { table: tags },
   entries: { table: entries, toRow: entryToRow, fromRow: entryFromRow },
   plans: { table: plans },
   startupCosts: { table: startupCosts },

@@ -52,10 +52,11 @@ async function describe(
   const [first] = entriesAmong(removed);
   for (const [table, , record] of removed) {
     if (!record) continue;
-    if (table === 'items' || table === 'accounts') return { name: record.name };
+    if (table === 'items' || table === 'accounts' || table === 'tags') return { name: record.name };
     if (table === 'startupCosts' && !first) return { name: record.label, amount: record.amount };
     if (table === 'forecasts') return { name: record.month, amount: record.expectedIncome };
   }
+  if (first?.kind === 'shelfValue') return { name: first.date, amount: first.worth, event: first };
   const entry = first && (await asListed(db, first, all));
   if (entry) return { entry };
   return first && 'itemId' in first

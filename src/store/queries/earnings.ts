@@ -3,6 +3,7 @@ import { addDays, FIRST_DAY, LAST_DAY, type Day, type DayRange } from '@/books/c
 import { equipmentOver, valueOn, type EquipmentHistory } from '@/books/equipment/depreciation';
 import { LIVE_DAYS } from '@/books/estimate/counts';
 import { NO_ESTIMATE, type Estimate, type EstimateOver } from '@/books/estimate/estimate';
+import { NO_FLOW } from '@/books/estimate/flow';
 import { certaintyOf, type Certainty } from '@/books/figures/certainty';
 import { earningsOf, type Earnings } from '@/books/figures/earnings';
 import type { Figures } from '@/books/figures/totals';
@@ -67,6 +68,9 @@ export async function qualifiedEarnings(
       estimate.flow.uncosted !== 0 &&
       estimate.flow.found !== 0 &&
       (await hasMixedPrices(db, range)),
+    before: estimate
+      ? await flowOver(db, { from: addDays(range.from, -LIVE_DAYS - 1), to: addDays(range.from, -1) })
+      : NO_FLOW,
     belowZero: await hasStockBelowZero(db, range.to),
   };
   return {
