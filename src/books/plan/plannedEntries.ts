@@ -32,7 +32,11 @@ const TRANSFER = entrySchema.parse({
 }) as Transfer;
 
 function posted(entry: Entry): Posting[] {
-  return postingsOf(entry, { kindOf: (id) => id as AccountKind });
+  return postingsOf(entry, {
+    kindOf: (id) => id as AccountKind,
+    itemKindOf: () => 'service',
+    isForEquipment: () => false,
+  });
 }
 
 function transaction(kind: TransactionType, amount: Thousandths): Posting[] {

@@ -6,7 +6,7 @@ import { tellingMonths, type Base, type Trade } from '@/books/plan/trade';
 import { flowEnds, riseOf } from '@/books/postings/flows';
 import type { Db } from '../database/book';
 import { isOneOf } from '../database/sql';
-import { qualifiedEarnings } from './earnings';
+import { qualifiedEarnings, sharedFigures, type Shared } from './earnings';
 import { loanCosts } from './loans';
 import { listCategories } from './lookups';
 import { totalsOver, type KeyTotal } from './totals';
@@ -52,11 +52,12 @@ export async function grantsAsIncome(
   return total;
 }
 
-export async function tradeIn(db: Db, month: Month): Promise<Trade> {
+export async function tradeIn(db: Db, month: Month, shared?: Shared): Promise<Trade> {
   const range = monthRange(month);
   const { income, outflow, earned, intoEquipment, takenByOwner, certainty } = await qualifiedEarnings(
     db,
     range,
+    shared,
   );
   const [flows, byCategory] = [await totalsOver(db, 'flow', range), await totalsOver(db, 'category', range)];
   const filedUnder = (ids: string[]): Thousandths =>
@@ -85,8 +86,9 @@ export async function tradeIn(db: Db, month: Month): Promise<Trade> {
 }
 
 export async function tradeOver(db: Db, months: readonly Month[]): Promise<Trade[]> {
+  const shared = await sharedFigures(db);
   const trades: Trade[] = [];
-  for (const month of months) trades.push(await tradeIn(db, month));
+  for (const month of months) trades.push(await tradeIn(db, month, shared));
   return trades;
 }
 
