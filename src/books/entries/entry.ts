@@ -57,6 +57,8 @@ const transactionSchema = z
     /** A wallet, or the customer or supplier if it is on credit. */
     accountId: field.id,
     payments,
+    /** When the part on credit is to be paid. */
+    dueDate: field.day.nullable().default(null),
     /** The ids of the day's totals that this sale came on top of. */
     outsideTotals: z.array(field.id).default([]),
     coversSameDay,
