@@ -7,6 +7,11 @@ for (const name of ['PluralRules', 'DisplayNames', 'RelativeTimeFormat', 'ListFo
 for (const format of [Intl.NumberFormat, Intl.DateTimeFormat]) delete format.prototype.formatToParts;
 delete Array.prototype.toSorted;
 delete Object.groupBy;
+// A phone has no Buffer. With one, this library takes Expo's TextDecoder, which reads UTF-8 only, for Node's.
+const nodeBuffer = globalThis.Buffer;
+delete globalThis.Buffer;
+require('@exodus/bytes/encoding-browser.js');
+globalThis.Buffer = nodeBuffer;
 const { getRandomValues } = require('node:crypto').webcrypto;
 Object.defineProperty(globalThis, 'crypto', {
   value: { getRandomValues: getRandomValues.bind(require('node:crypto').webcrypto) },

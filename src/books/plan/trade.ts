@@ -23,6 +23,8 @@ export interface Trade extends Base {
   /** Earned, before the costs of loans and without grants. */
   earned: Thousandths;
   exact: boolean;
+  /** Nothing but the usual margin tells what the goods cost. */
+  byMargin: boolean;
   /** Start-up costs that name no item. Earned may have charged them to this month. */
   plainStartup: Thousandths;
   /** Money and goods, whatever was put in. */
@@ -44,7 +46,7 @@ function withoutFirstStock(
   digits: number,
 ): Trade | null {
   const { income, costs, goods, earned, plainStartup } = trade;
-  const stockedUp = isFirst && goods > income && earned < 0;
+  const stockedUp = isFirst && goods > income && (earned < 0 || trade.byMargin);
   if (!stockedUp && plainStartup === 0) return trade;
   const bought = stockedUp ? 0 : goods;
   if (!planned && bought === 0) return earned > 0 ? trade : null;

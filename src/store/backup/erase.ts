@@ -11,11 +11,14 @@ import { summaryOf } from './summary';
 
 /** Empties a book, and its file's free pages, from which the erased records could otherwise still be read. */
 export async function emptyBook(book: Book): Promise<void> {
-  await perform(book, (writer) => writer.replaceAll());
-  await book.read(async (db) => {
-    await db.run(sql`vacuum`);
-    await emptyLog(db);
-  });
+  // Both take their turn now, so that no screen shows the book as empty before its file is.
+  await Promise.all([
+    perform(book, (writer) => writer.replaceAll()),
+    book.read(async (db) => {
+      await db.run(sql`vacuum`);
+      await emptyLog(db);
+    }),
+  ]);
 }
 
 /** Erases the book and all that the app keeps of it. What has been saved outside the app is the user's own, and stays. */

@@ -249,6 +249,7 @@ describe('the loan check', () => {
     const shop = await bakery({ today: '2026-01-01', openingCash: 3000, numbers });
     for (const [place, amount] of sales.entries()) {
       await trade(shop, addMonths('2026-01', place), amount, 0.44 * amount);
+      await shop.shelfWorth(0);
       await eachMonth(shop);
     }
     shop.today = addDays(shop.today, 1);
@@ -289,6 +290,7 @@ describe('the loan check', () => {
       await trade(shop, `2026-${month}`, 2600, 0);
       await shop.record('purchase', bought, { account: 'unnamedSupplier' });
       if (paid > 0) await shop.transfer('cash', 'unnamedSupplier', paid);
+      await shop.shelfWorth(0);
     }
     shop.today = '2026-04-01';
     expect(await checked(shop, SMALL)).toMatchObject({ others: [], room: { usual: k(456) } });

@@ -80,6 +80,7 @@ export async function tradeIn(db: Db, month: Month, shared?: Shared): Promise<Tr
     otherOutflow: outflow - costs,
     earned: earned + ofLoans - grants,
     exact: certainty.level === 'exact',
+    byMargin: certainty.basis === 'margin',
     plainStartup: plainStartup + equipment - intoEquipment,
     takenHome: takenByOwner + putInBy(flows),
   };
