@@ -65,9 +65,20 @@ export const look = {
   colour: text(20).nullable().default(null),
 };
 
+/** A compiled schema checks several times faster, but compiling pays only in bulk work. */
+const COMPILE_AFTER = 200;
+const inUse = new WeakMap<z.ZodType, { schema: z.ZodType; checks: number }>();
+
+function quickest<Schema extends z.ZodType>(schema: Schema): Schema {
+  let use = inUse.get(schema);
+  if (!use) inUse.set(schema, (use = { schema, checks: 0 }));
+  if ((use.checks += 1) === COMPILE_AFTER) use.schema = z.compile(schema);
+  return use.schema as Schema;
+}
+
 /** Gives the checked value, or throws its first fault as a ValidationError at its field. */
 export function check<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {
-  const result = schema.safeParse(value);
+  const result = quickest(schema).safeParse(value);
   if (result.success) return result.data;
   const { message = '', path = [] } = result.error.issues[0] ?? {};
   const [, code = 'invalid', least = '', most = ''] = /^([a-z]\w*)(?::(\d+):(\d+))?$/.exec(message) ?? [];

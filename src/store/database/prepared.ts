@@ -9,7 +9,7 @@ import type { Db } from './book';
 export type Param<Value> = Placeholder<string, Value>;
 
 type ValuesOf<Places> = { [Place in keyof Places]: Places[Place] extends Param<infer Value> ? Value : never };
-type Run<Places extends unknown[], Result> = (db: Db, ...values: ValuesOf<Places>) => Promise<Result>;
+export type Run<Places extends unknown[], Result> = (db: Db, ...values: ValuesOf<Places>) => Promise<Result>;
 
 function places<Places>(count: number): Places {
   return Array.from({ length: count }, (_, place) => sql.placeholder(String(place))) as Places;

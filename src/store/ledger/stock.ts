@@ -1,4 +1,4 @@
-import { and, asc, gte, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
 import type { Batch } from '@/books/entries/entry';
 import type { Tally } from '@/books/figures/totals';
@@ -11,10 +11,9 @@ import { yieldToUi } from '@/platform/yieldToUi';
 import type { Db } from '../database/book';
 import { seqWindows } from '../database/paging';
 import { prepared, statement, type Param } from '../database/prepared';
-import { entries, entryItems, items, movements } from '../database/schema';
+import { entryItems, items, movements } from '../database/schema';
 import { each, insertRows, isOneOf } from '../database/sql';
-import { entryFromRow } from '../database/tables';
-import { originalsOf } from '../queries/entries';
+import { entryFinder, originalsOf } from '../queries/entries';
 import { loadStockState } from './stockState';
 import { storeTally } from './tally';
 
@@ -27,17 +26,11 @@ export interface Refolded {
   sameDayQuestions: SameDayQuestion[];
 }
 
-const batchesFrom = prepared((db, from: Param<number>) =>
-  db
-    .select()
-    .from(entries)
-    .where(and(gte(entries.seq, from), sql`kind = 'batch'`))
-    .orderBy(asc(entries.seq)),
-);
+const batchesFrom = entryFinder((from: Param<number>) => sql`seq >= ${from} and kind = 'batch'`);
 
 /** What was made from a refolded item is refolded too, from that batch on. */
 async function followBatches(db: Db, refolds: Refolds, from: number): Promise<void> {
-  for (const { seq, itemId, inputs } of (await batchesFrom(db, from)).map(entryFromRow) as Batch[]) {
+  for (const { seq, itemId, inputs } of (await batchesFrom(db, from)) as Batch[]) {
     const touched = inputs.some((input) => (refolds.get(input.itemId) ?? Infinity) <= seq);
     if (touched) refolds.set(itemId, Math.min(seq, refolds.get(itemId) ?? Infinity));
   }
@@ -45,18 +38,13 @@ async function followBatches(db: Db, refolds: Refolds, from: number): Promise<vo
 
 type Ids = Param<Iterable<string>>;
 
-const entriesIn = prepared((db, ids: Ids, first: Param<number>, last: Param<number>) =>
-  db
-    .select()
-    .from(entries)
-    .where(
-      sql`seq in (select seq from entryItems where ${isOneOf(entryItems.itemId, ids)} and seq between ${first} and ${last})`,
-    )
-    .orderBy(asc(entries.seq)),
+const entriesIn = entryFinder(
+  (ids: Ids, first: Param<number>, last: Param<number>) =>
+    sql`seq in (select seq from entryItems where ${isOneOf(entryItems.itemId, ids)} and seq between ${first} and ${last})`,
 );
 
 async function changesIn(db: Db, refolds: Refolds, first: number, last: number): Promise<StockChange[]> {
-  const found = (await entriesIn(db, refolds.keys(), first, last)).map(entryFromRow);
+  const found = await entriesIn(db, refolds.keys(), first, last);
   const originalOf = await originalsOf(db, found);
   return found
     .flatMap((entry) => stockChangesOf(entry, originalOf(entry)))
