@@ -46,7 +46,7 @@ export class Translator {
   // Making a formatter is slow on a phone, so each is made once.
   private readonly numberFormats = new Map<string, Intl.NumberFormat>();
   private readonly dayFormats = new Map<string, Intl.DateTimeFormat>();
-  private readonly plainTexts = new Map<TextKey, string>();
+  private readonly plainTexts = new Map<string, string>();
 
   constructor(
     readonly language: string,
@@ -62,12 +62,14 @@ export class Translator {
       .trim();
   }
 
-  readonly t = (key: TextKey, values?: TextValues): string => {
-    if (values) return translate(this.language, key, values);
-    const text = this.plainTexts.get(key) ?? translate(this.language, key);
+  readonly t = (key: TextKey, values?: TextValues): string =>
+    values ? translate(this.language, key, values) : this.plainText(key);
+
+  private plainText(key: string, otherwise?: string): string {
+    const text = this.plainTexts.get(key) ?? translate(this.language, key, undefined, otherwise);
     this.plainTexts.set(key, text);
     return text;
-  };
+  }
 
   /** `Label: value`, with the space that French puts before a colon. */
   readonly labelled = (label: string, value: string): string => this.t('common.labelled', { label, value });
@@ -151,7 +153,7 @@ export class Translator {
   /** The name of an account or item, or a category's label. A bundled one is shown in this language. */
   readonly nameOf = (thing: { preset?: string | null } & ({ name: string } | { label: string })): string => {
     const own = 'name' in thing ? thing.name : thing.label;
-    return thing.preset ? translate(this.language, `presets.${thing.preset}`, undefined, own) : own;
+    return (thing.preset && this.plainText(`presets.${thing.preset}`, '')) || own;
   };
 
   readonly problem = ({ code, details }: ValidationError): string => {

@@ -13,7 +13,7 @@ import { currentDay } from '@/hooks/today';
 import { presetNames } from '@/i18n/translate';
 import { currentTranslator } from '@/i18n/useTranslator';
 import type { Answers } from '@/store/sheets/choices';
-import { pausing } from '@/store/sheets/pausing';
+import { pausing } from '@/platform/pausing';
 import { planImport, type ImportPlan } from '@/store/sheets/plan';
 
 /** What each part of the preview is given. */

@@ -1,6 +1,8 @@
 import type { Day } from '@/books/calendar/day';
 import { MAX_EXACT, type Thousandths } from '@/books/numbers/money';
 import type { NumberStyle } from '@/books/numbers/readNumber';
+import { inSteps, type Pause } from '@/books/steps';
+import { clipped } from '@/books/text';
 import { DATES, holdsNumbers, MEASURES, type Column, type Columns } from './columns';
 import { periodIn, withoutTime, type DateOrder } from './dates';
 import { dateEvidence, DayReader, type DateDoubt } from './days';
@@ -14,8 +16,8 @@ import {
   type Marks,
   type NumberDoubt,
 } from './numbers';
-import type { Cell, Row } from './table';
 import { remembered } from './remembered';
+import type { Cell, Row } from './table';
 
 /** The causes that the owner should look into. */
 export const FAULTS = [
@@ -124,22 +126,23 @@ export class TableCells {
 
 /** A long text must not cost its row its place in the books. */
 export function shortened(text: string, most: number): string {
-  return text.length <= most ? text : `${text.slice(0, most - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+  return text.length <= most ? text : `${clipped(text, most - 1)}…`;
 }
 
 /** Settles for a whole file how its dates and numbers are written. */
 export class FileCells {
   readonly doubts: Doubts = { dateDoubt: undefined, numberDoubt: undefined };
-  private readonly order: DateOrder | undefined;
+  private order: DateOrder | undefined;
   private readonly distinct = new Map<UsedTable, Set<Cell>[]>();
   private readonly marks = new Map<Set<Cell>, DecimalMark | undefined>();
 
   constructor(
-    tables: readonly UsedTable[],
     private readonly digits: number,
     private readonly latest: Day,
-    answers: Spelling,
-  ) {
+  ) {}
+
+  async settle(tables: readonly UsedTable[], answers: Spelling, pause: Pause): Promise<void> {
+    const { latest } = this;
     const [dates, numbers]: [{ cells: Set<Cell>; month: number }[], (Marks & { cells: Set<Cell> })[]] = [
       [],
       [],
@@ -148,17 +151,17 @@ export class FileCells {
       const months = [table.tab, ...table.titles].map(
         (title) => periodIn(title, Number(latest.slice(0, 4))).month,
       );
-      const columns = table.columns.map((column, place) => {
-        const cells = new Set<Cell>();
-        if (!column || !(DATES.includes(column) || holdsNumbers(column))) return cells;
+      const columns = table.columns.map(() => new Set<Cell>());
+      for (const [place, cells] of columns.entries()) {
+        const column = table.columns[place];
+        if (!column || !(DATES.includes(column) || holdsNumbers(column))) continue;
         const isDate = DATES.includes(column);
-        table.rows.forEach(({ cells: own }) =>
+        await inSteps(table.rows, pause, ({ cells: own }) =>
           cells.add(isDate ? withoutTime(own[place] ?? '') : (own[place] ?? '')),
         );
         if (isDate) dates.push({ cells, month: months.findLast(Boolean) ?? 0 });
         else numbers.push({ cells, ...marksIn(cells, this.styleOf(column)) });
-        return cells;
-      });
+      }
       if (!table.columns.includes('date'))
         dates.push({ cells: new Set([table.tab, ...table.titles]), month: 0 });
       this.distinct.set(table, columns);

@@ -1,10 +1,11 @@
 import Papa from 'papaparse';
 import { decimalsIn, toDecimal } from '@/books/numbers/money';
-import { badSheet, TabCollector, type Pause, type Tab, type Written } from './table';
+import type { Pause } from '@/books/steps';
+import { badSheet, TabCollector, type Tab, type Written } from './table';
 
 const SAMPLE = 8192;
 /** So much text is parsed at a time, and no row may be longer. */
-const PART = 128 * 1024;
+const PART = 64 * 1024;
 /** Empty ones included: all that a spreadsheet has. */
 const MAX_LINES = 1_100_000;
 
@@ -28,14 +29,16 @@ function delimiterOf(text: string, headerWords: (cells: string[]) => number): st
   return scored.reduce((best, next) => (next.score > best.score ? next : best)).delimiter;
 }
 
-export function readCsv(
+export async function readCsv(
   given: string,
   headerWords: (cells: string[]) => number,
   pause: Pause,
 ): Promise<Tab[]> {
   if (/[\0-\x08]/.test(given.slice(0, SAMPLE))) throw badSheet('unreadable');
   const lines = given.replace(/\r\n?/g, '\n');
+  await pause(0);
   const delimiter = delimiterOf(lines, headerWords);
+  await pause(0);
   const spaced = new RegExp(`("[^"]*")|([${delimiter}]) +(?=")`, 'g');
   const text = lines.includes(' "') ? lines.replace(spaced, '$1$2') : lines;
   const collector = new TabCollector();

@@ -1,9 +1,10 @@
+import { inSteps, type Pause } from '@/books/steps';
 import { COLUMNS, holdsEntries, NATURE_OF, type Nature, type Subject } from './columns';
 import { looksLikeDate } from './dates';
 import { knownHeaders, PARTLY, sensesOf, type Sense } from './headers';
 import { isDash, roughNumber } from './numbers';
-import { badSheet, isBlank, MAX_TABS, type Cell, type Row, type Tab } from './table';
 import { remembered } from './remembered';
+import { badSheet, isBlank, MAX_TABS, type Cell, type Row, type Tab } from './table';
 import { wordsOf } from './vocabulary';
 import { labelIn, natureOfHeading } from './words';
 
@@ -68,12 +69,12 @@ function dividesFurther(header: Row | undefined, below: Row, senses: Senses): bo
 }
 
 /** Under the first, a row has to be plainly a header: an entry taken for one would take the rows below it along. */
-function headerRows(rows: readonly Row[], senses: Senses): number[] {
+async function headerRows(rows: readonly Row[], senses: Senses, pause: Pause): Promise<number[]> {
   const headers: number[] = [];
   let sawData = false;
   const figure = remembered(isFigure);
   const isWords = ({ cells }: Row): boolean => !cells.some(figure);
-  rows.forEach((row, place) => {
+  await inSteps(rows, pause, (row, place) => {
     const early = headers.length === 0 && place < HEADER_WITHIN;
     const onlyWords = isWords(row);
     const next = rows[place + 1];
@@ -154,10 +155,14 @@ function groupsOver(upper: readonly string[], places: readonly number[]): string
 }
 
 /** Cuts a table where a line such as EXPENSES stands by itself. */
-function sections(table: FoundTable, natureOf: (cell: Cell) => Nature | undefined): FoundTable[] {
+async function sections(
+  table: FoundTable,
+  natureOf: (cell: Cell) => Nature | undefined,
+  pause: Pause,
+): Promise<FoundTable[]> {
   const found = [{ ...table, rows: [] as Row[] }];
   const [first, last] = [Math.min(...table.places), Math.max(...table.places)];
-  for (const row of table.rows) {
+  await inSteps(table.rows, pause, (row) => {
     let count = 0;
     let text: Cell = '';
     for (let place = first; place <= last && count < 2; place += 1) {
@@ -170,15 +175,19 @@ function sections(table: FoundTable, natureOf: (cell: Cell) => Nature | undefine
     else if (count > 0 || !isBlank(row.cells[table.sharedDate ?? -1]))
       found[found.length - 1]?.rows.push(row);
     if (found.length > MAX_TABS) throw badSheet('tooBig');
-  }
+  });
   return found;
 }
 
-export function findTables({ name: tab, rows }: Tab, subject: Subject): FoundTable[] {
+export async function findTables(
+  { name: tab, rows }: Tab,
+  subject: Subject,
+  pause: Pause,
+): Promise<FoundTable[]> {
   const senses = remembered((cell: Cell) => sensesOf(cell, subject));
   const natureOf = remembered((cell: Cell) => (labelIn(cell) ? undefined : natureOfHeading(cell)));
   const isList = !(COLUMNS[subject] as readonly string[]).includes('date');
-  const starts = isList ? listHeader(rows, subject) : headerRows(rows, senses);
+  const starts = isList ? listHeader(rows, subject) : await headerRows(rows, senses, pause);
   const columnsOf = (some: readonly Row[], from: number, to?: number): number[] => {
     const end = to ?? some.reduce((most, { cells }) => Math.max(most, cells.length), 0);
     return Array.from({ length: Math.max(0, end - from) }, (_, place) => from + place);
@@ -255,7 +264,7 @@ export function findTables({ name: tab, rows }: Tab, subject: Subject): FoundTab
     ].slice(-HEADER_WITHIN);
     for (const row of body.slice(0, end)) open[0]?.rows.push(row);
   });
-  return (isList ? tables : tables.flatMap((table) => sections(table, natureOf))).filter(
-    (table) => table.rows.length > 0,
-  );
+  const cut: FoundTable[] = [];
+  for (const table of tables) cut.push(...(isList ? [table] : await sections(table, natureOf, pause)));
+  return cut.filter((table) => table.rows.length > 0);
 }

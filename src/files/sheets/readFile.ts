@@ -1,12 +1,13 @@
 import CRC32 from 'crc-32';
 import type { Source } from '@/books/bytes';
+import type { Pause } from '@/books/steps';
 import { textOf } from '../text';
 import type { Subject } from './columns';
 import { readCsv } from './csv';
 import { findTables, type FoundTable } from './findTables';
-import { withLayouts, type Table } from './layouts';
 import { knownHeaders } from './headers';
-import { badSheet, MAX_FILE_BYTES, MAX_TABS, type Pause, type Tab } from './table';
+import { withLayouts, type Table } from './layouts';
+import { badSheet, MAX_FILE_BYTES, MAX_TABS, type Tab } from './table';
 
 /** A spreadsheet as far as it can be understood without the books. */
 export interface SheetFile {
@@ -16,15 +17,16 @@ export interface SheetFile {
   tables: Table[];
 }
 
-async function bytesOf(source: Source): Promise<Uint8Array> {
+async function bytesOf(source: Source): Promise<{ bytes: Uint8Array; checksum: number }> {
   if (source.size > MAX_FILE_BYTES) throw badSheet('tooBig');
   const bytes = new Uint8Array(source.size);
-  let filled = 0;
+  let [filled, checksum] = [0, 0];
   for await (const chunk of source.chunks()) {
     bytes.set(chunk, filled);
     filled += chunk.length;
+    checksum = CRC32.buf(chunk, checksum);
   }
-  return bytes;
+  return { bytes, checksum: checksum >>> 0 };
 }
 
 /** Some banks' ".xls" files are web pages or XML. */
@@ -41,17 +43,17 @@ export async function readTabs(bytes: Uint8Array, subject: Subject, pause: Pause
 }
 
 export async function readSheetFile(source: Source, subject: Subject, pause: Pause): Promise<SheetFile> {
-  const bytes = await bytesOf(source);
+  const { bytes, checksum } = await bytesOf(source);
   await pause(0);
   const tables: FoundTable[] = [];
   for (const tab of await readTabs(bytes, subject, pause)) {
-    if (tables.push(...findTables(tab, subject)) > MAX_TABS) throw badSheet('tooBig');
+    if (tables.push(...(await findTables(tab, subject, () => pause(1)))) > MAX_TABS) throw badSheet('tooBig');
     await pause(1);
   }
   if (tables.length === 0) throw badSheet('empty');
   return {
     name: source.name,
-    checksum: CRC32.buf(bytes) >>> 0,
+    checksum,
     tables: withLayouts(tables, subject, source.name),
   };
 }

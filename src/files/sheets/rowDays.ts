@@ -1,9 +1,10 @@
 import type { Day } from '@/books/calendar/day';
+import { inSteps, type Pause } from '@/books/steps';
 import { LeftOut, type FileCells, type UsedTable } from './cells';
 import { looksLikeDate, monthNamed } from './dates';
 import type { DayReader } from './days';
-import type { Cell, Row } from './table';
 import { remembered } from './remembered';
+import type { Cell, Row } from './table';
 import { wordsOf } from './vocabulary';
 import { labelIn, saysNothingElse } from './words';
 
@@ -21,7 +22,8 @@ export function titleDay({ tab, titles }: Pick<UsedTable, 'tab' | 'titles'>): st
   return [tab, ...titles].findLast(looksLikeDate);
 }
 
-function daysOf(table: UsedTable, reader: DayReader, latest: Day): RowDay[] {
+/** Gives the day of each of the table's rows, when it is asked for them in order. */
+function dayFinder(table: UsedTable, reader: DayReader, latest: Day): (row: Row) => RowDay {
   const [date, month, year] = (['date', 'month', 'year'] as const).map((column) =>
     table.columns.indexOf(column),
   ) as [number, number, number];
@@ -46,7 +48,7 @@ function daysOf(table: UsedTable, reader: DayReader, latest: Day): RowDay[] {
   const title = date < 0 ? titleDay(table) : undefined;
   if (title) start(title, reader.read(title));
 
-  return table.rows.map((row) => {
+  return (row) => {
     const cell = date < 0 ? '' : (row.cells[date] ?? '');
     const lone = loneCell(row);
     if (month >= 0 || year >= 0) {
@@ -63,21 +65,27 @@ function daysOf(table: UsedTable, reader: DayReader, latest: Day): RowDay[] {
     }
     const day = cell === '' ? null : reader.read(cell);
     return cell === '' || (!day && isLabel(cell)) ? above : start(cell, day);
-  });
+  };
 }
 
-function readDays(
+interface Reading {
+  fileName: string;
+  latest: Day;
+  pause: Pause;
+}
+
+async function readDays(
   tables: readonly UsedTable[],
   file: FileCells,
   reader: DayReader,
-  fileName: string,
-  latest: Day,
-): RowDay[][] {
+  { fileName, latest, pause }: Reading,
+): Promise<RowDay[][]> {
   // A file's name often has the day on which it was saved, which says nothing of its rows.
   const name = fileName.replace(/\.\w+$/, '');
   if (!looksLikeDate(name) && !/\d{6}|\d\D\d+\D\d/.test(name)) reader.enter(name);
   let backToTab = reader.bookmark();
-  return tables.map((table, place) => {
+  const all: RowDay[][] = [];
+  for (const [place, table] of tables.entries()) {
     const isBeside = tables[place - 1]?.tab === table.tab && (table.layout.places[0] ?? 0) > 0;
     if (isBeside) backToTab();
     else backToTab = reader.bookmark();
@@ -87,8 +95,11 @@ function readDays(
     for (const title of [...titles.filter((each) => !isPeriod(each)), ...titles.filter(isPeriod)])
       reader.enter(title);
     reader.startColumn(file.cellsOf(table, table.columns.indexOf('date')));
-    return daysOf(table, reader, latest);
-  });
+    const [dayOf, days] = [dayFinder(table, reader, latest), [] as RowDay[]];
+    await inSteps(table.rows, pause, (row) => days.push(dayOf(row)));
+    all.push(days);
+  }
+  return all;
 }
 
 /** So few days still to come are slips of the pen, and no sign of an earlier year. */
@@ -98,23 +109,26 @@ const SLIPS = 0.2;
  * The day of every row of these tables. Where nothing gives the year, it is the one that the user chose, or else the
  * latest in which the days have come; it is then given too.
  */
-export function rowDays(
+export async function rowDays(
   tables: readonly UsedTable[],
   file: FileCells,
-  { fileName, latest, year }: { fileName: string; latest: Day; year?: number },
-): { days: RowDay[][]; assumedYear?: number } {
-  function startingIn(first: number): { days: RowDay[][]; assumedYear?: number; early: number; last?: Day } {
+  reading: Reading & { year?: number },
+): Promise<{ days: RowDay[][]; assumedYear?: number }> {
+  const { latest, year } = reading;
+  async function startingIn(
+    first: number,
+  ): Promise<{ days: RowDay[][]; assumedYear?: number; early: number; last?: Day }> {
     const reader = file.dayReader(first);
-    const days = readDays(tables, file, reader, fileName, latest);
+    const days = await readDays(tables, file, reader, reading);
     if (!reader.assumedYear) return { days, early: 0 };
     const own = days.flat().flatMap((each) => (each.own ? [each.day] : []));
     const early = own.filter((day) => day instanceof LeftOut && day.cause === 'future').length / own.length;
     return { days, assumedYear: first, early, last: own.findLast((day) => typeof day === 'string') };
   }
   const thisYear = Number(latest.slice(0, 4));
-  const recent = startingIn(year ?? thisYear);
+  const recent = await startingIn(year ?? thisYear);
   if (year || !recent.early) return recent;
   // A few days of December before a whole January start in the year before, and end where they did.
-  const earlier = startingIn(thisYear - 1);
+  const earlier = await startingIn(thisYear - 1);
   return recent.early > SLIPS || earlier.last === recent.last ? earlier : recent;
 }

@@ -22,9 +22,6 @@ export interface Tab {
 /** A cell to write. An amount or quantity is thousandths. */
 export type Written = string | { day: string } | { thousandths: number } | null;
 
-/** Gives the screen a turn, and says how much is done. It throws if the user has stopped the job. */
-export type Pause = (done: number) => Promise<void>;
-
 // With these, the largest import stays within a heap of 256 MB.
 export const MAX_FILE_BYTES = 15_000_000;
 export const MAX_ROWS = 110_000;

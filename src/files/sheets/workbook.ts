@@ -1,7 +1,8 @@
 import { read, SSF, utils, type CellObject, type ParsingOptions, type WorkBook } from '@e965/xlsx';
 import { strToU8, zipSync } from 'fflate';
 import { ValidationError } from '@/books/errors';
-import { badSheet, MAX_COLUMNS, TabCollector, type Cell, type Pause, type Tab } from './table';
+import type { Pause } from '@/books/steps';
+import { badSheet, MAX_COLUMNS, TabCollector, type Cell, type Tab } from './table';
 import { xlsxParts } from './xlsxParts';
 import { Archive } from './zip';
 

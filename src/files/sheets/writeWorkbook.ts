@@ -2,6 +2,8 @@ import { utils, write, type CellObject } from '@e965/xlsx';
 import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate } from 'fflate';
 import { daysBetween } from '@/books/calendar/day';
 import { toDecimal } from '@/books/numbers/money';
+import { inParts } from '@/books/steps';
+import { pausing } from '@/platform/pausing';
 import type { Written } from './table';
 import type { Pages } from './writeSheet';
 
@@ -9,6 +11,7 @@ import type { Pages } from './writeSheet';
 // each page as a workbook of its own, and their rows go one after another into a single sheet.
 
 const SHEET = 'xl/worksheets/sheet1.xml';
+const [ROWS_AT_A_TIME, BYTES_AT_A_TIME] = [250, 32 * 1024];
 const COLUMNS = Array.from({ length: 26 }, () => ({ wch: 16 }));
 /** The format that each spreadsheet shows as its own short date. */
 const SHORT_DATE = 'm/d/yy';
@@ -45,7 +48,7 @@ function written(
   );
   // The library would otherwise take the formats of the last workbook that it read.
   Object.assign(workbook, { SSF: { 0: 'General', 14: SHORT_DATE } });
-  const files = unzipSync(new Uint8Array(write(workbook, { type: 'array', ignoreEC: false })));
+  const files = unzipSync(write(workbook, { type: 'buffer', ignoreEC: false }) as Uint8Array);
   const sheet = strFromU8(files[SHEET] as Uint8Array)
     .replace(/<dimension [^>]*>/, '')
     .replace(FORMULA_TEXT, 't="inlineStr"><is><t$1</t></is>');
@@ -69,9 +72,17 @@ export async function* writeWorkbook(pages: Pages): AsyncGenerator<Uint8Array> {
   const sheet = add(SHEET);
   sheet.push(strToU8(`${start}<sheetData>`));
   let above = 0;
-  for await (const rows of pages) {
-    if (rows.length > 0) sheet.push(strToU8(written(rows, above).sheet[1] ?? ''));
-    above += rows.length;
+  const pause = pausing();
+  for await (const page of pages) {
+    for (const rows of inParts(page, ROWS_AT_A_TIME)) {
+      const bytes = strToU8(written(rows, above).sheet[1] ?? '');
+      above += rows.length;
+      for (let from = 0; from < bytes.length; from += BYTES_AT_A_TIME) {
+        await pause(0);
+        sheet.push(bytes.subarray(from, from + BYTES_AT_A_TIME));
+      }
+      await pause(0);
+    }
     yield* ready.splice(0);
   }
   sheet.push(strToU8(`</sheetData>${end}`), true);

@@ -1,4 +1,5 @@
-import { badSheet, MAX_CELLS, MAX_ROWS, MAX_TABS, type Pause } from './table';
+import type { Pause } from '@/books/steps';
+import { badSheet, MAX_CELLS, MAX_ROWS, MAX_TABS } from './table';
 import type { Archive } from './zip';
 
 // SheetJS reads a workbook in one call, which for a large one takes minutes and a gigabyte on a phone. So this cuts

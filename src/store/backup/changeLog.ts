@@ -15,11 +15,11 @@ import {
   type Segment,
 } from '@/books/safety/changeLog';
 import type { Version } from '@/books/safety/copies';
+import { inParts } from '@/books/steps';
 import { vault } from '@/platform/files/vault';
 import { preferences } from '@/platform/preferences';
 import type { Book, Db } from '../database/book';
 import { statement, type Param } from '../database/prepared';
-import { inParts } from '../database/sql';
 import { findRecords } from '../database/writer';
 import { summaryOf, type Summary } from './summary';
 

@@ -4,9 +4,10 @@ import { isRefund, type Refund } from '@/books/entries/entry';
 import { checkRefunds } from '@/books/entries/refunds';
 import { ValidationError } from '@/books/errors';
 import { MAX_FORECASTS } from '@/books/plan/records';
+import { inParts } from '@/books/steps';
 import { originalsOf, refundsOf } from '../queries/entries';
 import type { Db } from './book';
-import { inParts, isOneOf } from './sql';
+import { isOneOf } from './sql';
 import type { Writer } from './writer';
 
 // The rules that span several records. They run after every command, so an undo and a restore obey them too.
@@ -43,15 +44,13 @@ async function checkStartDate({ db, currentProfile }: Writer, field: string): Pr
 
 export async function checkChanges(writer: Writer): Promise<void> {
   const { db, changes } = writer;
-  const saved = [...changes.entries.values()].flatMap(({ before, after }) =>
-    after ? [{ entry: after, edited: before !== null }] : [],
-  );
-  await checkRefundsOf(
-    db,
-    saved.flatMap(({ entry, edited }) => (isRefund(entry) ? entry.originalId : edited ? entry.id : [])),
-  );
+  const [originalIds, batches]: [string[], number[]] = [[], []];
+  for (const { before, after } of changes.entries.values()) {
+    if (after && (before || isRefund(after))) originalIds.push(isRefund(after) ? after.originalId : after.id);
+    if (after?.kind === 'batch') batches.push(after.seq);
+  }
+  await checkRefundsOf(db, originalIds);
 
-  const batches = saved.flatMap(({ entry }) => (entry.kind === 'batch' ? entry.seq : []));
   const stockGone = [...changes.items.values()].some(
     ({ before, after }) => before?.kind === 'stock' && after?.kind !== 'stock',
   );

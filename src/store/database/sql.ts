@@ -1,18 +1,11 @@
 import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { inParts } from '@/books/steps';
 import type { Db } from './book';
 import type { Param } from './prepared';
 
 // Lists go to SQLite as one JSON value. The statement is then the same for any length, so it is prepared
 // once, and a phone or browser binds one value in place of thousands.
-
-export const ROWS_PER_STATEMENT = 1000;
-
-export function inParts<T>(things: readonly T[], size = ROWS_PER_STATEMENT): T[][] {
-  return Array.from({ length: Math.ceil(things.length / size) }, (_, part) =>
-    things.slice(part * size, (part + 1) * size),
-  );
-}
 
 type List<Value> = Iterable<Value> | Param<unknown>;
 

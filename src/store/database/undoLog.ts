@@ -1,10 +1,11 @@
 import { asc, eq, sql } from 'drizzle-orm';
 import { addDays, type Day } from '@/books/calendar/day';
 import { FORMAT, TABLE_NAMES, type RecordState } from '@/books/records/tables';
+import { inParts } from '@/books/steps';
 import type { Db } from './book';
 import { statement, type Param } from './prepared';
 import { actions, undoParts } from './schema';
-import { inParts, insertRows } from './sql';
+import { insertRows } from './sql';
 import type { Writer } from './writer';
 
 export type Kept = NonNullable<(typeof actions.$inferSelect)['kept']>;

@@ -10,10 +10,11 @@ import {
   type RecordOf,
   type TableName,
 } from '@/books/records/tables';
+import { inParts } from '@/books/steps';
 import type { Db } from './book';
 import { prepared, type Param } from './prepared';
 import { actions, entryItems, postings } from './schema';
-import { inParts, insertRows, isOneOf, replacing } from './sql';
+import { insertRows, isOneOf, replacing } from './sql';
 import { noChanges, STORAGE, type Changes, type StoredRow } from './tables';
 
 type Row = StoredRow;

@@ -4,10 +4,12 @@ import { FIRST_DAY } from '@/books/calendar/day';
 import { isRefund, type Entry } from '@/books/entries/entry';
 import { ValidationError } from '@/books/errors';
 import { Tally } from '@/books/figures/totals';
+import { inParts, inSteps } from '@/books/steps';
 import { stockChangesOf, type StockChange } from '@/books/stock/changes';
+import { pausing } from '@/platform/pausing';
 import { yieldToUi } from '@/platform/yieldToUi';
 import type { Db } from '../database/book';
-import { seqWindows } from '../database/paging';
+import { seqWindows, WINDOW } from '../database/paging';
 import {
   balances,
   dayNotes,
@@ -19,7 +21,7 @@ import {
   stockLevels,
   totals,
 } from '../database/schema';
-import { inParts, insertRows, isOneOf } from '../database/sql';
+import { insertRows, isOneOf } from '../database/sql';
 import type { Changes } from '../database/tables';
 import type { Writer } from '../database/writer';
 import { entriesWhere, originalsOf, refundsOf, type Originals } from '../queries/entries';
@@ -41,10 +43,14 @@ interface EntryChanges {
 
 async function entryChanges({ db, changes: { entries: changed } }: Writer): Promise<EntryChanges> {
   const all = [...changed.values()];
-  const edited = all.flatMap(({ id, before, after }) => (before && after ? id : []));
+  const edited = all.filter(({ before, after }) => before && after).map(({ id }) => id);
   const following = (await refundsOf(db, edited)).filter(({ id }) => !changed.has(id));
-  const before = [...all.flatMap((change) => change.before ?? []), ...following];
-  const after = [...all.flatMap((change) => change.after ?? []), ...following];
+  const [before, after] = (['before', 'after'] as const).map((side) =>
+    all
+      .map((change) => change[side])
+      .filter((entry) => entry !== null)
+      .concat(following),
+  ) as [Entry[], Entry[]];
   const originalAfter = await originalsOf(db, [...before, ...after]);
   const originalBefore: Originals = (entry) =>
     (isRefund(entry) && changed.get(entry.originalId)?.before) || originalAfter(entry);
@@ -63,13 +69,14 @@ async function refoldsFor(
       for (const places of kind === 'purchase' ? [refolds, purchases] : [refolds])
         places.set(itemId, Math.min(seq, places.get(itemId) ?? seq));
   };
-  const old = new Map(before.map((entry) => [entry.seq, stockChangesOf(entry, originalBefore(entry))]));
-  for (const entry of after) {
+  const [old, pause] = [new Map<number, StockChange[]>(), pausing()];
+  await inSteps(before, pause, (entry) => old.set(entry.seq, stockChangesOf(entry, originalBefore(entry))));
+  await inSteps(after, pause, (entry) => {
     const [was, is] = [old.get(entry.seq), stockChangesOf(entry, originalAfter(entry))];
     if (was && JSON.stringify(was) === JSON.stringify(is)) old.delete(entry.seq);
     else touch(is);
-  }
-  old.forEach(touch);
+  });
+  await inSteps([...old.values()], pause, touch);
   for (const { id, before: was, after: is } of changedItems.values()) {
     // A new item has no entries but those of this action; Infinity only gives it a stock level.
     if (!was) refolds.set(id, refolds.get(id) ?? Infinity);
@@ -111,7 +118,7 @@ export async function derive(writer: Writer, onProgress?: Progress): Promise<Tal
   const { before, after, originalBefore, originalAfter } = changed;
 
   await storeOpenings(db, changes.accounts, tally, touched);
-  for (const part of inParts(before)) {
+  for (const part of inParts(before, WINDOW)) {
     touched.add(
       await removePostings(
         db,
@@ -120,14 +127,16 @@ export async function derive(writer: Writer, onProgress?: Progress): Promise<Tal
       ),
     );
     await unlinkItems(db, part, originalBefore);
+    if (before.length > WINDOW) await storeTally(db, tally);
   }
-  for (const part of inParts(after)) {
+  for (const part of inParts(after, WINDOW)) {
     touched.add(await addPostings(db, part, originalAfter, tally));
     await linkItems(db, part, originalAfter);
+    if (after.length > WINDOW) await storeTally(db, tally);
   }
   await updateDerivedParts(db, touched, lastSeq, tally);
 
-  const notedDays = new Set([...before, ...after].flatMap(({ note, date }) => (note === '' ? [] : date)));
+  const notedDays = new Set([...before, ...after].filter(({ note }) => note !== '').map(({ date }) => date));
   if (notedDays.size > 0) await storeNotes(db, isOneOf(sql`date`, notedDays));
   const refolded = await refoldStock(
     db,

@@ -7,11 +7,12 @@ import { postingsOf } from '@/books/postings/ofEntry';
 import type { EntryPosting } from '@/books/postings/posting';
 import { BUILT_IN, type AccountKind, type ItemKind, type TransactionType } from '@/books/records/kinds';
 import type { TagKind } from '@/books/records/tag';
+import { inParts } from '@/books/steps';
 import { itemsOf } from '@/books/stock/changes';
 import type { Db } from '../database/book';
 import { prepared, statement, type Param } from '../database/prepared';
 import { accounts, entries, entryItems, items, postings, tags } from '../database/schema';
-import { each, inParts, insertRows, isOneOf } from '../database/sql';
+import { each, insertRows, isOneOf } from '../database/sql';
 import { entriesWhere, originalsOf, type Originals } from '../queries/entries';
 
 const kindsAndTypes = statement(

@@ -3,15 +3,14 @@ import { groupBy } from '@/books/collections';
 import type { NewEntry } from '@/books/entries/entry';
 import type { FlatRow } from '@/books/entries/rows';
 import { opposite } from '@/books/numbers/money';
-import type { Pause } from '@/files/sheets/table';
+import { inParts, type Pause } from '@/books/steps';
+import { pausing } from '@/platform/pausing';
 import { rowConverter } from '../commands/flatRows';
 import { addItem } from '../commands/items';
-import { inParts } from '../database/sql';
 import type { Writer } from '../database/writer';
 import { dayTotalsOn } from '../queries/dayTotals';
 import { noteMoved, type Moved } from './moved';
 import { balanceChanges, SET_UP_MEMO } from './past';
-import { pausing } from './pausing';
 import type { ImportPlan } from './plan';
 import { noteSummary } from './summary';
 
@@ -37,14 +36,6 @@ async function keepToday(writer: Writer, { setUpDay }: ImportPlan): Promise<void
   );
 }
 
-/** Checking takes a third of an import's time, and a field that is left to its default needs no check. */
-function leaveToDefaults(entry: NewEntry): void {
-  entry.note ||= undefined;
-  if (!('lines' in entry)) return;
-  entry.discount ||= undefined;
-  if (entry.payments?.length === 0) entry.payments = undefined;
-}
-
 /** The preview showed what the rows add, so a sale among them is in none of the book's day totals. */
 async function addEntries(writer: Writer, rows: readonly FlatRow[], step: Pause): Promise<void> {
   const converter = await rowConverter(
@@ -59,16 +50,14 @@ async function addEntries(writer: Writer, rows: readonly FlatRow[], step: Pause)
     rows.filter(({ groupId }) => groupId !== null),
     ({ groupId }) => groupId,
   );
-  const parts = inParts(rows, 2500);
+  const parts = inParts(rows);
   for (const [place, part] of parts.entries()) {
     const made = part.flatMap((row): NewEntry[] => {
       const group = groups.get(row.groupId) ?? [row];
       return group[0] === row ? converter.convert(group) : [];
     });
-    made.forEach((entry) => {
+    for (const entry of made)
       if (entry.kind === 'sale') entry.outsideTotals = totals.get(entry.date)?.map(({ id }) => id);
-      leaveToDefaults(entry);
-    });
     await writer.put('entries', made);
     await step((place + 1) / parts.length);
   }

@@ -2,15 +2,16 @@ import { sql } from 'drizzle-orm';
 import type { Day } from '@/books/calendar/day';
 import { ONE, type Thousandths } from '@/books/numbers/money';
 import { isPerson } from '@/books/records/kinds';
+import { inSteps, type Pause } from '@/books/steps';
 import { LeftOut, type TableCells } from '@/files/sheets/cells';
 import type { Column } from '@/files/sheets/columns';
 import type { DayReader } from '@/files/sheets/days';
-import type { Pause, Row } from '@/files/sheets/table';
+import type { Row } from '@/files/sheets/table';
 import { ACCOUNT_KIND_WORDS, ITEM_KIND_WORDS, labelIn } from '@/files/sheets/words';
 import type { Db } from '../database/book';
 import { listed } from '../database/sql';
 import type { Known } from './names';
-import { inSteps, type Remark } from './remarks';
+import type { Remark } from './remarks';
 
 /** What was changed so that an item could come in. */
 export type Change = 'noPrice' | 'noCost' | 'belowZero';

@@ -1,6 +1,6 @@
 import { groupBy } from '@/books/collections';
 import type { FlatRow } from '@/books/entries/rows';
-import type { Pause } from '@/files/sheets/table';
+import type { Pause } from '@/books/steps';
 import type { Db } from '../database/book';
 import { HeldEntries, wayOfType, type Held, type Movement } from './held';
 import { originOf, type Origin } from './origin';

@@ -3,13 +3,13 @@ import type { FlatRow } from '@/books/entries/rows';
 import type { Account } from '@/books/records/account';
 import type { TransactionType } from '@/books/records/kinds';
 import type { NewRecord } from '@/books/records/tables';
+import type { Pause } from '@/books/steps';
 import { FileCells, shortened, type Doubts, type UsedTable } from '@/files/sheets/cells';
 import { completeTables, usualTabs } from '@/files/sheets/chooseTables';
 import { missingColumn, type Column, type Columns, type Subject } from '@/files/sheets/columns';
+import type { Check } from '@/files/sheets/columnSums';
 import type { Layout } from '@/files/sheets/layouts';
 import type { SheetFile } from '@/files/sheets/readFile';
-import type { Pause } from '@/files/sheets/table';
-import type { Check } from '@/files/sheets/columnSums';
 import type { Db } from '../database/book';
 import type { OpenCategory } from './categories';
 import { choiceMemos, choicesFor, columnsWith, type Answers } from './choices';
@@ -92,7 +92,8 @@ export async function planImport(
   const used = completeTables(chosen, subject, columnsOf);
 
   const { order, mark } = (used[0] && choices.get(used[0].layout)) ?? {};
-  const cells = new FileCells(used, digits, latestEntryDay(today), { order, mark });
+  const cells = new FileCells(digits, latestEntryDay(today));
+  await cells.settle(used, { order, mark }, () => pause(0));
   const list: ListRead = { quantities: new Map(), debts: [], leftOut: [], changed: [] };
   const money =
     subject === 'transactions'

@@ -3,11 +3,11 @@ import { groupBy } from '@/books/collections';
 import type { FlatRow } from '@/books/entries/rows';
 import type { Thousandths } from '@/books/numbers/money';
 import { isIncome, isOutflow } from '@/books/records/kinds';
+import type { Pause } from '@/books/steps';
 import type { FileCells, UsedTable } from '@/files/sheets/cells';
 import type { Layout } from '@/files/sheets/layouts';
 import type { SheetFile } from '@/files/sheets/readFile';
 import { rowDays } from '@/files/sheets/rowDays';
-import type { Pause } from '@/files/sheets/table';
 import type { Db } from '../database/book';
 import { Categories } from './categories';
 import type { Answers, LayoutChoices } from './choices';
@@ -104,7 +104,8 @@ export async function planTransactions(
     people: new Map(),
     figures: 0,
   };
-  const { days, assumedYear } = rowDays(used, cells, {
+  const { days, assumedYear } = await rowDays(used, cells, {
+    pause: () => pause(0),
     fileName: file.name,
     latest: latestEntryDay(today),
     year: answers.year,

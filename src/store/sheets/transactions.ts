@@ -1,17 +1,18 @@
 import type { FlatRow } from '@/books/entries/rows';
 import { BUILT_IN, type TransactionType } from '@/books/records/kinds';
+import { inSteps, type Pause } from '@/books/steps';
 import { LeftOut, type TableCells } from '@/files/sheets/cells';
 import { checkSums } from '@/files/sheets/checks';
 import { wayOf } from '@/files/sheets/columns';
+import type { Check } from '@/files/sheets/columnSums';
 import { lineReader, type Line } from '@/files/sheets/lines';
 import type { RowDay } from '@/files/sheets/rowDays';
-import { badSheet, MAX_ROWS, type Pause, type Row } from '@/files/sheets/table';
-import type { Check } from '@/files/sheets/columnSums';
+import { badSheet, MAX_ROWS, type Row } from '@/files/sheets/table';
 import type { Categories, Filed, OpenCategory } from './categories';
 import { Filing, type FilingChoices, type Moved } from './filing';
 import { rowKey } from './origin';
 import { Paying } from './paying';
-import { inSteps, type Remark } from './remarks';
+import type { Remark } from './remarks';
 import { joined, RowMaker, type Names } from './rowMaker';
 
 /** What the tables of one file share. */
@@ -75,6 +76,7 @@ export async function readTransactions(
   const [paying, noteOf] = [new Paying(cells, shared.accounts), noteReader(cells)];
   const textOf = (row: Row): string =>
     joined(cells.text(row, 'item'), noteOf(row)) || paying.personIn(row, 'supplier');
+  await third(1)(0);
   const filing = new Filing(cells, lines, shared.categories, textOf, choices);
   const followsBalance = cells.has('balance') || lines[0]?.label === 'balance';
   const filed: (Filed | Moved | undefined)[][] = [];
@@ -91,6 +93,7 @@ export async function readTransactions(
   const { entriesAfterAll } = shared;
   const isEntry = ({ row }: Line): boolean =>
     entriesAfterAll.size > 0 && entriesAfterAll.has(rowKey(index, row.line));
+  await third(2)(0);
   const checks = checkSums(lines, cells, isEntry);
 
   const maker = new RowMaker(cells, shared, paying, noteOf, choices.walletId ?? BUILT_IN.wallet);

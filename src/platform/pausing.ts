@@ -1,5 +1,5 @@
 import type { Progress } from '@/books/bytes';
-import type { Pause } from '@/files/sheets/table';
+import type { Pause } from '@/books/steps';
 import { yieldToUi } from '@/platform/yieldToUi';
 
 /** A turn for the screen costs a frame, so it gets one only after this much work. */
