@@ -6,6 +6,22 @@ export type OwnerSheet = [kind: string, lines: string, rows: string, remark?: st
 
 export const LAYOUTS: OwnerSheet[] = [
   [
+    'a receipt with its total on the first row',
+    'Order,Date,Total,Quantity,Price / A1,2026-03-02,35,1,10 / A1,2026-03-02,,1,20 / A2,2026-03-03,,2,4',
+    '03-02 +35 Sales; 03-03 +8 Sales',
+  ],
+  [
+    'a day book with the total of its costs',
+    'Day,Sales,Stock bought,Rent,Transport,Total costs / 2026-03-02,300,120,,10,130 / 2026-03-03,280,,100,10,110',
+    '03-02 +300 Sales; 03-02 -120 Goods; 03-02 -10 Transport; 03-03 +280 Sales; 03-03 -100 Rent; 03-03 -10 Transport',
+  ],
+  [
+    'a till with worked-out totals and its margin',
+    'Date,Total,Gross income / 2026-03-02,548.9715,26.1415 / 2026-03-03,80.22,3.82 / 2026-03-04,489.048,23.288',
+    '03-02 +548.97 Sales; 03-03 +80.22 Sales; 03-04 +489.05 Sales',
+    'unused 2',
+  ],
+  [
     'a column for each cost',
     'Date,Sales,Rent,Transport,Wages / 13/03/2026,100,,5, / 14/03/2026,80,60,,20',
     '03-13 +100 Sales; 03-13 -5 Transport; 03-14 +80 Sales; 03-14 -60 Rent; 03-14 -20 Wages',

@@ -6,6 +6,7 @@ import { useBook, useProfile } from '@/hooks/book';
 import { giveFile } from '@/hooks/giveFile';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
+import { pausing } from '@/platform/pausing';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/fields/Choice';
 import { Stepper } from '@/ui/fields/Stepper';
@@ -51,11 +52,10 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
     await giveFile({
       title: `${name} ${t(`sheets.subjects.${subject}`)} ${range ? translator.days(range) : ''}`,
       type,
-      chunks: (report) =>
-        (type === 'csv' ? writeCsv : writeXlsx)(
-          sheetPages(book, subject, translator, report, range),
-          translator.decimalMark,
-        ),
+      chunks(report) {
+        const pages = sheetPages(book, subject, translator, report, range);
+        return type === 'csv' ? writeCsv(pages, translator.decimalMark) : writeXlsx(pages, pausing());
+      },
     });
   }
   const button = (subject: Subject, range?: DayRange): ReactElement => (

@@ -8,9 +8,9 @@ import { periodIn, withoutTime, type DateOrder } from './dates';
 import { dateEvidence, DayReader, type DateDoubt } from './days';
 import type { Table } from './layouts';
 import {
+  columnReader,
   isDash,
   marksIn,
-  numberIn,
   withoutUnit,
   type DecimalMark,
   type Marks,
@@ -34,7 +34,8 @@ export const FAULTS = [
   'refund',
 ] as const;
 /** A `sum` or a `balance` was told from its figure or its words, so it may be an entry after all. */
-export type Cause = (typeof FAULTS)[number] | 'total' | 'sum' | 'balance' | 'failed' | 'noAmount' | 'known';
+export type Cause =
+  (typeof FAULTS)[number] | 'total' | 'sum' | 'balance' | 'failed' | 'noAmount' | 'inTotalAbove' | 'known';
 
 /** Why a row, or one figure of it, does not come in. */
 export class LeftOut {
@@ -185,10 +186,9 @@ export class FileCells {
   of(table: UsedTable): TableCells {
     const numbers = table.columns.map((column, place) => {
       if (!column || !holdsNumbers(column)) return undefined;
-      const [style, mark] = [this.styleOf(column), this.marks.get(this.cellsOf(table, place))];
-      return remembered((cell: Cell) =>
-        numberIn(column === 'quantity' ? withoutUnit(cell) : cell, style, mark),
-      );
+      const cells = this.cellsOf(table, place);
+      const read = columnReader(cells, this.styleOf(column), this.marks.get(cells));
+      return remembered((cell: Cell) => read(column === 'quantity' ? withoutUnit(cell) : cell));
     });
     return new TableCells(table, this.digits, numbers);
   }

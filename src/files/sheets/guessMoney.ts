@@ -1,7 +1,7 @@
 import { ONE, sum } from '@/books/numbers/money';
 import { columnFor, holdsEntries, NATURE_OF, wayOf, wayOfColumn, type Column, type Nature } from './columns';
 import { BalanceColumn } from './guessBalance';
-import { sensesOf, withoutCurrency, type Sense } from './headers';
+import { PARTLY, sensesOf, withoutCurrency, type Sense } from './headers';
 import { OpenColumns, type Senses, type Shape } from './openColumns';
 import type { Profile } from './profile';
 import type { Row } from './table';
@@ -38,6 +38,9 @@ class MoneyColumns extends OpenColumns {
           const product = (row: Row): number =>
             ((profile.value(row, many) ?? 0) * (profile.value(row, each) ?? 0)) / ONE;
           if (new Set([many, each, total]).size < 3 || !profile.follows(total, product)) continue;
+          // "Total spent" on a till's lines is what the customer spent, so the owner is asked.
+          if (senses[total] === 'moneyOut' && this.isPartlyNamed(total) && this.directed().length === 1)
+            senses[total] = 'amount';
           // Gross sales are the product too, where the amount is what is left after a discount.
           if (quantity >= 0 && price >= 0 && senses.some(holdsEntries)) return;
           [senses[many], senses[each], senses[total]] = ['quantity', 'unitPrice', senses[total] ?? 'amount'];
@@ -45,15 +48,33 @@ class MoneyColumns extends OpenColumns {
         }
   }
 
+  /** "Gross income" beside each row's larger Total is only a share of it. */
+  dropShare(): void {
+    const [[part, another], [whole]] = [this.directed(1), this.where('amount')];
+    if (part === undefined || another !== undefined || whole === undefined) return;
+    const size = (row: Row, place: number): number => Math.abs(this.profile.value(row, place) ?? 0);
+    const isLess = (row: Row): boolean => size(row, part) < size(row, whole) && size(row, part) > 0;
+    const rows = this.profile.rows.filter((row) => size(row, whole) > 0);
+    if (
+      this.directed(-1).length === 0 &&
+      this.isPartlyNamed(part) &&
+      rows.length > 0 &&
+      rows.every(isLess) &&
+      !this.partsOf(whole, Math.sign(part - whole))
+    )
+      this.senses[part] = undefined;
+  }
+
   /** A column that adds up its neighbours must not come in beside them. */
   findRowTotals(): void {
     const { senses, profile } = this;
+    const saysTotal = (place: number): boolean => labelIn(this.shape.headers[place] ?? '') === 'total';
+    // Beside columns of costs, "Total costs" is their sum, and not what some goods had cost.
+    if (this.where('topic').length + this.directed(-1).length > 1)
+      for (const place of this.where('cost').filter(saysTotal)) senses[place] = 'moneyOut';
     for (const place of this.shape.places.filter((each) => holdsEntries(senses[each]))) {
       const total = senses[place] as Column;
-      const [nature, isTotal] = [
-        NATURE_OF[total],
-        /total/i.test(labelIn(this.shape.headers[place] ?? '') ?? ''),
-      ];
+      const [nature, isTotal] = [NATURE_OF[total], saysTotal(place)];
       if (!holdsEntries(total) || (nature && !isTotal)) continue;
       const parts = [-1, 1].map((step) => this.partsOf(place, step)).find(Boolean) ?? [];
       const named = parts.every(
@@ -180,6 +201,10 @@ class MoneyColumns extends OpenColumns {
     }
   }
 
+  private isPartlyNamed(place: number): boolean {
+    return sensesOf(this.shape.headers[place] ?? '', 'transactions').every(({ rank }) => rank >= PARTLY);
+  }
+
   /** A loan may be money in or money out, so that is left to the user. */
   private columnOfTopic(place: number): Column | undefined {
     const types = topicsIn(this.shape.headers[place] ?? '').map((topic) => TOPICS[topic]);
@@ -222,6 +247,7 @@ export function settleMoney(senses: Senses, shape: Shape, profile: Profile, head
   columns.takeGroups();
   const sides = columns.where('debit', 'creditSide');
   columns.findProduct();
+  columns.dropShare();
   columns.findRowTotals();
   const found =
     columns.where('debit', 'creditSide', 'wallet', 'topic', 'cost', 'paid').length === 0

@@ -53,7 +53,7 @@ export function withLayouts(found: readonly FoundTable[], subject: Subject, file
     const besideIs = beside && firstOf(namesOf(beside), natureOfHeading);
     const opposite = besideIs && (wayOf(besideIs) > 0 ? 'out' : 'in');
     const hint =
-      heading ?? opposite ?? firstOf(names, natureIn) ?? hintOfHeaders(headers) ?? natureIn(fileName);
+      heading ?? opposite ?? firstOf(names, natureIn) ?? natureIn(fileName) ?? hintOfHeaders(headers);
     const words = table.places.flatMap((place) => {
       const named = wordsOf(`${table.groups[place] ?? ''} ${table.headers[place] ?? ''}`).filter(
         (word) => !/^\d/.test(word) && !monthNamed(word),

@@ -37,6 +37,7 @@ export interface Line {
 }
 
 const FAILED = new LeftOut('failed');
+const IN_TOTAL_ABOVE = new LeftOut('inTotalAbove');
 const NO_AMOUNT = new LeftOut('noAmount');
 
 /** Columns of names, in which "Total" is a petrol station unless the row has no date. */
@@ -84,6 +85,15 @@ function figuresReader(cells: TableCells): (row: Row) => Figure[] | LeftOut {
     if (!figure.amount) figures.pop();
     return undefined;
   }
+  // A till may write a receipt's total on its first row, and only quantities and prices on the others.
+  const receipt = cells.has('reference') ? cells.placeOf('reference') : columns[0] === 'date' ? -1 : 0;
+  let totalled: { row: Row; amount: Thousandths } | undefined;
+  function isInTotalAbove(row: Row): boolean {
+    if (!totalled || !row.cells[receipt] || row.cells[receipt] !== totalled.row.cells[receipt]) return false;
+    const own: Figure[] = [];
+    addWorked(own, totalled.row);
+    return !!own[0] && totalled.amount > own[0].amount;
+  }
   return (row) => {
     const figures: Figure[] = [];
     add(figures, row, directed);
@@ -91,6 +101,8 @@ function figuresReader(cells: TableCells): (row: Row) => Figure[] | LeftOut {
     if (figures.length === 0) add(figures, row, amounts);
     const unpriced =
       figures.length === 0 && price >= 0 && amounts.every((place) => cells.numberAt(row, place) === null);
+    if (figures[0]) totalled = { row, amount: figures[0].amount };
+    if (unpriced && isInTotalAbove(row)) return IN_TOTAL_ABOVE;
     const fault = unpriced ? addWorked(figures, row) : undefined;
     add(figures, row, fees);
     return fault ?? figures;

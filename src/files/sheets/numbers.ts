@@ -43,6 +43,23 @@ function rounded(value: number, style: NumberStyle): Thousandths {
   return Math.sign(value) * Math.round(Number((Math.abs(value * ONE) / step).toPrecision(15))) * step;
 }
 
+/** Nobody types four decimals of money, so a formula gave them. */
+const WORKED_OUT = /^\d+[.,]\d{4,}$/;
+
+/** In a column of worked-out amounts, one with three decimals is not in thousands. */
+export function columnReader(
+  cells: Iterable<Cell>,
+  style: NumberStyle,
+  mark?: DecimalMark,
+): (cell: Cell) => Thousandths {
+  const workedOut = [...cells].some((cell) => WORKED_OUT.test(String(cell)));
+  return (cell) => {
+    const isDecimal =
+      workedOut && typeof cell === 'string' && /^-?\d+[.,]\d{3}$/.test(cell) && cell.includes(mark ?? '.');
+    return numberIn(isDecimal ? `${cell}0` : cell, style, mark);
+  };
+}
+
 /** With its sign; NaN if it is no number. `mark` is what the file or the user has shown the decimal mark to be. */
 export function numberIn(cell: Cell, style: NumberStyle, mark?: DecimalMark): Thousandths {
   if (typeof cell === 'number') return rounded(cell, style);
@@ -51,7 +68,7 @@ export function numberIn(cell: Cell, style: NumberStyle, mark?: DecimalMark): Th
   if (fraction && fraction.length - Number(power) >= style.digits)
     return rounded(Number(cell.replace(',', '.')), style);
   const { digits, sign } = bare(cell);
-  if (/^\d+[.,]\d{5,}$/.test(digits)) return rounded(sign * Number(digits.replace(',', '.')), style);
+  if (WORKED_OUT.test(digits)) return rounded(sign * Number(digits.replace(',', '.')), style);
   return sign * readNumber(digits, style, TWO_WAYS.test(digits) ? mark : undefined);
 }
 

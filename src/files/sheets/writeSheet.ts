@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import type { Pause } from '@/books/steps';
 import { csvRows } from './csv';
 import type { Written } from './table';
 
@@ -12,6 +13,9 @@ export async function* writeCsv(pages: Pages, decimalMark: string): AsyncGenerat
 }
 
 /** The workbook library is large, so it is loaded only for a workbook. */
-export async function* writeXlsx(pages: Pages): AsyncGenerator<Uint8Array> {
-  yield* (await import('./workbook')).writeWorkbook(pages);
+export async function* writeXlsx(
+  pages: Pages,
+  pause: Pause = () => Promise.resolve(),
+): AsyncGenerator<Uint8Array> {
+  yield* (await import('./workbook')).writeWorkbook(pages, pause);
 }

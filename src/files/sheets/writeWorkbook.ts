@@ -2,8 +2,7 @@ import { utils, write, type CellObject } from '@e965/xlsx';
 import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate } from 'fflate';
 import { daysBetween } from '@/books/calendar/day';
 import { toDecimal } from '@/books/numbers/money';
-import { inParts } from '@/books/steps';
-import { pausing } from '@/platform/pausing';
+import { inParts, type Pause } from '@/books/steps';
 import type { Written } from './table';
 import type { Pages } from './writeSheet';
 
@@ -55,7 +54,7 @@ function written(
   return { files, sheet: sheet.split(/<\/?sheetData>/) };
 }
 
-export async function* writeWorkbook(pages: Pages): AsyncGenerator<Uint8Array> {
+export async function* writeWorkbook(pages: Pages, pause: Pause): AsyncGenerator<Uint8Array> {
   const ready: Uint8Array[] = [];
   const zip = new Zip((_, chunk) => ready.push(chunk));
   function add(name: string): ZipDeflate {
@@ -72,7 +71,7 @@ export async function* writeWorkbook(pages: Pages): AsyncGenerator<Uint8Array> {
   const sheet = add(SHEET);
   sheet.push(strToU8(`${start}<sheetData>`));
   let above = 0;
-  const pause = pausing();
+
   for await (const page of pages) {
     for (const rows of inParts(page, ROWS_AT_A_TIME)) {
       const bytes = strToU8(written(rows, above).sheet[1] ?? '');

@@ -137,3 +137,12 @@ describe.each(['xlsx', 'xls', 'ods'] as const)('the tabs of an .%s', (type) => {
     expect(await rows(tabs)).toBe('02-13 +10 Sales; 02-13 +5 Sales; 03-13 +7 Sales');
   });
 });
+
+test('what was spent on a till’s lines is sales, if the file is called so', async () => {
+  const lines = 'Date,Item,Quantity,Price per unit,Total spent\n2026-03-02,Tea,2,1.50,3';
+  const read = async (name) => rowsOf(await planned(empty, lines, 'transactions', { name }));
+  expect([await read('cafe_sales.csv'), await read('march.csv')]).toEqual([
+    ['03-02 +3 Sales'],
+    ['03-02 -3 Other costs'],
+  ]);
+});

@@ -119,7 +119,7 @@ test.each([1, 2, 3, 4, 5, 6])('what is exported imports back unchanged: seed %d'
     return rows;
   };
   for (const subject of ['transactions', 'items', 'customers']) {
-    for (const write of [writeCsv, writeXlsx]) {
+    for (const write of [writeCsv, (pages) => writeXlsx(pages)]) {
       const copy = await newBook({ currency, today: shop.today });
       // A write-off covers what is owed, which takes in the debts from before the books.
       const opened = await shop.read(listAccounts, ['customer', 'supplier', 'savings']);
