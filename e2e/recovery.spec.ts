@@ -34,7 +34,10 @@ test('sales that no copy holds come back after the database is ruined, in the ch
   await app.sees('Corner Shop');
   await app.sees('4 lignes');
   await app.tap('restore-copy', 'confirm');
+  // A second tap, before the progress shows, starts no second restore.
+  await page.evaluate(() => document.querySelector<HTMLElement>('[data-testid=restore-copy]')?.click());
   await app.shows({ 'cash-balance': /^104,00/ });
+  await app.tap('tab-accounting');
   expect(await filesIn(page, 'damaged')).not.toEqual([]);
 });
 

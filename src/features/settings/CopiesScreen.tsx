@@ -6,7 +6,7 @@ import { useBook } from '@/hooks/book';
 import { describeCopy, useCopies } from '@/hooks/copies';
 import { longJob } from '@/hooks/longJob';
 import { restoreCopy } from '@/hooks/restoring';
-import { notifyFailure } from '@/hooks/useAction';
+import { notifyFailure, useOneAtATime } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
 import { outsideFolder } from '@/platform/files/folder';
 import { preferences } from '@/platform/preferences';
@@ -54,6 +54,7 @@ export default function CopiesScreen(): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const book = useBook();
+  const once = useOneAtATime();
   const { copies, failed } = useCopies();
   return (
     <Screen title={t('backup.copies')}>
@@ -75,7 +76,7 @@ export default function CopiesScreen(): ReactElement {
                 detail={detail}
                 figure={cash}
                 look={{ shape: History }}
-                onPress={() => restoreCopy(book, copy)}
+                onPress={() => once(() => restoreCopy(book, copy))}
                 testID="copy"
               />
             );

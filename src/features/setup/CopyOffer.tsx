@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useBook, useOnce } from '@/hooks/book';
 import { describeCopy, useCopies } from '@/hooks/copies';
 import { restoreCopy } from '@/hooks/restoring';
+import { useOneAtATime } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
 import { lastReached } from '@/store/backup/changeLog';
 import { Button } from '@/ui/Button';
@@ -12,6 +13,7 @@ import { Callout } from '@/ui/Status';
 export function CopyOffer(): ReactElement | null {
   const translator = useTranslator();
   const book = useBook();
+  const once = useOneAtATime();
   const [place, setPlace] = useState(0);
   const { copies: listed, failed } = useCopies();
   const copies = listed ?? [];
@@ -26,7 +28,7 @@ export function CopyOffer(): ReactElement | null {
     <Callout icon={History} text={translator.t('backup.copyFound', describeCopy(translator, copy))}>
       <Button
         label={translator.t('backup.restoreCopy')}
-        onPress={() => restoreCopy(book, copy)}
+        onPress={() => once(() => restoreCopy(book, copy))}
         testID="restore-copy"
       />
       {copies.length > 1 && (
