@@ -7,6 +7,7 @@ import { ledgerTable } from '@/files/statement';
 import { Translator } from '@/i18n/translator';
 import { openBook } from '@/store/database/book';
 import { STORAGE } from '@/store/database/tables';
+import { getSettlement } from '@/store/queries/debtChanges';
 import { debtPage } from '@/store/queries/debts';
 import { earningsOver, worthOn } from '@/store/queries/earnings';
 import { entriesWhere } from '@/store/queries/entries';
@@ -18,6 +19,7 @@ import { statementPage } from '@/store/queries/statements';
 import { moneyAccounts } from '@/store/queries/wallets';
 import { journalText } from '@/store/sheets/journal';
 import { backupOf, gathered } from './files';
+import { allUpcoming, weekAhead } from './promises';
 import { k, TestBook } from './testBook';
 
 // What must hold of any book. Each gives the figures that disagree, so a failure shows them.
@@ -69,6 +71,22 @@ export async function brokenStatements(shop: TestBook) {
   return disagreeing(figures);
 }
 
+/** Home's card against the list, and the list's debts against each receipt. */
+async function figuresComingUp(shop: TestBook) {
+  const [week, rows] = [await weekAhead(shop), await allUpcoming(shop)];
+  const soon = rows.filter(({ date }) => date <= addDays(shop.today, 7));
+  const unpaid = [];
+  for (const entry of await shop.read(entriesWhere, undefined))
+    if ('dueDate' in entry && entry.dueDate) unpaid.push((await shop.read(getSettlement, entry))?.owed ?? 0);
+  const ofKinds = (some, ...kinds) => totalOf(some.filter(({ kind }) => kinds.includes(kind)));
+  return {
+    comingIn: [week.comingIn, ofKinds(soon, 'order', 'collect')],
+    goingOut: [week.goingOut, ofKinds(soon, 'pay', 'handBack', 'instalment', 'repeat')],
+    overdue: [week.overdue, rows.filter(({ date }) => date < shop.today).length],
+    datedDebts: [sum(unpaid), ofKinds(rows, 'collect', 'pay')],
+  };
+}
+
 /** The figures that two places show. */
 export async function differingFigures(shop: TestBook) {
   const { today } = shop;
@@ -77,7 +95,7 @@ export async function differingFigures(shop: TestBook) {
   const report = (name, range = month) => shop.read(buildReport, name, { translator, range, today });
   const debts = async (side, everyone) =>
     sum(
-      (await allPages(shop, debtPage, { side, everyone, search: '' })).map(({ balance }) =>
+      (await allPages(shop, debtPage, { side, everyone, search: '', today })).map(({ balance }) =>
         Math.max(0, side === 'iOwe' ? -balance : balance),
       ),
     );
@@ -109,6 +127,7 @@ export async function differingFigures(shop: TestBook) {
   const steps = story.sections[0].lines;
   const flowing = cashFlow.sections[0].lines;
   return disagreeing({
+    ...(await figuresComingUp(shop)),
     cash: [
       home.cash,
       sum(wallets.map(({ balance }) => balance)),
@@ -163,7 +182,10 @@ export async function typedDirectly(shop: TestBook) {
   const copy = new TestBook(await openBook(newId()), shop.today);
   const records = (name) => shop.read((db) => db.select().from(STORAGE[name].table));
   const lists = await Promise.all(
-    ['profiles', 'categories', 'accounts', 'items', 'tags'].map(async (name) => [name, await records(name)]),
+    ['profiles', 'categories', 'accounts', 'items', 'tags', 'orders', 'repeats'].map(async (name) => [
+      name,
+      await records(name),
+    ]),
   );
   await copy.act(async (writer) => {
     await writer.replaceAll();

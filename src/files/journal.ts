@@ -27,6 +27,7 @@ const ROOTS: Record<AccountKind, string> = {
   savings: 'assets:savings',
   supplier: 'liabilities:suppliers',
   loan: 'liabilities:loans',
+  deposits: 'liabilities:deposits',
   owner: 'equity:owner',
   writtenOff: 'expenses:debts written off',
   letOff: 'income:debts let off',

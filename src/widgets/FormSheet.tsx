@@ -10,6 +10,9 @@ interface Props<Values> {
   title: string;
   form: RecordForm<Values>;
   command: Command<unknown>;
+  /** In place of Save and Saved. */
+  label?: string;
+  done?: string;
   onClose: () => void;
   /** In place of closing, after a save. */
   onSaved?: () => void;
@@ -21,13 +24,15 @@ export function FormSheet<Values>({
   title,
   form,
   command,
+  label,
+  done,
   onClose,
   onSaved = onClose,
   children,
 }: Props<Values>): ReactElement {
   const { t } = useTranslator();
   async function save(): Promise<void> {
-    if (await form.save(command, { done: t('common.saved') })) onSaved();
+    if (await form.save(command, { done: done ?? t('common.saved') })) onSaved();
   }
   async function close(): Promise<void> {
     if (!form.isDirty() || (await confirmDiscard())) onClose();
@@ -36,7 +41,7 @@ export function FormSheet<Values>({
     <Sheet
       title={title}
       onClose={() => void close()}
-      footer={<Button label={t('common.save')} onPress={save} testID="sheet-save" />}
+      footer={<Button label={label ?? t('common.save')} onPress={save} testID="sheet-save" />}
     >
       {children}
     </Sheet>

@@ -12,6 +12,8 @@ export interface Debt extends LoanHistory {
   kind: 'loan' | 'savings' | 'supplier';
   name: string;
   terms: LoanTerms | null;
+  /** For purchases on credit that have a day, which stand in for terms. */
+  dated?: readonly Instalment[];
 }
 
 export interface DebtAhead extends Pick<Debt, 'id' | 'kind' | 'name' | 'owed' | 'terms'> {
@@ -86,6 +88,7 @@ export function debtAhead(debt: Debt, today: Day, digits: number): DebtAhead {
     perMonth: Math.min(monthly, sum(instalments.map(amountOf))),
     overdue: sum(instalments.filter(({ date }) => date < today).map(amountOf)),
   });
+  if (debt.dated) return ahead('terms', [...debt.dated], 0);
   if (terms)
     return ahead(
       'terms',

@@ -5,6 +5,7 @@ import { postingsOf } from '../postings/ofEntry';
 import { postedTo, type Posting } from '../postings/posting';
 import type { AccountKind, TransactionType } from '../records/kinds';
 import type { Instalment } from './loan';
+import type { Promised } from './promised';
 
 // What a plan expects is written as the entries that the owner would make, and posted as the ledger posts them.
 // Each kind of account stands for all of that kind.
@@ -72,9 +73,10 @@ export interface Doings {
   putIn?: Thousandths;
   borrowed?: readonly Received[];
   paid?: Omit<Instalment, 'date'>;
+  promised?: Pick<Promised, 'collected' | 'released' | 'saved'>;
 }
 
-/** `cashChange` is income − costs − pay − startup + funding − debtsPaid. */
+/** `cashChange` is income − costs − pay − startup + funding − debtsPaid + promised. */
 export interface Outcome {
   income: Thousandths;
   costs: Thousandths;
@@ -88,6 +90,8 @@ export interface Outcome {
   funding: Thousandths;
   /** With interest and forced savings. */
   debtsPaid: Thousandths;
+  /** Debts collected, less deposits used or handed back, and less what goes to savings groups. */
+  promised: Thousandths;
   cashChange: Thousandths;
   debtChange: Thousandths;
 }
@@ -108,7 +112,14 @@ export function outcomeOf(doings: Doings): Outcome {
         ...transfer('wallet', 'savings', paid.savings),
       ]
     : [];
+  const { collected = 0, released = 0, saved = 0 } = doings.promised ?? {};
+  const promised = [
+    ...transfer('customer', 'wallet', collected),
+    ...transfer('wallet', 'deposits', released),
+    ...transfer('wallet', 'savings', saved),
+  ];
   const all = [
+    ...promised,
     ...trade,
     ...funding,
     ...repaying,
@@ -121,6 +132,7 @@ export function outcomeOf(doings: Doings): Outcome {
     result: postedTo(trade, 'wallet') - loanCosts,
     funding: postedTo(funding, 'wallet'),
     debtsPaid: opposite(postedTo(repaying, 'wallet')),
+    promised: postedTo(promised, 'wallet'),
     cashChange: postedTo(all, 'wallet'),
     debtChange: opposite(postedTo(all, 'loan')),
   };

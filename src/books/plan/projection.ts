@@ -7,6 +7,7 @@ import type { Prospects, ToCome } from './funding';
 import { addedUp } from './loan';
 import { daysLeft, daysOf, forOpenDays, type Setting } from './pace';
 import { outcomeOf, type Doings, type Outcome } from './plannedEntries';
+import { NO_PROMISES, promisedIn, type Promised, type Promises } from './promised';
 import type { Expected, PlanNumbers } from './records';
 import { usualMonth, type PriceAnswers } from './targets';
 import { goodsFor, usualTrade, type Trade } from './trade';
@@ -23,6 +24,7 @@ export interface Outlook extends Setting {
   /** The start-up costs that are not bought yet. */
   toBuy: Thousandths;
   toCome: ToCome;
+  promises?: Promises;
 }
 
 /** The row of this month holds only what is still to come. `cash` and `debts` are those at the month's end. */
@@ -61,17 +63,35 @@ export function isUnderWay({ thisMonth, recent }: Outlook, month: Month): boolea
   return month === thisMonth.month && (recent.length > 0 || thisMonth.income + thisMonth.costs > 0);
 }
 
-/** Days that have gone by with too few sales are not made up, and their goods are not bought. */
-function restOfMonth({ expectedIncome, expectedCosts, month }: Expected, outlook: Outlook): Doings {
-  const { thisMonth: done, recent, numbers, today, startDate, digits } = outlook;
-  const unsold = Math.max(0, expectedIncome - done.income);
+function goodsOf(income: Thousandths, { numbers, recent, digits }: Outlook): Thousandths {
+  return goodsFor(income, usualMonth(numbers, digits) ?? usualTrade(recent, digits), digits);
+}
+
+/** Repeating costs are among the planned ones, and add only what is more than the plan leaves beside its goods. */
+function withRepeating(
+  income: Thousandths,
+  costs: Thousandths,
+  repeating: Thousandths,
+  outlook: Outlook,
+): Thousandths {
+  return Math.max(costs, Math.min(costs, goodsOf(income, outlook)) + repeating);
+}
+
+/** Days that have gone by with too few sales are not made up, and their goods are not bought. Orders are sold whatever the day. */
+function restOfMonth(
+  { expectedIncome, expectedCosts, month }: Expected,
+  { orders, repeatingCosts }: Promised,
+  outlook: Outlook,
+): Doings {
+  const { thisMonth: done, promises = NO_PROMISES, today, startDate, digits } = outlook;
+  const unsold = Math.max(0, expectedIncome - done.income - orders);
   const { open } = daysOf(month, startDate);
   const days = isUnderWay(outlook, month) ? Math.min(open, daysLeft(today)) : open;
   const income = Math.min(unsold, share(expectedIncome, days, open, digits));
-  const spared = goodsFor(unsold - income, usualMonth(numbers, digits) ?? usualTrade(recent, digits), digits);
+  const costs = withRepeating(expectedIncome, expectedCosts, repeatingCosts + promises.repeatsPaid, outlook);
   return {
-    income,
-    costs: Math.max(0, expectedCosts - spared - done.costs),
+    income: income + orders,
+    costs: Math.max(repeatingCosts, costs - goodsOf(unsold - income, outlook) - done.costs),
     pay: Math.max(0, forOpenDays(payOf(outlook), month, outlook) - done.takenHome),
   };
 }
@@ -103,7 +123,7 @@ function startingWith({ toBuy, toCome }: Outlook, newLoans: readonly NewLoan[]):
  * own unless others are tried.
  */
 export function project(outlook: Outlook, newLoans: readonly NewLoan[] = plannedLoans(outlook)): Projection {
-  const { today, digits, ahead, toBuy } = outlook;
+  const { today, digits, ahead, toBuy, promises = NO_PROMISES } = outlook;
   const [now, start, pay] = [monthOf(today), startOf(outlook), payOf(outlook)];
   const debts = [
     ...outlook.debts.map((debt) => debtAhead(debt, today, digits)),
@@ -130,16 +150,36 @@ export function project(outlook: Outlook, newLoans: readonly NewLoan[] = planned
     noteShortage(when, month, cash);
     return { ...outcome, month, cash, debts: stillOwed };
   }
+  /** A month's orders are among its planned sales, and add only what is more than those. */
+  function wholeMonth(month: Month, { income = 0, costs = 0, ...rest }: Doings): Doings {
+    const promised = promisedIn(month, promises, debts, today);
+    return {
+      ...rest,
+      promised,
+      income: Math.max(income, promised.orders),
+      costs: withRepeating(income, costs, promised.repeatingCosts, outlook),
+    };
+  }
   function tradeIn(month: Month): Doings {
     const row = ahead.find((each) => each.month === month);
-    if (!row) return {};
-    return month === now
-      ? restOfMonth(row, outlook)
-      : { income: row.expectedIncome, costs: row.expectedCosts, pay };
+    if (!row) return wholeMonth(month, {});
+    if (month !== now)
+      return wholeMonth(month, { income: row.expectedIncome, costs: row.expectedCosts, pay });
+    const promised = promisedIn(month, promises, debts, today);
+    return { ...restOfMonth(row, promised, outlook), promised };
   }
 
   const last = ahead[ahead.length - 1]?.month ?? '';
-  const months = [...new Set([...ahead.map(({ month }) => month), ...due.keys()])].sort(compareDays);
+  const withPromises: Month[] = [];
+  for (
+    let month = now;
+    promises.dues.length + promises.repeats.length > 0 && month <= last;
+    month = addMonths(month, 1)
+  )
+    if (Object.values(promisedIn(month, promises, debts, today)).some(Boolean)) withPromises.push(month);
+  const months = [...new Set([...ahead.map(({ month }) => month), ...due.keys(), ...withPromises])].sort(
+    compareDays,
+  );
   const planned = months
     .filter((month) => month <= last)
     .map((month) => live(month, tradeIn(month), 'month'));
@@ -149,7 +189,7 @@ export function project(outlook: Outlook, newLoans: readonly NewLoan[] = planned
   const [end = ''] = [months[months.length - 1] ?? '', addMonths(now, MAX_MONTHS_AHEAD)].sort(compareDays);
   for (let month = last; usual && !shortage && month < end;) {
     month = addMonths(month, 1);
-    live(month, { income: usual.income, costs: usual.costs, pay }, 'after');
+    live(month, wholeMonth(month, { income: usual.income, costs: usual.costs, pay }), 'after');
   }
   const lasts = planned.length > 0 && !shortage && debts.every(({ basis }) => basis !== 'assumed');
   return { months: planned, cash: outlook.cash, owed, debts, pay, shortage, lasts };

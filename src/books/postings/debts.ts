@@ -27,7 +27,7 @@ export function netChange(changes: readonly DebtChange[]): Thousandths {
 
 /** Turns a balance into a debt, and back: a supplier's balance falls as the business owes more. */
 export function asDebt(kind: AccountKind, balance: Thousandths): Thousandths {
-  return kind === 'supplier' || kind === 'loan' ? opposite(balance) : balance;
+  return kind === 'supplier' || kind === 'loan' || kind === 'deposits' ? opposite(balance) : balance;
 }
 
 export function isDebtAccount(kind: string): boolean {

@@ -12,6 +12,7 @@ import type {
 import { refundedLine, REFUNDS } from '../entries/refunds';
 import { ValidationError } from '../errors';
 import { opposite, totalOf, type Thousandths } from '../numbers/money';
+import { orderDeliveredBy } from '../promises/orderIds';
 import {
   BUILT_IN,
   isIncome,
@@ -33,8 +34,8 @@ export interface PostingContext {
   /** For a refund, the entry that it takes back. */
   original?: Entry;
   /**
-   * What the entry's derived part adds to the balance of its wallet, person or savings group. It follows from other
-   * entries: see `dayTotals.ts`, `writeOffs.ts` and `closings.ts`.
+   * What the entry's derived part adds to the balance of its wallet, person, savings group or deposits. It follows from
+   * other entries: see `dayTotals.ts`, `writeOffs.ts` and `closings.ts`.
    */
   derived?: Thousandths;
 }
@@ -49,7 +50,7 @@ interface Move {
 
 type Account = (id: string, amount: Thousandths, allowed?: readonly AccountKind[]) => Posting;
 
-const TRADING: readonly AccountKind[] = ['wallet', 'customer', 'supplier', 'loan', 'savings'];
+const TRADING: readonly AccountKind[] = ['wallet', 'customer', 'supplier', 'loan', 'savings', 'deposits'];
 
 /** Income comes from its category, and a cost goes to it. */
 function between(role: Role, type: TransactionType, category: Posting[], accounts: Posting[]): Move {
@@ -103,13 +104,24 @@ function goodsIn(entry: Transaction, line: Line, context: PostingContext): Goods
   return kind === 'stock' && line.quantity !== null ? 'named' : 'lump';
 }
 
+/** The sale that delivers an order is paid in part by what was held for it. */
+function depositsUsed({ id, accountId }: Transaction, held: Thousandths, account: Account): Move[] {
+  const orderId = held === 0 ? undefined : orderDeliveredBy(id);
+  if (orderId === undefined) return [];
+  const to = [account(orderId, held, ['deposits'])];
+  return [{ role: 'payment', derived: true, from: [account(accountId, held)], to }];
+}
+
 function ofTransaction(entry: Transaction, context: PostingContext, account: Account): Move[] {
   const { kind, categoryId } = entry;
   const lines = discountedLines(entry).map((line) => {
     const { amount, itemId, quantity } = line;
     return posting(kind, amount, { categoryId, itemId, quantity, goods: goodsIn(entry, line, context) });
   });
-  return paidFor('transaction', kind, lines, entry, account);
+  return [
+    ...paidFor('transaction', kind, lines, entry, account),
+    ...depositsUsed(entry, context.derived ?? 0, account),
+  ];
 }
 
 function ofDayTotal(entry: DayTotal, unnamed: Thousandths, account: Account): Move[] {

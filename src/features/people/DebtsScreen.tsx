@@ -1,13 +1,13 @@
 import UserPlus from '@icons/user-plus';
 import { useState, type ReactElement } from 'react';
+import { firstDue } from '@/books/promises/dues';
 import { useLive, usePages } from '@/hooks/book';
 import { useGo, useParams } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { balanceFigure, balanceLabel } from '@/i18n/describeBalance';
 import { useTranslator } from '@/i18n/useTranslator';
 import { textWide } from '@/platform/font';
-import type { Debt } from '@/store/queries/debtAges';
-import { debtPage } from '@/store/queries/debts';
+import { debtPage, type DatedDebt } from '@/store/queries/debts';
 import { homeFigures } from '@/store/queries/home';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
@@ -21,13 +21,15 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
 import { space } from '@/ui/theme';
+import { DueLabel } from '@/widgets/comingUp/DueLabel';
 import { ageOf, settling } from '@/widgets/debts';
 import { EditAccountSheet } from '@/widgets/EditAccountSheet';
 
-function DebtCard({ debt }: { debt: Debt }): ReactElement {
+function DebtCard({ debt }: { debt: DatedDebt }): ReactElement {
   const translator = useTranslator();
   const go = useGo();
   const today = useToday();
+  const due = firstDue(debt.dues, today);
   return (
     <Card flush style={{ marginHorizontal: space.l, marginTop: space.s }}>
       <Row
@@ -39,7 +41,14 @@ function DebtCard({ debt }: { debt: Debt }): ReactElement {
         figure={balanceFigure(translator, debt)}
         onPress={() => go.navigate('Account', { accountId: debt.id })}
         testID="debt"
-      />
+      >
+        {due && (
+          <DueLabel
+            date={due.date}
+            amount={due.amount < Math.abs(debt.balance) ? translator.money(due.amount) : undefined}
+          />
+        )}
+      </Row>
       {debt.balance !== 0 && (
         <Button
           kind="soft"
@@ -61,8 +70,9 @@ export default function DebtsScreen(): ReactElement {
   const [search, setSearch] = useState('');
   const [everyone, setEveryone] = useState(false);
   const [adding, setAdding] = useState(false);
-  const { rows, more } = usePages(debtPage, { side, search, everyone });
-  const figures = useLive(homeFigures, useToday());
+  const today = useToday();
+  const { rows, more } = usePages(debtPage, { side, search, everyone, today });
+  const figures = useLive(homeFigures, today);
   const header = (
     <Stack gap="s" style={{ paddingHorizontal: space.l }}>
       <SignFigure

@@ -138,6 +138,7 @@ function monthBlocks(translator: Translator, outlook: Outlook, projection: Proje
       [t('plan.paper.pay'), ({ pay }) => opposite(pay)],
       [t('plan.startup'), ({ startup }) => opposite(startup)],
       [t('plan.paper.funding'), ({ funding }) => funding],
+      [t('plan.paper.promised'), ({ promised }) => promised],
       [t('plan.paper.debtsPaid'), ({ debtsPaid }) => opposite(debtsPaid)],
     ]),
   ];

@@ -106,11 +106,12 @@ export function unlikeSentence({ t, money }: Translator, outlook: Outlook): stri
 /** What a projection takes for granted. */
 export function cashNotes(translator: Translator, outlook: Outlook, { debts, pay }: Projection): string[] {
   const { t, money } = translator;
-  const { toCome, numbers } = outlook;
+  const { toCome, numbers, promises } = outlook;
+  const hasPromises = !!promises && promises.dues.length + promises.repeats.length > 0;
   const coming = toCome.savings + toCome.grant + (toCome.loan?.amount ?? 0);
   const taken = usualTrade(outlook.recent, outlook.digits)?.takenHome ?? 0;
   return [
-    t('plan.cashFrom'),
+    t(hasPromises ? 'plan.cashWithPromises' : 'plan.cashFrom'),
     coming > 0 && t('plan.notes.toCome', { amount: money(coming) }),
     ...debts.map(
       (debt) =>

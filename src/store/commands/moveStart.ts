@@ -1,7 +1,9 @@
 import { addDays, daysBetween, type Day } from '@/books/calendar/day';
-import { accounts, items } from '../database/schema';
+import { firstUnpaid } from '@/books/promises/repeat';
+import { accounts, items, orders, tags } from '../database/schema';
 import type { Writer } from '../database/writer';
 import { entriesWhere } from '../queries/entries';
+import { listRepeats } from '../queries/repeats';
 
 /**
  * The books were set up while the clock was ahead. Moves them back whole, so that their last day is today and every
@@ -19,7 +21,28 @@ export async function moveBooksBack(writer: Writer): Promise<void> {
   await writer.update('profiles', profile.id, { startDate: moved(profile.startDate) });
   await writer.put(
     'entries',
-    all.map((entry) => ({ ...entry, date: moved(entry.date) })),
+    all.map((entry) => ({
+      ...entry,
+      date: moved(entry.date),
+      ...('dueDate' in entry && { dueDate: moved(entry.dueDate) }),
+    })),
+  );
+  await writer.put(
+    'orders',
+    (await db.select().from(orders)).map((order) => ({
+      ...order,
+      placedOn: moved(order.placedOn),
+      dueDate: moved(order.dueDate),
+      cancelledOn: moved(order.cancelledOn),
+    })),
+  );
+  await writer.put(
+    'repeats',
+    (await listRepeats(db)).map((repeat) => ({ ...repeat, firstDay: moved(firstUnpaid(repeat)) })),
+  );
+  await writer.put(
+    'tags',
+    (await db.select().from(tags)).map((tag) => ({ ...tag, closedOn: moved(tag.closedOn) })),
   );
   await writer.put(
     'items',

@@ -13,7 +13,7 @@ import { loanStanding } from './loans';
 import { accountsWhere, getProfile } from './lookups';
 
 /** The loans with a schedule that are not yet paid off. */
-const openLoans = prepared((db) =>
+export const openLoans = prepared((db) =>
   accountsWhere(db, and(eq(accounts.kind, 'loan'), isNotNull(accounts.terms), lt(balances.balance, 0))),
 );
 

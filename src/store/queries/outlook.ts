@@ -20,17 +20,18 @@ import { asDebt } from '@/books/postings/debts';
 import { riseOf } from '@/books/postings/flows';
 import { getPlan, grantEntryId, type WholePlan } from '../commands/plan';
 import type { Db } from '../database/book';
-import { accounts, balances } from '../database/schema';
+import { accounts, balances, dues } from '../database/schema';
 import { isOneOf } from '../database/sql';
 import { getEntry } from './entries';
 import { settingOf } from './goal';
 import { homeFigures } from './home';
 import { borrowings, loanHistory } from './loans';
 import { accountsWhere } from './lookups';
+import { promisesOf } from './promises';
 import { totalsBy, totalsOver } from './totals';
 import { grantsAsIncome, putInBy, recentTrade, tradeIn } from './trade';
 
-/** Each supplier whose debt is being paid off, and all the others as one. */
+/** All that has a day as one debt. Of the rest, each supplier whose debt is being paid off, and all the others as one. */
 async function supplierDebts(db: Db, today: Day): Promise<Debt[]> {
   const owing = await accountsWhere(db, and(eq(accounts.kind, 'supplier'), lt(balances.balance, 0)));
   if (owing.length === 0) return [];
@@ -40,7 +41,9 @@ async function supplierDebts(db: Db, today: Day): Promise<Debt[]> {
   ];
   const changes = groupBy(await totalsBy(db, 'account', 'month', range, ids), ({ key }) => key);
   const bought = groupBy(await totalsBy(db, 'lowered', 'month', range, ids), ({ key }) => key);
-  const all = owing.map(({ id, name, preset, balance }): Debt => {
+  const toPay = await db.select().from(dues).where(eq(dues.kind, 'pay')).orderBy(dues.date);
+  const datedOf = groupBy(toPay, ({ subjectId }) => subjectId);
+  const undated = owing.map(({ id, name, preset, balance }): Debt => {
     const months = (changes.get(id) ?? []).map(({ period, amount }) => ({
       date: `${period}-01`,
       principal: amount,
@@ -51,14 +54,19 @@ async function supplierDebts(db: Db, today: Day): Promise<Debt[]> {
       id,
       kind: 'supplier',
       name: preset ? '' : name,
-      owed: asDebt('supplier', balance),
+      owed: asDebt('supplier', balance) - totalOf(datedOf.get(id) ?? []),
       repayments,
       saved: 0,
       terms: null,
     };
   });
+  const all = undated.filter(({ owed }) => owed > 0);
+  const dated = toPay.map(({ date, amount }) => ({ date, principal: amount, interest: 0, savings: 0 }));
   const others = all.filter(({ repayments }) => repayments.length === 0);
   return [
+    ...undated
+      .slice(0, Math.sign(dated.length))
+      .map((first) => ({ ...first, id: '(dated)', name: '', owed: totalOf(toPay), repayments: [], dated })),
     ...all.filter(({ repayments }) => repayments.length > 0),
     ...others.slice(0, 1).map((first) => ({ ...first, name: '', owed: sum(others.map(({ owed }) => owed)) })),
   ];
@@ -125,5 +133,6 @@ export async function cashOutlook(db: Db, today: Day): Promise<PlanOutlook> {
     ahead: monthsAhead(whole.months, numbers, setting),
     toBuy: totalOf(whole.costs.filter(({ bought }) => !bought)),
     toCome: fundingToCome(numbers, funding),
+    promises: await promisesOf(db, today),
   };
 }

@@ -1,0 +1,47 @@
+import type { Day } from '@/books/calendar/day';
+import type { Thousandths } from '@/books/numbers/money';
+import type { OrderLine } from '@/books/promises/order';
+import { orderId } from '@/books/promises/orderIds';
+import { newId } from '@/books/records/id';
+import type { Db } from '@/store/database/book';
+import { getOrder } from '@/store/queries/orders';
+import { usualWalletId } from '@/store/queries/usualWallet';
+
+export type TypedLine = Omit<OrderLine, 'quantity' | 'unitPrice'> &
+  Record<'quantity' | 'unitPrice', Thousandths | null>;
+
+export interface OrderValues {
+  id: string;
+  customerId: string | null;
+  description: string;
+  lines: TypedLine[];
+  price: Thousandths | null;
+  dueDate: Day | null;
+  note: string;
+  isLot: boolean;
+  /** Only a new order takes one here. */
+  deposit: Thousandths | null;
+  walletId: string;
+}
+
+export async function loadOrder(db: Db, id?: string): Promise<{ saved: boolean; values: OrderValues }> {
+  const order = id === undefined ? null : await getOrder(db, id);
+  const {
+    customerId = null,
+    description = '',
+    lines = [],
+    price = null,
+    dueDate = null,
+    note = '',
+  } = order ?? {};
+  return {
+    saved: order !== null,
+    values: {
+      ...{ customerId, description, lines, price, dueDate, note },
+      id: order?.id ?? orderId(newId()),
+      isLot: !!order?.lot,
+      deposit: null,
+      walletId: await usualWalletId(db),
+    },
+  };
+}
