@@ -3,6 +3,7 @@ import PackageCheck from '@icons/package-check';
 import Pencil from '@icons/pencil';
 import RotateCcw from '@icons/rotate-ccw';
 import Trash from '@icons/trash';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { statedAmount } from '@/books/entries/amounts';
 import type { Entry } from '@/books/entries/entry';
@@ -172,18 +173,21 @@ function OrderPage({ order, walletId }: { order: WholeOrder; walletId: string })
       <Card flush>
         <Row
           title={nameOf(order.customer)}
-          detail={order.description}
           look={lookOf({ kind: 'customer' })}
           onPress={() => go.navigate('Account', { accountId: order.customerId })}
           testID="order-customer"
         />
         <Divider />
         <Card gap="xs" style={{ borderWidth: 0, paddingVertical: 12 }}>
+          {order.description !== '' && <Text type="strong">{order.description}</Text>}
           {lines.map((line) => (
             <Text key={line.id}>{`${quantity(line.quantity)} × ${line.name}`}</Text>
           ))}
           {note !== '' && <Text testID="order-note">{note}</Text>}
           <Fact label={t('orders.price')} figure={money(order.price)} testID="order-price" />
+          {deposited > 0 && (
+            <Fact label={t('moves.deposit')} figure={money(deposited)} testID="order-deposited" />
+          )}
         </Card>
       </Card>
       <Inline wrap>
@@ -231,13 +235,14 @@ export default function OrderScreen(): ReactElement {
   const order = useLive(getOrder, orderId);
   const first = useOnce(getOrder, orderId);
   const walletId = useLive(usualWalletId);
+  const inFront = useIsFocused();
   useEffect(() => {
-    if (order !== null || first === undefined) return;
+    if (order !== null || first === undefined || !inFront) return;
     // An entry that was brought back without its order is like any other.
     const form = first === null && entry && formOf(entry.kind);
     if (form) go.replace(form, { entryId: entry.id });
     else go.goBack();
-  }, [order, first, entry, go]);
+  }, [order, first, inFront, entry, go]);
   return order && walletId ? (
     <OrderPage order={order} walletId={walletId} />
   ) : (

@@ -9,6 +9,7 @@ import { backupOf, gathered, restore } from '@test/files';
 import { brokenStatements, differingFigures } from '@test/ledgerChecks';
 import { cancel, deliver, deposit, DRESS, order, repeat, upcoming } from '@test/promises';
 import { k, newBook } from '@test/testBook';
+import { getDebt } from '../queries/debts';
 import { recentlyDeleted } from '../queries/deleted';
 import { worthOn } from '../queries/earnings';
 import { getOrder, orderPage } from '../queries/orders';
@@ -67,6 +68,13 @@ test('a deposit is cash and a liability, and the delivery makes the sale', async
     '60',
   ]);
   expect([await brokenStatements(shop), await differingFigures(shop)]).toEqual([[], []]);
+});
+
+test('a delivery that is paid leaves an older debt as old as it was', async () => {
+  const { shop } = await tailor();
+  await shop.record('sale', 9, { account: 'awa', date: '2026-01-05' });
+  await deliver(shop, 40);
+  expect(await shop.read(getDebt, 'awa')).toMatchObject({ balance: k(9), since: '2026-01-05' });
 });
 
 test('what is left on credit has its day', async () => {
@@ -179,6 +187,16 @@ test.each([false, true])('goods leave the shelf once, at delivery (as a lot: %s)
   expect([(await shop.shelf('cloth')).quantity, (await shop.home()).month.income]).toEqual([5, k(29)]);
   await shop.remove(SALE);
   expect((await shop.shelf('cloth')).quantity).toBe(isLot ? 10 : 11);
+});
+
+test('a delivered order can become a lot, and stop being one', async () => {
+  const { shop } = await tailor();
+  await deliver(shop, 40);
+  const before = await shop.derived();
+  await order(shop, 60, { isLot: true });
+  expect((await shop.read(getOrder, DRESS)).lot).toMatchObject({ brought: k(60), closedOn: shop.today });
+  await order(shop, 60);
+  expect(await shop.derived()).toEqual(before);
 });
 
 test('a customer with an order is not deleted, and a merge takes the order along', async () => {

@@ -2,11 +2,13 @@ import { eq, sql } from 'drizzle-orm';
 import { orders } from '../database/schema';
 import type { Writer } from '../database/writer';
 
-/** Whether an order or a repeating payment names this account. */
+/** The accounts, categories and items that orders and repeating payments name. */
+export const PROMISED_IDS = sql`select customerId as id from orders
+  union all select value->>'itemId' from orders, json_each(lines)
+  union all select walletId from repeats union all select coalesce(categoryId, toAccountId) from repeats`;
+
 export async function isPromised({ db }: Writer, id: string): Promise<boolean> {
-  const [found] = await db.values(sql`select 1 from orders where customerId = ${id}
-    union all select 1 from repeats where ${id} in (walletId, toAccountId) limit 1`);
-  return found !== undefined;
+  return (await db.values(sql`select 1 from (${PROMISED_IDS}) where id = ${id} limit 1`)).length > 0;
 }
 
 /** Gives one customer's orders to another. */

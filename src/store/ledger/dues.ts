@@ -60,12 +60,15 @@ async function duesOfPerson(db: Db, subjectId: string, kind: AccountKind, balanc
 const COMES_IN = sql`kind in ('order', 'collect')`;
 
 async function storeDues(db: Db, subjectIds: readonly string[], found: readonly Due[]): Promise<void> {
-  const gone = await db
-    .delete(dues)
-    .where(isOneOf(dues.subjectId, subjectIds))
-    .returning({ date: dues.date });
+  const gone = await db.delete(dues).where(isOneOf(dues.subjectId, subjectIds)).returning();
   await insertRows(db, dues, found);
-  const [from] = [...gone, ...found].map(({ date }) => date).sort();
+  const keyOf = ({ date, subjectId, kind, amount }: Due): string => [date, subjectId, kind, amount].join();
+  const [before, after] = [new Set(gone.map(keyOf)), new Set(found.map(keyOf))];
+  const changed = [
+    ...gone.filter((due) => !after.has(keyOf(due))),
+    ...found.filter((due) => !before.has(keyOf(due))),
+  ];
+  const [from] = changed.map(({ date }) => date).sort();
   if (from === undefined) return;
   await db.run(sql`delete from dueTotals where date >= ${from}`);
   await db.run(sql`insert into dueTotals (date, count, comingIn, goingOut)

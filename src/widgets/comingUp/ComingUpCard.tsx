@@ -1,5 +1,5 @@
 import CalendarClock from '@icons/calendar-clock';
-import ClockAlert from '@icons/clock-alert';
+import AlarmClock from '@icons/alarm-clock';
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import { useLive } from '@/hooks/book';
@@ -35,7 +35,7 @@ export function ComingUpCard(): ReactElement | null {
       >
         {overdue > 0 && (
           <Badge
-            icon={ClockAlert}
+            icon={AlarmClock}
             label={t('comingUp.overdueCount', { count: overdue })}
             testID="overdue-count"
           />

@@ -1,4 +1,4 @@
-import ClockAlert from '@icons/clock-alert';
+import AlarmClock from '@icons/alarm-clock';
 import type { ReactElement } from 'react';
 import type { Day } from '@/books/calendar/day';
 import { useToday } from '@/hooks/today';
@@ -14,7 +14,7 @@ export function DueLabel({ date, amount }: { date: Day; amount?: string }): Reac
   const words = dueWords(translator, date, today);
   const label = amount ? translator.labelled(words, amount) : words;
   return date < today ? (
-    <Badge icon={ClockAlert} label={label} testID="due" />
+    <Badge icon={AlarmClock} label={label} testID="due" />
   ) : (
     <Text type="label" colour="accent" testID="due">
       {label}

@@ -1,10 +1,10 @@
-import Check from '@icons/check';
 import SkipForward from '@icons/skip-forward';
 import type { ReactElement } from 'react';
+import { create } from 'zustand';
 import type { Day } from '@/books/calendar/day';
 import { firstUnpaid, timesDue } from '@/books/promises/repeat';
 import { useToday } from '@/hooks/today';
-import { useAction, useOneAtATime } from '@/hooks/useAction';
+import { useAction } from '@/hooks/useAction';
 import type { Translator } from '@/i18n/translator';
 import { useTranslator } from '@/i18n/useTranslator';
 import type { Writer } from '@/store/database/writer';
@@ -13,6 +13,7 @@ import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
 import { lookOf } from '@/ui/pictures/looks';
 import type { Look } from '@/ui/pictures/Picture';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { space } from '@/ui/theme';
 
 export function repeatTitle({ nameOf }: Translator, { name, category, group }: RunningRepeat): string {
@@ -28,12 +29,24 @@ async function settle(writer: Writer, how: 'payRepeat' | 'skipRepeat', id: strin
   await (await import('@/store/commands/repeats'))[how](writer, id, day);
 }
 
+const REST_MS = 700;
+
+/** The next payment that is due moves under the thumb, so the second tap of a double tap must do nothing. */
+const useResting = create(() => false);
+
+async function thenRest(work: () => Promise<unknown>): Promise<void> {
+  if (useResting.getState()) return;
+  useResting.setState(true);
+  await work();
+  setTimeout(() => useResting.setState(false), REST_MS);
+}
+
 /** Records or skips the oldest unpaid day of a repeating payment. */
 export function RepeatButtons({ repeat }: { repeat: RunningRepeat }): ReactElement {
   const translator = useTranslator();
   const { t, money, labelled, day } = translator;
   const act = useAction();
-  const once = useOneAtATime();
+  const disabled = useResting();
   const today = useToday();
   const [name, first, times] = [
     repeatTitle(translator, repeat),
@@ -41,15 +54,15 @@ export function RepeatButtons({ repeat }: { repeat: RunningRepeat }): ReactEleme
     timesDue(repeat, today),
   ];
   const run = (how: 'payRepeat' | 'skipRepeat', until: Day, done: string) => (): unknown =>
-    once(() => act((writer) => settle(writer, how, repeat.id, until), { done }));
+    thenRest(() => act((writer) => settle(writer, how, repeat.id, until), { done }));
   const paid = t('repeats.pay', { amount: money(repeat.amount) });
-  const style = { minHeight: 48 };
+  const shared = { disabled, style: { minHeight: 48 } };
   return (
     <Inline wrap style={{ paddingHorizontal: space.m, paddingBottom: space.m }}>
       <Button
         grow
         kind="soft"
-        icon={Check}
+        icon={PICTURES.handCoins}
         label={paid}
         aria-label={labelled(name, paid)}
         onPress={run(
@@ -58,7 +71,7 @@ export function RepeatButtons({ repeat }: { repeat: RunningRepeat }): ReactEleme
           t('repeats.paid', { name, day: day(first, 'short'), amount: money(repeat.amount) }),
         )}
         testID="pay-repeat"
-        style={style}
+        {...shared}
       />
       <Button
         kind="plain"
@@ -67,7 +80,7 @@ export function RepeatButtons({ repeat }: { repeat: RunningRepeat }): ReactEleme
         aria-label={labelled(name, t('repeats.skip'))}
         onPress={run('skipRepeat', first, t('repeats.skipped', { name, day: day(first, 'short') }))}
         testID="skip-repeat"
-        style={style}
+        {...shared}
       />
       {times > 1 && (
         <Button
@@ -77,7 +90,7 @@ export function RepeatButtons({ repeat }: { repeat: RunningRepeat }): ReactEleme
           label={t('repeats.skipAll', { times })}
           onPress={run('skipRepeat', today, t('repeats.skippedAll', { name, times }))}
           testID="skip-all"
-          style={style}
+          {...shared}
         />
       )}
     </Inline>
