@@ -19,6 +19,7 @@ import { recordWriteOff } from '@/store/commands/writeOffs';
 import { entriesWhere } from '@/store/queries/entries';
 import { listTotal } from '@/store/queries/entryTotals';
 import { getItem, listItems } from '@/store/queries/lookups';
+import { promiseActions } from './randomPromises';
 import { faultsOf } from './refusals';
 import { k, newBook, preset } from './testBook';
 
@@ -102,6 +103,7 @@ export async function randomBook(seed: number) {
         note: pick(NOTES),
         tag: tag(),
         lines: [line(own)],
+        dueDate: pick([null, addDays(shop.today, below(12) - 3)]),
         ...more(),
       });
     };
@@ -127,7 +129,25 @@ export async function randomBook(seed: number) {
   };
   const places = () => [...WALLETS, ...people, 'mill', 'loan', 'group', 'owner'];
 
+  /** An order that is deleted takes its account along, so what was deleted of it earlier cannot come back. */
+  function forget(orderId) {
+    for (const [actionId, { gone }] of deleted)
+      if (gone.some((entry) => (entry.originalId ?? entry.id).startsWith(`${orderId}.`)))
+        deleted.delete(actionId);
+  }
+
   const actions = {
+    ...promiseActions({
+      shop,
+      below,
+      pick,
+      id,
+      date,
+      amount,
+      forget,
+      people: () => people,
+      entries: () => entries,
+    }),
     sale: trade('sale', () => [...WALLETS, ...people]),
     creditSale: trade('sale', () => people),
     basket: trade('sale', () => ['cash', ...people], basket),
@@ -157,7 +177,7 @@ export async function randomBook(seed: number) {
       );
       const machine = {
         id: id(),
-        name: 'Machine',
+        name: `Machine ${made}`,
         kind: 'asset',
         unitCost: amount(),
         purchaseDate: date(),
@@ -346,7 +366,7 @@ export async function randomBook(seed: number) {
       const gone = entries.filter((each) => each.id === entry.id || each.originalId === entry.id);
       return {
         command: (writer) => deleteEntry(writer, entry.id),
-        refusals: [],
+        refusals: faultsOf(entries.filter((each) => !gone.includes(each))),
         keep: 'deleted',
         after: (actionId) => deleted.set(actionId, { gone, day: shop.today }),
       };

@@ -30,18 +30,31 @@ function ownFaults(entry) {
   return entry.payments && total(entry.payments) > whole ? ['paidTooMuch'] : [];
 }
 
+/** An order cannot hand back or keep more than its deposits. */
+function depositFaults(entries) {
+  const held = new Map();
+  const add = (id, amount) => id?.startsWith('order-') && held.set(id, (held.get(id) ?? 0) + amount);
+  for (const { kind, accountId, toAccountId, amount, lines } of entries) {
+    add(accountId, kind === 'transfer' ? amount : -total(lines ?? []));
+    add(toAccountId, -amount);
+  }
+  return [...held.values()].some((amount) => amount < 0) ? ['aboveDeposit'] : [];
+}
+
 /** The codes of all the faults that a book with these entries would have. */
 export function faultsOf(entries) {
   const own = entries.flatMap(ownFaults);
   if (own.length > 0) return own;
+  const overdrawn = depositFaults(entries);
   const refunds = groupBy(
     entries.filter(({ originalId }) => originalId),
     ({ originalId }) => originalId,
   );
-  return [...refunds].flatMap(([id, some]) =>
+  const ofRefunds = [...refunds].flatMap(([id, some]) =>
     refundFaults(
       entries.find((entry) => entry.id === id),
       some,
     ),
   );
+  return [...ofRefunds, ...overdrawn];
 }

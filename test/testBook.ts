@@ -22,7 +22,18 @@ import { getAccount, getItem } from '@/store/queries/lookups';
 export const k = (value: number) => Math.round(value * 1000);
 const maybe = (value?: number) => (value === undefined ? null : k(value));
 
-const DERIVED = ['postings', 'entryItems', 'totals', 'balances', 'movements', 'stockLevels', 'dayNotes'];
+const DERIVED = [
+  'postings',
+  'entryItems',
+  'totals',
+  'balances',
+  'movements',
+  'stockLevels',
+  'dayNotes',
+  'dues',
+  'dueTotals',
+  'unpaidRepeats',
+];
 
 async function rowsOf(db, tables: string[]) {
   const rows = {};

@@ -5,6 +5,7 @@ import type { Day, DayRange } from '@/books/calendar/day';
 import type { Entry, EntryKind, StockEntry } from '@/books/entries/entry';
 import type { Thousandths } from '@/books/numbers/money';
 import type { Role } from '@/books/postings/posting';
+import { orderOfEntry } from '@/books/promises/orderIds';
 import type { EntryType, TransactionType } from '@/books/records/kinds';
 import type { TagLink } from '@/books/records/tag';
 import type { Effect } from '@/books/stock/movement';
@@ -49,6 +50,11 @@ export interface Routes {
   Money: undefined;
   Debts: { side: 'owedToMe' | 'iOwe' };
   Account: { accountId: string };
+  ComingUp: undefined;
+  Orders: undefined;
+  /** `entry` is the one that led here. */
+  Order: { orderId: string; entry?: Pick<Entry, 'id' | 'kind'> };
+  OrderForm: { orderId: string } | undefined;
   TransferForm: { entryId?: string; againId?: string; fromId?: string; toId?: string; amount?: Thousandths };
   RefundForm: { entryId: string } | { againId: string } | { originalId: string };
   WriteOffForm: { entryId: string } | { accountId: string };
@@ -109,12 +115,17 @@ const FORM_OF = {
   shelfValue: 'ShelfValueForm',
 } as const satisfies Record<Exclude<EntryKind, StockEntry['kind']>, keyof Routes>;
 
-/** Opens an entry in the form that made it, and says whether it has one: a stock entry is edited on its item's page. */
+export function formOf(kind: EntryKind): (typeof FORM_OF)[keyof typeof FORM_OF] | undefined {
+  return FORM_OF[kind as keyof typeof FORM_OF];
+}
+
+/** Opens an entry in the form or the order that made it, and says whether it has one: a stock entry is edited on its item's page. */
 export function useOpenEntry(): (entry: Pick<Entry, 'id' | 'kind'>) => boolean {
   const go = useGo();
   return ({ id, kind }) => {
-    const form = FORM_OF[kind as keyof typeof FORM_OF];
-    if (form) go.navigate(form, { entryId: id });
+    const [form, orderId] = [formOf(kind), orderOfEntry(id)];
+    if (form && orderId) go.navigate('Order', { orderId, entry: { id, kind } });
+    else if (form) go.navigate(form, { entryId: id });
     return form !== undefined;
   };
 }

@@ -1,6 +1,7 @@
 import type { ListedPart } from '@/books/entries/listed';
-import { totalOf } from '@/books/numbers/money';
+import { totalOf, type Thousandths } from '@/books/numbers/money';
 import { flowKey } from '@/books/postings/flows';
+import { orderOfEntry } from '@/books/promises/orderIds';
 import { isIncome, isOutside, isPerson, type AccountKind } from '@/books/records/kinds';
 import type { Translator } from './translator';
 
@@ -16,6 +17,9 @@ const MOVES = {
   'wallet>savings': 'saved',
   'savings>wallet': 'payout',
   'savings>writtenOff': 'lostSavings',
+  'deposits>wallet': 'deposit',
+  'wallet>deposits': 'depositBack',
+  'customer>deposits': 'depositUsed',
   'writtenOff>customer': 'paidAfterAll',
   'letOff>supplier': 'letOff',
   'supplier>letOff': 'paidAfterAll',
@@ -35,6 +39,7 @@ export function partTitle(
 ): string {
   if (role === 'dayTotal') return translator.t('entries.dayTotal');
   if (role === 'recovery' && kind !== 'transfer') return translator.t('moves.reversed');
+  if (role === 'payment' && toAccount?.kind === 'deposits') return translator.t('moves.depositUsed');
   if (toAccount) return moveTitle(translator, account.kind, toAccount.kind);
   return category ? translator.nameOf(category) : translator.t(`types.${type}`);
 }
@@ -49,13 +54,17 @@ export function lineTitle(
   return quantity === null ? name : `${shown(quantity, item?.unit)} × ${name}`;
 }
 
+function paidAtOnce(parts: readonly ListedPart[]): Thousandths {
+  return totalOf(parts.filter(({ role }) => role === 'payment'));
+}
+
 /** What else an entry did, beside the amount that its row shows. */
 function otherAmounts(translator: Translator, row: ListedPart): string[] {
   const { t, labelled, money } = translator;
   const { role, amount, stated, others = [] } = row;
   if (role === 'dayTotal')
     return stated === null || stated === amount ? [] : [t('entries.inAll', { amount: money(stated) })];
-  const paid = totalOf(others.filter((other) => other.role === 'payment'));
+  const paid = paidAtOnce(others);
   return [
     ...(paid > 0
       ? [
@@ -75,7 +84,7 @@ function otherAmounts(translator: Translator, row: ListedPart): string[] {
 
 function accountNames(
   translator: Translator,
-  { account, toAccount, otherWallets, role }: ListedPart,
+  { account, toAccount, otherWallets, role, amount, others = [] }: ListedPart,
   without?: string,
 ): string[] {
   const { t, nameOf, labelled } = translator;
@@ -84,7 +93,8 @@ function accountNames(
   const named = [account, ...(toAccount ? [toAccount] : [])].filter(
     ({ id, kind, preset }) => !isOutside(kind) && preset !== 'cash' && id !== without,
   );
-  if (toAccount || !isPerson(account.kind)) return named.map(nameOf);
+  const paidInFull = role === 'transaction' && paidAtOnce(others) >= amount;
+  if (toAccount || !isPerson(account.kind) || paidInFull) return named.map(nameOf);
   const way = t(role === 'refund' || role === 'supplierReturn' ? 'refund.offDebt' : 'common.credit');
   return named.map((person) => (person.preset ? way : labelled(way, person.name)));
 }
@@ -102,7 +112,11 @@ export function describeEntry(
     ...accountNames(translator, row, without),
     ...otherAmounts(translator, row),
     note,
-  ];
+  ].filter(
+    // An order's lot and account are named after its customer and its description.
+    (detail, place, all) =>
+      !orderOfEntry(row.id) || !all.slice(0, place).some((other) => other.includes(detail)),
+  );
   const joined = (parts: (string | false)[]): string => parts.filter(Boolean).join(' · ');
   const [first] = lines;
   if (!first?.item) return { title: partTitle(translator, row), detail: joined(details) };

@@ -4,8 +4,10 @@ import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { accountingScreens } from '@/features/accounting/screens';
 import { accountsScreens } from '@/features/accounts/screens';
+import { comingUpScreens } from '@/features/comingUp/screens';
 import { homeScreens } from '@/features/home/screens';
 import { inventoryScreens } from '@/features/inventory/screens';
+import { ordersScreens } from '@/features/orders/screens';
 import { peopleScreens } from '@/features/people/screens';
 import { planScreens } from '@/features/plan/screens';
 import { refundsScreens } from '@/features/refunds/screens';
@@ -28,6 +30,8 @@ const SCREENS = Object.entries({
   ...accountingScreens,
   ...accountsScreens,
   ...peopleScreens,
+  ...ordersScreens,
+  ...comingUpScreens,
   ...walletsScreens,
   ...refundsScreens,
   ...inventoryScreens,

@@ -14,7 +14,7 @@ import { TextField } from '@/ui/fields/TextField';
 import { DateField } from './DateField';
 import { FormSheet } from './FormSheet';
 
-export type OwnKind = Exclude<AccountKind, 'owner' | 'writtenOff' | 'letOff'>;
+export type OwnKind = Exclude<AccountKind, 'owner' | 'writtenOff' | 'letOff' | 'deposits'>;
 
 /** Adds or edits a wallet, a person, a loan or a savings group, with what it stood at before the books began. */
 export function EditAccountSheet({

@@ -80,7 +80,10 @@ export class Tally {
     if (accountId !== null) this.at('account', date, accountId).amount += change;
     if (accountId !== null && kind === 'wallet')
       this.wallets.set(accountId, (this.wallets.get(accountId) ?? 0) + change);
-    if (accountId !== null && isDebtAccount(kind) && role !== 'recovery')
+    // What is paid with a sale was never owed, so it makes no older debt look younger.
+    if (accountId !== null && isDebtAccount(kind) && role === 'payment')
+      this.at(posting.amount > 0 ? 'lowered' : 'raised', date, accountId).amount -= size;
+    else if (accountId !== null && isDebtAccount(kind) && role !== 'recovery')
       this.at(posting.amount > 0 ? 'raised' : 'lowered', date, accountId).amount += size;
     if (categoryId !== null) this.at('category', date, categoryId).amount += size;
     if (goods === 'sale' && kind === 'sale') this.at('goods', date, 'uncosted').amount += size;

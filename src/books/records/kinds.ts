@@ -18,6 +18,7 @@ export const ACCOUNT_KINDS = [
   'supplier',
   'loan',
   'savings',
+  'deposits',
   'owner',
   'writtenOff',
   'letOff',

@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 import { entrySchema } from '../entries/entry';
 import { forecastSchema, planSchema, startupCostSchema } from '../plan/records';
+import { orderSchema } from '../promises/order';
+import { repeatSchema } from '../promises/repeat';
 import { accountSchema } from './account';
 import { categorySchema } from './category';
 import type { Unstamped } from './fields';
@@ -20,6 +22,8 @@ export const RECORD_SCHEMAS = {
   accounts: accountSchema,
   items: itemSchema,
   tags: tagSchema,
+  orders: orderSchema,
+  repeats: repeatSchema,
   entries: entrySchema,
   plans: planSchema,
   startupCosts: startupCostSchema,

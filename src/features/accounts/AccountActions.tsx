@@ -2,7 +2,7 @@ import Ban from '@icons/ban';
 import Merge from '@icons/merge';
 import Message from '@icons/message-circle';
 import { useState, type ReactElement } from 'react';
-import { BUILT_IN, isOutside, isPerson } from '@/books/records/kinds';
+import { BUILT_IN, isPerson } from '@/books/records/kinds';
 import { useGo } from '@/hooks/navigation';
 import { balanceFigure, balanceLabel } from '@/i18n/describeBalance';
 import type { Translator } from '@/i18n/translator';
@@ -53,7 +53,7 @@ export function MainMove({ account }: { account: Debt }): ReactElement {
     );
   return (
     <Button
-      label={t(`money.out.${isOutside(kind) ? 'owner' : kind}`)}
+      label={t(`money.out.${kind === 'loan' || kind === 'savings' ? kind : 'owner'}`)}
       onPress={() => go.navigate('TransferForm', { fromId: BUILT_IN.wallet, toId: id })}
       testID="settle"
     />

@@ -82,7 +82,7 @@ export default function AccountScreen(): ReactElement {
       <Heading type="strong">{t('common.history')}</Heading>
     </Stack>
   );
-  const editable = !isOutside(kind) && !unnamed ? kind : undefined;
+  const editable = !isOutside(kind) && kind !== 'deposits' && !unnamed ? kind : undefined;
   return (
     <Screen
       list

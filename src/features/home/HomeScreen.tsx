@@ -13,6 +13,7 @@ import { MONEY_IN, MONEY_OUT } from '@/ui/pictures/looks';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { Screen } from '@/ui/Screen';
 import { Callout } from '@/ui/Status';
+import { ComingUpCard } from '@/widgets/comingUp/ComingUpCard';
 import { BackupReminder } from './BackupReminder';
 import { BalancesCard } from './BalancesCard';
 import { BelowZero } from './BelowZero';
@@ -77,6 +78,7 @@ export default function HomeScreen(): ReactElement {
             lowStock={figures.lowStock}
           />
           <Later>
+            <ComingUpCard />
             <Shortcuts />
             <PlanCards income={figures.month.income} />
             {modules.plan && <TipCard figures={figures} />}

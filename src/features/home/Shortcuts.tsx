@@ -8,6 +8,7 @@ import { useTranslator } from '@/i18n/useTranslator';
 import { Chip } from '@/ui/Chip';
 import { Inline } from '@/ui/Layout';
 import { PICTURES } from '@/ui/pictures/pictures';
+import { ComingUpChip } from '@/widgets/comingUp/ComingUpCard';
 
 export function Shortcuts(): ReactElement {
   const { t } = useTranslator();
@@ -43,6 +44,7 @@ export function Shortcuts(): ReactElement {
         onPress={() => go.navigate('Reports')}
         testID="open-reports"
       />
+      <ComingUpChip style={style} />
     </Inline>
   );
 }

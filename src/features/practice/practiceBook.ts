@@ -9,6 +9,7 @@ import { starterCategories, starterItem, type ItemName } from '@/presets/starter
 import { setUpBook } from '@/store/commands/setUp';
 import type { Writer } from '@/store/database/writer';
 import { PracticeEntries } from './practiceEntries';
+import { addPracticePromises, withDueDays } from './practicePromises';
 
 // An invented corner shop that also bakes, with six months of records up to today.
 
@@ -184,7 +185,8 @@ export async function fillPracticeBook(writer: Writer, translator: Translator): 
     payBills(practice, day);
     sell(practice, below);
   }
-  await writer.put('entries', practice.entries);
+  await writer.put('entries', withDueDays(practice.entries, writer.today));
+  await addPracticePromises(writer, translator, money);
 
   const products = (['bread', 'rice', 'soda'] as const).map((id, place) => ({
     name: t(`goods.${id}`),

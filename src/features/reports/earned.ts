@@ -88,7 +88,9 @@ export const taken: Builder = async (db, request) => {
 
 /** A transfer that passes through no wallet, such as a debt written off, tells nothing of Profit or cash. */
 function bearsOnCash({ key }: KeyTotal): boolean {
-  return flowEnds(key).some((end) => end === 'wallet' || isIncome(end) || isOutflow(end));
+  return flowEnds(key).some(
+    (end) => end === 'wallet' || end === 'deposits' || isIncome(end) || isOutflow(end),
+  );
 }
 
 /** From Profit to what was really earned, and from Profit to the change in cash. */
@@ -182,7 +184,16 @@ export const story: Builder = async (db, request) => {
   ].slice(0, all.takenByOwner === 0 && all.goodsTaken === 0 ? 1 : undefined) as Line[];
   const cashFlows = flows.filter(bearsOnCash);
   const elsewhere = (
-    ['customer', 'supplier', 'loan', 'savings', 'owner', 'writtenOff', 'letOff'] satisfies AccountKind[]
+    [
+      'customer',
+      'deposits',
+      'supplier',
+      'loan',
+      'savings',
+      'owner',
+      'writtenOff',
+      'letOff',
+    ] satisfies AccountKind[]
   ).map((kind): Line => {
     const amount = -riseOf(cashFlows, kind);
     return {

@@ -45,7 +45,7 @@ export async function hasAndOwes(
   const own = arrange(
     await named(
       db,
-      accounts.filter((each) => !isDebt(each)),
+      accounts.filter((each) => !isDebt(each) && each.kind !== 'deposits'),
     ),
   );
   const side = (sign: number, label: string): Line[] => [
@@ -65,6 +65,15 @@ export async function hasAndOwes(
       amount: sum(accounts.filter(isDebt).map(({ balance }) => Math.max(0, sign * balance))),
       look: lookOf({ kind: sign > 0 ? 'customer' : 'supplier' }),
       link: { report: 'balances' },
+    },
+    {
+      label: t('money.kind.deposits'),
+      amount: Math.max(
+        0,
+        sign * sum(accounts.map(({ kind, balance }) => (kind === 'deposits' ? balance : 0))),
+      ),
+      look: lookOf({ kind: 'deposits' }),
+      link: { report: 'balances', about: { kind: 'deposits' } },
     },
   ];
   const things: Line[] = [

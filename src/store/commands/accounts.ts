@@ -10,6 +10,7 @@ import type { Writer } from '../database/writer';
 import { entriesWhere } from '../queries/entries';
 import { accountsWhere } from '../queries/lookups';
 import { askIfNameTaken, type NameOf } from './names';
+import { isPromised, moveOrders } from './promisedAccounts';
 import { amountCovered } from './writeOffs';
 
 export async function saveAccount(
@@ -32,7 +33,13 @@ export async function saveAccount(
 export async function deleteAccount(writer: Writer, id: string): Promise<void> {
   const { opening, preset } = await writer.get('accounts', id);
   const [used] = await writer.db.values(sql`select 1 from postings where accountId = ${id} limit 1`);
-  if (used || opening !== 0 || preset !== null || (await neededByDeleted(writer, id)))
+  if (
+    used ||
+    opening !== 0 ||
+    preset !== null ||
+    (await isPromised(writer, id)) ||
+    (await neededByDeleted(writer, id))
+  )
     throw new ValidationError('inUse');
   await writer.remove('accounts', [id]);
 }
@@ -83,6 +90,7 @@ export async function mergePeople(writer: Writer, fromId: string, toId: string):
   const affected = sql`seq in (select seq from postings where accountId = ${fromId}
     union select seq from postings where accountId = ${toId} and role = 'writeOff')`;
   await moveEntries(writer, await entriesWhere(writer.db, affected), fromId, toId);
+  await moveOrders(writer, fromId, toId);
   const [openingDate = null] = [from, to]
     .flatMap((each) => (each.opening === 0 ? [] : (each.openingDate ?? writer.profile.startDate)))
     .sort(compareDays);

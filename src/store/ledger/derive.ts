@@ -13,19 +13,25 @@ import { seqWindows, WINDOW } from '../database/paging';
 import {
   balances,
   dayNotes,
+  dues,
+  dueTotals,
   entries,
   entryItems,
   items,
   movements,
+  orders,
   postings,
+  repeats,
   stockLevels,
   totals,
+  unpaidRepeats,
 } from '../database/schema';
 import { insertRows, isOneOf } from '../database/sql';
 import type { Changes } from '../database/tables';
 import type { Writer } from '../database/writer';
 import { entriesWhere, originalsOf, refundsOf, type Originals } from '../queries/entries';
 import { Touched, updateDerivedParts } from './derivedParts';
+import { updateDues } from './dues';
 import { addPostings, linkItems, removePostings, unlinkItems } from './postings';
 import { reachBack, refoldStock, type Refolds } from './stock';
 import { askAboutStock, checkEquipmentDates } from './stockQuestions';
@@ -101,6 +107,7 @@ async function storeOpenings(
   });
   await insertRows(db, balances, rows, 'on conflict do update set balance = balance + excluded.balance');
   const gone = [...changes.values()].flatMap(({ id, after }) => (after ? [] : id));
+  for (const id of gone) touched.goneAccounts.add(id);
   if (gone.length > 0) await db.delete(balances).where(isOneOf(balances.accountId, gone));
 }
 
@@ -134,6 +141,9 @@ export async function derive(writer: Writer, onProgress?: Progress): Promise<Tal
     await linkItems(db, part, originalAfter);
     if (after.length > WINDOW) await storeTally(db, tally);
   }
+  touched.addEntries([...before, ...after]);
+  for (const id of changes.orders.keys()) touched.orders.add(id);
+  for (const id of changes.repeats.keys()) touched.repeats.add(id);
   await updateDerivedParts(db, touched, lastSeq, tally);
 
   const notedDays = new Set([...before, ...after].filter(({ note }) => note !== '').map(({ date }) => date));
@@ -148,6 +158,7 @@ export async function derive(writer: Writer, onProgress?: Progress): Promise<Tal
   await checkEquipmentDates(db, [...before, ...after]);
   await askAboutStock(writer, refolded);
   await storeTally(db, tally);
+  await updateDues(db, touched);
   return tally;
 }
 
@@ -157,8 +168,20 @@ const POSTING = 0.5;
 /** Works out all that is derived again, from the records alone. */
 export async function rebuild(db: Db, lastSeq: number, onProgress?: Progress): Promise<Tally> {
   const [tally, touched] = [new Tally(), new Touched()];
-  for (const table of [totals, balances, postings, entryItems, movements, stockLevels])
+  for (const table of [
+    totals,
+    balances,
+    postings,
+    entryItems,
+    movements,
+    stockLevels,
+    dues,
+    dueTotals,
+    unpaidRepeats,
+  ])
     await db.delete(table);
+  for (const { id } of await db.select({ id: orders.id }).from(orders)) touched.orders.add(id);
+  for (const { id } of await db.select({ id: repeats.id }).from(repeats)) touched.repeats.add(id);
   await db.run(sql`insert into balances (accountId, kind, balance) select id, kind, opening from accounts`);
   await storeNotes(db, sql`true`);
   const [[opened = 0] = []] = await db.values<[number]>(sql`select total(abs(opening)) from accounts`);
@@ -180,5 +203,6 @@ export async function rebuild(db: Db, lastSeq: number, onProgress?: Progress): P
   );
   await refoldStock(db, everyItem, lastSeq, tally, (done) => onProgress?.(POSTING + (1 - POSTING) * done));
   await storeTally(db, tally);
+  await updateDues(db, touched);
   return tally;
 }

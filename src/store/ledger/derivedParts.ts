@@ -3,6 +3,8 @@ import type { Day } from '@/books/calendar/day';
 import type { Tally } from '@/books/figures/totals';
 import { isDebtAccount } from '@/books/postings/debts';
 import type { EntryPosting } from '@/books/postings/posting';
+import { orderOfEntry } from '@/books/promises/orderIds';
+import { repeatOfEntry } from '@/books/promises/repeat';
 import type { Db } from '../database/book';
 import { statement, type Param } from '../database/prepared';
 import { ADJUSTS_BALANCE } from '../database/schema';
@@ -10,20 +12,35 @@ import { each } from '../database/sql';
 import { getAccounts } from '../queries/lookups';
 import { changedClosings } from './closings';
 import { changedDayTotals } from './dayTotals';
+import { applyDeposits } from './orders';
 import { repost } from './postings';
 import { storeTally } from './tally';
 import { changedWriteOffs, type Earliest } from './writeOffs';
 
-// The parts of entries whose amounts follow from other entries: day totals, write-offs and savings groups' gains.
+// The parts of entries whose amounts follow from other entries: day totals, write-offs, savings groups' gains, and the
+// deposits that a delivery uses.
 
 /** Where an action has changed the postings. */
 export class Touched {
   readonly saleDays = new Set<Day>();
   readonly accounts = new Map<string, Earliest>();
+  readonly goneAccounts = new Set<string>();
+  readonly orders = new Set<string>();
+  readonly repeats = new Set<string>();
+
+  /** Notes the orders and repeating payments that these entries belong to. */
+  addEntries(changed: readonly { id: string }[]): void {
+    for (const { id } of changed) {
+      const [orderId, repeatId] = [orderOfEntry(id), repeatOfEntry(id)];
+      if (orderId !== undefined) this.orders.add(orderId);
+      if (repeatId !== undefined) this.repeats.add(repeatId);
+    }
+  }
 
   add(changed: readonly EntryPosting[]): void {
     for (const { kind, accountId, seq, date } of changed) {
       if (kind === 'sale') this.saleDays.add(date);
+      else if (accountId !== null && kind === 'deposits') this.orders.add(accountId);
       else if (accountId !== null && isDebtAccount(kind)) this.account(accountId, { seq, date });
     }
   }
@@ -46,6 +63,7 @@ export async function updateDerivedParts(
   lastSeq: number,
   tally: Tally,
 ): Promise<void> {
+  if (touched.orders.size > 0) touched.add(await applyDeposits(db, touched.orders, tally));
   // A day's total can be on credit, so it goes before the debts.
   if (touched.saleDays.size > 0)
     touched.add(await repost(db, await changedDayTotals(db, touched.saleDays), tally));

@@ -5,6 +5,7 @@ import type { Tally } from '@/books/figures/totals';
 import type { Thousandths } from '@/books/numbers/money';
 import { postingsOf } from '@/books/postings/ofEntry';
 import type { EntryPosting } from '@/books/postings/posting';
+import { orderDeliveredBy } from '@/books/promises/orderIds';
 import { BUILT_IN, type AccountKind, type ItemKind, type TransactionType } from '@/books/records/kinds';
 import type { TagKind } from '@/books/records/tag';
 import { inParts } from '@/books/steps';
@@ -43,6 +44,7 @@ function accountsOf(some: readonly (Entry | undefined)[]): Set<string> {
     if (!entry) continue;
     if ('accountId' in entry && entry.accountId !== null) ids.add(entry.accountId);
     if ('payments' in entry) for (const { walletId } of entry.payments) ids.add(walletId);
+    if (entry.kind === 'sale') ids.add(orderDeliveredBy(entry.id) ?? entry.accountId);
     if (entry.kind === 'transfer') ids.add(entry.toAccountId);
     if (entry.kind === 'dispose' && entry.sale) ids.add(entry.sale.accountId);
   }

@@ -5,6 +5,9 @@ import { isRefund, type Entry } from '@/books/entries/entry';
 import { asOneRow, type ListedPart } from '@/books/entries/listed';
 import { ValidationError } from '@/books/errors';
 import type { Thousandths } from '@/books/numbers/money';
+import { orderTitle } from '@/books/promises/order';
+import { orderOfEntry } from '@/books/promises/orderIds';
+import type { Repeat } from '@/books/promises/repeat';
 import type { Db } from '../database/book';
 import { actions, undoParts } from '../database/schema';
 import { KEPT_DAYS, type UndoRecord } from '../database/undoLog';
@@ -12,7 +15,7 @@ import { postingsFor } from '../ledger/postings';
 import { importSummary, type ImportSummary } from '../sheets/summary';
 import { getEntry } from './entries';
 import { withNames } from './listedParts';
-import { getItem } from './lookups';
+import { getAccount, getItem, listCategories } from './lookups';
 
 /** What an action took away: an entry, or something that is known by its name. */
 type Described =
@@ -44,6 +47,11 @@ function entriesAmong(records: readonly UndoRecord[]): Entry[] {
     .sort((a, b) => a.seq - b.seq);
 }
 
+async function repeatName(db: Db, { name, categoryId, toAccountId }: Repeat): Promise<string> {
+  const category = (await listCategories(db)).find(({ id }) => id === categoryId);
+  return name || (category?.label ?? (await getAccount(db, toAccountId ?? ''))?.name ?? '');
+}
+
 async function describe(
   db: Db,
   removed: readonly UndoRecord[],
@@ -51,7 +59,13 @@ async function describe(
 ): Promise<Described | undefined> {
   const [first] = entriesAmong(removed);
   for (const [table, , record] of removed) {
-    if (!record) continue;
+    if (table === 'orders' && record) return { name: orderTitle(record), amount: record.price };
+    if (table === 'repeats' && record) return { name: await repeatName(db, record), amount: record.amount };
+  }
+  // An order's lot opens again when its delivery is deleted.
+  const ofOrder = first && orderOfEntry(first.id);
+  for (const [table, id, record] of removed) {
+    if (!record || id === ofOrder) continue;
     if (table === 'items' || table === 'accounts' || table === 'tags') return { name: record.name };
     if (table === 'startupCosts' && !first) return { name: record.label, amount: record.amount };
     if (table === 'forecasts') return { name: record.month, amount: record.expectedIncome };

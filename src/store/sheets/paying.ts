@@ -35,7 +35,8 @@ export class Accounts {
 
   /** The id of the account of this kind and name, which is added if the book has none. */
   idOf(kind: AccountKind, name: string): string {
-    if (kind !== 'loan' && kind !== 'savings' && (name === '' || isOutside(kind))) return BUILT_IN[kind];
+    if (kind !== 'loan' && kind !== 'savings' && kind !== 'deposits' && (name === '' || isOutside(kind)))
+      return BUILT_IN[kind];
     const found =
       this.known.accounts.find(kind, name)?.id ??
       (kind === 'wallet' ? this.wallets.get(looseKey(name)) : undefined);
@@ -124,7 +125,7 @@ export class Paying {
     const kindText = this.cells.text(row, kindColumn);
     if (name === '' && kindText === '') return undefined;
     const kind = kindText === '' ? usual : this.kindOf(kindText);
-    if (!kind || (name === '' && (kind === 'loan' || kind === 'savings')))
+    if (!kind || (name === '' && (kind === 'loan' || kind === 'savings' || kind === 'deposits')))
       return new LeftOut('account', name);
     return this.accounts.idOf(kind, name);
   }

@@ -4,6 +4,7 @@ import type { Entry } from '@/books/entries/entry';
 import type { Thousandths } from '@/books/numbers/money';
 import { isPerson } from '@/books/records/kinds';
 import type { TableName } from '@/books/records/tables';
+import { PROMISED_IDS } from '../commands/promisedAccounts';
 import { each, isOneOf } from '../database/sql';
 import { neededByDeleted, type UndoRecord } from '../database/undoLog';
 import type { Writer } from '../database/writer';
@@ -35,7 +36,8 @@ async function usedSince(
         sql`entries.id`,
         own.filter((id) => !entries.has(id)),
       )} and key like '%Id' and ${isOneOf(sql`atom`, added)}
-    union select atom from items, json_tree(recipe) where recipe is not null and key = 'itemId' and ${isOneOf(sql`atom`, added)}`);
+    union select atom from items, json_tree(recipe) where recipe is not null and key = 'itemId' and ${isOneOf(sql`atom`, added)}
+    union select id from (${PROMISED_IDS}) where ${isOneOf(sql`id`, added)}`);
   const names = new Set(named.flat());
   for (const id of added) if (!names.has(id) && (await neededByDeleted(writer, id))) names.add(id);
   // An item that stays keeps the stock that it came with.

@@ -2,6 +2,7 @@ import ArrowDown from '@icons/arrow-down';
 import ArrowLeftRight from '@icons/arrow-left-right';
 import ArrowUp from '@icons/arrow-up';
 import Ban from '@icons/ban';
+import ClipboardList from '@icons/clipboard-list';
 import { isIncome, type AccountKind, type EntryType, type ItemKind } from '@/books/records/kinds';
 import { PAINTS, type Paint } from '../theme';
 import type { IconShape } from './Icon';
@@ -29,6 +30,7 @@ const USUAL: Record<EntryType | AccountKind | ItemKind, Look> = {
   supplier: { shape: PICTURES.truck, tint: 'orange' },
   loan: { shape: PICTURES.landmark, tint: 'purple' },
   savings: { shape: PICTURES.piggyBank, tint: 'pink' },
+  deposits: { shape: ClipboardList, tint: 'purple' },
   owner: { shape: PICTURES.house, tint: 'yellow' },
   writtenOff: { shape: Ban, tint: 'neutral' },
   letOff: { shape: Ban, tint: 'in' },

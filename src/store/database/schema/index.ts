@@ -1,4 +1,5 @@
 export * from './derived';
 export * from './history';
 export * from './plan';
+export * from './promises';
 export * from './records';

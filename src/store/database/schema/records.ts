@@ -89,6 +89,8 @@ export const tags = sqliteTable('tags', {
   colour: text(),
 });
 
+export const HAS_DUE_DATE = sql`details->>'dueDate' is not null`;
+
 // `seq` is the rowid, so each index ends in entry order.
 export const entries = sqliteTable(
   'entries',
@@ -125,6 +127,9 @@ export const entries = sqliteTable(
     index('entriesShelfValues')
       .on(table.date)
       .where(sql`kind = 'shelfValue'`),
+    index('entriesWithDueDate')
+      .on(sql`details->>'accountId'`)
+      .where(HAS_DUE_DATE),
     index('entriesBatches')
       .on(table.seq)
       .where(sql`kind = 'batch'`),
