@@ -2,6 +2,7 @@ import { stage, type Progress } from '@/books/bytes';
 import { ValidationError } from '@/books/errors';
 import { BadFile } from '@/files/backup/fault';
 import { inspectBackup, type Inspected } from '@/files/backup/inspect';
+import { typeOfFile } from '@/files/programme/fileType';
 import { currentTranslator } from '@/i18n/useTranslator';
 import { listCopies } from '@/store/backup/copyList';
 import { checkOffer, recover, replaceBook, type Offer, type Recovered } from '@/store/backup/recovery';
@@ -11,6 +12,7 @@ import type { Book } from '@/store/database/book';
 import { confirm, notify } from '@/ui/overlays/overlays';
 import { copyFirst, noteSent, showBadFile } from './backups';
 import { longJob } from './longJob';
+import { openAside } from './aside';
 import { copyNow, recoveryNotice } from './safekeeping';
 import { takeFile } from './takeFile';
 import { notifyFailure } from './useAction';
@@ -131,9 +133,17 @@ function contentsOf({ profile, exportedAt, entries, items, plain }: Inspected): 
   };
 }
 
+/** At set-up it also takes a starter file. */
 export async function pickAndRestore(book: Book): Promise<void> {
   const source = await takeFile();
   if (!source) return;
+  // A file that cannot be read is dealt with below.
+  const type = await typeOfFile(source).catch(() => null);
+  if (type === 'summary') return showBadFile(new ValidationError('summaryNotBackup'));
+  if (type === 'starter')
+    return (await book.read(summaryOf)).currency === null
+      ? openAside({ screen: 'starter', source })
+      : showBadFile(new ValidationError('starterNotBackup'));
   const done = await restore(book, async (checked) => {
     const file = await inspectBackup(source, checked);
     return { contents: contentsOf(file), restore: (report) => replaceBook(book, source, file, report) };

@@ -1,4 +1,7 @@
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { programmeScreen } from '@/features/programme/screens';
+import { useAside } from '@/hooks/aside';
 import { ProfileContext, useLive } from '@/hooks/book';
 import { useBookName } from '@/hooks/bookName';
 import { LANGUAGE_KEY } from '@/hooks/opening';
@@ -11,12 +14,17 @@ import { Navigation } from './Navigation';
 import { PracticeFrame } from './PracticeFrame';
 
 const Setup = lazyScreen(() => import('@/features/setup/SetupScreen'));
+const Starter = lazyScreen(programmeScreen('StarterScreen'));
+const Overview = lazyScreen(programmeScreen('OverviewScreen'));
 const WrongClock = lazyScreen(() => import('./WrongClockScreen'));
+
+const [SHOWN, HIDDEN] = [{ flex: 1 }, { display: 'none' }] as const;
 
 /** Set-up until the book has a profile; then the app, in the profile's language. */
 export function ProfileGate(): ReactNode {
   const profile = useLive(getProfile);
   const practice = useBookName() === 'practice';
+  const aside = useAside()?.screen;
   const today = useToday();
   const { language, t } = useTranslator();
   useLayoutEffect(() => {
@@ -39,5 +47,13 @@ export function ProfileGate(): ReactNode {
       {today < profile.startDate ? <WrongClock /> : <Navigation />}
     </ProfileContext>
   );
-  return practice ? <PracticeFrame empty={profile === null}>{app}</PracticeFrame> : (app ?? <Setup />);
+  if (practice) return <PracticeFrame empty={profile === null}>{app}</PracticeFrame>;
+  return (
+    <>
+      {/* It is only hidden, so that it comes back as it was left. */}
+      <View style={aside ? HIDDEN : SHOWN}>{app ?? <Setup />}</View>
+      {aside === 'starter' && <Starter />}
+      {aside === 'overview' && <Overview />}
+    </>
+  );
 }

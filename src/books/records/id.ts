@@ -1,6 +1,8 @@
 import { customAlphabet } from 'nanoid';
 
-const randomPart = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', 11);
+export const RANDOM_LENGTH = 11;
+
+const randomPart = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', RANDOM_LENGTH);
 
 /** Starts with the time, so that new ids land side by side in the database's index. */
 export function newId(): string {

@@ -21,6 +21,7 @@ import { CurrencyField, LanguageField, ModulesField } from '@/widgets/profileFie
 import { BackupSection } from './BackupSection';
 import { EraseButton } from './EraseButton';
 import { PinSection } from './PinSection';
+import { ProgrammeSection } from './ProgrammeSection';
 import { SpreadsheetSection } from './SpreadsheetSection';
 
 export default function SettingsScreen(): ReactElement {
@@ -129,6 +130,7 @@ export default function SettingsScreen(): ReactElement {
       />
       <SpreadsheetSection />
       {real && <PinSection />}
+      <ProgrammeSection />
       {real && (
         <Card flush>
           <Row

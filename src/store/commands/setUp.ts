@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { ValidationError } from '@/books/errors';
 import type { Thousandths } from '@/books/numbers/money';
+import type { Starter } from '@/books/programme/starter';
 import { check, zeroOrMore } from '@/books/records/fields';
+import { newId } from '@/books/records/id';
 import { BUILT_IN, type AccountKind } from '@/books/records/kinds';
 import type { NewRecord } from '@/books/records/tables';
 import type { Writer } from '../database/writer';
@@ -12,6 +14,8 @@ export interface NewBook {
   openingCash: Thousandths;
   categories: readonly NewRecord<'categories'>[];
   items?: readonly NewRecord<'items'>[];
+  /** Further wallets, which start empty, and perhaps another name for the first. */
+  wallets?: Starter['wallets'];
 }
 
 const NAMES: Record<keyof typeof BUILT_IN, string> = {
@@ -41,14 +45,27 @@ function checkStart(writer: Writer, openingCash: Thousandths): void {
 
 export async function setUpBook(
   writer: Writer,
-  { profile, openingCash, categories, items = [] }: NewBook,
+  { profile, openingCash, categories, items = [], wallets = [] }: NewBook,
 ): Promise<void> {
   await writer.replaceAll();
   await writer.put('profiles', [profile]);
   checkStart(writer, openingCash);
-  await writer.put('accounts', builtInAccounts(openingCash));
+  const accounts = new Map(builtInAccounts(openingCash).map((account) => [account.id, account]));
+  for (const wallet of wallets)
+    accounts.set(wallet.id, { ...accounts.get(wallet.id), ...wallet, kind: 'wallet' });
+  await writer.put('accounts', [...accounts.values()]);
   await writer.put('categories', categories);
   await writer.put('items', items);
+}
+
+export async function setUpFromStarter(
+  writer: Writer,
+  { profile, categories, wallets, items }: Starter,
+  name: string,
+  openingCash: Thousandths,
+): Promise<void> {
+  const own = { ...profile, id: newId(), name, startDate: writer.today };
+  await setUpBook(writer, { profile: own, openingCash, categories, items, wallets });
 }
 
 /** A new opening cash changes the first wallet's opening, by the difference. */
