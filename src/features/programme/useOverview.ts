@@ -8,7 +8,7 @@ import { currentDay } from '@/hooks/today';
 import { notifyFailure, useOneAtATime } from '@/hooks/useAction';
 import { currentTranslator } from '@/i18n/useTranslator';
 import { loadOverview, saveOverview } from '@/store/programme/overview';
-import { notify } from '@/ui/overlays/overlays';
+import { notify, type Notice } from '@/ui/overlays/overlays';
 
 interface Added {
   businesses: Business[];
@@ -55,19 +55,13 @@ export function useOverview(): Overview {
     if (count > 0) notify({ text: t('overview.added', { count, number: whole(count) }) });
   }
 
-  async function replace(next: Business[], before?: Business[] | null): Promise<void> {
-    const { t } = currentTranslator();
-    await saveOverview(next);
-    setBusinesses(next);
-    const action = before
-      ? { label: t('common.undo'), testID: 'undo', onPress: () => change(() => replace(before)) }
-      : undefined;
-    notify({ text: t(before === undefined ? 'common.undone' : 'overview.removed'), action });
-  }
-
-  function change(work: () => Promise<void>): Promise<unknown> {
-    return once(work).catch(notifyFailure);
-  }
+  const change = (work: () => Promise<void>): Promise<unknown> => once(work).catch(notifyFailure);
+  const replace = (next: Business[], notice: Notice): Promise<unknown> =>
+    change(async () => {
+      await saveOverview(next);
+      setBusinesses(next);
+      notify(notice);
+    });
 
   return {
     businesses,
@@ -78,6 +72,16 @@ export function useOverview(): Overview {
       const sources = await takeFiles({ multiple: true });
       if (businesses && sources.length > 0) await change(() => add(businesses, sources));
     },
-    keep: (next) => change(() => replace(next, businesses ?? null)),
+    keep(next) {
+      const { t } = currentTranslator();
+      const action = businesses
+        ? {
+            label: t('common.undo'),
+            testID: 'undo',
+            onPress: () => replace(businesses, { text: t('common.undone') }),
+          }
+        : undefined;
+      return replace(next, { text: t('overview.removed'), action });
+    },
   };
 }
