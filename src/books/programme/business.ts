@@ -48,3 +48,13 @@ export function withSummaries(
 export function ownMonths({ months, currency }: Business): HeldMonth[] {
   return months.filter((month) => month.currency === currency);
 }
+
+/** Before this day of a month, its rent may be paid and its sales still to come. */
+const TELLING_DAY = '21';
+
+/** The months by which it can be judged. A new book has only its first days. */
+export function tellingMonths(business: Business): HeldMonth[] {
+  const recorded = ownMonths(business).filter(({ daysRecorded }) => daysRecorded > 0);
+  const telling = recorded.filter(({ month, asOf }) => asOf >= `${month}-${TELLING_DAY}`);
+  return telling.length > 0 ? telling : recorded;
+}

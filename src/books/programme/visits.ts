@@ -1,7 +1,7 @@
 import { addDays, type Day, type Month } from '../calendar/day';
 import type { Thousandths } from '../numbers/money';
 import { searchKey } from '../search';
-import { ownMonths, type Business, type HeldMonth } from './business';
+import { tellingMonths, type Business, type HeldMonth } from './business';
 import { totalOver, type Figure } from './group';
 import { dayOf } from './summary';
 
@@ -9,8 +9,6 @@ import { dayOf } from './summary';
 const STOPPED_DAYS = 14;
 /** Summaries are asked for monthly. */
 const SILENT_DAYS = 45;
-/** Before this day of a month, its rent may be paid and its sales still to come. */
-const TELLING_DAY = '21';
 const RECENT_MONTHS = 3;
 
 interface Span {
@@ -45,11 +43,9 @@ function spanOf(months: readonly HeldMonth[]): Span {
   };
 }
 
-/** The last three months that tell something, and the last of them alone. A new book has only its first days. */
+/** The last three months that tell something, and the last of them alone. */
 function recentSpans(business: Business): Span[] {
-  const recorded = ownMonths(business).filter(({ daysRecorded }) => daysRecorded > 0);
-  const telling = recorded.filter(({ month, asOf }) => asOf >= `${month}-${TELLING_DAY}`);
-  const months = telling.length > 0 ? telling : recorded;
+  const months = tellingMonths(business);
   return [months.slice(-RECENT_MONTHS), months.slice(-1)].map(spanOf);
 }
 

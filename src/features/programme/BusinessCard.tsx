@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ownMonths } from '@/books/programme/business';
+import { ownMonths, tellingMonths } from '@/books/programme/business';
 import { totalOver } from '@/books/programme/group';
 import type { Visit } from '@/books/programme/visits';
 import { capitalised } from '@/i18n/translator';
@@ -19,7 +19,7 @@ export function BusinessCard({ visit, onPress }: { visit: Visit; onPress: () => 
   const translator = inCurrency(useTranslator(), business.currency);
   const { t, money, labelled } = translator;
   const months = ownMonths(business);
-  const latest = months.slice(-1);
+  const latest = [...months, ...tellingMonths(business)].slice(-1);
   const detail = [
     activityName(translator, business.activity),
     ...latest.map(({ month }) => capitalised(translator.month(month, 'shortMonth'))),

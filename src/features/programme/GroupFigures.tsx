@@ -1,5 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { monthOf } from '@/books/calendar/day';
+import { clamp } from '@/books/estimate/statistics';
 import { FLOWS, groupMonth, MEASURES, type Group } from '@/books/programme/group';
+import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
 import { Fact, SignFigure } from '@/ui/figures/Fact';
 import { Card, Divider, Stack } from '@/ui/Layout';
@@ -25,8 +28,10 @@ export function GroupSign({ group }: { group: Group }): ReactElement {
 /** The totals of all months, and each month's totals and medians. */
 export function GroupFigures({ group }: { group: Group }): ReactElement {
   const { t, money, whole, labelled } = inCurrency(useTranslator(), group.currency);
-  const [picked, pick] = useState(Infinity);
-  const place = Math.min(picked, group.months.length - 1);
+  const now = monthOf(useToday());
+  const [picked, pick] = useState<number>();
+  const begun = group.months.filter(([each]) => each <= now).length;
+  const place = clamp(picked ?? begun - 1, 0, group.months.length - 1);
   const [month = '', held = []] = group.months[place] ?? [];
   const { businesses, recording, figures } = groupMonth(month, held);
   return (

@@ -74,8 +74,8 @@ function Panes({ businesses, wide, onKeep, groups, visits }: Worked): ReactEleme
     <View style={styles.pane}>
       <Scroll>
         {top}
-        <OverviewReports groups={groups} visits={visits} />
         <GroupFigures key={group.currency} group={group} />
+        <OverviewReports groups={groups} visits={visits} />
       </Scroll>
     </View>
   );

@@ -1,7 +1,6 @@
 import type { Day } from '@/books/calendar/day';
 import { ownMonths } from '@/books/programme/business';
 import { FLOWS, groupMonth, totalOver, type Figure, type Group } from '@/books/programme/group';
-import { SUMMARY_MONTHS } from '@/books/programme/summary';
 import type { Visit } from '@/books/programme/visits';
 import type { Block, Printable } from '@/files/document';
 import { capitalised, type Translator } from '@/i18n/translator';
@@ -14,7 +13,7 @@ function groupBlocks(translator: Translator, group: Group): Block[] {
   const { t, money, amount, whole } = translator;
   const cell = (figure: Figure | null): string => (figure ? marked(figure, amount) : '');
   const median = t('overview.median');
-  const rows = group.months.slice(-SUMMARY_MONTHS).map(([month, held]) => {
+  const rows = group.months.map(([month, held]) => {
     const { recording, businesses, figures } = groupMonth(month, held);
     const { sales, earned, takenHome, loans, overdue } = figures;
     return {

@@ -1,15 +1,11 @@
 import pLimit from 'p-limit';
 import type { Business } from '@/books/programme/business';
-import { BadFile } from '@/files/backup/fault';
-import { splitJson } from '@/files/backup/split';
+import { overviewText, readOverview } from '@/files/programme/overviewFile';
 import { encoded } from '@/files/streams';
 import { vault } from '@/platform/files/vault';
 
 // The overview is one numbered file beside the database. A change writes the next number whole before the last
 // is removed, so a kill or a full disk leaves the overview as it was.
-
-const VERSION = 1;
-const PAGE = 100;
 
 const inTurn = pLimit(1);
 
@@ -23,20 +19,8 @@ async function numbers(): Promise<{ all: number[]; latest?: number }> {
 export function loadOverview(): Promise<Business[]> {
   return inTurn(async () => {
     const { latest } = await numbers();
-    const businesses: Business[] = [];
-    if (latest === undefined) return businesses;
-    for await (const part of splitJson((await vault.overview.open(String(latest))).chunks()))
-      if ('records' in part) businesses.push(...(part.records as Business[]));
-      else if (part.rest.version !== VERSION) throw new BadFile('newer');
-    return businesses;
+    return latest === undefined ? [] : readOverview((await vault.overview.open(String(latest))).chunks());
   });
-}
-
-function* overviewText(businesses: readonly Business[]): Generator<string> {
-  yield `{"version":${VERSION},"businesses":[`;
-  for (let start = 0; start < businesses.length; start += PAGE)
-    yield (start > 0 ? ',' : '') + JSON.stringify(businesses.slice(start, start + PAGE)).slice(1, -1);
-  yield ']}';
 }
 
 export function saveOverview(businesses: readonly Business[]): Promise<void> {
