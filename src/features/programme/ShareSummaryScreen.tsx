@@ -1,8 +1,10 @@
 import EyeOff from '@icons/eye-off';
 import type { ReactElement } from 'react';
 import { dayOf, type BookSummary, type MonthSummary } from '@/books/programme/summary';
+import { clipped } from '@/books/text';
 import { summaryFile } from '@/files/programme/summaryFile';
 import { useOnce } from '@/hooks/book';
+import { useBookName } from '@/hooks/bookName';
 import { useToday } from '@/hooks/today';
 import { capitalised, type Translator } from '@/i18n/translator';
 import { useTranslator } from '@/i18n/useTranslator';
@@ -50,13 +52,17 @@ function spokenStart(translator: Translator, summary: BookSummary): string {
 export function ShareSummaryScreen(): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
-  const summary = useOnce(bookSummary, useToday());
-  if (!summary)
+  const practice = useBookName() === 'practice';
+  const figures = useOnce(bookSummary, useToday());
+  if (!figures)
     return (
       <Screen title={t('summary.title')}>
         <Text colour="muted">{t('common.working')}</Text>
       </Screen>
     );
+  // Invented figures must not pass for a business's in the overview.
+  const name = practice ? clipped(translator.labelled(t('practice.title'), figures.name), 60) : figures.name;
+  const summary = { ...figures, name };
   return (
     <Screen
       title={t('summary.title')}

@@ -4,7 +4,7 @@ import { FLOWS, groupMonth, totalOver, type Figure, type Group } from '@/books/p
 import type { Visit } from '@/books/programme/visits';
 import type { Block, Printable } from '@/files/document';
 import { capitalised, type Translator } from '@/i18n/translator';
-import { describeGroup, describeReasons, describeVisits, inCurrency, LABELS, marked } from './wording';
+import { describeGroup, describeVisits, inCurrency, LABELS, marked } from './wording';
 
 /** A workbook is the place for more. */
 const MAX_LISTED = 50;
@@ -12,7 +12,6 @@ const MAX_LISTED = 50;
 function groupBlocks(translator: Translator, group: Group): Block[] {
   const { t, money, amount, whole } = translator;
   const cell = (figure: Figure | null): string => (figure ? marked(figure, amount) : '');
-  const median = t('overview.median');
   const rows = group.months.map(([month, held]) => {
     const { recording, businesses, figures } = groupMonth(month, held);
     const { sales, earned, takenHome, loans, overdue } = figures;
@@ -34,7 +33,7 @@ function groupBlocks(translator: Translator, group: Group): Block[] {
       columns: [
         translator.symbol,
         t('overview.recording'),
-        ...[t(LABELS.sales), median, t(LABELS.earned), median],
+        ...[t(LABELS.sales), t('overview.medianSales'), t(LABELS.earned), t('overview.medianEarned')],
         ...[t(LABELS.takenHome), t(LABELS.loans), t(LABELS.overdue)],
       ],
       rows,
@@ -47,7 +46,7 @@ function businessBlocks(translator: Translator, visits: readonly Visit[]): Block
   const rows = visits.slice(0, MAX_LISTED).map((visit) => {
     const { business } = visit;
     const { money } = inCurrency(translator, business.currency);
-    const why = describeReasons(translator, visit).join(' · ');
+    const why = visit.reasons.map(({ kind }) => t(`overview.inShort.${kind}`)).join(' · ');
     const totals = (['sales', 'earned'] as const).map((flow) => totalOver(ownMonths(business), flow));
     return { cells: [business.name, why, ...totals.map((total) => marked(total, money))] };
   });
@@ -56,7 +55,12 @@ function businessBlocks(translator: Translator, visits: readonly Visit[]): Block
     {
       title: describeVisits(translator, visits),
       wordColumns: 2,
-      columns: [t('common.name'), t('overview.whyVisit'), t(LABELS.sales), t(LABELS.earned)],
+      columns: [
+        t('common.name'),
+        t('overview.whyVisit'),
+        t('overview.salesInAll'),
+        t('overview.earnedInAll'),
+      ],
       rows,
     },
     ...(count > 0 ? [{ text: t('overview.moreInWorkbook', { number: whole(count) }) }] : []),

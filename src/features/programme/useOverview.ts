@@ -17,9 +17,10 @@ interface Added {
 }
 
 function addPicked(held: readonly Business[], sources: Source[]): Promise<Added> {
+  const today = currentDay();
   return longJob(currentTranslator().t('overview.reading'), async (report) => {
-    const { summaries, refused } = await readSummaries(sources, stage(report, 0, 0.9));
-    const businesses = withSummaries(held, summaries, currentDay());
+    const { summaries, refused } = await readSummaries(sources, today, stage(report, 0, 0.9));
+    const businesses = withSummaries(held, summaries, today);
     if (summaries.length > 0) await saveOverview(businesses);
     return { businesses, added: summaries.length, refused };
   });

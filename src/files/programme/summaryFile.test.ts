@@ -4,7 +4,8 @@ import { sample, sourceOf } from '@test/files';
 import { summaryOfFile } from '@test/summaries';
 import { readSummaries, summaryFile } from './summaryFile';
 
-const GOOD = summaryOfFile('Café Ñ', '2026-03-31', [{}, { sales: 12.345, earned: -0.07 }]);
+const TODAY = '2026-03-31';
+const GOOD = summaryOfFile('Café Ñ', TODAY, [{}, { sales: 12.345, earned: -0.07 }]);
 const TEXT = JSON.stringify(GOOD, null, 2);
 const withMonth = (fields) => ({ ...GOOD, months: [{ ...GOOD.months[0], ...fields }] });
 
@@ -33,6 +34,7 @@ test.each([
   ['notASummary', TEXT + ' '.repeat(100_000)],
   ['file.cutShort', TEXT.slice(0, -9)],
   ['newerFile', { ...GOOD, version: 2, months: 'changed' }],
+  ['summaryAhead', summaryOfFile('a', '2026-06-30', [{}])],
   ['version', { ...GOOD, version: '1' }],
   ['name', { ...GOOD, name: ' ' }],
   ['currency', { ...GOOD, currency: 'dollars' }],
@@ -46,7 +48,7 @@ test.each([
   ['months.0.lastRecorded', withMonth({ lastRecorded: '2025-01-01' })],
 ])('a file is refused for %s, and the others come in', async (cause, content) => {
   const bad = { ...sourceOf(content), name: 'bad.bin' };
-  const { summaries, refused } = await readSummaries([sourceOf(GOOD), bad, sourceOf(GOOD)]);
+  const { summaries, refused } = await readSummaries([sourceOf(GOOD), bad, sourceOf(GOOD)], TODAY);
   expect(summaries).toHaveLength(2);
   expect(refused.map(({ name, problem }) => [name, problem.details.where ?? problem.code])).toEqual([
     ['bad.bin', cause],
@@ -60,7 +62,7 @@ test('a damaged byte never makes the reader itself fail', async () => {
     bytes[below(bytes.length)] = below(128);
     return sourceOf(bytes);
   });
-  const { refused } = await readSummaries(damaged);
+  const { refused } = await readSummaries(damaged, TODAY);
   expect(refused.length).toBeGreaterThan(400);
   expect(refused.filter(({ problem }) => problem.code === 'couldNotPick')).toEqual([]);
 });
