@@ -80,6 +80,8 @@ export interface Routes {
   /** What was really earned this month: where Home's Profit leads. */
   Story: undefined;
   Reports: undefined;
+  ShareSummary: undefined;
+  ShareStarter: undefined;
   RecentlyDeleted: undefined;
   /** The preview of the file in `usePickedFile`. */
   Import: { subject: Subject };

@@ -10,6 +10,7 @@ import { inventoryScreens } from '@/features/inventory/screens';
 import { ordersScreens } from '@/features/orders/screens';
 import { peopleScreens } from '@/features/people/screens';
 import { planScreens } from '@/features/plan/screens';
+import { programmeScreens } from '@/features/programme/screens';
 import { refundsScreens } from '@/features/refunds/screens';
 import { reportsScreens } from '@/features/reports/screens';
 import { settingsScreens } from '@/features/settings/screens';
@@ -36,6 +37,7 @@ const SCREENS = Object.entries({
   ...refundsScreens,
   ...inventoryScreens,
   ...planScreens,
+  ...programmeScreens,
   ...reportsScreens,
   ...settingsScreens,
   ...spreadsheetsScreens,

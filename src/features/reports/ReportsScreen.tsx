@@ -23,6 +23,7 @@ import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { DateField } from '@/widgets/DateField';
 import type { ReportName } from './builders';
+import { ShareSummaryRow } from './ShareSummaryRow';
 import { useOpen } from './useOpen';
 
 export function ReportsScreen(): ReactElement {
@@ -105,6 +106,7 @@ export function ReportsScreen(): ReactElement {
         {row('tags', PICTURES.boxes)}
       </Section>
       <Section title={t('reports.toShow')}>
+        <ShareSummaryRow />
         {row('summary', PICTURES.handshake)}
         {row('profitAndLoss', PICTURES.coins)}
         {row('worth', Scale)}

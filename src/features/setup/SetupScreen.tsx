@@ -22,6 +22,7 @@ import { Text } from '@/ui/Text';
 import { DateField } from '@/widgets/DateField';
 import { ActivityField, CurrencyField, LanguageField, ModulesField } from '@/widgets/profileFields';
 import { CopyOffer } from './CopyOffer';
+import { ProgrammeButtons } from './ProgrammeButtons';
 import { RestoreButton } from './RestoreButton';
 
 const HALF = { flexGrow: 1, flexBasis: textWide(140) };
@@ -120,6 +121,7 @@ export default function SetupScreen(): ReactElement {
       />
       <DateField label={t('settings.startDate')} {...form.field('startDate')} />
       <ModulesField {...form.field('modules')} />
+      <ProgrammeButtons />
     </Screen>
   );
 }

@@ -33,7 +33,10 @@ export async function pickFiles(multiple: boolean): Promise<Source[]> {
   const sources: Source[] = [];
   for (const [place, { uri, name }] of (assets ?? []).entries()) {
     const copy = new File(folder, String(place));
-    await new File(uri).copy(copy);
+    await new File(uri).copy(copy).catch((error: unknown) => {
+      // One of many fails when it is read, so that the others still come in.
+      if (!multiple) throw error;
+    });
     sources.push({ ...sourceOf(copy), name });
   }
   return sources;

@@ -48,6 +48,7 @@ export const vault = {
   copies: folder('copies'),
   changes: folder('changes'),
   damaged: folder('damaged'),
+  overview: folder('overview'),
   storageBytes: async (): Promise<number> => Paths.totalDiskSpace,
   /** Moves a database to `damaged`. Call it before the database is opened. */
   async setAside(fileName: string): Promise<void> {

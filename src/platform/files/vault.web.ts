@@ -48,6 +48,7 @@ export const vault: typeof phone = {
   copies: folder('copies'),
   changes: folder('changes'),
   damaged: folder('damaged'),
+  overview: folder('overview'),
   storageBytes: async () => (await navigator.storage.estimate()).quota ?? 0,
   /** The pool's files are moved, which takes no room. Each begins with the path of what it holds. */
   async setAside(fileName) {

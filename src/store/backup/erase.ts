@@ -27,7 +27,7 @@ export function eraseBook(book: Book): Promise<void> {
     withLog(async () => {
       // The book goes last: a half-erased phone would otherwise offer its copies at set-up.
       await removeLog();
-      for (const folder of [vault.copies, vault.damaged]) await folder.clear();
+      for (const folder of [vault.copies, vault.damaged, vault.overview]) await folder.clear();
       await forgetFiles();
       for (const key of [FOLDER_KEY, FOLDER_FAILED_KEY]) await preferences.remove(key);
       await emptyBook(book);
