@@ -88,7 +88,10 @@ function restOfMonth(
   const { open } = daysOf(month, startDate);
   const days = isUnderWay(outlook, month) ? Math.min(open, daysLeft(today)) : open;
   const income = Math.min(unsold, share(expectedIncome, days, open, digits));
-  const costs = withRepeating(expectedIncome, expectedCosts, repeatingCosts + promises.repeatsPaid, outlook);
+  const abovePlan = Math.max(0, orders - Math.max(0, expectedIncome - done.income));
+  const costs =
+    withRepeating(expectedIncome, expectedCosts, repeatingCosts + promises.repeatsPaid, outlook) +
+    goodsOf(abovePlan, outlook);
   return {
     income: income + orders,
     costs: Math.max(repeatingCosts, costs - goodsOf(unsold - income, outlook) - done.costs),
@@ -150,14 +153,16 @@ export function project(outlook: Outlook, newLoans: readonly NewLoan[] = planned
     noteShortage(when, month, cash);
     return { ...outcome, month, cash, debts: stillOwed };
   }
-  /** A month's orders are among its planned sales, and add only what is more than those. */
+  /** A month's orders are among its planned sales, and add only what is more than those, less its goods. */
   function wholeMonth(month: Month, { income = 0, costs = 0, ...rest }: Doings): Doings {
     const promised = promisedIn(month, promises, debts, today);
     return {
       ...rest,
       promised,
       income: Math.max(income, promised.orders),
-      costs: withRepeating(income, costs, promised.repeatingCosts, outlook),
+      costs:
+        withRepeating(income, costs, promised.repeatingCosts, outlook) +
+        goodsOf(Math.max(0, promised.orders - income), outlook),
     };
   }
   function tradeIn(month: Month): Doings {

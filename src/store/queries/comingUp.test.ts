@@ -148,7 +148,8 @@ describe('the projection', () => {
     await deposit(shop, 200);
     expect(await change()).toEqual([200, 0, 0]);
     await order(shop, 3000, { dueDate: '2026-04-10' });
-    expect(await change()).toEqual([200, 400, 400]);
+    // 400 more is sold than planned, and its goods cost 44%.
+    expect(await change()).toEqual([200, 224, 224]);
     await order(shop, 600);
     await deliver(shop, 400);
     expect(await change()).toEqual([0, 0, 0]);
