@@ -86,7 +86,7 @@ tour('orders and what is coming up', async (app, stop) => {
   await app.id('pay-repeat').scrollIntoViewIfNeeded();
   await stop('coming-up-card', 'coming-in');
   await app.tap('coming-up');
-  await stop('coming-up', 'coming-in');
+  await stop('coming-up', 'upcoming');
   await app.tap('add-repeat');
   await stop('repeat-form', 'purpose');
   await app.tap('back', 'open-orders');
