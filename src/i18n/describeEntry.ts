@@ -35,9 +35,11 @@ export function moveTitle({ t }: Translator, from: AccountKind, to: AccountKind)
 /** What a part of an entry is, without its items or people. */
 export function partTitle(
   translator: Translator,
-  { role, kind, type, account, toAccount, category }: ListedPart,
+  { role, kind, type, amount, account, toAccount, category }: ListedPart,
 ): string {
   if (role === 'dayTotal') return translator.t('entries.dayTotal');
+  if (role === 'takings' && type === 'sale') return translator.t('close.basis.takings');
+  if (role === 'walletCount' && amount === 0) return translator.t('close.counted');
   if (role === 'recovery' && kind !== 'transfer') return translator.t('moves.reversed');
   if (role === 'payment' && toAccount?.kind === 'deposits') return translator.t('moves.depositUsed');
   if (toAccount) return moveTitle(translator, account.kind, toAccount.kind);
@@ -62,7 +64,10 @@ function paidAtOnce(parts: readonly ListedPart[]): Thousandths {
 function otherAmounts(translator: Translator, row: ListedPart): string[] {
   const { t, labelled, money } = translator;
   const { role, amount, stated, others = [] } = row;
-  if (role === 'dayTotal')
+  if (role === 'walletCount') return amount === 0 ? [] : [labelled(t('close.counted'), money(stated ?? 0))];
+  if (role === 'takings' && row.type !== 'sale')
+    return [labelled(t('close.basis.takings'), money(stated ?? 0))];
+  if (role === 'dayTotal' || role === 'takings')
     return stated === null || stated === amount ? [] : [t('entries.inAll', { amount: money(stated) })];
   const paid = paidAtOnce(others);
   return [

@@ -1,3 +1,4 @@
+import Check from '@icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconShape } from './pictures/Icon';
@@ -19,14 +20,27 @@ export type ButtonKind = keyof typeof KINDS;
 interface Props extends TouchableProps {
   label: string;
   kind?: ButtonKind;
+  /** A main action always has a picture, for someone who does not read: a tick, unless another is given. */
   icon?: IconShape;
   /** Shares a wrapping `Inline` with other buttons. */
   grow?: boolean;
   /** A lesser action with a long label. */
   small?: boolean;
+  /** Has its picture above its label, which makes it narrow. */
+  stacked?: boolean;
 }
 
-export function Button({ label, kind = 'main', icon, grow, small, style, ...rest }: Props): ReactElement {
+export function Button({
+  label,
+  kind = 'main',
+  icon: given,
+  grow,
+  small,
+  stacked,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const icon = given ?? (kind === 'main' && !small ? Check : undefined);
   const colours = useColours();
   const look = KINDS[kind];
   return (
@@ -35,6 +49,7 @@ export function Button({ label, kind = 'main', icon, grow, small, style, ...rest
       style={[
         styles.button,
         grow && styles.grow,
+        stacked && styles.stacked,
         'ground' in look && { backgroundColor: colours[look.ground] },
         style,
       ]}
@@ -78,6 +93,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.m,
   },
+  stacked: { flexDirection: 'column', gap: 0, paddingHorizontal: space.s },
   grow: { flexGrow: 1 },
   icon: { alignItems: 'center', borderRadius: radius.m },
 });

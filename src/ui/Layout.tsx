@@ -46,11 +46,16 @@ export function Card({ gap, flush, style, ...rest }: Props & { flush?: boolean }
 }
 
 /** The enamel sign that holds a screen's main figure. Its text is `onSign` or `onSignMuted`. */
-export function Sign({ gap = 'xs', children, ...rest }: Props): ReactElement {
+export function Sign({
+  gap = 'xs',
+  compact,
+  children,
+  ...rest
+}: Props & { compact?: boolean }): ReactElement {
   const styles = useStyles();
   return (
     <View {...rest} style={styles.sign}>
-      <View style={[styles.keyline, spacing({ gap })]}>{children}</View>
+      <View style={[styles.keyline, compact && styles.compact, spacing({ gap })]}>{children}</View>
     </View>
   );
 }
@@ -79,5 +84,6 @@ const useStyles = themedStyles((colours) => ({
     paddingHorizontal: space.l,
     paddingVertical: space.m,
   },
+  compact: { paddingHorizontal: space.m, paddingVertical: 6 },
   divider: { height: 1, backgroundColor: colours.line },
 }));

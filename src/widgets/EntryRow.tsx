@@ -10,7 +10,8 @@ import { directionOf, lookOf } from '@/ui/pictures/looks';
 import type { Look } from '@/ui/pictures/Picture';
 import { Row, type RowProps } from '@/ui/Row';
 
-function lookOfEntry({ type, lines, category, account, toAccount }: ListedPart): Look {
+function lookOfEntry({ type, role, amount, lines, category, account, toAccount }: ListedPart): Look {
+  if (role === 'walletCount' && amount === 0) return lookOf(account);
   const other = [account, toAccount].find((side) => side && side.kind !== 'wallet');
   return lookOf(lines[0]?.item ?? category ?? other ?? { type });
 }
@@ -23,6 +24,21 @@ export function signedFigure(
   return {
     figure: signed(change),
     figureColour: change < 0 ? 'out' : 'in',
+  };
+}
+
+function figureOf(
+  translator: Translator,
+  { type, role, amount, stated }: ListedPart,
+): Pick<RowProps, 'figure' | 'figureColour'> {
+  if (role === 'walletCount' && amount === 0)
+    return { figure: translator.money(stated ?? 0), figureColour: 'muted' };
+  const { tint } = directionOf(type);
+  if (tint !== 'accent') return signedFigure(translator, tint === 'in' ? amount : -amount);
+  // A write-off of a whole debt has no amount while it covers nothing.
+  return {
+    figure: amount === 0 && stated === null ? undefined : translator.money(amount),
+    figureColour: 'muted',
   };
 }
 
@@ -39,15 +55,6 @@ export function EntryLine({ entry, dated, without, ...row }: Props): ReactElemen
   const translator = useTranslator();
   const today = useToday();
   const { title, detail } = describeEntry(translator, entry, without);
-  const { tint } = directionOf(entry.type);
-  const figure =
-    tint === 'accent'
-      ? // A write-off of a whole debt has no amount while it covers nothing.
-        {
-          figure: entry.amount === 0 && entry.stated === null ? undefined : translator.money(entry.amount),
-          figureColour: 'muted' as const,
-        }
-      : signedFigure(translator, tint === 'in' ? entry.amount : -entry.amount);
   return (
     <Row
       title={title}
@@ -62,8 +69,7 @@ export function EntryLine({ entry, dated, without, ...row }: Props): ReactElemen
           : detail
       }
       look={lookOfEntry(entry)}
-
-      {...figure}
+      {...figureOf(translator, entry)}
       {...row}
     />
   );

@@ -1,3 +1,5 @@
+import Download from '@icons/download';
+import Share from '@icons/share-2';
 import ShieldCheck from '@icons/shield-check';
 import TriangleAlert from '@icons/triangle-exclamation-point';
 import type { ReactElement } from 'react';
@@ -33,8 +35,20 @@ export function BackupReminder(): ReactElement | null {
       testID={failed ? 'copy-failed' : 'backup-reminder'}
     >
       <Inline wrap>
-        <Button grow label={t('common.save')} onPress={() => send(book, 'save')} testID="reminder-save" />
-        <Button grow label={t('common.share')} onPress={() => send(book, 'share')} testID="reminder-share" />
+        <Button
+          grow
+          icon={Download}
+          label={t('common.save')}
+          onPress={() => send(book, 'save')}
+          testID="reminder-save"
+        />
+        <Button
+          grow
+          icon={Share}
+          label={t('common.share')}
+          onPress={() => send(book, 'share')}
+          testID="reminder-share"
+        />
       </Inline>
     </Callout>
   );

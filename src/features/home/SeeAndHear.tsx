@@ -11,13 +11,14 @@ import { SpeakButton } from '@/widgets/SpeakButton';
 export function SeeAndHear({ figures }: { figures: HomeFigures }): ReactElement {
   const { t, spoken } = useTranslator();
   const go = useGo();
-  const { cash, month, hasDebts, owedToMe, iOwe } = figures;
+  const { cash, todaySales, month, hasDebts, owedToMe, iOwe } = figures;
   const line = (label: string, amount: Thousandths): { label: string; amount: Thousandths } => ({
     label,
     amount,
   });
   const lines = [
     line(t('common.cashBalance'), cash),
+    line(t('home.todaySales'), todaySales),
     line(t('home.monthIncome'), month.income),
     line(t('home.monthExpenses'), month.outflow),
     line(t(month.profit < 0 ? 'home.monthLoss' : 'home.monthProfit'), Math.abs(month.profit)),

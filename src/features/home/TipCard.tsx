@@ -1,41 +1,22 @@
 import Lightbulb from '@icons/lightbulb';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
-import { monthOf, type Day } from '@/books/calendar/day';
-import { useBook } from '@/hooks/book';
+import type { ReactElement } from 'react';
+import { monthOf } from '@/books/calendar/day';
+import { useLiveSoon } from '@/hooks/book';
 import { useGo } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { useAction } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
-import type { Book } from '@/store/database/book';
-import type { Tip } from '@/store/queries/tips';
+import { tipFor } from '@/store/queries/tips';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Layout';
 import { Callout } from '@/ui/Status';
 
-/** A tip is worked out once Home has been still this long, so that it never holds up a figure or a sale. */
-const IDLE_MS = 1500;
-
-async function findTip(book: Book, today: Day): Promise<Tip | null> {
-  const { tipFor } = await import('@/store/queries/tips');
-  return book.read((db) => tipFor(db, today));
-}
-
-/** It is looked for again whenever `figures` changes. */
-export function TipCard({ figures }: { figures: unknown }): ReactElement | null {
+export function TipCard(): ReactElement | null {
   const { t, money, nameOf } = useTranslator();
-  const book = useBook();
   const go = useGo();
   const act = useAction();
   const today = useToday();
-  const focused = useIsFocused();
-  const [tip, setTip] = useState<Tip | null>(null);
-  useEffect(() => {
-    const timer = focused
-      ? setTimeout(() => void findTip(book, today).then(setTip, () => setTip(null)), IDLE_MS)
-      : undefined;
-    return () => clearTimeout(timer);
-  }, [book, today, focused, figures]);
+  const tip = useLiveSoon(tipFor, today);
   if (!tip) return null;
 
   const { id, kind, about, amount, days = 0, range, lost = 0, estimate } = tip;
@@ -45,8 +26,8 @@ export function TipCard({ figures }: { figures: unknown }): ReactElement | null 
     lost: money(lost),
     days,
   });
-  const dismiss = async (): Promise<unknown> =>
-    (await act((writer) => writer.put('memos', [{ id, value: monthOf(today) }]))) && setTip(null);
+  const dismiss = (): Promise<unknown> =>
+    act((writer) => writer.put('memos', [{ id, value: monthOf(today) }]));
   function open(): void {
     if (range) go.navigate('Report', { name: 'story', range });
     else if (about && kind === 'oldDebt') go.navigate('Account', { accountId: about.id });

@@ -1,96 +1,127 @@
-import type { ReactElement } from 'react';
-import { newId } from '@/books/records/id';
-import { BUILT_IN } from '@/books/records/kinds';
-import { useLive } from '@/hooks/book';
-import { useRecordForm } from '@/hooks/forms/useRecordForm';
+import ArrowRight from '@icons/arrow-right';
+import { useState, type ReactElement } from 'react';
+import { addDays, type Day } from '@/books/calendar/day';
+import { dayToClose, isCountedNextDay } from '@/books/postings/dayClosing';
+import type { TagLink } from '@/books/records/tag';
+import { useLive, useOnce, useProfile } from '@/hooks/book';
 import { useParams } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { useLeave } from '@/hooks/useLeave';
 import { useTranslator } from '@/i18n/useTranslator';
-import { presetCategory } from '@/presets/presetCategory';
-import { settleTill, type TillCause } from '@/store/commands/till';
-import { accountOn } from '@/store/queries/statements';
+import { getDayTotal, type StoredTotal } from '@/store/queries/dayTotals';
 import { Button } from '@/ui/Button';
-import { Fact } from '@/ui/figures/Fact';
-import { Card, Inline } from '@/ui/Layout';
+import { TextField } from '@/ui/fields/TextField';
+import { Inline } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
-import { Text } from '@/ui/Text';
-import { WalletField } from '@/widgets/AccountPicker';
-import { AmountPad } from '@/widgets/AmountPad';
+import { DeleteEntryButton } from '@/widgets/DeleteEntry';
+import { TagField } from '@/widgets/TagPicker';
+import { AllSalesForm } from './AllSalesForm';
+import { closingRows, walletsOnDay, type Typed } from './closingRows';
+import { DayChoice } from './DayChoice';
+import { useCloseDay } from './useCloseDay';
+import { WalletClosingCard } from './WalletClosingCard';
 
-/** Count the till, see the difference, and settle it in one tap. */
-export default function CloseDayScreen(): ReactElement {
-  const translator = useTranslator();
-  const { t, money } = translator;
-  const form = useRecordForm(
-    {
-      id: newId(),
-      walletId: useParams<'CloseDay'>()?.walletId ?? (BUILT_IN.wallet as string),
-      amount: null as number | null,
-    },
-    { 'lines.0.amount': 'amount' },
+interface Props {
+  edited?: StoredTotal;
+  /** Counts only this wallet. */
+  walletId?: string;
+}
+
+function CloseDayForm({ edited, walletId }: Props): ReactElement {
+  const { t } = useTranslator();
+  const { startDate } = useProfile();
+  const today = useToday();
+  // A form that is left open over midnight stays on the day that it was opened for.
+  const [opened] = useState(() => ({ day: today, hour: new Date().getHours() }));
+  const latest = dayToClose(opened.day, opened.hour, startDate);
+  const [date, setDate] = useState(edited?.date ?? latest);
+  const [typed, setTyped] = useState<Record<string, Typed>>({});
+  const [extras, setExtras] = useState<{ note?: string; tag?: TagLink | null }>({});
+  const leave = useLeave(
+    () => Object.values(typed).some(({ amount }) => (amount ?? null) !== null) || extras.note !== undefined,
   );
-  const { id, walletId, amount: counted } = form.values;
-  const leave = useLeave(() => counted !== null);
-  // What is dated tomorrow has not left the till yet.
-  const expected = useLive(accountOn, walletId, useToday())?.balance;
-  const difference =
-    counted === null || Number.isNaN(counted) || expected === undefined ? null : counted - expected;
-  const amount = Math.abs(difference ?? 0);
+  const { fault, clearFault, save } = useCloseDay();
 
-  const entry = { id, walletId, amount, note: t('close.note') };
-  const category = presetCategory(translator, 'expense', 'otherCosts', 'receipt');
-  const settle = async (cause: TillCause): Promise<unknown> =>
-    (await form.save((writer) => settleTill(writer, { ...entry, cause, category }), {
-      done: translator.labelled(t(`close.causes.${cause}`), money(amount)),
-    })) && leave();
-  const causes: TillCause[] = !difference
-    ? []
-    : difference > 0
-      ? ['sales', 'putIn']
-      : ['tookHome', 'expense'];
-  const footer = difference !== null && (
-    <>
-      <Text
-        type="strong"
-        colour={difference < 0 ? 'out' : 'in'}
-        maxFontSizeMultiplier={1.3}
-        aria-live="polite"
-        testID="difference"
-      >
-        {t(difference === 0 ? 'close.same' : difference > 0 ? 'close.more' : 'close.less', {
-          amount: money(amount),
-        })}
-      </Text>
-      <Inline style={{ alignItems: 'stretch' }}>
-        {causes.map((cause) => (
-          <Button
-            key={cause}
-            small
-            label={t(`close.causes.${cause}`)}
-            onPress={() => settle(cause)}
-            testID={`cause-${cause}`}
-            style={{ flex: 1 }}
-          />
-        ))}
-        {difference === 0 && <Button grow label={t('common.done')} onPress={() => leave()} testID="done" />}
-      </Inline>
-    </>
+  const nextDay = edited
+    ? edited.nextDay && edited.date === date
+    : isCountedNextDay(date, opened.day, opened.hour);
+  const day = useLive(walletsOnDay, { date, nextDay, edited });
+  const only = edited?.accountId ?? walletId;
+  const counting =
+    walletId === undefined ? {} : { [walletId]: { basis: 'count', ...typed[walletId] } as Typed };
+  const all = day ? closingRows(day, { ...typed, ...counting }, edited?.id) : [];
+  const rows = all
+    .filter(({ accountId }) => (only ?? accountId) === accountId)
+    .map((row) => ({ ...row, ...extras }));
+  const errorAt = (field: string): string | undefined => (fault?.field === field ? fault.message : undefined);
+
+  function change(accountId: string, values: Typed): void {
+    clearFault();
+    setTyped({ ...typed, [accountId]: { ...typed[accountId], ...values } });
+  }
+  function choose(next: Day): void {
+    clearFault();
+    setDate(next);
+  }
+  const saved = async (): Promise<boolean | null> => day?.date === date && save(date, rows);
+  async function saveAndGoOn(): Promise<void> {
+    if (!(await saved())) return;
+    setTyped({});
+    setDate(addDays(date, 1));
+  }
+
+  const footer = (
+    <Inline wrap>
+      {!edited && date < latest && (
+        <Button
+          grow
+          small
+          kind="soft"
+          icon={ArrowRight}
+          label={t('close.saveAndNext')}
+          onPress={saveAndGoOn}
+          testID="save-next"
+        />
+      )}
+      <Button grow label={t('common.save')} onPress={async () => (await saved()) && leave()} testID="save" />
+    </Inline>
   );
   return (
     <Screen title={t('common.closeDay')} footer={footer}>
-      <WalletField label={t('common.wallet')} {...form.field('walletId')} />
-      <Card>
-        <Fact label={t('close.expected')} figure={expected === undefined ? '' : money(expected)} />
-      </Card>
-      <AmountPad
-        label={t('close.counted')}
-        {...form.field('amount')}
-        error={Number.isNaN(counted) ? t('problems.notANumber') : form.field('amount').error}
-      />
-      <Text type="caption" colour="muted">
-        {t('close.why')}
-      </Text>
+      <DayChoice value={date} onChange={choose} error={errorAt('date')} latest={latest} />
+      {rows.map((row) => (
+        <WalletClosingCard
+          key={row.accountId}
+          row={row}
+          others={all.flatMap(({ wallet }) => (wallet.id === row.accountId ? [] : wallet))}
+          countsNow={!edited && (date >= opened.day || nextDay)}
+          amountError={errorAt(row.accountId)}
+          causeError={errorAt(`cause-${row.accountId}`)}
+          onChange={(values) => change(row.accountId, values)}
+        />
+      ))}
+      <TagField value={rows[0]?.tag ?? null} onChange={(tag) => setExtras({ ...extras, tag })} />
+      {edited && (
+        <>
+          <TextField
+            label={t('common.note')}
+            maxLength={200}
+            value={extras.note ?? edited.note}
+            onChange={(note) => setExtras({ ...extras, note })}
+            testID="note"
+          />
+          <DeleteEntryButton entryId={edited.id} onGone={leave} />
+        </>
+      )}
     </Screen>
   );
+}
+
+/** The evening: each wallet's takings or what is in it, the difference and what it was, then Save. */
+export default function CloseDayScreen(): ReactElement | null {
+  const { entryId, walletId } = useParams<'CloseDay'>() ?? {};
+  const edited = useOnce(getDayTotal, entryId);
+  if (entryId === undefined) return <CloseDayForm walletId={walletId} />;
+  if (!edited) return null;
+  return edited.basis === 'allSales' ? <AllSalesForm total={edited} /> : <CloseDayForm edited={edited} />;
 }

@@ -1,5 +1,4 @@
 import ArrowLeftRight from '@icons/arrow-left-right';
-import Calculator from '@icons/calculator';
 import Plus from '@icons/plus';
 import { useState, type ReactElement } from 'react';
 import { sum } from '@/books/numbers/money';
@@ -11,7 +10,7 @@ import { useTranslator } from '@/i18n/useTranslator';
 import { moneyAccounts } from '@/store/queries/wallets';
 import { Button } from '@/ui/Button';
 import { SignFigure } from '@/ui/figures/Fact';
-import { lookOf, MONEY_IN, MONEY_OUT } from '@/ui/pictures/looks';
+import { EVENING, lookOf, MONEY_IN, MONEY_OUT } from '@/ui/pictures/looks';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
@@ -66,7 +65,7 @@ export default function MoneyScreen(): ReactElement {
       title={t('money.title')}
       footer={
         <Button
-          icon={Calculator}
+          icon={EVENING.shape}
           label={t('common.closeDay')}
           onPress={() => go.navigate('CloseDay')}
           testID="close-day"

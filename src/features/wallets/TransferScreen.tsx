@@ -60,7 +60,7 @@ function TransferForm({ kinds, values, saved }: LoadedTransfer & { saved: boolea
       cost: costName
         ? { amount: cost ?? 0, category: presetCategory(translator, 'expense', costName, 'percent') }
         : undefined,
-      closing: closing ? presetCategory(translator, 'otherIncome', 'savingsGain', 'piggyBank') : undefined,
+      closing: closing ? presetCategory(translator, 'otherIncome', 'savingsGain', 'users') : undefined,
     };
     const lender = await book.read((db) => getAccount(db, transfer.toAccountId));
     const forced = { amount: savings ?? 0, name: t('loan.savingsWith', { name: lender?.name ?? '' }) };

@@ -1,50 +1,103 @@
+import type { Day } from '@/books/calendar/day';
+import type { Shortfall, SurplusCause } from '@/books/entries/dayTotalFields';
+import type { DayTotal, NewEntry } from '@/books/entries/entry';
+import { ValidationError } from '@/books/errors';
 import type { Thousandths } from '@/books/numbers/money';
 import { BUILT_IN } from '@/books/records/kinds';
 import type { Writer } from '../database/writer';
-import { dayTotalsOn } from '../queries/dayTotals';
+import { closingsOn } from '../queries/dayTotals';
 import { firstCategoryId, presetCategoryId, type PresetCategory } from './categories';
 
-export type TillCause = 'sales' | 'putIn' | 'tookHome' | 'expense';
-
-interface Difference {
+/** What the owner says of one wallet. With no amount, she says nothing of it. */
+export interface WalletClosing extends Partial<Pick<DayTotal, 'note' | 'tag'>> {
   id: string;
-  walletId: string;
-  amount: Thousandths;
-  note: string;
-  cause: TillCause;
-  /** Where an expense is filed. */
-  category: PresetCategory;
+  accountId: string;
+  basis: 'takings' | 'count';
+  amount: Thousandths | null;
+  nextDay: boolean;
+  surplus: SurplusCause | null;
+  shortfall: Shortfall['cause'] | null;
+  /** The wallet that a shortfall went into. */
+  movedTo: string | null;
 }
 
-/** Records, today, why a wallet holds more or less than the books say. */
-export async function settleTill(
+export interface DayClosing {
+  date: Day;
+  wallets: readonly WalletClosing[];
+}
+
+/** Where differences are filed, in the user's language. */
+export type DifferenceCategories = Record<'expense' | 'missing' | 'found', PresetCategory>;
+
+/** A count must match whatever is corrected later, so it has a cause for either sign. */
+async function shortfallOf(
   writer: Writer,
-  { walletId, cause, category, ...rest }: Difference,
+  { basis, shortfall, movedTo, accountId }: WalletClosing,
+  categories: DifferenceCategories,
+): Promise<Shortfall | null> {
+  const cause = shortfall ?? (basis === 'count' ? 'unknown' : null);
+  if (cause === null) return null;
+  if (cause === 'tookHome') return { cause, accountId: BUILT_IN.owner };
+  if (cause !== 'moved')
+    return {
+      cause,
+      categoryId: await presetCategoryId(writer, categories[cause === 'expense' ? cause : 'missing']),
+    };
+  if (movedTo === null || movedTo === accountId) throw new ValidationError('sameAccount');
+  return { cause, accountId: movedTo };
+}
+
+async function surplusOf(
+  writer: Writer,
+  wallet: WalletClosing,
+  categories: DifferenceCategories,
+): Promise<Pick<DayTotal, 'surplus' | 'categoryId'>> {
+  const surplus = wallet.basis === 'takings' ? 'sales' : (wallet.surplus ?? 'unknown');
+  const [saved] = await writer.find('entries', [wallet.id]);
+  if (saved?.kind === 'dayTotal' && saved.surplus === surplus)
+    return { surplus, categoryId: saved.categoryId };
+  const categoryId = await (surplus === 'unknown'
+    ? presetCategoryId(writer, categories.found)
+    : firstCategoryId(writer, 'sale'));
+  return { surplus, categoryId };
+}
+
+/**
+ * Saves a day's takings and counts. A wallet has one for each day. One that keeps its id keeps its place among the
+ * day's entries, and one with a new id takes in all that has been entered so far. A refused amount's field is its
+ * wallet's id.
+ */
+export async function closeDay(
+  writer: Writer,
+  { wallets, date }: DayClosing,
+  categories: DifferenceCategories,
 ): Promise<void> {
-  const entry = { ...rest, date: writer.today };
-  if (cause === 'tookHome')
-    return writer.put('entries', [
-      { ...entry, kind: 'transfer', accountId: walletId, toAccountId: BUILT_IN.owner },
-    ]);
-  if (cause === 'putIn')
-    return writer.put('entries', [
-      { ...entry, kind: 'transfer', accountId: BUILT_IN.owner, toAccountId: walletId },
-    ]);
-  const categoryId = await (cause === 'sales'
-    ? firstCategoryId(writer, 'sale')
-    : presetCategoryId(writer, category));
-  // This is money that the books did not have, so it is in no day's total.
-  const outsideTotals =
-    cause === 'sales' ? (await dayTotalsOn(writer.db, [entry.date])).map(({ id }) => id) : [];
-  const lines = [{ id: entry.id, amount: entry.amount }];
-  await writer.put('entries', [
-    {
-      ...entry,
-      kind: cause === 'sales' ? 'sale' : 'expense',
-      accountId: walletId,
-      categoryId,
-      lines,
-      outsideTotals,
-    },
-  ]);
+  const given = wallets.filter(({ amount }) => amount !== null);
+  if (given.length === 0) throw new ValidationError('nothingToClose', wallets[0]?.accountId);
+  const saved = await closingsOn(writer.db, date);
+  const superseded = saved.filter(({ accountId }) => wallets.some((each) => each.accountId === accountId));
+  await writer.remove(
+    'entries',
+    superseded.flatMap(({ id }) => (given.some((each) => each.id === id) ? [] : id)),
+  );
+  for (const wallet of given) {
+    const { id, accountId, basis, amount, note, tag } = wallet;
+    if (Number.isNaN(amount)) throw new ValidationError('notANumber', accountId);
+    const nextDay = basis === 'count' && wallet.nextDay;
+    const entry: NewEntry = {
+      ...(await surplusOf(writer, wallet, categories)),
+      id,
+      date,
+      note,
+      tag,
+      kind: 'dayTotal',
+      accountId,
+      basis,
+      amount: amount as Thousandths,
+      nextDay,
+      holds: nextDay ? [] : saved.find((each) => each.id === id)?.holds,
+      shortfall: await shortfallOf(writer, wallet, categories),
+    };
+    await writer.put('entries', [entry]);
+  }
 }

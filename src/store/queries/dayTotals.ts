@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Day } from '@/books/calendar/day';
-import type { Transaction } from '@/books/entries/entry';
+import type { DayTotal, Transaction } from '@/books/entries/entry';
 import type { Thousandths } from '@/books/numbers/money';
 import { splitTotals } from '@/books/postings/dayTotals';
 import type { Db } from '../database/book';
@@ -8,30 +8,44 @@ import { statement, type Param } from '../database/prepared';
 import { entries } from '../database/schema';
 import { isOneOf } from '../database/sql';
 
+const TOTALS = sql`select date, id, seq, note, details,
+    coalesce((select sum(amount) from postings where seq = entries.seq and accountId = details->>'accountId'), 0)
+  from entries indexed by entriesDayTotals where kind = 'dayTotal'`;
+
 const totalsOfDays = statement(
-  (days: Param<Iterable<Day>>) => sql`select date, id, seq, amount,
-      (select amount from postings where seq = entries.seq and accountId is not null)
-    from entries indexed by entriesDayTotals where kind = 'dayTotal' and ${isOneOf(entries.date, days)} order by date, seq`,
+  (days: Param<Iterable<Day>>) => sql`${TOTALS} and ${isOneOf(entries.date, days)} order by date, seq`,
 );
+const totalsSince = statement((day: Param<Day>) => sql`${TOTALS} and date >= ${day} order by date, seq`);
 
 const salesOfDay = statement(
   (day: Param<Day>) =>
     sql`select id, amount, details->'outsideTotals' from entries where date = ${day} and kind = 'sale'`,
 );
 
-export interface StoredTotal {
-  id: string;
-  seq: number;
-  date: Day;
-  amount: Thousandths;
-  /** What its postings add to the books now. */
+export interface StoredTotal extends Omit<DayTotal, 'kind' | 'digits' | 'createdAt' | 'updatedAt'> {
+  /** What its postings add to its account now. */
   posted: Thousandths;
 }
 
-/** In entry order within each day. */
+type TotalRow = [date: Day, id: string, seq: number, note: string, details: string, posted: number];
+
+function fromRow([date, id, seq, note, details, posted]: TotalRow): StoredTotal {
+  return { ...(JSON.parse(details) as StoredTotal), date, id, seq, note, posted };
+}
+
+/** Of every basis, by day and then in entry order. */
+export async function dayTotalsSince(db: Db, day: Day | undefined): Promise<StoredTotal[]> {
+  return day === undefined ? [] : (await totalsSince<TotalRow>(db, day)).map(fromRow);
+}
+
+/** The totals of all sales on these days, in entry order within each day. */
 export async function dayTotalsOn(db: Db, days: Iterable<Day>): Promise<StoredTotal[]> {
-  const rows = await totalsOfDays<[Day, string, number, number, number | null]>(db, days);
-  return rows.map(([date, id, seq, amount, posted]) => ({ date, id, seq, amount, posted: posted ?? 0 }));
+  return (await totalsOfDays<TotalRow>(db, days)).map(fromRow).filter(({ basis }) => basis === 'allSales');
+}
+
+/** A day's takings and counts, in entry order. */
+export async function closingsOn(db: Db, day: Day): Promise<StoredTotal[]> {
+  return (await totalsOfDays<TotalRow>(db, [day])).map(fromRow).filter(({ basis }) => basis !== 'allSales');
 }
 
 export async function salesOn(
@@ -53,4 +67,9 @@ export async function recordedInTotal(db: Db, day: Day, id: string): Promise<Tho
     splitTotals([...totals, { id, amount: 0 }], await salesOn(db, day)).find((total) => total.id === id)
       ?.recorded ?? 0
   );
+}
+
+export async function getDayTotal(db: Db, id: string | undefined): Promise<StoredTotal | null> {
+  const [row] = id === undefined ? [] : await db.values<TotalRow>(sql`${TOTALS} and id = ${id}`);
+  return row ? fromRow(row) : null;
 }

@@ -30,9 +30,8 @@ async function asListed(db: Db, entry: Entry, deleted: readonly Entry[]): Promis
     ? ((await getEntry(db, entry.originalId)) ?? deleted.find(({ id }) => id === entry.originalId))
     : undefined;
   const stated = statedAmount(entry);
-  const derived = new Map([
-    [entry.seq, entry.kind === 'dayTotal' || entry.kind === 'writeOff' ? (stated ?? 0) : 0],
-  ]);
+  const asStated = entry.kind === 'writeOff' || (entry.kind === 'dayTotal' && entry.basis !== 'count');
+  const derived = new Map([[entry.seq, asStated ? (stated ?? 0) : 0]]);
   // What it refers to may have gone since, and then it cannot come back either.
   const postings = await postingsFor(db, [entry], () => original, derived).catch((error: unknown) => {
     if (error instanceof ValidationError) return [];

@@ -1,17 +1,22 @@
-import ArrowDown from '@icons/arrow-down';
 import ArrowLeftRight from '@icons/arrow-left-right';
-import ArrowUp from '@icons/arrow-up';
 import Ban from '@icons/ban';
 import ClipboardList from '@icons/clipboard-list';
+import CircleMinus from '@icons/circle-minus';
+import CirclePlus from '@icons/circle-plus';
+import Moon from '@icons/moon';
+import TriangleAlert from '@icons/triangle-exclamation-point';
 import { isIncome, type AccountKind, type EntryType, type ItemKind } from '@/books/records/kinds';
 import { PAINTS, type Paint } from '../theme';
 import type { IconShape } from './Icon';
 import type { Look } from './Picture';
 import { PICTURES, type PictureName } from './pictures';
 
-/** One arrow and one colour for money in, and one for money out, everywhere. */
-export const MONEY_IN = { shape: ArrowDown, tint: 'in' } as const satisfies Look;
-export const MONEY_OUT = { shape: ArrowUp, tint: 'out' } as const satisfies Look;
+/** A coin with a plus is money in, and one with a minus is money out, as their figures are signed. */
+export const MONEY_IN = { shape: CirclePlus, tint: 'in' } as const satisfies Look;
+export const MONEY_OUT = { shape: CircleMinus, tint: 'out' } as const satisfies Look;
+/** Closing the day. */
+export const EVENING = { shape: Moon, tint: 'accent' } as const satisfies Look;
+export const WARNING = { shape: TriangleAlert, tint: 'warning' } as const satisfies Look;
 
 export function directionOf(type: EntryType): Look & { tint: 'in' | 'out' | 'accent' } {
   if (type === 'transfer') return { shape: ArrowLeftRight, tint: 'accent' };
@@ -29,8 +34,8 @@ const USUAL: Record<EntryType | AccountKind | ItemKind, Look> = {
   customer: { shape: PICTURES.user, tint: 'teal' },
   supplier: { shape: PICTURES.truck, tint: 'orange' },
   loan: { shape: PICTURES.landmark, tint: 'purple' },
-  savings: { shape: PICTURES.piggyBank, tint: 'pink' },
   deposits: { shape: ClipboardList, tint: 'purple' },
+  savings: { shape: PICTURES.users, tint: 'pink' },
   owner: { shape: PICTURES.house, tint: 'yellow' },
   writtenOff: { shape: Ban, tint: 'neutral' },
   letOff: { shape: Ban, tint: 'in' },
