@@ -13,7 +13,7 @@ export default defineConfig({
   workers: '75%',
   use: {
     baseURL: `http://127.0.0.1:${port}`,
-    viewport: { width: 360, height: 640 },
+    viewport: { width: 360, height: 568 },
     locale: 'en-US',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

@@ -96,8 +96,9 @@ tour('money', async (app, stop) => {
   await app.tap('back', 'account-loan');
   await stop('loan-account', 'account-balance');
   await app.tap('back', 'close-day');
-  await app.keys('5000');
-  await stop('close-day', 'difference');
+  await app.tap('basis-count-cash');
+  await app.fill({ 'takings-cash': 90_000_000 });
+  await stop('close-day', 'cause-putIn');
 });
 
 tour('inventory', async (app, stop) => {

@@ -43,3 +43,25 @@ write(
     ),
   ),
 );
+
+// What people at home write for each currency, such as Ksh: its signs in every locale of the countries that use it.
+const locales = require('cldr-core/availableLocales.json').availableLocales.full;
+const { likelySubtags } = require('cldr-core/supplemental/likelySubtags.json').supplemental;
+const countryOf = (locale) => /-([A-Z]{2})$/.exec(likelySubtags[locale] ?? locale)?.[1];
+function signsOf(code) {
+  const countries = byRegion.flatMap(([country, used]) => (used.includes(code) ? country : []));
+  const signs = [...languages, ...locales.filter((locale) => countries.includes(countryOf(locale)))].flatMap(
+    (locale) => {
+      const { currencies } = require(`cldr-numbers-full/main/${locale}/currencies.json`).main[locale].numbers;
+      return [currencies[code]?.symbol, currencies[code]?.['symbol-alt-narrow']];
+    },
+  );
+  const typeable = signs.filter(
+    (sign) => sign && sign !== code && /^[\p{Script=Latin}\p{Sc}\s./]+$/u.test(sign),
+  );
+  return [...new Set(typeable)].join(' ');
+}
+write(
+  'src/i18n/currencySigns.generated.json',
+  Object.fromEntries(codes.map((code) => [code, signsOf(code)]).filter(([, signs]) => signs !== '')),
+);

@@ -12,6 +12,7 @@ const PICTURES = {
   sale: [['tile-bread', 'tile-bread'], 'amount'],
   accounting: [['save', 'close-notice', 'tab-accounting'], 'entry'],
   debts: [['tab-home', 'owed-to-me'], 'debt'],
+  evening: [['back', 'close-day'], 'takings-cash'],
   story: [['back', 'month-profit'], 'line'],
   inventory: [['back', 'tab-inventory'], 'item-bread'],
   plan: [['tab-plan'], 'planned-income'],
@@ -26,7 +27,7 @@ await once(server.stdout, 'data');
 const browser = await chromium.launch({ executablePath: chromiumPath() });
 try {
   for (const [language, locale] of Object.entries(LOCALES)) {
-    const page = await browser.newPage({ locale, viewport: { width: 360, height: 716 } });
+    const page = await browser.newPage({ locale, viewport: { width: 360, height: 568 } });
     const onShow = (testId) => page.getByTestId(testId).filter({ visible: true }).first();
     await page.clock.setSystemTime(new Date('2026-03-27T12:00:00'));
     await page.goto(`http://127.0.0.1:${PORT}/`);

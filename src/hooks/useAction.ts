@@ -1,3 +1,4 @@
+import Trash from '@icons/trash';
 import { useState, type ReactNode } from 'react';
 import { Question, ValidationError } from '@/books/errors';
 import { currentTranslator } from '@/i18n/useTranslator';
@@ -6,6 +7,7 @@ import type { Book } from '@/store/database/book';
 import type { ActionOptions, Command, Done } from '@/store/database/perform';
 import type { AccountWithBalance } from '@/store/queries/lookups';
 import { confirm, notify, useOverlays } from '@/ui/overlays/overlays';
+import { PICTURES } from '@/ui/pictures/pictures';
 import { useBook } from './book';
 import { answerTo } from './questions';
 import { canSpeak, readAloud } from './speech';
@@ -53,6 +55,7 @@ async function act<Result>(
         ? undefined
         : {
             label: currentTranslator().t('common.undo'),
+            icon: PICTURES.undo,
             testID: 'undo',
             onPress: () => takeBack(book, actionId, text ?? '', undoKeeps),
           };
@@ -61,7 +64,9 @@ async function act<Result>(
     // Any earlier notice goes too: its Undo is no longer the last action's.
     if (text !== undefined || actionId !== null || useOverlays.getState().notice?.progress !== undefined)
       notify(
-        text === undefined ? null : { text, action, listen, warning: overdrawnWarning(outcome.overdrawn) },
+        text === undefined
+          ? null
+          : { text, action, listen, local: true, warning: overdrawnWarning(outcome.overdrawn) },
       );
     onDone?.();
     return outcome;
@@ -96,7 +101,7 @@ async function takeBack(book: Book, actionId: number, what: string, keep?: 'dele
   });
   // An undone change of language takes a turn to reach the words.
   await yieldToUi();
-  if (undone) notify({ text: currentTranslator().t('common.undoneWhat', { what }) });
+  if (undone) notify({ text: currentTranslator().t('common.undoneWhat', { what }), local: true });
 }
 
 /** Runs a command as one user action: asks what it needs to, says how it went and offers Undo. */
@@ -134,6 +139,8 @@ export function useDelete(): (question: string, command: Command, content?: Reac
       message: t('common.keptAWhile'),
       label: t('common.delete'),
       danger: true,
+      icon: Trash,
+      look: { shape: Trash, tint: 'out' },
     });
     return agreed && (await run(command, { keep: 'deleted', done: t('common.deleted') })) !== null;
   };

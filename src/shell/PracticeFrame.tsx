@@ -1,10 +1,18 @@
 import RotateCcw from '@icons/rotate-ccw';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { switchBook } from '@/hooks/bookName';
+import {
+  SafeAreaInsetsContext,
+  SafeAreaProvider,
+  SafeAreaView,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { useLive } from '@/hooks/book';
+import { ownTranslator, switchBook } from '@/hooks/bookName';
 import { useAction, type Act } from '@/hooks/useAction';
-import { currentTranslator, useTranslator } from '@/i18n/useTranslator';
+import type { Translator } from '@/i18n/translator';
+import { currentTranslator, setLanguage, useTranslator } from '@/i18n/useTranslator';
+import { getProfile } from '@/store/queries/lookups';
 import { Button, IconButton } from '@/ui/Button';
 import { confirm, notify } from '@/ui/overlays/overlays';
 import { Icon } from '@/ui/pictures/Icon';
@@ -13,10 +21,16 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { space, themedStyles } from '@/ui/theme';
 
-async function fill(act: Act): Promise<void> {
+async function fill(act: Act, translator: Translator): Promise<void> {
   const { fillPracticeBook } = await import('@/features/practice/practiceBook');
   notify(null);
-  await act((writer) => fillPracticeBook(writer, currentTranslator()));
+  setLanguage(translator.language, translator.currency);
+  await act((writer) => fillPracticeBook(writer, translator));
+}
+
+/** The banner has taken the status bar's room. A browser would give the screens that room a second time. */
+function BelowBanner({ children }: { children: ReactNode }): ReactNode {
+  return <SafeAreaInsetsContext value={{ ...useSafeAreaInsets(), top: 0 }}>{children}</SafeAreaInsetsContext>;
 }
 
 /** Marks everything in the practice book as such, and fills the book when it is empty. */
@@ -25,9 +39,16 @@ export function PracticeFrame({ empty, children }: { empty: boolean; children: R
   const styles = useStyles();
   const act = useAction();
 
+  const profile = useLive(getProfile);
+  // Its names and prices are those of the language and currency that it was made in, so another needs a new book.
+  const [own] = useState(ownTranslator);
+  const [suited, setSuited] = useState(false);
+  if (!suited && profile?.language === own.language && profile.currency === own.currency) setSuited(true);
+  const unfit = empty || (profile !== undefined && !suited);
+
   useEffect(() => {
-    if (empty) void fill(act);
-  }, [empty, act]);
+    if (unfit) void fill(act, own);
+  }, [unfit, act, own]);
 
   async function startAfresh(): Promise<void> {
     if (
@@ -37,7 +58,7 @@ export function PracticeFrame({ empty, children }: { empty: boolean; children: R
         label: t('practice.afresh'),
       })
     )
-      await fill(act);
+      await fill(act, currentTranslator());
   }
   return (
     <View style={styles.frame}>
@@ -67,7 +88,9 @@ export function PracticeFrame({ empty, children }: { empty: boolean; children: R
           style={styles.leave}
         />
       </SafeAreaView>
-      <SafeAreaProvider>{empty ? <Screen title={t('common.working')} /> : children}</SafeAreaProvider>
+      <SafeAreaProvider>
+        <BelowBanner>{empty || !suited ? <Screen title={t('common.working')} /> : children}</BelowBanner>
+      </SafeAreaProvider>
     </View>
   );
 }

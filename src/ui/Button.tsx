@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.m,
   },
-  stacked: { flexDirection: 'column', gap: 0, paddingHorizontal: space.s },
+  stacked: { flexDirection: 'column', gap: 0, paddingHorizontal: space.xs },
   grow: { flexGrow: 1 },
   icon: { alignItems: 'center', borderRadius: radius.m },
 });

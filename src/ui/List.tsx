@@ -1,14 +1,24 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { space } from './theme';
+
+interface Props<Thing> extends FlatListProps<Thing> {
+  /** What is being searched for or filtered by. When it changes, the list goes back to its top. */
+  topOn?: string;
+}
 
 /**
  * The one list for anything that can be long. Its rows bring their own padding. A sheet with a list of its own must
  * stand beside this one, not in its header or rows, or a browser takes the two for one list.
  */
-export function List<Thing>(props: FlatListProps<Thing>): ReactElement {
+export function List<Thing>({ topOn, ...props }: Props<Thing>): ReactElement {
+  const list = useRef<FlatList<Thing>>(null);
+  useEffect(() => {
+    if (topOn !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [topOn]);
   return (
     <FlatList
+      ref={list}
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={2}
       windowSize={9}

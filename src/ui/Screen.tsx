@@ -7,7 +7,7 @@ import { useTranslator } from '@/i18n/useTranslator';
 import { KeyboardArea } from '@/platform/KeyboardArea';
 import { IconButton } from './Button';
 import { OverlayHost } from './overlays/OverlayHost';
-import { useEarlierNotice, useIsFront, type Notice } from './overlays/overlays';
+import { useEarlierNotice, useFrontScreen, useIsFront, type Notice } from './overlays/overlays';
 import { Scroll } from './Scroll';
 import { Text } from './Text';
 import { space, themedStyles } from './theme';
@@ -52,7 +52,9 @@ function useIsFocused(): boolean {
 /** A part of its own, so that covering a screen does not draw its frame again. */
 function OverlaysInFront(): ReactNode {
   const earlier = useContext(EarlierNotice);
-  return useIsFront(useIsFocused()) && <OverlayHost except={earlier} />;
+  const focused = useIsFocused();
+  useFrontScreen(focused);
+  return useIsFront(focused) && <OverlayHost except={earlier} />;
 }
 
 export function Screen({

@@ -5,6 +5,10 @@ const IDLE_MS = 5000;
 
 let lastTap = -Infinity;
 
+export function tappedSince(moment: number): boolean {
+  return lastTap > moment;
+}
+
 export function noteTap(): void {
   lastTap = performance.now();
 }

@@ -3,9 +3,8 @@ import { CURRENCIES } from '@/books/numbers/currency';
 import { ACTIVITIES, MODULES, type Activity } from '@/books/records/kinds';
 import type { Profile } from '@/books/records/profile';
 import { matching } from '@/books/search';
-import names from '@/i18n/currencyNames.generated.json';
+import { currencyName, currencyWords } from '@/i18n/currencies';
 import { LANGUAGE_OPTIONS } from '@/i18n/languages';
-import { capitalised } from '@/i18n/translator';
 import { useTranslator } from '@/i18n/useTranslator';
 import { KITS } from '@/presets/starterKits';
 import { Choice, Toggle } from '@/ui/fields/Choice';
@@ -37,8 +36,7 @@ export function LanguageField({ onChange }: { onChange: (language: string) => vo
 export function CurrencyField({ value, onChange, ...field }: Bound<string>): ReactElement {
   const { t, language } = useTranslator();
   const [search, setSearch] = useState<string | null>(null);
-  const known: Record<string, Record<string, string> | undefined> = names;
-  const nameOf = (code: string): string => capitalised((known[language] ?? known.en)?.[code] ?? code);
+  const nameOf = (code: string): string => currencyName(code, language);
   const codes = [
     ...CURRENCIES.filter((code) => code === value),
     ...CURRENCIES.filter((code) => code !== value),
@@ -57,7 +55,7 @@ export function CurrencyField({ value, onChange, ...field }: Bound<string>): Rea
           title={t('settings.currency')}
           chosen={value}
           search={{ value: search, onChange: setSearch }}
-          options={matching(codes, search, (code) => `${code} ${nameOf(code)}`).map((code) => ({
+          options={matching(codes, search, (code) => currencyWords(code, language)).map((code) => ({
             id: code,
             title: nameOf(code),
             detail: code,

@@ -4,8 +4,7 @@ import Search from '@icons/search';
 import X from '@icons/x';
 import { useState, type ReactElement } from 'react';
 import { addMonths, latestEntryDay, monthOf, monthRange } from '@/books/calendar/day';
-import { readNumber } from '@/books/numbers/readNumber';
-import { matching, searchKey } from '@/books/search';
+import { searchKey } from '@/books/search';
 import { useLive, usePages, useProfile } from '@/hooks/book';
 import { useGo } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
@@ -26,13 +25,11 @@ import { EmptyState } from '@/ui/Status';
 import { space } from '@/ui/theme';
 import { DayList } from './DayList';
 import { CategoryFilterSheet, Filters, type Chosen } from './Filters';
+import { SearchTotal } from './SearchTotal';
 import { Totals } from './Totals';
 
-/** A search goes through every month. */
 function listOrSearch(db: Db, filter: EntrySearch, after: EntryCursor | null): Promise<EntryPage> {
-  return filter.search === ''
-    ? entryPage(db, filter, after)
-    : searchEntries(db, { ...filter, range: undefined }, after);
+  return filter.search === '' ? entryPage(db, filter, after) : searchEntries(db, filter, after);
 }
 
 export default function AccountingScreen(): ReactElement {
@@ -54,12 +51,21 @@ export default function AccountingScreen(): ReactElement {
     types: chosen.type && [chosen.type],
     categoryId: chosen.categoryId,
   };
-  const { rows, more } = usePages(listOrSearch, {
-    ...filter,
-    search,
-    categoryIds: search === '' ? [] : matching(categories, search, translator.nameOf).map(({ id }) => id),
-    amount: readNumber(search, translator.numberStyle('amount')) || undefined,
-  });
+  // A search goes through every month.
+  const wanted: EntrySearch =
+    search === ''
+      ? { ...filter, search }
+      : {
+          ...filter,
+          search,
+          range: undefined,
+          labels: Object.fromEntries(
+            categories.map((category) => [category.id, translator.nameOf(category)]),
+          ),
+          money: { ...translator.numberStyle('amount'), signs: [translator.symbol, translator.currency] },
+        };
+  const { rows, more } = usePages(listOrSearch, wanted);
+  const asked = [search, chosen.type, chosen.categoryId].join();
   const total = useLive(listTotal, filter);
   const days = useLive(totalsByDay, filter);
 
@@ -78,6 +84,7 @@ export default function AccountingScreen(): ReactElement {
           {total && <Totals total={total} types={filter.types} />}
         </Card>
       )}
+      {search !== '' && rows?.length !== 0 && <SearchTotal key={asked} search={wanted} />}
       <Filters
         chosen={chosen}
         onChange={setChosen}
@@ -127,6 +134,7 @@ export default function AccountingScreen(): ReactElement {
       <DayList
         rows={rows}
         more={more}
+        topOn={asked}
         totals={search === '' ? days : undefined}
         header={header}
         empty={<EmptyState look={{ shape: PICTURES.bookOpen }} text={empty} />}

@@ -13,6 +13,7 @@ import { EntryRow, signedFigure } from '@/widgets/EntryRow';
 interface Props {
   rows: readonly ListedPart[] | undefined;
   more: () => void;
+  topOn?: string;
   totals?: Record<Day, ListTotal>;
   header?: ReactElement;
   empty: ReactElement;
@@ -39,16 +40,16 @@ function DayHeading({ day, total }: { day: Day; total?: ListTotal }): ReactEleme
 }
 
 /** Entries under a heading for each day. */
-export function DayList({ rows, more, totals, header, empty }: Props): ReactElement {
+export function DayList({ rows, more, topOn, totals, header, empty }: Props): ReactElement {
   const lines = rows?.flatMap((entry, place): (Day | ListedPart)[] =>
     entry.date === rows[place - 1]?.date ? [entry] : [entry.date, entry],
   );
   return (
     <List
       data={lines}
+      topOn={topOn}
       extraData={totals}
       keyExtractor={(line) => (typeof line === 'string' ? line : rowKey(line))}
-
       renderItem={({ item: line }) =>
         typeof line === 'string' ? (
           <DayHeading day={line} total={totals?.[line]} />

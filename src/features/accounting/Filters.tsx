@@ -43,7 +43,7 @@ export function Filters({
           icon={type === chosen.type ? X : directionOf(type).shape}
           label={t(`types.${type}`)}
           selected={type === chosen.type}
-          onPress={() => onChange({ type: type === chosen.type ? undefined : type })}
+          onPress={() => onChange({ ...chosen, type: type === chosen.type ? undefined : type })}
           testID={`filter-${type}`}
         />
       ))}

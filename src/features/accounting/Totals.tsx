@@ -7,9 +7,16 @@ import { Inline } from '@/ui/Layout';
 import { directionOf, MONEY_IN, MONEY_OUT } from '@/ui/pictures/looks';
 
 /** Income and expenses, of which a list that is filtered by type shows only its own. */
-export function Totals({ total, types }: { total: ListTotal; types?: readonly EntryType[] }): ReactElement {
+export function Totals({
+  total,
+  types,
+}: {
+  total: ListTotal | undefined;
+  types?: readonly EntryType[];
+}): ReactElement {
   const { t, money } = useTranslator();
-  const onlyMoved = total.moved > 0 && total.income === 0 && total.outflow === 0;
+  const shown = (amount?: number): string => (amount === undefined ? '…' : money(amount));
+  const onlyMoved = !!total && total.moved > 0 && total.income === 0 && total.outflow === 0;
   const has = (wanted: (type: string) => boolean): boolean => types?.some(wanted) ?? !onlyMoved;
   return (
     <Inline wrap gap="none">
@@ -18,7 +25,7 @@ export function Totals({ total, types }: { total: ListTotal; types?: readonly En
           label={t('common.income')}
           look={MONEY_IN}
           colour="in"
-          figure={money(total.income)}
+          figure={shown(total?.income)}
           testID="list-income"
         />
       )}
@@ -27,7 +34,7 @@ export function Totals({ total, types }: { total: ListTotal; types?: readonly En
           label={t('common.expenses')}
           look={MONEY_OUT}
           colour="out"
-          figure={money(total.outflow)}
+          figure={shown(total?.outflow)}
           testID="list-expenses"
         />
       )}
@@ -35,7 +42,7 @@ export function Totals({ total, types }: { total: ListTotal; types?: readonly En
         <FigureCell
           label={t('types.transfer')}
           look={directionOf('transfer')}
-          figure={money(total.moved)}
+          figure={shown(total?.moved)}
           testID="list-moved"
         />
       )}

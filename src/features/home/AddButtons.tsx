@@ -18,11 +18,11 @@ export function AddButtons(): ReactElement {
       label={label}
       onPress={() => go.navigate('TransactionForm', { type })}
       testID={`add-${type}`}
-      style={{ flexGrow: share }}
+      style={{ flexGrow: share, flexShrink: 1 }}
     />
   );
   return (
-    <Inline wrap style={{ alignItems: 'stretch' }}>
+    <Inline gap="xs" style={{ alignItems: 'stretch' }}>
       {button('sale', 'in', t('home.addSale'), 4)}
       {button('purchase', 'danger', t('home.addPurchase'), 1)}
       {button('expense', 'danger', t('home.addExpense'), 1)}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useLive, useLiveSoon, useProfile } from '@/hooks/book';
 import { useCopyFailed } from '@/hooks/safekeeping';
@@ -9,6 +10,7 @@ import { Later } from '@/ui/Later';
 import { Stack } from '@/ui/Layout';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { Screen } from '@/ui/Screen';
+import { Revealed } from '@/ui/Scroll';
 import { Callout } from '@/ui/Status';
 import { ComingUpCard } from '@/widgets/comingUp/ComingUpCard';
 import { AddButtons } from './AddButtons';
@@ -23,6 +25,11 @@ import { SeeAndHear } from './SeeAndHear';
 import { Shortcuts } from './Shortcuts';
 import { TodaySign } from './TodaySign';
 
+/** A day that has just been closed brings Home back to its top, where its card is. */
+function BackToTop({ on }: { on: string }): ReactElement {
+  return <Revealed on={useIsFocused() ? on : undefined} style={{ position: 'absolute' }} />;
+}
+
 export default function HomeScreen(): ReactElement {
   const { t } = useTranslator();
   const { name, modules } = useProfile();
@@ -34,6 +41,7 @@ export default function HomeScreen(): ReactElement {
     <Screen title={name} actions={figures && <SeeAndHear figures={figures} />} footer={<AddButtons />}>
       {figures && favourites && (
         <Stack gap="s">
+          {figures.closed && <BackToTop on={figures.closed.savedAt} />}
           <TodaySign figures={figures} />
           {figures.overdrawn.map((wallet) => (
             <BelowZero key={wallet.id} wallet={wallet} cash={figures.cash} />

@@ -1,3 +1,4 @@
+import Eye from '@icons/eye';
 import Lightbulb from '@icons/lightbulb';
 import type { ReactElement } from 'react';
 import { monthOf } from '@/books/calendar/day';
@@ -42,7 +43,7 @@ export function TipCard(): ReactElement | null {
     >
       <Inline wrap>
         <Button grow kind="plain" label={t('tips.dismiss')} onPress={dismiss} testID="dismiss-tip" />
-        <Button grow label={t('tips.look')} onPress={open} testID="open-tip" />
+        <Button grow icon={Eye} label={t('tips.look')} onPress={open} testID="open-tip" />
       </Inline>
     </Callout>
   );

@@ -1,7 +1,6 @@
 import CalendarDays from '@icons/calendar-days';
 import ChartBar from '@icons/chart-bar';
 import FileText from '@icons/file-text';
-import Scale from '@icons/scale';
 import Trend from '@icons/trending-up';
 import { useState, type ReactElement } from 'react';
 import { periodAround, PERIODS, type Period } from '@/books/calendar/period';
@@ -14,9 +13,10 @@ import { moneyAccounts } from '@/store/queries/wallets';
 import { journalText } from '@/store/sheets/journal';
 import { Chip, Strip } from '@/ui/Chip';
 import { Stepper } from '@/ui/fields/Stepper';
-import { Card, Inline, Stack } from '@/ui/Layout';
+import { Card, Divider, Inline, Stack } from '@/ui/Layout';
 import type { IconShape } from '@/ui/pictures/Icon';
-import { directionOf, lookOf } from '@/ui/pictures/looks';
+import { lookOf } from '@/ui/pictures/looks';
+import type { Look } from '@/ui/pictures/Picture';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -45,6 +45,15 @@ export function ReportsScreen(): ReactElement {
     <Row
       title={t(`reports.names.${name}`)}
       look={{ shape }}
+      onPress={() => open.report(name, range)}
+      testID={`report-${name}`}
+    />
+  );
+  const question = (asked: 'earned' | 'went' | 'have', name: ReportName, look: Look): ReactElement => (
+    <Row
+      title={t(`reports.questions.${asked}`)}
+      detail={t(`reports.answers.${asked}`)}
+      look={look}
       onPress={() => open.report(name, range)}
       testID={`report-${name}`}
     />
@@ -97,20 +106,17 @@ export function ReportsScreen(): ReactElement {
           </Card>
         )}
       </Stack>
-      <Section title={t('reports.howGoing')}>
-        {row('story', PICTURES.star)}
-        {row('categories', ChartBar)}
-        {row('items', PICTURES.tag)}
-        {row('weekdays', CalendarDays)}
-        {row('trend', Trend)}
-        {row('tags', PICTURES.boxes)}
-      </Section>
+      <Card flush>
+        {question('earned', 'story', { shape: PICTURES.star, tint: 'in' })}
+        <Divider />
+        {question('went', 'cashFlow', { shape: PICTURES.wallet, tint: 'out' })}
+        <Divider />
+        {question('have', 'worth', { shape: PICTURES.store, tint: 'accent' })}
+      </Card>
       <Section title={t('reports.toShow')}>
         <ShareSummaryRow />
         {row('summary', PICTURES.handshake)}
         {row('profitAndLoss', PICTURES.coins)}
-        {row('worth', Scale)}
-        {row('cashFlow', directionOf('transfer').shape)}
         {wallets.map((wallet) => (
           <Row
             key={wallet.id}
@@ -128,6 +134,13 @@ export function ReportsScreen(): ReactElement {
           onPress={giveJournal}
           testID="export-journal"
         />
+      </Section>
+      <Section title={t('reports.closer')}>
+        {row('categories', ChartBar)}
+        {row('items', PICTURES.tag)}
+        {row('weekdays', CalendarDays)}
+        {row('trend', Trend)}
+        {row('tags', PICTURES.boxes)}
       </Section>
     </Screen>
   );

@@ -1,7 +1,10 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { createStore } from 'zustand';
+import type { Day } from '@/books/calendar/day';
 import { currencyOfRegion } from '@/books/numbers/currency';
 import { newId } from '@/books/records/id';
 import type { Activity } from '@/books/records/kinds';
+import type { Profile } from '@/books/records/profile';
 import { switchBook } from '@/hooks/bookName';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useToday } from '@/hooks/today';
@@ -27,18 +30,33 @@ import { RestoreButton } from './RestoreButton';
 
 const HALF = { flexGrow: 1, flexBasis: textWide(140) };
 
+interface Values extends Pick<Profile, 'name' | 'currency' | 'startDate' | 'modules'> {
+  activityType: Activity;
+  openingCash: number | null;
+  ticked: ItemName[];
+}
+
+function blank(region: string | null, startDate: Day): Values {
+  return {
+    name: '',
+    activityType: 'shop',
+    currency: currencyOfRegion(region) ?? '',
+    startDate,
+    modules: { accounting: true, inventory: true, plan: true },
+    openingCash: null,
+    ticked: [],
+  };
+}
+
+/** What was filled in waits here while the practice book is open. */
+const setAside = createStore<Values | null>(() => null);
+
 export default function SetupScreen(): ReactElement {
   const translator = useTranslator();
   const { t, language, region } = translator;
-  const form = useRecordForm({
-    name: '',
-    activityType: 'shop' as Activity,
-    currency: currencyOfRegion(region) ?? '',
-    startDate: useToday(),
-    modules: { accounting: true, inventory: true, plan: true },
-    openingCash: null as number | null,
-    ticked: [] as ItemName[],
-  });
+  const today = useToday();
+  const form = useRecordForm(setAside.getState() ?? blank(region, today));
+  useEffect(() => setAside.setState(null, true), []);
   const { openingCash, ticked, ...profile } = form.values;
   const suggested = profile.modules.inventory ? KITS[profile.activityType].items : [];
   const currency = form.field('currency');
@@ -71,7 +89,10 @@ export default function SetupScreen(): ReactElement {
           kind="soft"
           icon={PICTURES.graduationCap}
           label={t('practice.open')}
-          onPress={() => switchBook('practice')}
+          onPress={() => {
+            setAside.setState(form.values, true);
+            switchBook('practice');
+          }}
           testID="open-practice"
           style={HALF}
         />

@@ -10,14 +10,16 @@ import { useLeave } from '@/hooks/useLeave';
 import { useTranslator } from '@/i18n/useTranslator';
 import { getDayTotal, type StoredTotal } from '@/store/queries/dayTotals';
 import { Button } from '@/ui/Button';
+import { FieldError } from '@/ui/fields/Field';
 import { TextField } from '@/ui/fields/TextField';
 import { Inline } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
+import { Revealed } from '@/ui/Scroll';
 import { DeleteEntryButton } from '@/widgets/DeleteEntry';
 import { TagField } from '@/widgets/TagPicker';
 import { AllSalesForm } from './AllSalesForm';
 import { closingRows, walletsOnDay, type Typed } from './closingRows';
-import { DayChoice } from './DayChoice';
+import { DayChoice, MissedDays } from './DayChoice';
 import { useCloseDay } from './useCloseDay';
 import { WalletClosingCard } from './WalletClosingCard';
 
@@ -87,8 +89,17 @@ function CloseDayForm({ edited, walletId }: Props): ReactElement {
     </Inline>
   );
   return (
-    <Screen title={t('common.closeDay')} footer={footer}>
-      <DayChoice value={date} onChange={choose} error={errorAt('date')} latest={latest} />
+    <Screen
+      title={t('common.closeDay')}
+      actions={<DayChoice value={date} onChange={choose} />}
+      footer={footer}
+    >
+      {errorAt('date') !== undefined && (
+        <Revealed on={errorAt('date')}>
+          <FieldError error={errorAt('date')} testID="date" />
+        </Revealed>
+      )}
+      {!edited && <MissedDays value={date} onChange={choose} latest={latest} />}
       {rows.map((row) => (
         <WalletClosingCard
           key={row.accountId}

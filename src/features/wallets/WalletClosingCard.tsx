@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { SURPLUS_CAUSES } from '@/books/entries/dayTotalFields';
 import { PAYING_IN } from '@/books/postings/dayClosing';
 import { useTranslator } from '@/i18n/useTranslator';
+import { textWide } from '@/platform/font';
 import type { AccountWithBalance } from '@/store/queries/lookups';
 import { Chip } from '@/ui/Chip';
 import { FieldError } from '@/ui/fields/Field';
 import { NumberField } from '@/ui/fields/NumberField';
-import { GAPS, Card, Inline } from '@/ui/Layout';
+import { Card, GAPS, Inline } from '@/ui/Layout';
 import { Icon, type IconShape } from '@/ui/pictures/Icon';
 import { lookOf, MONEY_IN, MONEY_OUT } from '@/ui/pictures/looks';
 import { Picture } from '@/ui/pictures/Picture';
@@ -73,13 +74,14 @@ function Causes({ row, others, onChange }: Pick<Props, 'row' | 'others' | 'onCha
       {answers.map(({ id, label, icon, chosen, typed }) => (
         <Chip
           key={id}
+          stacked
           role="radio"
           label={label}
           icon={icon}
           selected={chosen}
           onPress={() => onChange(typed)}
           testID={`cause-${id}`}
-          style={{ flexGrow: 1 }}
+          style={{ flexGrow: 1, minWidth: '30%' }}
         />
       ))}
     </Inline>
@@ -128,24 +130,31 @@ export function WalletClosingCard({
   ].join(' · ');
   const field = { value: amount, onChange: (typed: number | null) => onChange({ amount: typed }) };
   return (
-    <Card gap="s" style={{ padding: space.m }} testID={`closing-${wallet.id}`}>
-      <Inline>
-        <Picture {...lookOf(wallet)} size={28} />
-        <Heading type="strong">{nameOf(wallet)}</Heading>
-      </Inline>
-      <Inline wrap role="radiogroup" aria-label={nameOf(wallet)} style={{ alignItems: 'stretch' }}>
-        {(['takings', 'count'] as const).map((way) => (
-          <Chip
-            key={way}
-            role="radio"
-            label={labels[way]}
-            icon={way === 'takings' ? PICTURES.handCoins : PICTURES.wallet}
-            selected={way === basis}
-            onPress={() => onChange({ basis: way })}
-            testID={`basis-${way}-${wallet.id}`}
-            style={{ flexGrow: 1 }}
-          />
-        ))}
+    <Card
+      gap="xs"
+      style={{ paddingHorizontal: space.m, paddingVertical: space.s }}
+      testID={`closing-${wallet.id}`}
+    >
+      <Inline wrap>
+        <Inline style={{ flexGrow: 1, flexShrink: 1, flexBasis: textWide(100) }}>
+          <Picture {...lookOf(wallet)} size={28} />
+          <Heading type="label">{nameOf(wallet)}</Heading>
+        </Inline>
+        <Inline gap="xs" role="radiogroup" aria-label={nameOf(wallet)}>
+          {(['takings', 'count'] as const).map((way) => (
+            <Chip
+              key={way}
+              stacked
+              role="radio"
+              label={labels[way]}
+              icon={way === 'takings' ? PICTURES.handCoins : PICTURES.wallet}
+              selected={way === basis}
+              maxFontSizeMultiplier={1.3}
+              onPress={() => onChange({ basis: way })}
+              testID={`basis-${way}-${wallet.id}`}
+            />
+          ))}
+        </Inline>
       </Inline>
       <NumberField
         {...field}

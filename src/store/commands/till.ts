@@ -76,6 +76,12 @@ export async function closeDay(
   if (given.length === 0) throw new ValidationError('nothingToClose', wallets[0]?.accountId);
   const saved = await closingsOn(writer.db, date);
   const superseded = saved.filter(({ accountId }) => wallets.some((each) => each.accountId === accountId));
+  const known = await writer.find(
+    'entries',
+    given.map(({ id }) => id),
+  );
+  if (superseded.length > 0 && known.some((entry) => entry.date !== date))
+    throw new ValidationError('closedAlready', 'date');
   await writer.remove(
     'entries',
     superseded.flatMap(({ id }) => (given.some((each) => each.id === id) ? [] : id)),

@@ -1,5 +1,4 @@
 import { buildReport } from '@/features/reports/builders';
-import { loadDraft } from '@/features/transaction/loadDraft';
 import { loadTransfer } from '@/features/wallets/loadTransfer';
 import { describeEntry } from '@/i18n/describeEntry';
 import { Translator } from '@/i18n/translator';
@@ -10,6 +9,7 @@ import { saveCategory } from '../commands/categories';
 import { addItem, askIfItemNameTaken } from '../commands/items';
 import { recordTransfer } from '../commands/transfers';
 import { getEntry } from '../queries/entries';
+import { getDayTotal } from '../queries/dayTotals';
 import { entryPage } from '../queries/entryList';
 import { partsDeletedWith } from '../queries/listedParts';
 import { getAccount } from '../queries/lookups';
@@ -88,10 +88,7 @@ describe("a day's total", () => {
     const id = await shop.record('sale', 40, { inDayTotal });
     await shop.record('sale', 50, { id });
     expect(await sales()).toBe(total);
-    expect(
-      (await shop.read(loadDraft, { entryId }, { type: 'sale', today: shop.today, digits: 2 })).lines[0]
-        .amount,
-    ).toBe(k(300));
+    expect((await shop.read(getDayTotal, entryId)).amount).toBe(k(300));
   });
 
   test('stays what was typed when a sale in it is corrected, deleted or moved', async () => {

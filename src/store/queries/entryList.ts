@@ -69,6 +69,11 @@ export function entriesIn({ itemId, weekdayOf }: EntryFilter): SQL | undefined {
   );
 }
 
+/** Holds for an entry with such a posting. Unlike `exists`, SQLite never turns it into a join over every line. */
+export function hasPosting(condition: SQL | undefined): SQL {
+  return sql`(select 1 from postings where ${and(sql`postings.seq = entries.seq`, condition)} limit 1)`;
+}
+
 /** An entry's place in the list, and which of its parts the filter asks for. */
 export type Place = [date: Day, seq: number, parts: string];
 
@@ -102,7 +107,7 @@ export async function placesWhere(
     onDay && sql`${onDay} and entries.date = dayNotes.date`,
     entriesIn(filter),
     condition,
-    sql`exists (select 1 from ${own})`,
+    hasPosting(postingsIn(filter)),
   );
   const parts = postingsIn(filter) ? sql`(select group_concat(part) from ${own})` : sql`''`;
   return listed(

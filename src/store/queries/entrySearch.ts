@@ -1,55 +1,137 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { Thousandths } from '@/books/numbers/money';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import { searchKey } from '@/books/search';
+import { searchTerms, type MoneyStyle, type Term } from '@/books/searchTerms';
 import type { Db } from '../database/book';
-import { accounts, entries, entryItems, items, postings } from '../database/schema';
+import { statement, type Param } from '../database/prepared';
+import { entries, postings } from '../database/schema';
 import { isOneOf } from '../database/sql';
-import { pageOf, placesWhere, type EntryCursor, type EntryFilter, type EntryPage } from './entryList';
-import { hasWords } from './lookups';
+import {
+  hasPosting,
+  pageOf,
+  placesWhere,
+  type EntryCursor,
+  type EntryFilter,
+  type EntryPage,
+} from './entryList';
+import { postedTotal, type ListTotal } from './entryTotals';
 
 export interface EntrySearch extends Omit<EntryFilter, 'itemId'> {
   search: string;
-  /** The categories whose label, as the user sees it, has the words. */
-  categoryIds?: readonly string[];
-  /** What the search reads as, if it is a number. */
-  amount?: Thousandths;
+  /** The categories' labels as the user sees them, by id. */
+  labels?: Readonly<Record<string, string>>;
+  /** Without it, no word is read as an amount. */
+  money?: MoneyStyle;
 }
+
+/** A term, and all that has it in its name. */
+interface Named extends Term {
+  itemIds: string[];
+  accountIds: string[];
+  categoryIds: string[];
+}
+
+const namesWith = statement(
+  (word: Param<string>) => sql`select 'item', id from items where instr(search, ${word})
+    union all select 'account', id from accounts where instr(search, ${word}) and preset is null`,
+);
+
+async function namedTerms(db: Db, { search, labels = {}, money }: EntrySearch): Promise<Named[]> {
+  const named: Named[] = [];
+  for (const term of searchTerms(search, money)) {
+    const found = await namesWith<[string, string]>(db, term.word);
+    const idsOf = (wanted: string): string[] => found.flatMap(([table, id]) => (table === wanted ? id : []));
+    const categoryIds = Object.entries(labels).flatMap(([id, label]) =>
+      searchKey(label).includes(term.word) ? id : [],
+    );
+    named.push({ ...term, itemIds: idsOf('item'), accountIds: idsOf('account'), categoryIds });
+  }
+  return named;
+}
+
+const inNote = ({ word }: Term): SQL => sql`instr(${entries.search}, ${word})`;
 
 /** GLOB is many times faster than `instr` on a long text. Brackets make its special characters plain. */
-function dayHasWords(search: string): SQL | undefined {
-  const patterns = searchKey(search)
-    .split(' ')
-    .map((word) => `*${word.replace(/[*?[]/g, '[$&]')}*`);
-  return and(...patterns.map((pattern) => sql`dayNotes.search glob ${pattern}`));
+const inDayNotes = ({ word }: Term): SQL =>
+  sql`dayNotes.search glob ${`*${word.replace(/[*?[]/g, '[$&]')}*`}`;
+
+/** Alone, an amount is the one that a row shows. Beside other words it may be a line's, as in "sugar 300". */
+function hasAmount(amount: number, alone: boolean): SQL {
+  const posted = hasPosting(eq(postings.amount, amount));
+  return alone
+    ? sql`(entries.amount = ${amount} or entries.kind in ('dayTotal', 'writeOff', 'transfer') and ${posted})`
+    : sql`(entries.amount = ${amount} or ${hasPosting(sql`abs(postings.amount) = ${amount}`)})`;
 }
 
-/** A page of the entries whose note, item, person, category or amount is what was searched for. */
+/** The ways, other than its note, in which an entry can have a term. With `indexed`, SQLite starts from the names. */
+function otherWays(
+  { itemIds, accountIds, categoryIds, amount }: Named,
+  alone: boolean,
+  indexed: boolean,
+): SQL[] {
+  const named = (ids: string[], table: string, column: string): SQL | false => {
+    const own = sql`${sql.raw(table)} where ${isOneOf(sql.raw(column), ids)}`;
+    if (ids.length === 0) return false;
+    return indexed ? sql`entries.seq in (select seq from ${own})` : hasPosting(isOneOf(sql.raw(column), ids));
+  };
+  return [
+    named(accountIds, 'postings', 'accountId'),
+    named(itemIds, 'entryItems', 'itemId'),
+    categoryIds.length > 0 && hasPosting(isOneOf(postings.categoryId, categoryIds)),
+    amount !== undefined && hasAmount(amount, alone),
+  ].flatMap((way) => way || []);
+}
+
+interface Way {
+  condition: SQL | undefined;
+  /** Narrows it to the days whose notes have the words. */
+  onDay?: SQL;
+}
+
+/** Notes and names have an index. A category or an amount has to be tried on every entry. */
+function costOf({ itemIds, accountIds, categoryIds, amount }: Named): number {
+  return categoryIds.length > 0 || amount !== undefined ? Infinity : itemIds.length + accountIds.length;
+}
+
+/** A word that more names have is in so many entries that reading the newest ones fills a page sooner. */
+const FEW_NAMES = 20;
+
+/** Each way finds some of the entries that have every term: it starts from the cheapest term, and checks the others. */
+async function waysFor(db: Db, search: EntrySearch): Promise<Way[]> {
+  const terms = (await namedTerms(db, search)).sort((a, b) => costOf(a) - costOf(b) || 0);
+  const [first, ...rest] = terms;
+  if (!first) return [];
+  const others = and(...rest.map((term) => or(inNote(term), ...otherWays(term, false, false))));
+  const onlyInNotes = rest.filter((term) => costOf(term) === 0);
+  return [
+    { condition: and(inNote(first), others), onDay: and(...[first, ...onlyInNotes].map(inDayNotes)) },
+    ...otherWays(first, rest.length === 0, rest.length === 0 || costOf(first) <= FEW_NAMES).map((way) => ({
+      condition: and(way, others),
+    })),
+  ];
+}
+
+/** A page of the entries that have every word, in their note, items, people, category or amount. */
 export async function searchEntries(
   db: Db,
-  { search, categoryIds = [], amount, ...filter }: EntrySearch,
+  search: EntrySearch,
   after: EntryCursor | null,
 ): Promise<EntryPage> {
-  const named = await db.values<
-    [string, string]
-  >(sql`select 'item', id from ${items} where ${hasWords(items.search, search) ?? sql`false`}
-    union all select 'account', id from ${accounts} where preset is null and ${hasWords(accounts.search, search) ?? sql`false`}`);
-  const idsOf = (wanted: string): string[] => named.flatMap(([table, id]) => (table === wanted ? id : []));
-  const [itemIds, accountIds] = [idsOf('item'), idsOf('account')];
+  const found = (await waysFor(db, search)).map(({ condition, onDay }) =>
+    placesWhere(db, search, after, condition, { onDay }),
+  );
+  return pageOf(db, await Promise.all(found), search);
+}
 
-  const posted = (condition: SQL): SQL =>
-    sql`exists (select 1 from postings where postings.seq = entries.seq and ${condition})`;
-  const ways = [
-    accountIds.length > 0 &&
-      sql`entries.seq in (select seq from postings where ${isOneOf(postings.accountId, accountIds)})`,
-    categoryIds.length > 0 && posted(isOneOf(postings.categoryId, categoryIds)),
-    amount !== undefined &&
-      sql`(entries.amount = ${amount} or entries.kind in ('dayTotal', 'writeOff', 'transfer') and ${posted(eq(postings.amount, amount))})`,
-    itemIds.length > 0 &&
-      sql`entries.seq in (select seq from entryItems where ${isOneOf(entryItems.itemId, itemIds)})`,
-  ];
-  const found = ways.flatMap((way) => (way ? [placesWhere(db, filter, after, way)] : []));
-  const noted = placesWhere(db, filter, after, hasWords(entries.search, search), {
-    onDay: dayHasWords(search),
-  });
-  return pageOf(db, await Promise.all([noted, ...found]), filter);
+/** What all that a search finds adds up to. It reads every match, so ask for it after the first page. */
+export async function searchTotal(db: Db, search: EntrySearch): Promise<ListTotal> {
+  const found = (await waysFor(db, search)).map(({ condition, onDay }) =>
+    onDay
+      ? sql`select seq from dayNotes cross join entries on entries.date = dayNotes.date where ${onDay} and ${condition}`
+      : sql`select seq from entries where ${condition}`,
+  );
+  return postedTotal(
+    db,
+    search,
+    found.length === 0 ? sql`false` : sql`entries.seq in (${sql.join(found, sql` union `)})`,
+  );
 }

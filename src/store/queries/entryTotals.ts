@@ -1,4 +1,4 @@
-import { and, between, sql } from 'drizzle-orm';
+import { and, between, sql, type SQL } from 'drizzle-orm';
 import type { Day, DayRange } from '@/books/calendar/day';
 import type { Thousandths } from '@/books/numbers/money';
 import { flowsOfType, typeOfFlow } from '@/books/postings/flows';
@@ -36,21 +36,29 @@ async function typesOfKeys(db: Db, filter: EntryFilter): Promise<(key: string) =
   return (key) => (key === categoryId && type && (!types || types.includes(type)) ? type : undefined);
 }
 
+/** Adds up the postings that a filter asks for, of the entries that the condition holds for. */
+export async function postedTotal(db: Db, filter: EntryFilter, condition?: SQL): Promise<ListTotal> {
+  const { range, itemId, categoryId, tagId } = filter;
+  // A filter by item, category or tag meets one side of a part, and any other filter both.
+  const size =
+    (itemId ?? categoryId ?? tagId) === undefined ? sql`max(postings.amount, 0)` : sql`abs(postings.amount)`;
+  const where = and(
+    range && between(entries.date, range.from, range.to),
+    condition,
+    entriesIn(filter),
+    postingsIn(filter),
+  );
+  const sums = await db.values<[string, number]>(
+    sql`select flow, sum(${size}) from entries cross join postings on postings.seq = entries.seq where ${where} group by flow`,
+  );
+  return sums.reduce((total, [flow, amount]) => add(total, typeOfFlow(flow), amount), nothing());
+}
+
 /** What a filtered list adds up to. Only a filter that the running totals cannot answer reads its postings. */
 export async function listTotal(db: Db, filter: Ranged): Promise<ListTotal> {
   const { range, categoryId, itemId, flows, weekdayOf, role, tagId } = filter;
-  if ((role ?? itemId ?? tagId ?? weekdayOf ?? (flows && categoryId)) !== undefined) {
-    // A filter by item, category or tag meets one side of a part, and any other filter both.
-    const size =
-      (itemId ?? categoryId ?? tagId) === undefined
-        ? sql`max(postings.amount, 0)`
-        : sql`abs(postings.amount)`;
-    const sums = await db.values<
-      [string, number]
-    >(sql`select flow, sum(${size}) from entries cross join postings on postings.seq = entries.seq
-      where ${and(between(entries.date, range.from, range.to), entriesIn(filter), postingsIn(filter))} group by flow`);
-    return sums.reduce((total, [flow, amount]) => add(total, typeOfFlow(flow), amount), nothing());
-  }
+  if ((role ?? itemId ?? tagId ?? weekdayOf ?? (flows && categoryId)) !== undefined)
+    return postedTotal(db, filter);
   const typeOf = await typesOfKeys(db, filter);
   const totals = await totalsOver(db, categoryId === undefined ? 'flow' : 'category', range);
   return totals.reduce((total, { key, amount }) => add(total, typeOf(key), amount), nothing());

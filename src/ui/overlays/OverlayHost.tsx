@@ -34,7 +34,8 @@ function NoticeBar({ except }: Props): ReactElement | null {
     const timer = setTimeout(() => notify(null), NOTICE_MS);
     return () => clearTimeout(timer);
   }, [notice]);
-  if (!notice || notice === except) return null;
+  const elsewhere = useOverlays(({ screen, noticeAt }) => screen !== noticeAt.screen);
+  if (!notice || notice === except || (notice.local && elsewhere)) return null;
 
   const { text, warning, failed, progress, action, listen } = notice;
   const ink = failed ? 'out' : 'onInverse';
@@ -66,7 +67,8 @@ function NoticeBar({ except }: Props): ReactElement | null {
           </Inline>
           {action && (
             <Touchable onPress={action.onPress} testID={action.testID} style={styles.action}>
-              <Text type="strong" colour={ink} style={styles.underlined} maxFontSizeMultiplier={1.4}>
+              {action.icon && <Icon shape={action.icon} colour={ink} size={16} />}
+              <Text type="label" colour={ink} style={styles.underlined} maxFontSizeMultiplier={1.4}>
                 {action.label}
               </Text>
             </Touchable>
@@ -116,6 +118,7 @@ function DialogPanel(): ReactElement | null {
           ))}
           <Button
             kind="plain"
+            icon={X}
             label={dismiss ?? t('common.cancel')}
             onPress={() => answer(null)}
             testID="cancel"
@@ -156,7 +159,7 @@ const useStyles = themedStyles((colours) => ({
     paddingRight: space.s,
   },
   listen: { marginHorizontal: -space.m, marginVertical: -space.xs },
-  action: { paddingHorizontal: space.xs },
+  action: { alignItems: 'center', paddingHorizontal: space.xs },
   underlined: { textDecorationLine: 'underline' },
   dialog: { gap: space.l, padding: space.l, paddingTop: space.xs },
 }));

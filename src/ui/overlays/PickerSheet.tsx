@@ -47,6 +47,7 @@ export function PickerSheet({
       )}
       <List
         data={options}
+        topOn={search?.value}
         extraData={chosen}
         keyExtractor={({ id }) => id}
         renderItem={({ item: { id, ...row } }) => (

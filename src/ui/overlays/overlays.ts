@@ -1,8 +1,11 @@
+import Check from '@icons/check';
+import TriangleAlert from '@icons/triangle-exclamation-point';
 import { createContext, useEffect, useId, useState, type ReactNode } from 'react';
 import { create } from 'zustand';
 import type { ButtonKind } from '../Button';
 import type { IconShape } from '../pictures/Icon';
 import type { Look } from '../pictures/Picture';
+import { tappedSince } from '../userIdle';
 
 export interface Option<Value> {
   value: Value;
@@ -29,9 +32,11 @@ export interface Notice {
   failed?: boolean;
   /** A long job is so far along, from 0 to 1. */
   progress?: number;
+  /** It tells of an action, so it stays on the screen which that action led to. */
+  local?: boolean;
   /** Reads it aloud. */
   listen?: () => void;
-  action?: { label: string; testID?: string; onPress: () => unknown };
+  action?: { label: string; icon?: IconShape; testID?: string; onPress: () => unknown };
 }
 
 interface Overlays {
@@ -39,12 +44,22 @@ interface Overlays {
   notice: Notice | null;
   /** The screens and sheets that can show them, the front one last. */
   hosts: string[];
+  /** The screen in front. */
+  screen: string | null;
+  /** The screen that the notice belongs to, and when it came, for as long as it may follow its action to one more. */
+  noticeAt: { screen: string | null; since: number | null };
 }
 
 /** True behind the lock, where a sheet, which stands outside its screen, must not show either. */
 export const Hidden = createContext(false);
 
-export const useOverlays = create<Overlays>(() => ({ dialog: null, notice: null, hosts: [] }));
+export const useOverlays = create<Overlays>(() => ({
+  dialog: null,
+  notice: null,
+  hosts: [],
+  screen: null,
+  noticeAt: { screen: null, since: null },
+}));
 
 /** Asks in a sheet of our own, since `Alert` does nothing in a browser. Gives null if the user backs out. */
 export function ask<Value>(dialog: Dialog<Value>): Promise<Value | null> {
@@ -61,19 +76,32 @@ export function ask<Value>(dialog: Dialog<Value>): Promise<Value | null> {
 export async function confirm({
   label,
   danger,
+  icon = danger ? TriangleAlert : Check,
   ...dialog
-}: Omit<Dialog<never>, 'options'> & { label: string; danger?: boolean }): Promise<boolean> {
+}: Omit<Dialog<never>, 'options'> & { label: string; danger?: boolean; icon?: IconShape }): Promise<boolean> {
   return (
     (await ask({
       ...dialog,
-      options: [{ value: true, label, kind: danger ? 'out' : 'main', testID: 'confirm' }],
+      options: [{ value: true, label, icon, kind: danger ? 'out' : 'main', testID: 'confirm' }],
     })) ?? false
   );
 }
 
 /** Says what happened, above the main action of whichever screen is in front. */
 export function notify(notice: Notice | null): void {
-  useOverlays.setState({ notice });
+  useOverlays.setState(({ screen }) => ({ notice, noticeAt: { screen, since: performance.now() } }));
+}
+
+/** Says which screen is in front. A form that closes on Save hands its notice on; a tap that leads away does not. */
+export function useFrontScreen(focused: boolean): void {
+  const screen = useId();
+  useEffect(() => {
+    if (!focused) return;
+    useOverlays.setState(({ noticeAt }) => {
+      const follows = noticeAt.since !== null && !tappedSince(noticeAt.since);
+      return { screen, noticeAt: { screen: follows ? screen : noticeAt.screen, since: null } };
+    });
+  }, [focused, screen]);
 }
 
 /** The notice that was up when a form or sheet opened. Its Undo would there be taken for the form's Cancel. */
