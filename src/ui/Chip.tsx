@@ -35,7 +35,12 @@ export function Chip({
       style={[styles.chip, stacked && styles.stacked, selected && styles.selected, style]}
     >
       {icon && <Icon shape={icon} colour={colour} size={18} />}
-      <Text type="label" colour={colour} maxFontSizeMultiplier={maxFontSizeMultiplier}>
+      <Text
+        type="label"
+        colour={colour}
+        align={stacked ? 'center' : undefined}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </Text>
     </Touchable>

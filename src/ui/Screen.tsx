@@ -15,7 +15,8 @@ import { space, themedStyles } from './theme';
 /** Inside a tab, whether it is the chosen one; null on any other screen. */
 export const TabContext = createContext<{ chosen: boolean } | null>(null);
 
-const EarlierNotice = createContext<Notice | null>(null);
+/** Undefined outside a form. */
+const EarlierNotice = createContext<Notice | null | undefined>(undefined);
 
 /** Around the screens of one form. */
 export function InForm({ children }: { children: ReactNode }): ReactElement {
@@ -53,8 +54,8 @@ function useIsFocused(): boolean {
 function OverlaysInFront(): ReactNode {
   const earlier = useContext(EarlierNotice);
   const focused = useIsFocused();
-  useFrontScreen(focused);
-  return useIsFront(focused) && <OverlayHost except={earlier} />;
+  useFrontScreen(focused, earlier !== undefined);
+  return useIsFront(focused) && <OverlayHost except={earlier ?? null} />;
 }
 
 export function Screen({

@@ -6,6 +6,7 @@ import { useGo } from '@/hooks/navigation';
 import { useTranslator } from '@/i18n/useTranslator';
 import { walletsInUse, type AccountWithBalance } from '@/store/queries/lookups';
 import { Button } from '@/ui/Button';
+import { directionOf } from '@/ui/pictures/looks';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { Callout } from '@/ui/Status';
 
@@ -24,11 +25,18 @@ export function BelowZero({ wallet, cash }: { wallet: AccountWithBalance; cash: 
   return (
     <Callout tone="warning" icon={PICTURES.wallet} text={text} testID="below-zero">
       {fullest && (
-        <Button small label={t('money.move')} onPress={() => fill(fullest.id)} testID="move-missing" />
+        <Button
+          small
+          icon={directionOf('transfer').shape}
+          label={t('money.move')}
+          onPress={() => fill(fullest.id)}
+          testID="move-missing"
+        />
       )}
       <Button
         small
         kind={fullest ? 'plain' : 'main'}
+        icon={PICTURES.house}
         label={t('moves.putIn')}
         onPress={() => fill(BUILT_IN.owner)}
         testID="put-in-missing"

@@ -1,4 +1,5 @@
 import CalendarClock from '@icons/calendar-clock';
+import Eye from '@icons/eye';
 import type { ReactElement } from 'react';
 import { addDays, latestEntryDay, type Day } from '@/books/calendar/day';
 import { useGo } from '@/hooks/navigation';
@@ -25,7 +26,7 @@ export function FutureEntries({ lastDay }: { lastDay: Day }): ReactElement | nul
       text={t('clock.future', { day: day(lastDay) })}
       testID="future-entries"
     >
-      <Button small label={t('clock.showThem')} onPress={show} testID="show-future" />
+      <Button small icon={Eye} label={t('clock.showThem')} onPress={show} testID="show-future" />
     </Callout>
   );
 }

@@ -34,7 +34,7 @@ function NoticeBar({ except }: Props): ReactElement | null {
     const timer = setTimeout(() => notify(null), NOTICE_MS);
     return () => clearTimeout(timer);
   }, [notice]);
-  const elsewhere = useOverlays(({ screen, noticeAt }) => screen !== noticeAt.screen);
+  const elsewhere = useOverlays(({ screen, noticeAt }) => screen?.id !== noticeAt.screen?.id);
   if (!notice || notice === except || (notice.local && elsewhere)) return null;
 
   const { text, warning, failed, progress, action, listen } = notice;

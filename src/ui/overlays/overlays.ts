@@ -45,9 +45,9 @@ interface Overlays {
   /** The screens and sheets that can show them, the front one last. */
   hosts: string[];
   /** The screen in front. */
-  screen: string | null;
+  screen: { id: string; isForm: boolean } | null;
   /** The screen that the notice belongs to, and when it came, for as long as it may follow its action to one more. */
-  noticeAt: { screen: string | null; since: number | null };
+  noticeAt: { screen: Overlays['screen']; since: number | null };
 }
 
 /** True behind the lock, where a sheet, which stands outside its screen, must not show either. */
@@ -92,16 +92,17 @@ export function notify(notice: Notice | null): void {
   useOverlays.setState(({ screen }) => ({ notice, noticeAt: { screen, since: performance.now() } }));
 }
 
-/** Says which screen is in front. A form that closes on Save hands its notice on; a tap that leads away does not. */
-export function useFrontScreen(focused: boolean): void {
-  const screen = useId();
+/** Says which screen is in front. A form hands its notice on to the screen behind it; any other tap that leads away does not. */
+export function useFrontScreen(focused: boolean, isForm: boolean): void {
+  const id = useId();
   useEffect(() => {
     if (!focused) return;
     useOverlays.setState(({ noticeAt }) => {
-      const follows = noticeAt.since !== null && !tappedSince(noticeAt.since);
+      const screen = { id, isForm };
+      const follows = noticeAt.since !== null && (noticeAt.screen?.isForm || !tappedSince(noticeAt.since));
       return { screen, noticeAt: { screen: follows ? screen : noticeAt.screen, since: null } };
     });
-  }, [focused, screen]);
+  }, [focused, id, isForm]);
 }
 
 /** The notice that was up when a form or sheet opened. Its Undo would there be taken for the form's Cancel. */
