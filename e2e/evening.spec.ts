@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from './support/test';
 import { tour } from './support/tour';
 
@@ -109,6 +110,20 @@ test('missed days are caught up one after the other', async ({ app }) => {
   await app.fill({ 'takings-cash': 40 });
   await app.save();
   await app.shows({ 'today-sales': '$40.00', 'month-income': '$100.00', 'cash-balance': '$200.00' });
+});
+
+test("a format 1 book's day total opens as it was typed, and can be corrected", async ({ app }) => {
+  await app.restore(readFileSync('test/format1/shop.backup.json'));
+  const cash = async () => Number((await app.id('cash-balance').textContent()).replace(/[^\d.]/g, ''));
+  const before = await cash();
+  await app.tap('tab-accounting', 'toggle-search');
+  await app.fill({ search: '260' });
+  await app.tapText("Day's total");
+  await app.holds('amount', '260.00');
+  await app.fill({ amount: 270 });
+  await app.save();
+  await app.tap('tab-home');
+  await expect.poll(cash).toBeCloseTo(before + 10);
 });
 
 test('a search starts from the top and gives a total, and a type keeps the category', async ({
