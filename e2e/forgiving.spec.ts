@@ -13,7 +13,7 @@ test('a setting is undone, and a new language says so in that language', async (
   await undo(app);
   await app.counts('tab-plan', 1);
   await app.tap('language-fr');
-  await app.shows({ notice: 'Enregistré', undo: 'Défaire' });
+  await app.shows({ notice: 'Enregistré', undo: 'Annuler' });
   await undo(app);
   await app.shows({ 'tab-home': 'Home' });
 });

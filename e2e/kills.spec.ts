@@ -82,17 +82,19 @@ async function acceptOffers(app: App): Promise<string | null> {
         .catch(() => 0)
     )
       return 'the copy';
+    // The copy's figures stand behind the progress bar until the log has been replayed.
+    const busy = await has('job-progress');
     const offered = [
       (await has('confirm')) && 'confirm',
       (await has('set-aside')) && 'set-aside',
-      !(await has('job-progress')) && (await has('restore-copy')) && 'restore-copy',
+      !busy && (await has('restore-copy')) && 'restore-copy',
     ].find(Boolean);
     if (offered)
       await app
         .id(offered)
         .click({ timeout: 1000 })
         .catch(() => undefined);
-    calm = !offered && ((await has('cash-balance')) || (await has('opening-cash'))) ? calm + 1 : 0;
+    calm = !offered && !busy && ((await has('cash-balance')) || (await has('opening-cash'))) ? calm + 1 : 0;
   }
   if (await app.page.getByText(/copy of them is gone/).count()) return 'the copy';
   return (await app.page.getByText(/recent changes? (was|were) lost/).count()) ? 'changes' : null;

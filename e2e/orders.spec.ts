@@ -4,7 +4,7 @@ import { tour } from './support/tour';
 
 /** From Home to the page of a new order of 60, with a deposit of 20. */
 async function orderDress(app: App, ...taps: string[]) {
-  await app.tap('open-coming-up', 'add-order', 'customer');
+  await app.tap('open-more', 'open-coming-up', 'add-order', 'customer');
   await app.fill({ 'picker-search': 'Awa' });
   await app.tap('add-person');
   await app.counts('picker-search', 0);
@@ -65,7 +65,7 @@ test('an order is cancelled, opened again and delivered on credit, which falls o
 
 test('a repeating payment waits for a tap, and warns when the cash is short', async ({ app }) => {
   await app.setUp();
-  await app.tap('open-coming-up', 'add-repeat', 'save');
+  await app.tap('open-more', 'open-coming-up', 'add-repeat', 'save');
   await app.counts('purpose', 1);
   await app.tap('purpose', 'option-rent');
   await app.fill({ amount: 70 });

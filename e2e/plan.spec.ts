@@ -55,18 +55,23 @@ test('a loan is weighed, taken, and repaid from Home', async ({ app }) => {
   await app.fill({ 'loan-rate': '1,5' });
   await app.shows({ 'loan-instalment': '$28,000.00' });
   await app.tap('take-loan', 'sheet-save', 'tab-home');
-  await app.shows({ 'cash-balance': '$200,112.50', 'month-profit': '$32.50', 'next-payment': '$28,000.00' });
+  await app.shows({ 'cash-balance': '$200,112.50', 'month-profit': '$32.50' });
+  await app.tap('open-more');
+  await app.shows({ 'next-payment': '$28,000.00' });
   await app.tap('pay-loan');
   await app.save();
-  await app.shows({ 'cash-balance': '$172,112.50', 'month-profit': '-$2,967.50', 'pay-loan': /May 30/ });
+  await app.shows({ 'pay-loan': /May 30/ });
+  await app.tap('back');
+  await app.shows({ 'cash-balance': '$172,112.50', 'month-profit': '-$2,967.50' });
 });
 
 test('what if, a bought start-up cost, the review, the next plan and a tip', async ({ app }) => {
   await app.restore(undefined, '2026-04-20');
+  await app.tap('open-more');
   await app.shows({ tip: /^Unnamed customer owes \$20.00, some of it for 46 days/ });
   await app.tap('dismiss-tip');
   await app.counts('tip', 0);
-  await app.tap('tab-plan', 'plan-price', 'from-items', 'option-i_soap');
+  await app.tap('back', 'tab-plan', 'plan-price', 'from-items', 'option-i_soap');
   await app.holds('products-0-cost', '3.00');
   await app.fill({ 'fixed-costs': 520 });
   await app.shows({ 'break-even': /^Sell 10 a day/ });
@@ -138,11 +143,13 @@ test('the bakery ends March at 556 at every stage, and its loan is paid in parts
   }
 
   await app.open('2026-05-10');
-  await app.shows({ 'cash-balance': '$0.00', 'next-payment': '$120.00' });
+  await app.shows({ 'cash-balance': '$0.00' });
+  await app.tap('open-more');
+  await app.shows({ 'next-payment': '$120.00' });
   await app.tap('pay-loan');
   await app.fill({ amount: 30, cost: 10 });
   await app.save();
-  await app.tap('open-money');
+  await app.tap('back', 'open-money');
   await app.tapText('Loan');
   await app.shows({ 'loan-overdue': '$80.00', 'loan-next': '$60.00', 'loan-interest-paid': '$10.00' });
 });
@@ -206,6 +213,7 @@ test('the tip on money taken home opens last month', async ({ app }) => {
   await app.keys('20');
   await app.save();
   await app.open('2026-04-02');
+  await app.tap('open-more');
   await app.shows({ tip: /lost \$500.00, and you took home \$20.00/ });
   await app.tap('open-tip');
   await app.shows({ 'month-earned': '-$500.00' });

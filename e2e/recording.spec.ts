@@ -74,10 +74,10 @@ test("notes and coins make an amount, and today's total adds only what is not ye
     'save-and-add',
   );
   await app.holds('amount', '');
-  await app.tap('back', 'day-total');
-  await app.keys('50');
+  await app.tap('back', 'close-day');
+  await app.fill({ 'takings-cash': 50 });
   await app.save();
-  await app.shows({ notice: 'Sale of $29.75 saved', 'month-income': '$50.00' });
+  await app.shows({ 'day-sales': '$50.00', 'month-income': '$50.00' });
 });
 
 test('after Save, Home comes back with the new balance already in it', async ({ app, page }) => {

@@ -12,6 +12,7 @@ import { changePlan, saveForecast, saveStartupCost } from '@/store/commands/plan
 import { recordRefund } from '@/store/commands/refunds';
 import { recordShelfValue } from '@/store/commands/shelfValue';
 import { closeTag } from '@/store/commands/tags';
+import { closeDay } from '@/store/commands/till';
 import { recordDayTotal, recordTransaction } from '@/store/commands/transactions';
 import { recordTransfer } from '@/store/commands/transfers';
 import { undo } from '@/store/commands/undo';
@@ -21,7 +22,7 @@ import { listTotal } from '@/store/queries/entryTotals';
 import { getItem, listItems } from '@/store/queries/lookups';
 import { promiseActions } from './randomPromises';
 import { faultsOf } from './refusals';
-import { k, newBook, preset } from './testBook';
+import { DIFFERENCES, k, newBook, preset } from './testBook';
 
 export const GOODS = ['flour', 'bread', 'soap'];
 const ACCOUNTS = {
@@ -244,14 +245,27 @@ export async function randomBook(seed: number) {
         categoryId: 'sale',
         tag: tag(),
       };
-      const { income } = await shop.read(listTotal, {
-        range: { from: entry.date, to: entry.date },
-        types: ['sale'],
-      });
+      const ofDay = { range: { from: entry.date, to: entry.date }, types: ['sale'] };
+      const sold = async (role) => (await shop.read(listTotal, { ...ofDay, role })).income;
+      const income = (await sold('transaction')) + (await sold('dayTotal'));
       return {
         command: (writer) => recordDayTotal(writer, entry),
         refusals: entry.amount <= income ? ['belowRecorded'] : [],
       };
+    },
+    closeDay() {
+      const day = pick([shop.today, date(), any('sale', 'dayTotal')?.date ?? shop.today]);
+      const wallets = WALLETS.slice(below(2)).map((accountId) => ({
+        id: id(),
+        accountId,
+        basis: pick(['takings', 'count']),
+        amount: amount() * below(4),
+        nextDay: below(3) === 0,
+        surplus: pick([null, 'sales', 'putIn', 'unknown']),
+        shortfall: pick([null, 'tookHome', 'expense', 'unknown', 'moved', 'moved']),
+        movedTo: WALLETS.find((other) => other !== accountId),
+      }));
+      return { command: (writer) => closeDay(writer, { date: day, wallets }, DIFFERENCES), refusals: [] };
     },
     transfer: () => transfer(pick(places()), pick(places())),
     collect: () => pick([transfer(pick(people), pick(WALLETS)), transfer('cash', 'mill')]),

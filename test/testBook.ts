@@ -8,6 +8,7 @@ import { editItem } from '@/store/commands/itemCorrections';
 import { recordRefund } from '@/store/commands/refunds';
 import { setUpBook } from '@/store/commands/setUp';
 import { recordShelfValue } from '@/store/commands/shelfValue';
+import { closeDay } from '@/store/commands/till';
 import { recordDayTotal, recordTransaction } from '@/store/commands/transactions';
 import { recordTransfer } from '@/store/commands/transfers';
 import { recordWriteOff } from '@/store/commands/writeOffs';
@@ -47,6 +48,12 @@ async function rowsOf(db, tables: string[]) {
 
 /** A category that the app files under, as a screen would give it. */
 export const preset = (type, name: string) => ({ type, preset: name, label: name });
+
+export const DIFFERENCES = {
+  expense: preset('expense', 'otherCosts'),
+  missing: preset('otherOutflow', 'moneyMissing'),
+  found: preset('otherIncome', 'moneyFound'),
+};
 
 /** A book on real SQLite, with shorthand in plain decimals. Each type's category has the type as its id. */
 export class TestBook {
@@ -175,6 +182,16 @@ export class TestBook {
       recordDayTotal(writer, { id, date, amount: k(amount), accountId: account, categoryId: 'sale' }),
     );
     return id;
+  }
+
+  /** Closes a day, with each wallet's `takings` or `count`. */
+  close(given: Record<string, any>, date = this.today) {
+    const wallets = Object.entries(given).map(([accountId, { takings, count, ...rest }]) => ({
+      ...{ id: newId(), accountId, nextDay: false, surplus: null, shortfall: null, movedTo: null, ...rest },
+      basis: count === undefined ? 'takings' : 'count',
+      amount: maybe(takings ?? count),
+    }));
+    return this.act((writer) => closeDay(writer, { date, wallets }, DIFFERENCES));
   }
 
   /** Adds a lot or an activity. Gives what its entries carry. */

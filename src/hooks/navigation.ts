@@ -26,7 +26,6 @@ export interface Routes {
         itemId?: string;
         quantity?: Thousandths;
         accountId?: string;
-        dayTotal?: boolean;
         tag?: TagLink;
       }
     | undefined;
@@ -58,7 +57,8 @@ export interface Routes {
   TransferForm: { entryId?: string; againId?: string; fromId?: string; toId?: string; amount?: Thousandths };
   RefundForm: { entryId: string } | { againId: string } | { originalId: string };
   WriteOffForm: { entryId: string } | { accountId: string };
-  CloseDay: { walletId: string } | undefined;
+  /** Closes the day, starting with a count of `walletId`; or edits the day that `entryId` closed. */
+  CloseDay: { walletId?: string; entryId?: string } | undefined;
   Item: { itemId: string };
   /** Edits `itemId`, or adds an item: as `newId` if that is given, or as the equipment that `purchaseId` bought. */
   ItemForm: { itemId?: string; newId?: string; purchaseId?: string } | undefined;
@@ -108,7 +108,7 @@ const FORM_OF = {
   expense: 'TransactionForm',
   otherIncome: 'TransactionForm',
   otherOutflow: 'TransactionForm',
-  dayTotal: 'TransactionForm',
+  dayTotal: 'CloseDay',
   transfer: 'TransferForm',
   writeOff: 'WriteOffForm',
   refund: 'RefundForm',

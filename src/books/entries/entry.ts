@@ -4,6 +4,7 @@ import * as field from '../records/fields';
 import { ingredientsSchema, recipeSchema } from '../records/item';
 import { STOCK_REASONS, TRANSACTION_TYPES } from '../records/kinds';
 import { tagLinkSchema } from '../records/tag';
+import { dayTotalFields } from './dayTotalFields';
 
 // An entry is one thing that the owner did. It holds what she said, and nothing that follows from other entries.
 
@@ -76,14 +77,7 @@ const transactionSchema = z
 /** A sale, purchase, expense, other income or other outflow. */
 export type Transaction = z.output<typeof transactionSchema>;
 
-const dayTotalSchema = z.object({
-  ...common,
-  kind: z.literal('dayTotal'),
-  /** All of the day's sales, those that are recorded included. */
-  amount: field.aboveZero,
-  accountId: field.id,
-  categoryId: field.id,
-});
+const dayTotalSchema = z.object({ ...common, kind: z.literal('dayTotal'), ...dayTotalFields });
 export type DayTotal = z.output<typeof dayTotalSchema>;
 
 const refundSchema = z

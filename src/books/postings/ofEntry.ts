@@ -22,6 +22,7 @@ import {
   type TransactionType,
 } from '../records/kinds';
 import { isInLot } from '../records/tag';
+import { otherSideOf, ROLE_OF_BASIS } from './dayClosing';
 import { flowKey, type FlowEnd } from './flows';
 import { DERIVED_PART, posting, type EntryPosting, type GoodsLine, type Posting, type Role } from './posting';
 
@@ -124,10 +125,20 @@ function ofTransaction(entry: Transaction, context: PostingContext, account: Acc
   ];
 }
 
-function ofDayTotal(entry: DayTotal, unnamed: Thousandths, account: Account): Move[] {
-  const { accountId, categoryId } = entry;
-  const sales = posting('sale', unnamed, { categoryId, goods: isInLot(entry) ? 'lot' : 'sale' });
-  return [{ ...between('dayTotal', 'sale', [sales], [account(accountId, unnamed, TRADING)]), derived: true }];
+function ofDayTotal(entry: DayTotal, difference: Thousandths, account: Account): Move[] {
+  const [amount, side] = [Math.abs(difference), otherSideOf(entry, difference)];
+  const own = [account(entry.accountId, amount, entry.basis === 'allSales' ? TRADING : ['wallet'])];
+  const goods = isInLot(entry) ? 'lot' : 'sale';
+  const other = [
+    'accountId' in side
+      ? account(side.accountId, amount, ['wallet', 'owner'])
+      : posting(side.type, amount, {
+          categoryId: side.categoryId,
+          goods: side.type === 'sale' ? goods : null,
+        }),
+  ];
+  const [from, to] = difference < 0 ? [own, other] : [other, own];
+  return [{ role: ROLE_OF_BASIS[entry.basis], derived: true, from, to }];
 }
 
 function ofRefund(entry: Refund, context: PostingContext, account: Account): Move[] {

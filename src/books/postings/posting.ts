@@ -60,7 +60,7 @@ export function postedTo(postings: readonly Posting[], kind: Posting['kind']): T
   return totalOf(postings.filter((each) => each.kind === kind));
 }
 
-/** What a part of an entry is. The last four are derived: their amounts follow from other entries. */
+/** What a part of an entry is. The last six are derived: their amounts follow from other entries. */
 export type Role =
   | 'transaction'
   | 'payment'
@@ -70,6 +70,8 @@ export type Role =
   | 'cost'
   | 'disposal'
   | 'dayTotal'
+  | 'takings'
+  | 'walletCount'
   | 'writeOff'
   | 'recovery'
   | 'closing';
@@ -90,5 +92,5 @@ export interface EntryPosting extends Posting {
 
 /** True for one posting of each entry, so that entries can be counted. */
 export function startsEntry({ part, leg, role }: EntryPosting): boolean {
-  return leg === 0 && (part === 0 || role === 'dayTotal' || role === 'writeOff');
+  return leg === 0 && (part === 0 || (part === DERIVED_PART && role !== 'recovery' && role !== 'closing'));
 }

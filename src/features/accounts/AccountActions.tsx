@@ -13,7 +13,7 @@ import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { Inline } from '@/ui/Layout';
 import type { IconShape } from '@/ui/pictures/Icon';
-import { MONEY_IN, MONEY_OUT } from '@/ui/pictures/looks';
+import { EVENING, MONEY_IN, MONEY_OUT } from '@/ui/pictures/looks';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { settling } from '@/widgets/debts';
 import { RemoveButton } from '@/widgets/RemoveButton';
@@ -27,6 +27,7 @@ export function MainMove({ account }: { account: Debt }): ReactElement {
   if (kind === 'wallet')
     return (
       <Button
+        icon={EVENING.shape}
         label={t('common.closeDay')}
         onPress={() => go.navigate('CloseDay', { walletId: id })}
         testID="close-day"

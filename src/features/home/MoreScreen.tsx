@@ -1,3 +1,4 @@
+import CalendarClock from '@icons/calendar-clock';
 import Target from '@icons/target';
 import type { ReactElement } from 'react';
 import { amountOf } from '@/books/plan/loan';
@@ -40,6 +41,12 @@ export default function MoreScreen(): ReactElement {
       look: lookOf({ kind: 'customer' }),
       onPress: () => go.navigate('Debts', { side: 'owedToMe' }),
       testID: 'open-people',
+    },
+    {
+      title: t('comingUp.shortcut'),
+      look: { shape: CalendarClock },
+      onPress: () => go.navigate('ComingUp'),
+      testID: 'open-coming-up',
     },
     figures.loans > 0 && {
       title: t('home.loans'),

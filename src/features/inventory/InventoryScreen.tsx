@@ -128,6 +128,7 @@ export default function InventoryScreen(): ReactElement {
     >
       <List
         data={rows}
+        topOn={search}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ItemRow item={item} onMake={() => setMaking(item)} />}
         onEndReached={more}

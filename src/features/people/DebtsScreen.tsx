@@ -108,6 +108,7 @@ export default function DebtsScreen(): ReactElement {
     >
       <List
         data={rows}
+        topOn={search}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DebtCard debt={item} />}
         onEndReached={more}

@@ -149,7 +149,7 @@ export function FundingSummary({
     <Row
       title={translator.t('plan.found', { amount: translator.money(funding.found) })}
       detail={fundingSentence(translator, funding)}
-      look={{ shape: PICTURES.piggyBank, tint: funding.missing > 0 ? 'warning' : 'in' }}
+      look={{ shape: PICTURES.coins, tint: funding.missing > 0 ? 'warning' : 'in' }}
       onPress={onPress}
       testID="funding"
     />

@@ -87,7 +87,7 @@ export async function loadDraft(
     ...blank,
     ...(await payment(db, params.accountId)),
     lines,
-    dayTotal: params.dayTotal ?? false,
+    dayTotal: false,
     tag: params.tag ?? null,
   };
 }

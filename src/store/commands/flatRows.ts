@@ -19,7 +19,7 @@ const SAVINGS_GAIN: PresetCategory = {
   type: 'otherIncome',
   preset: 'savingsGain',
   label: 'Gain on savings',
-  icon: 'piggyBank',
+  icon: 'users',
 };
 
 /** Turns flat rows into entries for a book that has their accounts already. `refunded` names the rows that others refund. */

@@ -103,6 +103,7 @@ async function storeOpenings(
     const [was, is] = [before?.opening ?? 0, after?.opening ?? 0];
     tally.turnover += Math.abs(is) - Math.abs(was);
     if (after && is !== was) touched.account(id, { seq: 0, date: FIRST_DAY });
+    if (after?.kind === 'wallet' && is !== was) touched.wallets.add(id, { seq: 0, date: FIRST_DAY });
     return after ? [{ accountId: id, kind: after.kind, balance: is - was }] : [];
   });
   await insertRows(db, balances, rows, 'on conflict do update set balance = balance + excluded.balance');
@@ -144,7 +145,7 @@ export async function derive(writer: Writer, onProgress?: Progress): Promise<Tal
   touched.addEntries([...before, ...after]);
   for (const id of changes.orders.keys()) touched.orders.add(id);
   for (const id of changes.repeats.keys()) touched.repeats.add(id);
-  await updateDerivedParts(db, touched, lastSeq, tally);
+  await updateDerivedParts(db, touched, lastSeq, tally, writer);
 
   const notedDays = new Set([...before, ...after].filter(({ note }) => note !== '').map(({ date }) => date));
   if (notedDays.size > 0) await storeNotes(db, isOneOf(sql`date`, notedDays));

@@ -9,8 +9,11 @@ import type { Db } from '../database/book';
 import { statement, type Param } from '../database/prepared';
 import { ADJUSTS_BALANCE } from '../database/schema';
 import { each } from '../database/sql';
+import type { Writer } from '../database/writer';
+import { dayTotalsSince } from '../queries/dayTotals';
 import { getAccounts } from '../queries/lookups';
 import { changedClosings } from './closings';
+import { askAboutLateEntries, changedDayClosings, TouchedWallets } from './dayClosings';
 import { changedDayTotals } from './dayTotals';
 import { applyDeposits } from './orders';
 import { repost } from './postings';
@@ -24,6 +27,7 @@ import { changedWriteOffs, type Earliest } from './writeOffs';
 export class Touched {
   readonly saleDays = new Set<Day>();
   readonly accounts = new Map<string, Earliest>();
+  readonly wallets = new TouchedWallets();
   readonly goneAccounts = new Set<string>();
   readonly orders = new Set<string>();
   readonly repeats = new Set<string>();
@@ -41,6 +45,7 @@ export class Touched {
     for (const { kind, accountId, seq, date } of changed) {
       if (kind === 'sale') this.saleDays.add(date);
       else if (accountId !== null && kind === 'deposits') this.orders.add(accountId);
+      else if (accountId !== null && kind === 'wallet') this.wallets.add(accountId, { seq, date });
       else if (accountId !== null && isDebtAccount(kind)) this.account(accountId, { seq, date });
     }
   }
@@ -62,11 +67,16 @@ export async function updateDerivedParts(
   touched: Touched,
   lastSeq: number,
   tally: Tally,
+  writer?: Writer,
 ): Promise<void> {
   if (touched.orders.size > 0) touched.add(await applyDeposits(db, touched.orders, tally));
-  // A day's total can be on credit, so it goes before the debts.
-  if (touched.saleDays.size > 0)
-    touched.add(await repost(db, await changedDayTotals(db, touched.saleDays), tally));
+  const stored = await dayTotalsSince(db, touched.wallets.firstDay(touched.saleDays));
+  // A total of all sales can be on credit, so it goes before the debts, and is among what a wallet took in.
+  touched.add(await repost(db, await changedDayTotals(db, stored, touched.saleDays), tally));
+  const closings = stored.filter(({ basis }) => basis !== 'allSales');
+  if (writer) await askAboutLateEntries(writer, closings);
+  await repost(db, await changedDayClosings(db, closings, touched.wallets, tally), tally);
+
   const ids =
     touched.accounts.size === 0 ? [] : (await adjustedAmong<[string]>(db, touched.accounts.keys())).flat();
   if (ids.length === 0) return;

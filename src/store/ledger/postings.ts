@@ -39,13 +39,14 @@ function lookUp<Value>(json = '{}'): (id: string) => Value {
 
 /** Every account that the postings of these entries may name. */
 function accountsOf(some: readonly (Entry | undefined)[]): Set<string> {
-  const ids = new Set<string>([BUILT_IN.writtenOff, BUILT_IN.letOff]);
+  const ids = new Set<string>([BUILT_IN.writtenOff, BUILT_IN.letOff, BUILT_IN.owner]);
   for (const entry of some) {
     if (!entry) continue;
     if ('accountId' in entry && entry.accountId !== null) ids.add(entry.accountId);
     if ('payments' in entry) for (const { walletId } of entry.payments) ids.add(walletId);
     if (entry.kind === 'sale') ids.add(orderDeliveredBy(entry.id) ?? entry.accountId);
     if (entry.kind === 'transfer') ids.add(entry.toAccountId);
+    if (entry.kind === 'dayTotal' && entry.shortfall?.cause === 'moved') ids.add(entry.shortfall.accountId);
     if (entry.kind === 'dispose' && entry.sale) ids.add(entry.sale.accountId);
   }
   return ids;

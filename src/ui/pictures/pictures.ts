@@ -24,7 +24,6 @@ import Coffee from '@icons/coffee';
 import Coins from '@icons/coins';
 import Cookie from '@icons/cookie';
 import CookingPot from '@icons/cooking-pot';
-import Croissant from '@icons/croissant';
 import CupSoda from '@icons/cup-soda';
 import Droplet from '@icons/droplet';
 import Drumstick from '@icons/drumstick';
@@ -105,6 +104,7 @@ import Wheat from '@icons/wheat';
 import Wifi from '@icons/wifi';
 import Wrench from '@icons/wrench';
 import Zap from '@icons/zap';
+import { LOAF } from './drawn';
 
 /** The pictures that an item, category or account can have. Books store these names, so none is ever removed. */
 export const PICTURES = {
@@ -146,7 +146,8 @@ export const PICTURES = {
   beef: Beef,
   drumstick: Drumstick,
   ham: Ham,
-  croissant: Croissant,
+  // Starter books gave bread this name.
+  croissant: LOAF,
   sandwich: Sandwich,
   pizza: Pizza,
   soup: Soup,

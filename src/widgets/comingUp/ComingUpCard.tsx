@@ -1,13 +1,11 @@
-import CalendarClock from '@icons/calendar-clock';
 import AlarmClock from '@icons/alarm-clock';
+import CalendarClock from '@icons/calendar-clock';
 import type { ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
 import { useLive } from '@/hooks/book';
 import { useGo } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
 import { comingUp } from '@/store/queries/comingUp';
-import { Chip } from '@/ui/Chip';
 import { Card, Divider } from '@/ui/Layout';
 import { Row } from '@/ui/Row';
 import { Badge } from '@/ui/Status';
@@ -52,20 +50,5 @@ export function ComingUpCard(): ReactElement | null {
         </>
       )}
     </Card>
-  );
-}
-
-/** The way to a first order or repeating payment. */
-export function ComingUpChip({ style }: Pick<ViewProps, 'style'>): ReactElement {
-  const { t } = useTranslator();
-  const go = useGo();
-  return (
-    <Chip
-      style={style}
-      icon={CalendarClock}
-      label={t('comingUp.shortcut')}
-      onPress={() => go.navigate('ComingUp')}
-      testID="open-coming-up"
-    />
   );
 }
