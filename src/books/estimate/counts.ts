@@ -1,5 +1,8 @@
 import { sum, type Thousandths } from '../numbers/money';
 import { boughtForSale, salesIn, type GoodsFlow } from './flow';
+import { LOOSE } from './prices';
+import { MAX_MOVE } from './rates';
+import type { Clue } from './statistics';
 import type { Mark } from './stretch';
 
 /** A walk along the shelf may take this many days. */
@@ -34,4 +37,17 @@ export function countKind(items: readonly WalkedItem[]): Mark['kind'] | null {
 export function isOfPartOnly(sofar: GoodsFlow, lastWord: Thousandths): boolean {
   const { book, lumps } = sofar;
   return lumps > 0 && (book < lastWord / 2 || boughtForSale(sofar) - book > salesIn(sofar));
+}
+
+/**
+ * A count values goods at their items' costs, which a purchase as a sum does not bring up to date. From one count to the
+ * next, the sums paid against the goods that came tell how prices have moved. Gives the shelf's part of that difference.
+ */
+export function paidAboveCosts(between: GoodsFlow, counted: Thousandths, byPrices: Clue): Thousandths {
+  const { lumps, purchased, found, shortfall, firstCounts, uncosted } = between;
+  if (lumps <= 0 || firstCounts !== 0 || (uncosted !== 0 && byPrices.error > LOOSE)) return 0;
+  const came = found + shortfall + byPrices.value * uncosted;
+  // A wider gap is supplies, or goods that are gone, and so a cost.
+  if (Math.abs(lumps - came) > MAX_MOVE * came) return 0;
+  return Math.round((lumps - came) * Math.min(1, counted / (came + Math.max(0, purchased))));
 }

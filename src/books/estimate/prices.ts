@@ -17,7 +17,7 @@ export const NO_CLUE: Clue = { value: 0.75, error: 0.3 };
 /** The error of a share that comes from the very things that are sold. */
 export const CLOSE = 0.03;
 /** The same where goods are also bought as a sum, and so may not be items at all. */
-const LOOSE = 0.1;
+export const LOOSE = 0.1;
 
 /** The share of the uncosted sales that their goods cost, as far as prices tell. */
 export function shareByPrices({ share, hasMaterials, services }: PriceList, flow: GoodsFlow): Clue {

@@ -22,12 +22,14 @@ export function costAt(
 
 /** How far the cost of goods bought as a sum typically is from what their items say. */
 export const STALE = 0.05;
+/** The most that is put down to prices having moved. */
+export const MAX_MOVE = 3 * STALE;
 
 /** Spreads a cost over the uncosted sales, up to all that they brought; then a little over the shortfalls; then over the lumps. */
 export function ratesFor(cost: number, { uncosted, shortfall, lumps }: GoodsFlow): Rates {
   const onSales = uncosted > 0 ? clamp(cost / uncosted, 0, 1) : 0;
   const rest = cost - onSales * uncosted;
-  const onShortfall = shortfall > 0 && lumps > 0 ? clamp(rest / shortfall, -3 * STALE, 3 * STALE) : 0;
+  const onShortfall = shortfall > 0 && lumps > 0 ? clamp(rest / shortfall, -MAX_MOVE, MAX_MOVE) : 0;
   return {
     onSales,
     onShortfall,
@@ -41,6 +43,9 @@ export interface Band {
   least: Rates;
   most: Rates;
 }
+
+/** Rates and prices are measured over at least so many days. */
+export const MEASURED_DAYS = 28;
 
 /** The rates that were found between the last two known values of the shelf. */
 export interface Measured {

@@ -7,6 +7,7 @@ import {
   bandFor,
   costAt,
   GROWTH,
+  MAX_MOVE,
   ratesFor,
   STALE,
   WANDER,
@@ -93,7 +94,7 @@ function missingOpening(
   const ranOut =
     unmarked.bottomless && positionsOf(unmarked).some(({ sofar, unlisted }) => sofar.book + unlisted < 0);
   const least = hasRuns(records.slices) ? (usual + known) * (blind ? 2 / 3 : 1 / 2) : 0;
-  if (ranOut || cost < -3 * STALE * known)
+  if (ranOut || cost < -MAX_MOVE * known)
     return { opening: missing, less: GROWTH * usual, more: GROWTH * usual };
   if (cost + known < least) return { opening: missing, less: missing, more: GROWTH * usual };
   return { opening: 0, less: 0, more: blind ? missing : 0 };

@@ -1,5 +1,5 @@
 import { BUSINESSES, COURSES, drawnBusiness, monthsOf } from '@test/habitBooks';
-import { HABITS } from '@test/habits';
+import { HABITS, simulate } from '@test/habits';
 
 jest.mock('react-native', () => ({}));
 
@@ -32,7 +32,9 @@ async function booksOf(businesses, habits, seeds, course?) {
   return books;
 }
 
-(SEEDS.length > 0 ? test : test.skip)(
+const whenAsked = SEEDS.length > 0 ? test : test.skip;
+
+whenAsked(
   'steady businesses are near the truth, for every habit and seed',
   async () => {
     const [rows, steady] = [[], []];
@@ -57,8 +59,37 @@ async function booksOf(businesses, habits, seeds, course?) {
     process.stdout.write(`${rows.join('\n')}\n`);
     const missed = steady.filter(({ months }) => worst(months) > 0.2);
     expect(worst(steady)).toBeLessThanOrEqual(0.12);
-    // One business misses: docs/earned.md says why.
-    expect(missed.filter(({ business }) => business !== drawn[11])).toEqual([]);
+    expect(missed).toEqual([]);
+  },
+  3_600_000,
+);
+
+// These do not all meet the goal: a small error in the cost of goods is a large one in what little is left.
+whenAsked(
+  'where the margin is thinnest, no month that is off passes as exact',
+  async () => {
+    const thinnest = Array.from({ length: 600 }, (_, place) => drawnBusiness(240 + place))
+      .map((business) => {
+        const { truth } = simulate(business, HABITS[0], 7);
+        return {
+          business,
+          net: Math.min(...QUARTER.map((month) => truth[month].earned / truth[month].sales)),
+        };
+      })
+      .sort((a, b) => a.net - b.net)
+      .slice(0, 12);
+    const books = await booksOf(
+      thinnest.map(({ business }) => business),
+      HABITS,
+      [7],
+    );
+    const missed = books.filter(({ off, months }) => Math.abs(off) > 0.12 || worst(months) > 0.2);
+    process.stdout.write(
+      `${row('the 12 thinnest margins of 600 more', books)}\n${missed.length} miss the goal\n`,
+    );
+    expect(
+      worst(books.flatMap(({ months }) => months.filter(({ level }) => level === 'exact'))),
+    ).toBeLessThan(0.01);
   },
   3_600_000,
 );

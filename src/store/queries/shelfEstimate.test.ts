@@ -1,4 +1,5 @@
-import { addDays } from '@/books/calendar/day';
+import { hooks } from '@test/expoSqlite';
+import { addDays, addMonths, monthRange } from '@/books/calendar/day';
 import { FEBRUARY, JANUARY, MARCH, plain } from '@test/earnings';
 import { k, newBook, type TestBook } from '@test/testBook';
 import { addItem } from '../commands/items';
@@ -126,6 +127,20 @@ test('supplies that are bought as sums, beside sales that all name their goods, 
   expect((await figureOf(shop, FEBRUARY)).earned).toBeCloseTo(320, -1);
 });
 
+test.each([
+  ['a rise in prices stays on the shelf with its goods', 1100, 360, 660],
+  ['a wider gap is a cost', 1300, 100, 600],
+])('where counted goods were bought as a sum, %s', async (_, paid, earned, shelf) => {
+  await shop.item('soap', { quantity: 10, unitCost: 1 });
+  await shop.event('count', 'soap', 0, { date: '2026-02-28', reason: 'stolen' });
+  await shop.record('purchase', paid, { date: '2026-03-01' });
+  await shop.record('sale', 800, { item: 'soap', quantity: 400, allowShortfall: true });
+  await shop.event('count', 'soap', 600);
+  const { stock, estimatedStock } = await shop.read(worthOn, shop.today);
+  expect(await figureOf(shop)).toMatchObject({ earned, level: 'estimate' });
+  expect(stock + estimatedStock).toBe(k(shelf));
+});
+
 describe('the owner says what her shelf is worth', () => {
   beforeEach(async () => {
     await shop.record('purchase', 1000, { date: '2026-03-01' });
@@ -230,4 +245,38 @@ test('five years of plain books are read by the month, and their days still add 
   );
   for (const month of ['2021-06', '2022-06', '2024-11', '2025-04', '2025-11'])
     expect(Math.abs((await earned(`${month}-01`, `${month}-30`)) / k(900) - 1)).toBeLessThan(0.05);
+});
+
+test('a year of books that are counted each month takes no more statements after five years than after two', async () => {
+  async function statementsAfter(firstYear: number) {
+    shop = await newBook({ startDate: `${firstYear}-01-01` });
+    await shop.item('soap', { unitCost: 1, salePrice: k(2) });
+    const entries = [];
+    for (let month = `${firstYear}-01`; month < '2026-04'; month = addMonths(month, 1)) {
+      const { from, to } = monthRange(month);
+      const trade = (kind, amount) => ({
+        id: kind + from,
+        kind,
+        date: from,
+        categoryId: kind,
+        accountId: 'cash',
+        lines: [{ id: 'line', amount: k(amount) }],
+      });
+      entries.push(trade('purchase', 105), trade('sale', 200), {
+        id: to,
+        kind: 'count',
+        date: to,
+        itemId: 'soap',
+        quantity: k(50),
+      });
+    }
+    await shop.act((writer) => writer.put('entries', entries));
+    let statements = 0;
+    hooks.beforeStatement = () => (statements += 1);
+    const { earned } = await figureOf(shop, { from: '2025-04-01', to: '2026-03-31' });
+    hooks.beforeStatement = undefined;
+    return { statements, earned };
+  }
+  const two = await statementsAfter(2024);
+  expect([two.earned, await statementsAfter(2021)]).toEqual([12 * 95, two]);
 });

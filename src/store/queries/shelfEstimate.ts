@@ -9,6 +9,7 @@ import {
   type Standing,
 } from '@/books/estimate/estimate';
 import { hasDoubt, minus, type GoodsFlow } from '@/books/estimate/flow';
+import { MEASURED_DAYS } from '@/books/estimate/rates';
 import {
   after,
   appearedIn,
@@ -24,9 +25,6 @@ import { currencyDigits } from '@/books/numbers/currency';
 import type { Db } from '../database/book';
 import { firstLumpEntry, flowOver, flowUpTo, priceListOver, slicesOver } from './goodsFlows';
 import { ShelfMarks } from './shelfMarks';
-
-/** Rates are measured over at least so many days. */
-const MEASURED_DAYS = 28;
 
 type Worked = { stretch: Stretch; positions: Position[] };
 

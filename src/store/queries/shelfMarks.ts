@@ -1,8 +1,17 @@
 import { sql } from 'drizzle-orm';
 import { addDays, compareDays, type Day } from '@/books/calendar/day';
 import type { ShelfValue } from '@/books/entries/entry';
-import { countKind, isOfPartOnly, LIVE_DAYS, WALK_DAYS, type WalkedItem } from '@/books/estimate/counts';
-import { NO_FLOW } from '@/books/estimate/flow';
+import {
+  countKind,
+  isOfPartOnly,
+  LIVE_DAYS,
+  paidAboveCosts,
+  WALK_DAYS,
+  type WalkedItem,
+} from '@/books/estimate/counts';
+import { minus, NO_FLOW } from '@/books/estimate/flow';
+import { shareByPrices } from '@/books/estimate/prices';
+import { MEASURED_DAYS } from '@/books/estimate/rates';
 import { daysApart } from '@/books/estimate/restockings';
 import type { Mark } from '@/books/estimate/stretch';
 import { sum, type Thousandths } from '@/books/numbers/money';
@@ -10,7 +19,7 @@ import type { Db } from '../database/book';
 import { statement, type Param } from '../database/prepared';
 import { listed } from '../database/sql';
 import { entriesWhere } from './entries';
-import { flowUpTo } from './goodsFlows';
+import { flowUpTo, priceListOver } from './goodsFlows';
 
 const countingDays = statement(
   () => sql`select json_group_array(json_array(day.period, day.count)) from totals month cross join totals day
@@ -68,6 +77,17 @@ async function words(db: Db): Promise<Word[]> {
   return rows.map(([day, seq, worth]) => ({ day, seq, worth }));
 }
 
+async function firstOf(
+  days: readonly Day[],
+  markOn: (day: Day) => Promise<Mark | null>,
+): Promise<Mark | null> {
+  for (const day of days) {
+    const mark = await markOn(day);
+    if (mark) return mark;
+  }
+  return null;
+}
+
 /** Finds the moments at which the shelf's value is known. It looks only as far as it is asked to. */
 export class ShelfMarks {
   private readonly found = new Map<Day, Promise<Mark | null>>();
@@ -93,19 +113,13 @@ export class ShelfMarks {
 
   /** The last one up to the end of a day. */
   async upTo(day: Day): Promise<Mark> {
-    return (await this.firstOf(this.days.filter((each) => each <= day).reverse())) ?? this.start;
+    const earlier = this.days.filter((each) => each <= day).reverse();
+    return (await firstOf(earlier, (each) => this.on(each))) ?? this.start;
   }
 
   after(day: Day): Promise<Mark | null> {
-    return this.firstOf(this.days.filter((each) => each > day));
-  }
-
-  private async firstOf(days: readonly Day[]): Promise<Mark | null> {
-    for (const day of days) {
-      const mark = await this.on(day);
-      if (mark) return mark;
-    }
-    return null;
+    const later = this.days.filter((each) => each > day);
+    return firstOf(later, (each) => this.on(each));
   }
 
   private on(day: Day): Promise<Mark | null> {
@@ -118,10 +132,19 @@ export class ShelfMarks {
     const word = this.words.filter((each) => each.day <= day).pop();
     const count = await this.countOn(day);
     if (count && !isOfPartOnly(count.sofar, word?.worth ?? 0) && (word?.day !== day || count.seq > word.seq))
-      return count;
+      return { ...count, unlisted: await this.aboveCosts(count) };
     if (word?.day !== day) return null;
     const sofar = await flowUpTo(this.db, day, word.seq);
     return { kind: 'word', day, sofar, unlisted: word.worth - sofar.book };
+  }
+
+  private async aboveCosts({ day, sofar }: Mark): Promise<Thousandths> {
+    if (sofar.lumps <= 0) return 0;
+    const earlier = this.days.filter((each) => daysApart(each, day) >= MEASURED_DAYS).reverse();
+    const last = (await firstOf(earlier, (each) => this.countOn(each))) ?? this.start;
+    const between = minus(sofar, last.sofar);
+    const prices = await priceListOver(this.db, { from: last.day, to: day });
+    return paidAboveCosts(between, sofar.book, shareByPrices(prices, between));
   }
 
   private async countOn(day: Day): Promise<(Mark & { seq: number }) | null> {
