@@ -164,6 +164,16 @@ export async function answerTo(topic: QuestionTopic, deleting: boolean): Promise
       });
       return agreed ? { allowAdvance: true } : null;
     }
+    case 'overLimit': {
+      const values = { name: nameOf(topic.person), owed: money(topic.owed), limit: money(topic.limit) };
+      const agreed = await confirm({
+        title: t('questions.overLimit.title'),
+        message: t('questions.overLimit.text', values),
+        look: WARNING,
+        label: t('stockQuestion.saveAnyway'),
+      });
+      return agreed ? { allowOverLimit: true } : null;
+    }
     case 'sameName': {
       const agreed = await confirm({
         title: t('questions.sameName.title', { name: topic.name }),

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { asDebt } from '@/books/postings/debts';
 import type { Account } from '@/books/records/account';
 import { newId } from '@/books/records/id';
-import type { AccountKind } from '@/books/records/kinds';
+import { isPerson, type AccountKind } from '@/books/records/kinds';
 import { useProfile } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useTranslator } from '@/i18n/useTranslator';
@@ -16,6 +16,8 @@ import { FormSheet } from './FormSheet';
 
 export type OwnKind = Exclude<AccountKind, 'owner' | 'writtenOff' | 'letOff' | 'deposits'>;
 
+const phoneNumbers = (): Promise<typeof import('@/books/people/phone')> => import('@/books/people/phone');
+
 /** Adds or edits a wallet, a person, a loan or a savings group, with what it stood at before the books began. */
 export function EditAccountSheet({
   kind,
@@ -26,15 +28,18 @@ export function EditAccountSheet({
   account?: Account;
   onClose: () => void;
 }): ReactElement {
-  const { t, nameOf } = useTranslator();
-  const { startDate } = useProfile();
+  const { t, nameOf, region } = useTranslator();
+  const { startDate, currency } = useProfile();
   const shown = account ? nameOf(account) : '';
-  // The field means what its label says, so an opening that runs the other way shows its minus.
 
   const form = useRecordForm({
     id: account?.id ?? newId(),
     kind,
     name: shown,
+    phone: account?.phone ?? '',
+    note: account?.note ?? '',
+    creditLimit: account?.creditLimit ?? null,
+    // The field means what its label says, so an opening that runs the other way shows its minus.
     opening: asDebt(kind, account?.opening ?? 0) || null,
     openingDate: account?.openingDate ?? startDate,
     icon: account?.icon ?? null,
@@ -42,12 +47,15 @@ export function EditAccountSheet({
   });
   const { values } = form;
   const dated = kind !== 'wallet' && values.opening !== null && values.opening !== 0;
-  const save = (writer: Writer): Promise<void> =>
+  const readPhone = async (typed: string): Promise<string> =>
+    typed === (account?.phone ?? '') ? typed : (await phoneNumbers()).readPhone(typed, { currency, region });
+  const save = async (writer: Writer): Promise<void> =>
     saveAccount(
       writer,
       {
         ...account,
         ...values,
+        phone: await readPhone(values.phone),
         opening: asDebt(kind, values.opening ?? 0),
         openingDate: dated ? values.openingDate : null,
         preset: values.name === shown ? account?.preset : null,
@@ -62,6 +70,9 @@ export function EditAccountSheet({
         maxLength={60}
         {...form.field('name')}
       />
+      {isPerson(kind) && (
+        <TextField label={t('person.phone')} inputMode="tel" maxLength={30} {...form.field('phone')} />
+      )}
       <NumberField
         kind="amount"
         label={t(`money.opening.${kind}`)}
@@ -69,6 +80,15 @@ export function EditAccountSheet({
         {...form.field('opening')}
       />
       {dated && <DateField label={t('money.since')} {...form.field('openingDate')} />}
+      {kind === 'customer' && (
+        <NumberField
+          kind="amount"
+          label={t('person.limit')}
+          hint={t('person.limitWarns')}
+          {...form.field('creditLimit')}
+        />
+      )}
+      {isPerson(kind) && <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />}
       <LookField thing={values} onChange={form.set} />
     </FormSheet>
   );

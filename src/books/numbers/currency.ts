@@ -19,3 +19,7 @@ export function typedDigits(everydayDigits: number): number {
 export function currencyOfRegion(region: string | null | undefined): string | undefined {
   return region ? regions[region] : undefined;
 }
+
+export function regionsUsing(currency: string): string[] {
+  return Object.keys(regions).filter((region) => regions[region] === currency);
+}

@@ -42,6 +42,11 @@ export const accountSchema = z.object({
   /** The day that the opening balance is given for; null is the start date. */
   openingDate: field.day.nullable().default(null),
   terms: loanTermsSchema.nullable().default(null),
+  /** With its country code, where that is known. */
+  phone: field.text(30).default(''),
+  note: field.text(200).default(''),
+  /** A sale that takes a customer's debt above this is queried. */
+  creditLimit: field.zeroOrMore.nullable().default(null),
   archived: field.archived,
   preset: field.preset,
   ...field.look,

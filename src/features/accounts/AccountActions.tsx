@@ -17,7 +17,7 @@ import { EVENING, MONEY_IN, MONEY_OUT } from '@/ui/pictures/looks';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { settling } from '@/widgets/debts';
 import { RemoveButton } from '@/widgets/RemoveButton';
-import { MessageSheet } from './MessageSheet';
+import { StatementSheet } from './StatementSheet';
 
 /** The footer of an account: the move that it is mostly opened for. */
 export function MainMove({ account }: { account: Debt }): ReactElement {
@@ -74,10 +74,9 @@ export function AccountActions({ account, onMerge }: { account: Debt; onMerge: (
   const translator = useTranslator();
   const { t } = translator;
   const go = useGo();
-  const [sheet, setSheet] = useState<'reminder' | 'statement'>();
+  const [stating, setStating] = useState(false);
   const { id, kind, balance } = account;
   const named = account.preset === null && id !== BUILT_IN.wallet;
-  const close = (): void => setSheet(undefined);
   const chip = (testID: string, icon: IconShape, label: string, onPress: () => unknown): ReactElement => (
     <Chip icon={icon} label={label} onPress={onPress} testID={testID} style={{ flexGrow: 1 }} />
   );
@@ -88,10 +87,10 @@ export function AccountActions({ account, onMerge }: { account: Debt; onMerge: (
       {kind === 'customer' &&
         named &&
         balance > 0 &&
-        chip('remind', Message, t('reminder.title'), () => setSheet('reminder'))}
+        chip('remind', Message, t('reminder.title'), () => go.navigate('Reminder', { accountId: id }))}
       {kind === 'customer' &&
         named &&
-        chip('statement', PICTURES.receipt, t('statement.title'), () => setSheet('statement'))}
+        chip('statement', PICTURES.receipt, t('statement.title'), () => setStating(true))}
       {kind === 'customer' &&
         chip('sell-on-credit', MONEY_IN.shape, t('money.sellOnCredit'), () =>
           go.navigate('TransactionForm', { type: 'sale', accountId: id }),
@@ -122,7 +121,7 @@ export function AccountActions({ account, onMerge }: { account: Debt; onMerge: (
         />
       )}
 
-      {sheet && <MessageSheet kind={sheet} debt={account} onClose={close} />}
+      {stating && <StatementSheet debt={account} onClose={() => setStating(false)} />}
     </Inline>
   );
 }

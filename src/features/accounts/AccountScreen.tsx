@@ -27,6 +27,7 @@ import { ageOf } from '@/widgets/debts';
 import { EditAccountSheet } from '@/widgets/EditAccountSheet';
 import { EntryRow, signedFigure } from '@/widgets/EntryRow';
 import { AccountActions, MainMove } from './AccountActions';
+import { Contact } from './Contact';
 import { LoanCard } from './LoanCard';
 import { MergeSheet } from './MergeSheet';
 
@@ -79,6 +80,7 @@ export default function AccountScreen(): ReactElement {
       />
       {kind === 'loan' && <LoanCard loan={account} />}
       <AccountActions account={account} onMerge={() => setMerging(true)} />
+      <Contact person={account} />
       <Heading type="strong">{t('common.history')}</Heading>
     </Stack>
   );

@@ -94,7 +94,13 @@ export async function mergePeople(writer: Writer, fromId: string, toId: string):
   const [openingDate = null] = [from, to]
     .flatMap((each) => (each.opening === 0 ? [] : (each.openingDate ?? writer.profile.startDate)))
     .sort(compareDays);
-  await writer.update('accounts', toId, { opening: from.opening + to.opening, openingDate });
+  await writer.update('accounts', toId, {
+    opening: from.opening + to.opening,
+    openingDate,
+    phone: to.phone || from.phone,
+    note: [...new Set([to.note, from.note])].filter(Boolean).join(' · ').slice(0, 200),
+    creditLimit: to.creditLimit ?? from.creditLimit,
+  });
   if (await neededByDeleted(writer, fromId))
     await writer.update('accounts', fromId, { opening: 0, archived: true });
   else await writer.remove('accounts', [fromId]);
