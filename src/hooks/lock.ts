@@ -4,12 +4,19 @@ import { preferences } from '@/platform/preferences';
 
 const KEY = 'lock';
 
+export interface Lending {
+  shiftId: string;
+  /** The owner is back, and has yet to see what was done. */
+  isOver: boolean;
+}
+
 interface Stored {
   pin: string;
   recovery: string;
   wrongTries: number;
   /** Counted down only while the app is open, so neither a restart nor a changed clock shortens it. */
   waitSeconds: number;
+  lending?: Lending;
   /** Only format 1 kept the language here. */
   language?: string;
 }
@@ -36,9 +43,14 @@ async function store(stored: Stored | null): Promise<void> {
   useLock.setState({ stored });
 }
 
+/** A lent till opens with no PIN, and the lock is only the way out of it. */
+export function isLent({ stored }: { stored?: Stored | null }): boolean {
+  return stored?.lending?.isOver === false;
+}
+
 export async function readLock(): Promise<void> {
   const stored = JSON.parse((await preferences.get(KEY)) ?? 'null') as Stored | null;
-  useLock.setState({ stored, locked: stored !== null });
+  useLock.setState({ stored, locked: stored !== null && !isLent({ stored }) });
 }
 
 export async function newRecoveryCode(): Promise<string> {
@@ -53,6 +65,7 @@ export async function setPin(pin: string, code: string): Promise<void> {
     recovery: await hashSecret(code),
     wrongTries: 0,
     waitSeconds: 0,
+    lending: (await load())?.lending,
   });
 }
 
@@ -88,4 +101,16 @@ export async function tryPin(pin: string): Promise<'right' | 'wrong' | 'wait'> {
 export async function isRecoveryCode(code: string): Promise<boolean> {
   const stored = await load();
   return !stored || (await secrets()).matchesHash(code, stored.recovery);
+}
+
+/** Call it once the PIN or the recovery code has been given. */
+export async function unlock(): Promise<void> {
+  if (isLent(useLock.getState()))
+    await changeLock(({ lending }) => ({ lending: lending && { ...lending, isOver: true } }));
+  useLock.setState({ locked: false });
+}
+
+/** Closes the lock of a lent till, which stays lent. */
+export function stayLent(): void {
+  if (isLent(useLock.getState())) useLock.setState({ locked: false });
 }

@@ -9,6 +9,7 @@ import { COLUMN, DarkMode, fonts, themedStyles } from '@/ui/theme';
 import { BookGate } from './BookGate';
 import { LockGate } from './LockGate';
 import { ProfileGate } from './ProfileGate';
+import { TillGate } from './TillGate';
 
 const FONT_FILES = {
   [fonts.regular]: require('@expo-google-fonts/figtree/500Medium/Figtree_500Medium.ttf') as number,
@@ -26,7 +27,9 @@ function Page(): ReactElement {
         <View style={styles.page}>
           <View style={styles.column}>
             <LockGate>
-              <BookGate>{(fontsLoaded || fontError !== null) && <ProfileGate />}</BookGate>
+              <BookGate>
+                <TillGate>{(fontsLoaded || fontError !== null) && <ProfileGate />}</TillGate>
+              </BookGate>
             </LockGate>
           </View>
         </View>

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState, Modal, Platform, View } from 'react-native';
-import { readLock, useLock } from '@/hooks/lock';
+import { isLent, readLock, stayLent, useLock } from '@/hooks/lock';
 import { LANGUAGE_KEY } from '@/hooks/opening';
 import { setLanguage } from '@/i18n/useTranslator';
 import { preferences } from '@/platform/preferences';
@@ -20,8 +20,9 @@ function lockAfterTimeAway(): () => void {
     if (state !== 'active') return void (leftAt ??= Date.now());
     const away = Date.now() - (leftAt ?? Date.now());
     leftAt = null;
+    const lock = useLock.getState();
     // A clock that was set back says nothing of how long it has been.
-    if (useLock.getState().stored && (away >= AWAY_MS || away < 0)) useLock.setState({ locked: true });
+    if (lock.stored && !isLent(lock) && (away >= AWAY_MS || away < 0)) useLock.setState({ locked: true });
   });
   return () => subscription.remove();
 }
@@ -50,7 +51,7 @@ function useIsInactive(): boolean {
 function Cover({ children }: { children?: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => undefined} aria-label="PIN">
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={stayLent} aria-label="PIN">
       <View style={[styles.fill, styles.page]}>
         <View style={[styles.fill, styles.column]}>{children}</View>
       </View>

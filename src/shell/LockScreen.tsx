@@ -1,17 +1,25 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { CODE_LENGTH, PIN_LENGTH } from '@/books/safety/pin';
-import { changeLock, isRecoveryCode, removePin, tryPin, useLock } from '@/hooks/lock';
+import {
+  changeLock,
+  isLent,
+  isRecoveryCode,
+  removePin,
+  stayLent,
+  tryPin,
+  unlock,
+  useLock,
+} from '@/hooks/lock';
 import { useTranslator } from '@/i18n/useTranslator';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { NewPin } from '@/widgets/NewPin';
 import { PinPad } from '@/widgets/PinPad';
 
-const unlock = (): void => useLock.setState({ locked: false });
-
 export default function LockScreen(): ReactElement {
   const { t } = useTranslator();
   const wait = useLock(({ stored }) => stored?.waitSeconds ?? 0);
+  const lent = useLock(isLent);
   const [step, setStep] = useState<'pin' | 'recovery' | 'newPin'>('pin');
   const [wrong, setWrong] = useState(false);
 
@@ -31,7 +39,7 @@ export default function LockScreen(): ReactElement {
     }
     const outcome = await tryPin(secret);
     setWrong(outcome === 'wrong');
-    if (outcome === 'right') unlock();
+    if (outcome === 'right') await unlock();
   }
 
   function switchStep(): void {
@@ -51,7 +59,7 @@ export default function LockScreen(): ReactElement {
     );
     return (
       <Screen bare title={t('pin.newPin')} footer={without}>
-        <NewPin onDone={unlock} />
+        <NewPin onDone={() => void unlock()} />
       </Screen>
     );
   }
@@ -60,7 +68,8 @@ export default function LockScreen(): ReactElement {
   return (
     <Screen
       bare
-      title={t('appName')}
+      title={t(lent ? 'lending.takeBack' : 'appName')}
+      onBack={lent ? stayLent : undefined}
       footer={
         <Button
           kind="plain"

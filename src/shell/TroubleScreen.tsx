@@ -2,6 +2,7 @@ import LifeBuoy from '@icons/life-buoy';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ValidationError } from '@/books/errors';
 import { useBookName } from '@/hooks/bookName';
+import { askForTillBack, useLentShift } from '@/hooks/lending';
 import { restart, setAsideAndRestart } from '@/hooks/opening';
 import { notifyFailure } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
@@ -37,6 +38,7 @@ export function TroubleScreen({
 }): ReactElement {
   const { t } = useTranslator();
   const name = useBookName();
+  const lent = useLentShift() !== undefined;
   const trouble = troubleOf(error, book !== undefined);
 
   const [hasCopies, setHasCopies] = useState(false);
@@ -47,6 +49,25 @@ export function TroubleScreen({
         () => undefined,
       ),
     [],
+  );
+  const retry = (
+    <Button
+      label={t(onRetry ? 'trouble.backHome' : 'trouble.tryAgain')}
+      onPress={() => (onRetry ?? restart)()}
+      testID="try-again"
+    />
+  );
+  // Backups and copies are the owner's.
+  const whileLent = (
+    <>
+      <Button
+        kind="soft"
+        label={t('lending.takeBack')}
+        onPress={() => askForTillBack(name)}
+        testID="take-back-till"
+      />
+      {retry}
+    </>
   );
   const footer = (
     <>
@@ -69,17 +90,16 @@ export function TroubleScreen({
       {trouble === 'damaged' ? (
         <Button label={t('trouble.setAside')} onPress={() => setAsideAndRestart(name)} testID="set-aside" />
       ) : (
-        <Button
-          label={t(onRetry ? 'trouble.backHome' : 'trouble.tryAgain')}
-          onPress={() => (onRetry ?? restart)()}
-          testID="try-again"
-        />
+        retry
       )}
     </>
   );
   return (
-    <Screen title={t(`trouble.${trouble}.title`)} footer={footer}>
-      <EmptyState look={{ shape: LifeBuoy, tint: 'warning' }} text={t(`trouble.${trouble}.text`)} />
+    <Screen title={t(`trouble.${trouble}.title`)} footer={lent ? whileLent : footer}>
+      <EmptyState
+        look={{ shape: LifeBuoy, tint: 'warning' }}
+        text={t(lent && trouble === 'damaged' ? 'lending.callOwner' : `trouble.${trouble}.text`)}
+      />
     </Screen>
   );
 }
