@@ -2,11 +2,12 @@ const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@icons/(.*)$': '<rootDir>/node_modules/lucide/dist/esm/icons/$1.mjs',
   '^@test/(.*)$': '<rootDir>/test/$1',
+  '^libphonenumber-js/es6$': '<rootDir>/node_modules/libphonenumber-js/min/es6/index.js',
   '^expo-sqlite$': '<rootDir>/test/expoSqlite.ts',
   '^expo-sqlite/kv-store$': '<rootDir>/test/keyValueStore.ts',
 };
 const roots = ['<rootDir>/src', '<rootDir>/test'];
-const ES_MODULES = 'd3-[a-z]+|lucide|@exodus|ensure-string|@noble|react-error-boundary';
+const ES_MODULES = 'd3-[a-z]+|lucide|@exodus|ensure-string|@noble|react-error-boundary|libphonenumber-js';
 
 const phone = (platform) => {
   const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
