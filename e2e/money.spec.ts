@@ -16,7 +16,7 @@ test('credit sale, part payment, reminder, write-off', async ({ app }) => {
   await app.save();
   await app.tap('debt', 'remind', 'message-language-es');
   expect(await app.shared()).toMatch(/^Hola, Aïcha\..*Corner Shop.*\$25\.00/);
-  await app.tap('close-sheet', 'statement');
+  await app.tap('back', 'statement');
   expect((await app.printed('statement')).text).toMatch(
     /Purchase\s+\+\$50.00\s+\$50.00[^]*Payment\s+−\$15.00\s+\$25.00/,
   );

@@ -83,7 +83,7 @@ tour('money', async (app, stop) => {
   await stop('customer', 'remind');
   await app.tap('remind');
   await stop('reminder', 'message');
-  await app.tap('close-sheet', 'statement');
+  await app.tap('back', 'statement');
   await stop('statement', 'message');
   await app.tap('close-sheet', 'settle');
   await stop('collect', 'amount');

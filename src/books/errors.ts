@@ -30,6 +30,8 @@ export type QuestionTopic =
   | { kind: 'sameMoney'; person: Account; amount: number }
   | { kind: 'overpaidLoan'; owed: number; excess: number }
   | { kind: 'overpaidDebt'; person: Account; owed: number; excess: number }
+  /** A sale would leave a customer owing more than their limit. */
+  | { kind: 'overLimit'; person: Account; limit: number; owed: number }
   | { kind: 'sameName'; name: string };
 
 /** Nothing was saved, because only the user can settle this. Try the action again with their answer. */
@@ -50,5 +52,6 @@ export interface Answers {
   /** Whether what is paid above a loan's balance is interest. */
   excessIsInterest?: boolean;
   allowAdvance?: boolean;
+  allowOverLimit?: boolean;
   allowSameName?: boolean;
 }

@@ -8,6 +8,7 @@ import { comingUpScreens } from '@/features/comingUp/screens';
 import { homeScreens } from '@/features/home/screens';
 import { inventoryScreens } from '@/features/inventory/screens';
 import { ordersScreens } from '@/features/orders/screens';
+import { lendingScreens, LENT_ROUTES, loadLentHome } from '@/features/lending/screens';
 import { peopleScreens } from '@/features/people/screens';
 import { planScreens } from '@/features/plan/screens';
 import { programmeScreens } from '@/features/programme/screens';
@@ -17,6 +18,7 @@ import { settingsScreens } from '@/features/settings/screens';
 import { spreadsheetsScreens } from '@/features/spreadsheets/screens';
 import { transactionScreens } from '@/features/transaction/screens';
 import { walletsScreens } from '@/features/wallets/screens';
+import { useLentShift, useUnseenShift } from '@/hooks/lending';
 import type { RouteParams } from '@/hooks/navigation';
 import { InForm } from '@/ui/Screen';
 import { useColours } from '@/ui/theme';
@@ -41,7 +43,10 @@ const SCREENS = Object.entries({
   ...reportsScreens,
   ...settingsScreens,
   ...spreadsheetsScreens,
+  ...lendingScreens,
 }).map(([name, { load, form }]) => ({ name: name as keyof RouteParams, form, component: lazyScreen(load) }));
+
+const LentHome = lazyScreen(loadLentHome);
 
 /** Makes the browser's Back button go back a screen. The address holds no record, and a reload starts at Home. */
 const BROWSER_HISTORY: LinkingOptions<RouteParams> = {
@@ -64,6 +69,8 @@ async function preload(): Promise<void> {
 
 export function Navigation(): ReactElement {
   const colours = useColours();
+  const lent = useLentShift() !== undefined;
+  const shiftId = useUnseenShift();
   useEffect(() => {
     // A failure shows when the code is really needed.
     const timer = setTimeout(() => void preload().catch(() => undefined), PRELOAD_MS);
@@ -71,6 +78,11 @@ export function Navigation(): ReactElement {
   }, []);
   return (
     <NavigationContainer
+      initialState={
+        shiftId === undefined
+          ? undefined
+          : { routes: [{ name: 'Tabs' }, { name: 'Shift', params: { shiftId } }] }
+      }
       linking={BROWSER_HISTORY}
       documentTitle={{ enabled: false }}
       theme={{
@@ -79,20 +91,22 @@ export function Navigation(): ReactElement {
       }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        {SCREENS.map(({ name, form, component }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            layout={form ? asForm : undefined}
-            // A form rises like a modal screen but is not one, which would stand above the lock.
-            options={{
-              animation: form ? 'slide_from_bottom' : 'default',
-              gestureEnabled: !form,
-            }}
-          />
-        ))}
+        <Stack.Screen name="Tabs" component={lent ? LentHome : Tabs} />
+        {SCREENS.filter(({ name }) => !lent || LENT_ROUTES.includes(name)).map(
+          ({ name, form, component }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              layout={form ? asForm : undefined}
+              // A form rises like a modal screen but is not one, which would stand above the lock.
+              options={{
+                animation: form ? 'slide_from_bottom' : 'default',
+                gestureEnabled: !form,
+              }}
+            />
+          ),
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -10,6 +10,7 @@ import formats from './format.json';
 import { itemSchema } from './item';
 import { memoSchema } from './memo';
 import { profileSchema } from './profile';
+import { shiftSchema } from './shift';
 import { tagSchema } from './tag';
 
 /** The number of the way that records are stored: in the database, in its undo log and in a backup. */
@@ -29,6 +30,7 @@ export const RECORD_SCHEMAS = {
   startupCosts: startupCostSchema,
   forecasts: forecastSchema,
   memos: memoSchema,
+  shifts: shiftSchema,
 };
 
 export type TableName = keyof typeof RECORD_SCHEMAS;

@@ -148,7 +148,12 @@ export async function fillPracticeBook(writer: Writer, translator: Translator): 
     ],
   });
   await writer.put('accounts', [
-    ...Object.entries(CUSTOMERS).map(([id, name]) => ({ id, name, kind: 'customer' as const })),
+    ...Object.entries(CUSTOMERS).map(([id, name]) => ({
+      id,
+      name,
+      kind: 'customer' as const,
+      creditLimit: id === 'carlos' ? money(150) : null,
+    })),
     { id: 'mobile', kind: 'wallet', name: t('money.mobileMoney'), icon: 'smartphone', colour: 'orange' },
     { id: 'wholesaler', kind: 'supplier', name: t('practice.wholesaler') },
     { id: 'savings', kind: 'savings', name: t('money.kind.savings') },

@@ -20,6 +20,7 @@ import { Section } from '@/ui/Section';
 import { CurrencyField, LanguageField, ModulesField } from '@/widgets/profileFields';
 import { BackupSection } from './BackupSection';
 import { EraseButton } from './EraseButton';
+import { LendRow } from './LendRow';
 import { PinSection } from './PinSection';
 import { ProgrammeSection } from './ProgrammeSection';
 import { SpreadsheetSection } from './SpreadsheetSection';
@@ -63,6 +64,7 @@ export default function SettingsScreen(): ReactElement {
 
   return (
     <Screen title={t('tabs.settings')}>
+      <LendRow />
       <Card flush>
         <Row
           title={profile.name}

@@ -5,6 +5,7 @@ import { isInLot } from '@/books/records/tag';
 import { useProfile } from '@/hooks/book';
 import type { FormStore } from '@/hooks/forms/useFormStore';
 import { useFields } from '@/hooks/forms/useRecordForm';
+import { useLentShift } from '@/hooks/lending';
 import { useTranslator } from '@/i18n/useTranslator';
 import { directionOf } from '@/ui/pictures/looks';
 import { AmountPad, type Factor } from '@/widgets/AmountPad';
@@ -24,11 +25,12 @@ export function Amounts({
   const { t, digits } = translator;
   const { askQuantity } = useProfile();
   const { values: draft, field } = useFields(form);
+  const lent = useLentShift() !== undefined;
   const [line] = draft.lines;
   if (!line) return null;
   const pad = {
     error: field('lines.0.amount').error,
-    warning: belowCostWarning(translator, draft),
+    warning: lent ? undefined : belowCostWarning(translator, draft),
     testID: 'amount',
     colour: directionOf(draft.type).tint,
     onSubmit,

@@ -6,6 +6,7 @@ import { changeType, newDraft, withOneMore, type Draft } from '@/books/entries/d
 import type { Category } from '@/books/records/category';
 import { useFormStore } from '@/hooks/forms/useFormStore';
 import { useFields } from '@/hooks/forms/useRecordForm';
+import { useLentShift } from '@/hooks/lending';
 import { useToday } from '@/hooks/today';
 import { useLeave } from '@/hooks/useLeave';
 import { useTranslator } from '@/i18n/useTranslator';
@@ -74,6 +75,7 @@ function SaveButtons({
 export function TransactionForm({ initial, categories: all, saved }: Props): ReactElement {
   const { t, digits, nearDay } = useTranslator();
   const today = useToday();
+  const lent = useLentShift() !== undefined;
   const form = useFormStore(initial, FIELD_FOR);
   const leave = useLeave(form.isDirty);
   const [pickingDate, setPickingDate] = useState(false);
@@ -108,13 +110,15 @@ export function TransactionForm({ initial, categories: all, saved }: Props): Rea
     <Screen
       title={t(draft.dayTotal ? 'form.dayTotal' : `types.${draft.type}`)}
       titleControl={
-        !draft.dayTotal && (
+        !draft.dayTotal &&
+        !lent && (
           <TypeChoice chosen={draft.type} onPick={(type) => form.set(changeType(form.now(), type, digits))} />
         )
       }
       actions={
         <Chip
           stacked
+          disabled={lent}
           icon={CalendarDays}
           label={nearDay(draft.date, today, 'short')}
           maxFontSizeMultiplier={1.15}

@@ -5,10 +5,12 @@ import { Question, ValidationError, type Answers } from '@/books/errors';
 import type { Tally } from '@/books/figures/totals';
 import { TABLE_NAMES } from '@/books/records/tables';
 import type { Version } from '@/books/safety/copies';
+import { askAboutCredit } from '../ledger/creditLimits';
 import { derive, rebuild } from '../ledger/derive';
 import { getAccounts, type AccountWithBalance } from '../queries/lookups';
 import type { Book, Db } from './book';
 import { checkBook, checkChanges } from './checks';
+import { guardOf } from './guard';
 import { prepared, statement, type Param } from './prepared';
 import { EXACT_RANGE, profiles, state } from './schema';
 import { storeUndo, type Kept } from './undoLog';
@@ -73,13 +75,16 @@ export async function perform<Result>(
   command: Command<Result>,
   options: ActionOptions = {},
 ): Promise<Done<Result>> {
-  const { today = localDay(), answers = {}, keep } = options;
+  const { today = localDay(), keep } = options;
+  const guard = guardOf(book);
+  const answers = { ...options.answers, ...guard?.answers };
   try {
     return await book.transact(async (db, noteBulk) => {
       const [start] = await readState(db);
       if (!start) throw new Error('The book has no state');
       const writer = new Writer(db, today, answers, start.state.lastSeq, start.profiles ?? undefined);
       const result = await command(writer);
+      await guard?.check(writer);
       const { replacingAll, lastSeq } = writer;
       if (!replacingAll && TABLE_NAMES.every((name) => writer.changes[name].size === 0))
         return { result, actionId: null, overdrawn: [] };
@@ -100,6 +105,7 @@ export async function perform<Result>(
       const turnover = (replacingAll ? 0 : start.state.turnover) + tally.turnover;
       await storeState(db, lastSeq, revision, base, turnover, today, daysUsed);
       if (replacingAll) return { result, actionId: null, overdrawn: [] };
+      if (keep === undefined) await askAboutCredit(writer, tally);
       await storeUndo(writer, { id: revision, daysUsed, kept: keep ?? null }, book.logged);
       return { result, actionId: revision, overdrawn: await overdrawnBy(db, tally) };
     });

@@ -14,6 +14,7 @@ import {
   plans,
   profiles,
   repeats,
+  shifts,
   startupCosts,
   tags,
 } from './schema';
@@ -79,6 +80,7 @@ export const STORAGE: Record<TableName, Storage> = {
   startupCosts: { table: startupCosts },
   forecasts: { table: forecasts },
   memos: { table: memos },
+  shifts: { table: shifts },
 };
 
 export interface Change<Name extends TableName> {

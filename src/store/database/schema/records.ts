@@ -5,6 +5,7 @@ import type { Account } from '@/books/records/account';
 import type { Category } from '@/books/records/category';
 import type { Item } from '@/books/records/item';
 import type { Profile } from '@/books/records/profile';
+import type { Shift } from '@/books/records/shift';
 import type { Tag } from '@/books/records/tag';
 
 const flag = { mode: 'boolean' } as const;
@@ -45,6 +46,9 @@ export const accounts = sqliteTable(
     opening: integer().notNull(),
     openingDate: text(),
     terms: text(json).$type<Account['terms']>(),
+    phone: text().notNull().default(''),
+    note: text().notNull().default(''),
+    creditLimit: integer(),
     archived: integer(flag).notNull(),
     preset: text(),
     icon: text(),
@@ -139,4 +143,15 @@ export const entries = sqliteTable(
 export const memos = sqliteTable('memos', {
   id: text().primaryKey(),
   value: text().notNull(),
+});
+
+export const shifts = sqliteTable('shifts', {
+  id: text().primaryKey(),
+  lentAt: text().notNull(),
+  afterSeq: integer().notNull(),
+  lastSeq: integer().notNull(),
+  lastAt: text().notNull(),
+  lastDay: text().notNull(),
+  prices: text(json).$type<Shift['prices']>().notNull(),
+  undone: text(json).$type<Shift['undone']>().notNull(),
 });
