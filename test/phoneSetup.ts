@@ -1,4 +1,3 @@
-import 'react-native-gesture-handler/jestSetup';
 import './unitSetup';
 
 // What Hermes lacks is taken away, so that code which needs it fails here as it would on a phone.
@@ -10,7 +9,7 @@ delete Object.groupBy;
 // A phone has no Buffer. With one, this library takes Expo's TextDecoder, which reads UTF-8 only, for Node's.
 const nodeBuffer = globalThis.Buffer;
 delete globalThis.Buffer;
-require('@exodus/bytes/encoding-browser.js');
+require('@exodus/bytes/encoding-lite.js');
 globalThis.Buffer = nodeBuffer;
 const { getRandomValues } = require('node:crypto').webcrypto;
 Object.defineProperty(globalThis, 'crypto', {

@@ -3,9 +3,8 @@ import ChevronUp from '@icons/chevron-up';
 import Grip from '@icons/grip-vertical';
 import Plus from '@icons/plus';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Sortable from 'react-native-sortables';
+import { Pressable, type ViewStyle } from 'react-native';
+import DragList, { type DragListRenderItemInfo } from 'react-native-draglist';
 import type { Category } from '@/books/records/category';
 import { TRANSACTION_TYPES, type TransactionType } from '@/books/records/kinds';
 import { useLive } from '@/hooks/book';
@@ -15,7 +14,7 @@ import { archiveCategory, orderCategories } from '@/store/commands/categories';
 import { listCategories } from '@/store/queries/lookups';
 import { Button, IconButton } from '@/ui/Button';
 import { Chip, Strip } from '@/ui/Chip';
-import { Card, Inline } from '@/ui/Layout';
+import { Card, Inline, Stack } from '@/ui/Layout';
 import { Icon } from '@/ui/pictures/Icon';
 import { directionOf, lookOf } from '@/ui/pictures/looks';
 import { Picture } from '@/ui/pictures/Picture';
@@ -26,6 +25,9 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { CategorySheet } from './CategorySheet';
+
+/** A browser would take a finger on the handle for scrolling. */
+const HANDLE = { paddingVertical: space.l, paddingHorizontal: space.s, touchAction: 'none' } as ViewStyle;
 
 export default function CategoriesScreen(): ReactElement {
   const { t, nameOf } = useTranslator();
@@ -38,20 +40,30 @@ export default function CategoriesScreen(): ReactElement {
     ofType.filter((each) => each.archived),
   ];
 
-  function move(from: number, to: number): void {
+  async function move(from: number, to: number): Promise<void> {
     if (from === to) return;
     const ids = usable.map(({ id }) => id);
     ids.splice(to, 0, ...ids.splice(from, 1));
-    void act((writer) => orderCategories(writer, ids), { done: t('common.saved') });
+    await act((writer) => orderCategories(writer, ids), { done: t('common.saved') });
   }
-  const renderItem = ({ item, index }: { item: Category; index: number }): ReactElement => (
-    <Card flush>
+  const renderItem = ({
+    item,
+    index,
+    onDragStart,
+    onDragEnd,
+  }: DragListRenderItemInfo<Category>): ReactElement => (
+    <Card flush style={{ marginBottom: space.s }}>
       <Inline gap="none">
-        <Sortable.Handle>
-          <View testID={`drag-${item.id}`} style={{ paddingVertical: space.l, paddingHorizontal: space.s }}>
-            <Icon shape={Grip} colour="muted" />
-          </View>
-        </Sortable.Handle>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPressIn={onDragStart}
+          onPressOut={onDragEnd}
+          testID={`drag-${item.id}`}
+          style={HANDLE}
+        >
+          <Icon shape={Grip} colour="muted" />
+        </Pressable>
         <Touchable onPress={() => setEdited(item)} testID="category" style={{ flex: 1 }}>
           <Inline wrap>
             <Picture {...lookOf(item)} size={34} />
@@ -79,18 +91,19 @@ export default function CategoriesScreen(): ReactElement {
   );
 
   return (
-    <GestureHandlerRootView>
-      <Screen
-        title={t('categories.title')}
-        footer={
-          <Button
-            icon={Plus}
-            label={t('categories.add')}
-            onPress={() => setEdited('new')}
-            testID="add-category"
-          />
-        }
-      >
+    <Screen
+      list
+      title={t('categories.title')}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('categories.add')}
+          onPress={() => setEdited('new')}
+          testID="add-category"
+        />
+      }
+    >
+      <Stack style={{ paddingHorizontal: space.l, paddingBottom: space.m }}>
         <Strip>
           {TRANSACTION_TYPES.map((each) => (
             <Chip
@@ -103,43 +116,42 @@ export default function CategoriesScreen(): ReactElement {
             />
           ))}
         </Strip>
-        <Sortable.Grid
-          key={type}
-          customHandle
-          columns={1}
-          rowGap={space.s}
-          dragActivationDelay={0}
-          activeItemScale={1.03}
-          itemEntering={null}
-          itemExiting={null}
-          data={usable}
-          renderItem={renderItem}
-          onDragEnd={({ fromIndex, toIndex }) => move(fromIndex, toIndex)}
+      </Stack>
+      <DragList
+        key={type}
+        containerStyle={{ flex: 1 }}
+        contentContainerStyle={{ paddingHorizontal: space.l, paddingBottom: space.l }}
+        data={usable}
+        keyExtractor={({ id }) => id}
+        renderItem={renderItem}
+        onReordered={move}
+        ListFooterComponent={
+          archived.length === 0 ? null : (
+            <Section title={t('common.archived')}>
+              {archived.map((each) => (
+                <Row
+                  key={each.id}
+                  title={nameOf(each)}
+                  detail={t('common.unarchive')}
+                  look={{ ...lookOf(each), tint: 'neutral' }}
+                  onPress={() =>
+                    act((writer) => archiveCategory(writer, each.id, false), { done: t('common.saved') })
+                  }
+                  testID={`unarchive-${each.id}`}
+                />
+              ))}
+            </Section>
+          )
+        }
+      />
+
+      {edited && (
+        <CategorySheet
+          type={type}
+          category={edited === 'new' ? undefined : edited}
+          onClose={() => setEdited(null)}
         />
-        {archived.length > 0 && (
-          <Section title={t('common.archived')}>
-            {archived.map((each) => (
-              <Row
-                key={each.id}
-                title={nameOf(each)}
-                detail={t('common.unarchive')}
-                look={{ ...lookOf(each), tint: 'neutral' }}
-                onPress={() =>
-                  act((writer) => archiveCategory(writer, each.id, false), { done: t('common.saved') })
-                }
-                testID={`unarchive-${each.id}`}
-              />
-            ))}
-          </Section>
-        )}
-        {edited && (
-          <CategorySheet
-            type={type}
-            category={edited === 'new' ? undefined : edited}
-            onClose={() => setEdited(null)}
-          />
-        )}
-      </Screen>
-    </GestureHandlerRootView>
+      )}
+    </Screen>
   );
 }
