@@ -122,7 +122,7 @@ export const CHECKS: [name: string, steps: (app: Driver) => Promise<void>, local
     async (app) => {
       await app.setUp();
       await app.goOffline();
-      await app.tap('add-expense');
+      await app.tap('add-expense', 'category-transport');
       await app.keys('7');
       await app.save();
       await app.tap('tab-accounting', 'entry');

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { currentTranslator } from '@/i18n/useTranslator';
 import { confirm } from '@/ui/overlays/overlays';
+import { dropTapGuard, guardAgainstSecondTap } from '@/ui/TapGuard';
 import { useGo } from './navigation';
 
 export function confirmDiscard(): Promise<boolean> {
@@ -17,6 +18,7 @@ export function confirmDiscard(): Promise<boolean> {
 export function useLeave(isDirty: () => boolean): (how?: () => void) => void {
   const go = useGo();
   const free = useRef(false);
+  useEffect(() => dropTapGuard(), []);
   // A form cannot be swiped away, so every way back passes here.
   useEffect(
     () =>
@@ -30,6 +32,7 @@ export function useLeave(isDirty: () => boolean): (how?: () => void) => void {
   return (how) => {
     if (free.current) return;
     free.current = true;
+    guardAgainstSecondTap();
     (how ?? go.goBack)();
   };
 }

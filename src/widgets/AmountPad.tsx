@@ -1,12 +1,12 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import type { Key } from '@/books/numbers/keypad';
 import { amountOrZero } from '@/books/numbers/money';
 import { useTranslator } from '@/i18n/useTranslator';
 import { textWide } from '@/platform/font';
 import { FieldError, type Bound } from '@/ui/fields/Field';
 import { Keypad } from '@/ui/fields/Keypad';
-import { PadInput, type PadTarget } from '@/ui/fields/PadInput';
+import { PadInput } from '@/ui/fields/PadInput';
+import { usePad, type Pad } from '@/ui/fields/usePad';
 import { GAPS, Inline, Stack } from '@/ui/Layout';
 import { Revealed } from '@/ui/Scroll';
 import { Text } from '@/ui/Text';
@@ -26,6 +26,8 @@ interface Props extends Bound<number | null> {
   /** The quantity and unit price, which the same keypad writes to. */
   factors?: readonly Factor[];
   besideFactors?: ReactNode;
+  /** The field that the keypad writes to at first. */
+  first?: Factor['kind'];
   /** Enter on a keyboard. */
   onSubmit?: () => unknown;
 }
@@ -36,27 +38,42 @@ const TIMES = (
   </Text>
 );
 
+interface RowProps extends Pick<Props, 'onSubmit'> {
+  factors: readonly Factor[];
+  pad: Pad;
+  children?: ReactNode;
+}
+
+/** A quantity times a price. On the pad, each has its kind as its name. */
+export function FactorRow({ factors, pad, onSubmit, children }: RowProps): ReactElement {
+  return (
+    <Inline wrap gap="xs" style={styles.stretched}>
+      <Inline gap="xs" style={[styles.stretched, styles.factors]}>
+        {factors.flatMap((factor, place) => [
+          place > 0 && TIMES,
+          <Stack key={factor.kind} grow>
+            <PadInput {...factor} {...pad.aim(factor.kind)} onSubmit={onSubmit} />
+          </Stack>,
+        ])}
+      </Inline>
+      {children}
+    </Inline>
+  );
+}
+
 /** The large amount with its keypad: the top of every form that records money. */
-export function AmountPad({ label, factors = [], besideFactors, ...amount }: Props): ReactElement {
+export function AmountPad({ label, factors = [], besideFactors, first, ...amount }: Props): ReactElement {
   const { t, spoken, symbol } = useTranslator();
   // With a real keyboard, an empty amount can be typed at once.
-  const [focusFirst] = useState(Platform.OS === 'web' && amount.value === null);
-  const [chosen, choose] = useState<Factor['kind'] | 'amount'>('amount');
-  const active = factors.some(({ kind }) => kind === chosen) ? chosen : 'amount';
-  const target = useRef<PadTarget>(null);
-  const onKey = (key: Key): void => target.current?.press(key);
+  const [focusFirst] = useState(Platform.OS === 'web' && amount.value === null && !first);
+  const pad = usePad(['amount', ...factors.map(({ kind }) => kind)], first);
   const wrong = [...factors, amount].find(({ error }) => error);
-  const aim = (kind: typeof active): { active: boolean; onActivate: () => void } => ({
-    active: active === kind,
-    onActivate: () => choose(kind),
-  });
 
   return (
     <Revealed on={wrong?.error} style={GAPS.s}>
       <PadInput
         {...amount}
-        {...aim('amount')}
-        ref={active === 'amount' ? target : null}
+        {...pad.aim('amount')}
         large
         kind="amount"
         label={`${label ?? t('common.amount')} (${symbol})`}
@@ -66,25 +83,12 @@ export function AmountPad({ label, factors = [], besideFactors, ...amount }: Pro
         <CashButton value={amount.value} onChange={amount.onChange} testID="notes-and-coins" />
       </PadInput>
       {factors.length > 0 && (
-        <Inline wrap gap="xs" style={styles.stretched}>
-          <Inline gap="xs" style={[styles.stretched, styles.factors]}>
-            {factors.flatMap((factor, place) => [
-              place > 0 && TIMES,
-              <Stack key={factor.kind} grow>
-                <PadInput
-                  {...factor}
-                  {...aim(factor.kind)}
-                  ref={active === factor.kind ? target : null}
-                  onSubmit={amount.onSubmit}
-                />
-              </Stack>,
-            ])}
-          </Inline>
+        <FactorRow factors={factors} pad={pad} onSubmit={amount.onSubmit}>
           {besideFactors}
-        </Inline>
+        </FactorRow>
       )}
       <FieldError error={wrong?.error} testID={wrong?.testID} />
-      <Keypad onKey={onKey} />
+      <Keypad onKey={pad.press} money={pad.active !== 'quantity'} />
     </Revealed>
   );
 }

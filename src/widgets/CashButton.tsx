@@ -6,6 +6,7 @@ import { useTranslator } from '@/i18n/useTranslator';
 import { Button, IconButton } from '@/ui/Button';
 import type { Bound } from '@/ui/fields/Field';
 import { PieceShape, Piles } from '@/ui/figures/Cash';
+import { Fact } from '@/ui/figures/Fact';
 import { Card, Inline, Stack } from '@/ui/Layout';
 import { Sheet } from '@/ui/overlays/Sheet';
 import { PICTURES } from '@/ui/pictures/pictures';
@@ -16,42 +17,61 @@ import { SpeakButton } from './SpeakButton';
 
 interface Props {
   value: Thousandths;
+  /** The value was counted here, so more pieces add to it. Any other figure gives way to the first piece. */
+  counted: boolean;
+  /** The pieces are handed over for this much, and the change is shown. */
+  due?: Thousandths;
   onChange: (value: Thousandths | null) => void;
   onClose: () => void;
 }
 
-/** Counts an amount out in notes and coins, starting from the amount that was typed. */
-function CashSheet({ value, onChange, onClose }: Props): ReactElement {
+/** Shows an amount as notes and coins, and counts one out in them. */
+function CashSheet({ value, counted, due, onChange, onClose }: Props): ReactElement {
   const { t, money, spoken, currency } = useTranslator();
   const pieces = piecesOf(currency);
   const [{ piles, rest }, setCash] = useState(() => asPiles(value, pieces));
 
   function change(changed: Piece, by: number): void {
+    const from = counted || by < 0 ? { piles, rest } : { piles: [], rest: 0 };
     const next = pieces
       .map((piece) => ({
         ...piece,
         count:
-          (piles.find((pile) => pile.value === piece.value)?.count ?? 0) +
+          (from.piles.find((pile) => pile.value === piece.value)?.count ?? 0) +
           (piece.value === changed.value ? by : 0),
       }))
       .filter(({ count }) => count > 0);
-    setCash({ piles: next, rest });
-    onChange(sum(next.map((pile) => pile.value * pile.count)) + rest || null);
+    setCash({ piles: next, rest: from.rest });
+    onChange(sum(next.map((pile) => pile.value * pile.count)) + from.rest || null);
   }
 
   const footer = (
-    <Inline>
-      <Stack grow>
-        <Fitted type="title" testID="cash-total">
-          {money(value)}
-        </Fitted>
-      </Stack>
-      <SpeakButton text={() => spoken(value)} />
-      <Button icon={Check} label={t('common.done')} onPress={onClose} testID="cash-done" />
-    </Inline>
+    <>
+      {due !== undefined && (
+        <Fact
+          label={t(value < due ? 'form.stillToPay' : 'form.change')}
+          figure={money(Math.abs(value - due))}
+          testID="cash-change"
+        />
+      )}
+      <Inline>
+        <Stack grow>
+          <Fitted type="title" testID="cash-total">
+            {money(value)}
+          </Fitted>
+        </Stack>
+        <SpeakButton text={() => spoken(value)} />
+        <Button icon={Check} label={t('common.done')} onPress={onClose} testID="cash-done" />
+      </Inline>
+    </>
   );
   return (
-    <Sheet tall title={t('cash.title')} onClose={onClose} footer={footer}>
+    <Sheet
+      tall
+      title={t(due === undefined ? 'cash.title' : 'form.received')}
+      onClose={onClose}
+      footer={footer}
+    >
       <Scroll>
         <Inline wrap>
           {pieces.map((piece) => (
@@ -77,9 +97,19 @@ function CashSheet({ value, onChange, onClose }: Props): ReactElement {
 }
 
 /** Beside a field for an amount: opens the notes and coins that fill it in. */
-export function CashButton({ value, onChange, testID }: Bound<Thousandths | null>): ReactElement {
+export function CashButton({
+  value,
+  onChange,
+  testID,
+  due,
+}: Bound<Thousandths | null> & Pick<Props, 'due'>): ReactElement {
   const { t } = useTranslator();
   const [open, setOpen] = useState(false);
+  const [counted, setCounted] = useState<Thousandths | null>(null);
+  function count(amount: Thousandths | null): void {
+    setCounted(amount);
+    onChange(amount);
+  }
   return (
     <>
       <IconButton
@@ -89,7 +119,15 @@ export function CashButton({ value, onChange, testID }: Bound<Thousandths | null
         onPress={() => setOpen(true)}
         testID={testID}
       />
-      {open && <CashSheet value={amountOrZero(value)} onChange={onChange} onClose={() => setOpen(false)} />}
+      {open && (
+        <CashSheet
+          value={amountOrZero(value)}
+          counted={value === counted || due !== undefined}
+          due={due}
+          onChange={count}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -48,6 +48,8 @@ export function DeleteEntryButton({
       label={t('common.delete')}
       onPress={async () => (await remove(entryId)) && onGone()}
       testID="delete-record"
+      small
+      style={{ alignSelf: 'flex-start' }}
     />
   );
 }

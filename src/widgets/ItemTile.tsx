@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Thousandths } from '@/books/numbers/money';
 import type { Item } from '@/books/records/item';
 import { useTranslator } from '@/i18n/useTranslator';
-import { lookOf } from '@/ui/pictures/looks';
+import { lookOfItem } from '@/ui/pictures/itemLook';
 import { Picture } from '@/ui/pictures/Picture';
 import { Figure, Text } from '@/ui/Text';
 import { radius, space, themedStyles } from '@/ui/theme';
@@ -23,7 +23,7 @@ export function ItemTile({ item, taken = 0, onPress, testID }: Props): ReactElem
   const styles = useStyles();
   return (
     <Touchable onPress={onPress} testID={testID} style={[styles.tile, taken > 0 && styles.taken]}>
-      <Picture {...lookOf(item)} size={38} />
+      <Picture {...lookOfItem(item)} size={38} />
       <View style={styles.labels}>
         <Text type="label">{item.name}</Text>
         {item.salePrice !== null && (

@@ -79,6 +79,8 @@ export function DeleteButton({ command, onGone }: { command: Command; onGone: ()
       label={t('common.delete')}
       onPress={async () => (await askToDelete(t('form.deleteQuestion'), command)) && onGone()}
       testID="delete-record"
+      small
+      style={{ alignSelf: 'flex-start' }}
     />
   );
 }

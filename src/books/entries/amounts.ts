@@ -21,6 +21,13 @@ export function transactionTotal({ lines, discount }: Pick<Transaction, 'lines' 
   return totalOf(lines) - discount;
 }
 
+/** What was given back of the cash that was handed over for a sale. */
+export function changeGiven(
+  sale: Pick<Transaction, 'lines' | 'discount' | 'payments'> & { received?: Thousandths | null },
+): Thousandths {
+  return Math.max(0, (sale.received ?? 0) - transactionTotal(sale) + totalOf(sale.payments));
+}
+
 /** The sum that the owner would give for an entry; null if she gave none. */
 export function statedAmount(entry: Entry): Thousandths | null {
   if (isTransaction(entry)) return transactionTotal(entry);

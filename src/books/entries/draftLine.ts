@@ -1,7 +1,16 @@
 import type { Line } from './entry';
-import { amountFor, fitsExactly, MAX_EXACT, ONE, share, type Thousandths } from '../numbers/money';
+import {
+  amountFor,
+  amountOrZero,
+  fitsExactly,
+  MAX_EXACT,
+  ONE,
+  share,
+  type Thousandths,
+} from '../numbers/money';
 import { newId } from '../records/id';
 import type { TransactionType } from '../records/kinds';
+import { isMeasured } from '../records/measures';
 import { unitCostOf, type ItemWithStock } from '../stock/movement';
 
 // One line of the transaction form. A figure that the app filled in never replaces one that the user gave.
@@ -9,9 +18,12 @@ import { unitCostOf, type ItemWithStock } from '../stock/movement';
 /** A number in a field: null when empty, NaN when it cannot be read. */
 export type Typed = Thousandths | null;
 
+/** An item as the form sees it. For a purchase, it has what was last paid for it. */
+export type ShelfItem = ItemWithStock & { lastBought?: Pick<ItemWithStock, 'costValue' | 'costQuantity'> };
+
 export interface DraftLine {
   id: string;
-  item: ItemWithStock | null;
+  item: ShelfItem | null;
   quantity: Typed;
   unitPrice: Typed;
   amount: Typed;
@@ -19,21 +31,42 @@ export interface DraftLine {
   inPacks: boolean;
   /** The price, and so the amount, came from the item and not from the user. */
   filledIn: boolean;
+  /** Weighed goods whose quantity the user has not given. It follows the amount: "sugar for 20". */
+  byAmount: boolean;
 }
 
 export function emptyLine(id: string = newId()): DraftLine {
-  return { id, item: null, quantity: null, unitPrice: null, amount: null, inPacks: false, filledIn: false };
+  return {
+    id,
+    item: null,
+    quantity: null,
+    unitPrice: null,
+    amount: null,
+    inPacks: false,
+    filledIn: false,
+    byAmount: false,
+  };
 }
 
 export function isNumber(value: Typed): value is Thousandths {
   return value !== null && Math.abs(value) <= MAX_EXACT;
 }
 
+function quantityWorth(amount: Typed, unitPrice: Thousandths): Thousandths {
+  const given = amountOrZero(amount);
+  return given > 0 && fitsExactly(given, (ONE * ONE) / unitPrice)
+    ? Math.max(1, share(given, ONE, unitPrice, 3))
+    : ONE;
+}
+
 /** A new quantity or price fills in the amount. A typed amount takes away a price that the item filled in. */
 export function changeLine(line: DraftLine, change: Partial<DraftLine>, digits: number): DraftLine {
+  if (change.amount !== undefined && line.byAmount && !line.inPacks && line.unitPrice)
+    return { ...line, ...change, quantity: quantityWorth(change.amount, line.unitPrice), filledIn: false };
   if ('amount' in change)
     return { ...line, ...change, unitPrice: line.filledIn ? null : line.unitPrice, filledIn: false };
-  const next = { ...line, filledIn: line.filledIn && !('unitPrice' in change), ...change };
+  const byAmount = line.byAmount && !('quantity' in change);
+  const next = { ...line, byAmount, filledIn: line.filledIn && !('unitPrice' in change), ...change };
   const { quantity, unitPrice } = next;
   if (!isNumber(quantity) || !isNumber(unitPrice)) return next;
   return {
@@ -42,12 +75,14 @@ export function changeLine(line: DraftLine, change: Partial<DraftLine>, digits: 
   };
 }
 
-function usualPrice(item: ItemWithStock, type: TransactionType, inPacks: boolean): Typed {
-  const price = type === 'sale' ? item.salePrice : type === 'purchase' ? unitCostOf(item) || null : null;
+/** What one is sold for, or what one last cost. */
+export function usualPrice(item: ShelfItem, type: TransactionType, inPacks: boolean): Typed {
+  const bought = item.lastBought ?? item;
+  const price = type === 'sale' ? item.salePrice : type === 'purchase' ? unitCostOf(bought) || null : null;
   if (price === null || !inPacks || !item.pack) return price;
   return type === 'sale'
     ? amountFor(item.pack.size, price, 3)
-    : share(item.costValue, item.pack.size, item.costQuantity, 2);
+    : share(bought.costValue, item.pack.size, bought.costQuantity, 2);
 }
 
 /** Fills in the item's price, unless the user has given a price or an amount. */
@@ -58,19 +93,40 @@ export function priced(line: DraftLine, type: TransactionType, digits: number): 
   return changeLine({ ...line, amount: null }, { unitPrice, filledIn: true }, digits);
 }
 
+function sellsByAmount(item: ShelfItem | null, type: TransactionType): boolean {
+  return type === 'sale' && item?.kind === 'stock' && !!item.salePrice && isMeasured(item.unit);
+}
+
 /** Links a line to an item. A purchase with no quantity yet is one pack. */
 export function withItem(
-  line: DraftLine,
-  item: ItemWithStock,
+  given: DraftLine,
+  item: ShelfItem,
   type: TransactionType,
   digits: number,
 ): DraftLine {
-  if (line.item?.id === item.id) return line;
+  if (given.item?.id === item.id) return given;
+  // The last item's weight and price say nothing of this one's.
+  const line = given.byAmount ? { ...given, quantity: null, unitPrice: null } : given;
   const counts = type === 'sale' || type === 'purchase';
   const quantity = line.quantity ?? (counts ? (item.kind === 'asset' ? item.quantity || ONE : ONE) : null);
   const inPacks = item.pack !== null && (line.inPacks || (line.quantity === null && type === 'purchase'));
-  const linked = { ...line, item, quantity, inPacks };
+  const byAmount = line.quantity === null && sellsByAmount(item, type);
+  const linked = { ...line, item, quantity, inPacks, byAmount };
+  if (byAmount && !line.filledIn && line.amount !== null)
+    return changeLine(
+      { ...linked, unitPrice: line.unitPrice ?? item.salePrice },
+      { amount: line.amount },
+      digits,
+    );
   return priced(line.amount === null ? changeLine(linked, {}, digits) : linked, type, digits);
+}
+
+/** A saved line that was sold by amount is corrected in the same way. */
+export function asSold(line: DraftLine, type: TransactionType): DraftLine {
+  const { item, quantity, unitPrice, amount } = line;
+  const weighedOut =
+    !!quantity && !!unitPrice && quantity % ONE !== 0 && quantity === quantityWorth(amount, unitPrice);
+  return { ...line, byAmount: weighedOut && sellsByAmount(item, type) };
 }
 
 /** A purchase that fills whole packs is shown in packs. */
@@ -92,6 +148,8 @@ export function asBought(line: DraftLine, type: TransactionType, digits: number)
 export function stepLine(line: DraftLine, by: 1 | -1, digits: number): DraftLine {
   const before = isNumber(line.quantity) ? line.quantity : ONE;
   const quantity = before + by * ONE;
+  if (line.byAmount && !line.inPacks && before % ONE !== 0 && line.amount && line.unitPrice)
+    return changeLine(line, { amount: line.amount + by * amountFor(ONE, line.unitPrice, digits) }, digits);
   if (isNumber(line.unitPrice) || !isNumber(line.amount) || before === 0)
     return changeLine(line, { quantity }, digits);
   return { ...line, quantity, amount: share(line.amount, quantity, before, digits) };

@@ -60,6 +60,8 @@ const transactionSchema = z
     payments,
     /** When the part on credit is to be paid. */
     dueDate: field.day.nullable().default(null),
+    /** The cash that was handed over for the rest, if change was given. */
+    received: field.aboveZero.nullable().default(null),
     /** The ids of the day's totals that this sale came on top of. */
     outsideTotals: z.array(field.id).default([]),
     coversSameDay,

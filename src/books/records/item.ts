@@ -28,6 +28,14 @@ export const itemSchema = z.object({
     .nullable()
     .default(null),
   recipe: recipeSchema.nullable().default(null),
+  /** The part of the shelf that it stands on. */
+  groupName: field.requiredText(30).nullable().default(null),
+  /** What a scanner reads from it. */
+  code: field.requiredText(40).nullable().default(null),
+  /** Its place among the items that come first on the shelf. */
+  pin: field.order.nullable().default(null),
+  /** The sale that gave it its price, if the owner did not. */
+  priceFrom: field.id.nullable().default(null),
   digits: field.digits,
   archived: field.archived,
   ...field.look,

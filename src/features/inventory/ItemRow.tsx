@@ -9,10 +9,12 @@ import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
 import { Button } from '@/ui/Button';
 import { Card, Inline, Stack } from '@/ui/Layout';
+import { lookOfItem } from '@/ui/pictures/itemLook';
 import { lookOf } from '@/ui/pictures/looks';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { Badge } from '@/ui/Status';
+import { Figure } from '@/ui/Text';
 import { space } from '@/ui/theme';
 
 export function worthOf(item: ItemWithStock, today: Day): Thousandths {
@@ -28,22 +30,37 @@ export function ItemRow({ item, onMake }: { item: ItemWithStock; onMake: () => v
   const { t, money, quantity } = useTranslator();
   const go = useGo();
   const worth = worthOf(item, useToday());
-  const counted = item.kind !== 'service';
+  const price = item.salePrice === null ? undefined : money(item.salePrice);
+  const goods = item.kind !== 'service';
+  const known = item.counted || item.kind === 'asset';
   return (
     <Stack gap="none">
       <Row
         title={item.name}
-        detail={t(`stock.kinds.${item.kind}`)}
-        look={lookOf(item)}
-        figure={
-          counted
-            ? quantity(item.quantity, item.unit)
-            : item.salePrice === null
-              ? undefined
-              : money(item.salePrice)
+        detail={[t(`stock.kinds.${item.kind}`), goods && known && t('stock.worth', { amount: money(worth) })]
+          .filter(Boolean)
+          .join(' · ')}
+        look={lookOfItem(item)}
+        end={
+          <Stack gap="none" style={{ alignItems: 'flex-end', maxWidth: '45%' }}>
+            {price !== undefined && (
+              <Figure maxFontSizeMultiplier={1.3} testID="item-price">
+                {price}
+              </Figure>
+            )}
+            {goods && (
+              <Figure
+                type={price === undefined && known ? 'strong' : 'caption'}
+                colour={price === undefined && known ? 'text' : 'muted'}
+                align="right"
+                maxFontSizeMultiplier={1.3}
+                testID="item-quantity"
+              >
+                {known ? quantity(item.quantity, item.unit) : t('stock.notCounted')}
+              </Figure>
+            )}
+          </Stack>
         }
-        figureDetail={counted ? money(worth) : undefined}
-        figureTestID="item-quantity"
         onPress={() => go.navigate('Item', { itemId: item.id })}
         testID={`item-${item.id}`}
       >

@@ -1,50 +1,75 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { withDiscount } from '@/books/entries/basket';
+import { isTrade, type Draft } from '@/books/entries/draft';
+import { changeOf, givesChange, withPart } from '@/books/entries/draftPayment';
 import type { FormStore } from '@/hooks/forms/useFormStore';
 import { useFields } from '@/hooks/forms/useRecordForm';
 import { useTranslator } from '@/i18n/useTranslator';
-import { Field } from '@/ui/fields/Field';
 import { NumberField } from '@/ui/fields/NumberField';
 import { TextField } from '@/ui/fields/TextField';
-import { GAPS, Inline } from '@/ui/Layout';
+import { AsCash } from '@/ui/figures/Cash';
+import { Card, GAPS, Inline, Stack } from '@/ui/Layout';
 import { Revealed } from '@/ui/Scroll';
-import { CashReceived } from './CashReceived';
-import type { Draft } from '@/books/entries/draft';
+import { Text } from '@/ui/Text';
+import { SpeakButton } from '@/widgets/SpeakButton';
 import { LinkedItem } from './LinkedItem';
-import { CategoryChips, useStartsFromItems, type CategoryProps } from './Tiles';
 
-function CategoryField(props: CategoryProps): ReactElement {
+/** The change as the notes and coins to give. Its figure stands above Save. */
+function Change({ form }: { form: FormStore<Draft> }): ReactElement | null {
+  const { t, labelled, spoken } = useTranslator();
+  const change = useStore(form.state, ({ values }) => Math.max(0, changeOf(values) ?? 0));
+  if (change === 0) return null;
   return (
-    <Field label={useTranslator().t('common.category')}>
-      <Inline wrap>
-        <CategoryChips {...props} />
+    <Card>
+      <Inline>
+        <Stack grow gap="s">
+          <Text type="strong">{t('form.change')}</Text>
+          <AsCash amount={change} />
+        </Stack>
+        <SpeakButton text={() => labelled(t('form.change'), spoken(change))} testID="listen-change" />
       </Inline>
-    </Field>
+    </Card>
   );
 }
 
-const DETAILS = ['type', 'dayTotal', 'personId', 'paid', 'discount', 'note'] as const;
+const DETAILS = ['type', 'personId', 'walletId', 'parts', 'received', 'discount', 'note'] as const;
+
+interface Props {
+  calls: number;
+  form: FormStore<Draft>;
+  /** The category, where it is not above the keys. */
+  children: ReactNode;
+}
 
 /** What most entries leave as it is. Each change of `calls` scrolls it into view. */
-export function Details({
-  calls,
-  form,
-  ...props
-}: CategoryProps & { calls: number; form: FormStore<Draft> }): ReactElement {
-  const { t } = useTranslator();
+export function Details({ calls, form, children }: Props): ReactElement {
+  const { t, digits } = useTranslator();
   const { values: draft, field } = useFields(form, DETAILS);
-  const startsFromItems = useStartsFromItems(draft);
-  const onCredit = draft.personId !== null;
-  const haggled =
-    !draft.dayTotal && (draft.type === 'sale' || draft.type === 'purchase' || draft.discount !== null);
   return (
     <Revealed on={calls} style={GAPS.l}>
-      {haggled && !onCredit && draft.type === 'sale' && <CashReceived form={form} />}
-      {onCredit && !draft.dayTotal && (
-        <NumberField kind="amount" label={t('form.paidNow')} {...field('paid')} />
+      {givesChange(draft) && <NumberField kind="amount" label={t('form.received')} {...field('received')} />}
+      <Change form={form} />
+      {draft.personId !== null && (
+        <NumberField
+          kind="amount"
+          label={t('form.paidNow')}
+          error={field('parts').error}
+          value={draft.parts[draft.walletId] ?? null}
+          onChange={(paid) => form.set(withPart(form.now(), draft.walletId, paid))}
+          testID="paid"
+        />
       )}
-      {haggled && <NumberField kind="amount" label={t('form.discount')} {...field('discount')} />}
+      {(isTrade(draft.type) || draft.discount !== null) && (
+        <NumberField
+          kind="amount"
+          label={t('form.discount')}
+          {...field('discount')}
+          onChange={(discount) => form.set(withDiscount(form.now(), discount, digits))}
+        />
+      )}
       <TextField label={t('common.note')} maxLength={200} {...field('note')} />
-      {(startsFromItems || draft.dayTotal) && <CategoryField {...props} />}
+      {children}
       <LinkedItem form={form} />
     </Revealed>
   );

@@ -1,67 +1,81 @@
-import type { ReactElement } from 'react';
-import type { TransactionType } from '@/books/records/kinds';
+import Check from '@icons/check';
+import { useState, type ReactElement } from 'react';
+import { asDiscount } from '@/books/entries/basket';
+import type { Draft } from '@/books/entries/draft';
+import { changeLine, faultOf, type DraftLine, type Typed } from '@/books/entries/draftLine';
+import type { FormStore } from '@/hooks/forms/useFormStore';
+import { useFields } from '@/hooks/forms/useRecordForm';
 import { useTranslator } from '@/i18n/useTranslator';
 import { Button } from '@/ui/Button';
 import type { Bound } from '@/ui/fields/Field';
-import { NumberField } from '@/ui/fields/NumberField';
-import { Inline } from '@/ui/Layout';
 import { Sheet } from '@/ui/overlays/Sheet';
-import { changeLine, faultOf, type DraftLine, type Typed } from '@/books/entries/draftLine';
+import { AmountPad } from '@/widgets/AmountPad';
 import { PackToggle, quantityLabel } from './PackToggle';
 
-interface Props {
-  title: string;
-  line: DraftLine;
-  type: TransactionType;
-  /** A save was just refused. */
-  refused: boolean;
-  onChange: (line: DraftLine) => void;
+export interface OpenLine {
+  lineId: string;
+  /** Save was tapped, and this line is why nothing was saved. */
+  refused?: boolean;
+}
+
+interface Props extends OpenLine {
+  form: FormStore<Draft>;
   onClose: () => void;
 }
 
-/** The figures of one line of a basket. */
-export function LineSheet({ title, line, type, refused, onChange, onClose }: Props): ReactElement {
+const SHOWN = ['lines', 'type'] as const;
+
+/** The keys start at what is most likely to be typed. */
+function firstField(line: DraftLine | undefined): 'quantity' | 'price' | undefined {
+  const fault = line && faultOf(line);
+  if (fault === 'unitPrice') return 'price';
+  return fault === 'amount' || line?.byAmount || !line?.item ? undefined : 'quantity';
+}
+
+/** The figures of one line. */
+export function LineSheet({ form, lineId, refused, onClose }: Props): ReactElement | null {
   const translator = useTranslator();
   const { t, digits } = translator;
-  const field = (name: 'quantity' | 'unitPrice' | 'amount'): Bound<Typed> => {
+  const { lines, type } = useFields(form, SHOWN).values;
+  const line = lines.find(({ id }) => id === lineId);
+  const [first] = useState(firstField(line));
+  if (!line) return null;
+
+  function change(next: DraftLine): void {
+    const changed = lines.map((each) => (each.id === lineId ? next : each));
+    // The total of an only line is that line's own amount.
+    form.set({ lines: changed, ...(lines.length === 1 && { total: undefined }) });
+  }
+  function close(): void {
+    form.set(asDiscount(form.now()));
+    onClose();
+  }
+  const field = (name: 'quantity' | 'unitPrice' | 'amount', testID: string): Bound<Typed> => {
     const value = line[name];
     const problem = Number.isNaN(value) ? 'notANumber' : value ? 'tooLarge' : 'aboveZero';
     return {
       value,
-      onChange: (typed) => onChange(changeLine(line, { [name]: typed }, digits)),
+      onChange: (typed) => change(changeLine(line, { [name]: typed }, digits)),
       error: refused && faultOf(line) === name ? t(`problems.${problem}`) : undefined,
+      testID,
     };
   };
   return (
     <Sheet
-      title={title}
-      onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={onClose} testID="line-done" />}
+      title={line.item?.name ?? t('form.excess.otherThings')}
+      onClose={close}
+      footer={<Button icon={Check} label={t('common.done')} onPress={close} testID="line-done" />}
     >
-      <NumberField
-        kind="quantity"
-        label={quantityLabel(translator, line)}
-        {...field('quantity')}
-        end={line.item?.pack && <PackToggle line={line} type={type} onChange={onChange} />}
-        testID="line-quantity"
+      <AmountPad
+        {...field('amount', 'line-amount')}
+        first={first}
+        onSubmit={close}
+        factors={[
+          { ...field('quantity', 'line-quantity'), kind: 'quantity', label: quantityLabel(translator, line) },
+          { ...field('unitPrice', 'line-price'), kind: 'price', label: t('common.unitPrice') },
+        ]}
+        besideFactors={<PackToggle line={line} type={type} onChange={change} />}
       />
-      <Inline wrap>
-        <NumberField
-          grow
-          kind="price"
-          label={t('common.unitPrice')}
-          {...field('unitPrice')}
-          testID="line-price"
-        />
-
-        <NumberField
-          grow
-          kind="amount"
-          label={t('common.amount')}
-          {...field('amount')}
-          testID="line-amount"
-        />
-      </Inline>
     </Sheet>
   );
 }

@@ -11,6 +11,7 @@ import { lookOf } from '@/ui/pictures/looks';
 import { ItemSheet } from '@/widgets/ItemPicker';
 import type { Draft } from '@/books/entries/draft';
 import { withItem, type DraftLine } from '@/books/entries/draftLine';
+import { useShelfItem } from './useShelfItem';
 
 /** Equipment is sold from its own page, where its remaining value goes with it. */
 export function linkableKinds(type: TransactionType): ItemKind[] {
@@ -22,17 +23,18 @@ export function linkableKinds(type: TransactionType): ItemKind[] {
 export function LinkedItem({ form }: { form: FormStore<Draft> }): ReactElement | null {
   const { t, digits } = useTranslator();
   const { modules } = useProfile();
+  const withShelfItem = useShelfItem(form);
   const [open, setOpen] = useState(false);
-  const { type, dayTotal } = useFields(form, ['type', 'dayTotal']).values;
+  const { type } = useFields(form, ['type']).values;
   const linked = useStore(form.state, ({ values: { lines } }) =>
     lines.length === 1 ? lines[0]?.item : undefined,
   );
-  if (linked === undefined || dayTotal || (!modules.inventory && !linked)) return null;
+  if (linked === undefined || (!modules.inventory && !linked)) return null;
   const change = (how: (line: DraftLine) => DraftLine): void =>
     form.set({ lines: form.now().lines.map(how) });
   const unlink = (): void => {
     setOpen(false);
-    change((line) => ({ ...line, item: null, inPacks: false }));
+    change((line) => ({ ...line, item: null, inPacks: false, byAmount: false }));
   };
   return (
     <>
@@ -48,7 +50,9 @@ export function LinkedItem({ form }: { form: FormStore<Draft> }): ReactElement |
           title={t('common.item')}
           kinds={linkableKinds(type)}
           chosen={linked?.id}
-          onPick={(item) => change((line) => withItem(line, item, type, digits))}
+          onPick={({ id }) =>
+            withShelfItem(id, (item) => change((line) => withItem(line, item, type, digits)))
+          }
           onClose={() => setOpen(false)}
           footer={linked && <Button kind="soft" label={t('form.noItem')} onPress={unlink} testID="no-item" />}
         />

@@ -1,8 +1,10 @@
 import ChevronDown from '@icons/chevron-down';
-import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { draftTotal, onCredit, type Draft } from '@/books/entries/draft';
-import { isNumber } from '@/books/entries/draftLine';
+import SplitIcon from '@icons/split';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+import { draftTotal, type Draft } from '@/books/entries/draft';
+import { onCredit, paidThrough, partsTotal, walletsUsed } from '@/books/entries/draftPayment';
 import type { Account } from '@/books/records/account';
 import { creditKind } from '@/books/records/kinds';
 import { useLiveSoon } from '@/hooks/book';
@@ -10,65 +12,69 @@ import type { FormStore } from '@/hooks/forms/useFormStore';
 import { useFields } from '@/hooks/forms/useRecordForm';
 import { useTranslator } from '@/i18n/useTranslator';
 import type { Db } from '@/store/database/book';
-import { getAccount, walletsInUse } from '@/store/queries/lookups';
-import { Chip, withFirst } from '@/ui/Chip';
+import { getAccount } from '@/store/queries/lookups';
 import { Inline } from '@/ui/Layout';
 import { lookOf } from '@/ui/pictures/looks';
-import { space } from '@/ui/theme';
 import { AccountSheet } from '@/widgets/AccountPicker';
 import { TagChip } from '@/widgets/TagPicker';
+import { DueChips } from './DueChips';
 import { askIfPaidInFull } from './questions';
+import { Sideways, WayChip } from './WayChip';
 
-async function payers(
-  db: Db,
-  personId: string | null,
-): Promise<{ wallets: Account[]; person?: Account | null }> {
-  return {
-    wallets: await walletsInUse(db),
-    person: personId === null ? null : await getAccount(db, personId),
-  };
+async function getPerson(db: Db, id: string | null): Promise<Account | null> {
+  return id === null ? null : getAccount(db, id);
 }
 
 interface Props {
   form: FormStore<Draft>;
+  /** The usual one first. */
+  wallets: readonly Account[];
   /** The list of people is open. */
   naming: boolean;
   onNaming: (naming: boolean) => void;
+  /** The parts are on show. */
+  splitting: boolean;
+  onSplitting: (splitting: boolean) => void;
   onMore: () => void;
 }
 
-const styles = StyleSheet.create({ ways: { flexGrow: 1, gap: space.xs }, way: { flexGrow: 1 } });
-const NARROW = { stacked: true, maxFontSizeMultiplier: 1.15 };
+const SHOWN = ['type', 'personId', 'dueDate', 'tag'] as const;
 
-/** A wallet, or credit. Naming the person is optional: closing the list leaves the debt unnamed. */
-export function Payment({ form, naming, onNaming, onMore }: Props): ReactElement {
+/** A wallet, credit, or a split between them. Naming the person is optional: closing the list leaves the debt unnamed. */
+export function Payment({
+  form,
+  wallets,
+  naming,
+  onNaming,
+  splitting,
+  onSplitting,
+  onMore,
+}: Props): ReactElement {
   const { t, labelled, nameOf } = useTranslator();
-  const { type, walletId, personId, paid, tag } = useFields(form, [
-    'type',
-    'walletId',
-    'personId',
-    'paid',
-    'tag',
-  ]).values;
+  const { values, field } = useFields(form, SHOWN);
+  const { type, personId, tag } = values;
+  const used = useStore(
+    form.state,
+    useShallow((state) => walletsUsed(state.values)),
+  );
   const kind = creditKind(type);
-  const { wallets = [], person } = useLiveSoon(payers, personId) ?? {};
-  const partPaid = personId !== null && isNumber(paid) && paid > 0;
-  const [first] = useState(walletId);
+  const person = useLiveSoon(getPerson, personId);
 
   function chooseCredit(): void {
     form.set(onCredit(form.now()));
     onNaming(true);
   }
   async function chooseWallet(id: string): Promise<void> {
-    const inFull = partPaid ? await askIfPaidInFull(paid, draftTotal(form.now())) : true;
-    if (inFull !== null)
-      form.set({ walletId: id, ...(inFull && { personId: null, paid: null, otherPayments: [] }) });
+    const paid = personId === null ? 0 : partsTotal(form.now());
+    const inFull = paid === 0 || (await askIfPaidInFull(paid, draftTotal(form.now())));
+    if (inFull === null) return;
+    form.set(inFull ? paidThrough(form.now(), id) : { walletId: id, parts: { [id]: paid } });
+    onSplitting(false);
   }
   const credit = (
-    <Chip
+    <WayChip
       key="credit"
-      {...NARROW}
-      style={styles.way}
+      grow
       icon={lookOf({ kind }).shape}
       label={
         personId !== null && person && !person.preset
@@ -80,31 +86,33 @@ export function Payment({ form, naming, onNaming, onMore }: Props): ReactElement
       testID="pay-credit"
     />
   );
-  const paidAtOnce = withFirst(wallets, first).map((wallet) => (
-    <Chip
+  const paidAtOnce = wallets.map((wallet) => (
+    <WayChip
       key={wallet.id}
-      {...NARROW}
-      style={styles.way}
+      grow
       icon={lookOf(wallet).shape}
       label={nameOf(wallet)}
-      selected={(personId === null || partPaid) && wallet.id === walletId}
+      selected={used.includes(wallet.id)}
       onPress={() => chooseWallet(wallet.id)}
       testID={`pay-${wallet.id}`}
     />
   ));
   return (
     <>
-      <Inline>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.ways}
-        >
-          {[...paidAtOnce.slice(0, 1), credit, ...paidAtOnce.slice(1)]}
-        </ScrollView>
+      {personId !== null && <DueChips {...field('dueDate')} />}
+      <Inline gap="xs">
+        <Sideways>{[...paidAtOnce.slice(0, 1), credit, ...paidAtOnce.slice(1)]}</Sideways>
+        {(wallets.length > 1 || personId !== null) && (
+          <WayChip
+            icon={SplitIcon}
+            label={t('form.split')}
+            aria-expanded={splitting}
+            onPress={() => onSplitting(!splitting)}
+            testID="pay-split"
+          />
+        )}
         <TagChip value={tag} onChange={(chosen) => form.set({ tag: chosen })} />
-        <Chip {...NARROW} icon={ChevronDown} label={t('form.more')} onPress={onMore} testID="more" />
+        <WayChip icon={ChevronDown} label={t('form.more')} onPress={onMore} testID="more" />
       </Inline>
       {naming && (
         <AccountSheet

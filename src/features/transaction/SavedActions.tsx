@@ -41,7 +41,7 @@ export function SavedActions({ draft, leave }: { draft: Draft; leave: () => void
   const go = useGo();
   const remove = useDeleteEntry();
   const entryId = draft.id;
-  const isSale = draft.type === 'sale' && !draft.dayTotal;
+  const isSale = draft.type === 'sale';
   const canGoBack =
     isSale || (draft.type === 'purchase' && draft.lines.some(({ item }) => item?.kind !== 'asset'));
   return (

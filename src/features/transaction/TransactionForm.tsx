@@ -1,171 +1,210 @@
-import CalendarDays from '@icons/calendar-days';
 import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/shallow';
-import { changeType, newDraft, withOneMore, type Draft } from '@/books/entries/draft';
-import type { Category } from '@/books/records/category';
+import { withOneMore } from '@/books/entries/basket';
+import { changeType, defaultCategory, isTrade, nextDraft, type Draft } from '@/books/entries/draft';
+import type { ShelfItem } from '@/books/entries/draftLine';
+import type { TransactionType } from '@/books/records/kinds';
+import { useBook, useProfile } from '@/hooks/book';
 import { useFormStore } from '@/hooks/forms/useFormStore';
 import { useFields } from '@/hooks/forms/useRecordForm';
-import { useLentShift } from '@/hooks/lending';
-import { useToday } from '@/hooks/today';
+import { currentDay } from '@/hooks/today';
 import { useLeave } from '@/hooks/useLeave';
 import { useTranslator } from '@/i18n/useTranslator';
-import { Button } from '@/ui/Button';
-import { Chip, withFirst } from '@/ui/Chip';
-import { FieldError } from '@/ui/fields/Field';
-import { Later } from '@/ui/Later';
+import { Scanner } from '@/platform/Scanner';
+import { getShelfItems } from '@/store/queries/counter';
+import { withFirst } from '@/ui/Chip';
 import { Inline, Stack } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
-import { space } from '@/ui/theme';
-import { DateSheet } from '@/widgets/DateField';
-import { Amounts } from './Amounts';
-import { DayTotalHint } from './DayTotalHint';
-import { Details } from './Details';
+import { useKeyboardUp } from '@/ui/useKeyboardUp';
+import { ItemSheet } from '@/widgets/ItemPicker';
+import { SaveButtons } from '@/widgets/SaveButtons';
+import { AmountBar } from './AmountBar';
+import { DateChip } from './DateChip';
+import { Favourites, ItemWays } from './ItemWays';
+import { KeysView } from './KeysView';
+import { LineSheet, type OpenLine } from './LineSheet';
+import { linkableKinds } from './LinkedItem';
+import type { LoadedForm } from './loadForm';
 import { Payment } from './Payment';
 import { PaymentSummary } from './PaymentSummary';
 import { SavedActions } from './SavedActions';
+import { Shelf } from './Shelf';
 import { SinceThen } from './SinceThen';
-import { Tiles } from './Tiles';
 import { TypeChoice } from './TypeChoice';
+import { useCounter } from './useCounter';
+import { useKeptDraft } from './useKeptDraft';
 import { useSave } from './useSave';
-
-interface Props {
-  initial: Draft;
-  categories: readonly Category[];
-  /** It edits an entry that is in the book. */
-  saved: boolean;
-}
+import { useScanning } from './useScanning';
+import { useShelfItem } from './useShelfItem';
+import { rememberWay } from './views';
 
 const FIELD_FOR = {
   amount: 'lines.0.amount',
   quantity: 'lines.0.quantity',
   lines: 'lines.0.amount',
-  payments: 'paid',
-  'payments.0.amount': 'paid',
+  payments: 'parts',
 } as const;
 
-/** No amount is among these, so a key press draws only the parts that show one. */
-const HEADING = ['id', 'type', 'date', 'dayTotal', 'categoryId', 'walletId'] as const;
+/** No amount is among these, so a key or a tile draws only the parts that show one. */
+const HEADING = ['id', 'type', 'categoryId'] as const;
 
-function SaveButtons({
-  withAnother,
-  onSave,
-}: {
-  withAnother: boolean;
-  onSave: (another: boolean) => unknown;
-}): ReactElement {
-  const { t } = useTranslator();
-  return (
-    <Inline style={{ alignItems: 'stretch' }}>
-      {withAnother && (
-        <Button
-          small
-          kind="soft"
-          label={t('form.saveAndAdd')}
-          onPress={() => onSave(true)}
-          testID="save-and-add"
-          style={{ flex: 1 }}
-        />
-      )}
-      <Button label={t('common.save')} onPress={() => onSave(false)} testID="save" style={{ flex: 1.3 }} />
-    </Inline>
-  );
-}
-
-export function TransactionForm({ initial, categories: all, saved }: Props): ReactElement {
-  const { t, digits, nearDay } = useTranslator();
-  const today = useToday();
-  const lent = useLentShift() !== undefined;
+export function TransactionForm(loaded: LoadedForm): ReactElement {
+  const { initial, saved, resumed, wallets } = loaded;
+  const { t, digits } = useTranslator();
+  const book = useBook();
+  const { modules } = useProfile();
   const form = useFormStore(initial, FIELD_FOR);
-  const leave = useLeave(form.isDirty);
-  const [pickingDate, setPickingDate] = useState(false);
+  const leave = useLeave(() => form.isDirty() || (resumed && form.now().id === initial.id));
+  useKeptDraft(form, loaded);
+  const { id, type, categoryId } = useFields(form, HEADING).values;
+  const counter = useCounter(form, loaded, wallets);
+  const { view, show } = counter;
   const [naming, setNaming] = useState(false);
+  const [finding, setFinding] = useState(false);
+  const [openLine, setOpenLine] = useState<OpenLine | null>(null);
   const [detailCalls, setDetailCalls] = useState(0);
-  const { values: draft, field } = useFields(form, HEADING);
-  const taken = useStore(
-    form.state,
-    useShallow(({ values }) =>
-      Object.fromEntries(values.lines.flatMap(({ item, quantity }) => (item ? [[item.id, quantity]] : []))),
-    ),
-  );
-  const date = field('date');
+  const keyboardUp = useKeyboardUp();
+
   // An entry keeps its category after that is archived.
-  const categories = withFirst(all, initial.categoryId).filter(
-    ({ id, type, archived }) => type === draft.type && (!archived || (saved && id === initial.categoryId)),
+  const categories = withFirst(loaded.categories, saved ? initial.categoryId : null).filter(
+    (each) => each.type === type && (!each.archived || (saved && each.id === initial.categoryId)),
   );
-  const category = categories.find(({ id }) => id === draft.categoryId) ?? categories[0];
-  const choice = { categories, category, onCategory: (categoryId: string) => form.set({ categoryId }) };
+  const category = categories.find((each) => each.id === categoryId) ?? defaultCategory(type, categories);
+  const choice = { categories, category, onCategory: (chosen: string) => form.set({ categoryId: chosen }) };
 
-  const record = useSave(form, initial, saved, category, () => setNaming(true));
-
-  const startNext = (): void =>
-    form.reset({
-      ...newDraft(draft.type, draft.date, draft.walletId),
-      categoryId: draft.categoryId,
-      tag: form.now().tag,
+  const addItem = (item: ShelfItem): void => form.set(withOneMore(form.now(), item, digits));
+  const editLine = (lineId: string): void => setOpenLine({ lineId });
+  const withShelfItem = useShelfItem(form);
+  /** Its tile may be out of sight, so its line is shown. */
+  const addFound = (itemId: string): void =>
+    withShelfItem(itemId, (item) => {
+      addItem(item);
+      show('lines');
     });
-  const save = (another: boolean): Promise<unknown> => record(another ? startNext : leave);
+  const scanner = useScanning(form, addFound);
+
+  async function chooseType(next: TransactionType): Promise<void> {
+    const ids = form.now().lines.flatMap(({ item }) => item?.id ?? []);
+    const items = ids.length === 0 ? [] : await book.read((db) => getShelfItems(db, next, ids));
+    const lines = form
+      .now()
+      .lines.map((line) => ({ ...line, item: items.find((item) => item.id === line.item?.id) ?? line.item }));
+    form.set(changeType({ ...form.now(), lines }, next, digits));
+  }
+
+  const record = useSave(form, loaded, choice, {
+    whoOwes: () => setNaming(true),
+    mend: (lineId) =>
+      counter.isBasket ? setOpenLine({ lineId, refused: true }) : view !== 'keys' && show('keys'),
+  });
+  const save = (another: boolean): Promise<unknown> =>
+    record((draft: Draft) => {
+      if (!saved) rememberWay(book.name, draft, loaded.shelf, counter.sawShelf());
+      if (!another) return leave();
+      form.reset(nextDraft(draft, currentDay()));
+      setDetailCalls(0);
+      show(counter.sawShelf() && draft.lines.some(({ item }) => item) ? 'shelf' : 'keys');
+    });
+  const submit = (): Promise<unknown> => save(false);
+
+  function showDetails(): void {
+    if (view === 'shelf' || view === 'split') show('lines');
+    setDetailCalls(detailCalls + 1);
+  }
+  const ways = (
+    <ItemWays
+      view={view}
+      hasShelf={counter.hasShelf}
+      isBasket={counter.isBasket}
+      onView={(next) => {
+        setDetailCalls(0);
+        show(next);
+      }}
+      onFind={() => setFinding(true)}
+    />
+  );
 
   return (
     <Screen
-      title={t(draft.dayTotal ? 'form.dayTotal' : `types.${draft.type}`)}
-      titleControl={
-        !draft.dayTotal &&
-        !lent && (
-          <TypeChoice chosen={draft.type} onPick={(type) => form.set(changeType(form.now(), type, digits))} />
-        )
-      }
-      actions={
-        <Chip
-          stacked
-          disabled={lent}
-          icon={CalendarDays}
-          label={nearDay(draft.date, today, 'short')}
-          maxFontSizeMultiplier={1.15}
-          onPress={() => setPickingDate(true)}
-          testID="date"
-          style={{ marginRight: space.m }}
-        />
-      }
+      list
+      title={t(`types.${type}`)}
+      titleControl={<TypeChoice chosen={type} onPick={(next) => void chooseType(next)} />}
+      actions={<DateChip form={form} />}
       footer={
-        <>
-          <PaymentSummary form={form} />
-          <Payment
-            form={form}
-            naming={naming}
-            onNaming={setNaming}
-            onMore={() => setDetailCalls(detailCalls + 1)}
-          />
-          <SaveButtons withAnother={!saved && !draft.dayTotal} onSave={save} />
-        </>
+        <Stack gap="xs">
+          <PaymentSummary form={form} wallets={wallets} splitting={view === 'split'} />
+          <Stack gap="xs" style={keyboardUp && !naming && { display: 'none' }}>
+            <Payment
+              form={form}
+              wallets={wallets}
+              naming={naming}
+              onNaming={setNaming}
+              splitting={view === 'split'}
+              onSplitting={(splitting) => (splitting ? show('split') : view === 'split' && show('lines'))}
+              onMore={showDetails}
+            />
+          </Stack>
+          <SaveButtons withAnother={!saved} onSave={save} />
+        </Stack>
       }
     >
-      <Stack gap="s">
-        <FieldError {...date} />
-        {saved && <SavedActions draft={initial} leave={leave} />}
-        {saved && <SinceThen entryId={initial.id} />}
-        <Tiles
-          {...choice}
-          type={draft.type}
-          dayTotal={draft.dayTotal}
-          taken={taken}
-          onItem={(item) => form.set(withOneMore(form.now(), item, digits))}
-        />
-        {draft.dayTotal && <DayTotalHint draft={draft} />}
-        <Amounts key={draft.id} form={form} onSubmit={() => save(false)} />
-      </Stack>
-      <Later>
-        <Details calls={detailCalls} form={form} {...choice} />
-      </Later>
-
-      {pickingDate && (
-        <DateSheet
-          title={t('common.date')}
-          value={draft.date}
-          onPick={date.onChange}
-          onClose={() => setPickingDate(false)}
+      <AmountBar
+        key={id}
+        form={form}
+        pad={counter.pad}
+        keys={view === 'keys'}
+        onKeys={() => {
+          setDetailCalls(0);
+          show('keys');
+        }}
+        onSubmit={submit}
+      />
+      {view === 'shelf' && isTrade(type) ? (
+        <Shelf form={form} type={type} onItem={addItem} onLine={editLine}>
+          {ways}
+        </Shelf>
+      ) : (
+        <KeysView
+          key={`keys-${id}`}
+          form={form}
+          type={type}
+          counter={counter}
+          wallets={wallets}
+          choice={choice}
+          items={
+            modules.inventory &&
+            isTrade(type) && (
+              <Inline gap="xs">
+                {ways}
+                {type === 'sale' && <Favourites form={form} onItem={addItem} />}
+              </Inline>
+            )
+          }
+          saved={
+            saved
+              ? {
+                  actions: <SavedActions draft={initial} leave={leave} />,
+                  since: <SinceThen entryId={initial.id} />,
+                }
+              : undefined
+          }
+          detailCalls={detailCalls}
+          onLine={editLine}
+          onSubmit={submit}
         />
       )}
+      {loaded.shelf.hasCodes && isTrade(type) && (
+        <Scanner key={view === 'shelf' ? 'shelf' : 'scanner'} {...scanner} />
+      )}
+      {finding && (
+        <ItemSheet
+          searching={counter.hasShelf}
+          title={t('form.addItem')}
+          kinds={linkableKinds(type)}
+          onPick={(item) => addFound(item.id)}
+          onClose={() => setFinding(false)}
+        />
+      )}
+      {openLine && <LineSheet {...openLine} form={form} onClose={() => setOpenLine(null)} />}
     </Screen>
   );
 }

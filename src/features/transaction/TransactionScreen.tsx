@@ -1,27 +1,31 @@
 import type { ReactElement } from 'react';
-import { useOnce, useProfile } from '@/hooks/book';
+import { useBook, useOnce, useProfile } from '@/hooks/book';
 import { useParams } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
-import { listCategories } from '@/store/queries/lookups';
 import { lookOf } from '@/ui/pictures/looks';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
-import { loadDraft } from './loadDraft';
+import { loadForm } from './loadForm';
 import { TransactionForm } from './TransactionForm';
 
 export default function TransactionScreen(): ReactElement | null {
   const { t, digits } = useTranslator();
-  const params = useParams<'TransactionForm'>() ?? {};
-  const draft = useOnce(loadDraft, params, { type: useProfile().defaultType, today: useToday(), digits });
-  const categories = useOnce(listCategories);
-  if (draft === undefined || categories === undefined) return null;
-  if (draft === null) {
+  const { defaultType, modules } = useProfile();
+  const loaded = useOnce(loadForm, useParams<'TransactionForm'>() ?? {}, {
+    type: defaultType,
+    today: useToday(),
+    digits,
+    bookName: useBook().name,
+    inventory: modules.inventory,
+  });
+  if (loaded === undefined) return null;
+  if (loaded === null) {
     return (
       <Screen title={t('tabs.accounting')}>
         <EmptyState look={lookOf({ type: 'expense' })} text={t('problems.gone')} />
       </Screen>
     );
   }
-  return <TransactionForm initial={draft} categories={categories} saved={params.entryId !== undefined} />;
+  return <TransactionForm {...loaded} />;
 }

@@ -1,6 +1,8 @@
-import { firstAbovePrice, firstBelowCost, type Draft } from '@/books/entries/draft';
+import type { Draft } from '@/books/entries/draft';
+import { firstAbovePrice, firstBelowCost } from '@/books/entries/margins';
 import type { Translator } from '@/i18n/translator';
 
+/** All that a sale's form ever tells of what goods cost. */
 export function belowCostWarning({ t, money, digits }: Translator, draft: Draft): string | undefined {
   const dear = firstAbovePrice(draft);
   if (dear)

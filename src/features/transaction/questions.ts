@@ -1,5 +1,9 @@
-import type { Draft } from '@/books/entries/draft';
+import { excessOf } from '@/books/entries/basket';
+import { draftTotal, subtotalOf, type Draft } from '@/books/entries/draft';
+import { stillToPay } from '@/books/entries/draftPayment';
 import type { Thousandths } from '@/books/numbers/money';
+import type { Category } from '@/books/records/category';
+import { isIncome } from '@/books/records/kinds';
 import { currentTranslator } from '@/i18n/useTranslator';
 import type { Book } from '@/store/database/book';
 import { equipmentStanding } from '@/store/queries/recent';
@@ -8,21 +12,73 @@ import type { IconShape } from '@/ui/pictures/Icon';
 import { lookOf } from '@/ui/pictures/looks';
 import { PICTURES } from '@/ui/pictures/pictures';
 
-/** The cash received is less than the total. */
-export function askAboutRest(rest: Thousandths): Promise<'owed' | 'letOff' | null> {
+/** Less was paid than the total. If nothing was, it cannot be a discount. */
+export function askAboutRest(draft: Draft): Promise<'owed' | 'letOff' | null> {
   const { t, labelled, money } = currentTranslator();
+  const rest = stillToPay(draft);
+  const options: Option<'owed' | 'letOff'>[] = [
+    {
+      value: 'owed',
+      label: t(isIncome(draft.type) ? 'form.restOwed' : 'form.restIOwe'),
+      kind: 'soft',
+      icon: PICTURES.user,
+      testID: 'rest-owed',
+    },
+    {
+      value: 'letOff',
+      label: t('form.restLetOff'),
+      kind: 'soft',
+      icon: PICTURES.tag,
+      testID: 'rest-let-off',
+    },
+  ];
   return ask({
     title: labelled(t('form.stillToPay'), money(rest)),
+    options: rest < draftTotal(draft) ? options : options.slice(0, 1),
+  });
+}
+
+/** A basket's total was typed above its lines. */
+export function askAboutExcess(draft: Draft): Promise<'otherThings' | 'higherPrices' | null> {
+  const { t, money } = currentTranslator();
+  return ask({
+    title: t('form.excess.title', { amount: money(excessOf(draft)) }),
+    message: t('form.excess.text', { amount: money(subtotalOf(draft)) }),
+    look: { shape: PICTURES.shoppingBasket, tint: 'warning' },
     options: [
-      { value: 'owed', label: t('form.restOwed'), kind: 'soft', icon: PICTURES.user, testID: 'rest-owed' },
       {
-        value: 'letOff',
-        label: t('form.restLetOff'),
+        value: 'otherThings',
+        label: t('form.excess.otherThings'),
+        kind: 'soft',
+        icon: PICTURES.boxes,
+        testID: 'other-things',
+      },
+      {
+        value: 'higherPrices',
+        label: t('form.excess.higherPrices'),
         kind: 'soft',
         icon: PICTURES.tag,
-        testID: 'rest-let-off',
+        testID: 'higher-prices',
       },
     ] as const,
+  });
+}
+
+/** Save was tapped with no category. What began as an expense may turn out to be goods, which are a purchase. */
+export function askWhatFor(
+  offered: readonly Category[],
+  goods: Category | undefined,
+): Promise<Category | null> {
+  const { t, nameOf } = currentTranslator();
+  return ask({
+    title: t('form.whatFor'),
+    options: [...(goods ? [goods] : []), ...offered].map((category) => ({
+      value: category,
+      label: category === goods ? `${nameOf(category)} (${t('types.purchase')})` : nameOf(category),
+      kind: 'soft',
+      icon: lookOf(category).shape,
+      testID: `for-${category.preset ?? category.id}`,
+    })),
   });
 }
 

@@ -22,12 +22,14 @@ export async function amountsAreMeant(
   categoryId: string,
   accepted: Set<string>,
 ): Promise<boolean> {
-  const alike = { kind: draft.dayTotal ? 'dayTotal' : draft.type, categoryId } as const;
+  const alike = { kind: draft.type, categoryId } as const;
   for (const line of draft.lines) {
     if (faultOf(line) || accepted.has(lineKey(line))) continue;
     const given = toLine(line);
     const usual = await book.read((db) => usualForLine(db, alike, given, currentTranslator().digits));
-    if (usual !== null && !(await confirmAmount(given.amount, usual, line.item?.name))) return false;
+    // A little of what is weighed out is no slip.
+    const odd = usual !== null && !(line.byAmount && given.amount < usual);
+    if (odd && !(await confirmAmount(given.amount, usual, line.item?.name))) return false;
     accepted.add(lineKey(line));
   }
   const [total, subtotal] = [draftTotal(draft), subtotalOf(draft)];

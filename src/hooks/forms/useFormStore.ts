@@ -1,8 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import isEqual from 'react-fast-compare';
 import { createStore, type StoreApi } from 'zustand';
+import type { Day } from '@/books/calendar/day';
 import type { ValidationError } from '@/books/errors';
 import { currentTranslator } from '@/i18n/useTranslator';
+import { getEntry } from '@/store/queries/entries';
+import { useBook } from '../book';
+import { currentDay, useToday } from '../today';
 import { useAction, useOneAtATime, type Act } from '../useAction';
 
 interface FormState<Values> {
@@ -23,15 +27,41 @@ export interface FormStore<Values> extends FormActions<Values> {
   state: StoreApi<FormState<Values>>;
   /** The values at this moment, for a handler. */
   now(): Values;
+  noteDate(): Promise<void>;
   /** The names of the fields that each part has on show. */
   parts: Set<Set<string>>;
 }
 
-function formStore<Values>(first: Values, fieldFor: Record<string, string>, act: Act): FormStore<Values> {
+function formStore<Values>(
+  first: Values,
+  fieldFor: Record<string, string>,
+  act: Act,
+  isSaved: (id: string) => Promise<boolean>,
+): FormStore<Values> {
   let initial = first;
   const state = createStore<FormState<Values>>(() => ({ values: first, fault: null }));
-  const now = (): Values => state.getState().values;
   const parts = new Set<Set<string>>();
+  const isDirty = (): boolean => !isEqual(state.getState().values, initial);
+
+  /** The date of a new entry that opened on "Today". */
+  let openedOn: Day | null = null;
+  async function noteDate(): Promise<void> {
+    const values = initial;
+    const { id, date } = values as { id?: string; date?: Day };
+    openedOn = null;
+    if (id !== undefined && date === currentDay() && !(await isSaved(id)) && initial === values)
+      openedOn = date;
+  }
+
+  /** A new entry in which nothing is typed yet moves on at midnight. One that was begun keeps its day. */
+  function now(): Values {
+    const date = openedOn && currentDay();
+    if (date !== openedOn && !isDirty()) {
+      [initial, openedOn] = [{ ...initial, date }, date];
+      state.setState({ values: initial });
+    }
+    return state.getState().values;
+  }
 
   /** Shows a refusal beside its field, and says whether that field is on show. */
   function refuse(problem: ValidationError): boolean {
@@ -48,11 +78,13 @@ function formStore<Values>(first: Values, fieldFor: Record<string, string>, act:
     state,
     now,
     parts,
-    isDirty: () => !isEqual(now(), initial),
+    noteDate,
+    isDirty,
     set: (some) => state.setState({ values: { ...now(), ...some }, fault: null }),
     reset(values) {
       initial = values;
       state.setState({ values, fault: null });
+      void noteDate();
     },
     save(command, options) {
       state.setState({ fault: null });
@@ -72,7 +104,17 @@ export function useFormStore<Values>(
 ): FormStore<Values> {
   const act = useAction();
   const once = useOneAtATime();
-  return useState(() =>
-    formStore(initial, fieldFor, (command, options) => once(() => act(command, options))),
-  )[0];
+  const book = useBook();
+  const today = useToday();
+  const [form] = useState(() =>
+    formStore(
+      initial,
+      fieldFor,
+      (command, options) => once(() => act(command, options)),
+      (id) => book.read((db) => getEntry(db, id)).then(Boolean, () => true),
+    ),
+  );
+  useEffect(() => void form.noteDate(), [form]);
+  useEffect(() => void form.now(), [form, today]);
+  return form;
 }

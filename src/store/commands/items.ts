@@ -14,6 +14,7 @@ import type { Mix } from '@/books/stock/recipe';
 import { items } from '../database/schema';
 import { neededByDeleted } from '../database/undoLog';
 import type { Writer } from '../database/writer';
+import { itemGroups, itemsWithCode } from '../queries/counter';
 import { itemsWhere } from '../queries/lookups';
 import { firstCategoryId, presetCategoryId, type PresetCategory } from './categories';
 import { askIfNameTaken, type NameOf } from './names';
@@ -112,6 +113,28 @@ export async function askIfItemNameTaken(writer: Writer, id: string, nameOf: Nam
       await itemsWhere(writer.db, eq(items.search, searchKey(change.after.name))),
       nameOf,
     );
+}
+
+/** The same for its code, which must find one item, and its group, which takes the spelling that is in use. */
+export async function checkShelfPlace(writer: Writer, id: string): Promise<void> {
+  const { code, groupName } = await writer.get('items', id);
+  const other =
+    code === null ? undefined : (await itemsWithCode(writer.db, code)).find((item) => item.id !== id);
+  if (other) throw new ValidationError('codeTaken', 'code', { item: other.name });
+  if (groupName === null) return;
+  const inUse = (await itemGroups(writer.db)).find(
+    (name) => name !== groupName && searchKey(name) === searchKey(groupName),
+  );
+  if (inUse !== undefined) await writer.update('items', id, { groupName: inUse });
+}
+
+/** A new pin comes after the others, so that they keep their places. */
+export async function pinItem(writer: Writer, id: string, pinned: boolean): Promise<void> {
+  const [[last = 0] = []] = await writer.db.values<[number]>(
+    sql`select coalesce(max(pin), 0) from items where pin is not null`,
+  );
+  const { pin } = await writer.get('items', id);
+  await writer.update('items', id, { pin: pinned ? (pin ?? last + 1) : null });
 }
 
 /** A recipe with no inputs is removed. */

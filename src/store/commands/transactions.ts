@@ -19,6 +19,7 @@ import { getSettlement, paymentsFor } from '../queries/debtChanges';
 import { entriesWhere } from '../queries/entries';
 import { madeToOrder } from '../queries/inventory';
 import { keepEquipmentInStep } from './equipmentPurchases';
+import { keepReceiptNumber } from './receiptNumbers';
 
 /** Equipment is sold from its own page, where its remaining value goes with it. */
 function refuseEquipment(sold: readonly Item[]): void {
@@ -121,6 +122,7 @@ export async function recordTransaction(writer: Writer, draft: NewTransaction): 
   }
   if (before && isTransaction(before)) await dropSameMoney(writer, before, after);
   await keepEquipmentInStep(writer, draft.id);
+  await keepReceiptNumber(writer, draft.id);
   return transactionTotal(after);
 }
 

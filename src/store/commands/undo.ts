@@ -12,6 +12,7 @@ import { releaseAction, undoRecords } from '../database/undoLog';
 import type { Writer } from '../database/writer';
 import { getRevision } from '../queries/lookups';
 import { sinceImport } from '../sheets/undoImport';
+import { withItemsAsTheyAre } from './prices';
 
 /** Makes records what they once were, with their stamps and their places in entry order. Null removes one. */
 export async function putBack(writer: Writer, all: readonly RecordState[]): Promise<void> {
@@ -36,6 +37,7 @@ export async function undo(writer: Writer, actionId: number): Promise<void> {
   if (action?.format !== FORMAT || (action.kept === null && actionId !== (await getRevision(db))))
     throw new ValidationError('tooLateToUndo');
   const stored = await undoRecords(db, actionId);
-  await putBack(writer, action.kept === 'imported' ? await sinceImport(writer, stored) : stored);
+  const since = action.kept && { imported: sinceImport, deleted: withItemsAsTheyAre }[action.kept];
+  await putBack(writer, since ? await since(writer, stored) : stored);
   await releaseAction(db, actionId);
 }

@@ -3,11 +3,13 @@ import type { Day } from '@/books/calendar/day';
 import type { Entry } from '@/books/entries/entry';
 import { Question, ValidationError } from '@/books/errors';
 import { opposite, sum } from '@/books/numbers/money';
+import type { ItemWithStock, Movement } from '@/books/stock/movement';
 import type { Db } from '../database/book';
 import { statement, type Param } from '../database/prepared';
 import { items, movements } from '../database/schema';
 import { isOneOf } from '../database/sql';
 import type { Writer } from '../database/writer';
+import { getItems } from '../queries/lookups';
 import type { Refolded } from './stock';
 
 /** Stops the action if the stock it changed needs an answer that the user has not given. */
@@ -35,25 +37,47 @@ export async function askAboutStock(
   const grown = [...shortfalls.values()].filter(
     ({ growth, movement }) => growth > 0 && movement.leftAs !== 'ingredient',
   );
-  const own = grown.find(({ movement }) => movement.kind === 'shortfall' && saved.has(movement.seq));
-  const { movement } = own ?? grown[0] ?? {};
-  if (!movement) return;
-  const { itemId, seq } = movement;
-  const item = await writer.get('items', itemId);
-  if (own && item.kind === 'asset' && !writer.undoing) throw new ValidationError('moreThanHad', 'quantity');
+  if (grown.length === 0) return;
+  const short = await getItems(
+    db,
+    grown.map(({ movement }) => movement.itemId),
+  );
+  const itemOf = ({ itemId }: Movement): ItemWithStock =>
+    short.find(({ id }) => id === itemId) as ItemWithStock;
+  const isOwn = ({ kind, seq }: Movement): boolean => kind === 'shortfall' && saved.has(seq);
+  // Nothing is known to run out of an item whose stock was never given.
+  const known = grown
+    .map(({ movement }) => movement)
+    .filter((movement) => !isOwn(movement) || itemOf(movement).counted || itemOf(movement).kind !== 'stock');
+  const own = known.filter(isOwn);
+  const first = own[0] ?? known[0];
+  if (!first) return;
+  if (own.some((movement) => itemOf(movement).kind === 'asset') && !writer.undoing)
+    throw new ValidationError('moreThanHad', 'quantity');
   if (answers.allowShortfall) return;
+
+  const left = new Map<ItemWithStock, number>();
+  for (const movement of own)
+    if (!left.has(itemOf(movement))) left.set(itemOf(movement), await leftFor(db, movement));
+  const { itemId } = first;
+  throw new Question({
+    kind: 'shortfall',
+    itemId,
+    itemName: itemOf(first).name,
+    direct: own.length > 0,
+    left: left.get(itemOf(first)) ?? 0,
+    missing: grown.reduce((total, other) => total + (other.movement.itemId === itemId ? other.growth : 0), 0),
+    all: [...left].map(([{ name }, quantity]) => ({ itemName: name, left: quantity })),
+  });
+}
+
+/** How much was on the shelf for a record that ran short. */
+async function leftFor(db: Db, { itemId, seq }: Movement): Promise<number> {
   const moved = await db
     .select()
     .from(movements)
     .where(and(eq(movements.itemId, itemId), eq(movements.seq, seq)));
-  throw new Question({
-    kind: 'shortfall',
-    itemId,
-    itemName: item.name,
-    direct: own !== undefined,
-    left: own ? opposite(sum(moved.map(({ delta }) => delta))) : 0,
-    missing: grown.reduce((total, other) => total + (other.movement.itemId === itemId ? other.growth : 0), 0),
-  });
+  return opposite(sum(moved.map(({ delta }) => delta)));
 }
 
 const goneBeforeItCame = statement(

@@ -19,6 +19,7 @@ import {
   profiles,
   state,
   stockLevels,
+  STOCKS_SHELF,
 } from '../database/schema';
 import { isOneOf } from '../database/sql';
 
@@ -106,6 +107,9 @@ export async function getAccount(db: Db, id: string): Promise<AccountWithBalance
 
 export const IS_LOW: SQL = sql`(${items.kind} = 'stock' and not ${items.archived} and ${stockLevels.quantity} <= ${items.reorderLevel})`;
 
+/** False for an item whose stock was never given. Sales alone say nothing of what is left. */
+export const IS_COUNTED: SQL = sql`exists (select 1 from movements indexed by movementsStocking where itemId = items.id and ${STOCKS_SHELF})`;
+
 const { quantity, value, costValue, costQuantity } = stockLevels;
 /** For a query that joins items to their stockLevels. */
 const ITEM_WITH_STOCK = {
@@ -114,10 +118,15 @@ const ITEM_WITH_STOCK = {
   value,
   costValue,
   costQuantity,
+  counted: sql`${IS_COUNTED}`.mapWith(Boolean),
   low: sql`coalesce(${IS_LOW}, 0)`.mapWith(Boolean),
 };
 
-export function itemsWhere(db: Db, condition: SQL | undefined, limit = -1): Selection<ItemWithStock> {
+export function itemsWhere(
+  db: Db,
+  condition: SQL | undefined,
+  limit: number | Param<number> = -1,
+): Selection<ItemWithStock> {
   return db
     .select(ITEM_WITH_STOCK)
     .from(items)

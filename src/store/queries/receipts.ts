@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { isTransaction, type Line, type Refund, type Transaction } from '@/books/entries/entry';
 import { asOneRow, type ListedPart } from '@/books/entries/listed';
 import { linesLeft } from '@/books/entries/refunds';
@@ -26,6 +27,23 @@ export async function getHistory(db: Db, id: string): Promise<TransactionHistory
     refunds: refunded.flatMap(asOneRow),
     settlement: await getSettlement(db, entry),
   };
+}
+
+/** Starts the id of the memo that holds the place in entry order of a sale that is gone. */
+export const CANCELLED_RECEIPT = 'cancelledReceipt:';
+
+export type Receipt = TransactionHistory & { number: number };
+
+/** Receipts are numbered from 1, in the order in which their sales were saved. */
+export async function getReceipt(db: Db, id: string): Promise<Receipt | null> {
+  const history = await getHistory(db, id);
+  if (!history) return null;
+  const { seq } = history.entry;
+  const [[number = 0] = []] = await db.values<[number]>(sql`select
+    (select count(*) from entries indexed by entriesSales where kind = 'sale' and seq <= ${seq})
+    + (select count(*) from memos where id glob ${`${CANCELLED_RECEIPT}*`} and cast(value as integer) < ${seq}
+      and not exists (select 1 from entries where seq = cast(memos.value as integer) and kind = 'sale'))`);
+  return { ...history, number };
 }
 
 export type RefundableLine = Line & { item?: ItemWithStock };

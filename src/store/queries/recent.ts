@@ -31,23 +31,16 @@ const ofItem = statement(
     where itemId = ${itemId} and seq > (select lastSeq from state) - ${LOOK_BACK * 10} and kind = ${kind} and role = 'transaction' ${LATEST}`,
 );
 
-const ofDayTotals = statement(
-  () =>
-    sql`select amount, null from entries indexed by entriesDayTotals where kind = 'dayTotal' order by date desc limit ${MAX_COMPARED}`,
-);
-
 /** The usual amount for a line's item, or else for its category, if its own looks like a slipped zero. Otherwise null. */
 export async function usualForLine(
   db: Db,
-  { kind, categoryId }: { kind: TransactionType | 'dayTotal'; categoryId: string },
+  { kind, categoryId }: { kind: TransactionType; categoryId: string },
   { itemId, amount, quantity }: Line,
   digits: number,
 ): Promise<Thousandths | null> {
-  const found = await (kind === 'dayTotal'
-    ? ofDayTotals<Recent>(db)
-    : itemId === null
-      ? ofCategory<Recent>(db, categoryId)
-      : ofItem<Recent>(db, kind, itemId));
+  const found = await (itemId === null
+    ? ofCategory<Recent>(db, categoryId)
+    : ofItem<Recent>(db, kind, itemId));
   const recent = found.map(([each, many]) => ({ amount: each, quantity: many }));
   return usualIfOdd(itemId === null ? { amount } : { amount, quantity }, recent, digits);
 }

@@ -57,7 +57,7 @@ export function PadInput(props: Props): ReactElement {
   const [text, type, typed] = useNumberText(value, onChange, kind);
   const [byKeypad, setByKeypad] = useState(false);
   const [focused, setFocused] = useState(false);
-  const [justFocused, setJustFocused] = useState(false);
+  const [selected, setSelected] = useState(false);
   // Typing into grouped digits would change what they mean, so a focused field shows them plain.
   const shown =
     focused || value === null || Number.isNaN(value)
@@ -70,8 +70,9 @@ export function PadInput(props: Props): ReactElement {
     press(key) {
       const decimals = allowedDecimals(translator.numberStyle(kind === 'amount' ? 'amount' : 'measure'));
       const plain = value === null || Number.isNaN(value) ? '' : translator.editable(value, 'measure');
-      // The first digit replaces a value that the app filled in.
-      const from = typed && byKeypad ? text : typed || key === 'erase' ? plain : '';
+      // The first digit replaces a value that is selected, or that the app filled in.
+      const from = selected ? '' : typed && byKeypad ? text : typed || key === 'erase' ? plain : '';
+      setSelected(false);
       setByKeypad(true);
       setFocused(false);
       type(pressKey(from, key, translator.decimalMark, decimals));
@@ -87,12 +88,17 @@ export function PadInput(props: Props): ReactElement {
         {warning ? (
           <View role="alert" style={[styles.label, styles.warning]}>
             <Icon shape={TriangleAlert} colour="warning" size={15} />
-            <Text type="small" colour="warning" testID={`${testID}-warning`}>
+            <Text type="small" colour="warning" maxFontSizeMultiplier={1.3} testID={`${testID}-warning`}>
               {warning}
             </Text>
           </View>
         ) : (
-          <Text type="small" colour="muted" style={styles.label}>
+          <Text
+            type="small"
+            colour="muted"
+            maxFontSizeMultiplier={large ? 1.3 : undefined}
+            style={styles.label}
+          >
             {label}
           </Text>
         )}
@@ -102,13 +108,13 @@ export function PadInput(props: Props): ReactElement {
           value={shown}
           onChangeText={(next) => {
             setByKeypad(false);
-            setJustFocused(false);
+            setSelected(false);
             setFocused(true);
             type(next);
           }}
           onFocus={() => {
             setFocused(true);
-            setJustFocused(true);
+            setSelected(true);
             onActivate();
           }}
           onBlur={() => setFocused(false)}
@@ -117,7 +123,7 @@ export function PadInput(props: Props): ReactElement {
           inputMode="none"
           showSoftInputOnFocus={false}
           // The text changes as it takes the focus, which would drop a selection that was made by the field itself.
-          selection={focused && justFocused ? { start: 0, end: shown.length } : undefined}
+          selection={focused && selected ? { start: 0, end: shown.length } : undefined}
           selectTextOnFocus
           autoFocus={autoFocus}
           autoComplete="off"
