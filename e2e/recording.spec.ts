@@ -10,8 +10,7 @@ test("a starter item is a tile and learns its price, and the last sale's Undo st
   await app.counts('cash-balance', 1);
   await app.tapText('Soap');
   await app.keys('3');
-  await app.tap('save', 'confirm');
-  await app.counts('save', 0);
+  await app.save();
   await app.counts('undo', 1);
   await app.tapText('Soap');
   await app.holds('amount', '3.00');
@@ -22,7 +21,7 @@ test("a starter item is a tile and learns its price, and the last sale's Undo st
 
 test('swapping an item follows its price, and picking the same one keeps its packs', async ({ app }) => {
   await app.practise();
-  await app.tap('tile-bread', 'linked-item', 'option-oil');
+  await app.tap('tile-bread', 'more', 'linked-item', 'option-oil');
   await app.holds('amount', '9.00');
   await app.tap('back', 'confirm', 'add-sale', 'type', 'type-purchase', 'add-item', 'option-rice');
   await expect(app.id('in-packs')).toBeChecked();
@@ -35,7 +34,7 @@ test('a basket with a discount gives change and a receipt, and is one row to edi
   app,
 }) => {
   await app.practise();
-  await app.tap('tile-bread', 'tile-bread', 'tile-oil');
+  await app.tap('tile-bread', 'tile-bread', 'tile-oil', 'more');
   await app.fill({ discount: 2, received: 20, note: '<b>x</b>' });
   await app.holds('amount', '10.00');
   await app.shows({ change: '$10.00' });
@@ -44,7 +43,7 @@ test('a basket with a discount gives change and a receipt, and is one row to edi
   await app.shows({ entry: /^Bread and 1 moreSale · <b>x<\/b>\+\$10.00$/ });
   await app.tap('entry', 'receipt');
   expect(await app.shared()).toContain(
-    '2 pc × Bread · $3.00\n1 L × Cooking oil · $9.00\nDiscount · −$2.00\nTotal · $10.00',
+    '2 pc × Bread · $3.00\n1 L × Cooking oil · $9.00\nDiscount · −$2.00\nTotal · $10.00\nPaid · $10.00\nCash received · $20.00\nChange · $10.00',
   );
   expect(await app.printed('receipt')).toMatchObject({
     pages: 1,
@@ -59,9 +58,7 @@ test('a basket with a discount gives change and a receipt, and is one row to edi
   await expect(app.id('entry').filter({ hasText: '<b>x</b>' })).toHaveCount(2);
 });
 
-test("notes and coins make an amount, and today's total adds only what is not yet recorded", async ({
-  app,
-}) => {
+test('notes and coins make an amount', async ({ app }) => {
   await app.setUp();
   await app.tap(
     'add-sale',
@@ -104,7 +101,7 @@ test('the change and the warning of a loss follow each key, and the next sale st
   app,
 }) => {
   await app.practise();
-  await app.tap('tile-oil');
+  await app.tap('tile-soda', 'more');
   await app.fill({ received: 20, note: 'first' });
   await app.keys('1');
   await app.shows({ change: '$19.00' });
@@ -113,6 +110,8 @@ test('the change and the warning of a loss follow each key, and the next sale st
   await app.shows({ change: '$10.00' });
   await app.counts('amount-warning', 0);
   await app.tap('save-and-add');
+  await app.counts('shelf', 1);
+  await app.tap('more');
   for (const field of ['amount', 'received', 'note']) await app.holds(field, '');
   await app.tap('back');
   await app.counts('cash-balance', 1);
@@ -120,18 +119,18 @@ test('the change and the warning of a loss follow each key, and the next sale st
 
 test('the warning of a loss shows above the keys and does not move them', async ({ app }) => {
   await app.practise();
-  await app.tap('tile-oil');
+  await app.tap('tile-soda', 'amount');
   const place = await app.id('key-0').boundingBox();
   await app.keys('1');
   await expect(app.id('amount-warning')).toBeInViewport({ ratio: 1 });
   expect(await app.id('key-0').boundingBox()).toEqual(place);
   await app.tap('tile-bread');
-  await app.shows({ 'amount-warning': 'At a loss: Cooking oil' });
+  await app.shows({ 'amount-warning': 'At a loss: Soda' });
 });
 
 test('the cash received can be tapped in notes, which gives the change', async ({ app }) => {
   await app.practise();
-  await app.tap('tile-oil', 'more', 'received-in-notes', 'piece-20000', 'cash-done');
+  await app.tap('tile-oil', 'notes-and-coins', 'piece-20000', 'cash-done');
   await app.shows({ change: '$11.00' });
   await expect(app.id('change')).toBeInViewport();
   await app.holds('amount', '9.00');
@@ -139,7 +138,7 @@ test('the cash received can be tapped in notes, which gives the change', async (
 
 test('an extra zero asks once', async ({ app }) => {
   await app.practise();
-  await app.tap('add-expense');
+  await app.tap('add-expense', 'category-transport');
   await app.keys('40');
   await app.tap('save');
   await app.sees('You usually enter about $4.00');
@@ -194,7 +193,7 @@ test.describe(() => {
     app,
   }) => {
     await app.setUp({ startDate: '2026-03-01' });
-    await app.tap('add-expense');
+    await app.tap('add-expense', 'category-transport');
     await app.fill({ amount: '1234.50' });
     await app.pickDay('date', '2026-03-01');
     await app.save();

@@ -25,9 +25,11 @@ export function ItemTile({ item, taken = 0, onPress, testID }: Props): ReactElem
     <Touchable onPress={onPress} testID={testID} style={[styles.tile, taken > 0 && styles.taken]}>
       <Picture {...lookOfItem(item)} size={38} />
       <View style={styles.labels}>
-        <Text type="label">{item.name}</Text>
+        <Text type="label" maxFontSizeMultiplier={1.3}>
+          {item.name}
+        </Text>
         {item.salePrice !== null && (
-          <Figure type="caption" colour="muted">
+          <Figure type="caption" colour="muted" maxFontSizeMultiplier={1.3}>
             {amount(item.salePrice)}
           </Figure>
         )}

@@ -1,21 +1,26 @@
 import CalendarClock from '@icons/calendar-clock';
 import { useState, type ReactElement } from 'react';
-import type { Day } from '@/books/calendar/day';
+import type { Draft } from '@/books/entries/draft';
 import { usualDueDays } from '@/books/entries/draftPayment';
+import type { FormStore } from '@/hooks/forms/useFormStore';
+import { useFields } from '@/hooks/forms/useRecordForm';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
-import type { Bound } from '@/ui/fields/Field';
 import { Inline } from '@/ui/Layout';
 import { DateSheet } from '@/widgets/DateField';
 import { Sideways, WayChip } from './WayChip';
 
+const SHOWN = ['personId', 'dueDate'] as const;
 const USUAL = ['tomorrow', 'week', 'month'] as const;
 
 /** When what is on credit is to be paid. It can be left open, and a second tap takes a day away. */
-export function DueChips({ value, onChange }: Bound<Day | null>): ReactElement {
+export function DueChips({ form }: { form: FormStore<Draft> }): ReactElement | null {
+  const { values, field } = useFields(form, SHOWN);
+  const { value, onChange } = field('dueDate');
   const { t, day } = useTranslator();
   const days = usualDueDays(useToday());
   const [picking, setPicking] = useState(false);
+  if (values.personId === null) return null;
   return (
     <Inline gap="xs">
       <WayChip

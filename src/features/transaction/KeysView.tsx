@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { isTrade, type Draft } from '@/books/entries/draft';
 import type { Account } from '@/books/records/account';
 import type { TransactionType } from '@/books/records/kinds';
@@ -10,6 +11,7 @@ import { Scroll } from '@/ui/Scroll';
 import { Basket } from './Basket';
 import { CategoryField, CategoryLines, type CategoryProps } from './Categories';
 import { Details } from './Details';
+import { DueChips } from './DueChips';
 import { Factors } from './Factors';
 import { Split } from './Split';
 import type { Counter } from './useCounter';
@@ -42,6 +44,7 @@ export function KeysView({
   onLine,
   onSubmit,
 }: Props): ReactElement {
+  const onCredit = useStore(form.state, ({ values }) => values.personId !== null);
   const { view, isBasket, hasFactors, pad } = counter;
   const keys = view !== 'lines' && <Keypad onKey={pad.press} money={pad.active !== 'quantity'} />;
   if (view === 'split')
@@ -55,15 +58,18 @@ export function KeysView({
     );
 
   const start = items || <CategoryLines {...choice} />;
+  // On credit, the day to pay by takes the room of the items.
+  const startsLow = !!saved || (onCredit && !!items && hasFactors);
   const factors = hasFactors && <Factors form={form} pad={pad} onSubmit={onSubmit} />;
   return (
     <Scroll>
       <Stack gap="xs">
-        {saved?.actions ?? start}
+        {saved?.actions ?? (!startsLow && start)}
         {isTrade(type) && factors}
         {keys}
         {isBasket && <Basket form={form} onLine={onLine} />}
-        {saved && start}
+        {saved && <DueChips form={form} />}
+        {startsLow && start}
         {!isTrade(type) && factors}
         {saved?.since}
       </Stack>

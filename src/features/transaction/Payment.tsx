@@ -17,7 +17,6 @@ import { Inline } from '@/ui/Layout';
 import { lookOf } from '@/ui/pictures/looks';
 import { AccountSheet } from '@/widgets/AccountPicker';
 import { TagChip } from '@/widgets/TagPicker';
-import { DueChips } from './DueChips';
 import { askIfPaidInFull } from './questions';
 import { Sideways, WayChip } from './WayChip';
 
@@ -38,7 +37,7 @@ interface Props {
   onMore: () => void;
 }
 
-const SHOWN = ['type', 'personId', 'dueDate', 'tag'] as const;
+const SHOWN = ['type', 'personId', 'tag'] as const;
 
 /** A wallet, credit, or a split between them. Naming the person is optional: closing the list leaves the debt unnamed. */
 export function Payment({
@@ -51,8 +50,7 @@ export function Payment({
   onMore,
 }: Props): ReactElement {
   const { t, labelled, nameOf } = useTranslator();
-  const { values, field } = useFields(form, SHOWN);
-  const { type, personId, tag } = values;
+  const { type, personId, tag } = useFields(form, SHOWN).values;
   const used = useStore(
     form.state,
     useShallow((state) => walletsUsed(state.values)),
@@ -99,7 +97,6 @@ export function Payment({
   ));
   return (
     <>
-      {personId !== null && <DueChips {...field('dueDate')} />}
       <Inline gap="xs">
         <Sideways>{[...paidAtOnce.slice(0, 1), credit, ...paidAtOnce.slice(1)]}</Sideways>
         {(wallets.length > 1 || personId !== null) && (

@@ -17,6 +17,8 @@ import { radius, space, TARGET, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 const PICTURE = 28;
+/** So many letters fit on one line in the larger type. */
+const SHORT_NAME = 10;
 
 /** How many of an item are in the form, or null. Only a change in that draws its tile again. */
 export function useTaken(form: FormStore<Draft>, itemId: string): number | null {
@@ -46,6 +48,9 @@ export function ShelfTile({ form, item, type, pinning, onPress }: Props): ReactE
   const taken = useTaken(form, item.id);
   const pack = type === 'purchase' ? item.pack : null;
   const price = usualPrice(item, type, pack !== null);
+  // Noughts after the mark only make a price harder to read.
+  const shown = price === null ? '' : price % ONE === 0 ? quantity(price) : amount(price);
+  const name = pack ? `${item.name} · ${pack.name}` : item.name;
   const pinned = item.pin !== null;
 
   function takeOne(): void {
@@ -71,18 +76,19 @@ export function ShelfTile({ form, item, type, pinning, onPress }: Props): ReactE
               </Figure>
             </View>
           )}
-          {price !== null && taken === null && (
-            <Figure
-              type={amount(price).length > 6 ? 'small' : 'label'}
-              colour="muted"
-              maxFontSizeMultiplier={1}
-            >
-              {amount(price)}
+          {shown !== '' && (taken === null || shown.length + quantity(taken).length <= 5) && (
+            <Figure type={shown.length > 6 ? 'small' : 'label'} colour="muted" maxFontSizeMultiplier={1}>
+              {shown}
             </Figure>
           )}
         </View>
-        <Text type="small" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.name}>
-          {pack ? `${item.name} · ${pack.name}` : item.name}
+        <Text
+          type={name.length > SHORT_NAME ? 'small' : 'label'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.25}
+          style={styles.name}
+        >
+          {name}
         </Text>
         {taken === null && (pinned || pinning) && (
           <View style={styles.pin}>

@@ -10,9 +10,6 @@ import { FieldError } from '@/ui/fields/Field';
 import { PadInput } from '@/ui/fields/PadInput';
 import type { Pad } from '@/ui/fields/usePad';
 import { Inline } from '@/ui/Layout';
-import { Icon } from '@/ui/pictures/Icon';
-import { lookOf } from '@/ui/pictures/looks';
-import { space } from '@/ui/theme';
 
 export const partName = (walletId: string): string => `part-${walletId}`;
 
@@ -33,10 +30,7 @@ export function Split({ form, wallets, pad, onSubmit }: Props): ReactElement {
     <>
       <Inline wrap gap="xs" style={{ alignItems: 'stretch' }}>
         {wallets.map((wallet) => (
-          <Inline
-            key={wallet.id}
-            style={{ flexGrow: 1, flexShrink: 1, flexBasis: textWide(wallets.length > 2 ? 130 : 240) }}
-          >
+          <Inline key={wallet.id} style={{ flexGrow: 1, flexShrink: 1, flexBasis: textWide(130) }}>
             <PadInput
               {...pad.aim(partName(wallet.id))}
               kind="amount"
@@ -46,13 +40,7 @@ export function Split({ form, wallets, pad, onSubmit }: Props): ReactElement {
               error={draft.parts[wallet.id] === null ? undefined : error}
               onSubmit={onSubmit}
               testID={partName(wallet.id)}
-            >
-              {wallets.length <= 2 && (
-                <Inline style={{ paddingRight: space.m }}>
-                  <Icon shape={lookOf(wallet).shape} colour="muted" />
-                </Inline>
-              )}
-            </PadInput>
+            />
           </Inline>
         ))}
       </Inline>

@@ -19,6 +19,7 @@ import { ItemSheet } from '@/widgets/ItemPicker';
 import { SaveButtons } from '@/widgets/SaveButtons';
 import { AmountBar } from './AmountBar';
 import { DateChip } from './DateChip';
+import { DueChips } from './DueChips';
 import { Favourites, ItemWays } from './ItemWays';
 import { KeysView } from './KeysView';
 import { LineSheet, type OpenLine } from './LineSheet';
@@ -133,6 +134,7 @@ export function TransactionForm(loaded: LoadedForm): ReactElement {
         <Stack gap="xs">
           <PaymentSummary form={form} wallets={wallets} splitting={view === 'split'} />
           <Stack gap="xs" style={keyboardUp && !naming && { display: 'none' }}>
+            {!saved && <DueChips form={form} />}
             <Payment
               form={form}
               wallets={wallets}

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { Keyboard } from 'react-native';
 import type { Draft } from '@/books/entries/draft';
 import { useBook } from '@/hooks/book';
 import type { FormStore } from '@/hooks/forms/useFormStore';
@@ -9,6 +10,8 @@ import { itemsWithCode } from '@/store/queries/counter';
 import { notify, useOverlays } from '@/ui/overlays/overlays';
 import { linkableKinds } from './LinkedItem';
 
+const LONGER_THAN_AMOUNTS = 12;
+
 /** Gives the item of a scanned code. If a field had the focus, what the scanner typed there is taken back. */
 export function useScanning(form: FormStore<Draft>, onFound: (itemId: string) => void): ScannerProps {
   const { t } = useTranslator();
@@ -16,14 +19,21 @@ export function useScanning(form: FormStore<Draft>, onFound: (itemId: string) =>
   const go = useGo();
   const before = useRef<Draft>(null);
 
-  async function find(code: string): Promise<void> {
+  async function find(code: string, inField: boolean): Promise<void> {
     if (!go.isFocused()) return;
-    if (before.current) form.set(before.current);
+    const earlier = before.current;
     const kinds = linkableKinds(form.now().type);
     const item = (await book.read((db) => itemsWithCode(db, code))).find(({ kind }) => kinds.includes(kind));
+    // A large amount stays as it was typed, and the next Enter saves it.
+    if (!item && inField && code.length < LONGER_THAN_AMOUNTS) return;
+    if (inField && earlier) form.set(earlier);
+    if (inField) Keyboard.dismiss();
     if (!item) return notify({ failed: true, text: t('shelf.unknownCode', { code }) });
     if (useOverlays.getState().notice?.failed) notify(null);
     onFound(item.id);
   }
-  return { onStart: () => void (before.current = form.now()), onCode: (code) => void find(code) };
+  return {
+    onStart: () => void (before.current = form.now()),
+    onCode: (code, inField) => void find(code, inField),
+  };
 }

@@ -70,9 +70,9 @@ export async function shelfItems(
 
 // It steps through the index from one name to the next, and reads no other item.
 const groupNames = statement(
-  () => sql`with recursive found (name) as (select '' union all
-      select (select min(groupName) from items where groupName > name and not archived) from found where name is not null)
-    select name from found where name <> ''`,
+  () => sql`with recursive found (label) as (select '' union all
+      select (select min(groupName) from items where groupName > label and not archived) from found where label is not null)
+    select label from found where label <> ''`,
 );
 
 export async function itemGroups(db: Db): Promise<string[]> {

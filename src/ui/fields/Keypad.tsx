@@ -56,7 +56,7 @@ export function Keypad({
                 {key === 'erase' ? (
                   <Icon shape={Delete} size={26} />
                 ) : (
-                  <Text type="title" maxFontSizeMultiplier={1.5}>
+                  <Text type="title" maxFontSizeMultiplier={key === '000' ? 1.1 : 1.5}>
                     {key === 'decimal' ? decimalMark : key}
                   </Text>
                 )}
