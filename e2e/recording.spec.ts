@@ -125,7 +125,7 @@ test('the warning of a loss shows above the keys and does not move them', async 
   await expect(app.id('amount-warning')).toBeInViewport({ ratio: 1 });
   expect(await app.id('key-0').boundingBox()).toEqual(place);
   await app.tap('tile-bread');
-  await app.shows({ 'amount-warning': 'At a loss: Soda' });
+  await app.shows({ 'amount-warning': 'At a loss: Soft drink' });
 });
 
 test('the cash received can be tapped in notes, which gives the change', async ({ app }) => {

@@ -19,6 +19,9 @@ const MAX_KEPT = 5;
 const inTurn = pLimit(1);
 const keyOf = (bookName: string): string => `drafts.${bookName}`;
 
+/** Where the device notes whether sales, or purchases, last came by the shelf or by the keys. */
+export const wayKey = (bookName: string, type: string): string => `way.${bookName}.${type}`;
+
 async function read(bookName: string): Promise<KeptDraft[]> {
   try {
     const kept = JSON.parse((await preferences.get(keyOf(bookName))) ?? '{}') as {
@@ -62,8 +65,14 @@ export async function dropDraft(bookName: string, id: string): Promise<void> {
   for (const listener of listeners) listener(id);
 }
 
+/** The way in that was last used goes with them. */
 export function dropAllDrafts(bookName: string): Promise<void> {
-  return inTurn(() => preferences.remove(keyOf(bookName)));
+  const keys = [keyOf(bookName), wayKey(bookName, 'sale'), wayKey(bookName, 'purchase')];
+  return inTurn(async () => void (await Promise.all(keys.map(preferences.remove))));
+}
+
+export async function hasDrafts(bookName: string): Promise<boolean> {
+  return (await inTurn(() => read(bookName))).length > 0;
 }
 
 /** The latest first. The app may have been closed between saving one and dropping it. */

@@ -108,6 +108,12 @@ export function discountOf(draft: Draft): Thousandths | null {
   return total > 0 && total < subtotal ? subtotal - total : null;
 }
 
+export function holdsSomething(draft: Draft): boolean {
+  return (
+    subtotalOf(draft) > 0 || draft.note !== '' || draft.lines.some(({ item, quantity }) => item ?? quantity)
+  );
+}
+
 /** A change of type keeps the figures, and drops what belonged to the other type. */
 export function changeType(draft: Draft, type: TransactionType, digits: number): Partial<Draft> {
   const sameSide = creditKind(type) === creditKind(draft.type);

@@ -32,6 +32,7 @@ import { Shelf } from './Shelf';
 import { SinceThen } from './SinceThen';
 import { TypeChoice } from './TypeChoice';
 import { useCounter } from './useCounter';
+import { useDayOfStart } from './useDayOfStart';
 import { useKeptDraft } from './useKeptDraft';
 import { useSave } from './useSave';
 import { useScanning } from './useScanning';
@@ -56,6 +57,7 @@ export function TransactionForm(loaded: LoadedForm): ReactElement {
   const form = useFormStore(initial, FIELD_FOR);
   const leave = useLeave(() => form.isDirty() || (resumed && form.now().id === initial.id));
   useKeptDraft(form, loaded);
+  useDayOfStart(form, saved);
   const { id, type, categoryId } = useFields(form, HEADING).values;
   const counter = useCounter(form, loaded, wallets);
   const { view, show } = counter;

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { isTrade, type Draft } from '@/books/entries/draft';
 import type { Account } from '@/books/records/account';
@@ -44,7 +45,10 @@ export function useCounter(form: FormStore<Draft>, loaded: LoadedForm, wallets: 
   const pad = usePad(['amount', ...fields]);
 
   function show(next: View): void {
-    if (next === 'shelf') saw.current = true;
+    if (next === 'shelf') {
+      saw.current = true;
+      Keyboard.dismiss();
+    }
     choose(next);
     if (next !== 'split') return pad.choose('amount');
     // The usual wallet takes the rest, so the keys start at another. On credit, the person takes it.

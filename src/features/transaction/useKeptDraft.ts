@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { subtotalOf, type Draft } from '@/books/entries/draft';
+import { holdsSomething, type Draft } from '@/books/entries/draft';
 import { useBook } from '@/hooks/book';
 import type { FormStore } from '@/hooks/forms/useFormStore';
 import { useGo } from '@/hooks/navigation';
@@ -8,12 +8,6 @@ import { dropDraft, keepDraft } from '@/store/drafts';
 
 /** A run of taps or keys is written once, at its end. */
 const PAUSE_MS = 400;
-
-function holdsSomething(draft: Draft): boolean {
-  return (
-    subtotalOf(draft) > 0 || draft.note !== '' || draft.lines.some(({ item, quantity }) => item ?? quantity)
-  );
-}
 
 function keepInStep(
   bookName: string,

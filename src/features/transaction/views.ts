@@ -1,11 +1,10 @@
 import { isTrade, type Draft } from '@/books/entries/draft';
 import { preferences } from '@/platform/preferences';
+import { wayKey } from '@/store/drafts';
 import type { ShelfFacts } from '@/store/queries/counter';
 
 /** What stands under the amount: the items, the keypad, a basket's lines, or the parts of a split payment. */
 export type View = 'shelf' | 'keys' | 'lines' | 'split';
-
-const keyOf = (bookName: string, { type }: Draft): string => `way.${bookName}.${type}`;
 
 /** The way in that was last used, and at first the shelf if its items have prices. */
 export async function firstView(
@@ -17,7 +16,7 @@ export async function firstView(
   if (filled) return draft.lines.length > 1 ? 'lines' : 'keys';
   const needsPrice = draft.lines.some(({ item, amount }) => item && amount === null);
   if (!isTrade(draft.type) || !shelf.stocked || needsPrice) return 'keys';
-  const last = await preferences.get(keyOf(bookName, draft)).catch(() => null);
+  const last = await preferences.get(wayKey(bookName, draft.type)).catch(() => null);
   return last === 'shelf' || (last === null && (shelf.priced || draft.type === 'purchase'))
     ? 'shelf'
     : 'keys';
@@ -31,5 +30,5 @@ export function rememberWay(bookName: string, draft: Draft, shelf: ShelfFacts, s
   const named = draft.lines.some(({ item }) => item);
   const hadChoice = draft.type === 'sale' ? shelf.priced : draft.type === 'purchase' && shelf.stocked;
   if (named ? sawShelf : hadChoice)
-    void preferences.set(keyOf(bookName, draft), named ? 'shelf' : 'keys').catch(() => undefined);
+    void preferences.set(wayKey(bookName, draft.type), named ? 'shelf' : 'keys').catch(() => undefined);
 }

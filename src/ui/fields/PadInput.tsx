@@ -117,6 +117,8 @@ export function PadInput(props: Props): ReactElement {
             setSelected(true);
             onActivate();
           }}
+          // On a phone it keeps the focus while buttons are tapped, so a second tap on it brings no new focus.
+          onPressIn={onActivate}
           onBlur={() => setFocused(false)}
           onSubmitEditing={() => void onSubmit?.()}
           submitBehavior="submit"
