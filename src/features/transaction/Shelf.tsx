@@ -108,8 +108,8 @@ export function Shelf({ form, type, onItem, onLine, children }: Props): ReactEle
         key={group}
         data={rows}
         initialNumToRender={5}
-        maxToRenderPerBatch={2}
-        windowSize={5}
+        maxToRenderPerBatch={3}
+        windowSize={3}
         keyExtractor={(_, row) => String(row)}
         onEndReached={() => (items?.length ?? 0) >= limit && show({ group, limit: limit * 2 })}
         contentContainerStyle={styles.grid}
