@@ -70,7 +70,7 @@ export function AmountPad({ label, factors = [], besideFactors, first, ...amount
   const wrong = [...factors, amount].find(({ error }) => error);
 
   return (
-    <Revealed on={wrong?.error} style={GAPS.s}>
+    <Revealed on={wrong?.error} style={GAPS.xs}>
       <PadInput
         {...amount}
         {...pad.aim('amount')}

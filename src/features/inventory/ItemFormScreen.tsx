@@ -14,7 +14,7 @@ import { useTranslator } from '@/i18n/useTranslator';
 import type { Db } from '@/store/database/book';
 import { unnamedEquipment } from '@/store/queries/equipment';
 import { getItem } from '@/store/queries/lookups';
-import { Choice, Toggle } from '@/ui/fields/Choice';
+import { ChoiceStrip, Toggle } from '@/ui/fields/Choice';
 import { LookField } from '@/ui/fields/LookField';
 import { NumberField } from '@/ui/fields/NumberField';
 import { TextField } from '@/ui/fields/TextField';
@@ -74,7 +74,7 @@ function ItemForm({ item, bought }: Loaded): ReactElement {
       footer={<SaveButtons withAnother={addsMany} onSave={save} />}
     >
       {!item && (
-        <Choice
+        <ChoiceStrip
           label={t('stock.kind')}
           options={ITEM_KINDS.map((kind) => ({
             value: kind,

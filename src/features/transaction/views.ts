@@ -1,4 +1,5 @@
 import { isTrade, type Draft } from '@/books/entries/draft';
+import { isInLot } from '@/books/records/tag';
 import { preferences } from '@/platform/preferences';
 import { wayKey } from '@/store/drafts';
 import type { ShelfFacts } from '@/store/queries/counter';
@@ -14,8 +15,11 @@ export async function firstView(
   filled: boolean,
 ): Promise<View> {
   if (filled) return draft.lines.length > 1 ? 'lines' : 'keys';
-  const needsPrice = draft.lines.some(({ item, amount }) => item && amount === null);
-  if (!isTrade(draft.type) || !shelf.stocked || needsPrice) return 'keys';
+  // One item that is bought needs its quantity next, and one that is sold may need its price.
+  const needsFigure = draft.lines.some(
+    ({ item, amount }) => item && (draft.type === 'purchase' || amount === null),
+  );
+  if (!isTrade(draft.type) || !shelf.stocked || needsFigure || isInLot(draft)) return 'keys';
   const last = await preferences.get(wayKey(bookName, draft.type)).catch(() => null);
   return last === 'shelf' || (last === null && (shelf.priced || draft.type === 'purchase'))
     ? 'shelf'
