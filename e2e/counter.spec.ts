@@ -137,8 +137,10 @@ test('a form that stays open over midnight saves on the new day, and one that is
   await app.setUp();
   await app.tap('add-sale', 'key-1', 'save-and-add');
   await app.holds('amount', '');
+  await app.tap('key-9');
   await wakeOn('2026-04-01');
-  await app.tap('key-2', 'save', 'took-for-home');
+  await app.shows({ date: 'Yesterday' });
+  await app.tap('key-erase', 'key-2', 'save', 'took-for-home');
   await app.counts('key-3', 1);
   await wakeOn('2026-04-02');
   await app.tap('key-3', 'save', 'tab-accounting');
@@ -189,7 +191,10 @@ test('items are added by name and price alone, sell with no warning, and a baske
     ['Salt', '25'],
   ]) {
     await expect(app.id('name')).toBeFocused();
-    await page.keyboard.type(`${name}\n${price}\n`);
+    await page.keyboard.type(`${name}\n`);
+    await expect(app.id('sale-price')).toBeFocused();
+    await app.fill({ 'sale-price': price });
+    await page.keyboard.press('Enter');
     await app.shows({ notice: `${name} saved` });
     await app.holds('name', '');
   }
@@ -226,7 +231,9 @@ test.describe(() => {
     await fits('save', 'tab-accounting', 'entry');
     await fits('refund');
     await fits('back', 'tab-home', 'add-expense');
-    await fits('key-5', 'save-and-add');
+    await app.tap('key-5', 'save-and-add');
+    await app.counts('undo', 1);
+    await fits();
     await fits('back', 'add-purchase', 'amount');
     await fits('back', 'took-for-home');
     await fits('back', 'owed-to-me', 'settle');

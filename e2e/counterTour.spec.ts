@@ -13,7 +13,7 @@ tour('the counter', async (app, stop) => {
   await app.tap('last-line');
   await stop('shelf-line', 'line-done');
   await app.tap('line-done', 'pay-split');
-  await app.keys('400');
+  await app.keys('500');
   await stop('split', `part-${mobile}`);
   await app.tap('notes-and-coins', 'piece-1000000');
   await stop('handed-over', 'cash-change');

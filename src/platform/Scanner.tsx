@@ -4,7 +4,8 @@ import { StyleSheet, TextInput } from 'react-native';
 export interface ScannerProps {
   /** The first character has come, and has not yet reached any field. */
   onStart: () => void;
-  onCode: (code: string) => void;
+  /** `inField` if it went into a field for a number, where a person may have typed it. */
+  onCode: (code: string, inField: boolean) => void;
 }
 
 /**
@@ -26,7 +27,7 @@ export function Scanner({ onStart, onCode }: ScannerProps): ReactElement | null 
       onSubmitEditing={({ nativeEvent: { text } }) => {
         input.current?.clear();
         onStart();
-        onCode(text);
+        onCode(text, false);
       }}
       testID="scanner"
       style={styles.unseen}

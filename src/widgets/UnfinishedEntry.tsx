@@ -3,7 +3,7 @@ import { draftTotal } from '@/books/entries/draft';
 import { useBook } from '@/hooks/book';
 import { useGo } from '@/hooks/navigation';
 import { useTranslator } from '@/i18n/useTranslator';
-import { keptDrafts, watchDrafts, type KeptDraft } from '@/store/drafts';
+import { hasDrafts, keptDrafts, watchDrafts, type KeptDraft } from '@/store/drafts';
 import { Button } from '@/ui/Button';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { TARGET } from '@/ui/theme';
@@ -24,7 +24,7 @@ export function UnfinishedEntry(): ReactElement | null {
           ([first]) => setDraft(first),
           () => undefined,
         );
-    if (shownId === undefined) return read();
+    if (shownId === undefined) return void hasDrafts(book.name).then((any) => any && read());
     return watchDrafts((id) => id === shownId && read());
   }, [book, shownId]);
   if (!draft) return null;

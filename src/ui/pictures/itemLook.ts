@@ -11,7 +11,8 @@ function initialsOf(name: string): string {
     .split(/[\s-]+/)
     .filter(Boolean)
     .map((word) => [...word]);
-  return (first[0] ?? '').toUpperCase() + (second?.[0]?.toUpperCase() ?? first[1] ?? '');
+  const next = second?.[0] ?? '';
+  return (first[0] ?? '').toUpperCase() + (/^\D$/u.test(next) ? next.toUpperCase() : (first[1] ?? ''));
 }
 
 /** An item with no picture has its initials, on a colour that its name gives, so that no two neighbours look alike. */
