@@ -117,7 +117,7 @@ test("a day's takings stay what was typed, and tomorrow's expense is still in th
   await app.fill({ amount: 50 });
   await app.tap('save', 'in-total');
   await app.shows({ 'month-income': '$320.00' });
-  await app.tap('add-expense');
+  await app.tap('add-expense', 'category-transport');
   await app.fill({ amount: 70 });
   await app.pickDay('date', '2026-03-21');
   await app.save();
@@ -164,7 +164,7 @@ test('a wallet is not overdrawn, archived with money or named twice in silence',
   await app.tapText('Mobile');
   await app.tap('delete');
   await app.shows({ 'archive-warning': /still holds \$8\.00/ });
-  await app.tap('cancel', 'back', 'back', 'add-expense');
+  await app.tap('cancel', 'back', 'back', 'add-expense', 'category-transport');
   await app.fill({ amount: 30 });
   await app.tapText('Mobile');
   await app.save();

@@ -206,7 +206,7 @@ test('two quick taps pass one question, nothing to buy is an answer, and a new p
 
 test('the tip on money taken home opens last month', async ({ app }) => {
   await app.setUp({ openingCash: 1000 });
-  await app.tap('add-expense');
+  await app.tap('add-expense', 'category-transport');
   await app.keys('500');
   await app.save();
   await app.tap('open-money', 'took-for-home');

@@ -3,14 +3,14 @@ import { tour } from './support/tour';
 
 tour('questions while recording', async (app, stop) => {
   await app.practise();
-  await app.tap('tile-bread', 'tile-eggs', 'line-eggs');
+  await app.tap('tile-bread', 'tile-eggs', 'last-line');
   await stop('basket-line', 'line-done');
   await app.fill({ 'line-quantity': 900, 'line-amount': 5000 });
   await app.tap('line-done', 'back');
   await stop('discard', 'confirm');
   await app.tap('confirm', 'tile-eggs', 'add-item');
   await stop('find-item', 'picker-search');
-  await app.tap('close-sheet');
+  await app.tap('close-sheet', 'show-keys');
   await app.fill({ quantity: 900 });
   await app.tap('save');
   await stop('unusual-item', 'confirm');
@@ -105,7 +105,7 @@ tour('behind the figures', async (app, stop) => {
 
 tour('stock sheets', async (app, stop) => {
   await app.practise();
-  await app.tap('tile-bread', 'tile-rice', 'line-rice');
+  await app.tap('tile-bread', 'tile-rice', 'last-line');
   await stop('basket-line-packs', 'in-packs');
   await app.tap('line-done', 'back', 'confirm', 'tab-inventory', 'add-item');
   await app.fill({ name: 'Aaa', quantity: 20 });
@@ -124,6 +124,7 @@ tour('corrections', async (app, stop) => {
   await app.practise();
   await app.tap('add-sale', 'tile-soap', 'tile-soap', 'tile-rice', 'pay-credit');
   await app.tapText('Awa Diop');
+  await app.tap('more');
   await app.fill({ paid: 5 });
   await app.save();
   await openEntry(0);

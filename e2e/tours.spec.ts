@@ -36,7 +36,7 @@ tour('recording', async (app, stop) => {
   await stop('types', 'type-expense');
   await app.tap('close-sheet', 'notes-and-coins');
   await stop('notes-and-coins', 'cash-total');
-  await app.tap('cash-done', 'tile-eggs', 'tile-soda');
+  await app.tap('cash-done', 'tile-eggs', 'tile-soda', 'show-lines');
   await stop('basket', 'basket');
   await app.fill({ received: 20000 });
   await app.tap('more');
@@ -53,7 +53,7 @@ tour('recording', async (app, stop) => {
   await stop('part-paid', 'reckoning');
   await app.save();
   await stop('saved', 'undo');
-  await app.tap('close-notice', 'tile-rice');
+  await app.tap('close-notice', 'tile-soap');
   await app.keys('1');
   await stop('at-a-loss', 'amount-warning');
   await app.tap('back', 'confirm', 'add-expense');

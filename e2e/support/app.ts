@@ -75,6 +75,13 @@ export class App extends Driver {
       .getAttribute('data-testid'))!.slice(4);
   }
 
+  /** The selling screen may open on its shelf, where a tap on the amount brings the keys. */
+  async keys(digits: string) {
+    await this.id('key-1').or(this.id('shelf')).first().waitFor();
+    if ((await this.id('key-1').count()) === 0) await this.tap('amount');
+    await super.keys(digits);
+  }
+
   async fill(fields: Record<string, string | number>) {
     for (const [testId, value] of Object.entries(fields)) await this.id(testId).last().fill(String(value));
   }

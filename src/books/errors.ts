@@ -16,7 +16,16 @@ export class ValidationError extends Error {
 }
 
 export type QuestionTopic =
-  | { kind: 'shortfall'; itemId: string; itemName: string; left: number; missing: number; direct: boolean }
+  | {
+      kind: 'shortfall';
+      itemId: string;
+      itemName: string;
+      left: number;
+      missing: number;
+      direct: boolean;
+      /** Every item that the saved entry itself runs short of. */
+      all: { itemName: string; left: number }[];
+    }
   | { kind: 'sameDay'; itemId: string; itemName: string }
   /** Goods came or went on a day whose count found more, or fewer, than the books had. */
   | { kind: 'inCount'; itemName: string; arrived: boolean }

@@ -22,6 +22,8 @@ export interface Routes {
         entryId?: string;
         /** Starts a new one, dated today, from this entry. */
         againId?: string;
+        /** Goes on with one that was being typed when the app was closed. */
+        draftId?: string;
         type?: TransactionType;
         itemId?: string;
         quantity?: Thousandths;

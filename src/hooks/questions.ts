@@ -30,12 +30,25 @@ const WARNING = { shape: TriangleAlert, tint: 'warning' } as const;
 async function askAboutShortfall(topic: Topic<'shortfall'>, deleting: boolean): Promise<Answers | null> {
   const { t, quantity } = currentTranslator();
   const values = { item: topic.itemName, left: quantity(topic.left), missing: quantity(topic.missing) };
+  const each = topic.all.map(({ itemName, left }) =>
+    t('stockQuestion.itemLeft', { item: itemName, left: quantity(left) }),
+  );
   const agreed = await confirm({
-    title: t(topic.direct ? 'stockQuestion.onlyLeft' : 'stockQuestion.notEnough', values),
-    message: t(
-      `stockQuestion.${!topic.direct ? 'othersShort' : topic.left > 0 ? 'goesToZero' : 'noneNoted'}`,
+    title: t(
+      each.length > 1
+        ? 'stockQuestion.severalShort'
+        : topic.direct
+          ? 'stockQuestion.onlyLeft'
+          : 'stockQuestion.notEnough',
       values,
     ),
+    message:
+      each.length > 1
+        ? each.join('\n')
+        : t(
+            `stockQuestion.${!topic.direct ? 'othersShort' : topic.left > 0 ? 'goesToZero' : 'noneNoted'}`,
+            values,
+          ),
     look: WARNING,
     label: t(deleting ? 'stockQuestion.deleteAnyway' : 'stockQuestion.saveAnyway'),
   });

@@ -21,6 +21,7 @@ import { walletsScreens } from '@/features/wallets/screens';
 import { useLentShift, useUnseenShift } from '@/hooks/lending';
 import type { RouteParams } from '@/hooks/navigation';
 import { InForm } from '@/ui/Screen';
+import { TapGuard } from '@/ui/TapGuard';
 import { useColours } from '@/ui/theme';
 import { lazyScreen } from './lazyScreen';
 import { Tabs } from './Tabs';
@@ -108,6 +109,7 @@ export function Navigation(): ReactElement {
           ),
         )}
       </Stack.Navigator>
+      <TapGuard />
     </NavigationContainer>
   );
 }

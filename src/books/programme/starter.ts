@@ -12,7 +12,7 @@ export const starterSchema = z.object({
   wallets: z.array(accountSchema.pick({ id: true, name: true, preset: true, icon: true, colour: true })),
   items: z.array(
     itemSchema
-      .omit({ purchaseDate: true, usefulLifeMonths: true, digits: true })
+      .omit({ purchaseDate: true, usefulLifeMonths: true, digits: true, priceFrom: true })
       .extend({ kind: itemSchema.shape.kind.exclude(['asset']) }),
   ),
 });

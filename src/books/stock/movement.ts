@@ -91,4 +91,5 @@ export function unitCostOf(level: Costed): Thousandths {
   return atUnitCost(level, ONE, 3);
 }
 
-export type ItemWithStock = Item & Omit<StockLevel, 'countSeq' | 'uncosted'> & { low: boolean };
+export type ItemWithStock = Item &
+  Omit<StockLevel, 'countSeq' | 'uncosted'> & { low: boolean; counted: boolean };

@@ -14,6 +14,8 @@ import { Revealed } from '@/ui/Scroll';
 import { Callout } from '@/ui/Status';
 import { ComingUpCard } from '@/widgets/comingUp/ComingUpCard';
 import { AddButtons } from './AddButtons';
+import { LastSale } from '@/widgets/LastSale';
+import { UnfinishedEntry } from '@/widgets/UnfinishedEntry';
 import { BackupReminder } from './BackupReminder';
 import { BelowZero } from './BelowZero';
 import { DayCard } from './DayCard';
@@ -38,7 +40,17 @@ export default function HomeScreen(): ReactElement {
   const favourites = useLiveSoon(favouriteItems, today);
   const failed = useCopyFailed();
   return (
-    <Screen title={name} actions={figures && <SeeAndHear figures={figures} />} footer={<AddButtons />}>
+    <Screen
+      title={name}
+      actions={figures && <SeeAndHear figures={figures} />}
+      footer={
+        <>
+          <UnfinishedEntry />
+          <LastSale />
+          <AddButtons />
+        </>
+      }
+    >
       {figures && favourites && (
         <Stack gap="s">
           {figures.closed && <BackToTop on={figures.closed.savedAt} />}

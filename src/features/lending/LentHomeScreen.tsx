@@ -25,6 +25,7 @@ import { space } from '@/ui/theme';
 import { AccountSheet } from '@/widgets/AccountPicker';
 import { EntryLine } from '@/widgets/EntryRow';
 import { ItemTile } from '@/widgets/ItemTile';
+import { LastSale } from '@/widgets/LastSale';
 
 function LastEntry({ entry }: { entry: ListedPart }): ReactElement {
   const { t } = useTranslator();
@@ -115,7 +116,16 @@ function LentHome(): ReactElement {
     />
   );
   return (
-    <Screen title={name} actions={owner} footer={footer}>
+    <Screen
+      title={name}
+      actions={owner}
+      footer={
+        <>
+          <LastSale />
+          {footer}
+        </>
+      }
+    >
       <Badge label={t('lending.isLent')} testID="till-lent" />
       {modules.inventory && favourites.length > 0 && (
         <Inline wrap style={{ alignItems: 'stretch' }}>

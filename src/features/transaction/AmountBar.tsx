@@ -6,6 +6,7 @@ import type { Typed } from '@/books/entries/draftLine';
 import { givesChange, handedOver, notesArePayment, restOf } from '@/books/entries/draftPayment';
 import type { FormStore } from '@/hooks/forms/useFormStore';
 import { useFields } from '@/hooks/forms/useRecordForm';
+import { useLentShift } from '@/hooks/lending';
 import type { Translator } from '@/i18n/translator';
 import { useTranslator } from '@/i18n/useTranslator';
 import { FieldError } from '@/ui/fields/Field';
@@ -56,6 +57,7 @@ interface Props {
 
 /** What goes into the books. It stays at the top, whatever is under it, and tapping it brings the keys. */
 export function AmountBar({ form, pad, keys, onKeys, onSubmit }: Props): ReactElement {
+  const lent = useLentShift() !== undefined;
   const translator = useTranslator();
   const { values: draft, field } = useFields(form);
   // With a real keyboard, an empty amount can be typed at once.
@@ -74,7 +76,7 @@ export function AmountBar({ form, pad, keys, onKeys, onSubmit }: Props): ReactEl
         value={shownTotal(draft)}
         onChange={(total) => form.set(withTotal(form.now(), total, translator.digits))}
         error={error}
-        warning={belowCostWarning(translator, draft)}
+        warning={lent ? undefined : belowCostWarning(translator, draft)}
         colour={directionOf(draft.type).tint}
         autoFocus={focusFirst}
         onSubmit={onSubmit}

@@ -4,6 +4,7 @@ import type { Day } from '@/books/calendar/day';
 import type { Draft } from '@/books/entries/draft';
 import type { FormStore } from '@/hooks/forms/useFormStore';
 import { useFields } from '@/hooks/forms/useRecordForm';
+import { useLentShift } from '@/hooks/lending';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
 import { Chip } from '@/ui/Chip';
@@ -16,6 +17,7 @@ const SHOWN = ['date'] as const;
 export function DateChip({ form }: { form: FormStore<Draft> }): ReactElement {
   const { t, nearDay } = useTranslator();
   const today = useToday();
+  const lent = useLentShift() !== undefined;
   const [picking, setPicking] = useState(false);
   const { date } = useFields(form, SHOWN).values;
   const styles = useStyles();
@@ -24,6 +26,7 @@ export function DateChip({ form }: { form: FormStore<Draft> }): ReactElement {
     <>
       <Chip
         stacked
+        disabled={lent}
         icon={CalendarDays}
         label={nearDay(date, today, 'short')}
         maxFontSizeMultiplier={1.15}

@@ -8,6 +8,7 @@ import type { Draft } from '@/books/entries/draft';
 import type { ShelfItem } from '@/books/entries/draftLine';
 import { useLiveSoon } from '@/hooks/book';
 import type { FormStore } from '@/hooks/forms/useFormStore';
+import { useLentShift } from '@/hooks/lending';
 import { useAction } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
 import { pinItem } from '@/store/commands/items';
@@ -41,12 +42,14 @@ interface CornerProps extends Pick<Props, 'form' | 'onLine'> {
 }
 
 /** Opens the figures of the item that was last tapped. While there is none, it arranges the pins. */
-function Corner({ form, lastId, onLine, pinning, onPinning }: CornerProps): ReactElement {
+function Corner({ form, lastId, onLine, pinning, onPinning }: CornerProps): ReactElement | null {
   const { t } = useTranslator();
+  const lent = useLentShift() !== undefined;
   const lineId = useStore(form.state, ({ values: { lines } }) => {
     const named = lines.filter(({ item }) => item);
     return (named.find(({ item }) => item?.id === lastId) ?? named.at(-1))?.id;
   });
+  if (lineId === undefined && lent) return null;
   return lineId === undefined || pinning ? (
     <WayChip
       icon={pinning ? Check : Pin}

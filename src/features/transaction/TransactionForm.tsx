@@ -6,6 +6,7 @@ import type { TransactionType } from '@/books/records/kinds';
 import { useBook, useProfile } from '@/hooks/book';
 import { useFormStore } from '@/hooks/forms/useFormStore';
 import { useFields } from '@/hooks/forms/useRecordForm';
+import { useLentShift } from '@/hooks/lending';
 import { currentDay } from '@/hooks/today';
 import { useLeave } from '@/hooks/useLeave';
 import { useTranslator } from '@/i18n/useTranslator';
@@ -54,6 +55,7 @@ export function TransactionForm(loaded: LoadedForm): ReactElement {
   const { t, digits } = useTranslator();
   const book = useBook();
   const { modules } = useProfile();
+  const lent = useLentShift() !== undefined;
   const form = useFormStore(initial, FIELD_FOR);
   const leave = useLeave(() => form.isDirty() || (resumed && form.now().id === initial.id));
   useKeptDraft(form, loaded);
@@ -130,7 +132,7 @@ export function TransactionForm(loaded: LoadedForm): ReactElement {
     <Screen
       list
       title={t(`types.${type}`)}
-      titleControl={<TypeChoice chosen={type} onPick={(next) => void chooseType(next)} />}
+      titleControl={!lent && <TypeChoice chosen={type} onPick={(next) => void chooseType(next)} />}
       actions={<DateChip form={form} />}
       footer={
         <Stack gap="xs">

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useBook, useOnce, useProfile } from '@/hooks/book';
+import { useLentShift } from '@/hooks/lending';
 import { useParams } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
@@ -18,6 +19,7 @@ export default function TransactionScreen(): ReactElement | null {
     digits,
     bookName: useBook().name,
     inventory: modules.inventory,
+    lent: useLentShift() !== undefined,
   });
   if (loaded === undefined) return null;
   if (loaded === null) {

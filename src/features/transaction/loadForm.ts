@@ -29,13 +29,14 @@ const NO_SHELF: ShelfFacts = { stocked: false, priced: false, hasCodes: false };
 export async function loadForm(
   db: Db,
   params: NonNullable<Routes['TransactionForm']>,
-  defaults: Defaults & { bookName: string; inventory: boolean },
+  defaults: Defaults & { bookName: string; inventory: boolean; lent?: boolean },
 ): Promise<LoadedForm | null> {
   const { draftId, type = defaults.type, ...given } = params;
   const empty = Object.values(given).every((value) => value === undefined);
-  const kept = (empty ? await keptDrafts(db, defaults.bookName) : []).find((draft) =>
-    draftId === undefined ? draft.type === type : draft.id === draftId,
-  );
+  // A lent till sells only today, so it leaves alone what the owner began for another day.
+  const kept = (empty ? await keptDrafts(db, defaults.bookName) : [])
+    .filter(({ datePicked }) => !(datePicked && defaults.lent))
+    .find((draft) => (draftId === undefined ? draft.type === type : draft.id === draftId));
   const initial = await (kept ? resumeDraft(db, kept) : loadDraft(db, params, defaults));
   if (!initial) return null;
   const shelf = defaults.inventory ? await shelfFacts(db) : NO_SHELF;

@@ -4,6 +4,7 @@ import { vault } from '@/platform/files/vault';
 import { preferences } from '@/platform/preferences';
 import { emptyLog, type Book } from '../database/book';
 import { perform } from '../database/perform';
+import { dropAllDrafts } from '../drafts';
 import { removeLog, withLog } from './changeLog';
 import { FOLDER_FAILED_KEY, FOLDER_KEY, withCopies } from './copies';
 import { markSent } from './sent';
@@ -11,6 +12,7 @@ import { summaryOf } from './summary';
 
 /** Empties a book, and its file's free pages, from which the erased records could otherwise still be read. */
 export async function emptyBook(book: Book): Promise<void> {
+  await dropAllDrafts(book.name);
   // Both take their turn now, so that no screen shows the book as empty before its file is.
   await Promise.all([
     perform(book, (writer) => writer.replaceAll()),

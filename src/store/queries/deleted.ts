@@ -64,7 +64,7 @@ async function describe(
   // An order's lot opens again when its delivery is deleted.
   const ofOrder = first && orderOfEntry(first.id);
   for (const [table, id, record] of removed) {
-    if (!record || id === ofOrder) continue;
+    if (!record || id === ofOrder || (table === 'items' && first?.kind === 'sale')) continue;
     if (table === 'items' || table === 'accounts' || table === 'tags') return { name: record.name };
     if (table === 'startupCosts' && !first) return { name: record.label, amount: record.amount };
     if (table === 'forecasts') return { name: record.month, amount: record.expectedIncome };

@@ -1,6 +1,6 @@
 import Search from '@icons/search';
 import X from '@icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTranslator } from '@/i18n/useTranslator';
 import { IconButton } from '../Button';
@@ -10,7 +10,7 @@ import { Text, typeStyles } from '../Text';
 import { space, TARGET, useColours } from '../theme';
 import { Field, useFieldStyles, type Bound, type Labelled } from './Field';
 
-type InputProps = Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText'>;
+type InputProps = Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText'> & { ref?: Ref<TextInput> };
 
 export interface TextFieldProps extends Labelled, InputProps {
   /** A button beside the field. */

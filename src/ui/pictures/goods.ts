@@ -29,3 +29,8 @@ export const MAIZE = paths(
 );
 
 export const DRESS = paths('M8 2v4l1.5 4L4 20q8 4 16 0l-5.5-10L16 6V2', 'M8 4.5l4 2 4-2M9.5 10h5');
+
+export const LOAF = paths(
+  'M2 13c0-4 4.5-7 10-7s10 3 10 7v3a2 2 0 0 1-2 2H4a2 2 0 0 1-2-2z',
+  'm8.5 9.5-1.5 3.5M12.75 9.5l-1.5 3.5M17 9.5 15.5 13',
+);

@@ -104,7 +104,7 @@ import Wheat from '@icons/wheat';
 import Wifi from '@icons/wifi';
 import Wrench from '@icons/wrench';
 import Zap from '@icons/zap';
-import { LOAF } from './drawn';
+import { DRESS, LOAF, MAIZE, OIL_BOTTLE, SACK, SOAP_BAR } from './goods';
 
 /** The pictures that an item, category or account can have. Books store these names, so none is ever removed. */
 export const PICTURES = {
@@ -140,6 +140,11 @@ export const PICTURES = {
   bean: Bean,
   nut: Nut,
   wheat: Wheat,
+  maize: MAIZE,
+  sack: SACK,
+  oilBottle: OIL_BOTTLE,
+  soapBar: SOAP_BAR,
+  dress: DRESS,
   egg: Egg,
   milk: Milk,
   fish: Fish,

@@ -94,6 +94,9 @@ export const balances = sqliteTable(
   (table) => [index('balancesByKind').on(table.kind, table.balance, table.accountId)],
 );
 
+/** Holds for the movements that tell the books what is on the shelf: those of `STOCKING`. */
+export const STOCKS_SHELF = sql`kind in ('opening', 'purchase', 'make', 'count')`;
+
 export const movements = sqliteTable(
   'movements',
   {
@@ -130,6 +133,7 @@ export const movements = sqliteTable(
     index('movementsCounted')
       .on(table.itemId, table.date)
       .where(sql`kind = 'count'`),
+    index('movementsStocking').on(table.itemId, table.date, table.seq).where(STOCKS_SHELF),
     index('movementsShort')
       .on(table.itemId, table.date)
       .where(sql`kind in ('shortfall', 'cover')`),

@@ -73,13 +73,28 @@ export const items = sqliteTable(
     usefulLifeMonths: integer(),
     pack: text(json).$type<Item['pack']>(),
     recipe: text(json).$type<Item['recipe']>(),
+    groupName: text(),
+    code: text(),
+    pin: integer(),
+    priceFrom: text(),
     digits: integer().notNull(),
     archived: integer(flag).notNull(),
     icon: text(),
     colour: text(),
     search: text().notNull(),
   },
-  (table) => [index('itemsByName').on(table.search, table.id)],
+  (table) => [
+    index('itemsByName').on(table.search, table.id),
+    index('itemsPinned')
+      .on(table.search, table.id)
+      .where(sql`pin is not null`),
+    index('itemsByGroup')
+      .on(table.groupName, table.search, table.id)
+      .where(sql`groupName is not null`),
+    index('itemsByCode')
+      .on(table.code)
+      .where(sql`code is not null`),
+  ],
 );
 
 export const tags = sqliteTable('tags', {
@@ -134,6 +149,9 @@ export const entries = sqliteTable(
     index('entriesWithDueDate')
       .on(sql`details->>'accountId'`)
       .where(HAS_DUE_DATE),
+    index('entriesSales')
+      .on(table.seq)
+      .where(sql`kind = 'sale'`),
     index('entriesBatches')
       .on(table.seq)
       .where(sql`kind = 'batch'`),
