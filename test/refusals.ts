@@ -27,6 +27,7 @@ function ownFaults(entry) {
   const items = entry.lines?.flatMap(({ itemId }) => itemId ?? []) ?? [];
   if (new Set(items).size < items.length) return ['sameItemTwice'];
   const whole = entry.lines ? total(entry.lines) - (entry.discount ?? 0) : entry.amount;
+  if (entry.lines && whole <= 0) return ['discountTooLarge'];
   return entry.payments && total(entry.payments) > whole ? ['paidTooMuch'] : [];
 }
 

@@ -195,7 +195,7 @@ test('a later migration can replace a table that others refer to, and its databa
   const name = await installed('shop');
   const statements = JSON.parse(readFileSync('src/store/database/migrations/format2.generated.json', 'utf8'));
   const wider = statements.map((statement) =>
-    statement.replace('CREATE TABLE `accounts` (', '$& `phone` text,'),
+    statement.replace('CREATE TABLE `accounts` (', '$& `nickname` text,'),
   );
   const toFormat3 = (db) =>
     replaceSchema(db, wider, async () => {
@@ -204,7 +204,7 @@ test('a later migration can replace a table that others refer to, and its databa
   const shop = new TestBook(await openBook(name, { migrations: [...MIGRATIONS, toFormat3] }), '2026-03-20');
   expect(await figuresOf(shop)).toEqual(shopFigures());
   const upgraded = dump(name);
-  expect(JSON.stringify(upgraded.schema)).toContain('phone');
+  expect(JSON.stringify(upgraded.schema)).toContain('nickname');
   await expect(openBook(name)).rejects.toThrow('newerDatabase');
   expect(dump(name)).toEqual(upgraded);
 });

@@ -144,7 +144,7 @@ test('a match can be brought in all the same, by itself or with all the others',
 test.each([1, 2, 3, 4, 5, 6, 7, 8])('the book’s own export adds nothing to it: seed %d', async (seed) => {
   const shop = await livedIn(seed);
   const translator = new Translator(['en', 'fr', 'es'][seed % 3], null, 'USD');
-  const write = seed % 2 ? writeCsv : writeXlsx;
+  const write = seed % 2 ? writeCsv : (pages) => writeXlsx(pages);
   const plan = await planned(
     shop,
     await gathered(write(sheetPages(shop.book, 'transactions', translator), translator.decimalMark)),
