@@ -9,7 +9,7 @@ delete Object.groupBy;
 // A phone has no Buffer. With one, this library takes Expo's TextDecoder, which reads UTF-8 only, for Node's.
 const nodeBuffer = globalThis.Buffer;
 delete globalThis.Buffer;
-require('@exodus/bytes/encoding-lite.js');
+require('@exodus/bytes/encoding-browser.js');
 globalThis.Buffer = nodeBuffer;
 const { getRandomValues } = require('node:crypto').webcrypto;
 Object.defineProperty(globalThis, 'crypto', {

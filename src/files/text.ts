@@ -1,7 +1,7 @@
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-browser.js';
 import { ensureString } from 'ensure-string';
 
-// A phone's own TextDecoder reads UTF-8 only, and the libraries use the global one.
+// A phone's own TextDecoder reads UTF-8 only, and the libraries use the global one. A browser keeps its own.
 globalThis.TextDecoder = TextDecoder;
 
 /** A whole file in UTF-8, UTF-16 or Windows-1252. */

@@ -9,6 +9,7 @@ import { print } from '@/hooks/shareOrPrint';
 import { currentDay } from '@/hooks/today';
 import { useOneAtATime } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
+import { pausing } from '@/platform/pausing';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
@@ -25,7 +26,7 @@ export function OverviewReports({ groups, visits }: { groups: Group[]; visits: V
       detail={t('overview.workbook')}
       look={{ shape: Spreadsheet }}
       onPress={() =>
-        once(() => giveFile({ title, type: 'xlsx', chunks: (report) => writeXlsx(pages(report)) }))
+        once(() => giveFile({ title, type: 'xlsx', chunks: (report) => writeXlsx(pages(report), pausing()) }))
       }
       testID={testID}
     />

@@ -3,6 +3,7 @@ import { closingRows, walletsOnDay } from '@/features/wallets/closingRows';
 import { describeEntry } from '@/i18n/describeEntry';
 import { Translator } from '@/i18n/translator';
 import { backupOf, restore } from '@test/files';
+import { deliver, deposit, order } from '@test/promises';
 import { k, newBook, type TestBook } from '@test/testBook';
 import { undo } from '../commands/undo';
 import { daySummary, missedDays, usualClosing } from '../queries/dayClosing';
@@ -43,6 +44,15 @@ describe('takings', () => {
     expect([await sales(), await balances()]).toEqual([4500, [2100, 2500]]);
     await shop.close({ cash: { takings: 1000 }, wave: { takings: 1500 } });
     expect([await sales(), await balances()]).toEqual([2500, [1100, 1500]]);
+  });
+
+  test('take off a deposit on the day it is paid, and not again at the delivery', async () => {
+    await order(shop, 60);
+    await deposit(shop, 20, { date: YESTERDAY });
+    await shop.close({ cash: { takings: 100 } }, YESTERDAY);
+    await deliver(shop, 40);
+    await shop.close({ cash: { takings: 100 } });
+    expect([await sales(YESTERDAY), await sales(), await balances()]).toEqual([80, 120, [300, 0]]);
   });
 
   test('take off the sales, part payments and debts that came into that wallet, and nothing else', async () => {
