@@ -104,7 +104,7 @@ export function CountOne({ item, title, saved, likely, onBack, onNext }: Props):
           {...form.field('reason')}
         />
       )}
-      <Inline>
+      <Inline wrap>
         {onBack && (
           <IconButton icon={ChevronLeft} label={t('common.previous')} onPress={onBack} testID="previous" />
         )}

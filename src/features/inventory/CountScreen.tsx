@@ -55,7 +55,7 @@ function AskCost({
     (await form.save((writer) => giveOpeningCost(writer, item.id, unitCost), { done: t('common.saved') })) &&
     onDone();
   const footer = (
-    <Inline>
+    <Inline wrap>
       <Button
         grow
         kind="soft"

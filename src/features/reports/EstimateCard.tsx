@@ -18,7 +18,12 @@ export function ShelfButton(): ReactElement {
   const { t } = useTranslator();
   const go = useGo();
   return (
-    <Button label={t('estimate.question')} onPress={() => go.navigate('ShelfValueForm')} testID="ask-shelf" />
+    <Button
+      icon={PICTURES.package}
+      label={t('estimate.question')}
+      onPress={() => go.navigate('ShelfValueForm')}
+      testID="ask-shelf"
+    />
   );
 }
 

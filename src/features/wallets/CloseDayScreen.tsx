@@ -92,7 +92,7 @@ function CloseDayForm({ edited, walletId }: Props): ReactElement {
     <Screen
       title={t('common.closeDay')}
       actions={<DayChoice value={date} onChange={choose} />}
-      footer={footer}
+      footer={day && footer}
     >
       {errorAt('date') !== undefined && (
         <Revealed on={errorAt('date')}>
