@@ -21,7 +21,7 @@ test('a deposit is cash and no income, and the delivery is the sale', async ({ a
   await app.tap('slip');
   expect(await app.shared()).toMatch(/Order no\. 1[^]*Awa[^]*Apr 7[^]*Left to pay · \$40\.00[^]*Waist 80/);
   expect((await app.printed('order-slip')).pages).toBe(1);
-  await app.tap('back', 'back', 'back');
+  await app.tap('back', 'back', 'back', 'back');
   await app.shows({ 'cash-balance': '$120.00', 'month-income': '$0.00', 'coming-in': '$40.00' });
 
   await app.tap('coming-up', 'upcoming', 'deliver');

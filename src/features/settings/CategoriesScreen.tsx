@@ -3,7 +3,7 @@ import ChevronUp from '@icons/chevron-up';
 import Grip from '@icons/grip-vertical';
 import Plus from '@icons/plus';
 import { useState, type ReactElement } from 'react';
-import { Pressable, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import DragList, { type DragListRenderItemInfo } from 'react-native-draglist';
 import type { Category } from '@/books/records/category';
 import { TRANSACTION_TYPES, type TransactionType } from '@/books/records/kinds';
@@ -54,16 +54,16 @@ export default function CategoriesScreen(): ReactElement {
   }: DragListRenderItemInfo<Category>): ReactElement => (
     <Card flush style={{ marginBottom: space.s }}>
       <Inline gap="none">
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPressIn={onDragStart}
-          onPressOut={onDragEnd}
+        {/* In a browser, a Pressable would end the drag as the list takes it over. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={onDragStart}
+          onResponderRelease={onDragEnd}
           testID={`drag-${item.id}`}
           style={HANDLE}
         >
           <Icon shape={Grip} colour="muted" />
-        </Pressable>
+        </View>
         <Touchable onPress={() => setEdited(item)} testID="category" style={{ flex: 1 }}>
           <Inline wrap>
             <Picture {...lookOf(item)} size={34} />
