@@ -183,7 +183,7 @@ test.describe(() => {
     );
     await app.restore();
     await page.waitForFunction(() => navigator.serviceWorker.controller);
-    await app.tap('add-sale', 'key-5');
+    await app.tap('add-sale', 'amount', 'key-5');
 
     const rewrite = (file, from, to) =>
       writeFileSync(`${outputDir}/${file}`, readFileSync(`${outputDir}/${file}`, 'utf8').replace(from, to));
@@ -207,7 +207,7 @@ test.describe(() => {
 });
 
 test('a slow import goes on after its question about stock', async ({ app }) => {
-  await app.setUp({ startDate: '2026-03-01' });
+  await app.restore();
   await app.tap('tab-settings');
   const rows = '2026-03-20,Sale,Soap,1,2\n'.repeat(10_000);
   await app.giveFile('import-transactions', `Date,Type,Item,Quantity,Amount\n${rows}`);
@@ -217,7 +217,7 @@ test('a slow import goes on after its question about stock', async ({ app }) => 
   await app.tap('confirm');
   await app.shows({ notice: /10,000/ });
   await app.tap('tab-home');
-  await app.shows({ 'cash-balance': '$20,100.00' });
+  await app.shows({ 'cash-balance': '$20,112.50' });
 });
 
 test('a large import or restore leaves no log for the next start to read', async ({ app, page }) => {

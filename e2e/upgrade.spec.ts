@@ -22,15 +22,27 @@ async function openOldBook({ app, page }) {
   await app.open(kept.today);
 }
 
+/** Loans stood on Home then, and are now under More. */
+async function showsHome(app) {
+  const { loans, ...home } = kept.figures.home;
+  await app.shows(home);
+  await app.tap('open-more');
+  await app.shows({ loans });
+  await app.tap('back');
+}
+
 test('a book that format 1 kept in a browser opens behind its PIN, with the same figures', async ({
   app,
   page,
 }) => {
   await openOldBook({ app, page });
   await app.fill({ pin: kept.pin });
-  await app.shows(kept.figures.home);
+  await showsHome(app);
   await app.tap('open-reports', 'report-worth');
-  await app.shows(kept.figures.worth);
+  // Format 1 showed these without the estimate of its unnamed goods, as `format1.test.ts` sets out.
+  expect(kept.figures.worth).toEqual({ worth: '$2,437.20', 'brought-in': '$2,241.17' });
+  await app.shows({ worth: '$2,311.40', 'brought-in': '$2,239.18' });
+  await app.sees('The business is worth (estimate)');
 
   await page.reload();
   await app.fill({ pin: kept.pin });
@@ -57,5 +69,5 @@ for (const [place, which] of ['made before the upgrade', 'that format 1 made'].e
     await app.tap('confirm');
     await app.shows({ notice: 'Your books are restored' });
     await page.reload();
-    await app.shows(kept.figures.home);
+    await showsHome(app);
   });

@@ -78,7 +78,8 @@ export class App extends Driver {
   /** The selling screen may open on its shelf, where a tap on the amount brings the keys. */
   async keys(digits: string) {
     await this.id('key-1').or(this.id('shelf')).first().waitFor();
-    if ((await this.id('key-1').count()) === 0) await this.tap('amount');
+    if ((await this.id('key-1').count()) === 0)
+      await (this.byKeyboard ? this.id('amount').focus() : this.tap('amount'));
     await super.keys(digits);
   }
 

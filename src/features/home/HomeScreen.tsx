@@ -66,8 +66,8 @@ export default function HomeScreen(): ReactElement {
             <Callout icon={PICTURES.shoppingBag} text={t('home.empty')} testID="home-empty" />
           )}
           <FiguresCard figures={figures} />
-          <ComingUpCard />
           <Shortcuts />
+          <ComingUpCard />
           {modules.inventory && <LowStock count={figures.lowStock} />}
           <Later>{!failed && <BackupReminder />}</Later>
         </Stack>
