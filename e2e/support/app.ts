@@ -80,7 +80,9 @@ export class App extends Driver {
     await this.id('key-1').or(this.id('shelf')).first().waitFor();
     if ((await this.id('key-1').count()) === 0)
       await (this.byKeyboard ? this.id('amount').focus() : this.tap('amount'));
-    await super.keys(digits);
+    if (!this.byKeyboard) return super.keys(digits);
+    // Tabbing to a neighbour and back would pass through the quantity, and aim the keys at that.
+    for (const digit of digits) await this.id(`key-${digit}`).press('Enter');
   }
 
   async fill(fields: Record<string, string | number>) {
