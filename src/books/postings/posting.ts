@@ -92,5 +92,6 @@ export interface EntryPosting extends Posting {
 
 /** True for one posting of each entry, so that entries can be counted. */
 export function startsEntry({ part, leg, role }: EntryPosting): boolean {
-  return leg === 0 && (part === 0 || (part === DERIVED_PART && role !== 'recovery' && role !== 'closing'));
+  const followsOwnPart = role === 'recovery' || role === 'closing' || role === 'payment';
+  return leg === 0 && (part === 0 || (part === DERIVED_PART && !followsOwnPart));
 }

@@ -13,6 +13,7 @@ import { buyStartupCost } from '../commands/startupCosts';
 import { BookChanged } from '../database/paging';
 import { earningsOver } from '../queries/earnings';
 import { itemHistory } from '../queries/inventory';
+import { getEntry } from '../queries/entries';
 import { getItem } from '../queries/lookups';
 import { backupText } from './export';
 
@@ -249,4 +250,29 @@ test('a format 1 backup restores though a name in it was cut inside an emoji', a
   const shop = await newBook();
   await restore(shop, file);
   expect((await shop.read(getItem, file.items[0].id)).name).toBe(`${'x'.repeat(59)}\ufffd`);
+});
+
+test('a sale of one line keeps each of its fields, whichever is the only one given', async () => {
+  const [shop, copy] = [await newBook(), await newBook()];
+  await shop.account('mobile', 'wallet');
+  await shop.act((writer) => writer.put('tags', [{ id: 'stall', kind: 'activity', name: 'Stall' }]));
+  const given = {
+    note: 'Early',
+    tag: { tagId: 'stall', kind: 'activity' },
+    discount: k(1),
+    payments: [{ walletId: 'mobile', amount: k(1) }],
+    dueDate: shop.today,
+    received: k(20),
+    outsideTotals: ['total'],
+    coversSameDay: true,
+  };
+  const plain = await shop.read(getEntry, await shop.record('sale', 5));
+  const always = 'id kind date categoryId lines accountId seq digits createdAt updatedAt'.split(' ');
+  expect(Object.keys(plain).sort()).toEqual([...always, ...Object.keys(given)].sort());
+  for (const [id, value] of Object.entries(given))
+    await shop.act((writer) =>
+      writer.put('entries', [{ ...plain, id, seq: undefined, lines: [{ id, amount: k(5) }], [id]: value }]),
+    );
+  await restore(copy, await backupOf(shop));
+  expect(await copy.contents()).toEqual(await shop.contents());
 });

@@ -12,7 +12,8 @@ export type List = [key: string, pages: AsyncIterable<Row[] | Written> | Row[][]
 /** An entry that one of the specification's transactions can hold whole. Most are, and they are written only once. */
 const IS_SIMPLE = sql`(details->>'$.lines[0].id' is entries.id and details->'$.lines[1]' is null
   and details->>'discount' = 0 and details->'$.payments[0]' is null and details->'$.outsideTotals[0]' is null
-  and details->>'tag' is null and details->>'dueDate' is null and details->>'$.lines[0].recipe' is null)`;
+  and details->>'tag' is null and details->>'dueDate' is null and details->>'received' is null
+  and details->>'$.lines[0].recipe' is null)`;
 
 /** SQLite prints at least 15 digits, which is all that an amount can have. */
 function decimal(thousandths: SQL): SQL {

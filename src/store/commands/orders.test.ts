@@ -9,6 +9,8 @@ import { backupOf, gathered, restore } from '@test/files';
 import { brokenStatements, differingFigures } from '@test/ledgerChecks';
 import { cancel, deliver, deposit, DRESS, order, repeat, upcoming } from '@test/promises';
 import { k, newBook } from '@test/testBook';
+import { summaryOf } from '../backup/summary';
+import { getReceipt } from '../queries/receipts';
 import { getDebt } from '../queries/debts';
 import { recentlyDeleted } from '../queries/deleted';
 import { worthOn } from '../queries/earnings';
@@ -261,4 +263,13 @@ test('orders and repeating payments come through a backup, in plain decimals', a
   await restore(copy, backup);
   expect(await copy.contents()).toEqual(await shop.contents());
   expect(await upcoming(copy)).toEqual(['2026-01-31 repeat 60.5', '2026-03-31 order 40']);
+});
+
+test('a delivery counts as one entry, and deleting its order leaves later receipts their numbers', async () => {
+  const { shop } = await tailor();
+  await deliver(shop, 40);
+  expect((await shop.read(summaryOf)).entries).toBe(2);
+  const later = await shop.record('sale', 5);
+  await shop.act((writer) => deleteOrder(writer, DRESS));
+  expect((await shop.read(getReceipt, later)).number).toBe(2);
 });

@@ -4,7 +4,7 @@ import type { Day } from '@/books/calendar/day';
 import { ValidationError } from '@/books/errors';
 import { totalOf, type Thousandths } from '@/books/numbers/money';
 import { orderTitle, restOf, saleOf, stateOf, type Order } from '@/books/promises/order';
-import { orderEntryId } from '@/books/promises/orderIds';
+import { deliveryId, orderEntryId } from '@/books/promises/orderIds';
 import { check, zeroOrMore } from '@/books/records/fields';
 import type { NewRecord } from '@/books/records/tables';
 import { linkTo } from '@/books/records/tag';
@@ -14,6 +14,7 @@ import { refundsOf } from '../queries/entries';
 import { getOrder, type WholeOrder } from '../queries/orders';
 import { firstCategoryId, presetCategoryId, type PresetCategory } from './categories';
 import { dropLot, keepLotInStep, stockLot } from './orderLots';
+import { keepReceiptNumber } from './receiptNumbers';
 import { recordTransaction } from './transactions';
 import { recordTransfer } from './transfers';
 
@@ -184,6 +185,7 @@ export async function deleteOrder(writer: Writer, id: string): Promise<void> {
   const ids = entries.map((entry) => entry.id);
   const refunds = await refundsOf(writer.db, ids);
   await writer.remove('entries', [...ids, ...refunds.map((refund) => refund.id)]);
+  await keepReceiptNumber(writer, deliveryId(id));
   await writer.remove('orders', [id]);
   await writer.remove('accounts', [id]);
   // With no order left to deliver, a lot that has costs is charged with them.

@@ -10,10 +10,10 @@ import {
 } from '@/books/calendar/day';
 import type { Thousandths } from '@/books/numbers/money';
 import type { Db } from '../database/book';
-import { items, memos } from '../database/schema';
+import { items } from '../database/schema';
 import { debtPage } from './debts';
 import { qualifiedEarnings } from './earnings';
-import { getProfile, itemsWhere } from './lookups';
+import { getMemo, getProfile, itemsWhere } from './lookups';
 
 export interface Tip {
   /** The memo that dismisses it, for this month. */
@@ -59,8 +59,7 @@ async function* tips(db: Db, today: Day): AsyncGenerator<Omit<Tip, 'id'>> {
 export async function tipFor(db: Db, today: Day): Promise<Tip | null> {
   for await (const tip of tips(db, today)) {
     const id = `tip ${tip.kind} ${tip.about?.id ?? ''}`.slice(0, 100);
-    if ((await db.select().from(memos).where(eq(memos.id, id)).get())?.value !== monthOf(today))
-      return { ...tip, id };
+    if ((await getMemo(db, id)) !== monthOf(today)) return { ...tip, id };
   }
   return null;
 }

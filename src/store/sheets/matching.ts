@@ -3,7 +3,7 @@ import type { FlatRow } from '@/books/entries/rows';
 import type { Pause } from '@/books/steps';
 import type { Db } from '../database/book';
 import { HeldEntries, wayOfType, type Held, type Movement } from './held';
-import { originOf, type Origin } from './origin';
+import { BEFORE_REFERENCE, originOf, type Origin } from './origin';
 
 /** A row of the file that is in the books already, and what the books have for it. */
 export interface Match {
@@ -147,7 +147,9 @@ export async function findMatches(
   const entries = new HeldEntries(db, (done) => pause(done * 0.8));
   await entries.onDays(new Set(rows.map(({ date }) => date)));
   await entries.fromFile(first.file);
-  const references = new Set(rows.flatMap(({ id }) => (id.includes('#') && originOf(id)?.reference) || []));
+  const references = new Set(
+    rows.flatMap(({ id }) => (id.includes(BEFORE_REFERENCE) && originOf(id)?.reference) || []),
+  );
   if (references.size > 0) await entries.withReferences(references);
   if (entries.all.length === 0) return [];
 
