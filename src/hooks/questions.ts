@@ -2,12 +2,11 @@ import CalendarCheck from '@icons/calendar-check';
 import Check from '@icons/check';
 import ClipboardCheck from '@icons/clipboard-check';
 import Plus from '@icons/plus';
-import TriangleAlert from '@icons/triangle-exclamation-point';
 import { monthOf } from '@/books/calendar/day';
 import type { Answers, QuestionTopic } from '@/books/errors';
 import { currentTranslator } from '@/i18n/useTranslator';
 import { ask, confirm, type Dialog, type Option } from '@/ui/overlays/overlays';
-import { lookOf } from '@/ui/pictures/looks';
+import { lookOf, WARNING } from '@/ui/pictures/looks';
 import { PICTURES } from '@/ui/pictures/pictures';
 
 type Topic<Kind extends QuestionTopic['kind']> = Extract<QuestionTopic, { kind: Kind }>;
@@ -24,8 +23,6 @@ async function either(
   const chosen = await ask({ ...dialog, options });
   return chosen === null ? null : { [answer]: chosen };
 }
-
-const WARNING = { shape: TriangleAlert, tint: 'warning' } as const;
 
 async function askAboutShortfall(topic: Topic<'shortfall'>, deleting: boolean): Promise<Answers | null> {
   const { t, quantity } = currentTranslator();

@@ -88,3 +88,13 @@ const useStyles = themedStyles((colours) => ({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.l },
   stripContent: { gap: space.s, paddingHorizontal: space.l },
 }));
+
+/** One of a row of things to do, which share its width. */
+export function actionChip(
+  testID: string,
+  icon: IconShape,
+  label: string,
+  onPress: () => unknown,
+): ReactElement {
+  return <Chip icon={icon} label={label} onPress={onPress} testID={testID} style={{ flexGrow: 1 }} />;
+}

@@ -21,7 +21,6 @@ export interface Factor extends Bound<number | null> {
 
 interface Props extends Bound<number | null> {
   label?: string;
-  warning?: string;
   colour?: keyof Colours;
   /** The quantity and unit price, which the same keypad writes to. */
   factors?: readonly Factor[];

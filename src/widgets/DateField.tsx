@@ -1,6 +1,6 @@
 import CalendarDays from '@icons/calendar-days';
 import { useState, type ReactElement } from 'react';
-import { addDays, type Day } from '@/books/calendar/day';
+import { addDays, type Day, type DayRange } from '@/books/calendar/day';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
 import { Button } from '@/ui/Button';
@@ -61,5 +61,34 @@ export function DateField({
         <DateSheet title={field.label} value={value} onPick={onChange} onClose={() => setOpen(false)} />
       )}
     </>
+  );
+}
+
+/** A first and a last day. Moving one past the other takes that along. */
+export function RangeFields({
+  value,
+  onChange,
+}: {
+  value: DayRange;
+  onChange: (range: DayRange) => void;
+}): ReactElement {
+  const { t } = useTranslator();
+  return (
+    <Inline wrap>
+      <DateField
+        grow
+        label={t('reports.from')}
+        value={value.from}
+        onChange={(from) => onChange({ from, to: from > value.to ? from : value.to })}
+        testID="from"
+      />
+      <DateField
+        grow
+        label={t('reports.to')}
+        value={value.to}
+        onChange={(to) => onChange({ from: to < value.from ? to : value.from, to })}
+        testID="to"
+      />
+    </Inline>
   );
 }

@@ -23,7 +23,7 @@ export type Uncertainty =
 export type Basis = 'items' | 'counts' | 'shelfValues' | 'margin';
 
 export interface Certainty {
-  level: 'exact' | 'estimate' | 'unknown';
+  level: 'exact' | 'estimate';
   reasons: Uncertainty[];
   basis: Basis;
   /** The least and the most that Earned is likely to be. */

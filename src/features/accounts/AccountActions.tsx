@@ -10,9 +10,8 @@ import { useTranslator } from '@/i18n/useTranslator';
 import { deleteAccount } from '@/store/commands/accounts';
 import type { Debt } from '@/store/queries/debtAges';
 import { Button } from '@/ui/Button';
-import { Chip } from '@/ui/Chip';
+import { actionChip } from '@/ui/Chip';
 import { Inline } from '@/ui/Layout';
-import type { IconShape } from '@/ui/pictures/Icon';
 import { EVENING, MONEY_IN, MONEY_OUT } from '@/ui/pictures/looks';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { settling } from '@/widgets/debts';
@@ -77,9 +76,6 @@ export function AccountActions({ account, onMerge }: { account: Debt; onMerge: (
   const [stating, setStating] = useState(false);
   const { id, kind, balance } = account;
   const named = account.preset === null && id !== BUILT_IN.wallet;
-  const chip = (testID: string, icon: IconShape, label: string, onPress: () => unknown): ReactElement => (
-    <Chip icon={icon} label={label} onPress={onPress} testID={testID} style={{ flexGrow: 1 }} />
-  );
   const incoming = (): void => go.navigate('TransferForm', { fromId: id, toId: BUILT_IN.wallet });
 
   return (
@@ -87,30 +83,32 @@ export function AccountActions({ account, onMerge }: { account: Debt; onMerge: (
       {kind === 'customer' &&
         named &&
         balance > 0 &&
-        chip('remind', Message, t('reminder.title'), () => go.navigate('Reminder', { accountId: id }))}
+        actionChip('remind', Message, t('reminder.title'), () => go.navigate('Reminder', { accountId: id }))}
       {kind === 'customer' &&
         named &&
-        chip('statement', PICTURES.receipt, t('statement.title'), () => setStating(true))}
+        actionChip('statement', PICTURES.receipt, t('statement.title'), () => setStating(true))}
       {kind === 'customer' &&
-        chip('sell-on-credit', MONEY_IN.shape, t('money.sellOnCredit'), () =>
+        actionChip('sell-on-credit', MONEY_IN.shape, t('money.sellOnCredit'), () =>
           go.navigate('TransactionForm', { type: 'sale', accountId: id }),
         )}
       {kind === 'customer' &&
         balance < 0 &&
-        chip('deposit', PICTURES.handCoins, t('money.collect'), incoming)}
+        actionChip('deposit', PICTURES.handCoins, t('money.collect'), incoming)}
       {kind === 'customer' &&
         balance > 0 &&
-        chip('write-off', Ban, t('moves.writtenOff'), () => go.navigate('WriteOffForm', { accountId: id }))}
+        actionChip('write-off', Ban, t('moves.writtenOff'), () =>
+          go.navigate('WriteOffForm', { accountId: id }),
+        )}
       {kind === 'supplier' &&
-        chip('buy-on-credit', MONEY_OUT.shape, t('money.buyOnCredit'), () =>
+        actionChip('buy-on-credit', MONEY_OUT.shape, t('money.buyOnCredit'), () =>
           go.navigate('TransactionForm', { type: 'purchase', accountId: id }),
         )}
       {kind === 'supplier' &&
         balance < 0 &&
-        chip('let-off', Ban, t('moves.letOff'), () => go.navigate('WriteOffForm', { accountId: id }))}
+        actionChip('let-off', Ban, t('moves.letOff'), () => go.navigate('WriteOffForm', { accountId: id }))}
       {(kind === 'savings' || kind === 'owner' || (kind === 'loan' && balance < 0)) &&
-        chip('money-in', MONEY_IN.shape, t(`money.in.${kind}`), incoming)}
-      {isPerson(kind) && named && chip('merge', Merge, t('money.merge'), onMerge)}
+        actionChip('money-in', MONEY_IN.shape, t(`money.in.${kind}`), incoming)}
+      {isPerson(kind) && named && actionChip('merge', Merge, t('money.merge'), onMerge)}
       {named && (
         <RemoveButton
           table="accounts"

@@ -15,7 +15,7 @@ import { useTranslator } from '@/i18n/useTranslator';
 import { getReminder } from '@/store/commands/reminders';
 import { getDebt } from '@/store/queries/debts';
 import { Button } from '@/ui/Button';
-import { Chip } from '@/ui/Chip';
+import { actionChip } from '@/ui/Chip';
 import { Card, Inline } from '@/ui/Layout';
 import type { IconShape } from '@/ui/pictures/Icon';
 import { Screen } from '@/ui/Screen';
@@ -52,9 +52,6 @@ export default function ReminderScreen(): ReactElement {
         {hasCountryCode(phone) && link('send-whatsapp', Message, 'WhatsApp', whatsAppLink(phone, text))}
       </Inline>
     );
-  const chip = (testID: string, icon: IconShape, label: string, onPress: () => unknown): ReactElement => (
-    <Chip icon={icon} label={label} onPress={onPress} testID={testID} style={{ flexGrow: 1 }} />
-  );
   return (
     <Screen title={t('reminder.title')} footer={footer}>
       {choice}
@@ -62,10 +59,10 @@ export default function ReminderScreen(): ReactElement {
         <Text>{text}</Text>
       </Card>
       <Inline wrap>
-        {chip('edit-wording', Pencil, t('reminder.change'), () => setEditing('wording'))}
-        {phone !== '' && chip('share', Share, t('common.share'), () => share(text))}
+        {actionChip('edit-wording', Pencil, t('reminder.change'), () => setEditing('wording'))}
+        {phone !== '' && actionChip('share', Share, t('common.share'), () => share(text))}
         {!hasCountryCode(phone) &&
-          chip('add-phone', Phone, t(phone === '' ? 'reminder.addPhone' : 'reminder.addCode'), () =>
+          actionChip('add-phone', Phone, t(phone === '' ? 'reminder.addPhone' : 'reminder.addCode'), () =>
             setEditing('phone'),
           )}
       </Inline>

@@ -1,11 +1,12 @@
 import ChevronLeft from '@icons/chevron-left';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { looksLikeSlippedCount } from '@/books/entries/unusualAmounts';
 import type { Key } from '@/books/numbers/keypad';
 import { newId } from '@/books/records/id';
 import type { ItemWithStock } from '@/books/stock/movement';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useToday } from '@/hooks/today';
+import { useSettled } from '@/hooks/useSettled';
 import { useTranslator } from '@/i18n/useTranslator';
 import { Button, IconButton } from '@/ui/Button';
 import { FieldError } from '@/ui/fields/Field';
@@ -13,7 +14,7 @@ import { Keypad } from '@/ui/fields/Keypad';
 import { PadInput, type PadTarget } from '@/ui/fields/PadInput';
 import { Inline, Stack } from '@/ui/Layout';
 import { confirm, notify } from '@/ui/overlays/overlays';
-import { lookOf } from '@/ui/pictures/looks';
+import { lookOfItem } from '@/ui/pictures/itemLook';
 import { Picture } from '@/ui/pictures/Picture';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -34,19 +35,6 @@ interface Props {
   likely: Missing;
   onBack?: () => void;
   onNext: (counted: Counted | null) => void;
-}
-
-/** The second tap of a double tap comes within this time. */
-const SETTLE_MS = 500;
-
-/** False for a moment after a step comes into view, so that a second tap on the last one's button does not answer it. */
-export function useSettled(): boolean {
-  const [settled, setSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return settled;
 }
 
 /** Each item is saved as it is counted, so the walk can be left at any point. */
@@ -70,7 +58,7 @@ export function CountOne({ item, title, saved, likely, onBack, onNext }: Props):
         extra: quantity(found - item.quantity, item.unit),
         quantity: quantity(item.quantity, item.unit),
       }),
-      look: lookOf(item),
+      look: lookOfItem(item),
       label: t('form.unusual.yes'),
       dismiss: t('form.unusual.no'),
     });
@@ -124,7 +112,7 @@ export function CountOne({ item, title, saved, likely, onBack, onNext }: Props):
     <Screen title={title} footer={footer}>
       <Stack gap="s">
         <Inline>
-          <Picture {...lookOf(item)} />
+          <Picture {...lookOfItem(item)} />
           <Stack grow gap="none">
             <Text type="strong" testID="counted-item">
               {item.name}

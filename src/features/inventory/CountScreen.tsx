@@ -8,6 +8,7 @@ import { useOnce } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useGo } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
+import { useSettled } from '@/hooks/useSettled';
 import { useTranslator } from '@/i18n/useTranslator';
 import { giveOpeningCost } from '@/store/commands/itemCorrections';
 import type { Db } from '@/store/database/book';
@@ -17,11 +18,11 @@ import { listItems } from '@/store/queries/lookups';
 import { Button, IconButton } from '@/ui/Button';
 import { NumberField } from '@/ui/fields/NumberField';
 import { Card, Inline } from '@/ui/Layout';
-import { lookOf } from '@/ui/pictures/looks';
+import { lookOfItem } from '@/ui/pictures/itemLook';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
-import { CountOne, useSettled, type Counted } from './CountOne';
+import { CountOne, type Counted } from './CountOne';
 import type { Missing } from './MissingReason';
 
 async function loadWalk(db: Db, today: Day): Promise<{ items: ItemWithStock[]; likely: Missing }> {
@@ -76,7 +77,7 @@ function AskCost({
   return (
     <Screen title={title} footer={footer}>
       <Card flush>
-        <Row title={item.name} detail={t('stock.costUnknown')} look={lookOf(item)} />
+        <Row title={item.name} detail={t('stock.costUnknown')} look={lookOfItem(item)} />
       </Card>
       <NumberField kind="price" label={t('stock.askCost')} {...form.field('unitCost')} />
     </Screen>

@@ -10,7 +10,7 @@ import { useTranslator } from '@/i18n/useTranslator';
 import { shoppingList } from '@/store/queries/shopping';
 import { Button } from '@/ui/Button';
 import { List } from '@/ui/List';
-import { lookOf } from '@/ui/pictures/looks';
+import { lookOfItem } from '@/ui/pictures/itemLook';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -54,7 +54,7 @@ export default function ShoppingScreen(): ReactElement {
             ]
               .filter(Boolean)
               .join(' · ')}
-            look={lookOf(item)}
+            look={lookOfItem(item)}
             figure={toBuy(item)}
             figureDetail={t(item.recipe ? 'shopping.toMake' : 'shopping.toBuy')}
             onPress={() =>

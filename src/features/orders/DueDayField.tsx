@@ -1,6 +1,7 @@
 import CalendarDays from '@icons/calendar-days';
 import { useState, type ReactElement } from 'react';
-import { addDays, monthOf, monthRange, type Day } from '@/books/calendar/day';
+import type { Day } from '@/books/calendar/day';
+import { usualDueDays } from '@/books/entries/draftPayment';
 import { useToday } from '@/hooks/today';
 import { capitalised } from '@/i18n/translator';
 import { useTranslator } from '@/i18n/useTranslator';
@@ -14,12 +15,8 @@ export function DueDayField({ value, onChange, ...field }: Bound<Day | null> & L
   const { t, day } = useTranslator();
   const today = useToday();
   const [open, setOpen] = useState(false);
-  const tomorrow = addDays(today, 1);
-  const usual = [
-    { name: 'tomorrow', date: tomorrow },
-    { name: 'week', date: addDays(today, 7) },
-    { name: 'month', date: monthRange(monthOf(tomorrow)).to },
-  ] as const;
+  const days = usualDueDays(today);
+  const usual = (['tomorrow', 'week', 'month'] as const).map((name) => ({ name, date: days[name] }));
   const chosen = usual.find(({ date }) => date === value);
   const style = { flexGrow: 1, minWidth: '45%' } as const;
   return (

@@ -19,10 +19,9 @@ import { deleteOrder, reopenOrder } from '@/store/commands/orders';
 import { getOrder, type WholeOrder } from '@/store/queries/orders';
 import { usualWalletId } from '@/store/queries/usualWallet';
 import { Button, IconButton } from '@/ui/Button';
-import { Chip } from '@/ui/Chip';
+import { actionChip } from '@/ui/Chip';
 import { Fact, SignFigure } from '@/ui/figures/Fact';
 import { Card, Divider, Inline } from '@/ui/Layout';
-import type { IconShape } from '@/ui/pictures/Icon';
 import { lookOf, MONEY_IN, MONEY_OUT } from '@/ui/pictures/looks';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
@@ -122,9 +121,6 @@ function OrderPage({ order, walletId }: { order: WholeOrder; walletId: string })
     const question = t(going ? 'orders.deleteAllQuestion' : 'orders.deleteQuestion');
     return askToDelete(question, (writer) => deleteOrder(writer, id), going);
   }
-  const chip = (testID: string, icon: IconShape, label: string, onPress: () => unknown): ReactElement => (
-    <Chip icon={icon} label={label} onPress={onPress} testID={testID} style={{ flexGrow: 1 }} />
-  );
   const footer =
     state === 'open' ? (
       <Button
@@ -193,16 +189,16 @@ function OrderPage({ order, walletId }: { order: WholeOrder; walletId: string })
       <Inline wrap>
         {state === 'open' &&
           restOf(order) > 0 &&
-          chip('add-deposit', PICTURES.handCoins, t('orders.takeDeposit'), () => setSheet('deposit'))}
-        {chip('slip', PICTURES.receipt, t('orders.slip.title'), () =>
+          actionChip('add-deposit', PICTURES.handCoins, t('orders.takeDeposit'), () => setSheet('deposit'))}
+        {actionChip('slip', PICTURES.receipt, t('orders.slip.title'), () =>
           go.navigate('OrderSlip', { orderId: id }),
         )}
         {sale &&
-          chip('receipt', PICTURES.printer, t('receipt.title'), () =>
+          actionChip('receipt', PICTURES.printer, t('receipt.title'), () =>
             go.navigate('Receipt', { entryId: sale.id }),
           )}
         {sale &&
-          chip('refund', RotateCcw, t('orders.refund'), () =>
+          actionChip('refund', RotateCcw, t('orders.refund'), () =>
             go.navigate('RefundForm', { originalId: sale.id }),
           )}
       </Inline>
@@ -213,12 +209,12 @@ function OrderPage({ order, walletId }: { order: WholeOrder; walletId: string })
       )}
       <OrderLot order={order} />
       <Inline wrap>
-        {state === 'open' && chip('cancel-order', Ban, t('orders.cancel'), () => setSheet('cancel'))}
+        {state === 'open' && actionChip('cancel-order', Ban, t('orders.cancel'), () => setSheet('cancel'))}
         {state === 'cancelled' &&
-          chip('reopen', RotateCcw, t('orders.reopen'), () =>
+          actionChip('reopen', RotateCcw, t('orders.reopen'), () =>
             act((writer) => reopenOrder(writer, id), { done: t('common.saved') }),
           )}
-        {chip('delete', Trash, t('common.delete'), remove)}
+        {actionChip('delete', Trash, t('common.delete'), remove)}
       </Inline>
       {sheet === 'deposit' && <DepositSheet {...shared} />}
       {typeof sheet === 'object' && sheet.kind === 'transfer' && <DepositSheet {...shared} entry={sheet} />}

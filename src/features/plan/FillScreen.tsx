@@ -25,7 +25,7 @@ import { ask } from '@/ui/overlays/overlays';
 import { Screen } from '@/ui/Screen';
 import { Callout } from '@/ui/Status';
 import { monthName } from './sentences';
-import { useSettled } from './useSettled';
+import { useSettled } from '@/hooks/useSettled';
 
 type Source = 'answers' | 'recent';
 

@@ -22,7 +22,7 @@ import { IdeaAnswer } from './Idea';
 import { breakEvenSentence } from './sentences';
 import { Startup } from './Startup';
 import { IDEA, isAnswered, NO_PRODUCT, STEPS, type Step } from './steps';
-import { useSettled } from './useSettled';
+import { useSettled } from '@/hooks/useSettled';
 
 /** Each answer is saved on the way to the next question, so the path can be left and taken up again. */
 function Question({

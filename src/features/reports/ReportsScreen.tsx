@@ -13,7 +13,7 @@ import { moneyAccounts } from '@/store/queries/wallets';
 import { journalText } from '@/store/sheets/journal';
 import { Chip, Strip } from '@/ui/Chip';
 import { Stepper } from '@/ui/fields/Stepper';
-import { Card, Divider, Inline, Stack } from '@/ui/Layout';
+import { Card, Divider, Stack } from '@/ui/Layout';
 import type { IconShape } from '@/ui/pictures/Icon';
 import { lookOf } from '@/ui/pictures/looks';
 import type { Look } from '@/ui/pictures/Picture';
@@ -21,7 +21,7 @@ import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
-import { DateField } from '@/widgets/DateField';
+import { RangeFields } from '@/widgets/DateField';
 import type { ReportName } from './builders';
 import { ShareSummaryRow } from './ShareSummaryRow';
 import { useOpen } from './useOpen';
@@ -79,22 +79,7 @@ export function ReportsScreen(): ReactElement {
           ))}
         </Strip>
         {period === 'other' ? (
-          <Inline wrap>
-            <DateField
-              grow
-              label={t('reports.from')}
-              value={ends.from}
-              onChange={(from) => setEnds({ from, to: from > ends.to ? from : ends.to })}
-              testID="from"
-            />
-            <DateField
-              grow
-              label={t('reports.to')}
-              value={ends.to}
-              onChange={(to) => setEnds({ from: to < ends.from ? to : ends.from, to })}
-              testID="to"
-            />
-          </Inline>
+          <RangeFields value={ends} onChange={setEnds} />
         ) : (
           <Card flush>
             <Stepper

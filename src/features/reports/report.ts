@@ -78,7 +78,7 @@ export interface ReportRequest {
 export type Builder = (db: Db, request: ReportRequest) => Promise<Report>;
 
 /** Equipment has not yet worn for the days to come, and nothing can be recorded in them. */
-export function soFar({ range, today }: Omit<ReportRequest, 'words'>, hasTomorrow: boolean): DayRange {
+export function soFar({ range, today }: ReportRequest, hasTomorrow: boolean): DayRange {
   const last = hasTomorrow ? latestEntryDay(today) : today;
   return { from: range.from, to: range.to < last || range.from > last ? range.to : last };
 }

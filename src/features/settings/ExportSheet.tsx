@@ -13,7 +13,7 @@ import { Stepper } from '@/ui/fields/Stepper';
 import { Card, Inline } from '@/ui/Layout';
 import { Sheet } from '@/ui/overlays/Sheet';
 import { PICTURES } from '@/ui/pictures/pictures';
-import { DateField } from '@/widgets/DateField';
+import { RangeFields } from '@/widgets/DateField';
 
 export const SUBJECTS = {
   transactions: PICTURES.bookOpen,
@@ -101,24 +101,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
           />
         </Card>
       )}
-      {period === 'other' && (
-        <Inline wrap>
-          <DateField
-            grow
-            label={t('reports.from')}
-            value={ends.from}
-            onChange={(from) => setEnds({ from, to: from > ends.to ? from : ends.to })}
-            testID="from"
-          />
-          <DateField
-            grow
-            label={t('reports.to')}
-            value={ends.to}
-            onChange={(to) => setEnds({ from: to < ends.from ? to : ends.from, to })}
-            testID="to"
-          />
-        </Inline>
-      )}
+      {period === 'other' && <RangeFields value={ends} onChange={setEnds} />}
       {button('transactions', period === 'other' ? ends : stepped)}
       <Inline wrap>
         {button('items')}

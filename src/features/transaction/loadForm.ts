@@ -35,7 +35,7 @@ export async function loadForm(
   const empty = Object.values(given).every((value) => value === undefined);
   // A lent till sells only today, so it leaves alone what the owner began for another day.
   const kept = (empty ? await keptDrafts(db, defaults.bookName) : [])
-    .filter(({ datePicked }) => !(datePicked && defaults.lent))
+    .filter(({ date }) => !defaults.lent || date === defaults.today)
     .find((draft) => (draftId === undefined ? draft.type === type : draft.id === draftId));
   const initial = await (kept ? resumeDraft(db, kept) : loadDraft(db, params, defaults));
   if (!initial) return null;
