@@ -39,7 +39,7 @@ test('the shelf shows twelve items that stay put, with pins first, groups and a 
 });
 
 test('a scanner finds its item, whatever has the focus', async ({ app, page }) => {
-  const scan = (code: string) => page.keyboard.type(`${code}\n`);
+  const scan = (code: string) => app.type(`${code}\n`);
   await kiosk(app);
   await app.tap('add-sale', 'tile-eggs');
   await scan('6001234500001');
@@ -191,7 +191,7 @@ test('items are added by name and price alone, sell with no warning, and a baske
     ['Salt', '25'],
   ]) {
     await expect(app.id('name')).toBeFocused();
-    await page.keyboard.type(`${name}\n`);
+    await app.type(`${name}\n`);
     await expect(app.id('sale-price')).toBeFocused();
     await app.fill({ 'sale-price': price });
     await page.keyboard.press('Enter');

@@ -37,7 +37,7 @@ test('a day that agrees is closed in 4 taps, and its Undo stays on Home', async 
   const sold = await app.id('today-sales').textContent();
   app.countsScrolls = true;
   await app.tap('close-day', 'takings-cash');
-  await app.page.keyboard.type(/[\d.]+/.exec(await app.id('expected-cash').textContent())[0]);
+  await app.type(/[\d.]+/.exec(await app.id('expected-cash').textContent())[0]);
   await app.shows({ 'difference-cash': 'It agrees with the books.' });
   await app.save();
   expect(app.taps).toBeLessThanOrEqual(4);

@@ -129,11 +129,11 @@ test('first run to first sale needs only the name, and works by keyboard alone',
   };
   await app.open();
   await tabTo('name');
-  await page.keyboard.type('Kiosk\n');
+  await app.type('Kiosk\n');
   await tabTo('add-sale');
   await page.keyboard.press('Enter');
   await tabTo('amount');
-  await page.keyboard.type('75000');
+  await app.type('75000');
   await tabTo('pay-credit');
   await page.keyboard.press('Space');
   await app.id('picker-search').waitFor();

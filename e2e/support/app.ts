@@ -85,6 +85,12 @@ export class App extends Driver {
     for (const digit of digits) await this.id(`key-${digit}`).press('Enter');
   }
 
+  /** Types as a keyboard does. A form starts to follow its values just after it is drawn, sooner than a person can type. */
+  async type(text: string) {
+    await this.page.evaluate(() => new Promise((resume) => requestIdleCallback(resume)));
+    await this.page.keyboard.type(text);
+  }
+
   async fill(fields: Record<string, string | number>) {
     for (const [testId, value] of Object.entries(fields)) await this.id(testId).last().fill(String(value));
   }
