@@ -38,7 +38,7 @@ test('the shelf shows twelve items that stay put, with pins first, groups and a 
   await expect.poll(() => app.id('tile-soap').boundingBox()).toEqual(place);
 });
 
-test('a scanner finds its item, whatever has the focus', async ({ app, page }) => {
+test('a scanner finds its item, whatever has the focus', async ({ app }) => {
   const scan = (code: string) => app.type(`${code}\n`);
   await kiosk(app);
   await app.tap('add-sale', 'tile-eggs');

@@ -95,6 +95,9 @@ test('in a shop of 60 items each job takes no more taps or scrolls than the tabl
   await app.restore(kioskBackup({ currency: 'USD' }));
   const mobile = await addWallet(app);
   await app.tap('add-sale', 'pins', 'tile-bread', 'pins', 'back');
+  // Home's tiles follow an action a moment later.
+  await app.counts('shelf', 0);
+  await expect(app.id('tile-bread')).toBeInViewport({ ratio: 1 });
   await doJobs(app, JOBS, mobile);
 });
 
