@@ -26,6 +26,7 @@ test('sales that no copy holds come back after the database is ruined, in the ch
   await app.setUp();
   await sell(app, 4);
   await app.tap('tab-settings', 'language-fr');
+  await app.sees('Réglages');
   await untilLogged(page);
   await ruin(page);
   await page.goto('/');
