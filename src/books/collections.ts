@@ -12,3 +12,8 @@ export function groupBy<Thing, Key>(
   }
   return groups;
 }
+
+/** `flat` and `flatMap` copy element by element, which is many times slower on a long list. */
+export function concatenated<Thing>(lists: readonly (readonly Thing[])[]): Thing[] {
+  return ([] as Thing[]).concat(...lists);
+}

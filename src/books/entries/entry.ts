@@ -42,8 +42,10 @@ export type Payment = z.output<typeof paymentSchema>;
 /** Parts that went through a wallet at once. The rest goes to the entry's `accountId`. */
 const payments = z.array(paymentSchema).max(MAX_PAYMENTS, `tooMany:0:${MAX_PAYMENTS}`).default([]);
 
-function allDifferent(values: readonly string[]): boolean {
-  return values.length < 2 || new Set(values).size === values.length;
+function allDifferent(lines: readonly Line[], key: 'id' | 'itemId'): boolean {
+  if (lines.length < 2) return true;
+  const values = lines.flatMap((line) => line[key] ?? []);
+  return new Set(values).size === values.length;
 }
 
 const PAID_TOO_MUCH = { path: ['payments'], error: 'paidTooMuch' };
@@ -66,8 +68,8 @@ const transactionSchema = z
     outsideTotals: z.array(field.id).default([]),
     coversSameDay,
   })
-  .refine(({ lines }) => allDifferent(lines.map(({ id }) => id)), { path: ['lines'], error: 'duplicate' })
-  .refine(({ lines }) => allDifferent(lines.flatMap(({ itemId }) => itemId ?? [])), {
+  .refine(({ lines }) => allDifferent(lines, 'id'), { path: ['lines'], error: 'duplicate' })
+  .refine(({ lines }) => allDifferent(lines, 'itemId'), {
     path: ['lines'],
     error: 'sameItemTwice',
   })

@@ -60,9 +60,15 @@ function isUnexplained({ kind, effect, delta, leftAs }: Movement): boolean {
   return kind === 'adjust' && (delta > 0 || effect === 'soldUnnamed');
 }
 
+function addToShelf(total: Total, { delta, valueDelta }: Movement, sign: number): void {
+  total.shelfQuantity += sign * delta;
+  total.shelfValue += sign * valueDelta;
+}
+
 /** Changes to the running totals. A sign of 1 adds a posting or movement, and −1 takes it away. */
 export class Tally {
   private readonly days = new Totals('day');
+  private readonly months = new Totals('month');
 
   /** All amounts that have moved, whichever way. */
   turnover = 0;
@@ -71,25 +77,26 @@ export class Tally {
 
   addPosting(posting: EntryPosting, sign: number): void {
     const { kind, date, role, flow, accountId, categoryId, itemId, quantity, goods } = posting;
-    const [change, size] = [sign * posting.amount, sign * Math.abs(posting.amount)];
-    if (startsEntry(posting)) this.at('flow', date, flow).count += sign;
+    const change = sign * posting.amount;
+    const size = sign * Math.abs(posting.amount);
+    if (startsEntry(posting)) this.days.at('flow', date, flow).count += sign;
     if (posting.amount > 0) {
-      this.at('flow', date, flow).amount += size;
+      this.days.at('flow', date, flow).amount += size;
       this.turnover += size;
     }
-    if (accountId !== null) this.at('account', date, accountId).amount += change;
+    if (accountId !== null) this.days.at('account', date, accountId).amount += change;
     if (accountId !== null && kind === 'wallet')
       this.wallets.set(accountId, (this.wallets.get(accountId) ?? 0) + change);
     // What is paid with a sale was never owed, so it makes no older debt look younger.
     if (accountId !== null && isDebtAccount(kind) && role === 'payment')
-      this.at(posting.amount > 0 ? 'lowered' : 'raised', date, accountId).amount -= size;
+      this.days.at(posting.amount > 0 ? 'lowered' : 'raised', date, accountId).amount -= size;
     else if (accountId !== null && isDebtAccount(kind) && role !== 'recovery')
-      this.at(posting.amount > 0 ? 'raised' : 'lowered', date, accountId).amount += size;
-    if (categoryId !== null) this.at('category', date, categoryId).amount += size;
-    if (goods === 'sale' && kind === 'sale') this.at('goods', date, 'uncosted').amount += size;
-    if (goods === 'lump') this.at('goods', date, 'lumps').amount += change;
+      this.days.at(posting.amount > 0 ? 'raised' : 'lowered', date, accountId).amount += size;
+    if (categoryId !== null) this.days.at('category', date, categoryId).amount += size;
+    if (goods === 'sale' && kind === 'sale') this.days.at('goods', date, 'uncosted').amount += size;
+    if (goods === 'lump') this.days.at('goods', date, 'lumps').amount += change;
     if (itemId === null || (kind !== 'sale' && role !== 'refund')) return;
-    const item = this.at('item', date, itemId);
+    const item = this.days.at('item', date, itemId);
     if (kind === 'sale') item.count += sign;
     // A lot bears the cost of what it sells, so that says nothing of what the item earns.
     if (goods === 'lot') return;
@@ -98,34 +105,35 @@ export class Tally {
   }
 
   addMovement(movement: Movement, sign: number): void {
-    const { itemId, date, kind, effect, delta, valueDelta, unknownCost, proceeds, soldAs } = movement;
-    const [item, stock] = [this.at('item', date, itemId), this.at('stock', date, effect)];
-    for (const total of effect === 'soldUnnamed'
-      ? [item, stock, this.at('unnamed', date, itemId)]
-      : [item, stock]) {
-      total.shelfQuantity += sign * delta;
-      total.shelfValue += sign * valueDelta;
-    }
+    const { itemId, date, kind, effect, valueDelta, unknownCost, proceeds, soldAs } = movement;
+    const item = this.days.at('item', date, itemId);
+    const stock = this.days.at('stock', date, effect);
+    addToShelf(item, movement, sign);
+    addToShelf(stock, movement, sign);
+    if (effect === 'soldUnnamed') addToShelf(this.days.at('unnamed', date, itemId), movement, sign);
     if (effect === 'sold') item.cost -= sign * valueDelta;
-    if (soldAs !== null) this.at('item', date, soldAs).cost -= sign * valueDelta;
+    if (soldAs !== null) this.days.at('item', date, soldAs).cost -= sign * valueDelta;
     stock.quantity += sign * unknownCost;
     stock.amount += sign * proceeds;
-    this.at('goods', date, 'uncosted').amount -= sign * proceeds;
-    if (isUnexplained(movement)) this.at('goods', date, 'found').amount += sign * valueDelta;
+    this.days.at('goods', date, 'uncosted').amount -= sign * proceeds;
+    if (isUnexplained(movement)) this.days.at('goods', date, 'found').amount += sign * valueDelta;
     if (kind === 'count' && effect === 'broughtIn')
-      this.at('goods', date, 'firstCounts').amount += sign * valueDelta;
-    if (kind === 'count') this.at('goods', date, 'counts').count += sign;
+      this.days.at('goods', date, 'firstCounts').amount += sign * valueDelta;
+    if (kind === 'count') this.days.at('goods', date, 'counts').count += sign;
+  }
+
+  /** Gives the changes by day and forgets them. The far fewer ones by month and year wait for `drain`. */
+  drainDays(): Total[] {
+    const days = this.days.takeAll();
+    this.months.addAll(days);
+    return days;
   }
 
   /** Gives the changes so far, by day, month and year, and forgets them. */
   drain(): Total[] {
-    const days = this.days.takeAll();
-    const months = rollUp(days, 'month');
-    return [...days, ...months, ...rollUp(months, 'year')];
-  }
-
-  private at(measure: Measure, day: Day, key: string): Total {
-    return this.days.at(measure, day, key);
+    const [days, months, years] = [this.drainDays(), this.months.takeAll(), new Totals('year')];
+    years.addAll(months);
+    return [...days, ...months, ...years.takeAll()];
   }
 }
 
@@ -162,20 +170,27 @@ class Totals {
     return total;
   }
 
+  /** Adds the totals of a finer grain. */
+  addAll(parts: readonly Total[]): void {
+    const length = PERIOD_LENGTH[this.grain];
+    for (const part of parts) {
+      const total = this.at(part.measure, part.period.slice(0, length), part.key);
+      total.amount += part.amount;
+      total.count += part.count;
+      total.quantity += part.quantity;
+      total.cost += part.cost;
+      total.shelfQuantity += part.shelfQuantity;
+      total.shelfValue += part.shelfValue;
+    }
+  }
+
   /** Those that hold anything. */
   takeAll(): Total[] {
     this.periods.clear();
-    return this.all.splice(0).filter((total) => FIGURES.some((figure) => total[figure] !== 0));
+    return this.all
+      .splice(0)
+      .filter((total) => total.amount !== 0 || FIGURES.some((figure) => total[figure] !== 0));
   }
-}
-
-function rollUp(parts: readonly Total[], grain: Grain): Total[] {
-  const totals = new Totals(grain);
-  for (const part of parts) {
-    const total = totals.at(part.measure, part.period.slice(0, PERIOD_LENGTH[grain]), part.key);
-    for (const figure of FIGURES) total[figure] += part[figure];
-  }
-  return totals.takeAll();
 }
 
 export type Span = [grain: Grain, first: string, last: string];

@@ -67,6 +67,7 @@ function paidFor(
   account: Account,
 ): Move[] {
   const whole = account(accountId, totalOf(category), TRADING);
+  if (payments.length === 0) return [between(role, type, category, [whole])];
   const wallets = payments.map(({ walletId, amount }) => account(walletId, amount, ['wallet']));
   if (whole.kind === 'wallet') {
     const rest = whole.amount - totalOf(wallets);
@@ -107,7 +108,7 @@ function goodsIn(entry: Transaction, line: Line, context: PostingContext): Goods
 
 /** The sale that delivers an order is paid in part by what was held for it. */
 function depositsUsed({ id, accountId }: Transaction, held: Thousandths, account: Account): Move[] {
-  const orderId = held === 0 ? undefined : orderDeliveredBy(id);
+  const orderId = orderDeliveredBy(id);
   if (orderId === undefined) return [];
   const to = [account(orderId, held, ['deposits'])];
   return [{ role: 'payment', derived: true, from: [account(accountId, held)], to }];
@@ -119,10 +120,8 @@ function ofTransaction(entry: Transaction, context: PostingContext, account: Acc
     const { amount, itemId, quantity } = line;
     return posting(kind, amount, { categoryId, itemId, quantity, goods: goodsIn(entry, line, context) });
   });
-  return [
-    ...paidFor('transaction', kind, lines, entry, account),
-    ...depositsUsed(entry, context.derived ?? 0, account),
-  ];
+  const paid = paidFor('transaction', kind, lines, entry, account);
+  return context.derived ? [...paid, ...depositsUsed(entry, context.derived, account)] : paid;
 }
 
 function ofDayTotal(entry: DayTotal, difference: Thousandths, account: Account): Move[] {
@@ -236,19 +235,31 @@ function bearsTag({ kind, categoryId, goods }: Posting): boolean {
 export function postingsOf(entry: Entry, context: PostingContext): EntryPosting[] {
   const { seq, date } = entry;
   const { tag } = context.original ?? entry;
-  return movesOf(entry, context).flatMap(({ role, from, to, derived }, place) => {
+  const all: EntryPosting[] = [];
+  movesOf(entry, context).forEach(({ role, from, to, derived }, place) => {
     const flow = flowKey(from[0]?.kind as FlowEnd, to[0]?.kind as FlowEnd);
     const part = derived ? DERIVED_PART : place;
-    return [...from, ...to].map((side, leg) => ({
-      ...side,
-      amount: leg < from.length ? opposite(side.amount) : side.amount,
-      tagId: tag && bearsTag(side) ? tag.tagId : null,
-      seq,
-      part,
-      leg,
-      date,
-      role,
-      flow,
-    }));
+    from.concat(to).forEach((side, leg) => {
+      const { kind, accountId, categoryId, itemId, quantity, goods } = side;
+      const amount = leg < from.length ? opposite(side.amount) : side.amount;
+      const tagId = tag && bearsTag(side) ? tag.tagId : null;
+      all.push({
+        seq,
+        part,
+        leg,
+        date,
+        role,
+        flow,
+        kind,
+        accountId,
+        categoryId,
+        itemId,
+        quantity,
+        goods,
+        tagId,
+        amount,
+      });
+    });
   });
+  return all;
 }

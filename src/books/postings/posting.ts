@@ -41,18 +41,19 @@ export interface Posting {
   tagId: string | null;
 }
 
-export function posting(kind: Posting['kind'], amount: Thousandths, about: Partial<Posting> = {}): Posting {
-  return {
-    kind,
-    amount,
-    accountId: null,
-    categoryId: null,
-    itemId: null,
-    quantity: null,
-    goods: null,
-    tagId: null,
-    ...about,
-  };
+export function posting(
+  kind: Posting['kind'],
+  amount: Thousandths,
+  {
+    accountId = null,
+    categoryId = null,
+    itemId = null,
+    quantity = null,
+    goods = null,
+    tagId = null,
+  }: Partial<Omit<Posting, 'kind' | 'amount'>> = {},
+): Posting {
+  return { kind, amount, accountId, categoryId, itemId, quantity, goods, tagId };
 }
 
 /** By how much these postings raise the accounts of one kind. */

@@ -36,55 +36,55 @@ function inputsOf({ recipe, quantity, amount }: Line): (Ingredient & { amount: T
     .map((input, place) => ({ ...input, amount: place === 0 ? amount : 0 }));
 }
 
+type More = Partial<Pick<StockChange, 'amount' | 'soldAs' | 'saleSeq'>>;
+
 /** A refund needs its `original`. */
 export function stockChangesOf(entry: Entry, original?: Entry): StockChange[] {
   const { seq, date, digits } = entry;
   const { tag } = original ?? entry;
-  if (isInLot({ tag }) && isTransaction(original ?? entry)) return [];
-  const change = (
+  const changes: StockChange[] = [];
+  if (isInLot({ tag }) && isTransaction(original ?? entry)) return changes;
+  const reason = 'reason' in entry ? entry.reason : null;
+  const coversSameDay = 'coversSameDay' in entry ? entry.coversSameDay : null;
+  function change(
     kind: ChangeKind,
     itemId: string | null,
     quantity: Thousandths | null,
-    more?: Partial<StockChange>,
-  ): StockChange[] =>
-    itemId === null || quantity === null
-      ? []
-      : [
-          {
-            kind,
-            itemId,
-            seq,
-            date,
-            digits,
-            quantity,
-            amount: 0,
-            reason: 'reason' in entry ? entry.reason : null,
-            tag,
-            soldAs: null,
-            coversSameDay: 'coversSameDay' in entry ? entry.coversSameDay : null,
-            saleSeq: null,
-            ...more,
-          },
-        ];
+    { amount = 0, soldAs = null, saleSeq = null }: More = {},
+  ): StockChange[] {
+    if (itemId !== null && quantity !== null)
+      changes.push({
+        kind,
+        itemId,
+        seq,
+        date,
+        digits,
+        quantity,
+        amount,
+        reason,
+        tag,
+        soldAs,
+        coversSameDay,
+        saleSeq,
+      });
+    return changes;
+  }
 
   switch (entry.kind) {
     case 'sale': {
       const lines = discountedLines(entry);
-      return [
-        ...lines.flatMap(({ itemId, quantity, amount, recipe }) =>
-          recipe ? [] : change('sale', itemId, quantity, { amount }),
-        ),
-        ...lines.flatMap((line) =>
-          inputsOf(line).flatMap(({ itemId, quantity, amount }) =>
-            change('ingredient', itemId, quantity, { amount, soldAs: line.itemId }),
-          ),
-        ),
-      ];
+      for (const { itemId, quantity, amount, recipe } of lines)
+        if (!recipe) change('sale', itemId, quantity, { amount });
+      for (const line of lines)
+        if (line.recipe)
+          for (const { itemId, quantity, amount } of inputsOf(line))
+            change('ingredient', itemId, quantity, { amount, soldAs: line.itemId });
+      return changes;
     }
     case 'purchase':
-      return discountedLines(entry).flatMap(({ itemId, quantity, amount }) =>
-        change('purchase', itemId, quantity, { amount }),
-      );
+      for (const { itemId, quantity, amount } of discountedLines(entry))
+        change('purchase', itemId, quantity, { amount });
+      return changes;
     case 'refund': {
       const { itemId, recipe } = refundedLine(entry, original);
       return recipe ? [] : change('return', itemId, entry.quantity, { saleSeq: original?.seq });
@@ -96,10 +96,8 @@ export function stockChangesOf(entry: Entry, original?: Entry): StockChange[] {
       });
     }
     case 'batch':
-      return [
-        ...entry.inputs.flatMap(({ itemId, quantity }) => change('use', itemId, quantity)),
-        ...change('make', entry.itemId, entry.quantity),
-      ];
+      for (const { itemId, quantity } of entry.inputs) change('use', itemId, quantity);
+      return change('make', entry.itemId, entry.quantity);
     case 'cost':
       return change('cost', entry.itemId, 0, { amount: entry.unitCost });
     case 'adjust':
@@ -121,14 +119,14 @@ export function stockChangesOf(entry: Entry, original?: Entry): StockChange[] {
 
 /** Every item that an entry names, whether or not it moves. */
 export function itemsOf(entry: Entry, original?: Entry): string[] {
-  if (isTransaction(entry))
-    return [
-      ...new Set(
-        entry.lines.flatMap((line) =>
-          [line, ...(line.recipe?.inputs ?? [])].flatMap(({ itemId }) => itemId ?? []),
-        ),
-      ),
-    ];
+  if (isTransaction(entry)) {
+    const ids = new Set<string>();
+    for (const { itemId, recipe } of entry.lines) {
+      if (itemId !== null) ids.add(itemId);
+      recipe?.inputs.forEach((input) => ids.add(input.itemId));
+    }
+    return [...ids];
+  }
   if (isRefund(entry)) return [refundedLine(entry, original).itemId ?? []].flat();
   if (entry.kind === 'batch') return [...entry.inputs.map(({ itemId }) => itemId), entry.itemId];
   return 'itemId' in entry ? [entry.itemId] : [];

@@ -56,7 +56,8 @@ export class StockStep {
     const count = this.countThatHeld(-quantity);
     const missing = count ? [] : this.state.runsOut(date, quantity);
     const wasThere = count ? quantity : Math.min(quantity, this.level.quantity);
-    const [sold, costed] = [kind === 'sale' || kind === 'ingredient', this.level.costValue > 0];
+    const sold = kind === 'sale' || kind === 'ingredient';
+    const costed = this.level.costValue > 0;
     const unknownCost = !sold ? 0 : costed ? Math.min(wasThere, this.level.uncosted) : wasThere;
     const proceeds = sold && costed ? amount : 0;
     for (const [day, part] of missing)
@@ -109,7 +110,8 @@ export class StockStep {
    */
   private countThatHeld(delta: Thousandths): Movement | undefined {
     const { kind, date, coversSameDay } = this.change;
-    const [later, own] = [this.state.countAfter(date), this.state.differenceOn(date)];
+    const later = this.state.countAfter(date);
+    const own = this.state.differenceOn(date);
     if (later || !own || !MAY_PRECEDE_COUNT.includes(kind)) return later;
     const part = delta / own.delta;
     if (part < 0 || (delta < 0 && (part <= 0.5 || part > 1))) return undefined;
@@ -175,7 +177,9 @@ export class StockStep {
 
   private noteUnitCost(): void {
     const { level } = this;
-    if (level.quantity > 0) Object.assign(level, { costValue: level.value, costQuantity: level.quantity });
+    if (level.quantity <= 0) return;
+    level.costValue = level.value;
+    level.costQuantity = level.quantity;
   }
 
   private move(

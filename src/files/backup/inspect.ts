@@ -29,6 +29,8 @@ export interface Inspected extends SmallLists {
   profile: ReturnType<typeof read.profile>;
   plan: ReturnType<typeof read.plan> | null;
   entries: number;
+  /** How many records each of the file's lists has. */
+  lengths: ReadonlyMap<string, number>;
   /** Empty if the file does not say. */
   exportedAt: string;
   /** Null for a file that has none of our further keys. */
@@ -37,19 +39,25 @@ export interface Inspected extends SmallLists {
   plain: PlainStock | null;
 }
 
+function setFor(sets: Map<string, Set<string>>, list: string): Set<string> {
+  let set = sets.get(list);
+  if (!set) sets.set(list, (set = new Set()));
+  return set;
+}
+
 /** The ids that a file has and those that it refers to, by the list that must hold them. */
 class Links {
   private readonly ids = new Map<string, Set<string>>();
   private readonly wanted = new Map<string, Set<string>>();
 
   has(list: string, id: string): void {
-    const ids = this.ids.get(list) ?? new Set<string>();
+    const ids = setFor(this.ids, list);
     if (ids.has(id)) throw new BadFile('sameId', list);
-    this.ids.set(list, ids.add(id));
+    ids.add(id);
   }
 
   needs(list: string, id: string | null): void {
-    if (id !== null) this.wanted.set(list, (this.wanted.get(list) ?? new Set<string>()).add(id));
+    if (id !== null) setFor(this.wanted, list).add(id);
   }
 
   check(): void {
@@ -66,17 +74,22 @@ class Inspection {
   readonly links = new Links();
   readonly transactions: PlainTransaction[] = [];
   readonly movements: PlainMovement[] = [];
-  readonly seen = new Set<string>();
+  /** How many records each list has had so far. */
+  readonly seen = new Map<string, number>();
   entries = 0;
   earliest = '9999';
 
   /** Our own files show their format before their transactions, so their long lists are checked and not held. */
-  get format(): number | null {
-    if (!this.seen.has('accounts')) return null;
-    return this.seen.has('entries') ? FORMAT : this.seen.has('stockEvents') ? 1 : null;
+  format: number | null = null;
+
+  addBatch(list: string, records: readonly unknown[]): void {
+    const { seen } = this;
+    seen.set(list, (seen.get(list) ?? 0) + records.length);
+    if (seen.has('accounts')) this.format = seen.has('entries') ? FORMAT : seen.has('stockEvents') ? 1 : null;
+    if (list !== 'movements' || this.format === null) for (const record of records) this.add(list, record);
   }
 
-  add(list: string, value: unknown): void {
+  private add(list: string, value: unknown): void {
     const { links } = this;
     if (list === 'transactions' || list === 'transfers') return this.addRow(list, value);
     if (list === 'entries' || list === 'stockEvents') {
@@ -85,7 +98,7 @@ class Inspection {
       if ('itemId' in entry) links.needs('items', entry.itemId);
       if ('lines' in entry) for (const { itemId } of entry.lines) links.needs('items', itemId);
       if ('accountId' in entry) this.count(entry);
-    } else if (list === 'movements' && this.format === null) {
+    } else if (list === 'movements') {
       const movement = read.movement(value, list);
       links.has(list, movement.id);
       links.needs('items', movement.itemId);
@@ -109,7 +122,8 @@ class Inspection {
     links.needs('items', entry.itemId);
     if ('payment' in entry) this.transactions.push(entry);
     else {
-      for (const id of [entry.accountId, entry.toAccountId]) links.needs('accounts', id);
+      links.needs('accounts', entry.accountId);
+      links.needs('accounts', entry.toAccountId);
       links.needs('transactions', entry.refundOf);
     }
     this.count(entry);
@@ -137,9 +151,8 @@ export async function inspectBackup(source: Source, onProgress?: Progress): Prom
   for await (const part of splitJson(withProgress(source, onProgress))) {
     if ('rest' in part) rest = part.rest;
     else if (fault === undefined) {
-      found.seen.add(part.list);
       try {
-        for (const record of part.records) found.add(part.list, record);
+        found.addBatch(part.list, part.records);
       } catch (error) {
         // A newer version may spell its records another way, and the version can come last.
         fault = error;
@@ -182,6 +195,7 @@ export async function inspectBackup(source: Source, onProgress?: Progress): Prom
     profile,
     plan: plan && !plan.blank ? plan : needsPlan ? read.plan({}, 'plan') : null,
     entries,
+    lengths: found.seen,
     format,
     exportedAt: typeof rest.exportedAt === 'string' ? rest.exportedAt : '',
     plain: full ? null : plainStock(found.transactions, found.movements, small.items, stamps),

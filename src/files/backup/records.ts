@@ -27,13 +27,13 @@ export const WHOLE_TABLES = TABLE_NAMES.filter(
 /** Checks one record of a file, and gives it in thousandths. Its defaults are those of fields that a file may leave out. */
 function reader<Schema extends z.ZodType>(
   schema: Schema,
-  defaults: object = {},
+  defaults?: object,
 ): (value: unknown, where: string) => z.output<Schema> {
   const convert = toThousandths(schema);
   return (value, where) => {
     if (!isObject(value)) throw new BadFile('badValue', where);
     try {
-      return field.check(schema, convert({ ...defaults, ...value }));
+      return field.check(schema, convert(defaults ? { ...defaults, ...value } : value));
     } catch (error) {
       throw error instanceof ValidationError
         ? new BadFile(

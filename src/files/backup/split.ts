@@ -13,13 +13,48 @@ const PLAIN = String.raw`[^"{}[\]]*`;
 /** An object with nothing nested, a string, a bracket, or the start of a string that is not all here yet. */
 const TOKENS = String.raw`\{${PLAIN}(?:${STRING}${PLAIN})*\}|${STRING}|[{}[\]"]`;
 
-export type Part = { list: string; records: unknown[] } | { rest: Record<string, unknown> };
+interface Batch {
+  list: string;
+  records: unknown[];
+}
+export type Part = Batch | { rest: Record<string, unknown> };
 
 function parse(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
     throw new BadFile('cutShort');
+  }
+}
+
+/** A top-level list, and whether a batch of it has been given. */
+interface OpenList {
+  name: string;
+  begun: boolean;
+}
+
+function batchOf(list: OpenList, text: string): Batch {
+  // A later batch starts with its comma, so it is given a first element to follow.
+  const records = (parse(list.begun ? `[0 ${text}]` : `[${text}]`) as unknown[]).slice(list.begun ? 1 : 0);
+  list.begun = true;
+  return { list: list.name, records };
+}
+
+/**
+ * Most of a file is records with nothing nested, and looking for their ends takes longer than parsing them. So the
+ * last end is guessed. The guess was right if the text up to it parses.
+ */
+function flatBatch(list: OpenList, text: string): { part: Batch; end: number } | null {
+  const end = text.lastIndexOf('},') + 1;
+  const guess = text.slice(0, end);
+  if (end === 0 || guess.includes('[')) return null;
+  try {
+    const part = batchOf({ ...list }, guess);
+    if (guess.split('{').length > part.records.length + 1) return null;
+    list.begun = true;
+    return { part, end };
+  } catch {
+    return null;
   }
 }
 
@@ -30,13 +65,17 @@ class Splitter {
   private depth = 0;
   private outside = '';
   private key = '""';
-  /** The top-level list that is open, and whether a batch of it has been given. */
-  private list: { name: string; begun: boolean } | null = null;
+  private list: OpenList | null = null;
 
   *add(more: string): Generator<Part> {
     const text = this.text + more;
     if (this.outside === '' && /^\s*[^\s{]/.test(text)) throw new BadFile('notABackup');
     let [start, whole] = [0, 0];
+    const flat = this.list && flatBatch(this.list, text);
+    if (flat) {
+      yield flat.part;
+      [start, this.scanned, this.depth] = [flat.end, flat.end, 2];
+    }
     this.tokens.lastIndex = this.scanned;
     for (let match = this.tokens.exec(text); match && match[0] !== '"'; match = this.tokens.exec(text)) {
       const [token] = match;
@@ -46,7 +85,7 @@ class Splitter {
       if (this.depth > MAX_DEPTH) throw new BadFile('tooDeep');
 
       if (this.list && this.depth === 1) {
-        yield this.batch(this.list, text.slice(start, match.index));
+        yield batchOf(this.list, text.slice(start, match.index));
         [this.list, start] = [null, match.index];
       } else if (this.list) {
         if (this.depth === 2) whole = end;
@@ -56,7 +95,7 @@ class Splitter {
       } else if (this.depth === 1 && token.startsWith('"')) this.key = token;
     }
     if (this.list && whole > start) {
-      yield this.batch(this.list, text.slice(start, whole));
+      yield batchOf(this.list, text.slice(start, whole));
       start = whole;
     }
     this.text = text.slice(start);
@@ -67,13 +106,6 @@ class Splitter {
   end(): Part {
     if (this.outside + this.text.trim() === '') throw new BadFile('notABackup');
     return { rest: parse(this.outside + this.text) as Record<string, unknown> };
-  }
-
-  private batch(list: { name: string; begun: boolean }, text: string): Part {
-    // A later batch starts with its comma, so it is given a first element to follow.
-    const records = (parse(list.begun ? `[0 ${text}]` : `[${text}]`) as unknown[]).slice(list.begun ? 1 : 0);
-    list.begun = true;
-    return { list: list.name, records };
   }
 }
 

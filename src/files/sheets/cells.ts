@@ -161,7 +161,7 @@ export class FileCells {
           cells.add(isDate ? withoutTime(own[place] ?? '') : (own[place] ?? '')),
         );
         if (isDate) dates.push({ cells, month: months.findLast(Boolean) ?? 0 });
-        else numbers.push({ cells, ...marksIn(cells, this.styleOf(column)) });
+        else numbers.push({ cells, ...(await marksIn(cells, this.styleOf(column), pause)) });
       }
       if (!table.columns.includes('date'))
         dates.push({ cells: new Set([table.tab, ...table.titles]), month: 0 });

@@ -1,8 +1,9 @@
 import { sum, type Thousandths } from '@/books/numbers/money';
+import { inSteps, type Pause } from '@/books/steps';
 import { LeftOut, type TableCells } from './cells';
 import type { Check } from './columnSums';
-import { isNewestFirst, type Line } from './lines';
-import { balanceSteps, fits } from './runningBalance';
+import { balanceSteps, type Line } from './lines';
+import { fits } from './runningBalance';
 import { findTotals } from './totals';
 import { speaksOfStart } from './words';
 
@@ -30,21 +31,19 @@ function netOf({ figures, leftOut }: Line, paidOnly: boolean): Thousandths {
 }
 
 /** One check for the whole column: its last balance beside ours, and the line at which the two first part. */
-function checkBalance(lines: readonly Line[], cells: TableCells): Check[] {
+async function checkBalance(lines: readonly Line[], cells: TableCells, pause: Pause): Promise<Check[]> {
   // With no such column, an opening and a closing row check the rows between them.
   const byRows = !cells.has('balance');
   if (byRows && lines[0]?.leftOut !== BALANCE) return [];
-  const rows = lines.flatMap((line) => {
-    if (line.leftOut === TOTAL || line.leftOut === SUM) return [];
+  const { rows, steps: all } = await balanceSteps(lines, pause, (line) => {
+    if (line.leftOut === TOTAL || line.leftOut === SUM) return undefined;
     const written = line.leftOut === BALANCE ? line.figures[0]?.amount : undefined;
     // A balance that is carried down may be taken out of the column, to bring it to nothing.
     const balance = written && (byRows || line.balance === 0) ? written : line.balance;
     return { line, net: netOf(line, false), loose: 0, balance };
   });
   const filled = rows.filter(({ net, balance }) => net !== 0 && balance !== null);
-  const steps = balanceSteps(rows, isNewestFirst(lines)).filter(
-    ({ assumed, net, change }) => !assumed || net === change,
-  );
+  const steps = all.filter(({ assumed, net, change }) => !assumed || net === change);
   // "Balance" may also be each day's own net, or what a customer still owes.
   const follows = steps.filter(fits).length * 2 > steps.length;
   if (
@@ -54,6 +53,7 @@ function checkBalance(lines: readonly Line[], cells: TableCells): Check[] {
       (filled.length > 0 && filled.every(({ net, balance }) => net === balance)))
   )
     return [];
+  await pause(0);
   const wrong = steps.filter(
     ({ rows: own, net, change }) =>
       change !== net && change !== sum(own.map(({ line }) => netOf(line, true))),
@@ -68,16 +68,18 @@ function checkBalance(lines: readonly Line[], cells: TableCells): Check[] {
  * Leaves out the rows of a table that are balances and totals, but for those that the user has said are entries.
  * Gives the sheet's own sums beside ours.
  */
-export function checkSums(
+export async function checkSums(
   lines: readonly Line[],
   cells: TableCells,
   isEntry: (line: Line) => boolean,
-): Check[] {
-  lines.forEach((line, place) => {
+  pause: Pause,
+): Promise<Check[]> {
+  await inSteps(lines, pause, (line, place) => {
     if (!line.label && line.leftOut?.cause !== 'failed' && isCarried(lines, place)) line.label = 'balance';
   });
-  const totals = findTotals(lines, isEntry);
+  const totals = await findTotals(lines, isEntry, pause);
+  await pause(0);
   for (const line of lines) if (line.label === 'balance' && !isEntry(line)) line.leftOut = BALANCE;
   for (const { line } of totals) line.leftOut = line.label ? TOTAL : SUM;
-  return [...totals.flatMap(({ checks }) => checks), ...checkBalance(lines, cells)];
+  return [...totals.flatMap(({ checks }) => checks), ...(await checkBalance(lines, cells, pause))];
 }

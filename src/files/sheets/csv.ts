@@ -35,7 +35,7 @@ export async function readCsv(
   pause: Pause,
 ): Promise<Tab[]> {
   if (/[\0-\x08]/.test(given.slice(0, SAMPLE))) throw badSheet('unreadable');
-  const lines = given.replace(/\r\n?/g, '\n');
+  const lines = given.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
   await pause(0);
   const delimiter = delimiterOf(lines, headerWords);
   await pause(0);

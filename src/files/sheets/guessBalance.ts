@@ -1,7 +1,7 @@
 import { sum } from '@/books/numbers/money';
 import { holdsEntries, NATURE_OF, wayOf, type Column } from './columns';
 import { OpenColumns } from './openColumns';
-import { balanceSteps, fits, type Step } from './runningBalance';
+import { fits, RunningBalance, type Step } from './runningBalance';
 import type { Row } from './table';
 
 /** Finds a table's running balance, and takes from it what the headers leave open. */
@@ -68,6 +68,8 @@ export class BalanceColumn extends OpenColumns {
         balance: profile.value(row, balance),
       };
     });
-    return balanceSteps(rows, profile.newestFirst(senses.indexOf('date')));
+    const running = new RunningBalance(rows);
+    rows.forEach(running.follow);
+    return running.steps(profile.newestFirst(senses.indexOf('date')));
   }
 }

@@ -1,5 +1,6 @@
 import CRC32 from 'crc-32';
-import { groupBy } from '@/books/collections';
+import { concatenated, groupBy } from '@/books/collections';
+import type { Pause } from '@/books/steps';
 import { wayOf, type Nature, type Subject } from './columns';
 import { monthNamed } from './dates';
 import type { FoundTable } from './findTables';
@@ -40,7 +41,12 @@ function hintOfHeaders(headers: readonly string[]): Nature | undefined {
   return natureIn(headers.join(' , ')) ?? (customer === supplier ? undefined : customer ? 'sale' : 'out');
 }
 
-export function withLayouts(found: readonly FoundTable[], subject: Subject, fileName: string): Table[] {
+export async function withLayouts(
+  found: readonly FoundTable[],
+  subject: Subject,
+  fileName: string,
+  pause: Pause,
+): Promise<Table[]> {
   const namesOf = ({ titles, tab }: FoundTable): string[] => [...titles].reverse().concat(tab);
   const described = found.map((table, order) => {
     const headers = table.places.map((place) => table.headers[place] ?? '');
@@ -70,7 +76,12 @@ export function withLayouts(found: readonly FoundTable[], subject: Subject, file
     );
     const { places, sharedDate, headers, groups } = table;
     const shape = { places, sharedDate, headers, groups };
-    const profile = new Profile(alike.flatMap((each) => each.table.rows));
+    const profile = new Profile(concatenated(alike.map((each) => each.table.rows)));
+    // Sampling a column that is nearly empty reads every row.
+    for (const place of places) {
+      profile.cells(place);
+      await pause(1);
+    }
     const guess = guessColumns(subject, shape, profile, heading);
     layouts.set(key, {
       ...shape,

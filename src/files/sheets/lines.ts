@@ -1,9 +1,10 @@
 import type { Day } from '@/books/calendar/day';
 import { amountFor, fitsExactly, type Thousandths } from '@/books/numbers/money';
+import { inSteps, type Pause } from '@/books/steps';
 import { LeftOut, type TableCells } from './cells';
 import { holdsEntries, wayOfColumn, type Column } from './columns';
 import type { RowDay } from './rowDays';
-import { balanceSteps, fits } from './runningBalance';
+import { fits, RunningBalance, type Movement, type Step } from './runningBalance';
 import type { Cell, Row } from './table';
 import { remembered } from './remembered';
 import { labelIn, paymentIn, type Label } from './words';
@@ -162,27 +163,37 @@ export function lineReader(cells: TableCells): (row: Row, day: RowDay) => Line |
   };
 }
 
-export function isNewestFirst(lines: readonly Line[]): boolean {
-  return (lines.find(({ day }) => day)?.day ?? '') > (lines.findLast(({ day }) => day)?.day ?? '');
+/** The steps of the running balance of the lines that `movementOf` gives something for. */
+export async function balanceSteps<Moved extends Movement>(
+  lines: readonly Line[],
+  pause: Pause,
+  movementOf: (line: Line) => Moved | undefined,
+): Promise<{ rows: Moved[]; steps: Step<Moved>[] }> {
+  const rows: Moved[] = [];
+  await inSteps(lines, pause, (line) => {
+    const movement = movementOf(line);
+    if (movement) rows.push(movement);
+  });
+  const running = new RunningBalance(rows);
+  await inSteps(rows, pause, running.follow);
+  const newestFirst =
+    (lines.find(({ day }) => day)?.day ?? '') > (lines.findLast(({ day }) => day)?.day ?? '');
+  return { rows, steps: running.steps(newestFirst) };
 }
 
 /** Where the running balance moves by just one figure, it tells which way that went. Gives the figures that it told of. */
-export function directByBalance(lines: readonly Line[]): Map<Figure, 1 | -1> {
-  const rows = lines.flatMap((line) => {
-    if (line.label === 'total' || line.label === 'profit') return [];
+export async function directByBalance(lines: readonly Line[], pause: Pause): Promise<Map<Figure, 1 | -1>> {
+  const { steps } = await balanceSteps(lines, pause, (line) => {
+    if (line.label === 'total' || line.label === 'profit') return undefined;
     const [figure, ...others] = line.label === 'balance' || line.leftOut === FAILED ? [] : line.figures;
     const net = others.reduce((total, { amount, way }) => total + way * Math.abs(amount), 0);
     return { figure, net, loose: figure?.amount ?? 0, balance: line.balance };
   });
-  const steps = balanceSteps(rows, isNewestFirst(lines));
   const fitting = steps.filter(fits);
   const ways = new Map<Figure, 1 | -1>();
   if (fitting.length * 2 < steps.length || fitting.every(({ assumed }) => assumed)) return ways;
-  for (const {
-    rows: [row, other],
-    change,
-    net,
-  } of fitting)
+  await inSteps(fitting, pause, ({ rows: [row, other], change, net }) => {
     if (row?.figure && !other) ways.set(row.figure, change > net ? 1 : -1);
+  });
   return ways;
 }

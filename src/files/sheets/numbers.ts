@@ -1,6 +1,7 @@
 import { CURRENCIES } from '@/books/numbers/currency';
 import { ONE, type Thousandths } from '@/books/numbers/money';
 import { allowedDecimals, readNumber, TWO_WAYS, type NumberStyle } from '@/books/numbers/readNumber';
+import { inSteps, type Pause } from '@/books/steps';
 import type { Cell } from './table';
 
 export type DecimalMark = '.' | ',';
@@ -111,21 +112,21 @@ export interface Marks {
   likely?: DecimalMark;
 }
 
-export function marksIn(cells: Iterable<Cell>, style: NumberStyle): Marks {
+export async function marksIn(cells: Iterable<Cell>, style: NumberStyle, pause: Pause): Promise<Marks> {
   const found: Marks = { marks: new Set() };
   // Where the currency has no cents, an amount such as 2.500 leaves no doubt.
   const settled = style.kind === 'amount' && style.digits === 0;
-  for (const cell of cells) {
-    if (typeof cell !== 'string') continue;
+  await inSteps([...cells], pause, (cell) => {
+    if (typeof cell !== 'string') return;
     const { digits } = bare(cell);
     const proven = provenMark(digits);
     if (proven) found.marks.add(proven);
-    if (found.likely || settled || !TWO_WAYS.test(digits)) continue;
+    if (found.likely || settled || !TWO_WAYS.test(digits)) return;
     const [point, comma] = [numberIn(cell, style, '.'), numberIn(cell, style, ',')];
     const isMoney = style.kind === 'amount' && style.digits < 3;
     if (isMoney && (found.doubt || Number.isNaN(point + comma)))
       found.likely = digits.includes(',') ? '.' : ',';
     if (!Number.isNaN(point + comma)) found.doubt ??= { text: cell, '.': point, ',': comma };
-  }
+  });
   return found;
 }

@@ -38,6 +38,7 @@ export async function readTabs(bytes: Uint8Array, subject: Subject, pause: Pause
   if (startsWith(0x50, 0x4b, 3, 4)) return (await import('./workbook')).readZipped(bytes, pause);
   if (startsWith(0xd0, 0xcf, 0x11)) return (await import('./workbook')).readOldWorkbook(bytes, pause);
   const text = textOf(bytes);
+  await pause(0);
   if (MARKUP.test(text.slice(0, 200))) return (await import('./workbook')).readOldWorkbook(text, pause);
   return readCsv(text, (cells) => knownHeaders(cells, subject), pause);
 }
@@ -54,6 +55,6 @@ export async function readSheetFile(source: Source, subject: Subject, pause: Pau
   return {
     name: source.name,
     checksum,
-    tables: withLayouts(tables, subject, source.name),
+    tables: await withLayouts(tables, subject, source.name, pause),
   };
 }

@@ -21,28 +21,49 @@ export function fits({ net, loose, change }: Step<unknown>): boolean {
   return loose === 0 ? Math.abs(net) === Math.abs(change) : Math.abs(change - net) === Math.abs(loose);
 }
 
-function stepsOf<Row extends Movement>(rows: readonly Row[]): Step<Row>[] {
-  const steps: Step<Row>[] = [];
-  let [since, net, loose, last]: [Row[], Thousandths, Thousandths, Thousandths | null] = [[], 0, 0, null];
-  for (const row of rows) {
-    if (row.net !== 0 || row.loose !== 0 || row.balance !== null) since.push(row);
-    net += row.net;
-    loose += row.loose;
-    if (row.balance === null) continue;
-    const step = { rows: since, net, loose, change: row.balance - (last ?? 0), assumed: last === null };
-    if ((net || loose || step.change) && (!step.assumed || (row.balance > 0 && fits(step)))) steps.push(step);
-    [since, net, loose, last] = [[], 0, 0, row.balance];
+/** Follows a balance through rows in one direction. */
+class Walk<Row extends Movement> {
+  readonly steps: Step<Row>[] = [];
+  /** How many steps are sure and fit. */
+  score = 0;
+  private rows: Row[] = [];
+  private net = 0;
+  private loose = 0;
+  private last: Thousandths | null = null;
+
+  add(row: Row): void {
+    if (row.net !== 0 || row.loose !== 0 || row.balance !== null) this.rows.push(row);
+    this.net += row.net;
+    this.loose += row.loose;
+    if (row.balance === null) return;
+    const { rows, net, loose, last } = this;
+    const step = { rows, net, loose, change: row.balance - (last ?? 0), assumed: last === null };
+    if ((net || loose || step.change) && (!step.assumed || (row.balance > 0 && fits(step)))) {
+      this.steps.push(step);
+      if (!step.assumed && fits(step)) this.score += 1;
+    }
+    this.rows = [];
+    this.net = this.loose = 0;
+    this.last = row.balance;
   }
-  return steps;
 }
 
-/**
- * The steps of a running balance, the earliest first. Statements come with the oldest or the newest row on top, and
- * `newestFirst` decides where the figures fit either.
- */
-export function balanceSteps<Row extends Movement>(rows: readonly Row[], newestFirst: boolean): Step<Row>[] {
-  const [down, up] = [stepsOf(rows), stepsOf([...rows].reverse())];
-  const [likely, other] = newestFirst ? [up, down] : [down, up];
-  const score = (steps: Step<Row>[]): number => steps.filter((step) => !step.assumed && fits(step)).length;
-  return score(other) > score(likely) ? other : likely;
+/** Statements come with the oldest or the newest row on top, so their balance is followed both ways. */
+export class RunningBalance<Row extends Movement> {
+  private readonly down = new Walk<Row>();
+  private readonly up = new Walk<Row>();
+
+  constructor(private readonly rows: readonly Row[]) {}
+
+  /** Call it for every row, in order. */
+  readonly follow = (row: Row, place: number): void => {
+    this.down.add(row);
+    this.up.add(this.rows[this.rows.length - 1 - place] as Row);
+  };
+
+  /** The earliest first. `newestFirst` decides where the figures fit either way. */
+  steps(newestFirst: boolean): Step<Row>[] {
+    const [likely, other] = newestFirst ? [this.up, this.down] : [this.down, this.up];
+    return (other.score > likely.score ? other : likely).steps;
+  }
 }

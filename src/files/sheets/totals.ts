@@ -1,4 +1,5 @@
 import { monthOf } from '@/books/calendar/day';
+import { inSteps, type Pause } from '@/books/steps';
 import { ColumnSums, type Found } from './columnSums';
 import type { Line } from './lines';
 import type { Cell } from './table';
@@ -25,7 +26,7 @@ interface Beliefs {
 }
 
 class Scan {
-  readonly found: Found[] = [];
+  private readonly found: Found[] = [];
   private readonly sums = new ColumnSums();
   private readonly start = this.sums.mark();
   private marks = [this.start];
@@ -36,12 +37,15 @@ class Scan {
   constructor(
     private readonly lines: readonly Line[],
     private readonly beliefs: Beliefs,
-    isEntry: (line: Line) => boolean,
-  ) {
+    private readonly isEntry: (line: Line) => boolean,
+  ) {}
+
+  async totals(pause: Pause): Promise<Found[]> {
+    const { lines, beliefs, isEntry } = this;
     const last = lines.findLastIndex((line) => line.figures.length > 0 && !line.label);
     const onTop: Line[] = [];
     let day = '';
-    lines.forEach((line, place) => {
+    await inSteps(lines, pause, (line, place) => {
       const certain = isEntry(line) || beliefs.dayTotals.has(line);
       if (!certain && line.label === 'balance') return this.carry(line);
       if (!certain && line.label === 'total' && this.sums.rows === 0) return void onTop.push(line);
@@ -64,6 +68,7 @@ class Scan {
     });
     for (const line of onTop)
       this.found.push(this.sums.fitting(line, [this.start], 1) ?? this.sums.differing(line, [this.start]));
+    return this.found;
   }
 
   private startStretch(): void {
@@ -141,7 +146,11 @@ function dayTotalsAmong(lines: readonly Line[], found: readonly Found[]): Set<Li
 }
 
 /** The rows of a table that are totals. `isEntry` holds for those that the user has said are not. */
-export function findTotals(lines: readonly Line[], isEntry: (line: Line) => boolean): Found[] {
+export async function findTotals(
+  lines: readonly Line[],
+  isEntry: (line: Line) => boolean,
+  pause: Pause,
+): Promise<Found[]> {
   if (lines.every((line) => !line.label && !oddityOf(line))) return [];
   const counts = (some: readonly Line[]): Map<Oddity | undefined, number> => {
     const counted = new Map<Oddity | undefined, number>();
@@ -156,7 +165,7 @@ export function findTotals(lines: readonly Line[], isEntry: (line: Line) => bool
     singles: true,
     dayTotals: new Set(),
   };
-  const { found } = new Scan(lines, hopeful, isEntry);
+  const found = await new Scan(lines, hopeful, isEntry).totals(pause);
 
   // A way of differing tells totals from entries only if few entries are left that differ so too.
   const unlabelled = found.filter(({ line }) => !line.label);
@@ -171,5 +180,5 @@ export function findTotals(lines: readonly Line[], isEntry: (line: Line) => bool
     lines,
     { odd: new Set(odd), singles: (exact?.get('bare') ?? 0) > 0, dayTotals: dayTotalsAmong(lines, found) },
     isEntry,
-  ).found;
+  ).totals(pause);
 }

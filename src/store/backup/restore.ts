@@ -1,6 +1,7 @@
 import { stage, withProgress, type Progress, type Source } from '@/books/bytes';
 import { entrySchema, type NewEntry } from '@/books/entries/entry';
 import { flatRowSchema } from '@/books/entries/rows';
+import { sum } from '@/books/numbers/money';
 import { toThousandths } from '@/files/backup/decimals';
 import type { Inspected } from '@/files/backup/inspect';
 import {
@@ -44,12 +45,28 @@ export async function restoreSmallRecords(writer: Writer, file: Inspected): Prom
 
 type Lists = Partial<Record<string, (records: unknown[], list: string) => Promise<void>>>;
 
-async function readLists(source: Source, lists: Lists, onProgress?: Progress): Promise<void> {
-  for await (const part of splitJson(withProgress(source, onProgress)))
-    if ('list' in part && Object.hasOwn(lists, part.list)) await lists[part.list]?.(part.records, part.list);
+/** It reads no further than the last record of these lists. */
+async function readLists(
+  source: Source,
+  { lengths }: Inspected,
+  lists: Lists,
+  onProgress?: Progress,
+): Promise<void> {
+  let left = sum(Object.keys(lists).map((list) => lengths.get(list) ?? 0));
+  for await (const part of splitJson(withProgress(source, onProgress))) {
+    if (left === 0) return;
+    if (!('list' in part) || !Object.hasOwn(lists, part.list)) continue;
+    await lists[part.list]?.(part.records, part.list);
+    left -= part.records.length;
+  }
 }
 
-async function restoreFormat1(writer: Writer, source: Source, onProgress: Progress): Promise<void> {
+async function restoreFormat1(
+  writer: Writer,
+  source: Source,
+  file: Inspected,
+  onProgress: Progress,
+): Promise<void> {
   const { entries: rows, stockEvents: events } = FORMAT1_WORK;
   const into =
     (table: typeof rows | typeof events, reader: (record: unknown, list: string) => object): Lists[string] =>
@@ -61,7 +78,7 @@ async function restoreFormat1(writer: Writer, source: Source, onProgress: Progre
     transfers: into(rows, read.format1Row),
   };
   await upgradeFormat1(writer, stage(onProgress, 0.5, 1), () =>
-    readLists(source, lists, stage(onProgress, 0, 0.5)),
+    readLists(source, file, lists, stage(onProgress, 0, 0.5)),
   );
 }
 
@@ -75,7 +92,7 @@ export async function restoreBackup(
   const { plain, format } = file;
   await writer.replaceAll();
   await restoreSmallRecords(writer, file);
-  if (format === 1) return restoreFormat1(writer, source, onProgress);
+  if (format === 1) return restoreFormat1(writer, source, file, onProgress);
 
   await writer.put('entries', plain?.events ?? []);
   // The writer checks each entry, so these only turn its decimals into thousandths.
@@ -99,5 +116,5 @@ export async function restoreBackup(
             records.filter(isWholeEntry).map((record) => simpleEntry(simple(record) as SimpleRow)),
           ),
       };
-  await readLists(source, lists, onProgress);
+  await readLists(source, file, lists, onProgress);
 }

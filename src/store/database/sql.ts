@@ -18,6 +18,25 @@ export function isOneOf(column: SQLWrapper, values: List<string | number>): SQL 
   return sql`${column} in (select value from ${each(values)})`;
 }
 
+interface Insert {
+  columns: string[];
+  source: string;
+}
+
+const inserts = new WeakMap<SQLiteTable, Insert>();
+
+function insertInto(table: SQLiteTable): Insert {
+  const columns = Object.keys(getTableColumns(table));
+  // The offset keeps SQLite from merging the two selects, which would parse each row once for every column.
+  const source = `insert into ${getTableName(table)} (${columns.map((name) => `"${name}"`).join()})
+    select ${columns.map((_, place) => `json_extract(row, '$[${place}]')`).join()}
+    from (select jsonb(value) as row from json_each(?) limit -1 offset 0) where true`;
+  inserts.set(table, { columns, source });
+  return { columns, source };
+}
+
+const ROWS_AT_ONCE = 2500;
+
 /** Inserts rows. `onConflict` is the SQL that follows, such as `on conflict do nothing`. */
 export async function insertRows<Table extends SQLiteTable>(
   db: Db,
@@ -25,13 +44,15 @@ export async function insertRows<Table extends SQLiteTable>(
   rows: readonly Table['$inferSelect'][],
   onConflict = '',
 ): Promise<void> {
-  const names = Object.keys(getTableColumns(table));
-  // Each row is parsed once, not once for each of its columns.
-  const source = `with part as materialized (select jsonb(value) as row from json_each(?))
-    insert into ${getTableName(table)} (${names.map((name) => `"${name}"`).join()})
-    select ${names.map((_, place) => `json_extract(row, '$[${place}]')`).join()} from part where true ${onConflict}`;
-  for (const part of inParts<Record<string, unknown>>(rows))
-    await db.rows(source, [JSON.stringify(part.map((row) => names.map((name) => row[name])))]);
+  const { columns, source } = inserts.get(table) ?? insertInto(table);
+  const width = columns.length;
+  function valuesOf(row: Record<string, unknown>): unknown[] {
+    const values = new Array<unknown>(width);
+    for (let place = 0; place < width; place += 1) values[place] = row[columns[place] as string];
+    return values;
+  }
+  for (const part of inParts<Record<string, unknown>>(rows, ROWS_AT_ONCE))
+    await db.rows(`${source} ${onConflict}`, [JSON.stringify(part.map(valuesOf))]);
 }
 
 /** The `onConflict` that gives a row with the same key all the other values. */

@@ -39,9 +39,9 @@ export async function storeUndo(
   const { id, daysUsed } = action;
   await forgetOver(db, Math.min(logged, id), addDays(today, -KEPT_DAYS), daysUsed);
   await insertRows(db, actions, [{ ...action, day: today, format: FORMAT }]);
-  const earlier = TABLE_NAMES.flatMap((name) =>
-    [...changes[name].values()].map((change) => [name, change.id, change.before]),
-  );
+  const earlier: unknown[] = [];
+  for (const name of TABLE_NAMES)
+    for (const change of changes[name].values()) earlier.push([name, change.id, change.before]);
   await storeUndoRecords(db, id, earlier);
 }
 

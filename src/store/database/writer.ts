@@ -58,6 +58,8 @@ export class Writer {
   replacingAll = false;
   /** Records are coming back as they were, so they are not stamped again. */
   undoing = false;
+  /** Every entry from this place on is of this action. */
+  readonly firstNewSeq: number;
 
   constructor(
     readonly db: Db,
@@ -65,7 +67,9 @@ export class Writer {
     readonly answers: Answers,
     public lastSeq: number,
     public currentProfile: Profile | undefined,
-  ) {}
+  ) {
+    this.firstNewSeq = lastSeq + 1;
+  }
 
   get profile(): Profile {
     if (!this.currentProfile) throw new ValidationError('gone');

@@ -1,5 +1,5 @@
-import { between, sql, type SQL } from 'drizzle-orm';
-import type { Progress } from '@/books/bytes';
+import { and, between, eq, sql, type SQL } from 'drizzle-orm';
+import { stage, type Progress } from '@/books/bytes';
 import { FIRST_DAY } from '@/books/calendar/day';
 import { isRefund, type Entry } from '@/books/entries/entry';
 import { ValidationError } from '@/books/errors';
@@ -7,9 +7,8 @@ import { Tally } from '@/books/figures/totals';
 import { inParts, inSteps } from '@/books/steps';
 import { stockChangesOf, type StockChange } from '@/books/stock/changes';
 import { pausing } from '@/platform/pausing';
-import { yieldToUi } from '@/platform/yieldToUi';
 import type { Db } from '../database/book';
-import { seqWindows, WINDOW } from '../database/paging';
+import { WINDOW } from '../database/paging';
 import {
   balances,
   dayNotes,
@@ -33,9 +32,10 @@ import { entriesWhere, originalsOf, refundsOf, type Originals } from '../queries
 import { Touched, updateDerivedParts } from './derivedParts';
 import { updateDues } from './dues';
 import { addPostings, linkItems, removePostings, unlinkItems } from './postings';
-import { reachBack, refoldStock, type Refolds } from './stock';
+import { reachBack, StockRefold, type Refolds } from './stock';
 import { askAboutStock, checkEquipmentDates } from './stockQuestions';
-import { storeTally } from './tally';
+import { storeDays, storeTally } from './tally';
+import { inWindows } from './windows';
 
 // All that is worked out from the records: postings, stock movements, running totals and the search index.
 
@@ -48,16 +48,15 @@ interface EntryChanges {
 }
 
 async function entryChanges({ db, changes: { entries: changed } }: Writer): Promise<EntryChanges> {
-  const all = [...changed.values()];
-  const edited = all.filter(({ before, after }) => before && after).map(({ id }) => id);
-  const following = (await refundsOf(db, edited)).filter(({ id }) => !changed.has(id));
-  const [before, after] = (['before', 'after'] as const).map((side) =>
-    all
-      .map((change) => change[side])
-      .filter((entry) => entry !== null)
-      .concat(following),
-  ) as [Entry[], Entry[]];
-  const originalAfter = await originalsOf(db, [...before, ...after]);
+  const [before, after, edited]: [Entry[], Entry[], string[]] = [[], [], []];
+  await inSteps([...changed.values()], pausing(), (change) => {
+    if (change.before) before.push(change.before);
+    if (change.after) after.push(change.after);
+    if (change.before && change.after) edited.push(change.id);
+  });
+  for (const refund of await refundsOf(db, edited))
+    if (!changed.has(refund.id)) for (const side of [before, after]) side.push(refund);
+  const originalAfter = await originalsOf(db, before.concat(after));
   const originalBefore: Originals = (entry) =>
     (isRefund(entry) && changed.get(entry.originalId)?.before) || originalAfter(entry);
   return { before, after, originalBefore, originalAfter };
@@ -71,14 +70,16 @@ async function refoldsFor(
 ): Promise<Refolds> {
   const [refolds, purchases]: [Refolds, Refolds] = [new Map(), new Map()];
   const touch = (changes: readonly StockChange[]): void => {
-    for (const { kind, itemId, seq } of changes)
-      for (const places of kind === 'purchase' ? [refolds, purchases] : [refolds])
-        places.set(itemId, Math.min(seq, places.get(itemId) ?? seq));
+    for (const { kind, itemId, seq } of changes) {
+      if (seq < (refolds.get(itemId) ?? Infinity)) refolds.set(itemId, seq);
+      if (kind === 'purchase' && seq < (purchases.get(itemId) ?? Infinity)) purchases.set(itemId, seq);
+    }
   };
   const [old, pause] = [new Map<number, StockChange[]>(), pausing()];
   await inSteps(before, pause, (entry) => old.set(entry.seq, stockChangesOf(entry, originalBefore(entry))));
   await inSteps(after, pause, (entry) => {
-    const [was, is] = [old.get(entry.seq), stockChangesOf(entry, originalAfter(entry))];
+    const was = old.get(entry.seq);
+    const is = stockChangesOf(entry, originalAfter(entry));
     if (was && JSON.stringify(was) === JSON.stringify(is)) old.delete(entry.seq);
     else touch(is);
   });
@@ -118,57 +119,108 @@ async function storeNotes(db: Db, days: SQL): Promise<void> {
     select date, group_concat(distinct search) from entries where ${days} and search <> '' group by date`);
 }
 
+/** A first purchase can stand in for an opening cost, so purchases are posted before any stock is folded. */
+const isPurchase = ({ kind }: Entry): boolean => kind === 'purchase';
+
+/** What one action, or a rebuild, has worked out so far. */
+class Derivation {
+  readonly tally = new Tally();
+  readonly touched = new Touched();
+
+  constructor(private readonly db: Db) {}
+
+  async post(some: readonly Entry[], originalOf: Originals): Promise<void> {
+    this.touched.add(await addPostings(this.db, some, originalOf, this.tally));
+    await linkItems(this.db, some, originalOf);
+  }
+
+  async unpost(some: readonly Entry[], originalOf: Originals): Promise<void> {
+    this.touched.add(
+      await removePostings(
+        this.db,
+        some.map(({ seq }) => seq),
+        this.tally,
+      ),
+    );
+    await unlinkItems(this.db, some, originalOf);
+  }
+
+  /** Posts and folds the entries at the end of the book in one pass, so that each day's totals are written once. */
+  async append(
+    places: [number, number],
+    entriesIn: (first: number, last: number) => Promise<Entry[]> | Entry[],
+    stock: StockRefold,
+    onProgress: Progress,
+  ): Promise<void> {
+    await inWindows(this.db, this.tally, places, onProgress, async (first, last) => {
+      const some = await entriesIn(first, last);
+      const originalOf = await originalsOf(this.db, some);
+      await this.post(
+        some.filter((entry) => !isPurchase(entry)),
+        originalOf,
+      );
+      await stock.add(some, originalOf, last);
+    });
+    await stock.finish();
+  }
+}
+
+const IGNORED: Progress = () => undefined;
+
 /** Brings all that is derived up to date with one action. Gives what it added to the totals. */
-export async function derive(writer: Writer, onProgress?: Progress): Promise<Tally> {
-  const { db, changes, lastSeq } = writer;
-  const [tally, touched] = [new Tally(), new Touched()];
+export async function derive(writer: Writer, onProgress = IGNORED): Promise<Tally> {
+  const { db, changes, firstNewSeq, lastSeq } = writer;
+  const work = new Derivation(db);
+  const { tally, touched } = work;
   const changed = await entryChanges(writer);
   const { before, after, originalBefore, originalAfter } = changed;
+  const both = before.concat(after);
 
   await storeOpenings(db, changes.accounts, tally, touched);
   for (const part of inParts(before, WINDOW)) {
-    touched.add(
-      await removePostings(
-        db,
-        part.map(({ seq }) => seq),
-        tally,
-      ),
-    );
-    await unlinkItems(db, part, originalBefore);
-    if (before.length > WINDOW) await storeTally(db, tally);
+    await work.unpost(part, originalBefore);
+    if (before.length > WINDOW) await storeDays(db, tally);
   }
-  for (const part of inParts(after, WINDOW)) {
-    touched.add(await addPostings(db, part, originalAfter, tally));
-    await linkItems(db, part, originalAfter);
-    if (after.length > WINDOW) await storeTally(db, tally);
+  for (const part of inParts(
+    after.filter((entry) => entry.seq < firstNewSeq || isPurchase(entry)),
+    WINDOW,
+  )) {
+    await work.post(part, originalAfter);
+    if (after.length > WINDOW) await storeDays(db, tally);
   }
-  touched.addEntries([...before, ...after]);
+  const stock = new StockRefold(db, await refoldsFor(db, changed, changes.items), tally);
+  const oldShare = (firstNewSeq - 1) / Math.max(1, lastSeq);
+  await stock.upTo(firstNewSeq - 1, stage(onProgress, 0, oldShare));
+  const added: Entry[] = [];
+  for (const entry of after) if (entry.seq >= firstNewSeq) added[entry.seq - firstNewSeq] = entry;
+  await work.append(
+    [firstNewSeq, lastSeq],
+    (first, last) => added.slice(first - firstNewSeq, last - firstNewSeq + 1).filter(Boolean),
+    stock,
+    stage(onProgress, oldShare, 1),
+  );
+
+  await inSteps(both, pausing(), (entry) => touched.addEntry(entry));
   for (const id of changes.orders.keys()) touched.orders.add(id);
   for (const id of changes.repeats.keys()) touched.repeats.add(id);
   await updateDerivedParts(db, touched, lastSeq, tally, writer);
 
-  const notedDays = new Set([...before, ...after].filter(({ note }) => note !== '').map(({ date }) => date));
+  const notedDays = new Set(both.filter(({ note }) => note !== '').map(({ date }) => date));
   if (notedDays.size > 0) await storeNotes(db, isOneOf(sql`date`, notedDays));
-  const refolded = await refoldStock(
-    db,
-    await refoldsFor(db, changed, changes.items),
-    lastSeq,
-    tally,
-    onProgress,
-  );
-  await checkEquipmentDates(db, [...before, ...after]);
-  await askAboutStock(writer, refolded);
+  await checkEquipmentDates(db, both);
+  await askAboutStock(writer, stock);
   await storeTally(db, tally);
   await updateDues(db, touched);
   return tally;
 }
 
-/** The share of a rebuild that goes to the postings. */
-const POSTING = 0.5;
+/** The share of a rebuild that goes to the purchases. */
+const PURCHASES = 0.1;
 
 /** Works out all that is derived again, from the records alone. */
-export async function rebuild(db: Db, lastSeq: number, onProgress?: Progress): Promise<Tally> {
-  const [tally, touched] = [new Tally(), new Touched()];
+export async function rebuild(db: Db, lastSeq: number, onProgress = IGNORED): Promise<Tally> {
+  const work = new Derivation(db);
+  const { tally, touched } = work;
   for (const table of [
     totals,
     balances,
@@ -188,21 +240,26 @@ export async function rebuild(db: Db, lastSeq: number, onProgress?: Progress): P
   const [[opened = 0] = []] = await db.values<[number]>(sql`select total(abs(opening)) from accounts`);
   tally.turnover = opened;
 
-  for (const [first, last] of seqWindows(1, lastSeq)) {
-    const posted = await entriesWhere(db, between(entries.seq, first, last));
-    const originalOf = await originalsOf(db, posted);
-    touched.add(await addPostings(db, posted, originalOf, tally));
-    await linkItems(db, posted, originalOf);
-    await storeTally(db, tally);
-    onProgress?.((POSTING * last) / lastSeq);
-    await yieldToUi();
-  }
-  await updateDerivedParts(db, touched, lastSeq, tally);
-
+  await inWindows(db, tally, [1, lastSeq], stage(onProgress, 0, PURCHASES), async (first, last) => {
+    const purchases = await entriesWhere(
+      db,
+      and(between(entries.seq, first, last), eq(entries.kind, 'purchase')),
+    );
+    await work.post(purchases, () => undefined);
+  });
+  onProgress(PURCHASES);
   const everyItem: Refolds = new Map(
     (await db.select({ id: items.id }).from(items)).map(({ id }) => [id, 1]),
   );
-  await refoldStock(db, everyItem, lastSeq, tally, (done) => onProgress?.(POSTING + (1 - POSTING) * done));
+  const stock = new StockRefold(db, everyItem, tally);
+  await stock.upTo(0, IGNORED);
+  await work.append(
+    [1, lastSeq],
+    (first, last) => entriesWhere(db, between(entries.seq, first, last)),
+    stock,
+    stage(onProgress, PURCHASES, 1),
+  );
+  await updateDerivedParts(db, touched, lastSeq, tally);
   await storeTally(db, tally);
   await updateDues(db, touched);
   return tally;

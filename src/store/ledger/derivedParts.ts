@@ -32,21 +32,21 @@ export class Touched {
   readonly orders = new Set<string>();
   readonly repeats = new Set<string>();
 
-  /** Notes the orders and repeating payments that these entries belong to. */
-  addEntries(changed: readonly { id: string }[]): void {
-    for (const { id } of changed) {
-      const [orderId, repeatId] = [orderOfEntry(id), repeatOfEntry(id)];
-      if (orderId !== undefined) this.orders.add(orderId);
-      if (repeatId !== undefined) this.repeats.add(repeatId);
-    }
+  /** Notes the order or repeating payment that an entry belongs to. */
+  addEntry({ id }: { id: string }): void {
+    const orderId = orderOfEntry(id);
+    const repeatId = repeatOfEntry(id);
+    if (orderId !== undefined) this.orders.add(orderId);
+    if (repeatId !== undefined) this.repeats.add(repeatId);
   }
 
   add(changed: readonly EntryPosting[]): void {
-    for (const { kind, accountId, seq, date } of changed) {
-      if (kind === 'sale') this.saleDays.add(date);
+    for (const posting of changed) {
+      const { kind, accountId } = posting;
+      if (kind === 'sale') this.saleDays.add(posting.date);
       else if (accountId !== null && kind === 'deposits') this.orders.add(accountId);
-      else if (accountId !== null && kind === 'wallet') this.wallets.add(accountId, { seq, date });
-      else if (accountId !== null && isDebtAccount(kind)) this.account(accountId, { seq, date });
+      else if (accountId !== null && kind === 'wallet') this.wallets.add(accountId, posting);
+      else if (accountId !== null && isDebtAccount(kind)) this.account(accountId, posting);
     }
   }
 

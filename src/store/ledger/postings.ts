@@ -3,7 +3,7 @@ import type { Entry } from '@/books/entries/entry';
 import { ValidationError } from '@/books/errors';
 import type { Tally } from '@/books/figures/totals';
 import type { Thousandths } from '@/books/numbers/money';
-import { postingsOf } from '@/books/postings/ofEntry';
+import { postingsOf, type PostingContext } from '@/books/postings/ofEntry';
 import type { EntryPosting } from '@/books/postings/posting';
 import { orderDeliveredBy } from '@/books/promises/orderIds';
 import { BUILT_IN, type AccountKind, type ItemKind, type TransactionType } from '@/books/records/kinds';
@@ -68,16 +68,19 @@ export async function postingsFor(
   );
   const [typeOf, tagKindOf] = [lookUp<TransactionType>(types), lookUp<TagKind>(tagKinds)];
   const equipmentCategories = JSON.parse(forEquipment) as string[];
-  const context = {
+  const context: PostingContext = {
     kindOf: lookUp<AccountKind>(kinds),
     itemKindOf: lookUp<ItemKind>(itemKinds),
     isForEquipment: (id: string) => equipmentCategories.includes(id),
   };
   if (posted.some(({ tag }) => tag && tagKindOf(tag.tagId) !== tag.kind))
     throw new ValidationError('brokenLink');
-  const all = posted.flatMap((entry) =>
-    postingsOf(entry, { ...context, original: originalOf(entry), derived: derived?.get(entry.seq) }),
-  );
+  const all: EntryPosting[] = [];
+  for (const entry of posted) {
+    context.original = originalOf(entry);
+    context.derived = derived?.get(entry.seq);
+    all.push(...postingsOf(entry, context));
+  }
   if (all.some(({ categoryId, kind }) => categoryId !== null && typeOf(categoryId) !== kind))
     throw new ValidationError('wrongCategory', 'categoryId');
   return all;
@@ -123,23 +126,22 @@ export async function repost(
   return added;
 }
 
+function linksOf(linked: readonly Entry[], originalOf: Originals): { itemId: string; seq: number }[] {
+  const links = [];
+  for (const entry of linked)
+    for (const itemId of itemsOf(entry, originalOf(entry))) links.push({ itemId, seq: entry.seq });
+  return links;
+}
+
 /** Notes which items these entries name, so that an item's entries can be found. */
 export function linkItems(db: Db, linked: readonly Entry[], originalOf: Originals): Promise<void> {
-  return insertRows(
-    db,
-    entryItems,
-    linked.flatMap((entry) =>
-      itemsOf(entry, originalOf(entry)).map((itemId) => ({ itemId, seq: entry.seq })),
-    ),
-  );
+  return insertRows(db, entryItems, linksOf(linked, originalOf));
 }
 
 export async function unlinkItems(db: Db, linked: readonly Entry[], originalOf: Originals): Promise<void> {
-  const links = linked.flatMap((entry) =>
-    itemsOf(entry, originalOf(entry)).map((itemId) => [itemId, entry.seq]),
-  );
+  const links = linksOf(linked, originalOf);
   if (links.length > 0)
     await db.run(
-      sql`delete from entryItems where (itemId, seq) in (select value->>0, value->>1 from ${each(links)})`,
+      sql`delete from entryItems where (itemId, seq) in (select value->>'itemId', value->>'seq' from ${each(links)})`,
     );
 }

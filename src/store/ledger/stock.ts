@@ -1,21 +1,19 @@
 import { sql } from 'drizzle-orm';
-import type { Progress } from '@/books/bytes';
-import type { Batch } from '@/books/entries/entry';
+import { stage, type Progress } from '@/books/bytes';
+import type { Batch, Entry } from '@/books/entries/entry';
 import type { Tally } from '@/books/figures/totals';
 import type { ItemKind } from '@/books/records/kinds';
 import { stockChangesOf, type StockChange } from '@/books/stock/changes';
 import { foldStock, type FoldedItem, type SameDayQuestion } from '@/books/stock/fold';
 import type { Movement } from '@/books/stock/movement';
 import type { Goods } from '@/books/stock/stockState';
-import { yieldToUi } from '@/platform/yieldToUi';
 import type { Db } from '../database/book';
-import { seqWindows } from '../database/paging';
 import { prepared, statement, type Param } from '../database/prepared';
 import { entryItems, items, movements } from '../database/schema';
 import { each, insertRows, isOneOf } from '../database/sql';
-import { entryFinder, originalsOf } from '../queries/entries';
+import { entryFinder, originalsOf, type Originals } from '../queries/entries';
 import { loadStockState } from './stockState';
-import { storeTally } from './tally';
+import { inWindows } from './windows';
 
 /** The items to fold again, each from a place in entry order. */
 export type Refolds = Map<string, number>;
@@ -42,14 +40,6 @@ const entriesIn = entryFinder(
   (ids: Ids, first: Param<number>, last: Param<number>) =>
     sql`seq in (select seq from entryItems where ${isOneOf(entryItems.itemId, ids)} and seq between ${first} and ${last})`,
 );
-
-async function changesIn(db: Db, refolds: Refolds, first: number, last: number): Promise<StockChange[]> {
-  const found = await entriesIn(db, refolds.keys(), first, last);
-  const originalOf = await originalsOf(db, found);
-  return found
-    .flatMap((entry) => stockChangesOf(entry, originalOf(entry)))
-    .filter(({ seq, itemId }) => seq >= (refolds.get(itemId) ?? Infinity));
-}
 
 const removeMovements = prepared((db, starts: Param<[itemId: string, seq: number][]>, last: Param<number>) =>
   db
@@ -117,58 +107,64 @@ async function storeStockLevels(
 /** The share of the time that goes to removing the old movements. */
 const REMOVING = 0.3;
 
-/** Replaces the movements of these items from the given places on, and adds the difference to the tally. */
-export async function refoldStock(
-  db: Db,
-  refolds: Refolds,
-  lastSeq: number,
-  tally: Tally,
-  onProgress?: Progress,
-): Promise<Refolded> {
-  const refolded: Refolded = { shortfalls: new Map(), sameDayQuestions: [] };
-  if (refolds.size === 0) return refolded;
-  const from = [...refolds.values()].reduce((least, seq) => Math.min(least, seq));
-  if (from <= lastSeq) await followBatches(db, refolds, from);
+/** Replaces the movements of some items from given places on, and adds the difference to the tally. */
+export class StockRefold implements Refolded {
+  readonly shortfalls: Refolded['shortfalls'] = new Map();
+  readonly sameDayQuestions: SameDayQuestion[] = [];
+  private items = new Map<string, FoldedItem>();
 
-  function account(movement: Movement, sign: number): void {
-    tally.addMovement(movement, sign);
-    if (movement.effect !== 'shortfall') return;
-    const key = `${movement.about} ${movement.itemId}`;
-    const growth = (refolded.shortfalls.get(key)?.growth ?? 0) + sign * movement.delta;
-    if (growth === 0) refolded.shortfalls.delete(key);
-    else refolded.shortfalls.set(key, { growth, movement });
+  constructor(
+    private readonly db: Db,
+    private readonly refolds: Refolds,
+    private readonly tally: Tally,
+  ) {}
+
+  /** Folds the entries up to a place again. Call it first, once every purchase has its postings. */
+  async upTo(end: number, onProgress: Progress): Promise<void> {
+    const { db, refolds, tally } = this;
+    if (refolds.size === 0) return;
+    const from = [...refolds.values()].reduce((least, seq) => Math.min(least, seq));
+    if (from !== Infinity) await followBatches(db, refolds, from);
+    // All the old movements go first. `loadStockState` looks by date, and would pass over those still to go in every window.
+    await inWindows(db, tally, [from, end], stage(onProgress, 0, REMOVING), (first, last) =>
+      this.remove(first, last),
+    );
+    this.items = await itemsToFold(db, refolds.keys());
+    await inWindows(db, tally, [from, end], stage(onProgress, REMOVING, 1), async (first, last) => {
+      const found = await entriesIn(db, refolds.keys(), first, last);
+      await this.add(found, await originalsOf(db, found), last);
+    });
   }
 
-  async function inWindows(
-    work: (first: number, last: number) => Promise<void>,
-    [start, end]: [number, number],
-  ): Promise<void> {
-    for (const [first, last] of seqWindows(from, lastSeq)) {
-      await work(first, last);
-      if (last === lastSeq) break;
-      await storeTally(db, tally);
-      onProgress?.(start + ((end - start) * (last - from)) / (lastSeq - from));
-      await yieldToUi();
-    }
+  /** Folds the next entries, which end at the place `last`. */
+  async add(next: readonly Entry[], originalOf: Originals, last: number): Promise<void> {
+    const changes: StockChange[] = [];
+    for (const entry of next)
+      for (const change of stockChangesOf(entry, originalOf(entry)))
+        if (change.seq >= (this.refolds.get(change.itemId) ?? Infinity)) changes.push(change);
+    const folded = foldStock(changes, this.items, await loadStockState(this.db, changes, last));
+    for (const movement of folded.movements) this.account(movement, 1);
+    this.sameDayQuestions.push(...folded.sameDayQuestions);
+    await insertRows(this.db, movements, folded.movements);
   }
-  async function remove(first: number, last: number): Promise<void> {
-    const starts = [...refolds]
+
+  async finish(): Promise<void> {
+    if (this.refolds.size > 0) await storeStockLevels(this.db, [...this.refolds.keys()], this.items);
+  }
+
+  private async remove(first: number, last: number): Promise<void> {
+    const starts = [...this.refolds]
       .map(([id, start]): [string, number] => [id, Math.max(start, first)])
       .filter(([, start]) => start <= last);
-    for (const movement of await removeMovements(db, starts, last)) account(movement, -1);
-  }
-  async function fold(first: number, last: number): Promise<void> {
-    const changes = await changesIn(db, refolds, first, last);
-    const folded = foldStock(changes, known, await loadStockState(db, changes, last));
-    for (const movement of folded.movements) account(movement, 1);
-    refolded.sameDayQuestions.push(...folded.sameDayQuestions);
-    await insertRows(db, movements, folded.movements);
+    for (const movement of await removeMovements(this.db, starts, last)) this.account(movement, -1);
   }
 
-  // All the old movements go first. `loadStockState` looks by date, and would pass over those still to go in every window.
-  await inWindows(remove, [0, REMOVING]);
-  const known = await itemsToFold(db, refolds.keys());
-  await inWindows(fold, [REMOVING, 1]);
-  await storeStockLevels(db, [...refolds.keys()], known);
-  return refolded;
+  private account(movement: Movement, sign: number): void {
+    this.tally.addMovement(movement, sign);
+    if (movement.effect !== 'shortfall') return;
+    const key = `${movement.about} ${movement.itemId}`;
+    const growth = (this.shortfalls.get(key)?.growth ?? 0) + sign * movement.delta;
+    if (growth === 0) this.shortfalls.delete(key);
+    else this.shortfalls.set(key, { growth, movement });
+  }
 }

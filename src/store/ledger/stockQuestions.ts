@@ -90,7 +90,7 @@ const goneBeforeItCame = statement(
 
 /** Refuses a change that has equipment leave before it came. */
 export async function checkEquipmentDates(db: Db, changed: readonly Entry[]): Promise<void> {
-  const ids = changed.flatMap((entry) => ('itemId' in entry ? entry.itemId : []));
+  const ids = changed.filter((entry) => 'itemId' in entry).map(({ itemId }) => itemId);
   const [[day] = []] = ids.length === 0 ? [] : await goneBeforeItCame<[Day]>(db, ids);
   if (day === undefined) return;
   throw changed.some(({ kind }) => kind === 'opening')

@@ -12,6 +12,11 @@ const addToBalances = statement(
     sql`update balances set balance = balance + (value->>1) from ${each(changes)} where accountId = value->>0`,
 );
 
+/** Bounds a tally's memory in the middle of bulk work. Nothing may read the totals until `storeTally`. */
+export function storeDays(db: Db, tally: Tally): Promise<void> {
+  return insertRows(db, totals, tally.drainDays(), ADDING);
+}
+
 /** Adds a tally to the stored totals and balances, and empties it. */
 export async function storeTally(db: Db, tally: Tally): Promise<void> {
   const changes = tally.drain();

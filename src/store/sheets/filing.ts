@@ -2,7 +2,7 @@ import { isIncome, isOutflow, TRANSACTION_TYPES, type TransactionType } from '@/
 import { searchKey } from '@/books/search';
 import { LeftOut, shortened, type TableCells } from '@/files/sheets/cells';
 import { NATURE_OF, type Nature } from '@/files/sheets/columns';
-import { directByBalance, type Figure, type Line } from '@/files/sheets/lines';
+import type { Figure, Line } from '@/files/sheets/lines';
 import { remembered } from '@/files/sheets/remembered';
 import type { Row } from '@/files/sheets/table';
 import { isTypeWord, natureIn, typeIn, type TypeWord } from '@/files/sheets/words';
@@ -30,7 +30,7 @@ export class Filing {
   plainTypeUsed: TransactionType | undefined;
   private readonly typeWord = remembered(typeIn);
   private readonly isGeneral = remembered(isTypeWord);
-  private readonly byBalance: Map<Figure, 1 | -1>;
+
   /** The first row has no balance before it, so it goes the way that the other rows of its type do. */
   private readonly wayOfType = new Map<string, number>();
   private readonly habits: Habits;
@@ -41,8 +41,8 @@ export class Filing {
     private readonly categories: Categories,
     private readonly textOf: (row: Row) => string,
     private readonly choices: FilingChoices,
+    private readonly byBalance: ReadonlyMap<Figure, 1 | -1>,
   ) {
-    this.byBalance = cells.has('balance') ? directByBalance(lines) : new Map();
     for (const { row, figures } of this.byBalance.size > 0 && cells.has('type') ? lines : []) {
       const [text, way] = [cells.text(row, 'type'), figures[0] && this.byBalance.get(figures[0])];
       if (way && text !== '') this.wayOfType.set(text, (this.wayOfType.get(text) ?? way) === way ? way : 0);

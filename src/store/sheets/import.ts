@@ -1,6 +1,6 @@
 import type { Progress } from '@/books/bytes';
 import { groupBy } from '@/books/collections';
-import type { NewEntry } from '@/books/entries/entry';
+import type { Entry, NewEntry } from '@/books/entries/entry';
 import type { FlatRow } from '@/books/entries/rows';
 import { opposite } from '@/books/numbers/money';
 import { inParts, type Pause } from '@/books/steps';
@@ -26,9 +26,9 @@ async function moveOpenings(writer: Writer, moved: readonly Moved[]): Promise<vo
 
 /** Takes out of each opening balance what the rows of the past add to it. */
 async function keepToday(writer: Writer, { setUpDay }: ImportPlan): Promise<void> {
-  const past = [...writer.changes.entries.values()].flatMap(({ after }) =>
-    after && after.date < setUpDay ? after : [],
-  );
+  const past: Entry[] = [];
+  for (const { after } of writer.changes.entries.values())
+    if (after && after.date < setUpDay) past.push(after);
   const changes = [...(await balanceChanges(writer.db, past))];
   await moveOpenings(
     writer,
@@ -40,8 +40,9 @@ async function keepToday(writer: Writer, { setUpDay }: ImportPlan): Promise<void
 async function addEntries(writer: Writer, rows: readonly FlatRow[], step: Pause): Promise<void> {
   const converter = await rowConverter(
     writer,
-    rows.flatMap(({ refundOf }) => refundOf ?? []),
+    rows.filter(({ refundOf }) => refundOf !== null).map(({ refundOf }) => refundOf as string),
   );
+  await step(0);
   const totals = groupBy(
     await dayTotalsOn(writer.db, new Set(rows.map(({ date }) => date))),
     ({ date }) => date,

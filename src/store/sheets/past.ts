@@ -4,7 +4,7 @@ import type { Entry } from '@/books/entries/entry';
 import type { FlatRow } from '@/books/entries/rows';
 import { toDecimal, type Thousandths } from '@/books/numbers/money';
 import { ACCOUNT_KINDS, isOutside, type AccountKind } from '@/books/records/kinds';
-import { inParts } from '@/books/steps';
+import { inParts, inSteps, type Pause } from '@/books/steps';
 import { shortened } from '@/files/sheets/cells';
 import type { Db } from '../database/book';
 import { postingsFor } from '../ledger/postings';
@@ -24,8 +24,14 @@ export async function setUpDay(db: Db): Promise<Day> {
 }
 
 /** Goods that came and went in the past leave the shelf as it is: their quantities go into the note. */
-export function withoutPastStock(rows: readonly FlatRow[], before: Day, items: Known['items']): void {
-  const past = new Set(rows.flatMap(({ id, date }) => (date < before ? id : [])));
+export async function withoutPastStock(
+  rows: readonly FlatRow[],
+  before: Day,
+  items: Known['items'],
+  pause: Pause,
+): Promise<void> {
+  const past = new Set<string>();
+  await inSteps(rows, pause, ({ id, date }) => date < before && past.add(id));
   const stockOf = (row: FlatRow): string | undefined => {
     const item =
       row.quantity !== null && (past.has(row.id) || past.has(row.refundOf ?? ''))
@@ -33,19 +39,22 @@ export function withoutPastStock(rows: readonly FlatRow[], before: Day, items: K
         : undefined;
     return item?.kind === 'stock' ? item.name : undefined;
   };
-  const entries = groupBy(
-    rows.filter((row) => past.has(row.id) || row.refundOf !== null),
-    ({ id, groupId }) => groupId ?? id,
-  );
-  for (const own of entries.values()) {
+  function moveToNote(own: readonly FlatRow[]): void {
     const goods = own.filter(stockOf);
-    if (goods.length === 0) continue;
+    if (goods.length === 0) return;
     const counted = goods.map((row) => `${toDecimal(row.quantity ?? 0)} × ${stockOf(row)}`).join(', ');
     const first = own[0]?.note;
     const note = shortened([first, counted].filter(Boolean).join(' · '), 200);
     for (const row of own) if (row.note === first) row.note = note;
     for (const row of goods) row.quantity = null;
   }
+  const grouped: FlatRow[] = [];
+  await inSteps(rows, pause, (row) => {
+    if (!past.has(row.id) && row.refundOf === null) return;
+    if (row.groupId === null) moveToNote([row]);
+    else grouped.push(row);
+  });
+  await inSteps([...groupBy(grouped, ({ groupId }) => groupId).values()], pause, moveToNote);
 }
 
 /** What these entries do to each wallet, person, loan and savings group, with one entry that names it. */
@@ -54,7 +63,7 @@ export async function balanceChanges(
   entries: readonly Entry[],
 ): Promise<Map<string, { by: Thousandths; entryId: string }>> {
   const changes = new Map<string, { by: Thousandths; entryId: string }>();
-  for (const part of inParts(entries, 5000)) {
+  for (const part of inParts(entries)) {
     const covered = new Map(
       part.flatMap((entry) => (entry.kind === 'writeOff' ? [[entry.seq, entry.amount ?? 0]] : [])),
     );

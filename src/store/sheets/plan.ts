@@ -113,9 +113,12 @@ export async function planImport(
   }
 
   const { entries = [], tables = [], matches = [], repeatedTab } = money ?? {};
+  await pause(1);
   const { days, income, outflow } = totalsOf(entries);
   const keepToday = answers.keepToday ?? true;
-  if (keepToday && days && days.from < before) withoutPastStock(entries, before, known.items);
+  if (keepToday && days && days.from < before)
+    await withoutPastStock(entries, before, known.items, () => pause(1));
+  await pause(1);
   const isWanted = money ? namedBy(entries) : (): boolean => true;
   const [accounts, items] = [known.accounts.added.filter(isWanted), known.items.added.filter(isWanted)];
   const count = {

@@ -1,5 +1,5 @@
 import { compareDays, latestEntryDay, type Day } from '@/books/calendar/day';
-import { groupBy } from '@/books/collections';
+import { concatenated, groupBy } from '@/books/collections';
 import type { FlatRow } from '@/books/entries/rows';
 import type { Thousandths } from '@/books/numbers/money';
 import { isIncome, isOutflow } from '@/books/records/kinds';
@@ -56,7 +56,7 @@ function repeatedTabOf(tables: TransactionsPlan['tables'], said: Answers['tabs']
   const tabs = [...groupBy(tables, ({ table }) => table.tab)].map(([name, own]) => ({ name, own }));
   if (tabs.length < 2) return undefined;
   const totals = tabs.map(({ name, own }) => {
-    const rows = own.flatMap((each) => each.rows);
+    const rows = concatenated(own.map((each) => each.rows));
     return { name, count: rows.length, ...totalsOf(rows) };
   });
   const repeats = totals.filter(({ name, income, outflow, days }) => {
@@ -128,7 +128,7 @@ export async function planTransactions(
   const repeatedTab = repeatedTabOf(tables, answers.tabs);
   tables = tables.filter(({ table }) => table.tab !== repeatedTab);
 
-  const rows = tables.flatMap((each) => each.rows);
+  const rows = concatenated(tables.map((each) => each.rows));
   const found = await findMatches(
     db,
     rows,
@@ -144,6 +144,7 @@ export async function planTransactions(
   const entries = inBooks.size === 0 ? rows : rows.filter(({ id }) => !inBooks.has(id));
   // Its sale is in the books, under another id, so it comes in as plain money.
   for (const row of entries) if (row.refundOf !== null && inBooks.has(row.refundOf)) row.refundOf = null;
+  await pause(1);
   // Our own export is in entry order. Any other file is taken to have happened in date order.
   if (!used.some(({ columns }) => columns.includes('refundOf')))
     entries.sort((a, b) => compareDays(a.date, b.date));

@@ -5,7 +5,7 @@ import { LeftOut, type TableCells } from '@/files/sheets/cells';
 import { checkSums } from '@/files/sheets/checks';
 import { wayOf } from '@/files/sheets/columns';
 import type { Check } from '@/files/sheets/columnSums';
-import { lineReader, type Line } from '@/files/sheets/lines';
+import { directByBalance, lineReader, type Figure, type Line } from '@/files/sheets/lines';
 import type { RowDay } from '@/files/sheets/rowDays';
 import { badSheet, MAX_ROWS, type Row } from '@/files/sheets/table';
 import type { Categories, Filed, OpenCategory } from './categories';
@@ -73,11 +73,16 @@ export async function readTransactions(
     if ((shared.figures += line?.figures.length ?? 0) > MAX_ROWS) throw badSheet('tooBig');
   });
 
+  await third(1)(0);
   const [paying, noteOf] = [new Paying(cells, shared.accounts), noteReader(cells)];
   const textOf = (row: Row): string =>
     joined(cells.text(row, 'item'), noteOf(row)) || paying.personIn(row, 'supplier');
   await third(1)(0);
-  const filing = new Filing(cells, lines, shared.categories, textOf, choices);
+  const byBalance = cells.has('balance')
+    ? await directByBalance(lines, () => third(1)(0))
+    : new Map<Figure, never>();
+  const filing = new Filing(cells, lines, shared.categories, textOf, choices, byBalance);
+  await third(1)(0);
   const followsBalance = cells.has('balance') || lines[0]?.label === 'balance';
   const filed: (Filed | Moved | undefined)[][] = [];
   await inSteps(lines, third(1), (line, place) => {
@@ -93,9 +98,9 @@ export async function readTransactions(
   const { entriesAfterAll } = shared;
   const isEntry = ({ row }: Line): boolean =>
     entriesAfterAll.size > 0 && entriesAfterAll.has(rowKey(index, row.line));
-  await third(2)(0);
-  const checks = checkSums(lines, cells, isEntry);
+  const checks = await checkSums(lines, cells, isEntry, () => third(2)(0));
 
+  await third(2)(0);
   const maker = new RowMaker(cells, shared, paying, noteOf, choices.walletId ?? BUILT_IN.wallet);
   const [leftOut, doubtful]: [Remark[], Remark[]] = [[], []];
   const remark = ({ row }: Line, { cause, text }: LeftOut): Remark => ({ tab, line: row.line, cause, text });
