@@ -4,6 +4,7 @@ import { BadFile } from '@/files/backup/fault';
 import { inspectBackup, type Inspected } from '@/files/backup/inspect';
 import { typeOfFile } from '@/files/programme/fileType';
 import { currentTranslator } from '@/i18n/useTranslator';
+import { pausing } from '@/platform/pausing';
 import { listCopies } from '@/store/backup/copyList';
 import { checkOffer, recover, replaceBook, type Offer, type Recovered } from '@/store/backup/recovery';
 import { lastSent } from '@/store/backup/sent';
@@ -145,7 +146,7 @@ export async function pickAndRestore(book: Book): Promise<void> {
       ? openAside({ screen: 'starter', source })
       : showBadFile(new ValidationError('starterNotBackup'));
   const done = await restore(book, async (checked) => {
-    const file = await inspectBackup(source, checked);
+    const file = await inspectBackup(source, checked, pausing(checked));
     return { contents: contentsOf(file), restore: (report) => replaceBook(book, source, file, report) };
   });
   if (done) await noteSent(book, await book.read(summaryOf));

@@ -37,17 +37,26 @@ function overdrawnWarning([wallet]: readonly AccountWithBalance[]): string | und
   return wallet && t('money.nowBelowZero', { name: nameOf(wallet), amount: money(wallet.balance) });
 }
 
+/** A long command, such as undoing an import, tells of no progress until its records are written. */
+const SLOW_MS = 1500;
+
 async function act<Result>(
   book: Book,
   command: Command<Result>,
   options: ActOptions<Result>,
 ): Promise<Done<Result> | null> {
   const { done, spoken, onDone, onInvalid, undoKeeps, ...rest } = options;
-  const onProgress = (progress: number): void =>
+  let slow: ReturnType<typeof setTimeout> | undefined;
+  function onProgress(progress: number): void {
+    clearTimeout(slow);
     notify({ text: currentTranslator().t('common.working'), progress });
+  }
   try {
     const { perform } = await import('@/store/database/perform');
-    const outcome = await perform(book, command, { onProgress, ...rest, today: currentDay() });
+    if (!rest.onProgress) slow = setTimeout(() => onProgress(0), SLOW_MS);
+    const outcome = await perform(book, command, { onProgress, ...rest, today: currentDay() }).finally(() =>
+      clearTimeout(slow),
+    );
     const { result, actionId } = outcome;
     const text = typeof done === 'function' ? done(result) : done;
     const action =

@@ -1,11 +1,13 @@
 import CRC32 from 'crc-32';
+import { concatenated, groupBy } from '../collections';
 import type { Thousandths } from '../numbers/money';
 import type { RecordState } from '../records/tables';
+import { inSteps, type Pause } from '../steps';
 import type { Version } from './copies';
 
 // The change log is a row of small text files beside the copies. Each line holds what some actions changed.
 
-export interface ChangeBatch {
+interface ChangeBatch {
   /** It holds the actions after one revision, up to another. */
   from: number;
   to: number;
@@ -16,19 +18,37 @@ export interface ChangeBatch {
   records: RecordState[];
 }
 
+/** A large batch takes several lines, each with some of its records. It counts only if none of them is lost. */
+export interface LogLine extends ChangeBatch {
+  /** Counts from 1. */
+  part: number;
+  parts: number;
+}
+
 /** It starts with its line break, so that a line which was cut short spoils no other. */
-export function lineOf(batch: ChangeBatch): string {
-  const text = JSON.stringify(batch);
+export function textOfLine(line: LogLine): string {
+  const text = JSON.stringify(line);
   return `\n${CRC32.str(text)} ${text}`;
 }
 
 /** Null for a damaged line. */
-export function batchOf(line: string): ChangeBatch | null {
+export function readLine(line: string): LogLine | null {
   const start = line.indexOf(' ') + 1;
   const text = line.slice(start);
   return start > 1 && line.slice(0, start - 1) === String(CRC32.str(text))
-    ? (JSON.parse(text) as ChangeBatch)
+    ? (JSON.parse(text) as LogLine)
     : null;
+}
+
+/** A write that failed half way is made again, so a line may stand twice. */
+function wholeBatches(lines: readonly LogLine[]): ChangeBatch[] {
+  return [...groupBy(lines, ({ from, to }) => `${from} ${to}`).values()].flatMap((own) => {
+    const parts = [...new Map(own.map((line) => [line.part, line])).values()];
+    const [first] = parts;
+    return first?.parts === parts.length
+      ? { ...first, records: concatenated(parts.map(({ records }) => records)) }
+      : [];
+  });
 }
 
 /** A file of the log. Its lines start at its revision. */
@@ -82,14 +102,21 @@ export interface Replay {
 }
 
 /** What the log holds after a revision. `known` is the latest revision that the book is known to have reached. */
-export function replayOf(batches: readonly ChangeBatch[], after: number, known: number): Replay {
+export async function replayOf(
+  lines: readonly LogLine[],
+  after: number,
+  known: number,
+  pause: Pause,
+): Promise<Replay> {
   const records = new Map<string, RecordState>();
-  const due = batches.filter(({ to }) => to > after).sort((a, b) => a.to - b.to);
+  const due = wholeBatches(lines)
+    .filter(({ to }) => to > after)
+    .sort((a, b) => a.to - b.to);
   let [revision, missing] = [after, 0];
   for (const batch of due) {
     missing += Math.max(0, batch.from - revision);
     revision = batch.to;
-    for (const record of batch.records) records.set(`${record[0]} ${record[1]}`, record);
+    await inSteps(batch.records, pause, (record) => records.set(`${record[0]} ${record[1]}`, record));
   }
   return {
     records: [...records.values()],

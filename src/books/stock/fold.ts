@@ -85,12 +85,11 @@ function take(change: StockChange, step: StockStep, state: StockState, batchCost
   }
 }
 
-/** Works out the movements of steps that are in entry order. */
-export function foldStock(
-  changes: readonly StockChange[],
+/** Works out movements. Give `add` the steps in entry order. */
+export function stockFold(
   items: ReadonlyMap<string, FoldedItem>,
   stored: StoredStock = { movements: [], days: [] },
-): Folded {
+): Folded & { add(change: StockChange): void } {
   const states = new Map<string, StockState>();
   const batchCosts = new Map<number, Thousandths>();
   const folded: Folded = { movements: [], sameDayQuestions: [] };
@@ -105,10 +104,10 @@ export function foldStock(
 
   stored.movements.forEach(remember);
   for (const [itemId, day, delta] of stored.days) states.get(itemId)?.changeOn(day, delta);
-  for (const change of changes) {
+  function add(change: StockChange): void {
     const item = items.get(change.itemId);
     const state = states.get(change.itemId);
-    if (!item || !state || !applies(change, item)) continue;
+    if (!item || !state || !applies(change, item)) return;
     const step = new StockStep(change, state);
     take(change, step, state, batchCosts.get(change.seq) ?? 0);
     for (const movement of step.finish()) {
@@ -119,5 +118,5 @@ export function foldStock(
     if (step.question && item.kind === 'stock')
       folded.sameDayQuestions.push({ change, about: step.question });
   }
-  return folded;
+  return { ...folded, add };
 }

@@ -4,6 +4,7 @@ import { currencyDigits } from '@/books/numbers/currency';
 import { MAX_FORECASTS } from '@/books/plan/records';
 import { BUILT_IN } from '@/books/records/kinds';
 import { FORMAT } from '@/books/records/tables';
+import type { Pause } from '@/books/steps';
 import { isObject } from './decimals';
 import { BadFile } from './fault';
 import { plainStock, type PlainStock } from './plainStock';
@@ -142,8 +143,15 @@ function checkVersion(rest: Record<string, unknown>): void {
   if (rest.version !== BACKUP_VERSION) throw new BadFile('notABackup');
 }
 
-/** Reads a whole file and writes nothing. Throws a BadFile that names the first fault. */
-export async function inspectBackup(source: Source, onProgress?: Progress): Promise<Inspected> {
+/**
+ * Reads a whole file and writes nothing. Throws a BadFile that names the first fault. A file with only the
+ * specification's keys has more work once it is read, which calls `pause`.
+ */
+export async function inspectBackup(
+  source: Source,
+  onProgress?: Progress,
+  pause: Pause = async () => undefined,
+): Promise<Inspected> {
   if (source.size > MAX_BACKUP_BYTES) throw new BadFile('tooBig');
   const found = new Inspection();
   let rest: Record<string, unknown> = {};
@@ -198,6 +206,8 @@ export async function inspectBackup(source: Source, onProgress?: Progress): Prom
     lengths: found.seen,
     format,
     exportedAt: typeof rest.exportedAt === 'string' ? rest.exportedAt : '',
-    plain: full ? null : plainStock(found.transactions, found.movements, small.items, stamps),
+    plain: full
+      ? null
+      : await plainStock(found.transactions, found.movements, small.items, stamps, () => pause(1)),
   };
 }

@@ -1,9 +1,11 @@
 import { compareDays, type Day } from '@/books/calendar/day';
 import { groupBy } from '@/books/collections';
 import { entrySchema, type StockEntry } from '@/books/entries/entry';
+import { check } from '@/books/records/fields';
 import { newId } from '@/books/records/id';
-import { stockChangesOf } from '@/books/stock/changes';
-import { foldStock } from '@/books/stock/fold';
+import { inSteps, type Pause } from '@/books/steps';
+import { stockChangesOf, type StockChange } from '@/books/stock/changes';
+import { stockFold } from '@/books/stock/fold';
 import { entryOfPlain, type FileItem, type PlainMovement, type PlainTransaction } from './records';
 
 // A file with only the specification's keys has movements, and no entry order or stock events. This works them out.
@@ -71,23 +73,27 @@ function withoutClamps(happenings: readonly Happening[]): Happening[] {
   });
 }
 
-export function plainStock(
+export async function plainStock(
   transactions: readonly PlainTransaction[],
   movements: readonly PlainMovement[],
   items: readonly FileItem[],
   { startDate, digits, now }: { startDate: Day; digits: number; now: string },
-): PlainStock {
-  const ordered = [...transactions]
-    .sort((a, b) => compareDays(a.createdAt ?? now, b.createdAt ?? now))
-    .map((transaction, place): Placed => ({ transaction, place }));
+  pause: Pause,
+): Promise<PlainStock> {
+  const sorted = [...transactions].sort((a, b) => compareDays(a.createdAt ?? now, b.createdAt ?? now));
+  await pause(0);
+  const ordered = sorted.map((transaction, place): Placed => ({ transaction, place }));
+  await pause(0);
   const trades = groupBy(ordered, ({ transaction: { type, quantity, itemId } }) =>
     quantity !== null && (type === 'sale' || type === 'purchase') ? itemId : null,
   );
+  await pause(0);
   const movementsOf = groupBy(movements, ({ itemId }) => itemId);
   const before: { place: number; event: StockEntry }[] = [];
   let adjusted = 0;
 
   for (const item of items) {
+    await pause(0);
     const happenings = withoutClamps(
       merge(item, item.kind === 'asset' ? [] : (trades.get(item.id) ?? []), movementsOf.get(item.id) ?? []),
     );
@@ -120,13 +126,13 @@ export function plainStock(
       before.push({ place, event: made });
       return made;
     }
-    const steps = happenings.flatMap((happening, index) => {
+    function changesOf(happening: Happening, index: number): StockChange[] {
       const { date } = 'transaction' in happening ? happening.transaction : happening;
       if (date > lastDate) lastDate = date;
       if ('transaction' in happening) {
         place = happening.place + 1;
         return stockChangesOf(
-          entrySchema.parse({ ...entryOfPlain(happening.transaction), ...blank, seq: index + 1 }),
+          check(entrySchema, { ...entryOfPlain(happening.transaction), ...blank, seq: index + 1 }),
         );
       }
       return stockChangesOf({
@@ -139,20 +145,24 @@ export function plainStock(
         ),
         seq: index + 1,
       });
-    });
-    const missing =
-      item.quantity - (foldStock(steps, new Map([[item.id, item]])).movements.pop()?.quantity ?? 0);
+    }
+    const fold = stockFold(new Map([[item.id, item]]));
+    await inSteps(happenings, pause, (happening, index) => changesOf(happening, index).forEach(fold.add));
+    const missing = item.quantity - (fold.movements.pop()?.quantity ?? 0);
     if (missing === 0) continue;
-    event(newId(), steps.length === 0 ? 'opening' : 'adjust', lastDate, missing);
+    event(newId(), happenings.length === 0 ? 'opening' : 'adjust', lastDate, missing);
     adjusted += 1;
   }
 
   const seqs = new Map<string, number>();
-  const all = [...before, ...ordered].sort(
-    (a, b) => a.place - b.place || Number('transaction' in a) - Number('transaction' in b),
-  );
-  all.forEach((record, index) =>
-    'event' in record ? (record.event.seq = index + 1) : seqs.set(record.transaction.id, index + 1),
-  );
+  await pause(0);
+  before.sort((a, b) => a.place - b.place);
+  // An event goes before the transaction that has its place.
+  before.forEach(({ place, event }, earlier) => (event.seq = place + earlier + 1));
+  let passed = 0;
+  await inSteps(ordered, pause, ({ transaction, place }) => {
+    while ((before[passed]?.place ?? Infinity) <= place) passed += 1;
+    seqs.set(transaction.id, place + passed + 1);
+  });
   return { seqs, events: before.map(({ event }) => event), adjusted };
 }

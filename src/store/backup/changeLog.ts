@@ -1,22 +1,25 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { sql } from 'drizzle-orm';
 import { strToU8 } from 'fflate';
 import pLimit from 'p-limit';
+import { sum } from '@/books/numbers/money';
 import type { RecordState, TableName } from '@/books/records/tables';
 import {
-  batchOf,
-  lineOf,
+  readLine,
   replayOf,
   segmentName,
   segmentsAfter,
   segmentsAmong,
   segmentsToKeep,
-  type ChangeBatch,
+  textOfLine,
+  type LogLine,
   type Replay,
   type Segment,
 } from '@/books/safety/changeLog';
 import type { Version } from '@/books/safety/copies';
-import { inParts } from '@/books/steps';
+import { inParts, type Pause } from '@/books/steps';
 import { vault } from '@/platform/files/vault';
+import { pausing } from '@/platform/pausing';
 import { preferences } from '@/platform/preferences';
 import type { Book, Db } from '../database/book';
 import { statement, type Param } from '../database/prepared';
@@ -28,6 +31,8 @@ import { summaryOf, type Summary } from './summary';
 /** The latest version that the book reached. It is kept apart from the log, so that a log which lost its end shows it. */
 const REACHED_KEY = 'reached';
 const MAX_SEGMENT_BYTES = 64 * 1024;
+/** So many are written or read without holding the screen. */
+const LINE_RECORDS = 500;
 
 /** Nothing is logged while the log is being replayed or removed. */
 export const withLog = pLimit(1);
@@ -45,28 +50,39 @@ const undoneBackTo = statement(
     where id > ${after} and not exists (select 1 from actions earlier where earlier.id = actions.id - 1)`,
 );
 
+/** The lines for the actions after one revision, up to another. */
+interface Batch {
+  from: number;
+  to: number;
+  bytes: Uint8Array;
+}
+
 /** The undo log names the records that have changed, and keeps an action until it is in this log. */
-async function batchAfter(
-  db: Db,
-  logged: number,
-  { revision, entries, cash }: Summary,
-): Promise<ChangeBatch> {
-  const [[from = revision] = []] = await undoneBackTo<[number]>(db, logged);
-  const records: RecordState[] = [];
-  for (const [table, list] of await changedIds<[TableName, string]>(db, logged)) {
-    for (const ids of inParts(JSON.parse(list) as string[])) {
-      const found = new Map((await findRecords(db, table, ids)).map((record) => [record.id, record]));
-      for (const id of ids) records.push([table, id, found.get(id) ?? null] as RecordState);
-    }
-  }
-  return {
-    from: records.length === 0 ? revision : from,
-    to: revision,
+async function batchAfter(db: Db, logged: number, { revision: to, entries, cash }: Summary): Promise<Batch> {
+  const [[known = to] = []] = await undoneBackTo<[number]>(db, logged);
+  const changed = (await changedIds<[TableName, string]>(db, logged)).flatMap(([table, list]) =>
+    inParts(JSON.parse(list) as string[], LINE_RECORDS).map((ids) => ({ table, ids })),
+  );
+  const isSmall = sum(changed.map(({ ids }) => ids.length)) <= LINE_RECORDS;
+  const parts = isSmall ? [changed] : inParts(changed, 1);
+  const head = {
+    from: changed.length === 0 ? to : known,
+    to,
     time: Date.now(),
     entries,
     cash,
-    records,
+    parts: parts.length,
   };
+  const lines: Uint8Array[] = [];
+  for (const part of parts) {
+    const records: RecordState[] = [];
+    for (const { table, ids } of part) {
+      const found = new Map((await findRecords(db, table, ids)).map((record) => [record.id, record]));
+      for (const id of ids) records.push([table, id, found.get(id) ?? null] as RecordState);
+    }
+    lines.push(strToU8(textOfLine({ ...head, part: lines.length + 1, records })));
+  }
+  return { from: head.from, to, bytes: concatBytes(...lines) };
 }
 
 /** Adds to the log all that the book has done since the last call. Gives false if some of that was no longer known. */
@@ -86,7 +102,7 @@ export function logChanges(book: Book): Promise<boolean> {
 
     const open = openSegments.get(book);
     const segment = open?.base === now.base ? open : { base: now.base, revision: batch.from, bytes: 0 };
-    const bytes = strToU8(lineOf(batch));
+    const { bytes } = batch;
     await vault.changes.append(segmentName(segment), bytes);
     const whole = batch.from === book.logged;
     book.logged = batch.to;
@@ -100,10 +116,10 @@ export function logChanges(book: Book): Promise<boolean> {
 
 async function linesIn({ name }: Segment): Promise<string[]> {
   const decoder = new TextDecoder();
-  let text = '';
+  const lines = [''];
   for await (const chunk of (await vault.changes.open(name)).chunks())
-    text += decoder.decode(chunk, { stream: true });
-  return text.split('\n');
+    lines.push(...(lines.pop() + decoder.decode(chunk, { stream: true })).split('\n'));
+  return lines;
 }
 
 async function listSegments(): Promise<Segment[]> {
@@ -113,9 +129,9 @@ async function listSegments(): Promise<Segment[]> {
 /** Where the log ends. */
 export async function endOfLog(): Promise<Version | undefined> {
   const last = (await listSegments()).pop();
-  for (const line of last ? (await linesIn(last)).reverse() : []) {
-    const batch = batchOf(line);
-    if (last && batch) return { base: last.base, revision: batch.to };
+  for (const text of last ? (await linesIn(last)).reverse() : []) {
+    const line = readLine(text);
+    if (last && line && line.part === line.parts) return { base: last.base, revision: line.to };
   }
   return last;
 }
@@ -126,11 +142,14 @@ export async function lastReached(): Promise<Version | undefined> {
 
 /** What the log holds after a version. `known` is the latest revision that its book is known to have reached. */
 export async function readLog(after: Version, known = 0): Promise<Replay> {
-  const batches: ChangeBatch[] = [];
+  const [lines, pause]: [LogLine[], Pause] = [[], pausing()];
   const segments = segmentsAfter(await listSegments(), after);
   for (const segment of segments)
-    for (const line of await linesIn(segment)) batches.push(...[batchOf(line) ?? []].flat());
-  return replayOf(batches, after.revision, Math.max(known, ...segments.map(({ revision }) => revision)));
+    for (const text of await linesIn(segment)) {
+      lines.push(...[readLine(text) ?? []].flat());
+      await pause(0);
+    }
+  return replayOf(lines, after.revision, Math.max(known, ...segments.map(({ revision }) => revision)), pause);
 }
 
 export function thinLog(copies: readonly Version[], currentBase: number): Promise<void> {

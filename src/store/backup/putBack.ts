@@ -1,3 +1,4 @@
+import { concatenated, groupBy } from '@/books/collections';
 import { ValidationError } from '@/books/errors';
 import { TABLE_NAMES, type RecordState } from '@/books/records/tables';
 import { putBack } from '../commands/undo';
@@ -6,14 +7,11 @@ import { perform } from '../database/perform';
 
 /** Each after those that it may refer to. */
 function inOrder(records: readonly RecordState[]): RecordState[] {
-  const place = ([table, , record]: RecordState): number[] =>
-    record
-      ? [1, TABLE_NAMES.indexOf(table), 'seq' in record ? record.seq : 0]
-      : [0, -TABLE_NAMES.indexOf(table), 0];
-  return records
-    .map((record) => ({ record, place: place(record) }))
-    .sort((a, b) => a.place.reduce((order, part, at) => order || part - (b.place[at] ?? 0), 0))
-    .map(({ record }) => record);
+  const tables = groupBy(records, ([table, , record]) => (record ? table : `gone ${table}`));
+  const order = [...TABLE_NAMES.map((name) => `gone ${name}`).reverse(), ...TABLE_NAMES];
+  const seqOf = (state: RecordState): number => (state[2] && 'seq' in state[2] ? state[2].seq : 0);
+  tables.get('entries')?.sort((a, b) => seqOf(a) - seqOf(b));
+  return concatenated(order.map((key) => tables.get(key) ?? []));
 }
 
 /**

@@ -99,6 +99,37 @@ test('a database that is lost or has fallen behind comes back whole, even if the
   }
 });
 
+test('a large action is logged in several lines, and comes back whole or not at all', async () => {
+  const shop = await newBook();
+  shop.book.logged = 0;
+  await makeCopy(shop.book, 'auto');
+  const id = await shop.record('sale', 1);
+  await logChanges(shop.book);
+  const before = await shop.contents();
+  await shop.act(async (writer) => {
+    const sale = await writer.get('entries', id);
+    await writer.put(
+      'entries',
+      Array.from({ length: 1200 }, (_, place) => ({ ...sale, id: `many${place}`, seq: undefined })),
+    );
+  });
+  await logChanges(shop.book);
+  const [saved, kept] = [new Map(disk), new Map(stored)];
+  expect(await (await started(shop.today)).shop.contents()).toEqual(await shop.contents());
+
+  for (const [now, then] of [
+    [disk, saved],
+    [stored, kept],
+  ]) {
+    now.clear();
+    for (const [key, value] of then) now.set(key, value);
+  }
+  const log = Buffer.from(disk.get(filesIn('changes')[0]));
+  disk.set(filesIn('changes')[0], log.fill(55, log.indexOf('many700'), log.indexOf('many700') + 3));
+  const { shop: found, missing } = await started(shop.today);
+  expect({ missing, ...(await found.contents()) }).toEqual({ missing: 1, ...before });
+});
+
 test('with the log damaged as well, the books are whole or say that changes are missing', async () => {
   let accounted = 0;
   for (let seed = 100; seed < 116; seed += 1) {

@@ -7,6 +7,8 @@ import {
   type RecordState,
   type TableName,
 } from '@/books/records/tables';
+import { inSteps } from '@/books/steps';
+import { pausing } from '@/platform/pausing';
 import { actions } from '../database/schema';
 import { releaseAction, undoRecords } from '../database/undoLog';
 import type { Writer } from '../database/writer';
@@ -17,16 +19,15 @@ import { withItemsAsTheyAre } from './prices';
 /** Makes records what they once were, with their stamps and their places in entry order. Null removes one. */
 export async function putBack(writer: Writer, all: readonly RecordState[]): Promise<void> {
   writer.undoing = true;
-  for (const name of TABLE_NAMES) {
-    const records = all.filter(([table]) => table === name);
-    await writer.remove(
-      name,
-      records.flatMap(([, id, record]) => (record ? [] : id)),
-    );
-    await writer.put(
-      name,
-      records.flatMap(([, , record]): NewRecord<TableName>[] => (record ? [record] : [])),
-    );
+  const tables = new Map(
+    TABLE_NAMES.map((name) => [name, { gone: [] as string[], back: [] as NewRecord<TableName>[] }]),
+  );
+  await inSteps(all, pausing(), ([name, id, record]) =>
+    record ? tables.get(name)?.back.push(record) : tables.get(name)?.gone.push(id),
+  );
+  for (const [name, { gone, back }] of tables) {
+    await writer.remove(name, gone);
+    await writer.put(name, back);
   }
 }
 

@@ -14,7 +14,7 @@ export function consistentReader(book: Pick<Book, 'read'>, revision: number): Bo
 }
 
 /** So many places in entry order are worked on at once, which bounds memory and the time between two frames. */
-export const WINDOW = 2500;
+const WINDOW = 2500;
 
 export function* seqWindows(
   from: number,

@@ -1,7 +1,8 @@
 import { asc, eq, sql } from 'drizzle-orm';
 import { addDays, type Day } from '@/books/calendar/day';
 import { FORMAT, TABLE_NAMES, type RecordState } from '@/books/records/tables';
-import { inParts } from '@/books/steps';
+import { inParts, type Pause } from '@/books/steps';
+import { pausing } from '@/platform/pausing';
 import type { Db } from './book';
 import { statement, type Param } from './prepared';
 import { actions, undoParts } from './schema';
@@ -9,9 +10,6 @@ import { insertRows } from './sql';
 import type { Writer } from './writer';
 
 export type Kept = NonNullable<(typeof actions.$inferSelect)['kept']>;
-
-/** Each record is as it was before the action. */
-export type UndoRecord = RecordState;
 
 export const KEPT_DAYS = 30;
 
@@ -56,7 +54,12 @@ export async function undoRecords(db: Db, actionId: number): Promise<RecordState
     .from(undoParts)
     .where(eq(undoParts.actionId, actionId))
     .orderBy(asc(undoParts.part));
-  return parts.flatMap(({ records }) => JSON.parse(records) as RecordState[]);
+  const [all, pause]: [RecordState[], Pause] = [[], pausing()];
+  for (const { records } of parts) {
+    if (all.length > 0) await pause(0);
+    all.push(...(JSON.parse(records) as RecordState[]));
+  }
+  return all;
 }
 
 /** Whether a recently deleted record, which may yet come back, refers to this account, category or item. */

@@ -18,6 +18,9 @@ const { entries: rows, stockEvents: events } = FORMAT1_WORK;
 type Row = typeof rows.$inferSelect;
 type Converted = [entry: NewEntry, deletedBy: number | null];
 
+/** Drizzle fills in these wide rows slowly, so fewer are read at once than elsewhere. */
+const WINDOW = 500;
+
 const REFUNDED = sql`select refundOf from format1Rows where refundOf is not null`;
 const IS_DAY_TOTAL = sql`origin = 'dayTotal' and type = 'sale' and itemId is null and id not in (${REFUNDED})`;
 
@@ -94,7 +97,7 @@ async function convertAll(writer: Writer, onProgress: Progress): Promise<Map<num
   const [[lastSeq = 0] = []] = await db.values<[number]>(
     sql`select max(coalesce((select max(seq) from ${rows}), 0), coalesce((select max(seq) from ${events}), 0))`,
   );
-  for (const [first, last] of seqWindows(1, lastSeq)) {
+  for (const [first, last] of seqWindows(1, lastSeq, WINDOW)) {
     const happened = await db
       .select()
       .from(events)

@@ -4,11 +4,11 @@ import { FIRST_DAY } from '@/books/calendar/day';
 import { isRefund, type Entry } from '@/books/entries/entry';
 import { ValidationError } from '@/books/errors';
 import { Tally } from '@/books/figures/totals';
-import { inParts, inSteps } from '@/books/steps';
+import { inSteps } from '@/books/steps';
 import { stockChangesOf, type StockChange } from '@/books/stock/changes';
 import { pausing } from '@/platform/pausing';
 import type { Db } from '../database/book';
-import { WINDOW } from '../database/paging';
+
 import {
   balances,
   dayNotes,
@@ -34,7 +34,7 @@ import { updateDues } from './dues';
 import { addPostings, linkItems, removePostings, unlinkItems } from './postings';
 import { reachBack, StockRefold, type Refolds } from './stock';
 import { askAboutStock, checkEquipmentDates } from './stockQuestions';
-import { storeDays, storeTally } from './tally';
+import { storeTally } from './tally';
 import { inWindows } from './windows';
 
 // All that is worked out from the records: postings, stock movements, running totals and the search index.
@@ -145,6 +145,16 @@ class Derivation {
     await unlinkItems(this.db, some, originalOf);
   }
 
+  inParts(
+    all: readonly Entry[],
+    onProgress: Progress,
+    work: (part: Entry[]) => Promise<void>,
+  ): Promise<void> {
+    return inWindows(this.db, this.tally, [1, all.length], onProgress, (first, last) =>
+      work(all.slice(first - 1, last)),
+    );
+  }
+
   /** Posts and folds the entries at the end of the book in one pass, so that each day's totals are written once. */
   async append(
     places: [number, number],
@@ -177,27 +187,25 @@ export async function derive(writer: Writer, onProgress = IGNORED): Promise<Tall
   const both = before.concat(after);
 
   await storeOpenings(db, changes.accounts, tally, touched);
-  for (const part of inParts(before, WINDOW)) {
-    await work.unpost(part, originalBefore);
-    if (before.length > WINDOW) await storeDays(db, tally);
-  }
-  for (const part of inParts(
-    after.filter((entry) => entry.seq < firstNewSeq || isPurchase(entry)),
-    WINDOW,
-  )) {
-    await work.post(part, originalAfter);
-    if (after.length > WINDOW) await storeDays(db, tally);
-  }
+  const early = after.filter((entry) => entry.seq < firstNewSeq || isPurchase(entry));
+  // Each stage has a share of the progress by how many entries it may go through.
+  const whole = before.length + early.length + lastSeq;
+  const [unposted, posted, refolded] = [
+    before.length / whole,
+    (before.length + early.length) / whole,
+    1 - (lastSeq - firstNewSeq + 1) / whole,
+  ];
+  await work.inParts(before, stage(onProgress, 0, unposted), (part) => work.unpost(part, originalBefore));
+  await work.inParts(early, stage(onProgress, unposted, posted), (part) => work.post(part, originalAfter));
   const stock = new StockRefold(db, await refoldsFor(db, changed, changes.items), tally);
-  const oldShare = (firstNewSeq - 1) / Math.max(1, lastSeq);
-  await stock.upTo(firstNewSeq - 1, stage(onProgress, 0, oldShare));
+  await stock.upTo(firstNewSeq - 1, stage(onProgress, posted, refolded));
   const added: Entry[] = [];
   for (const entry of after) if (entry.seq >= firstNewSeq) added[entry.seq - firstNewSeq] = entry;
   await work.append(
     [firstNewSeq, lastSeq],
     (first, last) => added.slice(first - firstNewSeq, last - firstNewSeq + 1).filter(Boolean),
     stock,
-    stage(onProgress, oldShare, 1),
+    stage(onProgress, refolded, 1),
   );
 
   await inSteps(both, pausing(), (entry) => touched.addEntry(entry));

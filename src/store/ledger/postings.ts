@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Entry } from '@/books/entries/entry';
 import { ValidationError } from '@/books/errors';
 import type { Tally } from '@/books/figures/totals';
@@ -11,8 +11,9 @@ import type { TagKind } from '@/books/records/tag';
 import { inParts } from '@/books/steps';
 import { itemsOf } from '@/books/stock/changes';
 import type { Db } from '../database/book';
-import { prepared, statement, type Param } from '../database/prepared';
+import { statement, type Param } from '../database/prepared';
 import { accounts, entries, entryItems, items, postings, tags } from '../database/schema';
+import { finder } from '../database/selected';
 import { each, insertRows, isOneOf } from '../database/sql';
 import { entriesWhere, originalsOf, type Originals } from '../queries/entries';
 
@@ -101,12 +102,15 @@ export async function addPostings(
   return added;
 }
 
-const deletePostings = prepared((db, seqs: Param<readonly number[]>) =>
-  db.delete(postings).where(isOneOf(postings.seq, seqs)).returning(),
-);
+const fromPostings = (seqs: Param<readonly number[]>): SQL =>
+  sql`from postings where ${isOneOf(postings.seq, seqs)}`;
+const findPostings = finder(getTableColumns(postings), fromPostings);
+const deletePostings = statement((seqs: Param<readonly number[]>) => sql`delete ${fromPostings(seqs)}`);
 
 export async function removePostings(db: Db, seqs: readonly number[], tally: Tally): Promise<EntryPosting[]> {
-  const removed = seqs.length === 0 ? [] : await deletePostings(db, seqs);
+  if (seqs.length === 0) return [];
+  const removed = await findPostings(db, seqs);
+  await deletePostings(db, seqs);
   for (const each of removed) tally.addPosting(each, -1);
   return removed;
 }

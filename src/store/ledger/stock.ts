@@ -1,15 +1,16 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { stage, type Progress } from '@/books/bytes';
 import type { Batch, Entry } from '@/books/entries/entry';
 import type { Tally } from '@/books/figures/totals';
 import type { ItemKind } from '@/books/records/kinds';
 import { stockChangesOf, type StockChange } from '@/books/stock/changes';
-import { foldStock, type FoldedItem, type SameDayQuestion } from '@/books/stock/fold';
+import { stockFold, type FoldedItem, type SameDayQuestion } from '@/books/stock/fold';
 import type { Movement } from '@/books/stock/movement';
 import type { Goods } from '@/books/stock/stockState';
 import type { Db } from '../database/book';
-import { prepared, statement, type Param } from '../database/prepared';
+import { statement, type Param } from '../database/prepared';
 import { entryItems, items, movements } from '../database/schema';
+import { finder } from '../database/selected';
 import { each, insertRows, isOneOf } from '../database/sql';
 import { entryFinder, originalsOf, type Originals } from '../queries/entries';
 import { loadStockState } from './stockState';
@@ -41,14 +42,14 @@ const entriesIn = entryFinder(
     sql`seq in (select seq from entryItems where ${isOneOf(entryItems.itemId, ids)} and seq between ${first} and ${last})`,
 );
 
-const removeMovements = prepared((db, starts: Param<[itemId: string, seq: number][]>, last: Param<number>) =>
-  db
-    .delete(movements)
-    .where(
-      sql`(itemId, seq, step) in (select old.itemId, old.seq, old.step from ${each(starts)} start
-        cross join movements old on old.itemId = start.value->>0 and old.seq between start.value->>1 and ${last})`,
-    )
-    .returning(),
+type Starts = Param<[itemId: string, seq: number][]>;
+
+const fromMovements = (starts: Starts, last: Param<number>): SQL =>
+  sql`from movements where (itemId, seq, step) in (select old.itemId, old.seq, old.step from ${each(starts)} start
+    cross join movements old on old.itemId = start.value->>0 and old.seq between start.value->>1 and ${last})`;
+const findMovements = finder(getTableColumns(movements), fromMovements);
+const deleteMovements = statement(
+  (starts: Starts, last: Param<number>) => sql`delete ${fromMovements(starts, last)}`,
 );
 
 // Only a fold that starts from nothing needs the stand-in, since every movement carries the cost on.
@@ -142,7 +143,8 @@ export class StockRefold implements Refolded {
     for (const entry of next)
       for (const change of stockChangesOf(entry, originalOf(entry)))
         if (change.seq >= (this.refolds.get(change.itemId) ?? Infinity)) changes.push(change);
-    const folded = foldStock(changes, this.items, await loadStockState(this.db, changes, last));
+    const folded = stockFold(this.items, await loadStockState(this.db, changes, last));
+    changes.forEach(folded.add);
     for (const movement of folded.movements) this.account(movement, 1);
     this.sameDayQuestions.push(...folded.sameDayQuestions);
     await insertRows(this.db, movements, folded.movements);
@@ -156,7 +158,8 @@ export class StockRefold implements Refolded {
     const starts = [...this.refolds]
       .map(([id, start]): [string, number] => [id, Math.max(start, first)])
       .filter(([, start]) => start <= last);
-    for (const movement of await removeMovements(this.db, starts, last)) this.account(movement, -1);
+    for (const movement of await findMovements(this.db, starts, last)) this.account(movement, -1);
+    await deleteMovements(this.db, starts, last);
   }
 
   private account(movement: Movement, sign: number): void {

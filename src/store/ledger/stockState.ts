@@ -1,11 +1,12 @@
-import { asc, sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { Day } from '@/books/calendar/day';
 import type { StockChange } from '@/books/stock/changes';
 import type { StoredStock } from '@/books/stock/fold';
 import { STOCKING } from '@/books/stock/movement';
 import type { Db } from '../database/book';
-import { prepared, statement, type Param } from '../database/prepared';
+import { statement, type Param } from '../database/prepared';
 import { movements } from '../database/schema';
+import { finder } from '../database/selected';
 import { each, isOneOf } from '../database/sql';
 
 /** For each item, the day of its earliest step. */
@@ -18,9 +19,9 @@ function earliestOf(changes: readonly StockChange[]): Earliest {
   return earliest;
 }
 
-const relevantMovements = prepared(
+const relevantMovements = finder(
+  getTableColumns(movements),
   (
-    db,
     all: Param<Earliest>,
     arriving: Param<Earliest>,
     counted: Param<string[]>,
@@ -38,11 +39,7 @@ const relevantMovements = prepared(
         on itemId = arrival.value->>0 and date >= arrival.value->>1 and kind in ('shortfall', 'cover')
       union all select value->>0, value->>1 from ${each(sales)}
       union all select itemId, seq from ${each(concerned)} record cross join movements on about = record.value`;
-    return db
-      .select()
-      .from(movements)
-      .where(sql`(itemId, seq) in (select * from (${wanted})) and +seq <= ${last}`)
-      .orderBy(asc(movements.seq), asc(movements.step));
+    return sql`from movements where (itemId, seq) in (select * from (${wanted})) and +seq <= ${last} order by seq, step`;
   },
 );
 

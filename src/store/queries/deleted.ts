@@ -8,9 +8,10 @@ import type { Thousandths } from '@/books/numbers/money';
 import { orderTitle } from '@/books/promises/order';
 import { orderOfEntry } from '@/books/promises/orderIds';
 import type { Repeat } from '@/books/promises/repeat';
+import type { RecordState } from '@/books/records/tables';
 import type { Db } from '../database/book';
 import { actions, undoParts } from '../database/schema';
-import { KEPT_DAYS, type UndoRecord } from '../database/undoLog';
+import { KEPT_DAYS } from '../database/undoLog';
 import { postingsFor } from '../ledger/postings';
 import { importSummary, type ImportSummary } from '../sheets/summary';
 import { getEntry } from './entries';
@@ -40,7 +41,7 @@ async function asListed(db: Db, entry: Entry, deleted: readonly Entry[]): Promis
   return (await withNames(db, [{ ...entry, stated, postings }])).flatMap(asOneRow)[0];
 }
 
-function entriesAmong(records: readonly UndoRecord[]): Entry[] {
+function entriesAmong(records: readonly RecordState[]): Entry[] {
   return records
     .flatMap(([table, , record]) => (table === 'entries' && record ? record : []))
     .sort((a, b) => a.seq - b.seq);
@@ -53,7 +54,7 @@ async function repeatName(db: Db, { name, categoryId, toAccountId }: Repeat): Pr
 
 async function describe(
   db: Db,
-  removed: readonly UndoRecord[],
+  removed: readonly RecordState[],
   all: readonly Entry[],
 ): Promise<Described | undefined> {
   const [first] = entriesAmong(removed);
@@ -86,7 +87,7 @@ export async function recentlyDeleted(db: Db, today: Day): Promise<Deleted[]> {
     .where(and(isNotNull(actions.kept), gte(actions.day, addDays(today, -KEPT_DAYS))))
     .orderBy(desc(actions.id));
   const removed = kept.map(({ why, records }) =>
-    why === 'imported' ? null : (JSON.parse(records) as UndoRecord[]),
+    why === 'imported' ? null : (JSON.parse(records) as RecordState[]),
   );
   const all = entriesAmong(removed.flatMap((records) => records ?? []));
   const described = await Promise.all(

@@ -1,4 +1,4 @@
-import { asc, between, eq, sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
 import { addMonths, monthOf, monthRange, type Day, type DayRange } from '@/books/calendar/day';
 import { groupBy } from '@/books/collections';
@@ -10,12 +10,27 @@ import type { Translator } from '@/i18n/translator';
 import { summaryOf } from '../backup/summary';
 import type { Book } from '../database/book';
 import { consistentReader, seqWindows } from '../database/paging';
+import type { Param } from '../database/prepared';
 import { entries, movements, postings } from '../database/schema';
+import { finder } from '../database/selected';
 import { equipmentHistories } from '../queries/equipment';
 import { accountsWhere, getProfile, itemsWhere, listCategories } from '../queries/lookups';
 import { withDays } from '../queries/lots';
 import { ShelfEstimate } from '../queries/shelfEstimate';
 import { allTags } from '../queries/tags';
+
+const PAGE = 500;
+
+const postingsBetween = finder(
+  { ...getTableColumns(postings), note: entries.note },
+  (first: Param<number>, last: Param<number>) =>
+    sql`from postings join entries using (seq) where postings.seq between ${first} and ${last} order by postings.seq, part, leg`,
+);
+const movementsBetween = finder(
+  getTableColumns(movements),
+  (first: Param<number>, last: Param<number>) =>
+    sql`from movements where itemId in (select id from items) and seq between ${first} and ${last}`,
+);
 
 /** The whole book as a journal, in parts. Equipment wears up to `until`, and each month ends with its estimate. */
 export async function* journalText(
@@ -39,31 +54,12 @@ export async function* journalText(
     journal.header(profile?.name ?? '') +
     accounts.map((account) => journal.opening(account, profile?.startDate ?? until)).join('')
   );
-  for (const [first, last] of seqWindows(1, lastSeq)) {
-    const made = await read((db) =>
-      db
-        .select({ posting: postings, note: entries.note })
-        .from(postings)
-        .innerJoin(entries, eq(entries.seq, postings.seq))
-        .where(between(postings.seq, first, last))
-        .orderBy(asc(postings.seq), asc(postings.part), asc(postings.leg)),
-    );
-    const moved = await read((db) =>
-      db
-        .select()
-        .from(movements)
-        .where(sql`itemId in (select id from items) and seq between ${first} and ${last}`),
-    );
+  for (const [first, last] of seqWindows(1, lastSeq, PAGE)) {
+    const made = await read((db) => postingsBetween(db, first, last));
+    const moved = await read((db) => movementsBetween(db, first, last));
     const texts = [
-      ...[...groupBy(made, ({ posting }) => posting.seq)].map(
-        ([seq, own]) =>
-          [
-            seq,
-            journal.entry(
-              own.map(({ posting }) => posting),
-              own[0]?.note ?? '',
-            ),
-          ] as const,
+      ...[...groupBy(made, ({ seq }) => seq)].map(
+        ([seq, own]) => [seq, journal.entry(own, own[0]?.note ?? '')] as const,
       ),
       ...moved.map((movement) => [movement.seq, journal.movement(movement)] as const),
     ];

@@ -1,7 +1,7 @@
 import type { Day } from '@/books/calendar/day';
 import type { Thousandths } from '@/books/numbers/money';
 import { newId } from '@/books/records/id';
-import type { UndoRecord } from '../database/undoLog';
+import type { RecordState } from '@/books/records/tables';
 import type { Writer } from '../database/writer';
 
 /** What an import did to a record, apart from adding it: to the start date, or to an account's opening. */
@@ -23,8 +23,8 @@ export function noteMoved(writer: Writer, moved: readonly Moved[]): Promise<void
   );
 }
 
-/** What the import with these undo records moved. */
-export async function movedBy(writer: Writer, records: readonly UndoRecord[]): Promise<Moved[]> {
-  const ids = records.flatMap(([table, id]) => (table === 'memos' && id.startsWith(PREFIX) ? id : []));
+/** What the import with these undo records of memos moved. */
+export async function movedBy(writer: Writer, records: readonly RecordState[]): Promise<Moved[]> {
+  const ids = records.flatMap(([, id]) => (id.startsWith(PREFIX) ? id : []));
   return (await writer.find('memos', ids)).map(({ value }) => JSON.parse(value) as Moved);
 }

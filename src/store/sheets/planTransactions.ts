@@ -78,6 +78,12 @@ function repeatedTabOf(tables: TransactionsPlan['tables'], said: Answers['tabs']
     : fewest?.name;
 }
 
+/** Only the days are sorted, as they are far fewer. */
+function byDate(rows: readonly FlatRow[]): FlatRow[] {
+  const days = [...groupBy(rows, ({ date }) => date)].sort(([a], [b]) => compareDays(a, b));
+  return concatenated(days.map(([, own]) => own));
+}
+
 interface Context {
   file: SheetFile;
   cells: FileCells;
@@ -146,7 +152,13 @@ export async function planTransactions(
   for (const row of entries) if (row.refundOf !== null && inBooks.has(row.refundOf)) row.refundOf = null;
   await pause(1);
   // Our own export is in entry order. Any other file is taken to have happened in date order.
-  if (!used.some(({ columns }) => columns.includes('refundOf')))
-    entries.sort((a, b) => compareDays(a.date, b.date));
-  return { entries, matches, tables, repeatedTab, assumedYear, openCategories: shared.openCategories };
+  const isOwn = used.some(({ columns }) => columns.includes('refundOf'));
+  return {
+    entries: isOwn ? entries : byDate(entries),
+    matches,
+    tables,
+    repeatedTab,
+    assumedYear,
+    openCategories: shared.openCategories,
+  };
 }

@@ -1,26 +1,34 @@
 import { sql } from 'drizzle-orm';
 import type { Day } from '@/books/calendar/day';
+import { concatenated, groupBy } from '@/books/collections';
 import type { Entry } from '@/books/entries/entry';
 import type { Thousandths } from '@/books/numbers/money';
 import { isPerson } from '@/books/records/kinds';
-import type { TableName } from '@/books/records/tables';
+import type { Profile } from '@/books/records/profile';
+import type { RecordState, TableName } from '@/books/records/tables';
+import { inSteps } from '@/books/steps';
+import { pausing } from '@/platform/pausing';
 import { PROMISED_IDS } from '../commands/promisedAccounts';
 import { each, isOneOf } from '../database/sql';
-import { neededByDeleted, type UndoRecord } from '../database/undoLog';
+import { neededByDeleted } from '../database/undoLog';
 import type { Writer } from '../database/writer';
 import { getMemo } from '../queries/lookups';
 import { LAYOUT_MEMO } from './choices';
 import { movedBy, type Moved } from './moved';
 import { balanceChanges, SET_UP_MEMO } from './past';
 
-function addedTo(records: readonly UndoRecord[], ...tables: TableName[]): string[] {
-  return records.flatMap(([table, id, before]) => (tables.includes(table) && !before ? id : []));
+/** An import's undo records, by table. */
+type Imported = ReadonlyMap<TableName, readonly RecordState[]>;
+
+function addedTo(imported: Imported, ...tables: TableName[]): string[] {
+  const records = concatenated(tables.map((table) => imported.get(table) ?? []));
+  return records.filter((record) => !record[2]).map((record) => record[1]);
 }
 
 /** What the import added that the owner has used since: its id, with the ids of the import's own entries that stay. */
 async function usedSince(
   writer: Writer,
-  records: readonly UndoRecord[],
+  records: Imported,
 ): Promise<{ names: Set<string>; entries: Set<string> }> {
   const { db } = writer;
   const [own, added] = [addedTo(records, 'entries'), addedTo(records, 'categories', 'accounts', 'items')];
@@ -95,25 +103,35 @@ async function startAfter(
 }
 
 /** What undoing an import puts back. What the owner has used or changed since stays, and so do her choices for its layout. */
-export async function sinceImport(writer: Writer, records: readonly UndoRecord[]): Promise<UndoRecord[]> {
-  const [moved, used] = [await movedBy(writer, records), await usedSince(writer, records)];
-  const undone = records.filter(([table, id, before]) => {
-    if (table === 'memos') return id !== SET_UP_MEMO && !id.startsWith(LAYOUT_MEMO);
-    return !before && !(table === 'entries' ? used.entries : used.names).has(id);
+export async function sinceImport(writer: Writer, records: readonly RecordState[]): Promise<RecordState[]> {
+  const imported: Imported = groupBy(records, (record) => record[0]);
+  const moved = await movedBy(writer, imported.get('memos') ?? []);
+  const used = await usedSince(writer, imported);
+  const undone: RecordState[] = [];
+  await inSteps(records, pausing(), (record) => {
+    const [table, id, before] = record;
+    const goes =
+      table === 'memos'
+        ? id !== SET_UP_MEMO && !id.startsWith(LAYOUT_MEMO)
+        : !before && !(table === 'entries' ? used.entries : used.names).has(id);
+    if (goes) undone.push(record);
   });
 
-  const [startBefore] = records.flatMap(([table, , before]) =>
-    table === 'profiles' && before ? before.startDate : [],
-  );
+  const startBefore = (imported.get('profiles')?.[0]?.[2] as Profile | null | undefined)?.startDate;
   const setUp = (await getMemo(writer.db, SET_UP_MEMO)) ?? startBefore ?? writer.profile.startDate;
-  const startDate = await startAfter(writer, moved, addedTo(undone, 'entries'), setUp);
+  const startDate = await startAfter(
+    writer,
+    moved,
+    addedTo(imported, 'entries').filter((id) => !used.entries.has(id)),
+    setUp,
+  );
   undone.push(['profiles', writer.profile.id, { ...writer.profile, startDate }]);
   if (startDate >= setUp) undone.push(['memos', SET_UP_MEMO, null]);
 
   const staying = (await writer.find('entries', [...used.entries])).filter(({ date }) => date < setUp);
   const [openings, going] = [
     await openingsMoved(writer, moved, staying),
-    new Set(addedTo(undone, 'accounts')),
+    new Set(addedTo(imported, 'accounts').filter((id) => !used.names.has(id))),
   ];
   for (const account of await writer.find(
     'accounts',
