@@ -9,13 +9,14 @@ import { openBook } from '@/store/database/book';
 import { STORAGE } from '@/store/database/tables';
 import { getSettlement } from '@/store/queries/debtChanges';
 import { debtPage } from '@/store/queries/debts';
-import { earningsOver, worthOn } from '@/store/queries/earnings';
+import { earningsOver, stockByItem, worthOn } from '@/store/queries/earnings';
 import { entriesWhere } from '@/store/queries/entries';
 import { entryPage } from '@/store/queries/entryList';
 import { listTotal } from '@/store/queries/entryTotals';
 import { inventoryValue } from '@/store/queries/inventory';
 import { accountsWhere } from '@/store/queries/lookups';
 import { statementPage } from '@/store/queries/statements';
+import { allTags } from '@/store/queries/tags';
 import { moneyAccounts } from '@/store/queries/wallets';
 import { journalText } from '@/store/sheets/journal';
 import { backupOf, gathered } from './files';
@@ -87,6 +88,35 @@ async function figuresComingUp(shop: TestBook) {
   };
 }
 
+/** Each lot's and activity's page against its lines and the list, and what the lots took against what left the shelf. */
+async function figuresOfTags(shop: TestBook, range) {
+  const { today } = shop;
+  const report = (name, tagId?) =>
+    shop.read(buildReport, name, { translator, range, today, about: tagId && { tagId } });
+  const [activities, lots] = (await report('tags')).sections.map(({ lines }) => lines);
+  const figures = {};
+  let fromShelf = 0;
+  for (const { id, kind } of await shop.read(allTags)) {
+    const { headline, sections } = await report('tag', id);
+    const amountOf = (wanted) => totalOf(sections[0].lines.filter(({ testID }) => testID === wanted));
+    const inList = [...activities, ...lots].filter(({ testID }) => testID === `tag-${id}`);
+    figures[id] = [
+      headline.amount,
+      kind === 'lot' ? totalOf(sections[1].lines) + amountOf('lot-held') : totalOf(sections[0].lines),
+      ...inList.map(({ amount }) => amount),
+    ];
+    if (kind === 'lot')
+      fromShelf -= totalOf(sections[1].lines.filter(({ testID }) => testID === 'lot-shelf'));
+  }
+  const toLots = await shop.read(stockByItem, ['toLot'], ALWAYS);
+  const earned = (await report('story')).headline.amount;
+  return {
+    ...figures,
+    fromShelf: [fromShelf, -sum([...toLots.values()])],
+    activities: activities.length === 0 ? [] : [earned, totalOf(activities.slice(0, -1))],
+  };
+}
+
 /** The figures that two places show. */
 export async function differingFigures(shop: TestBook) {
   const { today } = shop;
@@ -128,6 +158,7 @@ export async function differingFigures(shop: TestBook) {
   const flowing = cashFlow.sections[0].lines;
   return disagreeing({
     ...(await figuresComingUp(shop)),
+    ...(await figuresOfTags(shop, month)),
     cash: [
       home.cash,
       sum(wallets.map(({ balance }) => balance)),

@@ -5,7 +5,7 @@ import { NO_GOODS } from '@/books/stock/recipe';
 import { mergePeople } from '@/store/commands/accounts';
 import { addCategory } from '@/store/commands/categories';
 import { deleteEntry } from '@/store/commands/entries';
-import { disposeOf } from '@/store/commands/equipment';
+import { assignEquipment, disposeOf } from '@/store/commands/equipment';
 import { editItem } from '@/store/commands/itemCorrections';
 import { addItem } from '@/store/commands/items';
 import { changePlan, saveForecast, saveStartupCost } from '@/store/commands/plan';
@@ -19,6 +19,7 @@ import { undo } from '@/store/commands/undo';
 import { recordWriteOff } from '@/store/commands/writeOffs';
 import { entriesWhere } from '@/store/queries/entries';
 import { listTotal } from '@/store/queries/entryTotals';
+import { equipmentTag } from '@/store/queries/equipment';
 import { getItem, listItems } from '@/store/queries/lookups';
 import { promiseActions } from './randomPromises';
 import { faultsOf } from './refusals';
@@ -63,6 +64,7 @@ export async function randomBook(seed: number) {
     await shop.tag('bale', 'lot'),
     await shop.tag('stall', 'activity'),
   ];
+  const stall = tags[2];
   let [made, entries, people] = [0, [], ['awa', 'ben']];
   let last = null;
   /** The entries of each deletion that can still be taken back. */
@@ -146,6 +148,7 @@ export async function randomBook(seed: number) {
       date,
       amount,
       forget,
+      tag,
       people: () => people,
       entries: () => entries,
     }),
@@ -211,6 +214,7 @@ export async function randomBook(seed: number) {
         date: shop.today,
         quantity: quantity(),
         reason: 'soldUnnamed',
+        tag: tag(),
       }));
       return {
         command: pick([
@@ -264,6 +268,7 @@ export async function randomBook(seed: number) {
         surplus: pick([null, 'sales', 'putIn', 'unknown']),
         shortfall: pick([null, 'tookHome', 'expense', 'unknown', 'moved', 'moved']),
         movedTo: WALLETS.find((other) => other !== accountId),
+        tag: tag(),
       }));
       return { command: (writer) => closeDay(writer, { date: day, wallets }, DIFFERENCES), refusals: [] };
     },
@@ -333,12 +338,22 @@ export async function randomBook(seed: number) {
         quantity: k(1),
         amount: pick([null, amount()]),
         accountId: 'cash',
+        tag: pick([null, stall]),
       };
       return {
         command: (writer) =>
           disposeOf(writer, { ...entry, category: preset('otherIncome', 'equipmentSold') }),
         refusals: ofOven('dispose').length >= OVENS ? ['moreThanHad'] : [],
       };
+    },
+    async assign() {
+      const { id: itemId } = pick(await shop.read(listItems, ['asset']));
+      const [was, is] = [await shop.read(equipmentTag, itemId), pick([null, stall])];
+      return { command: (writer) => assignEquipment(writer, itemId, was, is), refusals: [] };
+    },
+    retagCount() {
+      const entry = any('count');
+      return entry && put({ ...entry, tag: pick([null, ...tags]) });
     },
     editTransaction() {
       const entry = any('sale', 'purchase');
@@ -368,7 +383,7 @@ export async function randomBook(seed: number) {
       );
       if (!entry) return null;
       const figure = 'amount' in entry ? { amount: amount() } : { quantity: quantity() };
-      return put({ ...entry, ...pick([figure, { date: date() }, { note: 'edited' }]) });
+      return put({ ...entry, ...pick([figure, { date: date() }, { note: 'edited' }, { tag: tag() }]) });
     },
     editOpening() {
       const [account, opening] = [pick([...people, 'mill', 'group']), (below(9) - 4) * 10_000];

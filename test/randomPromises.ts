@@ -16,7 +16,7 @@ import { listRepeats } from '@/store/queries/repeats';
 import { KEPT } from './promises';
 
 /** The simulation's actions on orders and repeating payments. Its other actions edit and delete their entries. */
-export function promiseActions({ shop, below, pick, id, date, amount, people, entries, forget }) {
+export function promiseActions({ shop, below, pick, id, date, amount, people, entries, forget, tag }) {
   const allowed = (command, more = {}) => ({ command, refusals: [], ...more });
   const paid = (most: number) => ({
     amount: pick([most, Math.min(most, amount())]),
@@ -32,6 +32,7 @@ export function promiseActions({ shop, below, pick, id, date, amount, people, en
       id: `order-${id()}`,
       customerId: pick(people()),
       description: 'Dress',
+      tagId: pick([null, 'stall']),
       dueDate: dueDate(),
     };
     const [price, first] = [amount() * 2, { ...paid(5000), entryId: orderEntryId(draft.id, id()) }];
@@ -83,6 +84,7 @@ export function promiseActions({ shop, below, pick, id, date, amount, people, en
       name: '',
       categoryId,
       toAccountId,
+      tagId: tag()?.tagId,
       walletId: 'cash',
     };
     const days = { amount: amount(), every: pick(RHYTHMS), nextDay: date() };

@@ -10,14 +10,24 @@ import { PickerSheet } from '@/ui/overlays/PickerSheet';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { lookOfTag } from '@/ui/pictures/tagLook';
 
-type Props = Pick<Bound<TagLink | null>, 'value' | 'onChange'>;
+interface Props extends Pick<Bound<TagLink | null>, 'value' | 'onChange'> {
+  /** For what no lot can hold, such as equipment. */
+  activitiesOnly?: boolean;
+}
+
+function questionOf({ activitiesOnly }: Props): 'tags.whichActivity' | 'tags.which' {
+  return activitiesOnly ? 'tags.whichActivity' : 'tags.which';
+}
 
 /** The open ones, and the one that the entry has even if it is closed. */
-function useOffered(value: TagLink | null): { offered: Tag[]; chosen?: Tag } {
+function useOffered({ value, activitiesOnly }: Props): { offered: Tag[]; chosen?: Tag } {
   const all = useLiveSoon(allTags) ?? [];
   const [first] = useState(value?.tagId);
   return {
-    offered: all.filter(({ id, closedOn }) => closedOn === null || id === first),
+    offered: all.filter(
+      ({ id, kind, closedOn }) =>
+        id === first || (closedOn === null && (kind === 'activity' || !activitiesOnly)),
+    ),
     chosen: all.find(({ id }) => id === value?.tagId),
   };
 }
@@ -26,11 +36,11 @@ const NONE = '';
 
 function TagSheet({
   offered,
-  value,
-  onChange,
   onClose,
+  ...props
 }: Props & { offered: Tag[]; onClose: () => void }): ReactElement {
   const { t } = useTranslator();
+  const { value, onChange } = props;
   function pick(id: string): void {
     onClose();
     const tag = offered.find((each) => each.id === id);
@@ -38,7 +48,7 @@ function TagSheet({
   }
   return (
     <PickerSheet
-      title={t('tags.which')}
+      title={t(questionOf(props))}
       chosen={value?.tagId ?? NONE}
       onPick={pick}
       onClose={onClose}
@@ -59,12 +69,12 @@ function TagSheet({
 export function TagField(props: Props): ReactElement | null {
   const { t } = useTranslator();
   const [open, setOpen] = useState(false);
-  const { offered, chosen } = useOffered(props.value);
+  const { offered, chosen } = useOffered(props);
   if (offered.length === 0) return null;
   return (
     <>
       <PickerField
-        label={t('tags.which')}
+        label={t(questionOf(props))}
         text={chosen?.name ?? t('tags.none')}
         look={chosen && lookOfTag(chosen)}
         onPress={() => setOpen(true)}
@@ -81,7 +91,7 @@ const MAX_LETTERS = 9;
 export function TagChip(props: Props): ReactElement | null {
   const { t, labelled } = useTranslator();
   const [open, setOpen] = useState(false);
-  const { offered, chosen } = useOffered(props.value);
+  const { offered, chosen } = useOffered(props);
   if (offered.length === 0) return null;
   const letters = [...(chosen?.name ?? t('tags.for'))];
   return (
@@ -93,7 +103,7 @@ export function TagChip(props: Props): ReactElement | null {
         label={
           letters.length > MAX_LETTERS ? `${letters.slice(0, MAX_LETTERS - 1).join('')}…` : letters.join('')
         }
-        aria-label={chosen && labelled(t('tags.which'), chosen.name)}
+        aria-label={chosen && labelled(t(questionOf(props)), chosen.name)}
         selected={chosen ? true : undefined}
         onPress={() => setOpen(true)}
         testID="tag"

@@ -38,8 +38,8 @@ export interface EquipmentHistory extends Equipment {
   unnamed: boolean;
   /** The activity that it was bought for, which bears its wear. */
   tagId: string | null;
-  /** In date order. */
-  moves: readonly { date: Day; delta: Thousandths }[];
+  /** In date order. One that takes it away names the activity that bears the value which goes. */
+  moves: readonly { date: Day; delta: Thousandths; tagId?: string | null }[];
   /** The purchases linked to it, in date order. */
   purchases: readonly { date: Day; amount: Thousandths }[];
 }
@@ -49,6 +49,8 @@ export interface EquipmentEvent {
   /** A purchase is `paid`, and takes the same amount off what was `broughtIn`. */
   kind: 'broughtIn' | 'paid' | 'worn' | 'disposed';
   amount: Thousandths;
+  /** The activity that bears a loss of value. */
+  tagId?: string | null;
 }
 
 export function costOf({ moves, unitCost, digits }: EquipmentHistory): Thousandths {
@@ -72,7 +74,7 @@ export function inPossibleOrder(moves: EquipmentHistory['moves']): EquipmentHist
   if (!arrival) return moves;
   return [
     arrival,
-    ...moves.slice(0, first).map(({ delta }) => ({ date: arrival.date, delta })),
+    ...moves.slice(0, first).map((move) => ({ ...move, date: arrival.date })),
     ...moves.slice(first + 1),
   ];
 }
@@ -90,15 +92,15 @@ export function valueOn(asset: EquipmentHistory, day: Day): Thousandths {
 function eventsOf(asset: EquipmentHistory, wearDays: readonly Day[], until: Day): EquipmentEvent[] {
   const events: EquipmentEvent[] = [];
   let [quantity, value] = [0, 0];
-  const steps = [...wearDays.map((date) => ({ date, delta: 0 })), ...asset.moves];
-  for (const { date, delta } of steps.sort((a, b) => compareDays(a.date, b.date))) {
+  const steps = [...wearDays.map((date) => ({ date, delta: 0, tagId: asset.tagId })), ...asset.moves];
+  for (const { date, delta, tagId } of steps.sort((a, b) => compareDays(a.date, b.date))) {
     quantity += delta;
     const change = equipmentValue(asset, quantity, date) - value;
     value += change;
     events.push(
       delta > 0
         ? { date, kind: 'broughtIn', amount: change }
-        : { date, kind: delta < 0 ? 'disposed' : 'worn', amount: -change },
+        : { date, kind: delta < 0 ? 'disposed' : 'worn', amount: -change, tagId },
     );
   }
   const arrival = arrivalOf(asset);

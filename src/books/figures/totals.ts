@@ -56,6 +56,7 @@ export function resultOf(flows: readonly { key: string; amount: Thousandths }[])
 
 /** Goods found extra, or found gone with no word that they were lost. Purchases and sales with no item may be why. */
 function isUnexplained({ kind, effect, delta, leftAs }: Movement): boolean {
+  if (effect === 'toLot') return false;
   if (kind === 'count' || kind === 'alreadyCounted') return effect !== 'broughtIn' && leftAs === null;
   return kind === 'adjust' && (delta > 0 || effect === 'soldUnnamed');
 }

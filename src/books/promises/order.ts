@@ -35,6 +35,8 @@ export const orderSchema = z
     dueDate: field.day,
     note: field.text(1000).default(''),
     cancelledOn: field.day.nullable().default(null),
+    /** The activity that it is for, unless it is a lot of its own. */
+    tagId: field.id.nullable().default(null),
     digits: field.digits,
   })
   .refine(({ description, lines }) => description !== '' || lines.length > 0, {

@@ -22,6 +22,8 @@ export const repeatSchema = z
     every: z.enum(RHYTHMS),
     firstDay: field.day,
     skipped: z.array(field.day).default([]),
+    /** Its payments are for this lot or activity, for as long as that is open. */
+    tagId: link,
   })
   .refine(({ categoryId, toAccountId }) => (categoryId === null) !== (toAccountId === null), {
     path: ['categoryId'],

@@ -97,7 +97,7 @@ export function stockChangesOf(entry: Entry, original?: Entry): StockChange[] {
     }
     case 'batch':
       for (const { itemId, quantity } of entry.inputs) change('use', itemId, quantity);
-      return change('make', entry.itemId, entry.quantity);
+      return change(isInLot(entry) ? 'makeForLot' : 'make', entry.itemId, entry.quantity);
     case 'cost':
       return change('cost', entry.itemId, 0, { amount: entry.unitCost });
     case 'adjust':

@@ -5,7 +5,7 @@ import { isInLot } from '../records/tag';
 import type { StockChange } from './changes';
 import { emptyStock, type Movement, type StockLevel } from './movement';
 import { StockState, type Goods } from './stockState';
-import { partOf, StockStep } from './stockStep';
+import { effectOfDifference, partOf, StockStep } from './stockStep';
 
 export interface FoldedItem extends Pick<Item, 'kind' | 'unitCost'> {
   /** Where the opening cost is not known, what the first purchase cost stands in for it. */
@@ -51,6 +51,8 @@ function take(change: StockChange, step: StockStep, state: StockState, batchCost
       return step.bringIn(quantity, 'purchased', change.amount);
     case 'make':
       return step.bringIn(quantity, 'batch', batchCost);
+    case 'makeForLot':
+      return step.passBy();
     case 'return': {
       const sale = state.sales.get(saleSeq ?? 0);
       return step.bringIn(
@@ -65,7 +67,7 @@ function take(change: StockChange, step: StockStep, state: StockState, batchCost
     case 'sendBack':
       return step.takeOut(quantity, 'purchased', change.amount);
     case 'use':
-      return step.takeOut(quantity, 'batch');
+      return step.takeOut(quantity, isInLot(change) ? 'toLot' : 'batch');
     case 'ingredient':
       return step.takeOut(quantity, 'ingredient');
     case 'takenHome':
@@ -73,11 +75,9 @@ function take(change: StockChange, step: StockStep, state: StockState, batchCost
     case 'dispose':
       return step.takeOut(quantity, 'lost');
     case 'adjust':
-      if (quantity > 0) return step.bringIn(quantity, 'lost');
-      return step.takeOut(
-        -quantity,
-        isInLot(change) ? 'toLot' : change.reason === 'soldUnnamed' ? 'soldUnnamed' : 'lost',
-      );
+      return quantity > 0
+        ? step.bringIn(quantity, effectOfDifference(change, quantity))
+        : step.takeOut(-quantity, effectOfDifference(change, quantity));
     case 'count':
       return step.count(quantity);
     case 'cost':

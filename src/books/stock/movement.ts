@@ -14,6 +14,7 @@ export type ChangeKind =
   | 'use'
   | 'ingredient'
   | 'make'
+  | 'makeForLot'
   | 'cost'
   | 'dispose';
 
@@ -72,6 +73,7 @@ export interface Movement extends StockLevel {
   proceeds: Thousandths;
   /** For an ingredient, the item that was sold. */
   soldAs: string | null;
+  /** An adjustment that the fold adds has that of the record which it corrects. */
   tagId: string | null;
 }
 

@@ -11,6 +11,7 @@ export interface OpenShortfall extends Goods {
   seq: number;
   date: Day;
   leftAs: Effect;
+  tagId: string | null;
 }
 
 /** What the fold knows of one item. It is all read from the item's movements, stored or new. */
@@ -36,7 +37,7 @@ export class StockState {
   ) {}
 
   remember(movement: Movement): void {
-    const { kind, seq, date, delta, valueDelta, about, leftAs } = movement;
+    const { kind, seq, date, delta, valueDelta, about, leftAs, tagId } = movement;
     if (movement.countSeq !== this.level.countSeq) this.shortfalls.clear();
     this.level = movement;
     if (this.latest[0]?.seq === seq) this.latest.push(movement);
@@ -47,7 +48,7 @@ export class StockState {
       if (date > this.lastCounted) this.lastCounted = date;
     } else if (kind === 'shortfall' && leftAs) {
       if (add(this.shortfalls.get(date + seq), delta, valueDelta) === undefined)
-        this.shortfalls.set(date + seq, { seq, date, leftAs, quantity: delta, value: valueDelta });
+        this.shortfalls.set(date + seq, { seq, date, leftAs, tagId, quantity: delta, value: valueDelta });
     } else if (kind === 'sale') {
       this.sales.set(seq, { quantity: -delta, value: -valueDelta });
     } else if (about !== null && kind === 'cover') {

@@ -1,4 +1,5 @@
 import { exact, ONE, opposite, share, type Thousandths } from '../numbers/money';
+import { isInLot } from '../records/tag';
 import type { StockChange } from './changes';
 import {
   atUnitCost,
@@ -10,12 +11,20 @@ import {
 } from './movement';
 import type { StockState } from './stockState';
 
-type Extras = Partial<Pick<Movement, 'date' | 'about' | 'leftAs' | 'unknownCost' | 'proceeds' | 'soldAs'>>;
+type Extras = Partial<
+  Pick<Movement, 'date' | 'about' | 'leftAs' | 'unknownCost' | 'proceeds' | 'soldAs' | 'tagId'>
+>;
 
 /** What these became has its value already, so a correction of their cost goes straight to goods sold. */
-const PASSED_ON: readonly Effect[] = ['batch', 'ingredient', 'toLot'];
+const PASSED_ON: readonly Effect[] = ['batch', 'ingredient'];
 
 const MAY_PRECEDE_COUNT: readonly ChangeKind[] = ['purchase', 'make', 'sale', 'takenHome', 'adjust'];
+
+/** What a count or an adjustment says of the goods that are extra or, below zero, missing. */
+export function effectOfDifference(change: StockChange, delta: Thousandths): Effect {
+  if (isInLot(change)) return 'toLot';
+  return delta <= 0 && change.reason === 'soldUnnamed' ? 'soldUnnamed' : 'lost';
+}
 
 /** One step being worked out on one item: the ways in which goods can come in and go out. */
 export class StockStep {
@@ -72,24 +81,22 @@ export class StockStep {
       : leavesSome
         ? knownValue
         : this.costOfLeaving(quantity);
-    if (count)
-      this.move('alreadyCounted', count.effect, quantity, value, { date: count.date, leftAs: count.leftAs });
+    if (count) this.correctCount(count, quantity, value);
     this.move(kind, effect, -quantity, opposite(value), { about, unknownCost, proceeds, soldAs });
   }
 
   count(found: Thousandths): void {
     const delta = found - this.level.quantity;
     const value = delta < 0 ? opposite(this.costOfLeaving(-delta)) : this.atUnitCost(delta);
-    const { reason } = this.change;
-    const sold = delta <= 0 && reason === 'soldUnnamed';
+    const effect = !this.state.stocked && delta >= 0 ? 'broughtIn' : effectOfDifference(this.change, delta);
+    const saidLost = effect === 'lost' && delta < 0 && this.change.reason !== null;
     this.level.countSeq = this.change.seq;
-    this.move(
-      'count',
-      !this.state.stocked && delta >= 0 ? 'broughtIn' : sold ? 'soldUnnamed' : 'lost',
-      delta,
-      value,
-      { leftAs: delta < 0 && reason !== null && !sold ? 'lost' : null },
-    );
+    this.move('count', effect, delta, value, { leftAs: saidLost ? 'lost' : null });
+  }
+
+  /** What is made for a lot never reaches the shelf. It has only a line in the item's history. */
+  passBy(): void {
+    this.move(this.change.kind, 'toLot', 0, 0);
   }
 
   revalue(unitCost: Thousandths): void {
@@ -126,13 +133,18 @@ export class StockStep {
     this.move('cost', 'broughtIn', 0, this.atUnitCost(this.level.quantity));
   }
 
+  private correctCount(
+    { effect, date, leftAs, tagId }: Movement,
+    delta: Thousandths,
+    value: Thousandths,
+  ): void {
+    this.move('alreadyCounted', effect, delta, value, { date, leftAs, tagId });
+  }
+
   /** The count held these goods at its own cost. What they really cost goes to those still here, and the rest was sold. */
   private undoGain(count: Movement, quantity: Thousandths, value: Thousandths): void {
     const counted = this.atCountCost(count, quantity);
-    this.move('alreadyCounted', count.effect, -quantity, opposite(counted), {
-      date: count.date,
-      leftAs: count.leftAs,
-    });
+    this.correctCount(count, -quantity, opposite(counted));
     const gone = quantity - Math.min(quantity, this.level.quantity);
     const fairShare =
       gone === quantity ? value - counted : share(value - counted, gone, quantity, this.change.digits);
@@ -144,18 +156,20 @@ export class StockStep {
     const { date: arrival, coversSameDay, digits } = this.change;
     let left = arrived;
     this.noteUnitCost();
-    for (const { seq: about, date, leftAs, quantity: open, value } of this.state.shortfallsFrom(arrival)) {
+    for (const shortfall of this.state.shortfallsFrom(arrival)) {
+      const { seq: about, date, leftAs, tagId, quantity: open, value } = shortfall;
       if (left === 0) return;
       if (date === arrival && coversSameDay === null) this.question ??= 'shortfall';
       if (date === arrival && !coversSameDay) continue;
       const quantity = Math.min(left, open);
       const estimate = partOf(value, quantity, open, digits);
       const correction = estimate - this.costOfLeaving(quantity);
-      this.move('cover', 'shortfall', -quantity, opposite(estimate), { date, about });
+      this.move('cover', 'shortfall', -quantity, opposite(estimate), { date, about, tagId });
       if (correction !== 0)
         this.move('realCost', PASSED_ON.includes(leftAs) ? 'soldUnnamed' : leftAs, 0, correction, {
           date,
           about,
+          tagId,
         });
       left -= quantity;
     }
@@ -208,7 +222,7 @@ export class StockStep {
       unknownCost: extras.unknownCost ?? 0,
       proceeds: extras.proceeds ?? 0,
       soldAs: extras.soldAs ?? null,
-      tagId: kind === change.kind || kind === 'shortfall' ? (change.tag?.tagId ?? null) : null,
+      tagId: extras.tagId === undefined ? (change.tag?.tagId ?? null) : extras.tagId,
       ...level,
     });
   }

@@ -7,6 +7,7 @@ import { firstUnpaid, repeatId, RHYTHMS, type Rhythm } from '@/books/promises/re
 import type { Account } from '@/books/records/account';
 import type { Category } from '@/books/records/category';
 import { newId } from '@/books/records/id';
+import type { TagLink } from '@/books/records/tag';
 import { useOnce } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useParams } from '@/hooks/navigation';
@@ -21,6 +22,7 @@ import type { Writer } from '@/store/database/writer';
 import { listCategories } from '@/store/queries/lookups';
 import { usualWalletId } from '@/store/queries/usualWallet';
 import { getRepeat, type RunningRepeat } from '@/store/queries/repeats';
+import { ifStillOpen } from '@/store/queries/tags';
 import { moneyAccounts } from '@/store/queries/wallets';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/fields/Choice';
@@ -33,6 +35,7 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { WalletField } from '@/widgets/AccountPicker';
 import { DateField } from '@/widgets/DateField';
+import { TagField } from '@/widgets/TagPicker';
 
 /** A category of costs, or a savings group. */
 type Purpose = Category | Account;
@@ -46,6 +49,7 @@ interface Values {
   walletId: string;
   every: Rhythm;
   nextDay: Day;
+  tag: TagLink | null;
 }
 
 interface Loaded {
@@ -82,6 +86,7 @@ async function load(db: Db, id: string | undefined, today: Day): Promise<Loaded>
       walletId: saved?.walletId ?? (await usualWalletId(db)),
       every: saved?.every ?? 'month',
       nextDay: saved ? firstUnpaid(saved) : today,
+      tag: await ifStillOpen(db, saved?.tagId),
     },
   };
 }
@@ -94,7 +99,7 @@ function RepeatForm({ saved, purposes, values }: Loaded): ReactElement {
   const leave = useLeave(form.isDirty);
   const askToDelete = useDelete();
   const [picking, setPicking] = useState(false);
-  const { purpose, amount, ...rest } = form.values;
+  const { purpose, amount, tag, ...rest } = form.values;
   const chosen = purposes.find((each) => keyOf(each) === purpose);
   const { every, nextDay } = rest;
   const sameDays = saved && every === values.every && nextDay === values.nextDay;
@@ -102,7 +107,8 @@ function RepeatForm({ saved, purposes, values }: Loaded): ReactElement {
   async function command(writer: Writer): Promise<void> {
     if (!chosen) throw new ValidationError('required', 'categoryId');
     const [categoryId, toAccountId] = 'type' in chosen ? [chosen.id, null] : [null, chosen.id];
-    await saveRepeat(writer, { ...rest, amount: amount as Thousandths, categoryId, toAccountId });
+    const tagId = (categoryId && tag?.tagId) ?? null;
+    await saveRepeat(writer, { ...rest, amount: amount as Thousandths, categoryId, toAccountId, tagId });
   }
   async function save(): Promise<void> {
     if (await form.save(command, { done: t('common.saved') })) leave();
@@ -153,6 +159,7 @@ function RepeatForm({ saved, purposes, values }: Loaded): ReactElement {
         {...form.field('nextDay')}
       />
       <WalletField label={t('money.accountId')} {...form.field('walletId')} />
+      {(!chosen || 'type' in chosen) && <TagField {...form.field('tag')} />}
       <TextField label={t('repeats.name')} maxLength={60} {...form.field('name')} />
       {saved && nextDay > today && (
         <Button kind="soft" label={t('repeats.payEarly')} onPress={payEarly} testID="pay-early" />

@@ -5,6 +5,7 @@ import type { Batch, NewEntry, StockEntry } from '@/books/entries/entry';
 import { newId } from '@/books/records/id';
 import type { Item } from '@/books/records/item';
 import type { StockReason } from '@/books/records/kinds';
+import { isInLot } from '@/books/records/tag';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
@@ -50,6 +51,7 @@ export function AdjustSheet({
     tag: event?.tag ?? null,
   });
   const { way, reason, missing, quantity, ...shared } = form.values;
+  const inLot = isInLot(shared);
   const saved = event?.id === shared.id ? event : undefined;
   const adjusting = !event || event.kind === 'adjust' || event.kind === 'takenHome';
 
@@ -57,7 +59,7 @@ export function AdjustSheet({
     const record = { ...saved, ...shared, itemId: item.id, quantity: quantity as number };
     if (event && !adjusting)
       return writer.put('entries', [{ ...record, kind: event.kind, reason: missing } as NewEntry]);
-    if (reason === 'home') return writer.put('entries', [{ ...record, kind: 'takenHome', tag: null }]);
+    if (reason === 'home') return writer.put('entries', [{ ...record, kind: 'takenHome' }]);
     return writer.put('entries', [
       {
         ...record,
@@ -97,7 +99,13 @@ export function AdjustSheet({
           {...form.field('quantity')}
         />
       )}
-      {adjusting && (
+      {item.kind === 'stock' && (adjusting || event.kind === 'count') && (
+        <TagField
+          {...form.field('tag')}
+          onChange={(tag) => form.set({ tag, ...(isInLot({ tag }) && { reason: 'other' }) })}
+        />
+      )}
+      {adjusting && !inLot && (
         <Choice
           label={t('stock.reason')}
           options={reasons.map((value) => ({
@@ -107,13 +115,12 @@ export function AdjustSheet({
           {...form.field('reason')}
         />
       )}
-      {event?.kind === 'count' && item.kind === 'stock' && (
+      {event?.kind === 'count' && item.kind === 'stock' && !inLot && (
         <MissingReason label={t('count.anyMissing')} {...form.field('missing')} />
       )}
       {(adjusting || event.kind === 'opening') && (
         <DateField label={t('common.date')} {...form.field('date')} />
       )}
-      {adjusting && item.kind === 'stock' && reason !== 'home' && <TagField {...form.field('tag')} />}
       <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
       {saved && adjusting && (
         <AgainButton onPress={() => form.reset({ ...form.values, id: newId(), date: today })} />

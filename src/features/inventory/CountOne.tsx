@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { looksLikeSlippedCount } from '@/books/entries/unusualAmounts';
 import type { Key } from '@/books/numbers/keypad';
 import { newId } from '@/books/records/id';
+import { isInLot, type TagLink } from '@/books/records/tag';
 import type { ItemWithStock } from '@/books/stock/movement';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useToday } from '@/hooks/today';
@@ -18,6 +19,7 @@ import { lookOfItem } from '@/ui/pictures/itemLook';
 import { Picture } from '@/ui/pictures/Picture';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { TagChip } from '@/widgets/TagPicker';
 import { MissingReason, type Missing } from './MissingReason';
 
 /** What was saved for one item. Saving it again corrects the same entry. */
@@ -25,6 +27,7 @@ export interface Counted {
   id: string;
   quantity: number | null;
   reason: Missing;
+  tag: TagLink | null;
 }
 
 interface Props {
@@ -33,20 +36,25 @@ interface Props {
   saved?: Counted;
   /** Why goods are most likely to be missing in these books. */
   likely: Missing;
+  /** The activity that the item is usually for. */
+  usualTag: TagLink | null;
   onBack?: () => void;
   onNext: (counted: Counted | null) => void;
 }
 
 /** Each item is saved as it is counted, so the walk can be left at any point. */
-export function CountOne({ item, title, saved, likely, onBack, onNext }: Props): ReactElement {
+export function CountOne({ item, title, saved, likely, usualTag, onBack, onNext }: Props): ReactElement {
   const { t, quantity } = useTranslator();
   const date = useToday();
   const pad = useRef<PadTarget>(null);
-  const [first] = useState<Counted>(() => saved ?? { id: newId(), quantity: item.quantity, reason: likely });
+  const [first] = useState<Counted>(
+    () => saved ?? { id: newId(), quantity: item.quantity, reason: likely, tag: usualTag },
+  );
   const form = useRecordForm(first);
-  const { id, quantity: found, reason } = form.values;
+  const { id, quantity: found, reason, tag } = form.values;
   const ready = useSettled() || found !== first.quantity;
   const short = found !== null && found < item.quantity;
+  const asksWhy = short && !isInLot({ tag });
   const counted = form.field('quantity');
 
   const isMeant = async (): Promise<boolean> =>
@@ -72,7 +80,8 @@ export function CountOne({ item, title, saved, likely, onBack, onNext }: Props):
       itemId: item.id,
       date,
       quantity: found as number,
-      reason: short ? reason : null,
+      reason: asksWhy ? reason : null,
+      tag,
     } as const;
     const done = t('count.saved', { item: item.name, quantity: quantity(found || 0, item.unit) });
     if (await form.save((writer) => writer.put('entries', [count]), { done })) onNext(form.values);
@@ -86,7 +95,12 @@ export function CountOne({ item, title, saved, likely, onBack, onNext }: Props):
 
   const footer = (
     <>
-      {short && (
+      {short && !asksWhy && (
+        <Text testID="into-lot">
+          {t('count.intoLot', { quantity: quantity(item.quantity - found, item.unit) })}
+        </Text>
+      )}
+      {asksWhy && (
         <MissingReason
           label={t('count.missing', { quantity: quantity(item.quantity - found, item.unit) })}
           {...form.field('reason')}
@@ -121,6 +135,7 @@ export function CountOne({ item, title, saved, likely, onBack, onNext }: Props):
               {t('count.booksSay', { quantity: quantity(item.quantity, item.unit) })}
             </Text>
           </Stack>
+          <TagChip {...form.field('tag')} />
         </Inline>
         <Inline>
           <PadInput

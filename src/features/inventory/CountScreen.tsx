@@ -2,6 +2,7 @@ import ChevronLeft from '@icons/chevron-left';
 import CircleCheck from '@icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { addDays, type Day } from '@/books/calendar/day';
+import type { TagLink } from '@/books/records/tag';
 import type { ItemWithStock } from '@/books/stock/movement';
 import { RESTOCK_DAYS } from '@/books/stock/shopping';
 import { useOnce } from '@/hooks/book';
@@ -15,6 +16,7 @@ import type { Db } from '@/store/database/book';
 import { flowOver } from '@/store/queries/goodsFlows';
 import { madeToOrder } from '@/store/queries/inventory';
 import { listItems } from '@/store/queries/lookups';
+import { activitiesOfItems } from '@/store/queries/tags';
 import { Button, IconButton } from '@/ui/Button';
 import { NumberField } from '@/ui/fields/NumberField';
 import { Card, Inline } from '@/ui/Layout';
@@ -25,7 +27,13 @@ import { EmptyState } from '@/ui/Status';
 import { CountOne, type Counted } from './CountOne';
 import type { Missing } from './MissingReason';
 
-async function loadWalk(db: Db, today: Day): Promise<{ items: ItemWithStock[]; likely: Missing }> {
+interface Walk {
+  items: ItemWithStock[];
+  likely: Missing;
+  activities: Map<string, TagLink>;
+}
+
+async function loadWalk(db: Db, today: Day): Promise<Walk> {
   const stock = await listItems(db, ['stock']);
   const toOrder = await madeToOrder(
     db,
@@ -35,6 +43,10 @@ async function loadWalk(db: Db, today: Day): Promise<{ items: ItemWithStock[]; l
   return {
     items: stock.filter(({ id }) => !toOrder.includes(id)),
     likely: uncosted > 0 ? 'soldUnnamed' : 'other',
+    activities: await activitiesOfItems(
+      db,
+      stock.map(({ id }) => id),
+    ),
   };
 }
 
@@ -91,7 +103,7 @@ export default function CountScreen(): ReactElement | null {
   const [{ place, askingCost }, setStep] = useState({ place: 0, askingCost: false });
   const [saved, setSaved] = useState<Record<string, Counted>>({});
   if (!walk) return null;
-  const { items, likely } = walk;
+  const { items, likely, activities } = walk;
   const item = items[place];
   const goTo = (next: number): void => setStep({ place: next, askingCost: false });
   const back = place > 0 ? (): void => goTo(place - 1) : undefined;
@@ -132,6 +144,7 @@ export default function CountScreen(): ReactElement | null {
       title={title}
       saved={saved[item.id]}
       likely={likely}
+      usualTag={activities.get(item.id) ?? null}
       onBack={back}
       onNext={next}
     />

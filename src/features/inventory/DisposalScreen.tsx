@@ -3,6 +3,7 @@ import type { Day } from '@/books/calendar/day';
 import { share, type Thousandths } from '@/books/numbers/money';
 import { newId } from '@/books/records/id';
 import { BUILT_IN } from '@/books/records/kinds';
+import type { TagLink } from '@/books/records/tag';
 import type { ItemWithStock } from '@/books/stock/movement';
 import { useOnce } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
@@ -14,6 +15,7 @@ import { presetCategory } from '@/presets/presetCategory';
 import { disposeOf, type NewDisposal } from '@/store/commands/equipment';
 import type { Db } from '@/store/database/book';
 import { getEntry } from '@/store/queries/entries';
+import { equipmentTag } from '@/store/queries/equipment';
 import { getAccount, getItem } from '@/store/queries/lookups';
 import { stillInUse } from '@/store/queries/wallets';
 import { Button } from '@/ui/Button';
@@ -25,11 +27,15 @@ import { AgainButton } from '@/widgets/AgainButton';
 import { AmountPad } from '@/widgets/AmountPad';
 import { DateField } from '@/widgets/DateField';
 import { DeleteEntryButton } from '@/widgets/DeleteEntry';
+import { TagField } from '@/widgets/TagPicker';
 
 interface Loaded {
   item: ItemWithStock;
   saved: boolean;
-  values: { id: string; date: Day; accountId: string } & Record<'quantity' | 'amount', Thousandths | null>;
+  values: { id: string; date: Day; accountId: string; tag: TagLink | null } & Record<
+    'quantity' | 'amount',
+    Thousandths | null
+  >;
 }
 
 async function load(db: Db, params: Routes['DisposalForm'], today: Day): Promise<Loaded | null> {
@@ -45,7 +51,14 @@ async function load(db: Db, params: Routes['DisposalForm'], today: Day): Promise
     return {
       item,
       saved: true,
-      values: { id, date: event?.date ?? today, quantity: had, amount, accountId: wallet.id },
+      values: {
+        id,
+        date: event?.date ?? today,
+        quantity: had,
+        amount,
+        accountId: wallet.id,
+        tag: event?.tag ?? null,
+      },
     };
   const quantity = Math.min(had, item.quantity);
   return {
@@ -57,6 +70,7 @@ async function load(db: Db, params: Routes['DisposalForm'], today: Day): Promise
       quantity,
       amount: sale && quantity < had ? share(sale.amount, quantity, had, event.digits) : amount,
       accountId: (await stillInUse(db, wallet)).id,
+      tag: await equipmentTag(db, item.id),
     },
   };
 }
@@ -90,6 +104,7 @@ function DisposalForm({ item, saved, values }: Loaded): ReactElement {
         {...form.field('quantity')}
       />
       {!!disposal.amount && <WalletField label={t('common.wallet')} {...form.field('accountId')} />}
+      <TagField activitiesOnly {...form.field('tag')} />
       <DateField label={t('common.date')} {...form.field('date')} />
       {saved && item.quantity > 0 && (
         <AgainButton onPress={() => go.replace('DisposalForm', { againId: values.id })} />

@@ -4,6 +4,7 @@ import type { TextInput } from 'react-native';
 import type { EquipmentHistory } from '@/books/equipment/depreciation';
 import { ITEM_KINDS } from '@/books/records/kinds';
 import { isMeasured } from '@/books/records/measures';
+import type { TagLink } from '@/books/records/tag';
 import type { ItemWithStock } from '@/books/stock/movement';
 import { useOnce, useProfile } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
@@ -12,8 +13,9 @@ import { useToday } from '@/hooks/today';
 import { useLeave } from '@/hooks/useLeave';
 import { useTranslator } from '@/i18n/useTranslator';
 import type { Db } from '@/store/database/book';
-import { unnamedEquipment } from '@/store/queries/equipment';
+import { equipmentTag, unnamedEquipment } from '@/store/queries/equipment';
 import { getItem } from '@/store/queries/lookups';
+import { ifStillOpen } from '@/store/queries/tags';
 import { ChoiceStrip, Toggle } from '@/ui/fields/Choice';
 import { LookField } from '@/ui/fields/LookField';
 import { NumberField } from '@/ui/fields/NumberField';
@@ -24,6 +26,7 @@ import { Screen } from '@/ui/Screen';
 import { Callout } from '@/ui/Status';
 import { DateField } from '@/widgets/DateField';
 import { SaveButtons } from '@/widgets/SaveButtons';
+import { TagField } from '@/widgets/TagPicker';
 import { ArrivalFields } from './ArrivalFields';
 import { itemValues, mayUseNoGoods, saveItem } from './itemValues';
 import { ShelfFields } from './ShelfFields';
@@ -32,24 +35,25 @@ interface Loaded {
   item: ItemWithStock | null;
   /** The purchase that new equipment came with. */
   bought?: EquipmentHistory;
+  tag: TagLink | null;
 }
 
 async function load(db: Db, params: Routes['ItemForm']): Promise<Loaded> {
   const unnamed = params?.purchaseId === undefined ? [] : await unnamedEquipment(db);
-  return {
-    item: await getItem(db, params?.itemId ?? ''),
-    bought: unnamed.find(({ id }) => id === params?.purchaseId),
-  };
+  const item = await getItem(db, params?.itemId ?? '');
+  const bought = unnamed.find(({ id }) => id === params?.purchaseId);
+  const tag = item?.kind === 'asset' ? await equipmentTag(db, item.id) : await ifStillOpen(db, bought?.tagId);
+  return { item, bought, tag };
 }
 
-function ItemForm({ item, bought }: Loaded): ReactElement {
+function ItemForm({ item, bought, tag }: Loaded): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const params = useParams<'ItemForm'>();
   const today = useToday();
   const { startDate } = useProfile();
   const price = useRef<TextInput>(null);
-  const form = useRecordForm(itemValues(item, bought, params?.newId), {
+  const form = useRecordForm(itemValues(item, bought, params?.newId, tag), {
     'pack.name': 'packName',
     'pack.size': 'packSize',
     date: item ? 'purchaseDate' : 'since',
@@ -166,6 +170,7 @@ function ItemForm({ item, bought }: Loaded): ReactElement {
           value={values.purchaseDate ?? (item ? null : today)}
         />
       )}
+      {asset && <TagField activitiesOnly {...form.field('tag')} />}
       {!item && (asset || (stock && !!quantity)) && (
         <ArrivalFields {...form.field('arrival')} onLink={({ date }) => form.set({ purchaseDate: date })} />
       )}

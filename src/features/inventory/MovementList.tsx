@@ -2,10 +2,11 @@ import { useState, type ReactElement } from 'react';
 import type { StockEntry } from '@/books/entries/entry';
 import { isInLot } from '@/books/records/tag';
 import type { ItemWithStock } from '@/books/stock/movement';
-import { usePages } from '@/hooks/book';
+import { useLive, usePages } from '@/hooks/book';
 import { useGo, useOpenEntry } from '@/hooks/navigation';
 import { useTranslator } from '@/i18n/useTranslator';
 import { itemHistory, type HistoryFilter, type HistoryLine } from '@/store/queries/inventory';
+import { allTags } from '@/store/queries/tags';
 import { List } from '@/ui/List';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { Row } from '@/ui/Row';
@@ -26,6 +27,7 @@ export function MovementList({ item, header, valueSign, ...filter }: Props): Rea
   const go = useGo();
   const openEntry = useOpenEntry();
   const { rows, more } = usePages(itemHistory, { ...filter, itemId: item.id });
+  const tags = useLive(allTags);
   const [edited, setEdited] = useState<StockEntry>();
 
   function open({ entry }: HistoryLine): void {
@@ -35,14 +37,14 @@ export function MovementList({ item, header, valueSign, ...filter }: Props): Rea
   }
   function renderItem({ item: line }: { item: HistoryLine }): ReactElement {
     const change =
-      line.kind === 'cost' || line.kind === 'realCost'
+      line.kind === 'cost' || line.kind === 'realCost' || line.kind === 'makeForLot'
         ? ''
         : `${line.delta < 0 ? '−' : '+'}${quantity(Math.abs(line.delta), item.unit)}`;
     return (
       <Row
         title={
-          line.kind === 'adjust' && line.delta < 0 && isInLot(line.entry)
-            ? t('tags.putIn')
+          line.kind === 'adjust' && isInLot(line.entry)
+            ? t(line.delta < 0 ? 'tags.putIn' : 'tags.takenOut')
             : line.kind === 'adjust' && line.entry.kind === 'adjust' && line.entry.reason
               ? t(`stock.reasons.${line.entry.reason}`)
               : t(`stock.moves.${line.kind}`)
@@ -50,6 +52,10 @@ export function MovementList({ item, header, valueSign, ...filter }: Props): Rea
         detail={[
           day(line.date),
           line.kind === 'count' && quantity(line.quantity, item.unit),
+          line.kind === 'makeForLot' &&
+            line.entry.kind === 'batch' &&
+            quantity(line.entry.quantity, item.unit),
+          tags?.find(({ id }) => id === line.entry.tag?.tagId)?.name,
           'itemId' in line.entry && line.entry.note,
         ]
           .filter(Boolean)

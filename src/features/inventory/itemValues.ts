@@ -5,14 +5,17 @@ import { ONE } from '@/books/numbers/money';
 import { newId } from '@/books/records/id';
 import type { Item } from '@/books/records/item';
 import { BUILT_IN } from '@/books/records/kinds';
+import type { TagLink } from '@/books/records/tag';
 import { unitCostOf, type ItemWithStock } from '@/books/stock/movement';
 import { NO_GOODS } from '@/books/stock/recipe';
 import type { Translator } from '@/i18n/translator';
 import { equipmentCategory } from '@/presets/presetCategory';
+import { assignEquipment } from '@/store/commands/equipment';
 import { arrivalOfEquipment } from '@/store/commands/equipmentPurchases';
 import { editItem } from '@/store/commands/itemCorrections';
 import { addItem, askIfItemNameTaken, checkShelfPlace, pinItem, type Arrival } from '@/store/commands/items';
 import type { Writer } from '@/store/database/writer';
+import { equipmentTag } from '@/store/queries/equipment';
 import type { ArrivalValues } from './ArrivalFields';
 
 type AsStored =
@@ -32,12 +35,15 @@ export interface ItemValues extends Pick<Item, AsStored> {
   purchaseDate: Day | null;
   since: Day | null;
   arrival: ArrivalValues;
+  /** The activity that equipment is for. */
+  tag: TagLink | null;
 }
 
 export function itemValues(
   item: ItemWithStock | null,
   bought?: EquipmentHistory,
   id: string = newId(),
+  tag: TagLink | null = null,
 ): ItemValues {
   return {
     id: item?.id ?? id,
@@ -59,6 +65,7 @@ export function itemValues(
     icon: item?.icon ?? null,
     colour: item?.colour ?? null,
     since: null,
+    tag,
     arrival: { how: bought ? 'bought' : 'had', walletId: BUILT_IN.wallet, entryId: bought?.id ?? null },
   };
 }
@@ -75,7 +82,7 @@ export async function saveItem(
   all: ItemValues,
   item: ItemWithStock | null,
 ): Promise<void> {
-  const { quantity, packName, packSize, arrival, since, noGoods, pinned, ...values } = all;
+  const { quantity, packName, packSize, arrival, since, noGoods, pinned, tag, ...values } = all;
   const [stock, asset] = [values.kind === 'stock', values.kind === 'asset'];
   const draft = {
     ...values,
@@ -101,15 +108,17 @@ export async function saveItem(
       : arrival.entryId === null
         ? paid
         : { entryId: arrival.entryId };
-  if (item) await editItem(writer, draft, quantity ?? 0);
-  else if (asset)
-    await addItem(
-      writer,
-      draft,
-      quantity ?? ONE,
-      await arrivalOfEquipment(writer, draft, quantity ?? ONE, came),
-    );
-  else await addItem(writer, draft, quantity ?? 0, came);
+  if (item) {
+    const was = asset ? await equipmentTag(writer.db, item.id) : null;
+    await editItem(writer, draft, quantity ?? 0);
+    if (asset) await assignEquipment(writer, item.id, was, tag);
+  } else if (asset) {
+    const how = await arrivalOfEquipment(writer, draft, quantity ?? ONE, came);
+    await addItem(writer, draft, quantity ?? ONE, how);
+    // With none chosen, a purchase that is in the books keeps its own.
+    const was = 'entryId' in how ? (await writer.get('entries', how.entryId)).tag : null;
+    if (tag) await assignEquipment(writer, draft.id, was, tag);
+  } else await addItem(writer, draft, quantity ?? 0, came);
   if (!asset && pinned !== ((item?.pin ?? null) !== null)) await pinItem(writer, draft.id, pinned);
   await checkShelfPlace(writer, draft.id);
   await askIfItemNameTaken(writer, draft.id, translator.nameOf);

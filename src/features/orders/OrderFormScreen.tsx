@@ -22,6 +22,7 @@ import { lookOf } from '@/ui/pictures/looks';
 import { lookOfTag } from '@/ui/pictures/tagLook';
 import { Screen } from '@/ui/Screen';
 import { AccountSheet, WalletField } from '@/widgets/AccountPicker';
+import { TagField } from '@/widgets/TagPicker';
 import { DueDayField } from './DueDayField';
 import { OrderLines } from './OrderLines';
 import { loadOrder, type OrderValues } from './orderValues';
@@ -35,12 +36,12 @@ function OrderForm({ saved, values }: { saved: boolean; values: OrderValues }): 
   const form = useRecordForm(values, { amount: 'deposit' });
   const leave = useLeave(form.isDirty);
   const [picking, setPicking] = useState(false);
-  const { deposit, walletId, ...order } = form.values;
+  const { deposit, walletId, tag, ...order } = form.values;
   const customer = useLive(getAccount, order.customerId ?? '');
   const [price, deposited] = [amountOrZero(order.price), amountOrZero(deposit)];
 
   async function command(writer: Writer): Promise<void> {
-    await saveOrder(writer, order as OrderDraft);
+    await saveOrder(writer, { ...order, tagId: tag?.tagId } as OrderDraft);
     const entryId = orderEntryId(order.id, newId());
     if (deposit !== null && deposit !== 0)
       await recordDeposit(writer, order.id, { entryId, amount: deposit, walletId, date: writer.today });
@@ -103,6 +104,7 @@ function OrderForm({ saved, values }: { saved: boolean; values: OrderValues }): 
           testID="is-lot"
         />
       </Card>
+      {!order.isLot && <TagField activitiesOnly {...form.field('tag')} />}
       {picking && (
         <AccountSheet
           title={t('money.kind.customer')}

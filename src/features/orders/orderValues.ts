@@ -3,8 +3,10 @@ import type { Thousandths } from '@/books/numbers/money';
 import type { OrderLine } from '@/books/promises/order';
 import { orderId } from '@/books/promises/orderIds';
 import { newId } from '@/books/records/id';
+import { linkTo, type TagLink } from '@/books/records/tag';
 import type { Db } from '@/store/database/book';
 import { getOrder } from '@/store/queries/orders';
+import { getTag } from '@/store/queries/tags';
 import { usualWalletId } from '@/store/queries/usualWallet';
 
 export type TypedLine = Omit<OrderLine, 'quantity' | 'unitPrice'> &
@@ -19,6 +21,7 @@ export interface OrderValues {
   dueDate: Day | null;
   note: string;
   isLot: boolean;
+  tag: TagLink | null;
   /** Only a new order takes one here. */
   deposit: Thousandths | null;
   walletId: string;
@@ -34,12 +37,14 @@ export async function loadOrder(db: Db, id?: string): Promise<{ saved: boolean; 
     dueDate = null,
     note = '',
   } = order ?? {};
+  const activity = await getTag(db, order?.tagId ?? '');
   return {
     saved: order !== null,
     values: {
       ...{ customerId, description, lines, price, dueDate, note },
       id: order?.id ?? orderId(newId()),
       isLot: !!order?.lot,
+      tag: activity && linkTo(activity),
       deposit: null,
       walletId: await usualWalletId(db),
     },

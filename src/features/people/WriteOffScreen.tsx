@@ -14,6 +14,7 @@ import { amountCovered, recordWriteOff } from '@/store/commands/writeOffs';
 import type { Db } from '@/store/database/book';
 import { getEntry } from '@/store/queries/entries';
 import { getAccount, type AccountWithBalance } from '@/store/queries/lookups';
+import { tagOfDebt } from '@/store/queries/tags';
 import { Button } from '@/ui/Button';
 import { TextField } from '@/ui/fields/TextField';
 import { Screen } from '@/ui/Screen';
@@ -40,7 +41,7 @@ async function load(db: Db, params: Routes['WriteOffForm'], today: Day): Promise
     date: entry?.date ?? today,
     amount: amount > 0 ? amount : null,
     note: entry?.note ?? '',
-    tag: entry?.tag ?? null,
+    tag: entry ? entry.tag : await tagOfDebt(db, person.id),
   };
   return { person, saved: entry !== null, values };
 }

@@ -96,11 +96,12 @@ async function ofLot(db: Db, given: ReportRequest, tag: Tag): Promise<Report> {
     ]),
   ];
   const fromShelf = {
-    label: t('tags.fromShelf'),
+    label: t(lost < 0 ? 'tags.toShelf' : 'tags.fromShelf'),
     amount: opposite(lost),
     signed: true,
     look: lookOf({ kind: 'stock' }),
     workedOut: true,
+    testID: 'lot-shelf',
   };
   return {
     tag,
@@ -125,7 +126,7 @@ async function ofLot(db: Db, given: ReportRequest, tag: Tag): Promise<Report> {
 
 async function ofActivity(db: Db, request: ReportRequest, tag: Tag): Promise<Report> {
   const { t } = request.translator;
-  const { money, unused, lost, wear, earned, isEstimate } = await activityOver(
+  const { money, unused, lost, wear, equipmentGone, earned, isEstimate } = await activityOver(
     db,
     tag,
     request.range,
@@ -144,6 +145,7 @@ async function ofActivity(db: Db, request: ReportRequest, tag: Tag): Promise<Rep
       look: lookOf({ kind: 'stock' }),
     },
     { label: t('reports.wear'), amount: opposite(wear), look: lookOf({ kind: 'asset' }) },
+    { label: t('reports.equipmentGone'), amount: opposite(equipmentGone), look: lookOf({ kind: 'asset' }) },
   ];
   return {
     tag,

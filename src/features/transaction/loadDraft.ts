@@ -5,7 +5,6 @@ import { isTransaction, type Entry } from '@/books/entries/entry';
 import type { Account } from '@/books/records/account';
 import { newId } from '@/books/records/id';
 import { BUILT_IN, creditKind, type TransactionType } from '@/books/records/kinds';
-import type { TagLink } from '@/books/records/tag';
 import { itemsOf } from '@/books/stock/changes';
 import type { Routes } from '@/hooks/navigation';
 import type { Db } from '@/store/database/book';
@@ -13,7 +12,7 @@ import type { KeptDraft } from '@/store/drafts';
 import { getShelfItems } from '@/store/queries/counter';
 import { getEntry } from '@/store/queries/entries';
 import { getAccount, getItems, walletsInUse } from '@/store/queries/lookups';
-import { getTag } from '@/store/queries/tags';
+import { ifStillOpen } from '@/store/queries/tags';
 
 export interface Defaults {
   type: TransactionType;
@@ -45,10 +44,6 @@ async function fromEntry(db: Db, entry: Entry | null, blank: Draft): Promise<Dra
       return asSold(asBought({ ...emptyLine(), ...line, item }, type, digits), type);
     }),
   };
-}
-
-async function ifStillOpen(db: Db, tag: TagLink | null): Promise<TagLink | null> {
-  return tag && (await getTag(db, tag.tagId))?.closedOn === null ? tag : null;
 }
 
 function walletInUse(
@@ -102,7 +97,7 @@ export async function resumeDraft(db: Db, kept: KeptDraft): Promise<Draft> {
     parts: Object.fromEntries(
       Object.entries(kept.parts).filter(([id]) => wallets.some((wallet) => wallet.id === id)),
     ),
-    tag: await ifStillOpen(db, kept.tag),
+    tag: await ifStillOpen(db, kept.tag?.tagId),
   };
 }
 
@@ -117,7 +112,7 @@ export async function loadDraft(
   if (entryId !== undefined) {
     const draft = await fromEntry(db, await getEntry(db, entryId), blank);
     if (!draft || !params.againId) return draft;
-    return { ...again(draft, blank, wallets), tag: await ifStillOpen(db, draft.tag) };
+    return { ...again(draft, blank, wallets), tag: await ifStillOpen(db, draft.tag?.tagId) };
   }
   const [item = null] = await getShelfItems(
     db,

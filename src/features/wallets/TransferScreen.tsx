@@ -14,6 +14,7 @@ import { presetCategory } from '@/presets/presetCategory';
 import { transferWithSavings } from '@/store/commands/loans';
 import { getAccount } from '@/store/queries/lookups';
 import { usualForTransfer } from '@/store/queries/recent';
+import { tagOfWriteOff } from '@/store/queries/tags';
 import { Button } from '@/ui/Button';
 import { Toggle } from '@/ui/fields/Choice';
 import { NumberField } from '@/ui/fields/NumberField';
@@ -43,6 +44,9 @@ function TransferForm({ kinds, values, saved }: LoadedTransfer & { saved: boolea
   const { accountId: from, toAccountId: to } = kinds;
   const title = moveTitle(translator, from, to);
   const costName = to === 'loan' ? 'interest' : from === to || values.cost !== null ? 'fees' : null;
+  // With a cost, as a savings group's last payout, or by paying a debt that was written off.
+  const mayChangeEarned =
+    costName !== null || form.values.closing || values.tag !== null || form.values.tag !== null;
 
   async function isMeant(): Promise<boolean> {
     const amount = amountOrZero(form.values.amount);
@@ -84,7 +88,10 @@ function TransferForm({ kinds, values, saved }: LoadedTransfer & { saved: boolea
     const [old, due] = await book.read((db) =>
       Promise.all([was, next].map((each) => amountsDue(db, each.accountId, each.toAccountId, today))),
     );
-    form.set({ [side]: id, ...(!saved && was.amount === old?.amount && was.cost === old.cost && due) });
+    const tag = costName
+      ? was.tag
+      : await book.read((db) => tagOfWriteOff(db, [next.accountId, next.toAccountId]));
+    form.set({ [side]: id, tag, ...(!saved && was.amount === old?.amount && was.cost === old.cost && due) });
   }
 
   const side = (name: Side): ReactElement | null => {
@@ -134,7 +141,7 @@ function TransferForm({ kinds, values, saved }: LoadedTransfer & { saved: boolea
         </Card>
       )}
       {from !== to && side(other === 'accountId' ? 'toAccountId' : 'accountId')}
-      {costName && <TagField {...form.field('tag')} />}
+      {mayChangeEarned && <TagField {...form.field('tag')} />}
       <DateField label={t('common.date')} {...form.field('date')} />
       <TextField label={t('common.note')} maxLength={200} {...form.field('note')} />
       {saved && <AgainButton onPress={() => go.replace('TransferForm', { againId: values.id })} />}

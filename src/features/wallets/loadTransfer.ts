@@ -9,6 +9,7 @@ import type { Db } from '@/store/database/book';
 import { getEntry } from '@/store/queries/entries';
 import { loanStanding } from '@/store/queries/loans';
 import { getAccount } from '@/store/queries/lookups';
+import { ifStillOpen, tagOfWriteOff } from '@/store/queries/tags';
 import { stillInUse } from '@/store/queries/wallets';
 
 export interface TransferValues {
@@ -76,7 +77,11 @@ export async function loadTransfer(
       cost: due.cost,
       savings: due.savings,
       note: model?.note ?? '',
-      tag: edited?.tag ?? null,
+      tag: edited
+        ? edited.tag
+        : model?.cost
+          ? await ifStillOpen(db, model.tag?.tagId)
+          : await tagOfWriteOff(db, [from.id, to.id]),
       closing: !!edited?.closing,
     },
   };

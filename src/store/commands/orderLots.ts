@@ -19,8 +19,8 @@ async function shelfEntries({ db }: Writer, id: string): Promise<{ id: string; s
 }
 
 /**
- * A lot's sale does not pass over the shelf. So at delivery, the goods that were neither bought for the lot nor put
- * into it go there from the shelf. With null, none do.
+ * A lot's sale does not pass over the shelf. So at delivery, the goods that were neither bought nor made for the lot,
+ * nor put into it, go there from the shelf. With null, none do.
  */
 export async function stockLot(
   writer: Writer,
@@ -35,6 +35,8 @@ export async function stockLot(
     const [[inLot = 0] = []] = await writer.db.values<[number]>(sql`select
       (select total(sign(amount) * quantity) from postings where tagId = ${id} and itemId = ${itemId}
         and (kind = 'purchase' or role = 'supplierReturn'))
+      + (select total(details->>'quantity') from movements cross join entries using (seq)
+        where tagId = ${id} and itemId = ${itemId} and movements.kind = 'makeForLot')
       - (select total(delta) from movements where tagId = ${id} and itemId = ${itemId} and effect = 'toLot'
         and seq not in (select value from json_each(${JSON.stringify(earlier.map(({ seq }) => seq))})))`);
     if (quantity > inLot)

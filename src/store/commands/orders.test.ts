@@ -191,6 +191,38 @@ test.each([false, true])('goods leave the shelf once, at delivery (as a lot: %s)
   expect((await shop.shelf('cloth')).quantity).toBe(isLot ? 10 : 11);
 });
 
+test("an order's sale and its kept deposit are for its activity, and follow a change of it", async () => {
+  const { shop } = await tailor();
+  const tag = await shop.tag('sewing', 'activity');
+  const tagsOf = async (kind) =>
+    (await shop.read(getOrder, DRESS)).entries
+      .filter((entry) => entry.kind === kind)
+      .map((entry) => entry.tag);
+  await cancel(shop, 0);
+  await order(shop, 60, { tagId: 'sewing' });
+  expect(await tagsOf('otherIncome')).toEqual([tag]);
+  await shop.act((writer) => reopenOrder(writer, DRESS));
+  await deliver(shop, 40);
+  expect(await tagsOf('sale')).toEqual([tag]);
+  await order(shop, 60);
+  expect(await tagsOf('sale')).toEqual([null]);
+});
+
+test('what a batch made for an order is not taken from the shelf again', async () => {
+  const shop = await newBook();
+  await shop.account('awa', 'customer');
+  await shop.item('cloth', { quantity: 10, unitCost: 2 });
+  await shop.item('shirt', { quantity: 5, unitCost: 6 });
+  const lines = [{ id: 'line', itemId: 'shirt', name: 'shirt', quantity: k(4), unitPrice: k(10) }];
+  await order(shop, 40, { lines, isLot: true });
+  await shop.event('batch', 'shirt', 3, { tag: LOT, inputs: [{ itemId: 'cloth', quantity: k(6) }] });
+  await deliver(shop, 40);
+  expect([(await shop.shelf('shirt')).quantity, (await shop.read(getOrder, DRESS)).lot.cost]).toEqual([
+    4,
+    k(18),
+  ]);
+});
+
 test('a delivered order can become a lot, and stop being one', async () => {
   const { shop } = await tailor();
   await deliver(shop, 40);

@@ -7,11 +7,12 @@ import { orderTitle, restOf, saleOf, stateOf, type Order } from '@/books/promise
 import { deliveryId, orderEntryId } from '@/books/promises/orderIds';
 import { check, zeroOrMore } from '@/books/records/fields';
 import type { NewRecord } from '@/books/records/tables';
-import { linkTo } from '@/books/records/tag';
+import { linkTo, type TagLink } from '@/books/records/tag';
 import { clipped } from '@/books/text';
 import type { Writer } from '../database/writer';
 import { refundsOf } from '../queries/entries';
 import { getOrder, type WholeOrder } from '../queries/orders';
+import { getTag } from '../queries/tags';
 import { firstCategoryId, presetCategoryId, type PresetCategory } from './categories';
 import { dropLot, keepLotInStep, stockLot } from './orderLots';
 import { keepReceiptNumber } from './receiptNumbers';
@@ -28,6 +29,14 @@ async function existing({ db }: Writer, id: string): Promise<WholeOrder> {
 function longName(order: WholeOrder): string {
   const number = ` (${order.number})`;
   return clipped(`${order.customer.name} – ${orderTitle(order)}`, 60 - number.length) + number;
+}
+
+async function tagOf(
+  writer: Writer,
+  { lot, tagId }: Pick<WholeOrder, 'lot' | 'tagId'>,
+): Promise<TagLink | null> {
+  const tag = lot ?? (tagId === null ? null : await getTag(writer.db, tagId));
+  return tag && linkTo(tag);
 }
 
 export interface Paid {
@@ -60,7 +69,7 @@ async function recordSale(
     accountId: order.customerId,
     categoryId: sale?.categoryId ?? (await firstCategoryId(writer, 'sale')),
     payments: amount === 0 ? [] : [{ walletId, amount }],
-    tag: lot && linkTo(lot),
+    tag: await tagOf(writer, { ...order, lot }),
   });
   await stockLot(writer, order, lot && { date, items });
 }
@@ -105,6 +114,10 @@ export async function saveOrder(writer: Writer, { isLot, ...draft }: OrderDraft)
     if (paid.amount > price) throw new ValidationError('belowDeposit', 'price', { amount: paid.amount });
     await recordSale(writer, order, { ...now, lot: isLot ? now.lot : null }, paid);
   }
+  const kept = (before?.entries ?? []).filter(({ kind }) => kind === 'otherIncome');
+  if (!isLot && before?.tagId !== order.tagId)
+    for (const entry of kept)
+      await writer.update('entries', entry.id, { tag: await tagOf(writer, { ...order, lot: null }) });
   if (tag && !isLot && !(await dropLot(writer, id))) throw new ValidationError('orderHasCosts');
   await keepLotInStep(writer, id);
 }
@@ -161,7 +174,7 @@ export async function cancelOrder(
         accountId: id,
         categoryId: await presetCategoryId(writer, category),
         lines: [{ id: entryId, amount: order.deposited - amount }],
-        tag: order.lot && linkTo(order.lot),
+        tag: await tagOf(writer, order),
       },
     ]);
   }

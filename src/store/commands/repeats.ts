@@ -5,6 +5,7 @@ import { isOutflow } from '@/books/records/kinds';
 import type { Writer } from '../database/writer';
 import { getAccount, type AccountWithBalance } from '../queries/lookups';
 import { getRepeat, type RunningRepeat } from '../queries/repeats';
+import { ifStillOpen } from '../queries/tags';
 import { stillInUse } from '../queries/wallets';
 import { recordTransaction } from './transactions';
 
@@ -35,7 +36,11 @@ async function unpaidOn({ db }: Writer, id: string, day: Day): Promise<RunningRe
 
 /** Records the payment that was due on a day. It is dated today, when the money leaves. */
 export async function payRepeat(writer: Writer, id: string, day: Day): Promise<void> {
-  const { name, amount, walletId, category, categoryId, toAccountId } = await unpaidOn(writer, id, day);
+  const { name, amount, walletId, category, categoryId, toAccountId, tagId } = await unpaidOn(
+    writer,
+    id,
+    day,
+  );
   const wallet = await stillInUse(writer.db, (await getAccount(writer.db, walletId)) as AccountWithBalance);
   const entry = { id: paymentId(id, day), date: writer.today, note: name, accountId: wallet.id };
   if (category && categoryId)
@@ -43,6 +48,7 @@ export async function payRepeat(writer: Writer, id: string, day: Day): Promise<v
       ...entry,
       kind: category.type,
       categoryId,
+      tag: await ifStillOpen(writer.db, tagId),
       lines: [{ id: entry.id, amount }],
     });
   else await writer.put('entries', [{ ...entry, kind: 'transfer', toAccountId: toAccountId ?? '', amount }]);

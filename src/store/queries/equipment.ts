@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { compareDays, type Day } from '@/books/calendar/day';
 import { groupBy } from '@/books/collections';
 import { discountedLines, statedAmount } from '@/books/entries/amounts';
@@ -11,6 +11,7 @@ import {
 } from '@/books/equipment/depreciation';
 import { ownPurchase } from '@/books/equipment/ownPurchase';
 import { ONE, totalOf, type Thousandths } from '@/books/numbers/money';
+import type { TagLink } from '@/books/records/tag';
 import type { Db } from '../database/book';
 import { statement } from '../database/prepared';
 import { listed } from '../database/sql';
@@ -18,17 +19,29 @@ import { entriesWhere } from './entries';
 
 const TAG = sql`details->>'$.tag.tagId'`;
 
+/** Equipment is for the activity that its arrival names, or else the first of its purchases that names one. */
+function activityOf(itemId: SQL): SQL {
+  return sql`(select ${TAG} from entryItems cross join entries using (seq)
+    where itemId = ${itemId} and entries.kind in ('opening', 'purchase') and details->>'$.tag.kind' = 'activity'
+    order by entries.kind, seq limit 1)`;
+}
+
 const histories = statement(
   () => sql`select json_group_array(json_object('id', id, 'name', name, 'unnamed', json('false'), 'unitCost', unitCost,
-      'purchaseDate', purchaseDate, 'usefulLifeMonths', usefulLifeMonths, 'digits', digits,
-      'tagId', (select ${TAG} from entryItems cross join entries using (seq)
-        where itemId = items.id and entries.kind in ('purchase', 'opening') and ${TAG} is not null limit 1),
-      'moves', json((select json_group_array(json_object('date', date, 'delta', delta) order by date, seq, step)
+      'purchaseDate', purchaseDate, 'usefulLifeMonths', usefulLifeMonths, 'digits', digits, 'tagId', activityId,
+      'moves', json((select json_group_array(json_object('date', date, 'delta', delta,
+          'tagId', iif(movements.kind = 'dispose', tagId, activityId)) order by date, seq, step)
         from movements where itemId = items.id and delta <> 0)),
       'purchases', json((select json_group_array(json_object('date', date, 'amount', amount) order by date, seq)
         from entryItems cross join postings using (itemId, seq) where itemId = items.id and postings.kind = 'purchase'))))
-    from items where kind = 'asset'`,
+    from (select *, ${activityOf(sql`items.id`)} as activityId from items where kind = 'asset') items`,
 );
+
+/** The activity that some equipment is for. */
+export async function equipmentTag(db: Db, itemId: string): Promise<TagLink | null> {
+  const [[tagId = null] = []] = await db.values<[string | null]>(sql`select ${activityOf(sql`${itemId}`)}`);
+  return tagId === null ? null : { tagId, kind: 'activity' };
+}
 
 const unnamedPostings = statement(
   () => sql`select bought.id, bought.note, bought.digits, bought.details->>'$.tag.tagId', own.date, sum(posted.amount)

@@ -1,10 +1,15 @@
 import { buildReport } from '@/features/reports/builders';
+import { loadTransfer } from '@/features/wallets/loadTransfer';
 import { Translator } from '@/i18n/translator';
 import { earnedIn, FEBRUARY, JANUARY, MARCH, plain } from '@test/earnings';
 import { backupOf, restore } from '@test/files';
-import { k, newBook, type TestBook } from '@test/testBook';
+import { k, newBook, preset, type TestBook } from '@test/testBook';
+import { assignEquipment, disposeOf } from '../commands/equipment';
+import { payRepeat, saveRepeat } from '../commands/repeats';
 import { closeTag, deleteTag } from '../commands/tags';
 import { qualifiedEarnings, worthOn } from './earnings';
+import { equipmentTag } from './equipment';
+import { activitiesOfItems, tagOfDebt } from './tags';
 
 jest.mock('react-native', () => ({}));
 
@@ -112,4 +117,196 @@ test('an activity that is sold in plain amounts bears what it spends on goods', 
     label: 'It earned you (estimate)',
     amount: k(50),
   });
+});
+
+const resultOf = async (tagId, range = MARCH) =>
+  (await shop.read(buildReport, 'tag', { translator, range, today: shop.today, about: { tagId } })).headline
+    .amount / 1000;
+
+describe('a count', () => {
+  let tag;
+  beforeEach(async () => {
+    tag = await shop.tag('stall', 'activity');
+    await shop.item('soap');
+    await shop.record('purchase', 100, { tag, item: 'soap', quantity: 100, date: '2026-02-01' });
+  });
+
+  test('charges its activity with what it found lost, and a late sale takes that back', async () => {
+    await shop.event('count', 'soap', 90, { tag, reason: 'other' });
+    expect(figures(await report('tags'))).toEqual({ stall: -10, 'Really earned': -10 });
+    await shop.record('sale', 8, { tag, item: 'soap', quantity: 4, date: '2026-03-10' });
+    expect(figures(await report('tags'))).toEqual({ stall: -2, 'Really earned': -2 });
+  });
+
+  test('spreads what it found sold over the sales before it, and gives the share for later ones', async () => {
+    await shop.record('sale', 60, { tag, date: '2026-02-20' });
+    await shop.record('sale', 30, { tag, date: '2026-03-20' });
+    expect([await resultOf('stall', FEBRUARY), await resultOf('stall')]).toEqual([0, 0]);
+    await shop.event('count', 'soap', 40, { tag, reason: 'soldUnnamed', date: '2026-03-25' });
+    expect([await resultOf('stall', FEBRUARY), await resultOf('stall')]).toEqual([20, 10]);
+    expect(await months()).toEqual([0, 20, 10]);
+    await shop.record('sale', 15, { tag });
+    expect(await resultOf('stall')).toBe(15);
+  });
+
+  test('charges what it found sold even if no sale has the tag', async () => {
+    await shop.event('count', 'soap', 40, { tag, reason: 'soldUnnamed' });
+    expect(await resultOf('stall')).toBe(-60);
+  });
+
+  test('of one item leaves the others as used, but for what was lost or taken home', async () => {
+    await shop.item('salt');
+    await shop.record('purchase', 50, { tag, item: 'salt', quantity: 50 });
+    await shop.event('adjust', 'salt', -5, { tag });
+    await shop.event('takenHome', 'salt', 10, { tag });
+    await shop.record('sale', 200, { tag });
+    await shop.event('count', 'soap', 40, { tag, reason: 'soldUnnamed' });
+    expect(await resultOf('stall')).toBe(200 - 60 - 35 - 5);
+  });
+
+  test('of what a batch made does not charge its ingredients twice', async () => {
+    await shop.item('gift');
+    await shop.event('batch', 'gift', 10, { tag, inputs: [{ itemId: 'soap', quantity: k(100) }] });
+    await shop.record('sale', 150, { tag });
+    await shop.event('count', 'gift', 4, { tag, reason: 'soldUnnamed' });
+    expect(await resultOf('stall')).toBe(90);
+  });
+
+  test('starts with the open activity that the item was last bought for', async () => {
+    await shop.item('salt', { quantity: 5 });
+    expect(await shop.read(activitiesOfItems, ['soap', 'salt'])).toEqual(new Map([['soap', tag]]));
+    await shop.act((writer) => closeTag(writer, 'stall', true));
+    expect(await shop.read(activitiesOfItems, ['soap'])).toEqual(new Map());
+  });
+});
+
+describe('a lot and the shelf', () => {
+  let tag;
+  const lot = async () => [figures(await report('tag', 'flock'))['It cost'], (await earnedIn(shop)).earned];
+  beforeEach(async () => {
+    tag = await shop.tag('flock', 'lot');
+    await shop.item('feed', { quantity: 50, unitCost: 2 });
+  });
+
+  test('what a count finds gone went into it, less a sale that is entered late', async () => {
+    await shop.event('count', 'feed', 30, { tag });
+    expect(await lot()).toEqual([40, 0]);
+    await shop.record('sale', 15, { item: 'feed', quantity: 5, date: '2026-03-10' });
+    expect(await lot()).toEqual([30, 5]);
+  });
+
+  test('a batch gives it the ingredients, and puts nothing on the shelf', async () => {
+    await shop.item('mash');
+    await shop.event('batch', 'mash', 8, { tag, inputs: [{ itemId: 'feed', quantity: k(10) }] });
+    expect([await lot(), await shop.shelf('feed'), await shop.shelf('mash')]).toEqual([
+      [20, 0],
+      { quantity: 40, value: 80 },
+      { quantity: 0, value: 0 },
+    ]);
+    const copy = await newBook();
+    await restore(copy, await backupOf(shop));
+    expect(await copy.contents()).toEqual(await shop.contents());
+  });
+
+  test('goods that come back to the shelf lower its cost, and are no gain', async () => {
+    await shop.event('adjust', 'feed', -20, { tag });
+    await shop.event('adjust', 'feed', 5, { tag });
+    expect([await lot(), (await earnedIn(shop)).stockLost]).toEqual([[30, 0], 0]);
+  });
+
+  test('goods that ran short take the cost of the purchase that is entered late', async () => {
+    await shop.event('adjust', 'feed', -60, { tag, answers: { allowShortfall: true } });
+    await shop.record('purchase', 30, { item: 'feed', quantity: 10, date: '2026-03-10' });
+    expect(await lot()).toEqual([130, 0]);
+  });
+});
+
+test('an activity is exact again once a late purchase covers its shortfall', async () => {
+  const tag = await shop.tag('stall', 'activity');
+  await shop.item('soap', { quantity: 2, unitCost: 1 });
+  await shop.record('sale', 20, { tag, item: 'soap', quantity: 5, allowShortfall: true });
+  await shop.record('purchase', 20, { tag, item: 'soap', quantity: 10, date: '2026-03-10' });
+  expect((await report('tag', 'stall')).headline).toMatchObject({ label: 'It earned you', amount: k(12) });
+  expect(figures(await report('tags'))).toEqual({ stall: 12, 'Really earned': 12 });
+});
+
+describe('a machine of 3,600 that was had before', () => {
+  let [sewing, stall] = [] as any[];
+  const assign = (tag) =>
+    shop.act(async (writer) =>
+      assignEquipment(writer, 'machine', await equipmentTag(writer.db, 'machine'), tag),
+    );
+  const dispose = (amount, tag) =>
+    shop.act((writer) =>
+      disposeOf(writer, {
+        ...{
+          id: 'gone',
+          itemId: 'machine',
+          date: shop.today,
+          quantity: k(1),
+          accountId: 'cash',
+          amount,
+          tag,
+        },
+        category: preset('otherIncome', 'equipmentSold'),
+      }),
+    );
+  beforeEach(async () => {
+    [sewing, stall] = [await shop.tag('sewing', 'activity'), await shop.tag('stall', 'activity')];
+    await shop.item('machine', {
+      kind: 'asset',
+      quantity: 1,
+      unitCost: 3600,
+      purchaseDate: '2026-01-01',
+      usefulLifeMonths: 36,
+    });
+    await assign(sewing);
+  });
+
+  test('is sold for its activity, which bears the value that goes', async () => {
+    await dispose(k(3000), sewing);
+    expect(figures(await report('tag', 'sewing'))).toMatchObject({ 'Equipment sold or scrapped': -3400 });
+    expect(figures(await report('tags'))).toEqual({ sewing: -500, stall: 0, 'Really earned': -500 });
+    await assign(stall);
+    expect(figures(await report('tags'))).toEqual({ sewing: 0, stall: -500, 'Really earned': -500 });
+    await assign(null);
+    expect(figures(await report('tags'))).toMatchObject({ stall: 0, 'Everything else': -500 });
+  });
+
+  test('can be scrapped for another', async () => {
+    await dispose(null, stall);
+    expect(figures(await report('tags'))).toEqual({ sewing: -100, stall: -3400, 'Really earned': -3500 });
+  });
+});
+
+test('a write-off, and a payment after it, start with the tag of the debt', async () => {
+  const tag = await shop.tag('sewing', 'activity');
+  await shop.account('awa', 'customer');
+  await shop.record('otherIncome', 30, { tag, account: 'awa' });
+  const collection = async () =>
+    (await shop.read(loadTransfer, { fromId: 'awa', toId: 'cash' }, shop.today)).values;
+  expect([await shop.read(tagOfDebt, 'awa'), (await collection()).tag]).toEqual([tag, null]);
+  await shop.act((writer) =>
+    writer.put('entries', [{ id: 'off', kind: 'writeOff', date: shop.today, accountId: 'awa', tag }]),
+  );
+  const paid = { ...(await collection()), kind: 'transfer', amount: k(10), closing: null };
+  await shop.act((writer) => writer.put('entries', [paid]));
+  expect(figures(await report('tags'))).toEqual({ sewing: 10, 'Really earned': 10 });
+});
+
+test('a repeating payment is for its activity while that is open', async () => {
+  await shop.tag('stall', 'activity');
+  const rent = {
+    id: 'repeat-rent',
+    categoryId: 'expense',
+    amount: k(25),
+    walletId: 'cash',
+    every: 'day',
+    tagId: 'stall',
+  };
+  await shop.act((writer) => saveRepeat(writer, { ...rent, nextDay: '2026-03-30' }));
+  await shop.act((writer) => payRepeat(writer, rent.id, '2026-03-30'));
+  await shop.act((writer) => closeTag(writer, 'stall', true));
+  await shop.act((writer) => payRepeat(writer, rent.id, '2026-03-31'));
+  expect(figures(await report('tags'))).toEqual({ stall: -25, 'Everything else': -25, 'Really earned': -50 });
 });

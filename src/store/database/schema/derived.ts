@@ -130,6 +130,9 @@ export const movements = sqliteTable(
     index('movementsByTag')
       .on(table.tagId, table.date)
       .where(sql`tagId is not null`),
+    index('movementsCountedFor')
+      .on(table.tagId, table.date)
+      .where(sql`tagId is not null and kind = 'count'`),
     index('movementsCounted')
       .on(table.itemId, table.date)
       .where(sql`kind = 'count'`),

@@ -21,6 +21,7 @@ export const orders = sqliteTable(
     dueDate: text().notNull(),
     note: text().notNull(),
     cancelledOn: text(),
+    tagId: text(),
     digits: integer().notNull(),
   },
   (table) => [
@@ -41,6 +42,7 @@ export const repeats = sqliteTable('repeats', {
   every: text().$type<Rhythm>().notNull(),
   firstDay: text().notNull(),
   skipped: text(json).$type<string[]>().notNull(),
+  tagId: text(),
 });
 
 // The rest is worked out from the records by the write path, and again by `rebuild`.
