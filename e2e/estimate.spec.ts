@@ -111,6 +111,22 @@ test('a machine and its purchase are one entry, and a second one is added', asyn
   await app.shows({ 'equipment-value': '$360.00' });
 });
 
+test('a machine that is added first and paid for afterwards is counted once', async ({ app }) => {
+  await app.setUp({ openingCash: 9000 });
+  await addMachine(app);
+  await app.save();
+  for (const answer of ['other-equipment', 'same-equipment']) {
+    await app.tap('tab-home', ...PURCHASE);
+    await app.keys('3600');
+    await app.tap('more', 'category-equipment', 'save', answer);
+    await app.counts('save', 0);
+    await app.tap('tab-inventory');
+    await app.shows({ 'equipment-value': '$7,200.00' });
+  }
+  await app.tap('tab-home', 'month-profit');
+  await app.shows({ 'month-earned': '$0.00' });
+});
+
 test('typed ingredients stay, a dear purchase warns, and a search drops the Low filter', async ({ app }) => {
   await app.practise();
   await app.tap('tab-inventory', 'view-low');

@@ -32,7 +32,7 @@ export type QuestionTopic =
   /** A new cost would change what was earned since this day. */
   | { kind: 'pastCost'; itemName: string; since: string }
   /** Equipment is added while this purchase of equipment names no item. */
-  | { kind: 'sameEquipment'; itemName: string; day: string; amount: number }
+  | { kind: 'sameEquipment'; itemName: string; day: string; amount: number; paying?: boolean }
   /** A sale on a day that has a total. */
   | { kind: 'inDayTotal'; total: number }
   /** Something on credit is now said to be paid at once, and this much of it was paid separately. */

@@ -103,7 +103,7 @@ export async function answerTo(topic: QuestionTopic, deleting: boolean): Promise
       return either(
         'sameEquipment',
         {
-          title: t('questions.sameEquipment.title'),
+          title: t(topic.paying ? 'form.equipment.title' : 'questions.sameEquipment.title'),
           message: t('questions.sameEquipment.text', {
             item: topic.itemName,
             day: day(topic.day),

@@ -11,7 +11,7 @@ import { useOneAtATime } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
 import { presetCategory } from '@/presets/presetCategory';
 import { presetCategoryId } from '@/store/commands/categories';
-import { asFurtherEquipment } from '@/store/commands/equipmentPurchases';
+import { asFurtherEquipment, withLikelyEquipment } from '@/store/commands/equipmentPurchases';
 import { learnPrices } from '@/store/commands/prices';
 import { recordTransaction } from '@/store/commands/transactions';
 import type { Writer } from '@/store/database/writer';
@@ -88,6 +88,7 @@ export function useSave(
         : category?.id;
       let typed = toTransaction({ ...draft, type }, categoryId);
       for (const itemId of further) typed = await asFurtherEquipment(writer, typed, itemId);
+      if (!saved || initial.categoryId !== categoryId) typed = await withLikelyEquipment(writer, typed);
       const total = await recordTransaction(writer, typed);
       if (saved || draft.lines.some(({ item }) => item?.salePrice === null))
         await learnPrices(writer, draft.id);

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { addDays } from '@/books/calendar/day';
 import { discountedLines } from '@/books/entries/amounts';
 import {
   isRefund,
@@ -8,6 +9,7 @@ import {
   type NewTransaction,
   type Transaction,
 } from '@/books/entries/entry';
+import { costOf } from '@/books/equipment/depreciation';
 import { ownPurchase, type OwnPurchase } from '@/books/equipment/ownPurchase';
 import { Question } from '@/books/errors';
 import { ONE, share, totalOf, type Thousandths } from '@/books/numbers/money';
@@ -19,7 +21,7 @@ import { itemsOf } from '@/books/stock/changes';
 import { neededByDeleted } from '../database/undoLog';
 import type { Writer } from '../database/writer';
 import { entriesWhere } from '../queries/entries';
-import { unnamedEquipment } from '../queries/equipment';
+import { equipmentHistories, unnamedEquipment } from '../queries/equipment';
 import { listItems } from '../queries/lookups';
 import type { Arrival } from './items';
 
@@ -95,6 +97,41 @@ export async function asFurtherEquipment(
   };
 }
 
+function isAbout(amount: Thousandths, other: Thousandths): boolean {
+  return amount <= 2 * other && other <= 2 * amount;
+}
+
+/** Equipment that she had for longer than this was not paid for by a purchase that does not name it. */
+const UNPAID_DAYS = 31;
+
+/** A new purchase in the Equipment category may pay for equipment that was just added: of about its cost, or named in its note. */
+export async function withLikelyEquipment(writer: Writer, purchase: NewTransaction): Promise<NewTransaction> {
+  const [line, ...others] = purchase.lines;
+  if (purchase.kind !== 'purchase' || !line || line.itemId || others.length > 0 || !(line.amount > 0))
+    return purchase;
+  const [category] = await writer.find('categories', [purchase.categoryId]);
+  if ((category?.purpose ?? category?.preset) !== 'equipment' || writer.answers.sameEquipment === false)
+    return purchase;
+  const amount = line.amount - (purchase.discount ?? 0);
+  const [likely] = (await equipmentHistories(writer.db))
+    .filter(
+      (asset) =>
+        asset.purchases.length === 0 &&
+        (asset.purchaseDate ?? '') >= addDays(purchase.date, -UNPAID_DAYS) &&
+        (isAbout(costOf(asset), amount) || searchKey(purchase.note ?? '').includes(searchKey(asset.name))),
+    )
+    .sort((a, b) => Math.abs(costOf(a) - amount) - Math.abs(costOf(b) - amount));
+  if (!likely) return purchase;
+  if (writer.answers.sameEquipment) return { ...purchase, lines: [{ ...line, itemId: likely.id }] };
+  throw new Question({
+    kind: 'sameEquipment',
+    itemName: likely.name,
+    day: purchase.date,
+    amount,
+    paying: true,
+  });
+}
+
 /** New equipment may be what a purchase in the Equipment category bought: one of about its cost, or with its name. */
 export async function arrivalOfEquipment(
   writer: Writer,
@@ -106,10 +143,7 @@ export async function arrivalOfEquipment(
   const [likely] = (await unnamedEquipment(writer.db))
     .map((asset) => ({ ...asset, amount: totalOf(asset.purchases) }))
     .filter(
-      (asset) =>
-        cost === 0 ||
-        (cost <= 2 * asset.amount && asset.amount <= 2 * cost) ||
-        searchKey(asset.name).includes(searchKey(name)),
+      (asset) => cost === 0 || isAbout(cost, asset.amount) || searchKey(asset.name).includes(searchKey(name)),
     )
     .reverse()
     .sort((a, b) => Math.abs(a.amount - cost) - Math.abs(b.amount - cost));
