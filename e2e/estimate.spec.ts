@@ -199,6 +199,16 @@ test('a count, a batch and a machine offer a tag once there is one, and count fo
   await app.shows({ 'lot-cost': /\$30\.00/, 'lot-held': /\$30\.00/ });
 });
 
+test('a double tap finishes a lot once', async ({ app }) => {
+  await app.setUp();
+  await app.tap('open-reports', 'report-tags');
+  await addTag(app, 'lot', 'Flock');
+  await app.tap('line');
+  await app.id('close-tag').dblclick({ delay: 100 });
+  await expect(app.id('close-tag')).toBeEnabled();
+  await app.shows({ 'close-tag': 'Open it again' });
+});
+
 tour('a count for a lot', async (app, stop) => {
   await app.setUp();
   await app.tap('open-reports', 'report-tags');

@@ -14,9 +14,10 @@ export interface LotDay {
   cost: Thousandths;
   /** Sales and other income, less refunds. */
   brought: Thousandths;
-  /** The units in that, and what the sales that give none brought. */
+  /** The units in that, what gives none, and the part of that which is sales. */
   units: Thousandths;
   unitless: Thousandths;
+  unitlessSales: Thousandths;
 }
 
 export interface LotState {
@@ -65,12 +66,15 @@ export function heldOver(lot: Lot, { from, to }: DayRange): Thousandths {
   return lotOn(lot, to).held - lotOn(lot, addDays(from, -1)).held;
 }
 
-/** The cost of one unit: of those that it has, or once it is closed of those that it sold. Null if there are none. */
-export function costOfOne(
-  { units: all, closedOn, digits }: Tag,
-  { cost, units }: LotState,
-): Thousandths | null {
-  const count = closedOn !== null && units > 0 ? units : all && Math.max(all, units);
+/** Some of its sales do not say how many they were. */
+export function lacksUnits({ days }: Lot): boolean {
+  return days.some(({ unitlessSales }) => unitlessSales > 0);
+}
+
+/** The cost of one unit: of those that it has or, once it is closed, of those that it sold if that is known. Null if there are none. */
+export function costOfOne(lot: Lot, { cost, units }: LotState): Thousandths | null {
+  const { units: all, closedOn, digits } = lot;
+  const count = closedOn !== null && units > 0 && !lacksUnits(lot) ? units : all && Math.max(all, units);
   return count && fitsExactly(cost, (ONE * ONE) / count)
     ? shownCost(share(cost, ONE, count, 3), digits)
     : null;

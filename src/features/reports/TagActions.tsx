@@ -10,6 +10,7 @@ import { useBook } from '@/hooks/book';
 import { useGo } from '@/hooks/navigation';
 import { useToday } from '@/hooks/today';
 import { useAction, useDelete } from '@/hooks/useAction';
+import { useSettled } from '@/hooks/useSettled';
 import { useTranslator } from '@/i18n/useTranslator';
 import { closeTag, deleteTag } from '@/store/commands/tags';
 import { withDays } from '@/store/queries/lots';
@@ -55,13 +56,15 @@ export function TagEntryButtons({ tag }: { tag: Tag }): ReactElement {
   );
 }
 
-export function TagActions({ tag }: { tag: Tag }): ReactElement {
+const GROW = { flexGrow: 1 };
+
+/** It turns into its opposite, so the second tap of a double tap must find it asleep. */
+function CloseChip({ tag }: { tag: Tag }): ReactElement {
   const { t, money } = useTranslator();
-  const go = useGo();
   const book = useBook();
   const act = useAction();
-  const askToDelete = useDelete();
   const today = useToday();
+  const settled = useSettled();
   const closed = tag.closedOn !== null;
 
   async function toggle(): Promise<void> {
@@ -80,27 +83,36 @@ export function TagActions({ tag }: { tag: Tag }): ReactElement {
         done: t(closed ? 'tags.stillOpen' : 'tags.closed'),
       });
   }
+  return (
+    <Chip
+      style={GROW}
+      icon={closed ? LockOpen : Lock}
+      label={t(closed ? 'tags.reopen' : 'tags.close')}
+      disabled={!settled}
+      onPress={toggle}
+      testID="close-tag"
+    />
+  );
+}
+
+export function TagActions({ tag }: { tag: Tag }): ReactElement {
+  const { t } = useTranslator();
+  const go = useGo();
+  const askToDelete = useDelete();
   const remove = async (): Promise<unknown> =>
     (await askToDelete(t('form.deleteQuestion'), (writer) => deleteTag(writer, tag.id))) && go.goBack();
 
-  const grow = { flexGrow: 1 };
   return (
     <Inline wrap>
+      <CloseChip key={tag.closedOn} tag={tag} />
       <Chip
-        style={grow}
-        icon={closed ? LockOpen : Lock}
-        label={t(closed ? 'tags.reopen' : 'tags.close')}
-        onPress={toggle}
-        testID="close-tag"
-      />
-      <Chip
-        style={grow}
+        style={GROW}
         icon={PICTURES.pencil}
         label={t('common.edit')}
         onPress={() => go.navigate('TagForm', { tagId: tag.id })}
         testID="edit"
       />
-      <Chip style={grow} icon={Trash} label={t('common.delete')} onPress={remove} testID="delete" />
+      <Chip style={GROW} icon={Trash} label={t('common.delete')} onPress={remove} testID="delete" />
     </Inline>
   );
 }

@@ -1,5 +1,5 @@
 import { FIRST_DAY, LAST_DAY, latestEntryDay } from '@/books/calendar/day';
-import { costOfOne, heldOver, lotOn, type Lot, type LotState } from '@/books/lots/lot';
+import { costOfOne, heldOver, lacksUnits, lotOn, type Lot, type LotState } from '@/books/lots/lot';
 import { opposite, totalOf, type Thousandths } from '@/books/numbers/money';
 import type { Tag } from '@/books/records/tag';
 import type { Db } from '@/store/database/book';
@@ -66,16 +66,17 @@ async function ofLot(db: Db, given: ReportRequest, tag: Tag): Promise<Report> {
     ...given,
     range: { from: FIRST_DAY, to: latestEntryDay(given.today) },
   });
-  const [lot] = await withDays(db, [tag]);
-  const state = lotOn(lot as Lot, request.range.to);
+  const [lot] = (await withDays(db, [tag])) as [Lot];
+  const state = lotOn(lot, request.range.to);
   const { lost } = await taggedGoods(db, tag.id, request.range);
-  const one = costOfOne(tag, state);
+  const one = costOfOne(lot, state);
   const sold = { sold: quantity(state.units), all: quantity(tag.units ?? 0) };
   const figures: Line[] = [
     { label: t('tags.cost'), amount: state.cost, look: MONEY_OUT, testID: 'lot-cost' },
     {
       label: t('tags.brought'),
-      detail: tag.units === null ? undefined : t('tags.sold', sold),
+      detail:
+        tag.units === null ? undefined : lacksUnits(lot) ? t('tags.notAllCounted') : t('tags.sold', sold),
       amount: state.brought,
       look: MONEY_IN,
       testID: 'lot-brought',
@@ -105,6 +106,7 @@ async function ofLot(db: Db, given: ReportRequest, tag: Tag): Promise<Report> {
   };
   return {
     tag,
+    notes: tag.units !== null && lacksUnits(lot) ? [t('tags.giveUnits')] : [],
     period: tag.closedOn ? t('tags.closedOn', { day: day(tag.closedOn) }) : t('tags.stillOpen'),
     headline: {
       label: t(tag.closedOn ? 'reports.names.item' : 'tags.earnedSoFar'),

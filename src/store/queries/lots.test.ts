@@ -52,6 +52,17 @@ describe('a flock of 100', () => {
     expect((await shop.read(qualifiedEarnings, MARCH)).certainty.level).toBe('exact');
   });
 
+  test('a sale with no quantity is pointed out, and does not make the others look dear', async () => {
+    await shop.record('sale', 1560, { tag });
+    await shop.record('sale', 780, { tag, quantity: 30 });
+    await shop.act((writer) => closeTag(writer, 'flock', true));
+    const page = await report('tag', 'flock');
+    expect([figures(page)['One costs you'], page.sections[0].lines[1].detail]).toEqual([
+      9.5,
+      'Some sales do not say how many',
+    ]);
+  });
+
   test('a later cost falls on the birds that are left, and a refund gives its share back', async () => {
     const sale = await shop.record('sale', 1000, { tag, quantity: 50, date: '2026-02-01' });
     await shop.record('expense', 25, { tag, date: '2026-03-01' });

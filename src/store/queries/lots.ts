@@ -16,12 +16,14 @@ export const BROUGHT = sql`(${SOLD} or kind = 'writtenOff' or kind = 'otherIncom
 const lotDays = statement(
   (
     ids: Param<string[]>,
-  ) => sql`select json_group_array(json_object('tagId', tagId, 'date', date, 'cost', cost, 'brought', brought, 'units', units, 'unitless', unitless))
-    from (select tagId, date, sum(cost) as cost, sum(brought) as brought, sum(units) as units, sum(iif(units = 0, brought, 0)) as unitless from (
+  ) => sql`select json_group_array(json_object('tagId', tagId, 'date', date, 'cost', cost, 'brought', brought, 'units', units, 'unitless', unitless,
+      'unitlessSales', unitlessSales))
+    from (select tagId, date, sum(cost) as cost, sum(brought) as brought, sum(units) as units, sum(iif(units = 0, brought, 0)) as unitless,
+      sum(iif(units = 0 and isSale, brought, 0)) as unitlessSales from (
       select tagId, date, iif(${BROUGHT}, 0, amount) as cost, iif(${BROUGHT}, -amount, 0) as brought,
-          iif(${SOLD}, -sign(amount) * coalesce(quantity, 0), 0) as units
+          iif(${SOLD}, -sign(amount) * coalesce(quantity, 0), 0) as units, kind = 'sale' as isSale
         from postings indexed by postingsByTag where tagId is not null and ${isOneOf(postings.tagId, ids)}
-      union all select tagId, date, -valueDelta, 0, 0 from movements indexed by movementsByTag
+      union all select tagId, date, -valueDelta, 0, 0, 0 from movements indexed by movementsByTag
         where tagId is not null and ${isOneOf(movements.tagId, ids)} and effect = 'toLot')
     group by tagId, date order by date)`,
 );
