@@ -86,6 +86,18 @@ export function firstUnpaid(running: Running): Day {
   return dayAt(running, running.missed[0] ?? running.next);
 }
 
+/** The same payments with the first unpaid one on another day. Those after it that were settled stay so. */
+export function startingOn(
+  { every, missed, next }: Running,
+  firstDay: Day,
+): Pick<Repeat, 'firstDay' | 'skipped'> {
+  const first = missed[0] ?? next;
+  const settled = Array.from({ length: next - first }, (_, place) => place).filter(
+    (place) => !missed.includes(first + place),
+  );
+  return { firstDay, skipped: settled.map((place) => dayAt({ every, firstDay }, place)) };
+}
+
 export function timesDue(running: Running, until: Day): number {
   const times = timesUpTo(running, until);
   return running.missed.filter((place) => place < times).length + Math.max(0, times - running.next);

@@ -1,5 +1,6 @@
 import { addDays, daysBetween, type Day } from '@/books/calendar/day';
-import { firstUnpaid } from '@/books/promises/repeat';
+import { firstUnpaid, repeatId, startingOn } from '@/books/promises/repeat';
+import { newId } from '@/books/records/id';
 import { accounts, items, orders, tags } from '../database/schema';
 import type { Writer } from '../database/writer';
 import { entriesWhere } from '../queries/entries';
@@ -36,9 +37,19 @@ export async function moveBooksBack(writer: Writer): Promise<void> {
       cancelledOn: moved(order.cancelledOn),
     })),
   );
+  // A payment's id holds the day that it settled. With a new id, a repeating payment is rid of those on the wrong days.
+  const repeats = await listRepeats(db);
+  await writer.remove(
+    'repeats',
+    repeats.map(({ id }) => id),
+  );
   await writer.put(
     'repeats',
-    (await listRepeats(db)).map((repeat) => ({ ...repeat, firstDay: moved(firstUnpaid(repeat)) })),
+    repeats.map((repeat) => ({
+      ...repeat,
+      ...startingOn(repeat, moved(firstUnpaid(repeat))),
+      id: repeatId(newId()),
+    })),
   );
   await writer.put(
     'tags',
