@@ -128,6 +128,21 @@ test('receipts count sales from 1, and no number changes or is given twice', asy
   expect(await numbers('b', 'd', 'e')).toEqual([2, 4, 5]);
 });
 
+test('an older entry that becomes a sale takes the next number, and keeps it', async () => {
+  const shop = await newBook();
+  for (const id of ['x', 'y']) await shop.record('otherIncome', 1, { id });
+  for (const id of ['a', 'b']) await shop.record('sale', 1, { id });
+  await shop.record('otherIncome', 1, { id: 'z' });
+  for (const id of ['y', 'x', 'z', 'c']) await shop.record('sale', 1, { id });
+  const numbers = (...ids) => Promise.all(ids.map(async (id) => (await shop.read(getReceipt, id)).number));
+  expect(await numbers('a', 'b', 'y', 'x', 'z', 'c')).toEqual([1, 2, 3, 4, 5, 6]);
+  await shop.remove('y');
+  await shop.record('otherIncome', 1, { id: 'x' });
+  expect(await numbers('a', 'b', 'z', 'c')).toEqual([1, 2, 5, 6]);
+  await shop.record('sale', 1, { id: 'x' });
+  expect(await numbers('x', 'c')).toEqual([4, 6]);
+});
+
 test('a kept draft loses what has left the book, and does not come back once it is saved', async () => {
   const shop = await newBook();
   const blank = newDraft('sale', shop.today, 'goneWallet');

@@ -32,17 +32,33 @@ export async function getHistory(db: Db, id: string): Promise<TransactionHistory
 /** Starts the id of the memo that holds the place in entry order of a sale that is gone. */
 export const CANCELLED_RECEIPT = 'cancelledReceipt:';
 
+/** The same for an older entry that became a sale. Its memo holds a place just after the last receipt of that time. */
+export const LATE_RECEIPT = 'lateReceipt:';
+
+/** For each receipt that has a memo: its entry's place, and its own. */
+const KEPT_PLACES = sql`(select cast(substr(id, instr(id, ':') + 1) as integer) as seq, cast(value as real) as place
+  from memos where id glob ${`${CANCELLED_RECEIPT}*`} or id glob ${`${LATE_RECEIPT}*`})`;
+const SALES = sql`entries indexed by entriesSales where kind = 'sale'`;
+
+export async function lastReceiptPlace(db: Db): Promise<number> {
+  const [[last = 0] = []] = await db.values<[number]>(
+    sql`select max(coalesce((select max(seq) from ${SALES}), 0), coalesce((select max(place) from ${KEPT_PLACES}), 0))`,
+  );
+  return last;
+}
+
 export type Receipt = TransactionHistory & { number: number };
 
-/** Receipts are numbered from 1, in the order in which their sales were saved. */
+/** Receipts are numbered from 1, in the order in which their entries were first saved as sales. */
 export async function getReceipt(db: Db, id: string): Promise<Receipt | null> {
   const history = await getHistory(db, id);
   if (!history) return null;
   const { seq } = history.entry;
-  const [[number = 0] = []] = await db.values<[number]>(sql`select
-    (select count(*) from entries indexed by entriesSales where kind = 'sale' and seq <= ${seq})
-    + (select count(*) from memos where id glob ${`${CANCELLED_RECEIPT}*`} and cast(value as integer) < ${seq}
-      and not exists (select 1 from entries where seq = cast(memos.value as integer) and kind = 'sale'))`);
+  const [[number = 0] = []] = await db.values<[number]>(sql`with kept as ${KEPT_PLACES},
+    own as (select coalesce((select place from kept where seq = ${seq}), ${seq}) as last)
+    select (select count(*) from ${SALES} and seq <= last)
+      + (select count(*) from kept where place <= last)
+      - (select count(*) from kept cross join entries using (seq) where kind = 'sale' and seq <= last) from own`);
   return { ...history, number };
 }
 
