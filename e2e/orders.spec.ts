@@ -63,6 +63,15 @@ test('an order is cancelled, opened again and delivered on credit, which falls o
   await app.counts('upcoming', 0);
 });
 
+test("a customer's page lists her open order", async ({ app }) => {
+  await app.setUp();
+  await orderDress(app);
+  await app.tapText('Awa');
+  await app.shows({ order: /Dress.*\$60\.00/ });
+  await app.tap('order');
+  await app.shows({ 'order-figure': '$40.00' });
+});
+
 test('a repeating payment waits for a tap, and warns when the cash is short', async ({ app }) => {
   await app.setUp();
   await app.tap('open-more', 'open-coming-up', 'add-repeat', 'save');
@@ -97,7 +106,9 @@ tour('orders and what is coming up', async (app, stop) => {
   await app.save();
   await app.tap('close-notice');
   await stop('order', 'order-result');
-  await app.tap('slip');
+  await app.tap('order-customer');
+  await stop('customer-orders', 'order');
+  await app.tap('back', 'slip');
   await stop('order-slip', 'slip-text');
   await app.tap('back', 'cancel-order');
   await stop('order-cancel', 'deposit-keep');

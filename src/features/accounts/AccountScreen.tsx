@@ -11,10 +11,11 @@ import { balanceFigure, balanceLabel } from '@/i18n/describeBalance';
 import { useTranslator } from '@/i18n/useTranslator';
 import { nameEntry } from '@/store/commands/accounts';
 import { getDebt } from '@/store/queries/debts';
+import { openOrdersOf } from '@/store/queries/orders';
 import { statementPage, type StatementLine } from '@/store/queries/statements';
 import { Button, IconButton } from '@/ui/Button';
 import { SignFigure } from '@/ui/figures/Fact';
-import { Stack } from '@/ui/Layout';
+import { Card, Stack } from '@/ui/Layout';
 import { List } from '@/ui/List';
 import { lookOf } from '@/ui/pictures/looks';
 import { Row } from '@/ui/Row';
@@ -26,6 +27,7 @@ import { AccountSheet } from '@/widgets/AccountPicker';
 import { ageOf } from '@/widgets/debts';
 import { EditAccountSheet } from '@/widgets/EditAccountSheet';
 import { EntryRow, signedFigure } from '@/widgets/EntryRow';
+import { OrderRow } from '@/widgets/OrderRow';
 import { AccountActions, MainMove } from './AccountActions';
 import { Contact } from './Contact';
 import { LoanCard } from './LoanCard';
@@ -39,6 +41,7 @@ export default function AccountScreen(): ReactElement {
   const { accountId } = useParams<'Account'>();
   const account = useLive(getDebt, accountId);
   const { rows, more } = usePages(statementPage, { accountId });
+  const orders = useLive(openOrdersOf, accountId) ?? [];
   const [editing, setEditing] = useState(false);
   const [merging, setMerging] = useState(false);
   const [naming, setNaming] = useState<string>();
@@ -79,6 +82,16 @@ export default function AccountScreen(): ReactElement {
         testID="account-balance"
       />
       {kind === 'loan' && <LoanCard loan={account} />}
+      {orders.length > 0 && (
+        <>
+          <Heading type="strong">{t('orders.waiting')}</Heading>
+          <Card flush>
+            {orders.map((order) => (
+              <OrderRow key={order.id} order={order} withoutCustomer />
+            ))}
+          </Card>
+        </>
+      )}
       <AccountActions account={account} onMerge={() => setMerging(true)} />
       <Contact person={account} />
       <Heading type="strong">{t('common.history')}</Heading>

@@ -1,50 +1,20 @@
 import Plus from '@icons/plus';
 import { useState, type ReactElement } from 'react';
-import { orderTitle, stateOf } from '@/books/promises/order';
 import { usePages } from '@/hooks/book';
 import { useGo } from '@/hooks/navigation';
 import { useTranslator } from '@/i18n/useTranslator';
-import { orderPage, type ListedOrder } from '@/store/queries/orders';
+import { orderPage } from '@/store/queries/orders';
 import { Button } from '@/ui/Button';
 import { SearchBox } from '@/ui/fields/TextField';
 import { Card, Stack } from '@/ui/Layout';
 import { List } from '@/ui/List';
 import { lookOf } from '@/ui/pictures/looks';
-import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
-import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { DueLabel } from '@/widgets/comingUp/DueLabel';
+import { OrderRow } from '@/widgets/OrderRow';
 
 const LOOK = lookOf({ kind: 'deposits' });
-
-function OrderCard({ order }: { order: ListedOrder }): ReactElement {
-  const { t, money, nameOf } = useTranslator();
-  const go = useGo();
-  const state = stateOf(order);
-  return (
-    <Card flush style={{ marginHorizontal: space.l, marginTop: space.s }}>
-      <Row
-        title={nameOf(order.customer)}
-        detail={orderTitle(order)}
-        look={state === 'open' ? LOOK : { ...LOOK, tint: 'neutral' }}
-        figure={money(order.price)}
-        figureDetail={t('receipt.number', { number: order.number })}
-        onPress={() => go.navigate('Order', { orderId: order.id })}
-        testID="order"
-      >
-        {state === 'open' ? (
-          <DueLabel date={order.dueDate} />
-        ) : (
-          <Text type="label" colour="muted">
-            {t(`orders.state.${state}`)}
-          </Text>
-        )}
-      </Row>
-    </Card>
-  );
-}
 
 export default function OrdersScreen(): ReactElement {
   const { t } = useTranslator();
@@ -67,7 +37,11 @@ export default function OrdersScreen(): ReactElement {
       <List
         data={rows}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <OrderCard order={item} />}
+        renderItem={({ item }) => (
+          <Card flush style={{ marginHorizontal: space.l, marginTop: space.s }}>
+            <OrderRow order={item} />
+          </Card>
+        )}
         onEndReached={more}
         ListHeaderComponent={
           <Stack style={{ paddingHorizontal: space.l }}>

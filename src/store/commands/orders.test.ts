@@ -14,7 +14,7 @@ import { getReceipt } from '../queries/receipts';
 import { getDebt } from '../queries/debts';
 import { recentlyDeleted } from '../queries/deleted';
 import { worthOn } from '../queries/earnings';
-import { getOrder, orderPage } from '../queries/orders';
+import { getOrder, openOrdersOf, orderPage } from '../queries/orders';
 import { journalText } from '../sheets/journal';
 import { deleteAccount, mergePeople } from './accounts';
 import { deleteOrder, reopenOrder } from './orders';
@@ -221,6 +221,17 @@ test('what a batch made for an order is not taken from the shelf again', async (
     4,
     k(18),
   ]);
+});
+
+test("a customer's open orders are those that are neither delivered nor cancelled", async () => {
+  const { shop } = await tailor();
+  const open = async (id = 'awa') => (await shop.read(openOrdersOf, id)).map((each) => each.id);
+  expect([await open(), await open('cash')]).toEqual([[DRESS], []]);
+  await cancel(shop, 20);
+  expect(await open()).toEqual([]);
+  await shop.act((writer) => reopenOrder(writer, DRESS));
+  await deliver(shop, 60);
+  expect(await open()).toEqual([]);
 });
 
 test('a delivered order can become a lot, and stop being one', async () => {

@@ -1,5 +1,5 @@
 import { desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { LAST_DAY, type Day } from '@/books/calendar/day';
+import { compareDays, LAST_DAY, type Day } from '@/books/calendar/day';
 import type { Entry, Transaction } from '@/books/entries/entry';
 import type { Settlement } from '@/books/figures/settlement';
 import { lotOn, type LotState } from '@/books/lots/lot';
@@ -48,6 +48,12 @@ export function ordersWhere(db: Db, condition: SQL, limit = -1): Promise<ListedO
     .where(sql`${accounts.id} = ${CUSTOMER} and ${condition}`)
     .orderBy(desc(orders.number), desc(orders.id))
     .limit(limit);
+}
+
+/** Those that a customer is waiting for, the soonest first. */
+export async function openOrdersOf(db: Db, customerId: string): Promise<ListedOrder[]> {
+  const open = sql`orders.customerId = ${customerId} and cancelledOn is null and not exists (select 1 from ${SALE})`;
+  return (await ordersWhere(db, open)).sort((a, b) => compareDays(a.dueDate, b.dueDate));
 }
 
 export function orderEntries(db: Db, id: string): Promise<Entry[]> {
