@@ -151,7 +151,8 @@ export class Writer {
       createdAt: before?.createdAt ?? draft.createdAt ?? this.now,
       updatedAt: (asGiven ? draft.updatedAt : undefined) ?? this.now,
     });
-    if (before && sameRecord(before, after)) return undefined;
+    const restamped = asGiven && before?.updatedAt !== after.updatedAt;
+    if (before && !restamped && sameRecord(before, after)) return undefined;
     if (!asGiven && typeof after.date === 'string' && after.date !== before?.date) this.checkDate(after.date);
     if (typeof after.seq === 'number') this.lastSeq = Math.max(this.lastSeq, after.seq);
     if (name === 'profiles') this.currentProfile = after as Profile;
