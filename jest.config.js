@@ -35,7 +35,10 @@ module.exports = {
     {
       displayName: 'unit',
       roots,
-      moduleNameMapper,
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        '^expo-file-system/legacy$': '<rootDir>/test/expoFileSystem.ts',
+      },
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts'],
       // Only the types and the module syntax are compiled: the phone's further steps make the simulation several times slower.

@@ -36,6 +36,7 @@ jest.mock(
 );
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('expo-file-system', () => require('./expoFileSystem'));
+jest.mock('expo-file-system/legacy', () => require('./expoFileSystem'));
 jest.mock('expo', () => {
   const [expo, privacy] = [jest.requireActual('expo'), { hideFromRecents: jest.fn(async () => undefined) }];
   return {

@@ -7,15 +7,15 @@ export async function* encoded(texts: AsyncIterable<string> | Iterable<string>):
   for await (const text of texts) yield strToU8(text);
 }
 
-/** A compressed chunk can grow many times over, so it is fed in small pieces. */
-const PIECE = 32 * 1024;
+/** So many bytes go in at a time, so that the screen can have a turn. A compressed piece grows about ten times over. */
+const PIECES = { plain: 32 * 1024, compressed: 8 * 1024 };
 
-async function* through(stream: Gzip | Gunzip, chunks: Chunks): AsyncGenerator<Uint8Array> {
+async function* through(stream: Gzip | Gunzip, chunks: Chunks, piece: number): AsyncGenerator<Uint8Array> {
   const ready: Uint8Array[] = [];
   stream.ondata = (data) => void (data.length > 0 && ready.push(data));
   for await (const chunk of chunks) {
-    for (let start = 0; start < chunk.length; start += PIECE) {
-      stream.push(chunk.subarray(start, start + PIECE));
+    for (let start = 0; start < chunk.length; start += piece) {
+      stream.push(chunk.subarray(start, start + piece));
       yield* ready.splice(0);
     }
   }
@@ -24,7 +24,7 @@ async function* through(stream: Gzip | Gunzip, chunks: Chunks): AsyncGenerator<U
 }
 
 export function gzipped(chunks: Chunks): AsyncGenerator<Uint8Array> {
-  return through(new Gzip({ level: 1 }), chunks);
+  return through(new Gzip({ level: 1 }), chunks, PIECES.plain);
 }
 
 /** A gzip file ends with the checksum of its content, then its length. */
@@ -40,7 +40,7 @@ export async function* gunzipped(chunks: Chunks): AsyncGenerator<Uint8Array> {
     }
   }
   try {
-    for await (const part of through(new Gunzip(), watched())) {
+    for await (const part of through(new Gunzip(), watched(), PIECES.compressed)) {
       checksum = CRC32.buf(part, checksum);
       yield part;
     }

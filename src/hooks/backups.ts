@@ -8,6 +8,7 @@ import { makeCopy } from '@/store/backup/copies';
 import { backupText } from '@/store/backup/export';
 import { salvage } from '@/store/backup/salvage';
 import { markSent, type Revision } from '@/store/backup/sent';
+import { takeSnapshot } from '@/store/backup/snapshots';
 import { summaryOf } from '@/store/backup/summary';
 import type { Book } from '@/store/database/book';
 import { getProfile } from '@/store/queries/lookups';
@@ -64,7 +65,10 @@ export async function copyFirst(book: Book, reason: CopyReason): Promise<boolean
   const { t } = currentTranslator();
   try {
     if (isReal(book))
-      await longJob(t('backup.copying'), (report) => makeCopy(book, reason, { onProgress: report }));
+      await longJob(t('backup.copying'), async (report) => {
+        await makeCopy(book, reason, { onProgress: report });
+        await takeSnapshot(book);
+      });
     return true;
   } catch (error) {
     if (error instanceof ValidationError) return false;

@@ -6,11 +6,19 @@ import { typeOfFile } from '@/files/programme/fileType';
 import { currentTranslator } from '@/i18n/useTranslator';
 import { pausing } from '@/platform/pausing';
 import { listCopies } from '@/store/backup/copyList';
-import { checkOffer, recover, replaceBook, type Offer, type Recovered } from '@/store/backup/recovery';
+import {
+  checkOffer,
+  putBackCopy,
+  recover,
+  replaceBook,
+  type Offer,
+  type Recovered,
+} from '@/store/backup/recovery';
 import { lastSent } from '@/store/backup/sent';
 import { summaryOf } from '@/store/backup/summary';
 import type { Book } from '@/store/database/book';
 import { confirm, notify } from '@/ui/overlays/overlays';
+import { untilUserIdle } from '@/ui/userIdle';
 import { copyFirst, noteSent, showBadFile } from './backups';
 import { longJob } from './longJob';
 import { openAside } from './aside';
@@ -54,12 +62,17 @@ function checking<Result>(work: (report: Progress) => Promise<Result>): Promise<
   return longJob(currentTranslator().t('backup.checking'), work);
 }
 
-/** The restore is not done until the new books have a copy, which is what the change log builds on. */
-function restoring<Result>(book: Book, work: (report: Progress) => Promise<Result>): Promise<Result> {
+/**
+ * The restore is not done until the new books have a copy, which is what the change log builds on. Books that came back
+ * whole from their own copy and log still have those.
+ */
+function restoring(book: Book, work: Checked['restore']): Promise<Recovered | void> {
   return longJob(currentTranslator().t('backup.restoring'), async (report) => {
-    const result = await work(stage(report, 0, 0.9));
-    await copyNow(book, { onProgress: stage(report, 0.9, 1) });
-    return result;
+    const recovered = await work(stage(report, 0, 0.9));
+    const [[newest], { base }] = [await listCopies().catch(() => []), await book.read(summaryOf)];
+    if (recovered?.missing === 0 && newest?.base === base) void copyNow(book, { pause: untilUserIdle });
+    else await copyNow(book, { onProgress: stage(report, 0.9, 1) });
+    return recovered;
   });
 }
 
@@ -87,10 +100,8 @@ async function wayBack(book: Book): Promise<(() => Promise<void>) | undefined> {
   return async () => {
     notify(null);
     try {
-      const { source, file } = await checking((report) =>
-        checkOffer({ ...copy, withChanges: false }, report),
-      );
-      await restoring(book, (report) => replaceBook(book, source, file, report));
+      const found = await checking((report) => checkOffer({ ...copy, withChanges: false }, report));
+      await restoring(book, (report) => putBackCopy(book, found, report));
       await noteSent(book, sent);
       notifyRestored('common.undone');
     } catch (error) {
@@ -155,12 +166,10 @@ export async function pickAndRestore(book: Book): Promise<void> {
 export function restoreCopy(book: Book, offer: Offer): Promise<boolean> {
   return restore(book, async (checked) => {
     const found = await checkOffer(offer, checked);
-    const { source, file } = found;
-    return offer.withChanges
-      ? {
-          contents: { name: file.profile.name, time: offer.time, entries: offer.entries },
-          restore: (report) => recover(book, found, report),
-        }
-      : { contents: contentsOf(file), restore: (report) => replaceBook(book, source, file, report) };
+    const { time, entries, withChanges } = offer;
+    const held = 'file' in found ? contentsOf(found.file) : { name: found.business, items: found.items };
+    return withChanges
+      ? { contents: { name: held.name, time, entries }, restore: (report) => recover(book, found, report) }
+      : { contents: { ...held, time, entries }, restore: (report) => putBackCopy(book, found, report) };
   });
 }

@@ -8,6 +8,7 @@ import type { Copying } from '@/store/backup/copies';
 import { listCopies } from '@/store/backup/copyList';
 import { checkIntegrity, isSmall } from '@/store/backup/integrity';
 import type { Recovered } from '@/store/backup/recovery';
+import { dropSnapshots, takeSnapshot, tidySnapshots } from '@/store/backup/snapshots';
 import { summaryOf } from '@/store/backup/summary';
 import type { Book } from '@/store/database/book';
 import { BookChanged } from '@/store/database/paging';
@@ -25,13 +26,14 @@ export function useCopyFailed(): boolean {
 const COPY_DELAY_MS = 45_000;
 const RETRY_MS = 5000;
 
-/** Copies the book, drops the copies that are no longer needed, and updates the outside folder. */
+/** Copies the book, takes its snapshot, drops the copies that are no longer needed, and updates the outside folder. */
 export async function copyNow(book: Book, options: Copying = {}): Promise<void> {
   try {
     const { makeCopy, thinCopies, copyToFolder } = await import('@/store/backup/copies');
     const made = await makeCopy(book, 'auto', options);
     useSafekeeping.setState({ copyFailed: false });
     if (!made) return;
+    void takeSnapshot(book).then(tidySnapshots);
     // The folder's own switch shows when that has failed.
     void copyToFolder(book).catch(() => undefined);
     void thinCopies({ pause: untilUserIdle }).catch(() => useSafekeeping.setState({ copyFailed: true }));
@@ -76,12 +78,15 @@ export function keepSafe(book: Book): () => void {
       copyTimer ??= setTimeout(() => void copyIfDue().catch(() => undefined), COPY_DELAY_MS);
     } catch {
       useSafekeeping.setState({ logFailed: true });
+      void dropSnapshots();
       retryTimer = setTimeout(() => void afterChange(), RETRY_MS);
     }
   }
 
+  book.makeRoom = dropSnapshots;
   // A large book is checked only before a copy. Damage shows through `book.failed`.
   void afterChange()
+    .then(tidySnapshots)
     .then(async () => (await isSmall(book)) && checkIntegrity(book))
     .catch(() => undefined);
   const unsubscribe = book.subscribe(() => void afterChange());

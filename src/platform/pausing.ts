@@ -1,4 +1,4 @@
-import type { Progress } from '@/books/bytes';
+import type { Chunks, Progress } from '@/books/bytes';
 import type { Pause } from '@/books/steps';
 import { yieldToUi } from '@/platform/yieldToUi';
 
@@ -14,4 +14,13 @@ export function pausing(onProgress?: Progress): Pause {
     await yieldToUi();
     since = Date.now();
   };
+}
+
+/** For chunks that take work to make or to use, such as compressed ones. */
+export async function* paced(chunks: Chunks): AsyncGenerator<Uint8Array> {
+  const pause = pausing();
+  for await (const chunk of chunks) {
+    yield chunk;
+    await pause(0);
+  }
 }

@@ -1,4 +1,5 @@
 import { reloadAppAsync } from 'expo';
+import { settleReplacement } from './files/databaseFiles';
 
 /** Gives false if another copy of the app holds the books. On a phone there is only one. */
 export async function holdStorage(): Promise<boolean> {
@@ -6,8 +7,8 @@ export async function holdStorage(): Promise<boolean> {
 }
 
 /** Call it before the first database is opened. */
-export async function prepareDatabases(): Promise<void> {
-  return undefined;
+export function prepareDatabases(): Promise<void> {
+  return settleReplacement('book.db');
 }
 
 export function restartApp(): Promise<void> {

@@ -6,6 +6,15 @@ export async function directoryNamed(name: string): Promise<FileSystemDirectoryH
   return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
 }
 
+export async function fileIn(directory: string, name: string, create = false): Promise<FileSystemFileHandle> {
+  return (await directoryNamed(directory)).getFileHandle(name, { create });
+}
+
+export async function moveInto(directory: string, file: FileSystemFileHandle, name: string): Promise<void> {
+  const movable = file as unknown as { move(to: FileSystemDirectoryHandle, name: string): Promise<void> };
+  await movable.move(await directoryNamed(directory), name);
+}
+
 /** Chromium lists the file that stands in for one while it is being written. */
 export async function handlesIn(name: string): Promise<FileSystemFileHandle[]> {
   const directory = (await directoryNamed(name)) as unknown as {

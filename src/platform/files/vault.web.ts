@@ -1,5 +1,6 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { sourceOfBlob } from './blob';
-import { directoryNamed, handlesIn, SQLITE_POOL } from './opfs';
+import { directoryNamed, fileIn, handlesIn, moveInto, SQLITE_POOL } from './opfs';
 import type { Folder, vault as phone } from './vault';
 
 /** The browser gives the file its new content only when it is closed, so it is as it was or whole. */
@@ -17,9 +18,8 @@ async function writeInto(
   }
 }
 
-function folder(path: string): Folder {
-  const handle = async (name: string, create = false): Promise<FileSystemFileHandle> =>
-    (await directoryNamed(path)).getFileHandle(name, { create });
+export function folderNamed(path: string): Folder {
+  const handle = (name: string, create = false): Promise<FileSystemFileHandle> => fileIn(path, name, create);
   const remove = async (name: string): Promise<void> => (await directoryNamed(path)).removeEntry(name);
   return {
     remove,
@@ -37,6 +37,10 @@ function folder(path: string): Folder {
       await writeInto(target, [new Uint8Array(await (await target.getFile()).arrayBuffer()), bytes]);
     },
     open: async (name) => sourceOfBlob(await (await handle(name)).getFile()),
+    async checksum(name) {
+      const bytes = await (await (await handle(name)).getFile()).arrayBuffer();
+      return bytesToHex(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)));
+    },
     async clear() {
       await directoryNamed(path);
       await (await navigator.storage.getDirectory()).removeEntry(path, { recursive: true });
@@ -45,21 +49,22 @@ function folder(path: string): Folder {
 }
 
 export const vault: typeof phone = {
-  copies: folder('copies'),
-  changes: folder('changes'),
-  damaged: folder('damaged'),
-  overview: folder('overview'),
+  copies: folderNamed('copies'),
+  changes: folderNamed('changes'),
+  damaged: folderNamed('damaged'),
+  overview: folderNamed('overview'),
   storageBytes: async () => (await navigator.storage.estimate()).quota ?? 0,
+  async freeBytes() {
+    const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
   /** The pool's files are moved, which takes no room. Each begins with the path of what it holds. */
   async setAside(fileName) {
-    const [time, damaged] = [Date.now(), await directoryNamed('damaged')];
+    const time = Date.now();
     for (const handle of await handlesIn(SQLITE_POOL)) {
       const file = await handle.getFile();
       if (!(await file.slice(0, fileName.length + 1).text()).startsWith(`/${fileName}`)) continue;
-      await (handle as unknown as { move(to: FileSystemDirectoryHandle, name: string): Promise<void> }).move(
-        damaged,
-        `${time}-${file.name}`,
-      );
+      await moveInto('damaged', handle, `${time}-${file.name}`);
     }
   },
 };

@@ -8,18 +8,22 @@ import {
   dayNumberAt,
   type Copy,
   type CopyReason,
+  type Version,
 } from '@/books/safety/copies';
+import { isSameVersion } from '@/books/safety/snapshots';
 import { BadFile } from '@/files/backup/fault';
 import { inspectBackup } from '@/files/backup/inspect';
 import { encoded, gunzipped, gzipped } from '@/files/streams';
 import { outsideFolder } from '@/platform/files/folder';
 import { vault } from '@/platform/files/vault';
+import { paced } from '@/platform/pausing';
 import { preferences } from '@/platform/preferences';
 import type { Book } from '../database/book';
 import { thinLog } from './changeLog';
 import { listCopies } from './copyList';
 import { backupText } from './export';
 import { markSent } from './sent';
+import { isAsWritten, tidySnapshots } from './snapshots';
 import { summaryOf } from './summary';
 
 export const FOLDER_KEY = 'folder';
@@ -29,13 +33,14 @@ export const FOLDER_FAILED_KEY = 'folderFailed';
 /** One copy is made or removed at a time. */
 export const withCopies = pLimit(1);
 const withFolder = pLimit(1);
+const withThinning = pLimit(1);
 
 /** About how many times larger a copy's text is than its file. */
 const PACKED = 8;
 
 export async function openCopy(name: string): Promise<Source> {
   const file = await vault.copies.open(name);
-  return { ...file, chunks: () => gunzipped(file.chunks()), size: file.size * PACKED };
+  return { ...file, chunks: () => paced(gunzipped(file.chunks())), size: file.size * PACKED };
 }
 
 /** The name of the business, from the first line of a copy; empty if that cannot be read. */
@@ -70,20 +75,46 @@ async function checkCopy(name: string, pause: Copying['pause']): Promise<void> {
 
 /** Drops the copies and the part of the log that are no longer needed, but only once the newest copy has been read back. */
 export function thinCopies({ pause }: Copying = {}): Promise<void> {
-  return withCopies(async () => {
-    const files = await vault.copies.list();
-    const copies = copiesAmong(files);
-    const kept = copiesToKeep(copies, await vault.storageBytes());
-    const [newest] = kept;
-    if (!newest || copies.length < 2) return;
-    await checkCopy(newest.name, pause).catch(async (error: unknown) => {
-      if (error instanceof BadFile) await vault.copies.remove(newest.name);
-      throw error;
+  return withThinning(async () => {
+    const [checked, older] = await listCopies();
+    if (!checked || !older) return;
+    // Reading it back takes long, and a restore must not wait for that.
+    const faults = await checkCopy(checked.name, pause).then(
+      () => [],
+      (error: unknown) => [error],
+    );
+    await withCopies(async () => {
+      const files = await vault.copies.list();
+      const kept = copiesToKeep(copiesAmong(files), await vault.storageBytes());
+      const isThere = files.some(({ name }) => name === checked.name);
+      if (isThere && faults.length > 0) {
+        if (faults[0] instanceof BadFile) await vault.copies.remove(checked.name);
+        throw faults[0];
+      }
+      if (kept[0]?.name !== checked.name) return;
+      for (const { name } of files)
+        if (!kept.some((copy) => copy.name === name)) await vault.copies.remove(name);
+      await thinLog(kept, checked.base);
     });
-    for (const { name } of files)
-      if (!kept.some((copy) => copy.name === name)) await vault.copies.remove(name);
-    await thinLog(kept, newest.base);
   });
+}
+
+const restoredFrom = new WeakMap<Book, { version: Version; copy: Copy }>();
+
+/** Notes that a book is now just what a sound copy holds, so that its next copy need not be written afresh. */
+export async function noteRestored(book: Book, copy: Copy): Promise<void> {
+  const { base } = await book.read(summaryOf);
+  restoredFrom.set(book, { version: { base, revision: base }, copy });
+}
+
+/** A sound copy of the book as it is, if one is known. */
+async function twinOf(book: Book, now: Version, copies: readonly Copy[]): Promise<Copy | undefined> {
+  const restored = restoredFrom.get(book);
+  restoredFrom.delete(book);
+  if (restored && isSameVersion(restored.version, now))
+    return copies.find(({ name }) => name === restored.copy.name);
+  const [newest] = copies;
+  return newest && isSameVersion(newest, now) && (await isAsWritten(newest)) ? newest : undefined;
 }
 
 /** Copies the book, unless it is empty or the newest copy is the same. Says whether it did. */
@@ -94,18 +125,27 @@ export function makeCopy(
 ): Promise<boolean> {
   return withCopies(async () => {
     const { currency, ...summary } = await book.read(summaryOf);
-    const [newest] = await listCopies();
-    const same = newest?.revision === summary.revision && newest.base === summary.base;
+    const copies = await listCopies();
+    const [newest] = copies;
+    const same = newest && isSameVersion(newest, summary);
     if (currency === null || (same && (reason === 'auto' || reason === newest.reason))) return false;
+    await tidySnapshots();
     const time = Date.now();
     const name = copyName({ ...summary, currency, reason, time, dayNumber: dayNumberAt(time, newest) });
     const read: Book['read'] = async (query) => {
       await pause?.();
       return book.read(query);
     };
+    const twin = await twinOf(book, summary, copies);
     await vault.copies.write(
       name,
-      gzipped(encoded(backupText({ read }, onProgress, { only: summary.revision, forRestoring: true }))),
+      twin
+        ? (await vault.copies.open(twin.name)).chunks()
+        : paced(
+            gzipped(
+              encoded(backupText({ read }, onProgress, { only: summary.revision, forRestoring: true })),
+            ),
+          ),
     );
     return true;
   });

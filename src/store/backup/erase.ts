@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { forgetFiles } from '@/platform/files/files';
+import { snapshotFiles } from '@/platform/files/snapshotFiles';
 import { vault } from '@/platform/files/vault';
 import { preferences } from '@/platform/preferences';
 import { emptyLog, type Book } from '../database/book';
@@ -8,6 +9,7 @@ import { dropAllDrafts } from '../drafts';
 import { removeLog, withLog } from './changeLog';
 import { FOLDER_FAILED_KEY, FOLDER_KEY, withCopies } from './copies';
 import { markSent } from './sent';
+import { withSnapshots } from './snapshots';
 import { summaryOf } from './summary';
 
 /** Empties a book, and its file's free pages, from which the erased records could otherwise still be read. */
@@ -30,6 +32,8 @@ export function eraseBook(book: Book): Promise<void> {
       // The book goes last: a half-erased phone would otherwise offer its copies at set-up.
       await removeLog();
       for (const folder of [vault.copies, vault.damaged, vault.overview]) await folder.clear();
+      // One that is being taken is waited for, and with no copy there is no further one.
+      await withSnapshots(() => snapshotFiles.clear());
       await forgetFiles();
       for (const key of [FOLDER_KEY, FOLDER_FAILED_KEY]) await preferences.remove(key);
       await emptyBook(book);

@@ -8,9 +8,14 @@ export async function isSmall(book: Book): Promise<boolean> {
 }
 
 /** SQLite notices a garbled page only if it makes no sense where it is read, so this reads them all, a table at a time. */
-export async function checkIntegrity(book: Book, pause?: () => Promise<void>): Promise<void> {
+export async function checkIntegrity(
+  book: Pick<Book, 'read' | 'fail'>,
+  pause?: () => Promise<void>,
+): Promise<void> {
   const tables = await book.read((db) => db.rows("select name from sqlite_schema where type = 'table'"));
   const checks = [
+    // This one takes in the list of free pages.
+    'PRAGMA integrity_check(sqlite_schema)',
     ...tables.map(([name]) => `PRAGMA integrity_check("${String(name)}")`),
     "select iif(exists (select 1 from entries where not json_valid(details)), 'An entry is garbled', 'ok')",
   ];

@@ -1,18 +1,21 @@
 import { stage, type Progress, type Source } from '@/books/bytes';
 import { ValidationError } from '@/books/errors';
+import { FORMAT } from '@/books/records/tables';
 import type { Replay } from '@/books/safety/changeLog';
 import { NO_BASE, type Copy, type Version } from '@/books/safety/copies';
 import { BadFile } from '@/files/backup/fault';
 import { inspectBackup, type Inspected } from '@/files/backup/inspect';
+import { vault } from '@/platform/files/vault';
 import { DamagedBook, type Book } from '../database/book';
 import { perform } from '../database/perform';
 import { rebuild } from '../ledger/derive';
 import { readLog, withLog } from './changeLog';
-import { openCopy } from './copies';
+import { noteRestored, openCopy, withCopies } from './copies';
 import { knownVersions, listCopies } from './copyList';
 import { checkIntegrity } from './integrity';
 import { putBackWhatFits } from './putBack';
 import { restoreBackup } from './restore';
+import { checkSnapshot, isAsWritten, putBackSnapshot, type CheckedSnapshot } from './snapshots';
 import { skipTo } from './startUp';
 import { summaryOf } from './summary';
 
@@ -99,13 +102,23 @@ export async function listOffers(book: Book): Promise<Offer[]> {
   );
 }
 
-export interface CheckedCopy {
-  copy: Copy;
+interface CheckedFile {
   source: Source;
   file: Inspected;
 }
 
-/** Checks an offer's copy. If that is damaged, an earlier one and the log give the same books. */
+export type CheckedCopy = { copy: Copy } & (CheckedSnapshot | CheckedFile);
+
+async function checkFile({ name }: Copy, onProgress?: Progress): Promise<CheckedFile> {
+  const source = await openCopy(name);
+  const file = await inspectBackup(source, onProgress).catch((error: unknown) => {
+    // Whatever the garbled text looked like, it is a copy that the app wrote and that has been damaged since.
+    throw error instanceof BadFile && error.code !== 'file.newer' ? new BadFile('cutShort') : error;
+  });
+  return { source, file };
+}
+
+/** Checks an offer's snapshot, or else its copy. If that is damaged, an earlier one and the log give the same books. */
 export async function checkOffer(offer: Offer, onProgress?: Progress): Promise<CheckedCopy> {
   const copies = (await listCopies()).filter(
     ({ name, base }) => name === offer.name || (offer.withChanges && base === offer.base),
@@ -113,12 +126,10 @@ export async function checkOffer(offer: Offer, onProgress?: Progress): Promise<C
   let fault: unknown = new BadFile('cutShort');
   for (const copy of copies) {
     try {
-      const source = await openCopy(copy.name);
-      return { copy, source, file: await inspectBackup(source, onProgress) };
+      return { copy, ...((await checkSnapshot(copy)) ?? (await checkFile(copy, onProgress))) };
     } catch (error) {
       if (!(error instanceof BadFile)) throw error;
-      // Whatever the garbled text looked like, it is a copy that the app wrote and that has been damaged since.
-      fault = error.code === 'file.newer' ? error : fault;
+      if (error.code === 'file.newer') fault = error;
     }
   }
   throw fault;
@@ -137,25 +148,59 @@ export async function replaceBook(
   });
 }
 
-/** Replaces the book with a copy, and replays the log over it. */
-export function recover(
-  book: Book,
-  { copy, source, file }: CheckedCopy,
-  onProgress: Progress,
-): Promise<Recovered> {
-  return withLog(async () => {
-    const { known } = await knownVersions();
-    const isEmpty = (await book.read(summaryOf)).currency === null;
-    const log = await readLog(copy, known && (isEmpty || known.base === copy.base) ? known.revision : 0);
-    // An empty book takes the copy's version. If the app is then ended, the next start finds it behind, and catches up.
-    const continues = isEmpty && known?.base === copy.base ? copy : undefined;
-    await replaceBook(book, source, file, onProgress, continues);
-    // A book that stopped half way must not be added to.
-    const recovered = await replay(book, log).catch((error: unknown) => {
-      if (continues) book.fail(error);
-      throw error;
-    });
-    if (continues) book.logged = log.revision;
-    return recovered;
+async function dropIfDamaged(copy: Copy): Promise<void> {
+  await checkFile(copy).catch(async (error: unknown) => {
+    if (error instanceof BadFile) await vault.copies.remove(copy.name);
   });
+}
+
+/** Call it within `withCopies`, so that the new books' first copy finds what this notes. */
+async function replaceWithCopy(
+  book: Book,
+  checked: CheckedCopy,
+  onProgress: Progress,
+  continues?: Version,
+): Promise<void> {
+  const { copy } = checked;
+  onProgress(0);
+  let sound: boolean;
+  if ('snapshot' in checked && (await putBackSnapshot(book, checked.snapshot, continues))) {
+    sound = await isAsWritten(copy, checked.snapshot);
+    // The books go on at this copy's version, and would get no other while a damaged one stood for it.
+    if (continues && !sound) await dropIfDamaged(copy).catch(() => undefined);
+  } else {
+    const checkedBy = 'file' in checked ? 0 : 0.3;
+    const { source, file } =
+      'file' in checked ? checked : await checkFile(copy, stage(onProgress, 0, checkedBy));
+    await replaceBook(book, source, file, stage(onProgress, checkedBy, 1), continues);
+    sound = file.format === FORMAT;
+  }
+  if (sound && !continues) await noteRestored(book, copy);
+}
+
+/** Replaces the book with a copy. */
+export function putBackCopy(book: Book, checked: CheckedCopy, onProgress: Progress): Promise<void> {
+  return withCopies(() => replaceWithCopy(book, checked, onProgress));
+}
+
+/** Replaces the book with a copy, and replays the log over it. */
+export function recover(book: Book, checked: CheckedCopy, onProgress: Progress): Promise<Recovered> {
+  const { copy } = checked;
+  return withCopies(() =>
+    withLog(async () => {
+      const { known } = await knownVersions();
+      const isEmpty = (await book.read(summaryOf)).currency === null;
+      const log = await readLog(copy, known && (isEmpty || known.base === copy.base) ? known.revision : 0);
+      // An empty book takes the copy's version. If the app is then ended, the next start finds it behind, and catches up.
+      const continues = isEmpty && known?.base === copy.base ? copy : undefined;
+      await replaceWithCopy(book, checked, onProgress, continues);
+      // A book that stopped half way must not be added to.
+      const recovered = await replay(book, log).catch((error: unknown) => {
+        if (continues) book.fail(error);
+        throw error;
+      });
+      if (continues) book.logged = log.revision;
+      return recovered;
+    }),
+  );
 }

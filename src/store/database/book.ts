@@ -2,7 +2,7 @@ import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
 import type { Progress } from '@/books/bytes';
-import { connect, type Connection } from '@/platform/database';
+import { connect, type Connection, type OpenDatabase } from '@/platform/database';
 import { LOCKING_MODE } from '@/platform/locking';
 import { formatOf, migrate, MIGRATIONS, NEW_DATABASE, type Migration } from './migrations/migrate';
 
@@ -10,6 +10,7 @@ export type Db = SqliteRemoteDatabase & Pick<Connection, 'rows'>;
 
 export interface Book {
   readonly name: string;
+  readonly file: OpenDatabase;
   /** The results of this book's live queries. */
   readonly cache: QueryClient;
   /** Gives the error, if the book can no longer be used: SQLite found the file damaged, or `fail` was called. */
@@ -17,6 +18,8 @@ export interface Book {
   fail(error: unknown): void;
   /** The revision up to which its change log goes. The undo log keeps the later actions for it. */
   logged: number;
+  /** Asked when an action finds the storage full. If it gives true, the action runs again. */
+  makeRoom(): Promise<boolean>;
   /** Tells the listener of every action, once the screens show it. Gives the function that stops that. */
   subscribe(listener: () => void): () => void;
   /** Runs a query in its turn, so that it never sees half of an action. */
@@ -26,6 +29,11 @@ export interface Book {
    * Work that writes much calls `noteBulk`, and the log is then emptied after it.
    */
   transact<Result>(work: (db: Db, noteBulk: () => void) => Promise<Result>): Promise<Result>;
+  /**
+   * Work that puts another database behind the connection, whole or not at all, after which the live queries refresh.
+   * Gives false if the work failed and the book is as it was.
+   */
+  replace(work: (db: Db, connection: Connection) => Promise<void>): Promise<boolean>;
   close(): Promise<void>;
 }
 
@@ -34,8 +42,12 @@ notifyManager.setScheduler(queueMicrotask);
 
 const SETTINGS = `PRAGMA locking_mode = ${LOCKING_MODE}; PRAGMA synchronous = FULL; 
   PRAGMA temp_store = MEMORY; PRAGMA cache_size = -8000; PRAGMA journal_size_limit = 4194304`;
+const FOREIGN_KEYS = 'PRAGMA foreign_keys = ON';
 
-async function inTransaction<Result>(connection: Connection, work: () => Promise<Result>): Promise<Result> {
+export async function inTransaction<Result>(
+  connection: Connection,
+  work: () => Promise<Result>,
+): Promise<Result> {
   await connection.exec('BEGIN IMMEDIATE');
   try {
     const result = await work();
@@ -56,12 +68,16 @@ export function emptyLog(db: Db): Promise<unknown> {
 /** The database can be read, but is not the book that it should be. */
 export class DamagedBook extends Error {}
 
-export function isDamage(error: unknown): boolean {
-  return (
-    error instanceof DamagedBook ||
-    (error instanceof Error && /malformed|not a database/i.test(`${error.message} ${String(error.cause)}`))
-  );
+function says(error: unknown, words: RegExp): boolean {
+  return error instanceof Error && words.test(`${error.message} ${String(error.cause)}`);
 }
+
+export function isDamage(error: unknown): boolean {
+  return error instanceof DamagedBook || says(error, /malformed|not a database/i);
+}
+
+/** A full storage that is met while growing the log's index, or while syncing, is an I/O error to SQLite. */
+const mayBeFull = (error: unknown): boolean => says(error, /disk is full|disk I\/O error|quota/i);
 
 /** The name of a book that has no file. */
 export const IN_MEMORY = ':memory:';
@@ -94,7 +110,7 @@ export async function openBook(
         return migrate(db, format, migrations, onProgress);
       });
     }
-    await connection.exec('PRAGMA foreign_keys = ON');
+    await connection.exec(FOREIGN_KEYS);
     return book;
   } catch (error) {
     await connection.close().catch(() => undefined);
@@ -105,6 +121,14 @@ export async function openBook(
 /** An action does not wait for a minor query, which is read once the action's result is on show. */
 const isMinor = (query: Query): boolean => query.meta?.minor === true;
 const MINOR_DELAY_MS = 150;
+
+export function dbOn(rows: Db['rows']): Db {
+  const records = drizzle(async (source, values, method) => {
+    const found = await rows(source, values);
+    return { rows: method === 'get' ? (found[0] as unknown[]) : found };
+  });
+  return Object.assign(records, { rows });
+}
 
 function bookOn(name: string, connection: Connection): Book {
   const queue = pLimit(1);
@@ -118,21 +142,30 @@ function bookOn(name: string, connection: Connection): Book {
       if (isDamage(error)) fail(error);
       throw error;
     });
-  const records = drizzle(async (source, values, method) => {
-    const found = await rows(source, values);
-    return { rows: method === 'get' ? (found[0] as unknown[]) : found };
-  });
-  const db = Object.assign(records, { rows });
+  const db = dbOn(rows);
   const cache = new QueryClient({
     defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 60_000, retry: false } },
   });
 
-  return {
+  async function showChange(): Promise<void> {
+    // What no screen is showing is forgotten, so that no screen opens on an old figure.
+    cache.removeQueries({
+      predicate: (query) => query.getObserversCount() === 0 && query.meta?.tab !== true,
+    });
+    await cache.invalidateQueries({ predicate: (query) => !isMinor(query) });
+    clearTimeout(minorTimer);
+    minorTimer = setTimeout(() => void cache.invalidateQueries({ predicate: isMinor }), MINOR_DELAY_MS);
+    for (const listener of listeners) listener();
+  }
+
+  const book: Book = {
     name,
+    file: { fileName: connection.fileName, inTurn: (work) => queue(() => work(connection)) },
     cache,
     failed,
     fail,
     logged: Infinity,
+    makeRoom: async () => false,
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
@@ -141,20 +174,35 @@ function bookOn(name: string, connection: Connection): Book {
     async transact(work) {
       const result = await queue(async () => {
         let bulk = false;
-        const done = await inTransaction(connection, () => work(db, () => (bulk = true)));
+        const attempt = (): ReturnType<typeof work> =>
+          inTransaction(connection, () => work(db, () => (bulk = true)));
+        const done = await attempt().catch(async (error: unknown) => {
+          if (mayBeFull(error) && (await book.makeRoom())) return attempt();
+          throw error;
+        });
         // The work is saved, whatever becomes of this.
         if (bulk) await emptyLog(db).catch(() => undefined);
         return done;
       });
-      // What no screen is showing is forgotten, so that no screen opens on an old figure.
-      cache.removeQueries({
-        predicate: (query) => query.getObserversCount() === 0 && query.meta?.tab !== true,
-      });
-      await cache.invalidateQueries({ predicate: (query) => !isMinor(query) });
-      clearTimeout(minorTimer);
-      minorTimer = setTimeout(() => void cache.invalidateQueries({ predicate: isMinor }), MINOR_DELAY_MS);
-      for (const listener of listeners) listener();
+      await showChange();
       return result;
+    },
+    async replace(work) {
+      const replaced = await queue(async () => {
+        const done = await work(db, connection).then(
+          () => true,
+          () => false,
+        );
+        // The file may have been opened anew, or have been left closed.
+        await connection.exec(`${SETTINGS}; ${FOREIGN_KEYS}`).catch((error: unknown) => {
+          fail(error);
+          throw error;
+        });
+        await emptyLog(db).catch(() => undefined);
+        return done;
+      });
+      if (replaced) await showChange();
+      return replaced;
     },
     close() {
       clearTimeout(minorTimer);
@@ -162,4 +210,5 @@ function bookOn(name: string, connection: Connection): Book {
       return queue(() => connection.close());
     },
   };
+  return book;
 }
