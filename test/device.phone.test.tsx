@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { screen, waitFor } from '@testing-library/react-native';
 import { disk } from './expoFileSystem';
 import { engine } from './expoSpeech';
-import { hooks } from './expoSqlite';
+import { databases, hooks } from './expoSqlite';
 import { sample } from './files';
 import { PhoneApp } from './phoneApp';
 import { system } from './phoneSystem';
@@ -58,10 +58,44 @@ test('leaving the app copies the books, on Android to a card as well, and erasin
   await app.tap('confirm');
   await app.counts('opening-cash', 1);
   // The card has the copy made on choosing it and the one made on leaving, even within one second.
-  expect([filesIn('/copies/').length, filesIn('//card/').length]).toEqual([
+  expect([filesIn('/copies/').length, filesIn('/snapshots/').length, filesIn('//card/').length]).toEqual([
+    0,
     0,
     Platform.OS === 'android' ? 2 : 0,
   ]);
+});
+
+test('a copy and its undoing come from snapshots, which give way to a sale on a full phone', async () => {
+  const app = new PhoneApp();
+  const snapshots = () => filesIn('/cache/snapshots/').filter((uri) => /\/\d[^/]*\.db$/.test(uri)).length;
+  async function sell(amount) {
+    await app.tap('tab-home', 'add-sale');
+    await app.keys(amount);
+    await app.save();
+  }
+  await app.setUp();
+  await system.until(() => snapshots() === 1);
+  await sell('5');
+  const files = new Set([databases.get('book.db')]);
+  await app.tap('tab-settings', 'open-copies', 'copy');
+  await app.sees('Corner Shop');
+  await app.tap('confirm');
+  await app.shows({ notice: 'Your books are restored' });
+  files.add(databases.get('book.db'));
+  await app.tap('back', 'tab-home');
+  await app.shows({ 'cash-balance': '$100.00' });
+  await app.tap('undo');
+  await app.shows({ 'cash-balance': '$105.00' });
+  expect(files.add(databases.get('book.db')).size).toBe(3);
+
+  await system.until(() => snapshots() === 2);
+  hooks.beforeStatement = (source) => {
+    if (source === 'COMMIT' && snapshots() > 0) throw new Error('database or disk is full');
+  };
+  await sell('7');
+  hooks.beforeStatement = undefined;
+  await app.shows({ 'cash-balance': '$112.00' });
+  expect(snapshots()).toBe(0);
 });
 
 test('a Windows spreadsheet imports, and the PIN hides the books after time away', async () => {

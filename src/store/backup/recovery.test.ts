@@ -1,14 +1,17 @@
 import initSqlJs from 'sql.js';
 import { addDays, localDay } from '@/books/calendar/day';
 import { newId } from '@/books/records/id';
-import { disk } from '@test/expoFileSystem';
-import { databases, fileOf } from '@test/expoSqlite';
+import { settleReplacement } from '@/platform/files/databaseFiles';
+import { snapshotFiles } from '@/platform/files/snapshotFiles';
+import { disk, File, storage } from '@test/expoFileSystem';
+import { databaseFiles, databases, fileOf, hooks, openDatabaseAsync } from '@test/expoSqlite';
 import { backupOf, restore, sample } from '@test/files';
 import { stored } from '@test/keyValueStore';
 import { randomBook } from '@test/randomBook';
 import { k, newBook, TestBook } from '@test/testBook';
 import { moveBooksBack } from '../commands/moveStart';
 import { isDamage, openBook } from '../database/book';
+import { guardBook } from '../database/guard';
 import { recentlyDeleted } from '../queries/deleted';
 import { getProfile } from '../queries/lookups';
 import { logChanges } from './changeLog';
@@ -16,8 +19,9 @@ import { makeCopy, thinCopies } from './copies';
 import { listCopies } from './copyList';
 import { eraseBook } from './erase';
 import { checkIntegrity } from './integrity';
-import { checkOffer, listOffers, recover } from './recovery';
+import { checkOffer, listOffers, putBackCopy, recover } from './recovery';
 import { salvage } from './salvage';
+import { dropSnapshots, takeSnapshot, tidySnapshots } from './snapshots';
 import { checkAgainstLog } from './startUp';
 
 jest.mock('expo-file-system', () => jest.requireActual('@test/expoFileSystem'));
@@ -27,6 +31,8 @@ jest.mock('@/platform/files/files', () => ({ forgetFiles: async () => undefined 
 beforeEach(() => {
   disk.clear();
   stored.clear();
+  Object.assign(storage, { free: 4e9, duringMove: undefined });
+  hooks.beforeStatement = undefined;
 });
 afterEach(() => jest.useRealTimers());
 
@@ -49,16 +55,22 @@ async function started(today: string, file?: Uint8Array) {
   return { shop, missing: recovered?.missing ?? 0 };
 }
 
+async function copyAsTheAppDoes(book) {
+  await makeCopy(book, 'auto');
+  await takeSnapshot(book).then(tidySnapshots);
+  await thinCopies();
+}
+
 /** A book that is logged after most actions and copied now and then, as the app does. */
 async function keptBook(seed: number, steps: number) {
   const { shop, step, below } = await randomBook(seed);
   const earlier = [];
   shop.book.logged = 0;
-  await makeCopy(shop.book, 'auto');
+  await copyAsTheAppDoes(shop.book);
   for (let done = 0; done < steps; done += 1) {
     await step();
     if (below(3) > 0) await logChanges(shop.book);
-    if (below(15) === 0) await makeCopy(shop.book, 'auto').then(() => thinCopies());
+    if (below(15) === 0) await copyAsTheAppDoes(shop.book);
     if (below(10) === 0) earlier.push(fileOf(shop.book.name));
   }
   await logChanges(shop.book);
@@ -75,13 +87,14 @@ function spoil(uri: string, below: (limit: number) => number) {
   ][below(3)]();
 }
 
-test('a database that is lost or has fallen behind comes back whole, even if the newest copy is damaged too', async () => {
+test('a database that is lost or has fallen behind comes back whole, even if the newest copy or the snapshots are damaged too', async () => {
   for (let seed = 0; seed < 16; seed += 1) {
     disk.clear();
     stored.clear();
     const { shop, below, earlier } = await keptBook(seed, 45);
     const [newest, older] = await listCopies();
     if (older && seed % 4 > 1) spoil(`file:///document/copies/${newest.name}`, below);
+    if (seed >= 8) for (const uri of filesIn('snapshots')) spoil(uri, below);
     const { shop: found, missing } = await started(
       shop.today,
       seed % 2 ? earlier[below(earlier.length || 1)] : undefined,
@@ -193,7 +206,7 @@ test('a copy that does not read back is dropped, and no older one with it', asyn
   expect(await listCopies()).toEqual(older);
 });
 
-test('erasing leaves no copy, log or offer', async () => {
+test('erasing leaves no copy, snapshot, log or offer', async () => {
   const { shop } = await keptBook(4, 10);
   await eraseBook(shop.book);
   await logChanges(shop.book);
@@ -262,4 +275,237 @@ test('all that can be read of a database with a ruined page is saved', async () 
   await restore(copy, await backupOf(new TestBook(await salvage(ruined.book, nothing), shop.today)));
   const saved = (await copy.home()).month.income / 1000;
   expect([saved > 580, saved < 600]).toEqual([true, true]);
+});
+
+describe('snapshots', () => {
+  const snapshotFor = ({ base, revision }) =>
+    filesIn('snapshots').find((uri) => uri.includes(`_${base}_${revision}_`));
+  const stateOf = (shop) =>
+    shop.read((db) =>
+      db.rows(`select revision, base, turnover, lastDay, daysUsed, (select count(*) from actions),
+        (select count(*) from undoParts), (select * from pragma_foreign_keys) from state`),
+    );
+  const check = (copy) => checkOffer({ ...copy, withChanges: false });
+  const besideOf = ({ book }) => [...databases.keys()].filter((name) => name.startsWith(`${book.name}.db.`));
+
+  /** A book that has gone on since its newest copy, and what it held then. */
+  async function movedOn(seed = 7) {
+    const { shop } = await keptBook(seed, 25);
+    await shop.remove(await shop.record('expense', 2));
+    await copyAsTheAppDoes(shop.book);
+    const [[copy], then] = [await listCopies(), await shop.contents()];
+    await shop.record('expense', 3);
+    return { shop, copy, then };
+  }
+
+  test('one leaves every record, every total and the state as its compressed copy does', async () => {
+    for (let seed = 200; seed < 206; seed += 1) {
+      disk.clear();
+      const { shop, copy, then } = await movedOn(seed);
+      databases.set('twin.db', new (await initSqlJs()).Database(fileOf(shop.book.name)));
+      const twin = new TestBook(await openBook('twin'), shop.today);
+      const told = jest.fn();
+      shop.book.subscribe(told);
+
+      const checked = await check(copy);
+      expect(checked).toMatchObject({
+        business: (await shop.read(getProfile)).name,
+        items: then.items.length,
+      });
+      hooks.beforeStatement = (source) => expect(source).not.toMatch(/insert/i);
+      await putBackCopy(shop.book, checked, nothing);
+      hooks.beforeStatement = undefined;
+      await putBackCopy(twin.book, await check(copy), nothing);
+      expect([await shop.contents(), await twin.contents()]).toEqual([then, then]);
+      expect(await stateOf(shop)).toEqual(await stateOf(twin));
+      expect([told.mock.calls.length, besideOf(shop)]).toEqual([1, []]);
+      await twin.book.close();
+
+      // What is saved afterwards goes into the file that the next start opens.
+      await shop.record('expense', 4);
+      const now = await shop.contents();
+      await shop.book.close();
+      expect(await new TestBook(await openBook(shop.book.name), shop.today).contents()).toEqual(now);
+    }
+  });
+
+  const HARMS = {
+    'has one garbled letter': (uri) => (disk.get(uri)[disk.get(uri).lastIndexOf('"amount":') + 2] ^= 1),
+    'is cut short': (uri) => disk.set(uri, disk.get(uri).subarray(0, -4096)),
+    'is empty': (uri) => disk.set(uri, Buffer.alloc(0)),
+    'is missing': (uri) => disk.delete(uri),
+    'is of another format': (uri) => new File(uri).rename(new File(uri).name.replace(/^\d+/, '1')),
+  };
+  test.each(Object.keys(HARMS))('one that %s is passed over for its copy', async (harm) => {
+    const { shop, copy, then } = await movedOn();
+    HARMS[harm](snapshotFor(copy));
+    const checked = await check(copy);
+    expect(checked).toHaveProperty('file');
+    await putBackCopy(shop.book, checked, nothing);
+    expect(await shop.contents()).toEqual(then);
+  });
+
+  const MISHAPS = {
+    'the phone has cleared its caches': () => dropSnapshots(),
+    'it cannot be given its state': () => {
+      hooks.beforeStatement = (source) => {
+        if (/^update "state"/.test(source)) throw new Error('database or disk is full');
+      };
+    },
+    'it cannot take its place': () => {
+      storage.duringMove = (to) => {
+        if (to.endsWith('.next')) throw new Error('Unable to move');
+      };
+    },
+    'a reload has left a connection to the book': ({ book }) => openDatabaseAsync(`${book.name}.db`),
+  };
+  test.each(Object.keys(MISHAPS))('if %s after the check, the copy is put back', async (mishap) => {
+    const { shop, copy, then } = await movedOn();
+    const [checked, file] = [await check(copy), databases.get(`${shop.book.name}.db`)];
+    expect(checked).toHaveProperty('snapshot');
+    await MISHAPS[mishap](shop);
+    await putBackCopy(shop.book, checked, nothing);
+    expect([await shop.contents(), besideOf(shop)]).toEqual([then, []]);
+    expect(databases.get(`${shop.book.name}.db`)).toBe(file);
+  });
+
+  test.each([
+    ['.db.staged', 'old'],
+    ['.db.next', 'old'],
+    ['.db', 'restored'],
+  ])('a kill while it is being moved to %s leaves the %s books', async (ending, outcome) => {
+    const { shop, copy, then } = await movedOn();
+    const [checked, old, { name }] = [await check(copy), await shop.contents(), shop.book];
+    let left;
+    storage.duringMove = (to) => {
+      if (to.endsWith(name + ending))
+        left = [...databases.keys()]
+          .filter((key) => key.startsWith(name))
+          .map((key) => [key, databaseFiles.get(key)]);
+    };
+    await putBackCopy(shop.book, checked, nothing);
+    storage.duringMove = undefined;
+    await shop.book.close();
+    databases.delete(`${name}.db`);
+    for (const [key, bytes] of left) databaseFiles.set(key, bytes);
+
+    await settleReplacement(`${name}.db`);
+    const found = await new TestBook(await openBook(name), shop.today).contents();
+    expect([found, besideOf(shop)]).toEqual([outcome === 'old' ? old : then, []]);
+  });
+
+  test('if its last move fails, the book takes no more actions, and the next start finishes it', async () => {
+    const { shop, copy, then } = await movedOn();
+    const checked = await check(copy);
+    storage.duringMove = (to) => {
+      if (to.endsWith('.db')) throw new Error('Unable to move');
+    };
+    await expect(putBackCopy(shop.book, checked, nothing)).rejects.toThrow('closed');
+    await expect(shop.book.failed).resolves.toBeInstanceOf(Error);
+    await expect(shop.record('expense', 1)).rejects.toThrow();
+    storage.duringMove = undefined;
+    await settleReplacement(`${shop.book.name}.db`);
+    expect(await new TestBook(await openBook(shop.book.name), shop.today).contents()).toEqual(then);
+  });
+
+  test('a lent till refuses one as it refuses any restore', async () => {
+    const { shop, copy } = await movedOn();
+    const before = await shop.contents();
+    guardBook(shop.book, { answers: {}, check: () => Promise.reject(new Error('Lent')) });
+    await expect(putBackCopy(shop.book, await check(copy), nothing)).rejects.toThrow('Lent');
+    expect(await shop.contents()).toEqual(before);
+  });
+
+  test.each(['sound', 'damaged'])(
+    'books that were put back get a %s copy again only if it is sound, and survive on the one they get',
+    async (kind) => {
+      const { shop, copy } = await movedOn();
+      const uriOf = ({ name }) => `file:///document/copies/${name}`;
+      if (kind === 'damaged') disk.get(uriOf(copy)).fill(55, 300, 340);
+      const checked = await check(copy);
+      await makeCopy(shop.book, 'restore');
+      await takeSnapshot(shop.book);
+      await putBackCopy(shop.book, checked, nothing);
+      let read = false;
+      hooks.beforeStatement = (source) => (read ||= source.includes('group_concat'));
+      await makeCopy(shop.book, 'auto');
+      const [made, before] = await listCopies();
+      const same = disk.get(uriOf(made)).equals(disk.get(uriOf(copy)));
+      expect([read, same]).toEqual([kind === 'damaged', kind === 'sound']);
+      expect(await check(before)).toHaveProperty('snapshot');
+
+      await shop.record('expense', 5);
+      await logChanges(shop.book);
+      await dropSnapshots();
+      expect(await (await started(shop.today)).shop.contents()).toEqual(await shop.contents());
+    },
+  );
+
+  test('a sale just after a restore is in the next copy', async () => {
+    const { shop, copy } = await movedOn();
+    await putBackCopy(shop.book, await check(copy), nothing);
+    await shop.record('expense', 5);
+    await makeCopy(shop.book, 'auto');
+    expect(await (await started(shop.today)).shop.contents()).toEqual(await shop.contents());
+  });
+
+  test('one brings the books back though the only copy is damaged, and they are then copied afresh', async () => {
+    const shop = await newBook();
+    await shop.record('expense', 1);
+    await copyAsTheAppDoes(shop.book);
+    disk.get(filesIn('copies')[0]).fill(55, 300, 340);
+    const { shop: found } = await started(shop.today);
+    expect(await makeCopy(found.book, 'auto')).toBe(true);
+    expect(filesIn('snapshots')).toEqual([]);
+    expect(await (await started(shop.today)).shop.contents()).toEqual(await shop.contents());
+  });
+
+  test('none is kept of a book that is damaged, or that a sale has overtaken', async () => {
+    const shop = await newBook();
+    await makeCopy(shop.book, 'auto');
+    const { take } = snapshotFiles;
+    jest.spyOn(snapshotFiles, 'take').mockImplementationOnce(async (...values) => {
+      await shop.record('expense', 1);
+      await take(...values);
+    });
+    await takeSnapshot(shop.book).then(tidySnapshots);
+    expect(filesIn('snapshots')).toEqual([]);
+
+    await makeCopy(shop.book, 'auto');
+    const [[page]] = await shop.read((db) =>
+      db.rows("select rootpage from sqlite_schema where type = 'index' and tbl_name = 'postings'"),
+    );
+    databaseFiles.set(
+      'unsound.db',
+      Buffer.from(fileOf(shop.book.name)).fill(7, (page - 1) * 4096, page * 4096),
+    );
+    await takeSnapshot(await openBook('unsound')).then(tidySnapshots);
+    expect(filesIn('snapshots')).toEqual([]);
+    await takeSnapshot(shop.book);
+    expect(filesIn('snapshots')).toHaveLength(1);
+  });
+
+  test('only the newest two copies have one, and they give way when the storage runs short', async () => {
+    const shop = await newBook();
+    for (const amount of [1, 2, 3])
+      await shop.record('expense', amount).then(() => copyAsTheAppDoes(shop.book));
+    expect((await listCopies()).map((copy) => !!snapshotFor(copy))).toEqual([true, true, false]);
+    storage.free = 499e6;
+    await shop.record('expense', 4).then(() => copyAsTheAppDoes(shop.book));
+    expect([filesIn('snapshots'), (await listCopies())[0].entries]).toEqual([[], 4]);
+  });
+
+  test('a copy that is being read back holds up no other, and erasing meanwhile leaves nothing', async () => {
+    const { shop } = await movedOn();
+    await makeCopy(shop.book, 'auto');
+    let resume;
+    const held = new Promise((resolve) => (resume = resolve));
+    const thinning = thinCopies({ pause: () => held });
+    await shop.record('expense', 1);
+    expect(await makeCopy(shop.book, 'auto')).toBe(true);
+    await Promise.all([takeSnapshot(shop.book), eraseBook(shop.book)]);
+    resume();
+    await thinning;
+    expect([...disk.keys()]).toEqual([]);
+  });
 });
