@@ -91,6 +91,8 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'],
     },
   },
+  // A browser's twin of a module never runs on Hermes.
+  { files: ['src/platform/**/*.web.{ts,tsx}'], rules: { 'no-restricted-properties': 'off' } },
   {
     files: ['src/store/**/*.ts'],
     ignores: ['**/*.test.*'],
