@@ -64,7 +64,7 @@ export async function* backupText(
   onProgress?: Progress,
   { only, forRestoring = false }: Options = {},
 ): AsyncGenerator<string> {
-  const { revision, lastSeq } = await book.read(summaryOf);
+  const { revision, lastSeq, items } = await book.read(summaryOf);
   const read = consistentReader(book, only ?? revision);
   const format = await read(formatOf);
   const records = (name: TableName, where?: SQL): AsyncGenerator<Row[]> =>
@@ -88,7 +88,7 @@ export async function* backupText(
       ['forecasts', records('forecasts', current)],
       ['oldForecasts', records('forecasts', old)],
     ],
-    entries: format === 1 ? format1Lists(read) : entryLists(read, forRestoring),
+    entries: format === 1 ? format1Lists(read) : entryLists(read, items, forRestoring),
   };
   const lists = [...WHOLE_TABLES.map((name): List => [name, records(name)]), ...Object.values(shaped).flat()];
 

@@ -21,11 +21,10 @@ export const PAGE = 1000;
 export interface RecordSource {
   table: SQLiteTable;
   schema: z.ZodType;
-  fromRow?(row: never): unknown;
 }
 
 export function recordSource(name: TableName): RecordSource {
-  return { ...STORAGE[name], schema: RECORD_SCHEMAS[name] };
+  return { table: STORAGE[name].table, schema: RECORD_SCHEMAS[name] };
 }
 
 /** The columns that the table really has, so that a database can be copied before it is migrated. */
@@ -34,8 +33,8 @@ async function columnsOf(read: Book['read'], table: SQLiteTable): Promise<string
   return (await read((db) => db.values<[string]>(query))).flat();
 }
 
-/** One text for the whole page crosses from SQLite far faster than thousands of values. `record` may be several. */
-export async function* pagesOf(
+/** One text for the whole page crosses from SQLite far faster than thousands of values. */
+async function* pagesOf(
   read: Book['read'],
   table: SQLiteTable,
   record: SQL,
@@ -55,7 +54,7 @@ export async function* pagesOf(
 
 export async function* recordsOf(
   read: Book['read'],
-  { table, schema, fromRow }: RecordSource,
+  { table, schema }: RecordSource,
   only: SQL = sql`true`,
 ): AsyncGenerator<Row[]> {
   const known: Record<string, SQLiteColumn> = getTableColumns(table);
@@ -70,7 +69,7 @@ export async function* recordsOf(
     yield (JSON.parse(`[${text}]`) as Row[]).map((row) => {
       for (const column of decoded)
         if (row[column.name] !== null) row[column.name] = column.mapFromDriverValue(row[column.name]);
-      return convert(fromRow ? fromRow(row as never) : row) as Row;
+      return convert(row) as Row;
     });
   }
 }
