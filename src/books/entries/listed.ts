@@ -1,4 +1,4 @@
-import { totalOf, type Thousandths } from '../numbers/money';
+import type { Thousandths } from '../numbers/money';
 import type { Part } from '../postings/parts';
 import type { Account } from '../records/account';
 import type { Category } from '../records/category';
@@ -31,10 +31,12 @@ export interface ListedPart
 }
 
 /** An entry as one row. What was paid on top of a transfer is in its amount, as it is in what left the wallet. */
-export function asOneRow([first, ...others]: readonly ListedPart[]): ListedPart[] {
-  return first
-    ? [{ ...first, others, amount: first.amount + totalOf(others.filter(({ role }) => role === 'cost')) }]
-    : [];
+export function asOneRow(parts: readonly ListedPart[]): ListedPart[] {
+  if (!parts[0]) return [];
+  const row = { ...parts[0] };
+  row.others = parts.slice(1);
+  for (const { role, amount } of row.others) if (role === 'cost') row.amount += amount;
+  return [row];
 }
 
 export function rowKey({ seq, part }: ListedPart): string {

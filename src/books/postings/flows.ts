@@ -19,10 +19,16 @@ export function flowEnds(key: string): [from: FlowEnd, to: FlowEnd] {
   return key.split('>') as [FlowEnd, FlowEnd];
 }
 
+const TYPES = new Map<string, EntryType>();
+
+/** A list asks for each of its rows, and there are few flows, so each is worked out once. */
 export function typeOfFlow(key: string): EntryType {
-  return (
-    (flowEnds(key).find((end) => isIncome(end) || isOutflow(end)) as EntryType | undefined) ?? 'transfer'
-  );
+  let type = TYPES.get(key);
+  if (type) return type;
+  type =
+    (flowEnds(key).find((end) => isIncome(end) || isOutflow(end)) as EntryType | undefined) ?? 'transfer';
+  TYPES.set(key, type);
+  return type;
 }
 
 /** A write-off that is reversed moves no money of its own: the payment that reverses it does. */

@@ -17,10 +17,10 @@ export interface Part {
   accounts: { id: string; change: Thousandths }[];
 }
 
+export type PartPosting = Omit<EntryPosting, 'seq' | 'date' | 'leg' | 'kind' | 'goods' | 'tagId'>;
+
 /** The postings are one entry's, in order. */
-export function partsOf(
-  postings: readonly Omit<EntryPosting, 'seq' | 'date' | 'leg' | 'kind' | 'goods' | 'tagId'>[],
-): Part[] {
+export function partsOf(postings: readonly PartPosting[]): Part[] {
   const parts: Part[] = [];
   let last: Part | undefined;
   for (const { part, role, flow, amount, accountId, categoryId, itemId, quantity } of postings) {

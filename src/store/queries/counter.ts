@@ -1,12 +1,12 @@
-import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { ShelfItem } from '@/books/entries/draftLine';
 import type { TransactionType } from '@/books/records/kinds';
 import type { ItemWithStock } from '@/books/stock/movement';
 import type { Db } from '../database/book';
-import { prepared, statement, type Param } from '../database/prepared';
+import { statement, type Param } from '../database/prepared';
 import { items, STOCKS_SHELF } from '../database/schema';
 import { each } from '../database/sql';
-import { getItems, itemsWhere } from './lookups';
+import { getItems, itemFinder, itemsWhere } from './lookups';
 
 // What the selling and buying screens read. None of it takes longer for a larger shop.
 
@@ -42,12 +42,7 @@ function isOffered(type: Trade | Param<Trade>): SQL {
   return sql`not ${items.archived} and (${items.kind} = 'stock' or ${items.kind} = 'service' and ${type} = 'sale')`;
 }
 
-const pinned = prepared((db, type: Param<Trade>) =>
-  itemsWhere(db, and(isOffered(type), isNotNull(items.pin))),
-);
-const unpinned = prepared((db, type: Param<Trade>, limit: Param<number>) =>
-  itemsWhere(db, and(isOffered(type), isNull(items.pin)), limit),
-);
+const pinned = itemFinder((type: Param<Trade>) => sql`${isOffered(type)} and items.pin is not null`);
 
 /**
  * The start of the shelf, or of one group: the pins in the order that they were made, then the rest by name. No sale
@@ -62,9 +57,8 @@ export async function shelfItems(
   const pins = (await pinned(db, type))
     .filter(({ groupName }) => group === null || groupName === group)
     .sort((a, b) => (a.pin ?? 0) - (b.pin ?? 0));
-  const rest = await (group === null
-    ? unpinned(db, type, limit)
-    : itemsWhere(db, and(isOffered(type), isNull(items.pin), eq(items.groupName, group)), limit));
+  const inGroup = group === null ? undefined : eq(items.groupName, group);
+  const rest = await itemsWhere(db, and(isOffered(type), isNull(items.pin), inGroup), limit);
   return forType(db, type, [...pins, ...rest]);
 }
 

@@ -1,4 +1,4 @@
-import { and, between, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { compareDays, FIRST_DAY, LAST_DAY, type Day, type DayRange } from '@/books/calendar/day';
 import { asOneRow, type ListedPart } from '@/books/entries/listed';
 import { totalOf } from '@/books/numbers/money';
@@ -6,7 +6,8 @@ import { flowsOfType } from '@/books/postings/flows';
 import type { Role } from '@/books/postings/posting';
 import type { EntryType } from '@/books/records/kinds';
 import type { Db } from '../database/book';
-import { entries, postings } from '../database/schema';
+import { postings } from '../database/schema';
+import { limitOf } from '../database/selected';
 import { isOneOf, listed } from '../database/sql';
 import { listedParts } from './listedParts';
 
@@ -69,24 +70,21 @@ export function entriesIn({ itemId, weekdayOf }: EntryFilter): SQL | undefined {
   );
 }
 
+function also(condition: SQL | undefined): SQL | undefined {
+  return condition && sql` and ${condition}`;
+}
+
 /** Holds for an entry with such a posting. Unlike `exists`, SQLite never turns it into a join over every line. */
 export function hasPosting(condition: SQL | undefined): SQL {
-  return sql`(select 1 from postings where ${and(sql`postings.seq = entries.seq`, condition)} limit 1)`;
+  return sql`(select 1 from postings where postings.seq = entries.seq${also(condition)} limit 1)`;
 }
 
 /** An entry's place in the list, and which of its parts the filter asks for. */
 export type Place = [date: Day, seq: number, parts: string];
 
-export function inRange(
-  day: SQL,
-  seq: SQL,
-  range: DayRange | undefined,
-  after: EntryCursor | null,
-): SQL | undefined {
-  return and(
-    between(day, range?.from ?? FIRST_DAY, after?.date ?? range?.to ?? LAST_DAY),
-    after ? sql`(${day} < ${after.date} or ${seq} < ${after.seq})` : undefined,
-  );
+export function inRange(day: SQL, seq: SQL, range: DayRange | undefined, after: EntryCursor | null): SQL {
+  const earlier = after ? sql` and (${day} < ${after.date} or ${seq} < ${after.seq})` : undefined;
+  return sql`${day} between ${range?.from ?? FIRST_DAY} and ${after?.date ?? range?.to ?? LAST_DAY}${earlier}`;
 }
 
 /**
@@ -101,19 +99,23 @@ export async function placesWhere(
   { size = PAGE_SIZE, onDay }: { size?: number; onDay?: SQL } = {},
 ): Promise<Place[]> {
   const day = onDay ? sql`dayNotes.date` : sql`entries.date`;
-  const own = sql`postings where ${and(sql`postings.seq = entries.seq`, postingsIn(filter))}`;
-  const where = and(
-    inRange(day, sql`entries.seq`, filter.range, after),
-    onDay && sql`${onDay} and entries.date = dayNotes.date`,
-    entriesIn(filter),
-    condition,
-    hasPosting(postingsIn(filter)),
-  );
-  const parts = postingsIn(filter) ? sql`(select group_concat(part) from ${own})` : sql`''`;
+  const asked = postingsIn(filter);
+  const parts = asked
+    ? sql`(select group_concat(part) from postings where postings.seq = entries.seq and ${asked})`
+    : sql`''`;
+  const from = onDay
+    ? sql`dayNotes cross join entries on ${onDay} and entries.date = dayNotes.date`
+    : sql`entries`;
   return listed(
     await db.values(sql`select json_group_array(json_array(date, seq, parts)) from (select entries.date, entries.seq, ${parts} as parts
-    from ${onDay ? sql`dayNotes cross join entries` : entries} where ${where} order by ${day} desc, entries.seq desc limit ${size + 1})`),
+    from ${from} where ${inRange(day, sql`entries.seq`, filter.range, after)}${also(entriesIn(filter))}${also(condition)} and ${hasPosting(asked)}
+    order by ${day} desc, entries.seq desc ${limitOf(size + 1)})`),
   );
+}
+
+function merged(found: readonly Place[][]): Place[] {
+  const places = [...new Map(found.flat().map((place) => [place[1], place])).values()];
+  return places.sort(([day, seq], [otherDay, otherSeq]) => compareDays(otherDay, day) || otherSeq - seq);
 }
 
 /** Merges lists of places, each read from an index of its own, into the first of a page. */
@@ -121,9 +123,7 @@ export function firstPlaces(
   found: readonly Place[][],
   size = PAGE_SIZE,
 ): { places: Place[]; next: EntryCursor | null } {
-  const places = [...new Map(found.flat().map((place) => [place[1], place])).values()];
-  if (found.length > 1)
-    places.sort(([day, seq], [otherDay, otherSeq]) => compareDays(otherDay, day) || otherSeq - seq);
+  const places = found.length > 1 ? merged(found) : (found[0] ?? []);
   const last = places.length > size ? places[size - 1] : undefined;
   return { places: places.slice(0, size), next: last ? { date: last[0], seq: last[1] } : null };
 }
@@ -145,7 +145,7 @@ export async function pageOf(
   const rows = (
     await listedParts(
       db,
-      places.map(([, seq]) => seq),
+      places.map((place) => place[1]),
     )
   ).flatMap((parts, at) => {
     const wanted = places[at]?.[2];

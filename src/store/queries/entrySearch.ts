@@ -3,7 +3,7 @@ import { searchKey } from '@/books/search';
 import { searchTerms, type MoneyStyle, type Term } from '@/books/searchTerms';
 import type { Db } from '../database/book';
 import { statement, type Param } from '../database/prepared';
-import { entries, postings } from '../database/schema';
+import { postings } from '../database/schema';
 import { isOneOf } from '../database/sql';
 import {
   hasPosting,
@@ -48,11 +48,14 @@ async function namedTerms(db: Db, { search, labels = {}, money }: EntrySearch): 
   return named;
 }
 
-const inNote = ({ word }: Term): SQL => sql`instr(${entries.search}, ${word})`;
+const inNote = ({ word }: Term): SQL => sql`instr(entries.search, ${word})`;
 
-/** GLOB is many times faster than `instr` on a long text. Brackets make its special characters plain. */
+/**
+ * GLOB is many times faster than `instr` on a long text. Brackets make its special characters plain. SQLite would prepare
+ * the statement again each time that a whole pattern was bound to it.
+ */
 const inDayNotes = ({ word }: Term): SQL =>
-  sql`dayNotes.search glob ${`*${word.replace(/[*?[]/g, '[$&]')}*`}`;
+  sql`dayNotes.search glob '*' || ${word.replace(/[*?[]/g, '[$&]')} || '*'`;
 
 /** Alone, an amount is the one that a row shows. Beside other words it may be a line's, as in "sugar 300". */
 function hasAmount(amount: number, alone: boolean): SQL {

@@ -1,4 +1,4 @@
-import { and, asc, eq, gte, isNotNull, isNull, lt } from 'drizzle-orm';
+import { isNull, sql } from 'drizzle-orm';
 import { compareDays, monthOf, type Day, type Month } from '@/books/calendar/day';
 import { currencyDigits } from '@/books/numbers/currency';
 import type { Thousandths } from '@/books/numbers/money';
@@ -7,27 +7,23 @@ import { asGoals, isPartMonth, type Setting } from '@/books/plan/pace';
 import type { Expected } from '@/books/plan/records';
 import { paymentDue } from '@/books/plan/repayment';
 import type { Db } from '../database/book';
-import { prepared, type Param } from '../database/prepared';
-import { accounts, balances, forecasts, plans, profiles } from '../database/schema';
+import type { Param } from '../database/prepared';
+import { forecasts, plans, profiles } from '../database/schema';
+import { finder } from '../database/selected';
 import { loanStanding } from './loans';
-import { accountsWhere, getProfile } from './lookups';
+import { accountFinder, getProfile } from './lookups';
 
 /** The loans with a schedule that are not yet paid off. */
-export const openLoans = prepared((db) =>
-  accountsWhere(db, and(eq(accounts.kind, 'loan'), isNotNull(accounts.terms), lt(balances.balance, 0))),
+export const openLoans = accountFinder(
+  () => sql`balances.kind = 'loan' and balances.balance < 0 and accounts.terms is not null`,
 );
 
-const forecastsFrom = prepared((db, first: Param<Month>) => {
-  const { month, expectedIncome, expectedCosts } = forecasts;
-  return db
-    .select({ month, expectedIncome, expectedCosts, startDate: profiles.startDate })
-    .from(forecasts)
-    .innerJoin(plans, and(eq(plans.id, forecasts.planId), isNull(plans.closedOn)))
-    .crossJoin(profiles)
-    .where(gte(month, first))
-    .orderBy(asc(month))
-    .limit(2);
-});
+const { month, expectedIncome, expectedCosts } = forecasts;
+const forecastsFrom = finder(
+  { month, expectedIncome, expectedCosts, startDate: profiles.startDate },
+  (first: Param<Month>) => sql`from forecasts join plans on plans.id = planId and closedOn is null
+    cross join profiles where month >= ${first} order by month limit 2`,
+);
 
 export async function settingOf(db: Db, today: Day): Promise<Setting> {
   const profile = await getProfile(db);

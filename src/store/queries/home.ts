@@ -1,14 +1,12 @@
-import { and, eq, lt, sql } from 'drizzle-orm';
-import { localDay, monthOf, monthRange, type Day } from '@/books/calendar/day';
-import type { Result } from '@/books/figures/totals';
+import { sql } from 'drizzle-orm';
+import { localDay, monthOf, type Day, type Month } from '@/books/calendar/day';
+import { resultOf, type Result } from '@/books/figures/totals';
 import type { Thousandths } from '@/books/numbers/money';
 import { flowsOfType } from '@/books/postings/flows';
 import type { Db } from '../database/book';
-import { prepared, statement, type Param } from '../database/prepared';
-import { balances, totals } from '../database/schema';
+import { statement, type Param } from '../database/prepared';
 import { isOneOf } from '../database/sql';
-import { accountsWhere, IS_LOW, type AccountWithBalance } from './lookups';
-import { resultOver } from './totals';
+import { accountFinder, IS_LOW, type AccountWithBalance } from './lookups';
 
 export interface HomeFigures {
   cash: Thousandths;
@@ -33,15 +31,13 @@ export interface HomeFigures {
 
 const BALANCES = sql`select coalesce(sum(balance), 0) from balances`;
 
-const overdrawnWallets = prepared((db) =>
-  accountsWhere(db, and(eq(balances.kind, 'wallet'), lt(balances.balance, 0))),
-);
+const overdrawnWallets = accountFinder(() => sql`balances.kind = 'wallet' and balances.balance < 0`);
 
 const figuresNow = statement(
-  (today: Param<Day>) => sql`select json_object(
+  (today: Param<Day>, month: Param<Month>) => sql`select json_object(
     'cash', (${BALANCES} where kind = 'wallet'),
     'todaySales', (select coalesce(sum(amount), 0) from totals
-      where measure = 'flow' and grain = 'day' and period = ${today} and ${isOneOf(totals.key, flowsOfType('sale'))}),
+      where measure = 'flow' and grain = 'day' and period = ${today} and ${isOneOf(sql`totals.key`, flowsOfType('sale'))}),
     'owedToMe', (${BALANCES} where kind in ('customer', 'supplier') and balance > 0),
     'iOwe', -(${BALANCES} where kind in ('customer', 'supplier', 'savings') and balance < 0),
     'loans', -(${BALANCES} where kind = 'loan' and balance < 0),
@@ -51,14 +47,14 @@ const figuresNow = statement(
       where seq = (select max(seq) from entries) and kind = 'dayTotal'))),
     exists (select 1 from postings),
     exists (select 1 from balances where kind = 'wallet' and balance < 0),
-    exists (select 1 from totals where measure = 'flow' and grain = 'year' and (key like '%customer%' or key like '%supplier%'))`,
+    exists (select 1 from totals where measure = 'flow' and grain = 'year' and (key like '%customer%' or key like '%supplier%')),
+    (select json_group_array(json_object('key', key, 'amount', amount)) from totals where measure = 'flow' and grain = 'month' and period = ${month})`,
 );
 
 export async function homeFigures(db: Db, today: Day): Promise<HomeFigures> {
-  const [[json = '{}', any, below, credit] = []] = await figuresNow<[string, number, number, number]>(
-    db,
-    today,
-  );
+  const [[json = '{}', any, below, credit, flows = '[]'] = []] = await figuresNow<
+    [string, number, number, number, string]
+  >(db, today, monthOf(today));
   const { closed, ...figures } = JSON.parse(json) as Omit<
     HomeFigures,
     'hasDebts' | 'month' | 'hasEntries' | 'overdrawn'
@@ -67,7 +63,7 @@ export async function homeFigures(db: Db, today: Day): Promise<HomeFigures> {
     ...figures,
     closed: closed && localDay(new Date(closed.savedAt)) === today ? closed : null,
     hasDebts: credit === 1 || figures.owedToMe > 0 || figures.iOwe > 0,
-    month: await resultOver(db, monthRange(monthOf(today))),
+    month: resultOf(JSON.parse(flows) as Parameters<typeof resultOf>[0]),
     hasEntries: any === 1,
     overdrawn: below === 1 ? await overdrawnWallets(db) : [],
   };

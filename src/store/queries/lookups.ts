@@ -1,4 +1,4 @@
-import { and, asc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Thousandths } from '@/books/numbers/money';
 import type { Account } from '@/books/records/account';
 import type { Category } from '@/books/records/category';
@@ -7,7 +7,7 @@ import type { Profile } from '@/books/records/profile';
 import { searchKey } from '@/books/search';
 import type { ItemWithStock } from '@/books/stock/movement';
 import type { Db } from '../database/book';
-import { prepared, type Param, type Preparable } from '../database/prepared';
+import { statement, type Param, type Run } from '../database/prepared';
 import {
   accounts,
   ADJUSTS_BALANCE,
@@ -17,30 +17,31 @@ import {
   items,
   memos,
   profiles,
-  state,
   stockLevels,
   STOCKS_SHELF,
 } from '../database/schema';
+import { finder, limitOf, selected, whether } from '../database/selected';
 import { isOneOf } from '../database/sql';
 
 // The small queries that many screens share.
 
-type Selection<Row> = Promise<Row[]> & Preparable<Row[]>;
 export type AccountWithBalance = Account & {
   balance: Thousandths;
   /** A savings group that has had its closing payout, and nothing since. */
   ended: boolean;
 };
 
-const allProfiles = prepared((db) => db.select().from(profiles));
+const allProfiles = finder(getTableColumns(profiles), () => sql`from profiles`);
 
 export async function getProfile(db: Db): Promise<Profile | null> {
   return (await allProfiles(db))[0] ?? null;
 }
 
+const revisionNow = statement(() => sql`select revision from state`);
+
 /** Rises with every change to the book. */
 export async function getRevision(db: Db): Promise<number> {
-  return (await db.select({ revision: state.revision }).from(state).get())?.revision ?? 0;
+  return (await revisionNow<[number]>(db))[0]?.[0] ?? 0;
 }
 
 export async function getMemo(db: Db, id: string): Promise<string | null> {
@@ -48,8 +49,9 @@ export async function getMemo(db: Db, id: string): Promise<string | null> {
 }
 
 /** Archived ones included. */
-export const listCategories: (db: Db) => Promise<Category[]> = prepared((db) =>
-  db.select().from(categories).orderBy(asc(categories.order), asc(categories.id)),
+export const listCategories: (db: Db) => Promise<Category[]> = finder(
+  getTableColumns(categories),
+  () => sql`from categories order by "order", id`,
 );
 
 /** Holds where a `search` column has every word of the search. */
@@ -64,14 +66,26 @@ export function hasWords(
 const ENDED = sql`(accounts.kind = 'savings' and balances.balance = 0
   and exists (select 1 from postings indexed by postingsAdjusted where postings.accountId = accounts.id and ${ADJUSTS_BALANCE}))`;
 
-export function accountsWhere(db: Db, condition: SQL | undefined, limit = -1): Selection<AccountWithBalance> {
-  return db
-    .select({ ...getTableColumns(accounts), balance: balances.balance, ended: ENDED.mapWith(Boolean) })
-    .from(accounts)
-    .innerJoin(balances, eq(balances.accountId, accounts.id))
-    .where(condition)
-    .orderBy(sql`${accounts.id} <> ${BUILT_IN.wallet}`, asc(accounts.search))
-    .limit(limit);
+const ACCOUNT_WITH_BALANCE = {
+  ...getTableColumns(accounts),
+  balance: balances.balance,
+  ended: whether(ENDED),
+};
+
+function fromAccounts(condition: SQL = sql`true`): SQL {
+  return sql`from accounts join balances on balances.accountId = accounts.id where ${condition}
+    order by accounts.id <> ${BUILT_IN.wallet}, accounts.search`;
+}
+
+export function accountsWhere(db: Db, condition: SQL | undefined, limit = -1): Promise<AccountWithBalance[]> {
+  return selected(db, ACCOUNT_WITH_BALANCE, sql`${fromAccounts(condition)} ${limitOf(limit)}`);
+}
+
+/** The same for an everyday query, whose statement is put together once. */
+export function accountFinder<Places extends Param<unknown>[]>(
+  condition: (...given: Places) => SQL,
+): Run<Places, AccountWithBalance[]> {
+  return finder(ACCOUNT_WITH_BALANCE, (...given: Places) => fromAccounts(condition(...given)));
 }
 
 /** The accounts of these kinds that are neither archived nor ended, by name. */
@@ -93,19 +107,15 @@ export function listAccounts(
   );
 }
 
-export const getAccounts = prepared((db, ids: Param<Iterable<string>>) =>
-  accountsWhere(db, isOneOf(accounts.id, ids)),
-);
+export const getAccounts = accountFinder((ids: Param<Iterable<string>>) => isOneOf(accounts.id, ids));
 
-export const walletsInUse = prepared((db) =>
-  accountsWhere(db, and(eq(accounts.kind, 'wallet'), eq(accounts.archived, false))),
-);
+export const walletsInUse = accountFinder(() => sql`accounts.kind = 'wallet' and not accounts.archived`);
 
 export async function getAccount(db: Db, id: string): Promise<AccountWithBalance | null> {
   return (await getAccounts(db, [id]))[0] ?? null;
 }
 
-export const IS_LOW: SQL = sql`(${items.kind} = 'stock' and not ${items.archived} and ${stockLevels.quantity} <= ${items.reorderLevel})`;
+export const IS_LOW: SQL = sql`(items.kind = 'stock' and not items.archived and stockLevels.quantity <= items.reorderLevel)`;
 
 /** False for an item whose stock was never given. Sales alone say nothing of what is left. */
 export const IS_COUNTED: SQL = sql`exists (select 1 from movements indexed by movementsStocking where itemId = items.id and ${STOCKS_SHELF})`;
@@ -118,22 +128,23 @@ const ITEM_WITH_STOCK = {
   value,
   costValue,
   costQuantity,
-  counted: sql`${IS_COUNTED}`.mapWith(Boolean),
-  low: sql`coalesce(${IS_LOW}, 0)`.mapWith(Boolean),
+  counted: whether(IS_COUNTED),
+  low: whether(IS_LOW),
 };
 
-export function itemsWhere(
-  db: Db,
-  condition: SQL | undefined,
-  limit: number | Param<number> = -1,
-): Selection<ItemWithStock> {
-  return db
-    .select(ITEM_WITH_STOCK)
-    .from(items)
-    .innerJoin(stockLevels, eq(stockLevels.itemId, items.id))
-    .where(condition)
-    .orderBy(asc(items.search), asc(items.id))
-    .limit(limit);
+function fromItems(condition: SQL = sql`true`): SQL {
+  return sql`from items join stockLevels on stockLevels.itemId = items.id where ${condition} order by items.search, items.id`;
+}
+
+export function itemsWhere(db: Db, condition: SQL | undefined, limit = -1): Promise<ItemWithStock[]> {
+  return selected(db, ITEM_WITH_STOCK, sql`${fromItems(condition)} ${limitOf(limit)}`);
+}
+
+/** The same for an everyday query, whose statement is put together once. */
+export function itemFinder<Places extends Param<unknown>[]>(
+  condition: (...given: Places) => SQL,
+): Run<Places, ItemWithStock[]> {
+  return finder(ITEM_WITH_STOCK, (...given: Places) => fromItems(condition(...given)));
 }
 
 /** The items of these kinds that are not archived, by name. */
@@ -150,9 +161,7 @@ export function listItems(
   );
 }
 
-export const getItems = prepared((db, ids: Param<Iterable<string>>) =>
-  itemsWhere(db, isOneOf(items.id, ids)),
-);
+export const getItems = itemFinder((ids: Param<Iterable<string>>) => isOneOf(items.id, ids));
 
 export async function getItem(db: Db, id: string): Promise<ItemWithStock | null> {
   return (await getItems(db, [id]))[0] ?? null;

@@ -1,4 +1,4 @@
-import { and, between, eq, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { DayRange, Month } from '@/books/calendar/day';
 import {
   FIGURES,
@@ -13,8 +13,9 @@ import {
   type Total,
 } from '@/books/figures/totals';
 import type { Db } from '../database/book';
-import { prepared, type Param, type Preparable } from '../database/prepared';
+import type { Param } from '../database/prepared';
 import { totals } from '../database/schema';
+import { finder } from '../database/selected';
 import { each, isOneOf } from '../database/sql';
 
 export type KeyTotal = Figures & { key: string };
@@ -24,25 +25,36 @@ const SUMS = Object.fromEntries(FIGURES.map((figure) => [figure, sql`sum(${total
   SQL<number>
 >;
 
-function summed(db: Db, measure: Param<Measure>, spans: Param<Span[]>, only?: SQL): Preparable<KeyTotal[]> {
-  const { grain, period } = totals;
-  return db
-    .select({ key: totals.key, ...SUMS })
-    .from(sql`${each(spans)} span`)
-    .crossJoin(totals)
-    .where(
-      and(
-        eq(totals.measure, measure),
-        sql`${grain} = span.value->>0 and ${period} between span.value->>1 and span.value->>2`,
-        only,
-      ),
-    )
-    .groupBy(totals.key);
+function inSpans(measure: Param<Measure>, spans: Param<Span[]>): SQL {
+  return sql`from ${each(spans)} span cross join totals
+    where measure = ${measure} and grain = span.value->>0 and period between span.value->>1 and span.value->>2`;
 }
 
-const ofAllKeys = prepared((db, measure: Param<Measure>, spans: Param<Span[]>) => summed(db, measure, spans));
-const ofOneKey = prepared((db, measure: Param<Measure>, spans: Param<Span[]>, key: Param<string>) =>
-  summed(db, measure, spans, eq(totals.key, key)),
+const KEY_TOTAL = { key: totals.key, ...SUMS };
+const ofAllKeys = finder(
+  KEY_TOTAL,
+  (measure: Param<Measure>, spans: Param<Span[]>) => sql`${inSpans(measure, spans)} group by totals.key`,
+);
+const ofOneKey = finder(
+  KEY_TOTAL,
+  (measure: Param<Measure>, spans: Param<Span[]>, key: Param<string>) =>
+    sql`${inSpans(measure, spans)} and totals.key = ${key} group by totals.key`,
+);
+
+type Periods = [measure: Param<Measure>, grain: Param<Grain>, first: Param<string>, last: Param<string>];
+
+function inPeriods(...[measure, grain, first, last]: Periods): SQL {
+  return sql`from totals where measure = ${measure} and grain = ${grain} and period between ${first} and ${last}`;
+}
+
+const periodsOfAllKeys = finder(
+  getTableColumns(totals),
+  (...periods: Periods) => sql`${inPeriods(...periods)} order by period`,
+);
+const periodsOfKeys = finder(
+  getTableColumns(totals),
+  (keys: Param<readonly string[]>, ...periods: Periods) =>
+    sql`${inPeriods(...periods)} and ${isOneOf(totals.key, keys)} order by period`,
 );
 
 /** A measure's figures for any range of days, by key; or for one key only. Keys with nothing are left out. */
@@ -61,18 +73,8 @@ export function totalsBy(
   keys?: readonly string[],
 ): Promise<Total[]> {
   const length = PERIOD_LENGTH[grain];
-  return db
-    .select()
-    .from(totals)
-    .where(
-      and(
-        eq(totals.measure, measure),
-        eq(totals.grain, grain),
-        between(totals.period, from.slice(0, length), to.slice(0, length)),
-        keys && isOneOf(totals.key, keys),
-      ),
-    )
-    .orderBy(totals.period);
+  const periods = [measure, grain, from.slice(0, length), to.slice(0, length)] as const;
+  return keys ? periodsOfKeys(db, keys, ...periods) : periodsOfAllKeys(db, ...periods);
 }
 
 /** Income, outflow and profit. */
