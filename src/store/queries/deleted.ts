@@ -2,7 +2,7 @@ import { and, desc, eq, gte, isNotNull } from 'drizzle-orm';
 import { addDays, type Day } from '@/books/calendar/day';
 import { statedAmount } from '@/books/entries/amounts';
 import { isRefund, type Entry } from '@/books/entries/entry';
-import { asOneRow, type ListedPart } from '@/books/entries/listed';
+import { asOneRow, rowOf, type ListedPart } from '@/books/entries/listed';
 import { ValidationError } from '@/books/errors';
 import type { Thousandths } from '@/books/numbers/money';
 import { orderTitle } from '@/books/promises/order';
@@ -38,7 +38,7 @@ async function asListed(db: Db, entry: Entry, deleted: readonly Entry[]): Promis
     if (error instanceof ValidationError) return [];
     throw error;
   });
-  return (await withNames(db, [{ ...entry, stated, postings }])).flatMap(asOneRow)[0];
+  return (await withNames(db, [rowOf(entry, stated, postings)])).flatMap(asOneRow)[0];
 }
 
 function entriesAmong(records: readonly RecordState[]): Entry[] {

@@ -1,6 +1,6 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { compareDays, FIRST_DAY, LAST_DAY, type Day, type DayRange } from '@/books/calendar/day';
-import { asOneRow, type ListedPart } from '@/books/entries/listed';
+import { asOneRow, WANTED, type EntryRow, type ListedPart } from '@/books/entries/listed';
 import { totalOf } from '@/books/numbers/money';
 import { flowsOfType } from '@/books/postings/flows';
 import type { Role } from '@/books/postings/posting';
@@ -9,7 +9,7 @@ import type { Db } from '../database/book';
 import { postings } from '../database/schema';
 import { limitOf } from '../database/selected';
 import { isOneOf, listed } from '../database/sql';
-import { listedParts } from './listedParts';
+import { selectEntryRows, withNames } from './listedParts';
 
 export interface EntryFilter {
   range?: DayRange;
@@ -79,8 +79,8 @@ export function hasPosting(condition: SQL | undefined): SQL {
   return sql`(select 1 from postings where postings.seq = entries.seq${also(condition)} limit 1)`;
 }
 
-/** An entry's place in the list, and which of its parts the filter asks for. */
-export type Place = [date: Day, seq: number, parts: string];
+/** A row that starts with its entry's place in the list. */
+export type Place = [date: Day, seq: number, ...unknown[]];
 
 export function inRange(day: SQL, seq: SQL, range: DayRange | undefined, after: EntryCursor | null): SQL {
   const earlier = after ? sql` and (${day} < ${after.date} or ${seq} < ${after.seq})` : undefined;
@@ -91,13 +91,13 @@ export function inRange(day: SQL, seq: SQL, range: DayRange | undefined, after: 
  * The next entries after the cursor that the filter and the condition hold for, and one more if there is one.
  * A condition on `dayNotes` is tried first, a day at a time, until the page is full.
  */
-export async function placesWhere(
+export async function rowsWhere(
   db: Db,
   filter: EntryFilter,
   after: EntryCursor | null,
   condition: SQL | undefined,
   { size = PAGE_SIZE, onDay }: { size?: number; onDay?: SQL } = {},
-): Promise<Place[]> {
+): Promise<EntryRow[]> {
   const day = onDay ? sql`dayNotes.date` : sql`entries.date`;
   const asked = postingsIn(filter);
   const parts = asked
@@ -106,23 +106,22 @@ export async function placesWhere(
   const from = onDay
     ? sql`dayNotes cross join entries on ${onDay} and entries.date = dayNotes.date`
     : sql`entries`;
-  return listed(
-    await db.values(sql`select json_group_array(json_array(date, seq, parts)) from (select entries.date, entries.seq, ${parts} as parts
+  const wanted = sql`select entries.seq as place, ${parts} as parts
     from ${from} where ${inRange(day, sql`entries.seq`, filter.range, after)}${also(entriesIn(filter))}${also(condition)} and ${hasPosting(asked)}
-    order by ${day} desc, entries.seq desc ${limitOf(size + 1)})`),
-  );
+    order by ${day} desc, entries.seq desc ${limitOf(size + 1)}`;
+  return listed(await db.values(selectEntryRows(wanted)));
 }
 
-function merged(found: readonly Place[][]): Place[] {
+function merged<Row extends Place>(found: readonly Row[][]): Row[] {
   const places = [...new Map(found.flat().map((place) => [place[1], place])).values()];
   return places.sort(([day, seq], [otherDay, otherSeq]) => compareDays(otherDay, day) || otherSeq - seq);
 }
 
 /** Merges lists of places, each read from an index of its own, into the first of a page. */
-export function firstPlaces(
-  found: readonly Place[][],
+export function firstPlaces<Row extends Place>(
+  found: readonly Row[][],
   size = PAGE_SIZE,
-): { places: Place[]; next: EntryCursor | null } {
+): { places: Row[]; next: EntryCursor | null } {
   const places = found.length > 1 ? merged(found) : (found[0] ?? []);
   const last = places.length > size ? places[size - 1] : undefined;
   return { places: places.slice(0, size), next: last ? { date: last[0], seq: last[1] } : null };
@@ -137,18 +136,13 @@ function onlyItem(part: ListedPart, itemId: string | undefined): ListedPart {
 /** With no filter an entry is one row. With one, each part that it asks for is, so that the rows add up to its total. */
 export async function pageOf(
   db: Db,
-  found: readonly Place[][],
+  found: readonly EntryRow[][],
   { itemId }: EntryFilter,
   size?: number,
 ): Promise<EntryPage> {
   const { places, next } = firstPlaces(found, size);
-  const rows = (
-    await listedParts(
-      db,
-      places.map((place) => place[1]),
-    )
-  ).flatMap((parts, at) => {
-    const wanted = places[at]?.[2];
+  const rows = (await withNames(db, places)).flatMap((parts, at) => {
+    const wanted = places[at]?.[WANTED];
     if (!wanted) return asOneRow(parts);
     return parts
       .filter(({ part }) => wanted.split(',').includes(String(part)))
@@ -164,5 +158,5 @@ export async function entryPage(
   after: EntryCursor | null,
   size = PAGE_SIZE,
 ): Promise<EntryPage> {
-  return pageOf(db, [await placesWhere(db, filter, after, undefined, { size })], filter, size);
+  return pageOf(db, [await rowsWhere(db, filter, after, undefined, { size })], filter, size);
 }

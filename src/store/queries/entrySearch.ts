@@ -8,7 +8,7 @@ import { isOneOf } from '../database/sql';
 import {
   hasPosting,
   pageOf,
-  placesWhere,
+  rowsWhere,
   type EntryCursor,
   type EntryFilter,
   type EntryPage,
@@ -120,7 +120,7 @@ export async function searchEntries(
   after: EntryCursor | null,
 ): Promise<EntryPage> {
   const found = (await waysFor(db, search)).map(({ condition, onDay }) =>
-    placesWhere(db, search, after, condition, { onDay }),
+    rowsWhere(db, search, after, condition, { onDay }),
   );
   return pageOf(db, await Promise.all(found), search);
 }

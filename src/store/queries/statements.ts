@@ -1,8 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { FIRST_DAY, type Day, type DayRange } from '@/books/calendar/day';
-import type { ListedPart } from '@/books/entries/listed';
+import { changeIn, type ListedPart } from '@/books/entries/listed';
 import type { Thousandths } from '@/books/numbers/money';
-import { changeIn } from '@/books/postings/parts';
 import type { Db } from '../database/book';
 import { statement, type Param } from '../database/prepared';
 import { openingBy } from './earnings';
@@ -52,7 +51,7 @@ export async function statementPage(
 ): Promise<{ rows: StatementLine[]; next: StatementCursor | null }> {
   const account = await (range && !after ? accountOn(db, accountId, range.to) : getAccount(db, accountId));
   let balance = after?.balance ?? account?.balance ?? 0;
-  const found = await db.values<Place>(sql`select distinct date, seq, '' from postings
+  const found = await db.values<Place>(sql`select distinct date, seq from postings
     where accountId = ${accountId} and ${inRange(sql`date`, sql`seq`, range, after)} order by date desc, seq desc limit ${size + 1}`);
   const { places, next } = firstPlaces([found], size);
   const rows = (
