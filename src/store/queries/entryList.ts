@@ -70,6 +70,10 @@ export function entriesIn({ itemId, weekdayOf }: EntryFilter): SQL | undefined {
   );
 }
 
+export function isUnfiltered(filter: EntryFilter): boolean {
+  return (filter.range ?? postingsIn(filter) ?? entriesIn(filter)) === undefined;
+}
+
 function also(condition: SQL | undefined): SQL | undefined {
   return condition && sql` and ${condition}`;
 }
@@ -88,16 +92,15 @@ export function inRange(day: SQL, seq: SQL, range: DayRange | undefined, after: 
 }
 
 /**
- * The next entries after the cursor that the filter and the condition hold for, and one more if there is one.
+ * Gives as one text the next entries after the cursor that the filter and the condition hold for, and one more if there is one.
  * A condition on `dayNotes` is tried first, a day at a time, until the page is full.
  */
-export async function rowsWhere(
-  db: Db,
+export function selectRows(
   filter: EntryFilter,
   after: EntryCursor | null,
   condition: SQL | undefined,
   { size = PAGE_SIZE, onDay }: { size?: number; onDay?: SQL } = {},
-): Promise<EntryRow[]> {
+): SQL {
   const day = onDay ? sql`dayNotes.date` : sql`entries.date`;
   const asked = postingsIn(filter);
   const parts = asked
@@ -109,7 +112,7 @@ export async function rowsWhere(
   const wanted = sql`select entries.seq as place, ${parts} as parts
     from ${from} where ${inRange(day, sql`entries.seq`, filter.range, after)}${also(entriesIn(filter))}${also(condition)} and ${hasPosting(asked)}
     order by ${day} desc, entries.seq desc ${limitOf(size + 1)}`;
-  return listed(await db.values(selectEntryRows(wanted)));
+  return selectEntryRows(wanted);
 }
 
 function merged<Row extends Place>(found: readonly Row[][]): Row[] {
@@ -158,5 +161,6 @@ export async function entryPage(
   after: EntryCursor | null,
   size = PAGE_SIZE,
 ): Promise<EntryPage> {
-  return pageOf(db, [await rowsWhere(db, filter, after, undefined, { size })], filter, size);
+  const found = listed<EntryRow>(await db.values(selectRows(filter, after, undefined, { size })));
+  return pageOf(db, [found], filter, size);
 }

@@ -1,14 +1,16 @@
 import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import type { EntryRow } from '@/books/entries/listed';
 import { searchKey } from '@/books/search';
 import { searchTerms, type MoneyStyle, type Term } from '@/books/searchTerms';
 import type { Db } from '../database/book';
 import { statement, type Param } from '../database/prepared';
 import { postings } from '../database/schema';
-import { isOneOf } from '../database/sql';
+import { isOneOf, listed } from '../database/sql';
 import {
   hasPosting,
+  isUnfiltered,
   pageOf,
-  rowsWhere,
+  selectRows,
   type EntryCursor,
   type EntryFilter,
   type EntryPage,
@@ -48,14 +50,20 @@ async function namedTerms(db: Db, { search, labels = {}, money }: EntrySearch): 
   return named;
 }
 
-const inNote = ({ word }: Term): SQL => sql`instr(entries.search, ${word})`;
+type Word = string | Param<string>;
 
-/**
- * GLOB is many times faster than `instr` on a long text. Brackets make its special characters plain. SQLite would prepare
- * the statement again each time that a whole pattern was bound to it.
- */
-const inDayNotes = ({ word }: Term): SQL =>
-  sql`dayNotes.search glob '*' || ${word.replace(/[*?[]/g, '[$&]')} || '*'`;
+const inNote = (word: Word): SQL => sql`instr(entries.search, ${word})`;
+
+/** Brackets make GLOB's special characters plain. */
+const asPattern = (word: string): string => word.replace(/[*?[]/g, '[$&]');
+
+/** GLOB is many times faster than `instr` on a long text. A whole pattern that is bound would be prepared on every run. */
+const inDayNotes = (pattern: Word): SQL => sql`dayNotes.search glob '*' || ${pattern} || '*'`;
+
+/** Each key of a first word asks this, so it is put together once. */
+const newestWithNote = statement((word: Param<string>, pattern: Param<string>) =>
+  selectRows({}, null, inNote(word), { onDay: inDayNotes(pattern) }),
+);
 
 /** Alone, an amount is the one that a row shows. Beside other words it may be a line's, as in "sugar 300". */
 function hasAmount(amount: number, alone: boolean): SQL {
@@ -72,9 +80,11 @@ function otherWays(
   indexed: boolean,
 ): SQL[] {
   const named = (ids: string[], table: string, column: string): SQL | false => {
-    const own = sql`${sql.raw(table)} where ${isOneOf(sql.raw(column), ids)}`;
     if (ids.length === 0) return false;
-    return indexed ? sql`entries.seq in (select seq from ${own})` : hasPosting(isOneOf(sql.raw(column), ids));
+    const isNamed = isOneOf(sql.raw(column), ids);
+    return indexed
+      ? sql`entries.seq in (select seq from ${sql.raw(table)} where ${isNamed})`
+      : hasPosting(isNamed);
   };
   return [
     named(accountIds, 'postings', 'accountId'),
@@ -88,6 +98,8 @@ interface Way {
   condition: SQL | undefined;
   /** Narrows it to the days whose notes have the words. */
   onDay?: SQL;
+  /** The word, if all that it asks is one word of a note. */
+  word?: string;
 }
 
 /** Notes and names have an index. A category or an amount has to be tried on every entry. */
@@ -103,10 +115,14 @@ async function waysFor(db: Db, search: EntrySearch): Promise<Way[]> {
   const terms = (await namedTerms(db, search)).sort((a, b) => costOf(a) - costOf(b) || 0);
   const [first, ...rest] = terms;
   if (!first) return [];
-  const others = and(...rest.map((term) => or(inNote(term), ...otherWays(term, false, false))));
+  const others = and(...rest.map((term) => or(inNote(term.word), ...otherWays(term, false, false))));
   const onlyInNotes = rest.filter((term) => costOf(term) === 0);
   return [
-    { condition: and(inNote(first), others), onDay: and(...[first, ...onlyInNotes].map(inDayNotes)) },
+    {
+      condition: and(inNote(first.word), others),
+      onDay: and(...[first, ...onlyInNotes].map(({ word }) => inDayNotes(asPattern(word)))),
+      word: others ? undefined : first.word,
+    },
     ...otherWays(first, rest.length === 0, rest.length === 0 || costOf(first) <= FEW_NAMES).map((way) => ({
       condition: and(way, others),
     })),
@@ -119,10 +135,15 @@ export async function searchEntries(
   search: EntrySearch,
   after: EntryCursor | null,
 ): Promise<EntryPage> {
-  const found = (await waysFor(db, search)).map(({ condition, onDay }) =>
-    rowsWhere(db, search, after, condition, { onDay }),
-  );
-  return pageOf(db, await Promise.all(found), search);
+  const found: EntryRow[][] = [];
+  for (const { condition, onDay, word } of await waysFor(db, search)) {
+    const rows =
+      word !== undefined && !after && isUnfiltered(search)
+        ? newestWithNote<[string]>(db, word, asPattern(word))
+        : db.values<[string]>(selectRows(search, after, condition, { onDay }));
+    found.push(listed(await rows));
+  }
+  return pageOf(db, found, search);
 }
 
 /** What all that a search finds adds up to. It reads every match, so ask for it after the first page. */

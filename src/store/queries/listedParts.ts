@@ -69,7 +69,7 @@ export async function withNames(db: Db, rows: readonly EntryRow[]): Promise<List
 export function selectEntryRows(wanted: SQL): SQL {
   return sql`select '[' || group_concat(concat(
       rtrim(json_array(date, seq, wanted.parts, id, kind, note, amount,
-        iif(instr(details, 'tagId'), (select name from tags where tags.id = details->>'$.tag.tagId'), null)), ']'), ',',
+        iif(details glob '*tagId*', (select name from tags where tags.id = details->>'$.tag.tagId'), null)), ']'), ',',
       (select json_group_array(json_array(part, role, flow, amount, accountId, categoryId, itemId, quantity))
         from postings where seq = entries.seq), ']')) || ']'
     from (${wanted}) wanted cross join entries on seq = wanted.place`;
