@@ -3,8 +3,10 @@ import { Gunzip, Gzip, strToU8 } from 'fflate';
 import type { Chunks } from '@/books/bytes';
 import { BadFile } from './backup/fault';
 
-export async function* encoded(texts: AsyncIterable<string> | Iterable<string>): AsyncGenerator<Uint8Array> {
-  for await (const text of texts) yield strToU8(text);
+type Text = string | Uint8Array;
+
+export async function* encoded(texts: AsyncIterable<Text> | Iterable<Text>): AsyncGenerator<Uint8Array> {
+  for await (const text of texts) yield typeof text === 'string' ? strToU8(text) : text;
 }
 
 /** So many bytes go in at a time, so that the screen can have a turn. A compressed piece grows about ten times over. */

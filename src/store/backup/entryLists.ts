@@ -2,6 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { entrySchema } from '@/books/entries/entry';
 import { inParts } from '@/books/steps';
 import { toDecimals } from '@/files/backup/decimals';
+import { LONG_TEXT } from '@/platform/longText';
 import type { Book } from '../database/book';
 import { statement, type Param } from '../database/prepared';
 import { entries } from '../database/schema';
@@ -49,20 +50,25 @@ const PARTS_OF_ENTRY = sql`(select group_concat(${transaction(sql`'id', ${TRANSA
     'itemId', itemId, 'payment', iif(instr(flow, 'wallet'), 'cash', 'credit'), 'entryId', entries.id`)})
   from postings filed where filed.seq = entries.seq and categoryId is not null and filed.amount <> 0)`;
 
+function joined(record: SQL): SQL {
+  return sql`cast(group_concat(${record}) as ${sql.raw(LONG_TEXT)})`;
+}
+
 const transactionsAfter = statement(
   (after: Param<number>, size: Param<number>, withParts: Param<number>) =>
     sql`select max(seq), count(*), json_group_array(seq) filter (where not simple),
-      group_concat(iif(simple, ${SIMPLE_ENTRY}, iif(${withParts}, ${PARTS_OF_ENTRY}, null)))
+      ${joined(sql`iif(simple, ${SIMPLE_ENTRY}, iif(${withParts}, ${PARTS_OF_ENTRY}, null))`)}
     from (${OPENED} from entries where seq > ${after} order by seq limit ${size}) entries`,
 );
 
 const movementsBetween = statement((after: Param<number>, last: Param<number>, others: Param<number[]>) => {
   const lineId = sql`(select value->>'id' from json_each(details, '$.lines') where value->>'itemId' = itemId)`;
-  return sql`select count(*), group_concat(json_object('id', substr(concat(seq, '.', step, '.', itemId), 1, 100),
+  const movement = sql`json_object('id', substr(concat(seq, '.', step, '.', itemId), 1, 100),
       'itemId', itemId, 'date', moved.date, 'delta', ${decimal(sql`delta`)},
       'reason', iif(moved.kind in ('sale', 'purchase'), moved.kind, 'adjustment'),
       'transactionId', case when entries.kind in ('sale', 'purchase') then iif(${isOneOf(sql`+seq`, others)}, ${lineId}, entries.id)
-        when originalId is not null then entries.id end))
+        when originalId is not null then entries.id end)`;
+  return sql`select count(*), ${joined(movement)}
     from items cross join movements moved on itemId = items.id cross join entries using (seq)
     where moved.seq > ${after} and moved.seq <= ${last} and delta <> 0`;
 });
@@ -83,7 +89,12 @@ export function entryLists(read: Book['read'], itemCount: number, forRestoring: 
   async function* transactions(): AsyncGenerator<Written> {
     for (let after = 0; ;) {
       const [[last, length = 0, others = '[]', text] = []] = await read((db) =>
-        transactionsAfter<[number | null, number, string, string | null]>(db, after, size, Number(!forRestoring)),
+        transactionsAfter<[number | null, number, string, Written['text'] | null]>(
+          db,
+          after,
+          size,
+          Number(!forRestoring),
+        ),
       );
       if (!last) return;
       stretches.push({ after, last, others: JSON.parse(others) as number[] });
@@ -102,7 +113,7 @@ export function entryLists(read: Book['read'], itemCount: number, forRestoring: 
   async function* movements(): AsyncGenerator<Written> {
     for (const { after, last, others } of stretches) {
       const [[length = 0, text] = []] = await read((db) =>
-        movementsBetween<[number, string | null]>(db, after, last, others),
+        movementsBetween<[number, Written['text'] | null]>(db, after, last, others),
       );
       if (text) yield { text, length };
     }

@@ -58,12 +58,12 @@ interface Options {
   forRestoring?: boolean;
 }
 
-/** The text of a backup, in parts. It throws BookChanged rather than hold half of an action. */
+/** The text of a backup, in parts, of which some are UTF-8 already. It throws BookChanged rather than hold half of an action. */
 export async function* backupText(
   book: Pick<Book, 'read'>,
   onProgress?: Progress,
   { only, forRestoring = false }: Options = {},
-): AsyncGenerator<string> {
+): AsyncGenerator<string | Uint8Array> {
   const { revision, lastSeq, items } = await book.read(summaryOf);
   const read = consistentReader(book, only ?? revision);
   const format = await read(formatOf);
@@ -105,7 +105,8 @@ export async function* backupText(
     yield `,\n"${key}":[`;
     for await (const page of pages) {
       if (page.length === 0) continue;
-      yield `${comma}\n${Array.isArray(page) ? JSON.stringify(page).slice(1, -1) : page.text}`;
+      yield `${comma}\n`;
+      yield Array.isArray(page) ? JSON.stringify(page).slice(1, -1) : page.text;
       comma = ',';
       onProgress?.(Math.min(0.99, (written += page.length) / (2 * lastSeq + PAGE)));
     }

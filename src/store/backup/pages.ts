@@ -12,7 +12,7 @@ export type Row = Record<string, unknown>;
 
 /** JSON objects with commas between them. */
 export interface Written {
-  text: string;
+  text: string | Uint8Array;
   length: number;
 }
 
@@ -39,16 +39,14 @@ async function* pagesOf(
   table: SQLiteTable,
   record: SQL,
   only: SQL,
-): AsyncGenerator<Written> {
+): AsyncGenerator<string> {
   for (let after = 0; ;) {
-    const page = sql`select max(place), count(*), group_concat(record) from (select rowid as place, ${record} as record
+    const page = sql`select max(place), group_concat(record) from (select rowid as place, ${record} as record
       from ${table} where rowid > ${after} and ${only} order by rowid limit ${PAGE})`;
-    const [[last, length, text] = []] = await read((db) =>
-      db.values<[number | null, number, string | null]>(page),
-    );
-    if (!last || !length) return;
+    const [[last, text] = []] = await read((db) => db.values<[number | null, string | null]>(page));
+    if (!last || !text) return;
     after = last;
-    if (text) yield { text, length };
+    yield text;
   }
 }
 
@@ -65,7 +63,7 @@ export async function* recordsOf(
   );
   const convert = toDecimals(schema);
   const record = sql.raw(`json_object(${names.map((column) => `'${column}', "${column}"`).join()})`);
-  for await (const { text } of pagesOf(read, table, record, only)) {
+  for await (const text of pagesOf(read, table, record, only)) {
     yield (JSON.parse(`[${text}]`) as Row[]).map((row) => {
       for (const column of decoded)
         if (row[column.name] !== null) row[column.name] = column.mapFromDriverValue(row[column.name]);
