@@ -16,6 +16,7 @@ import { itemHistory } from '../queries/inventory';
 import { getEntry } from '../queries/entries';
 import { getItem } from '../queries/lookups';
 import { backupText } from './export';
+import { PAGE } from './pages';
 
 const text = sample('backup.json').toString();
 const changed = (change) => {
@@ -275,4 +276,38 @@ test('a sale of one line keeps each of its fields, whichever is the only one giv
     );
   await restore(copy, await backupOf(shop));
   expect(await copy.contents()).toEqual(await shop.contents());
+});
+
+test('over many pages each entry is written once, and each movement in order with its own line', async () => {
+  const [shop, copy] = [await newBook(), await newBook()];
+  const itemIds = ['soap', '🍞'.repeat(50)];
+  for (const id of itemIds) await shop.item(id, { name: id.slice(0, 4), quantity: 2000 });
+  const sales = Array.from({ length: PAGE + 10 }, (_, place) => ({
+    id: `s${place}`,
+    kind: 'sale',
+    date: shop.today,
+    categoryId: 'sale',
+    accountId: 'cash',
+    lines: (place % 3 === 0 ? itemIds : ['soap']).map((itemId, line) => ({
+      id: place % 3 === 0 ? `s${place}.${line}` : `s${place}`,
+      itemId,
+      quantity: k(1.5),
+      amount: k(2),
+    })),
+  }));
+  await shop.act((writer) => writer.put('entries', sales));
+  const file = JSON.parse(String(await backupOf(shop)));
+  const lines = sales.flatMap((sale) => sale.lines);
+  expect(file.transactions.map(({ id }) => id)).toEqual(lines.map(({ id }) => id));
+  for (const id of itemIds)
+    expect(file.movements.filter(({ itemId }) => itemId === id)).toMatchObject([
+      { delta: 2000, reason: 'adjustment', transactionId: null },
+      ...lines
+        .filter(({ itemId }) => itemId === id)
+        .map((line) => ({ delta: -1.5, reason: 'sale', transactionId: line.id })),
+    ]);
+  await restore(copy, file, 65536);
+  expect(await copy.contents()).toEqual(await shop.contents());
+  const basic = Object.keys(JSON.parse(text)).map((key) => [key, file[key]]);
+  expect((await restore(copy, Object.fromEntries(basic), 65536)).plain.adjusted).toBe(0);
 });
