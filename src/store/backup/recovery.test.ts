@@ -268,7 +268,7 @@ test('all that can be read of a database with a ruined page is saved', async () 
   const page = Math.floor(file.indexOf('note 300.{') / 4096) * 4096;
   databases.set('ruined.db', new (await initSqlJs()).Database(file.fill(7, page, page + 4096)));
   const ruined = new TestBook(await openBook('ruined'), shop.today);
-  await expect(backupOf(ruined).catch((error) => Promise.reject(error.cause))).rejects.toThrow('malformed');
+  await expect(backupOf(ruined)).rejects.toThrow('malformed');
   await expect(checkIntegrity(ruined.book).catch(isDamage)).resolves.toBe(true);
 
   const copy = await newBook();
