@@ -195,6 +195,18 @@ export function isTransaction(entry: Entry): entry is Transaction {
   return 'lines' in entry;
 }
 
+/** One line, paid in one way, with nothing more said. One of a backup's transactions can hold it whole. */
+export function isSimple(entry: Entry): boolean {
+  if (!isTransaction(entry)) return false;
+  const { id, lines, discount, payments, outsideTotals, tag, dueDate, received } = entry;
+  return (
+    lines.length === 1 &&
+    lines[0]?.id === id &&
+    discount + payments.length + outsideTotals.length === 0 &&
+    (lines[0].recipe ?? tag ?? dueDate ?? received) === null
+  );
+}
+
 export function isRefund(entry: Entry): entry is Refund {
   return 'originalId' in entry;
 }

@@ -86,9 +86,7 @@ class Inspection {
   addBatch(list: string, records: readonly unknown[]): void {
     const { seen } = this;
     seen.set(list, (seen.get(list) ?? 0) + records.length);
-    // `entries` follows the transactions, and `shifts` comes before them.
-    const current = seen.has('entries') || (seen.has('shifts') && !seen.has('stockEvents'));
-    if (seen.has('accounts')) this.format = current ? FORMAT : seen.has('stockEvents') ? 1 : null;
+    if (seen.has('accounts')) this.format = seen.has('entries') ? FORMAT : seen.has('stockEvents') ? 1 : null;
     if (list !== 'movements' || this.format === null) for (const record of records) this.add(list, record);
   }
 
@@ -172,8 +170,7 @@ export async function inspectBackup(
   checkVersion(rest);
   if (fault !== undefined) throw fault;
   const further =
-    found.format === FORMAT ||
-    (rest.format === FORMAT && (found.seen.has('accounts') || found.seen.has('entries')))
+    rest.format === FORMAT && (found.seen.has('accounts') || found.seen.has('entries'))
       ? ['accounts', 'entries']
       : [];
   const missing = ['categories', 'transactions', 'items', 'movements', ...further].find(

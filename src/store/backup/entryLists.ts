@@ -1,26 +1,22 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { entrySchema } from '@/books/entries/entry';
-import { inParts } from '@/books/steps';
 import { toDecimals } from '@/files/backup/decimals';
 import { LONG_TEXT } from '@/platform/longText';
-import type { Book } from '../database/book';
+import type { Book, Db } from '../database/book';
+import { seqWindows } from '../database/paging';
 import { statement, type Param } from '../database/prepared';
-import { entries } from '../database/schema';
-import { isOneOf } from '../database/sql';
-import { entriesWhere } from '../queries/entries';
+import { limitOf } from '../database/selected';
+import { entryFinder } from '../queries/entries';
 import { PAGE, type Row, type Written } from './pages';
+import type { Summary } from './summary';
 
 // The lists of a backup that hold the entries. The specification's two are read from the postings and the stock fold.
 // They are most of a book, so SQLite writes their final text: parsing it to write it again takes three times as long.
 
 export type List = [key: string, pages: AsyncIterable<Row[] | Written> | Row[][]];
 
-/** An entry that one of the specification's transactions can hold whole. Most are, and they are written only once. */
-const IS_SIMPLE = sql`(details->>'$.lines[0].id' is id and json_extract(details, '$.discount', '$.lines[1]', '$.lines[0].recipe',
-  '$.payments[0]', '$.outsideTotals[0]', '$.tag', '$.dueDate', '$.received') = '[0,null,null,null,null,null,null,null]')`;
-
 /** Looking in `details` is most of the cost. The limit keeps this a query of its own, so each value is looked up once. */
-const OPENED = sql`select seq, id, kind, date, note, details, amount, digits, createdAt, updatedAt, ${IS_SIMPLE} as simple,
+const OPENED = sql`select seq, id, kind, date, note, details, amount, digits, createdAt, updatedAt, simple,
   details->>'$.categoryId' as categoryId, details->>'$.accountId' as accountId, details->'$.coversSameDay' as coversSameDay,
   details->>'$.lines[0].itemId' as itemId, details->>'$.lines[0].quantity' as quantity, details->>'$.lines[0].unitPrice' as unitPrice`;
 
@@ -33,11 +29,12 @@ function transaction(fields: SQL): SQL {
   return sql`json_object(${fields}, 'date', entries.date, 'note', note, 'createdAt', createdAt, 'updatedAt', updatedAt)`;
 }
 
+/** Most entries are simple, and they are written only here. */
 const SIMPLE_ENTRY =
   transaction(sql`'id', id, 'type', kind, 'categoryId', categoryId, 'amount', ${decimal(sql`amount`)},
   'quantity', ${decimal(sql`quantity`)}, 'unitPrice', ${decimal(sql`unitPrice`)}, 'itemId', itemId,
   'payment', iif(accountId in (select id from accounts where kind = 'wallet'), 'cash', 'credit'),
-  'accountId', accountId, 'coversSameDay', json(coversSameDay), 'seq', seq, 'digits', digits`);
+  'accountId', accountId, 'coversSameDay', json(nullif(coversSameDay, 'null')), 'seq', seq, 'digits', digits`);
 
 /** Among an entry's postings, a line's place follows from those of its fellows. */
 const LINE = sql`details->'lines'->(leg - (select min(leg) from postings first where first.seq = filed.seq and first.part = filed.part and first.categoryId is not null))`;
@@ -54,74 +51,59 @@ function joined(record: SQL): SQL {
   return sql`cast(group_concat(${record}) as ${sql.raw(LONG_TEXT)})`;
 }
 
-const transactionsAfter = statement(
-  (after: Param<number>, size: Param<number>, withParts: Param<number>) =>
-    sql`select max(seq), count(*), json_group_array(seq) filter (where not simple),
-      ${joined(sql`iif(simple, ${SIMPLE_ENTRY}, iif(${withParts}, ${PARTS_OF_ENTRY}, null))`)}
-    from (${OPENED} from entries where seq > ${after} order by seq limit ${size}) entries`,
+type Seq = Param<number>;
+
+const othersBetween = entryFinder(
+  (first: Seq, last: Seq) => sql`not simple and seq between ${first} and ${last}`,
 );
 
-const movementsBetween = statement((after: Param<number>, last: Param<number>, others: Param<number[]>) => {
+const transactionsBetween = statement(
+  (first: Seq, last: Seq, withParts: Param<number>) =>
+    sql`select count(*), ${joined(sql`iif(simple, ${SIMPLE_ENTRY}, iif(${withParts}, ${PARTS_OF_ENTRY}, null))`)}
+    from (${OPENED} from entries where seq between ${first} and ${last} order by seq ${limitOf(PAGE)}) entries`,
+);
+
+/** A stretch of entries lies together on the disk, where an item's are all over it. Each item's movements stay in order. */
+const movementsBetween = statement((first: Seq, last: Seq) => {
   const lineId = sql`(select value->>'id' from json_each(details, '$.lines') where value->>'itemId' = itemId)`;
   const movement = sql`json_object('id', substr(concat(seq, '.', step, '.', itemId), 1, 100),
       'itemId', itemId, 'date', moved.date, 'delta', ${decimal(sql`delta`)},
       'reason', iif(moved.kind in ('sale', 'purchase'), moved.kind, 'adjustment'),
-      'transactionId', case when entries.kind in ('sale', 'purchase') then iif(${isOneOf(sql`+seq`, others)}, ${lineId}, entries.id)
+      'transactionId', case when entries.kind in ('sale', 'purchase') then iif(simple, entries.id, ${lineId})
         when originalId is not null then entries.id end)`;
+  // With `between`, SQLite reads all of an item's movements for each stretch.
   return sql`select count(*), ${joined(movement)}
     from items cross join movements moved on itemId = items.id cross join entries using (seq)
-    where moved.seq > ${after} and moved.seq <= ${last} and delta <> 0`;
+    where moved.seq >= ${first} and moved.seq <= ${last} and delta <> 0`;
 });
 
-/** The entries of one page of transactions, and those among them that are not simple. */
-interface Stretch {
-  after: number;
-  last: number;
-  others: number[];
-}
+export function entryLists(read: Book['read'], { lastSeq, items }: Summary, forRestoring: boolean): List[] {
+  type Page = [length: number, text: Written['text'] | null];
 
-/** The lists are to be read in their order, since the first finds the stretches that the others go through. */
-export function entryLists(read: Book['read'], itemCount: number, forRestoring: boolean): List[] {
-  const stretches: Stretch[] = [];
-  // Each stretch seeks every item's movements, so it has at least as many entries as there are items.
-  const size = Math.max(PAGE, itemCount);
-
-  async function* transactions(): AsyncGenerator<Written> {
-    for (let after = 0; ;) {
-      const [[last, length = 0, others = '[]', text] = []] = await read((db) =>
-        transactionsAfter<[number | null, number, string, Written['text'] | null]>(
-          db,
-          after,
-          size,
-          Number(!forRestoring),
-        ),
-      );
-      if (!last) return;
-      stretches.push({ after, last, others: JSON.parse(others) as number[] });
-      after = last;
-      if (text) yield { text, length };
-    }
-  }
-
-  async function* otherEntries(): AsyncGenerator<Row[]> {
+  async function* others(): AsyncGenerator<Row[]> {
     const convert = toDecimals(entrySchema);
-    for (const seqs of inParts(stretches.flatMap(({ others }) => others)))
-      yield (await read((db) => entriesWhere(db, isOneOf(entries.seq, seqs)))).map(convert) as Row[];
+    for (const [first, last] of seqWindows(1, lastSeq, PAGE))
+      yield (await read((db) => othersBetween(db, first, last))).map(convert) as Row[];
   }
 
-  /** A stretch's entries lie together on the disk, where an item's are all over it. Each item's stay in order. */
-  async function* movements(): AsyncGenerator<Written> {
-    for (const { after, last, others } of stretches) {
-      const [[length = 0, text] = []] = await read((db) =>
-        movementsBetween<[number, Written['text'] | null]>(db, after, last, others),
-      );
+  async function* written(
+    size: number,
+    page: (db: Db, first: number, last: number) => Promise<Page[]>,
+  ): AsyncGenerator<Written> {
+    for (const [first, last] of seqWindows(1, lastSeq, size)) {
+      const [[length = 0, text] = []] = await read((db) => page(db, first, last));
       if (text) yield { text, length };
     }
   }
 
   return [
-    ['transactions', transactions()],
-    ['entries', otherEntries()],
-    ['movements', forRestoring ? [] : movements()],
+    // It comes first, because it tells a reader the format of the transactions.
+    ['entries', others()],
+    [
+      'transactions',
+      written(PAGE, (db, first, last) => transactionsBetween(db, first, last, Number(!forRestoring))),
+    ],
+    // Each stretch seeks every item's movements, so it has at least as many entries as there are items.
+    ['movements', forRestoring ? [] : written(Math.max(PAGE, items), movementsBetween)],
   ];
 }

@@ -64,8 +64,8 @@ export async function* backupText(
   onProgress?: Progress,
   { only, forRestoring = false }: Options = {},
 ): AsyncGenerator<string | Uint8Array> {
-  const { revision, lastSeq, items } = await book.read(summaryOf);
-  const read = consistentReader(book, only ?? revision);
+  const summary = await book.read(summaryOf);
+  const read = consistentReader(book, only ?? summary.revision);
   const format = await read(formatOf);
   const records = (name: TableName, where?: SQL): AsyncGenerator<Row[]> =>
     recordsOf(read, recordSource(name), where);
@@ -88,7 +88,7 @@ export async function* backupText(
       ['forecasts', records('forecasts', current)],
       ['oldForecasts', records('forecasts', old)],
     ],
-    entries: format === 1 ? format1Lists(read) : entryLists(read, items, forRestoring),
+    entries: format === 1 ? format1Lists(read) : entryLists(read, summary, forRestoring),
   };
   const lists = [...WHOLE_TABLES.map((name): List => [name, records(name)]), ...Object.values(shaped).flat()];
 
@@ -108,7 +108,7 @@ export async function* backupText(
       yield `${comma}\n`;
       yield Array.isArray(page) ? JSON.stringify(page).slice(1, -1) : page.text;
       comma = ',';
-      onProgress?.(Math.min(0.99, (written += page.length) / (2 * lastSeq + PAGE)));
+      onProgress?.(Math.min(0.99, (written += page.length) / (2 * summary.lastSeq + PAGE)));
     }
     yield ']';
   }

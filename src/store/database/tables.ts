@@ -1,6 +1,6 @@
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { statedAmount } from '@/books/entries/amounts';
-import { isRefund, type Entry } from '@/books/entries/entry';
+import { isRefund, isSimple, type Entry } from '@/books/entries/entry';
 import { TABLE_NAMES, type RecordOf, type TableName } from '@/books/records/tables';
 import { searchKey } from '@/books/search';
 import {
@@ -49,6 +49,7 @@ function entryToRow(entry: Entry): EntryColumns {
     amount: statedAmount(entry),
     originalId: isRefund(entry) ? entry.originalId : null,
     search: note && searchKey(note),
+    simple: isSimple(entry),
   };
 }
 

@@ -130,6 +130,8 @@ export const entries = sqliteTable(
     originalId: text().references((): AnySQLiteColumn => entries.id),
     /** `searchKey` of the note. */
     search: text().notNull(),
+    /** See `isSimple`. */
+    simple: integer(flag).notNull(),
   },
   (table) => [
     // With the note in it, a search reads no entry that does not match.
@@ -152,6 +154,9 @@ export const entries = sqliteTable(
     index('entriesSales')
       .on(table.seq)
       .where(sql`kind = 'sale'`),
+    index('entriesNotSimple')
+      .on(table.seq)
+      .where(sql`not simple`),
     index('entriesBatches')
       .on(table.seq)
       .where(sql`kind = 'batch'`),
