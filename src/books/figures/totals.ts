@@ -1,4 +1,4 @@
-import { addDays, addMonths, monthOf, monthRange, type Day, type DayRange } from '../calendar/day';
+import { addDays, addMonths, monthOf, monthRange, type DayRange } from '../calendar/day';
 import type { Thousandths } from '../numbers/money';
 import { isDebtAccount } from '../postings/debts';
 import { flowEnds } from '../postings/flows';
