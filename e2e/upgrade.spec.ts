@@ -41,7 +41,7 @@ test('a book that format 1 kept in a browser opens behind its PIN, with the same
   await app.tap('open-reports', 'report-worth');
   // Format 1 showed these without the estimate of its unnamed goods, as `format1.test.ts` sets out.
   expect(kept.figures.worth).toEqual({ worth: '$2,437.20', 'brought-in': '$2,241.17' });
-  await app.shows({ worth: '$2,311.40', 'brought-in': '$2,239.18' });
+  await app.shows({ worth: '$2,308.11', 'brought-in': '$2,239.18' });
   await app.sees('The business is worth (estimate)');
 
   await page.reload();

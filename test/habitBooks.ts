@@ -42,6 +42,7 @@ export function drawnBusiness(seed: number) {
 export const COURSES: Record<string, Course> = {
   'a first month': { opens: 151 },
   'stock that grows': { fills: (day) => 1.5 + day / 40 },
+  'stock that runs down': { fills: (day) => 6 - day / 40 },
   'one large purchase for a season': {
     fills: (day) => (day >= 126 && day < 147 ? 9 - (day - 126) / 7 : 1.5),
   },

@@ -9,6 +9,8 @@ import type { Mark } from './stretch';
 export const WALK_DAYS = 3;
 /** An item that is out of stock, and has not moved for this long, need not be counted. */
 export const LIVE_DAYS = 30;
+/** One month's named sales are too few to tell what its other sales were, so the usual mix is that of so many days. */
+export const MIX_DAYS = 182;
 /** The share of the shelf that a count may skip and still tell its value, roughly. */
 const MAX_SKIPPED = 0.25;
 

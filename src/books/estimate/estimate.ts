@@ -52,6 +52,8 @@ export function marginsBetween(from: Standing, to: Standing): [less: number, mor
 
 export interface EstimateOver extends Estimate {
   flow: GoodsFlow;
+  /** The value of the items, at the end at which it is larger. */
+  shelf: Thousandths;
   /** There were goods on the shelf, or some came. */
   hadGoods: boolean;
   /** The shelf's value is known, with no estimate, at both ends. */

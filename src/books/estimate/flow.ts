@@ -6,6 +6,7 @@ const FIELDS = [
   'book',
   'purchased',
   'lumps',
+  'dearer',
   'shortfall',
   'broughtIn',
   'firstCounts',
@@ -22,6 +23,8 @@ export interface GoodsFlow {
   /** Bought by item, and bought as a sum; each less what was sent back. */
   purchased: Thousandths;
   lumps: Thousandths;
+  /** What those bought by item cost above their items' average cost after them. */
+  dearer: Thousandths;
   shortfall: Thousandths;
   broughtIn: Thousandths;
   /** The part of that which was only found, by the first count of an item. */
@@ -52,7 +55,7 @@ export function flowOf(totals: readonly Pick<Total, 'key' | 'amount' | 'shelfVal
   const flow = { ...NO_FLOW };
   for (const { key, amount, shelfValue } of totals) {
     flow.book += shelfValue;
-    if (key === 'lumps' || key === 'found' || key === 'firstCounts' || key === 'uncosted')
+    if (key === 'lumps' || key === 'dearer' || key === 'found' || key === 'firstCounts' || key === 'uncosted')
       flow[key] += amount;
     else if (key === 'purchased' || key === 'shortfall' || key === 'broughtIn') flow[key] += shelfValue;
     else if (key === 'sold' || key === 'ingredient') {

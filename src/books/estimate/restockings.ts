@@ -1,7 +1,7 @@
 import { monthOf, type Day } from '../calendar/day';
 import { sum, type Thousandths } from '../numbers/money';
 import { boughtForSale, salesIn, type Slice } from './flow';
-import { median, type Clue } from './statistics';
+import { clamp, median, type Clue } from './statistics';
 
 // A shelf is about as full after one restocking as after another, so between them as much was used as was bought.
 
@@ -80,4 +80,28 @@ export function shareOfSales(restockings: readonly Restocking[], shelf: Thousand
   const spread = Math.hypot(...sales.map((each) => each - middle));
   const sold = Math.max(...sales) - Math.min(...sales);
   return { value, error: Math.hypot(scatter / spread, (SHELF_DRIFT * shelf) / sold) };
+}
+
+/** The shares of what seems to be used by which the shelf may have been growing, and running down. */
+export interface Leeway {
+  up: number;
+  down: number;
+}
+
+/** However often it is restocked, a shelf may keep this share of what is bought. */
+export const GROWTH = 0.1;
+const MONTH_DAYS = 30;
+
+/**
+ * Stock that grows steadily looks just like a thin margin. A shelf may gain, each month, what is used between two
+ * restockings. It can lose only what it first held beyond one of them, if the books say what that was.
+ */
+export function leewayOf(slices: readonly Slice[], held: Thousandths | null): Leeway {
+  const all = restockingsIn(slices, false);
+  const every = median(all.slice(1).map(({ at }, place) => at - (all[place]?.at ?? at)));
+  const up = Math.max(GROWTH, every / (MONTH_DAYS + every));
+  const [first, last] = [all[0], all[all.length - 1]];
+  if (held === null || !first || !last) return { up, down: up };
+  const spare = held + first.size - median(all.map(({ size }) => size));
+  return { up, down: clamp(spare / Math.max(1, last.bought - first.size), 0, 1) };
 }

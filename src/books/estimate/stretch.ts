@@ -1,7 +1,7 @@
 import type { Day } from '../calendar/day';
-import type { Thousandths } from '../numbers/money';
+import { sum, type Thousandths } from '../numbers/money';
 import { plus, type GoodsFlow, type Slice } from './flow';
-import { costAt, type Band } from './rates';
+import { costAt, STALE, type Band } from './rates';
 import { clamp } from './statistics';
 
 // The gross margin method. The books know the value of the items; this estimates by how much the shelf differs from it.
@@ -88,7 +88,8 @@ export function after(stretch: Stretch, before: Position, flow: GoodsFlow, day: 
   const cost = costAt(band.likely, flow);
   const ends = [0, start.unlisted + opening, end?.unlisted ?? 0];
   const lumps = arrived(hidden, start, sofar, day);
-  const most = Math.max(...ends) + Math.max(0, lumps);
+  // Goods that came as a sum may have cost less than their items were charged for them.
+  const most = Math.max(...ends) + Math.max(0, lumps) + STALE * Math.max(0, sofar.lumps - start.sofar.lumps);
   const least = Math.min(...ends) + Math.min(0, lumps) - (sofar.uncosted - start.sofar.uncosted);
   const unlisted = before.unlisted + arrived(hidden, before, sofar, day) - flow.found - cost;
   return {
@@ -106,6 +107,11 @@ export function positionsOf(stretch: Stretch): Position[] {
   return stretch.slices.map(
     ({ flow, to }, place) => (position = after(stretch, position, flow, to, stretch.bands[place] as Band)),
   );
+}
+
+/** The likely cost of all the goods that were used and that the items do not show. */
+export function costIn({ slices, bands }: Stretch): number {
+  return sum(slices.map(({ flow }, place) => costAt((bands[place] as Band).likely, flow)));
 }
 
 /** Value before + all goods bought − what is known to have left − value after. */

@@ -1,22 +1,12 @@
 import { LAST_DAY } from '../calendar/day';
 import { groupBy } from '../collections';
-import { sum, type Thousandths } from '../numbers/money';
+import type { Thousandths } from '../numbers/money';
 import { plus, salesIn, totalFlow, type Slice } from './flow';
+import { bandAt, driftIn, FLAT, levelled, levelsOf, mayMove, type Level } from './levels';
 import { shareByPrices, type PriceList } from './prices';
-import {
-  bandFor,
-  costAt,
-  GROWTH,
-  MAX_MOVE,
-  ratesFor,
-  STALE,
-  WANDER,
-  type Band,
-  type Measured,
-  type Rates,
-} from './rates';
-import { daysApart, nearest, restockingsIn, shareOfSales } from './restockings';
-import { costBetween, errorOf, positionsOf, type Mark, type Stretch } from './stretch';
+import { bandFor, MAX_MOVE, ratesFor, STALE, WANDER, type Measured, type Rates, type Trend } from './rates';
+import { daysApart, GROWTH, leewayOf, nearest, restockingsIn, shareOfSales } from './restockings';
+import { costBetween, costIn, errorOf, positionsOf, type Mark, type Stretch } from './stretch';
 
 // How the goods used in a stretch are estimated.
 
@@ -35,11 +25,37 @@ function hasRuns(slices: readonly Slice[]): boolean {
   return slices.filter(({ flow }) => flow.purchased + flow.lumps > 0).length >= 3;
 }
 
-/** Each quarter has its own rates, from prices, from the restockings around it and from the stretch before. */
+/** Estimates a stretch at flat prices, which tells how full the shelf was, and then again at the prices of each day. */
+function atLevels<Built extends Stretch>(
+  build: (levels: readonly Level[], drift: number) => Built,
+  trendOf: (flat: Stretch) => Trend,
+): Built {
+  const flat = build([], 0);
+  const trend = trendOf(flat);
+  return mayMove(flat.slices, trend) ? build(levelsOf(flat, trend), trend.drift) : flat;
+}
+
 export function openStretch(records: Records, prices: PriceList, measured: Measured | null): Stretch {
-  const { start, hidden, slices } = records;
-  const whole = totalFlow(slices);
-  const byPrices = shareByPrices(prices, whole);
+  return atLevels(
+    (levels) => openAt(records, levels, prices, measured),
+    (flat) => measured?.trend ?? { lag: 0, drift: driftIn(flat, prices) },
+  );
+}
+
+/** Each quarter has its own rates, from prices, from the restockings around it and from the stretch before. */
+function openAt(
+  records: Records,
+  levels: readonly Level[],
+  prices: PriceList,
+  measured: Measured | null,
+): Stretch {
+  const { start, hidden } = records;
+  const [slices, whole] = [levelled(records.slices, levels), totalFlow(records.slices)];
+  const now = levels[levels.length - 1] ?? FLAT;
+  const byPrices = shareByPrices(
+    { ...prices, share: prices.share && (prices.share * (1 + now.lag)) / now.dear },
+    { ...totalFlow(slices), uncosted: whole.uncosted },
+  );
   const seen = [...(measured?.slices ?? []), ...slices];
   const [byDay, byMonth] = [restockingsIn(seen, false), restockingsIn(seen, true)];
   const first = seen[0]?.from ?? start.day;
@@ -54,6 +70,7 @@ export function openStretch(records: Records, prices: PriceList, measured: Measu
   const capped = (rates: Rates): Rates => ({ ...rates, onSales: Math.min(rates.onSales, ceiling) });
 
   const held = start.sofar.book + start.unlisted;
+  const leeway = leewayOf(slices, startsBlind(records) ? null : held + whole.broughtIn);
   const bands = [...groupBy(slices, quarterOf).values()].flatMap((own) => {
     const [from, to] = [own[0]?.from ?? first, own[own.length - 1]?.to ?? first];
     const middle = (daysApart(first, from) + daysApart(first, to)) / 2;
@@ -63,6 +80,7 @@ export function openStretch(records: Records, prices: PriceList, measured: Measu
       byPrices,
       byRestockings: shareOfSales(near, shelf),
       measured,
+      leeway,
     });
     const likely = capped(band.likely);
     const limited = {
@@ -72,7 +90,12 @@ export function openStretch(records: Records, prices: PriceList, measured: Measu
     };
     return own.map(() => limited);
   });
-  return { ...records, bands, opening: 0, bottomless: steady && startsBlind(records) };
+  return {
+    ...records,
+    bands: bands.map((band, place) => bandAt(band, levels[place] ?? FLAT)),
+    opening: 0,
+    bottomless: steady && startsBlind(records),
+  };
 }
 
 /**
@@ -86,9 +109,7 @@ function missingOpening(
 ): { opening: number; less: number; more: number } {
   if (!prices) return { opening: 0, less: 0, more: 0 };
   const unmarked = openStretch({ ...records, end: null }, prices, null);
-  const usual = sum(
-    records.slices.map(({ flow }, place) => costAt((unmarked.bands[place] as Band).likely, flow)),
-  );
+  const usual = costIn(unmarked);
   const { known } = totalFlow(records.slices);
   const [blind, missing] = [startsBlind(records), Math.max(0, usual - cost)];
   const ranOut =
@@ -105,33 +126,42 @@ export function mayLackOpening(start: Mark, end: Mark): boolean {
   return start.kind === 'start' && (end.kind === 'word' || end.sofar.lumps > 0);
 }
 
+type Closed = Stretch & { measured: Measured };
+
 /** What was used between two marks is known, and is spread over their sales. It needs prices only if it may lack opening stock. */
-export function closedStretch(
-  records: Records & { end: Mark },
-  prices: PriceList | null,
-): Stretch & { measured: Measured } {
-  const { start, end, hidden, slices } = records;
-  const flow = totalFlow(slices);
+export function closedStretch(records: Records & { end: Mark }, prices: PriceList | null): Closed {
+  const { start, end, hidden } = records;
+  const whole = totalFlow(records.slices);
   const counted = costBetween(start, end, hidden);
   const { opening, less, more } = missingOpening(records, counted, prices);
-  const cost = counted + opening;
   const error = Math.hypot(errorOf(start), errorOf(end));
-  const margin = 2 * (error + WANDER * Math.abs(cost)) + STALE * Math.max(0, flow.shortfall);
-  const band = {
-    likely: ratesFor(cost, flow),
-    least: ratesFor(cost - margin - less, flow),
-    most: ratesFor(cost + margin + more, flow),
-  };
-  return {
-    ...records,
-    bands: slices.map(() => band),
-    opening,
-    bottomless: startsBlind(records) && flow.broughtIn > 0,
-    measured: {
-      rates: band.likely,
-      flow,
-      error: Math.hypot(error, (less + more) / 2, (WANDER * (cost + flow.known)) / 4),
-      slices,
-    },
-  };
+
+  function build(sinceStart: readonly Level[], drift: number): Closed {
+    // The next stretch goes on from the last day's prices.
+    const last = sinceStart[sinceStart.length - 1] ?? FLAT;
+    const levels = sinceStart.map(({ dear, lag }) => ({ dear: dear / last.dear, lag }));
+    const slices = levelled(records.slices, levels);
+    const flow = totalFlow(slices);
+    const cost = counted + opening - (flow.known - whole.known);
+    const margin = 2 * (error + WANDER * Math.abs(cost)) + STALE * Math.max(0, flow.shortfall);
+    const band = {
+      likely: ratesFor(cost, flow),
+      least: ratesFor(cost - margin - less, flow),
+      most: ratesFor(cost + margin + more, flow),
+    };
+    return {
+      ...records,
+      bands: slices.map((_, place) => bandAt(band, levels[place] ?? FLAT)),
+      opening,
+      bottomless: startsBlind(records) && flow.broughtIn > 0,
+      measured: {
+        rates: band.likely,
+        flow,
+        error: Math.hypot(error, (less + more) / 2, (WANDER * (cost + flow.known)) / 4),
+        slices,
+        trend: { lag: last.lag, drift },
+      },
+    };
+  }
+  return atLevels(build, (flat) => ({ lag: 0, drift: prices ? driftIn(flat, prices) : 0 }));
 }

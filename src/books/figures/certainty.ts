@@ -1,6 +1,5 @@
 import type { EstimateOver } from '../estimate/estimate';
-import type { GoodsFlow } from '../estimate/flow';
-import { WANDER } from '../estimate/rates';
+import { STALE, WANDER } from '../estimate/rates';
 import { smallestAmount, type Thousandths } from '../numbers/money';
 import type { Earnings } from './earnings';
 
@@ -16,6 +15,8 @@ export type Uncertainty =
   | 'otherDays'
   /** Counts tell how many were sold, but not which, and they were bought at several prices. */
   | 'averaged'
+  /** Goods were on the shelf when others came or went with no item, so their average cost is not sure. */
+  | 'olderGoods'
   /** Some stock is below zero on the last day. */
   | 'belowZero';
 
@@ -35,19 +36,26 @@ export interface Doubts {
   estimate: EstimateOver | null;
   /** What was sold with no cost at all, in books that have no goods to estimate one from. */
   unpriced: Thousandths;
-  averaged: boolean;
-  /** The month before. Goods that were bought as a sum then, and counted, are sold now at a cost that is only a guess. */
-  before: GoodsFlow;
+  /** Why the items' own costs are not sure. It matters only where nothing else is estimated. */
+  ofCosts: Uncertainty | null;
   belowZero: boolean;
 }
 
-function estimateReasons({ flow, hadGoods, counted, stock, broughtIn }: EstimateOver): Uncertainty[] {
+export function estimateReasons({
+  flow,
+  hadGoods,
+  counted,
+  enclosed,
+  stock,
+  broughtIn,
+}: EstimateOver): Uncertainty[] {
   const changes = stock !== broughtIn;
   const reasons = [
     ...(flow.uncosted !== 0 && (changes || (hadGoods && !counted)) ? (['unnamed'] as const) : []),
     ...(flow.lumps === 0 ? [] : (['lumps'] as const)),
   ];
-  return reasons.length === 0 && changes ? ['otherDays'] : reasons;
+  if (reasons.length > 0 || !changes) return reasons;
+  return [enclosed ? 'otherDays' : 'olderGoods'];
 }
 
 function basisOf(estimate: EstimateOver | null, estimated: boolean): Basis {
@@ -57,24 +65,20 @@ function basisOf(estimate: EstimateOver | null, estimated: boolean): Basis {
 
 export function certaintyOf(
   earnings: Earnings,
-  { estimate, averaged, before, belowZero, unpriced }: Doubts,
+  { estimate, ofCosts, belowZero, unpriced }: Doubts,
   digits: number,
 ): Certainty {
   const estimated = estimate ? estimateReasons(estimate) : [];
   const reasons: Uncertainty[] = [
     ...estimated,
-    ...(earnings.estimate || (before.lumps > 0 && before.found > 0 && earnings.costOfGoodsSold > 0)
-      ? (['estimate'] as const)
-      : []),
-    ...(averaged && estimated.length === 0 ? (['averaged'] as const) : []),
+    ...(earnings.estimate ? (['estimate'] as const) : []),
+    ...(ofCosts ? [ofCosts] : []),
     ...(belowZero ? (['belowZero'] as const) : []),
   ];
   const [less, more] = estimate && estimated.length > 0 && !estimate.counted ? estimate.margins : [0, 0];
-  const stale =
-    reasons.length === 0
-      ? 0
-      : WANDER *
-        (Math.abs(earnings.costOfGoodsSold) + (estimate?.counted ? Math.abs(estimate.flow.lumps) : 0));
+  // Between two counts, all that is in doubt of the sums is the price of what they left on the shelf.
+  const ofSums = estimate?.counted ? STALE * Math.min(Math.abs(estimate.flow.lumps), estimate.shelf) : 0;
+  const stale = reasons.length === 0 ? 0 : WANDER * Math.abs(earnings.costOfGoodsSold) + ofSums;
   const coin = smallestAmount(digits);
   const rounded = (margin: number): Thousandths => Math.ceil(margin / coin) * coin;
   return {

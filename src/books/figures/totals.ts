@@ -17,7 +17,7 @@ import type { Movement } from '../stock/movement';
  * | `item`     | its id                | `amount`, `quantity` (sold less refunded), `count` (sales), `cost` (of goods sold), `shelfQuantity`, `shelfValue` (changes) |
  * | `stock`    | an Effect             | `shelfQuantity`, `shelfValue` (changes), `quantity` (sold at an unknown cost), `amount` (proceeds) |
  * | `unnamed`  | an item's id          | `shelfQuantity`, `shelfValue` that were sold without naming it          |
- * | `goods`    | `uncosted`, `lumps`, `found`, `firstCounts`, `counts` | `amount`, as in `GoodsFlow`; `count` of items counted  |
+ * | `goods`    | `uncosted`, `lumps`, `dearer`, `found`, `firstCounts`, `counts` | `amount`, as in `GoodsFlow`; `count` of items counted  |
  * | `raised`, `lowered` | a person's or group's id | `amount` that raised or lowered the balance, which gives a debt its age |
  */
 export type Measure =
@@ -64,6 +64,11 @@ function isUnexplained({ kind, effect, delta, leftAs }: Movement): boolean {
 function addToShelf(total: Total, { delta, valueDelta }: Movement, sign: number): void {
   total.shelfQuantity += sign * delta;
   total.shelfValue += sign * valueDelta;
+}
+
+/** By how much a purchase cost more than the average that it left. That is what it added to the older goods' value. */
+function aboveAverage({ delta, valueDelta, costValue, costQuantity }: Movement): Thousandths {
+  return valueDelta - Math.round(delta * (costValue / costQuantity));
 }
 
 /** Changes to the running totals. A sign of 1 adds a posting or movement, and −1 takes it away. */
@@ -118,6 +123,7 @@ export class Tally {
     stock.amount += sign * proceeds;
     this.days.at('goods', date, 'uncosted').amount -= sign * proceeds;
     if (isUnexplained(movement)) this.days.at('goods', date, 'found').amount += sign * valueDelta;
+    if (kind === 'purchase') this.days.at('goods', date, 'dearer').amount += sign * aboveAverage(movement);
     if (kind === 'count' && effect === 'broughtIn')
       this.days.at('goods', date, 'firstCounts').amount += sign * valueDelta;
     if (kind === 'count') this.days.at('goods', date, 'counts').count += sign;

@@ -48,8 +48,8 @@ const figuresOf = (shop: TestBook) => shop.read(allFigures, shop.today);
  * estimate now adds to Earned, and the shortfall that the purchase paid for and is no longer brought in.
  */
 const ESTIMATES = {
-  figures: { '2026-01': [-36.9, 0], '2026-02': [19.67, -1.99], '2026-03': [-100.12, 0] },
-  broughtBack: { '2026-01': [-36.92, 0], '2026-02': [19.68, -1.99], '2026-03': [-119.95, 0] },
+  figures: { '2026-01': [-36.89, 0], '2026-02': [19.64, -1.99], '2026-03': [-103.2, 0] },
+  broughtBack: { '2026-01': [-36.9, 0], '2026-02': [19.64, -1.99], '2026-03': [-119.93, 0] },
 };
 
 /** Format 1's figures, with those two and the sums that hold them changed, and every other as it was. */

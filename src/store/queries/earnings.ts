@@ -1,10 +1,8 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { addDays, FIRST_DAY, LAST_DAY, type Day, type DayRange } from '@/books/calendar/day';
 import { equipmentOver, valueOn, type EquipmentHistory } from '@/books/equipment/depreciation';
-import { LIVE_DAYS } from '@/books/estimate/counts';
 import { NO_ESTIMATE, type Estimate, type EstimateOver } from '@/books/estimate/estimate';
-import { NO_FLOW } from '@/books/estimate/flow';
-import { certaintyOf, type Certainty } from '@/books/figures/certainty';
+import { certaintyOf, estimateReasons, type Certainty } from '@/books/figures/certainty';
 import { earningsOf, type Earnings } from '@/books/figures/earnings';
 import type { Figures } from '@/books/figures/totals';
 import { heldOver, lotOn } from '@/books/lots/lot';
@@ -21,6 +19,7 @@ import { equipmentHistories } from './equipment';
 import { flowOver } from './goodsFlows';
 import { getProfile } from './lookups';
 import { lotsAround, lotsOpenOn } from './lots';
+import { doubtOfCosts } from './olderGoods';
 import { ShelfEstimate } from './shelfEstimate';
 import { totalsOver } from './totals';
 
@@ -54,23 +53,16 @@ export async function earningsOver(db: Db, range: DayRange, shared?: Shared): Pr
 export type QualifiedEarnings = Earnings & { certainty: Certainty };
 
 /** Earned with how sure it is. Whatever shows Earned or Worth takes the label from here. */
-export async function qualifiedEarnings(
-  db: Db,
-  range: DayRange,
-  shared?: Shared,
-): Promise<QualifiedEarnings> {
+export async function qualifiedEarnings(db: Db, range: DayRange, given?: Shared): Promise<QualifiedEarnings> {
+  const shared = given ?? (await sharedFigures(db));
   const [earnings, estimate] = await estimated(db, range, shared);
   const doubts = {
     estimate,
     unpriced: earnings.estimate ? (await flowOver(db, range)).uncosted : 0,
-    averaged:
-      !!estimate?.counted &&
-      estimate.flow.uncosted !== 0 &&
-      estimate.flow.found !== 0 &&
-      (await hasMixedPrices(db, range)),
-    before: estimate
-      ? await flowOver(db, { from: addDays(range.from, -LIVE_DAYS - 1), to: addDays(range.from, -1) })
-      : NO_FLOW,
+    ofCosts:
+      shared.shelf && estimate && estimateReasons(estimate).length === 0
+        ? await doubtOfCosts(db, shared.shelf, range, estimate)
+        : null,
     belowZero: await hasStockBelowZero(db, range.to),
   };
   return {
@@ -82,20 +74,6 @@ export async function qualifiedEarnings(
 /** What the estimate adds to the shelf and to what was brought in, at the end of a day. */
 export async function estimateOn(shelf: ShelfEstimate | null, day: Day): Promise<Estimate> {
   return shelf ? shelf.over({ from: FIRST_DAY, to: day }) : NO_ESTIMATE;
-}
-
-// A movement carries the average cost after it, which is its own only if the shelf held nothing at another price.
-const mixedPurchase = statement(
-  (
-    from: Param<Day>,
-    to: Param<Day>,
-  ) => sql`select 1 from items cross join movements indexed by movementsByDate
-    on itemId = items.id and date between ${from} and ${to}
-    where movements.kind = 'purchase' and abs(1.0 * valueDelta / delta - 1.0 * costValue / costQuantity) > 0.0005 limit 1`,
-);
-
-async function hasMixedPrices(db: Db, { from, to }: DayRange): Promise<boolean> {
-  return (await mixedPurchase(db, addDays(from, -LIVE_DAYS), to)).length > 0;
 }
 
 async function hasStockBelowZero(db: Db, day: Day): Promise<boolean> {

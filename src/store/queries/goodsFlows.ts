@@ -110,6 +110,7 @@ const prices = statement(
       select costValue, costQuantity, salePrice, 1 + max(0, (select total(iif(measure = 'item', shelfQuantity + quantity, -shelfQuantity)) from totals
           where measure in ('item', 'unnamed') and grain = 'month' and ${isOneOf(totals.period, months)} and totals.key = items.id)) as came
       from items join stockLevels on itemId = id where kind = 'stock' and not archived and salePrice > 0 and costValue > 0 limit -1)),
+    (select count(*) from items join stockLevels on itemId = id where kind = 'stock' and not archived and salePrice > 0 and costValue > 0),
     exists (select 1 from items join stockLevels on itemId = id where kind = 'stock' and not archived and salePrice is null and costValue > 0
       and id not in (select input.value->>'itemId' from items made, json_each(made.recipe, '$.inputs') input where made.recipe is not null)),
     (select json_group_array(json_object('sales', sales, 'cost', unitCost * quantity / 1000)) from (
@@ -122,8 +123,13 @@ const LATELY_MONTHS = 6;
 
 export async function priceListOver(db: Db, range: DayRange): Promise<PriceList> {
   const months = Array.from({ length: LATELY_MONTHS }, (_, place) => addMonths(monthOf(range.to), -place));
-  const [[share = null, hasMaterials = 0, services = '[]'] = []] = await prices<
-    [number | null, number, string]
+  const [[share = null, priced = 0, hasMaterials = 0, services = '[]'] = []] = await prices<
+    [number | null, number, number, string]
   >(db, spansOf(range), months);
-  return { share, hasMaterials: hasMaterials === 1, services: JSON.parse(services) as PriceList['services'] };
+  return {
+    share,
+    priced,
+    hasMaterials: hasMaterials === 1,
+    services: JSON.parse(services) as PriceList['services'],
+  };
 }

@@ -103,7 +103,7 @@ test('plain sales were services if a later count finds nothing gone', async () =
   expect(await figureOf(shop, FEBRUARY)).toMatchObject({ earned: 200, level: 'exact' });
 });
 
-test('one plain sale and one lump leave the later months exact', async () => {
+test('one plain sale and one lump leave the later months their figure, as an estimate with a narrow range', async () => {
   await shop.item('soap', { quantity: 500, unitCost: 1 });
   await shop.record('sale', 50, { date: '2026-01-10' });
   await shop.record('purchase', 14, { date: '2026-01-11' });
@@ -112,8 +112,94 @@ test('one plain sale and one lump leave the later months exact', async () => {
     await shop.record('sale', 200, { item: 'soap', quantity: 100, date });
   }
   expect([await figureOf(shop, FEBRUARY), await figureOf(shop)]).toMatchObject(
-    Array(2).fill({ earned: 100, level: 'exact' }),
+    Array(2).fill({ earned: 100, reasons: ['olderGoods'], basis: 'items', least: 98, most: 102 }),
   );
+});
+
+describe('a month that names everything, after months that did not', () => {
+  const buy = (date, amount = 100, item = 'soap') =>
+    shop.record('purchase', amount, { item, quantity: 100, date });
+  const sell = (date, quantity, item = 'soap') => shop.record('sale', 2 * quantity, { item, quantity, date });
+  const reasons = async () => (await figureOf(shop)).reasons;
+
+  beforeEach(async () => {
+    shop = await newBook({ startDate: '2025-06-01' });
+    await shop.item('soap', { quantity: 10, unitCost: 1 });
+  });
+
+  async function buyAsSumAndCount() {
+    await shop.record('purchase', 90, { date: '2025-06-02' });
+    await shop.event('count', 'soap', 100, { date: '2025-06-30' });
+  }
+
+  test('is an estimate while it sells goods that came as a sum, however long ago', async () => {
+    await buyAsSumAndCount();
+    await buy('2025-12-01');
+    await sell('2026-03-10', 50);
+    expect(await reasons()).toEqual(['olderGoods']);
+  });
+
+  test('is exact once those have run out', async () => {
+    await buyAsSumAndCount();
+    await sell('2026-01-10', 100);
+    await buy('2026-02-20', 120);
+    await sell('2026-03-10', 50);
+    expect(await figureOf(shop)).toMatchObject({ earned: 40, level: 'exact' });
+  });
+
+  test.each([
+    [2, ['olderGoods']],
+    [3, []],
+  ])('or once restockings have thinned them to less than a cent: after %d', async (restockings, expected) => {
+    await buyAsSumAndCount();
+    await sell('2025-07-01', 90);
+    for (let week = 0; week < restockings; week += 1) {
+      await buy(addDays('2026-01-01', 7 * week));
+      await sell(addDays('2026-01-02', 7 * week), 100);
+    }
+    await sell('2026-03-10', 5);
+    expect(await reasons()).toEqual(expected);
+  });
+
+  test('is an estimate while it sells what was made from them', async () => {
+    await buyAsSumAndCount();
+    await shop.item('gift');
+    await shop.event('batch', 'gift', 20, {
+      date: '2025-08-01',
+      inputs: [{ itemId: 'soap', quantity: k(100) }],
+    });
+    await sell('2026-03-10', 5, 'gift');
+    expect(await reasons()).toEqual(['olderGoods']);
+  });
+
+  test.each([
+    [100, []],
+    [120, ['olderGoods']],
+  ])('after a plain sale, depends on whether prices moved: 100 for %d', async (amount, expected) => {
+    await shop.record('sale', 10, { date: '2025-06-02' });
+    await buy('2025-09-01', amount);
+    await sell('2026-03-10', 50);
+    expect(await reasons()).toEqual(expected);
+  });
+
+  test('is exact if only later months do not', async () => {
+    await buy('2026-01-05', 120);
+    await sell('2026-02-10', 55);
+    await shop.record('purchase', 50);
+    await shop.record('sale', 30);
+    expect(await figureOf(shop, FEBRUARY)).toMatchObject({ earned: 45, level: 'exact' });
+  });
+});
+
+test('plain sales cost more from the day on which a purchase by item shows that prices rose', async () => {
+  await shop.item('rice', { salePrice: k(1.25) });
+  for (let week = 0; week < 12; week += 1) {
+    const date = addDays('2026-01-04', week * 7);
+    await shop.record('purchase', date < MARCH.from ? 800 : 832, { item: 'rice', quantity: 800, date });
+    await shop.record('sale', 1000, { date });
+  }
+  expect((await figureOf(shop, FEBRUARY)).earned).toBeCloseTo(4 * 200, -1.5);
+  expect((await figureOf(shop)).earned).toBeCloseTo(4 * 168, -1.5);
 });
 
 test('supplies that are bought as sums, beside sales that all name their goods, are a cost', async () => {

@@ -8,7 +8,7 @@ import {
   type EstimateOver,
   type Standing,
 } from '@/books/estimate/estimate';
-import { hasDoubt, minus, type GoodsFlow } from '@/books/estimate/flow';
+import { hasDoubt, minus, NO_FLOW, type GoodsFlow } from '@/books/estimate/flow';
 import { MEASURED_DAYS } from '@/books/estimate/rates';
 import {
   after,
@@ -51,7 +51,7 @@ export class ShelfEstimate {
     private readonly marks: ShelfMarks,
     private readonly hidden: Hidden,
     readonly lastDay: Day,
-    private readonly digits: number,
+    readonly digits: number,
   ) {}
 
   /** Null for books that leave nothing to estimate. */
@@ -85,6 +85,7 @@ export class ShelfEstimate {
       stock: after.stock - before.stock + opening,
       broughtIn: after.broughtIn - before.broughtIn + opening,
       flow,
+      shelf: Math.max(0, from.position.sofar.book, to.position.sofar.book),
       hadGoods: [
         from.position.sofar.book,
         before.stock,
@@ -97,6 +98,12 @@ export class ShelfEstimate {
       enclosed: to.stretch.end !== null || !hasDoubt(minus(to.position.sofar, to.stretch.start.sofar)),
       margins: marginsBetween(from, to),
     };
+  }
+
+  /** From the last count of the whole shelf before one day, or else from the start, to the end of another. */
+  async flowSinceCount(before: Day, to: Day): Promise<GoodsFlow> {
+    const { kind, sofar } = await this.marks.upTo(addDays(before, -1));
+    return minus(await flowOver(this.db, { from: FIRST_DAY, to }), kind === 'count' ? sofar : NO_FLOW);
   }
 
   private async standingOn(day: Day): Promise<Standing> {

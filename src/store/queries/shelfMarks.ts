@@ -5,6 +5,7 @@ import {
   countKind,
   isOfPartOnly,
   LIVE_DAYS,
+  MIX_DAYS,
   paidAboveCosts,
   WALK_DAYS,
   type WalkedItem,
@@ -19,7 +20,7 @@ import type { Db } from '../database/book';
 import { statement, type Param } from '../database/prepared';
 import { listed } from '../database/sql';
 import { entriesWhere } from './entries';
-import { flowUpTo, priceListOver } from './goodsFlows';
+import { flowOver, flowUpTo, priceListOver } from './goodsFlows';
 
 const countingDays = statement(
   () => sql`select json_group_array(json_array(day.period, day.count)) from totals month cross join totals day
@@ -142,9 +143,9 @@ export class ShelfMarks {
     if (sofar.lumps <= 0) return 0;
     const earlier = this.days.filter((each) => daysApart(each, day) >= MEASURED_DAYS).reverse();
     const last = (await firstOf(earlier, (each) => this.countOn(each))) ?? this.start;
-    const between = minus(sofar, last.sofar);
-    const prices = await priceListOver(this.db, { from: last.day, to: day });
-    return paidAboveCosts(between, sofar.book, shareByPrices(prices, between));
+    const lately = { from: addDays(day, -MIX_DAYS), to: day };
+    const byPrices = shareByPrices(await priceListOver(this.db, lately), await flowOver(this.db, lately));
+    return paidAboveCosts(minus(sofar, last.sofar), sofar.book, byPrices);
   }
 
   private async countOn(day: Day): Promise<(Mark & { seq: number }) | null> {
