@@ -1,7 +1,7 @@
 import { smallestAmount, type Thousandths } from '../numbers/money';
 import { hasDoubt, minus, type GoodsFlow } from './flow';
 import { clamp } from './statistics';
-import { explained, type Hidden, type Mark, type Position, type Stretch } from './stretch';
+import { errorOf, explained, type Hidden, type Mark, type Position, type Stretch } from './stretch';
 
 /** What the estimate adds to the books: on a day, or over some days. */
 export interface Estimate {
@@ -41,10 +41,13 @@ export function isKnown({ stretch: { start, end, opening }, position }: Standing
 
 /** How much less, and how much more, the goods used from one standing to another may have cost. */
 export function marginsBetween(from: Standing, to: Standing): [less: number, more: number] {
+  const [first, last] = [from.stretch.end, to.stretch.start];
+  // Over the whole stretches between the two, only the first and the last value of the shelf matter.
+  const between = first && first.day < last.day ? 2 * Math.hypot(errorOf(first), errorOf(last)) : 0;
   const margin = (side: 'less' | 'more'): number =>
     from.stretch === to.stretch
       ? to.position[side] - from.position[side]
-      : from.last[side] - from.position[side] + to.position[side];
+      : from.last[side] - from.position[side] + between + to.position[side];
   const { sofar, unlisted } = to.position;
   const left = to.stretch.bottomless || to.stretch.end ? Infinity : sofar.book + unlisted;
   return [Math.max(0, margin('less')), clamp(margin('more'), 0, left)];

@@ -95,6 +95,20 @@ test.each([
   expect(await figureOf(shop)).toMatchObject(figure);
 });
 
+test('the range of a period between two answers allows for each being a little off', async () => {
+  await shop.shelfWorth(0, '2026-01-01');
+  await shop.record('purchase', 1000, { date: '2026-01-05' });
+  await shop.record('sale', 800, { date: '2026-02-05' });
+  await shop.record('purchase', 600, { date: '2026-03-05' });
+  await shop.record('sale', 900, { date: '2026-03-05' });
+  await shop.shelfWorth(450, MARCH.to);
+  expect(await figureOf(shop, { from: JANUARY.from, to: MARCH.to })).toMatchObject({
+    earned: 550,
+    least: 505,
+    most: 595,
+  });
+});
+
 test('plain sales were services if a later count finds nothing gone', async () => {
   await shop.item('soap');
   await shop.record('purchase', 10, { item: 'soap', quantity: 10, date: '2026-02-01' });
