@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import type { Draft } from '@/books/entries/draft';
 import type { DraftLine } from '@/books/entries/draftLine';
-import { FORMAT } from '@/books/records/tables';
+import { FORMAT } from '@/books/records/currentFormat';
 import { preferences } from '@/platform/preferences';
 import type { Db } from './database/book';
 import { getEntries } from './queries/entries';

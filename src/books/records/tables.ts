@@ -6,15 +6,11 @@ import { repeatSchema } from '../promises/repeat';
 import { accountSchema } from './account';
 import { categorySchema } from './category';
 import type { Unstamped } from './fields';
-import formats from './format.json';
 import { itemSchema } from './item';
 import { memoSchema } from './memo';
 import { profileSchema } from './profile';
 import { shiftSchema } from './shift';
 import { tagSchema } from './tag';
-
-/** The number of the way that records are stored: in the database, in its undo log and in a backup. */
-export const FORMAT: number = formats.current;
 
 /** Every kind of record, each after those that it refers to. */
 export const RECORD_SCHEMAS = {

@@ -3,7 +3,7 @@ import type { Day } from '@/books/calendar/day';
 import { currencyDigits } from '@/books/numbers/currency';
 import { MAX_FORECASTS } from '@/books/plan/records';
 import { BUILT_IN } from '@/books/records/kinds';
-import { FORMAT } from '@/books/records/tables';
+import { FORMAT } from '@/books/records/currentFormat';
 import type { Pause } from '@/books/steps';
 import { isObject } from './decimals';
 import { BadFile } from './fault';

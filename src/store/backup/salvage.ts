@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Progress } from '@/books/bytes';
-import { FORMAT, TABLE_NAMES, type RecordOf, type RecordState, type TableName } from '@/books/records/tables';
+import { FORMAT } from '@/books/records/currentFormat';
+import { TABLE_NAMES, type RecordOf, type RecordState, type TableName } from '@/books/records/tables';
 import { inspectBackup, type Inspected } from '@/files/backup/inspect';
 import { builtInAccounts } from '../commands/setUp';
 import { IN_MEMORY, openBook, type Book } from '../database/book';

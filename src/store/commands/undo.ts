@@ -1,12 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { ValidationError } from '@/books/errors';
-import {
-  FORMAT,
-  TABLE_NAMES,
-  type NewRecord,
-  type RecordState,
-  type TableName,
-} from '@/books/records/tables';
+import { FORMAT } from '@/books/records/currentFormat';
+import { TABLE_NAMES, type NewRecord, type RecordState, type TableName } from '@/books/records/tables';
 import { inSteps } from '@/books/steps';
 import { pausing } from '@/platform/pausing';
 import { actions } from '../database/schema';

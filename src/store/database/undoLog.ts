@@ -1,6 +1,7 @@
 import { asc, eq, sql } from 'drizzle-orm';
 import { addDays, type Day } from '@/books/calendar/day';
-import { FORMAT, TABLE_NAMES, type RecordState } from '@/books/records/tables';
+import { FORMAT } from '@/books/records/currentFormat';
+import { TABLE_NAMES, type RecordState } from '@/books/records/tables';
 import { inParts, type Pause } from '@/books/steps';
 import { pausing } from '@/platform/pausing';
 import type { Db } from './book';

@@ -1,6 +1,6 @@
 import { stage, type Progress } from '@/books/bytes';
 import { ValidationError } from '@/books/errors';
-import { FORMAT } from '@/books/records/tables';
+import { FORMAT } from '@/books/records/currentFormat';
 import type { Db } from '../book';
 import format2 from './format2.generated.json';
 
