@@ -24,6 +24,15 @@ const ELEMENTS: Record<string, ElementType> = {
   rect: Rect,
 };
 
+/** Each element is a view of its own on a phone, so the paths are joined. `M0 0` keeps each one's first move absolute. */
+function elementsOf(shape: IconShape): ReactElement[] {
+  const d = shape.map(([tag, { d: outline }]) => (tag === 'path' ? `M0 0${outline}` : '')).join('');
+  const others = shape.filter(([tag]) => tag !== 'path');
+  return (d === '' ? others : ([['path', { d }], ...others] satisfies IconShape)).map(
+    ([tag, attributes], place) => createElement(ELEMENTS[tag] ?? Path, { ...attributes, key: place }),
+  );
+}
+
 export function Icon({ shape, size = 22, colour = 'text', ink }: Props): ReactElement {
   const colours = useColours();
   const stroke = ink ?? colours[colour];
@@ -41,9 +50,7 @@ export function Icon({ shape, size = 22, colour = 'text', ink }: Props): ReactEl
       strokeLinejoin="round"
       style={styles.icon}
     >
-      {shape.map(([tag, attributes], place) =>
-        createElement(ELEMENTS[tag] ?? Path, { ...attributes, key: place }),
-      )}
+      {elementsOf(shape)}
     </Svg>
   );
 }
