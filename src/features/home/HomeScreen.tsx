@@ -67,9 +67,11 @@ export default function HomeScreen(): ReactElement {
           )}
           <FiguresCard figures={figures} />
           <Shortcuts />
-          <ComingUpCard />
-          {modules.inventory && <LowStock count={figures.lowStock} />}
-          <Later>{!failed && <BackupReminder />}</Later>
+          <Later>
+            <ComingUpCard />
+            {modules.inventory && <LowStock count={figures.lowStock} />}
+            {!failed && <BackupReminder />}
+          </Later>
         </Stack>
       )}
     </Screen>

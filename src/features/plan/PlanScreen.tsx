@@ -11,6 +11,7 @@ import { startNextPlan } from '@/store/commands/forecasts';
 import { earlierPlans } from '@/store/commands/plan';
 import { cashOutlook } from '@/store/queries/outlook';
 import { Button, IconButton } from '@/ui/Button';
+import { Later } from '@/ui/Later';
 import { Card, Stack } from '@/ui/Layout';
 import { ask, confirm } from '@/ui/overlays/overlays';
 import { lookOf } from '@/ui/pictures/looks';
@@ -96,57 +97,59 @@ export default function PlanScreen(): ReactElement {
         </Stack>
       )}
       <Comparison whole={whole} />
-      <Review outlook={outlook} onNextPlan={startNext} />
-      <Card flush>
-        <Row
-          title={t('price.title')}
-          detail={breakEvenSentence(translator, plan.numbers)}
-          look={{ shape: PICTURES.tag, tint: 'teal' }}
-          onPress={() => go.navigate('PlanPrice')}
-          testID="plan-price"
-        />
-        <Row
-          title={t('loan.title')}
-          look={lookOf({ kind: 'loan' })}
-          onPress={() => go.navigate('PlanLoan')}
-          testID="plan-loan"
-        />
-        {done === 100 && (
+      <Later>
+        <Review outlook={outlook} onNextPlan={startNext} />
+        <Card flush>
           <Row
-            title={t('guide.again')}
-            look={{ shape: PICTURES.graduationCap }}
-            onPress={goThroughAgain}
-            testID="plan-guide"
+            title={t('price.title')}
+            detail={breakEvenSentence(translator, plan.numbers)}
+            look={{ shape: PICTURES.tag, tint: 'teal' }}
+            onPress={() => go.navigate('PlanPrice')}
+            testID="plan-price"
           />
-        )}
-        {whole.months.length > 0 && (
           <Row
-            title={t('review.newPlan')}
-            look={{ shape: FilePlus }}
-            onPress={askToStartNext}
-            testID="new-plan"
+            title={t('loan.title')}
+            look={lookOf({ kind: 'loan' })}
+            onPress={() => go.navigate('PlanLoan')}
+            testID="plan-loan"
           />
-        )}
-      </Card>
-      <Idea plan={plan} />
-      <Startup whole={whole}>
-        <FundingRows outlook={outlook} />
-      </Startup>
-      <Forecasts outlook={outlook} />
-      <CashAhead outlook={outlook} />
-      {earlier.length > 0 && (
-        <Section title={t('plan.earlier')}>
-          {earlier.map(({ id, closedOn }) => (
+          {done === 100 && (
             <Row
-              key={id}
-              title={t('plan.until', { day: translator.day(closedOn ?? today) })}
-              look={{ shape: Archive, tint: 'neutral' }}
-              onPress={() => go.navigate('EarlierPlan', { planId: id })}
-              testID="earlier-plan"
+              title={t('guide.again')}
+              look={{ shape: PICTURES.graduationCap }}
+              onPress={goThroughAgain}
+              testID="plan-guide"
             />
-          ))}
-        </Section>
-      )}
+          )}
+          {whole.months.length > 0 && (
+            <Row
+              title={t('review.newPlan')}
+              look={{ shape: FilePlus }}
+              onPress={askToStartNext}
+              testID="new-plan"
+            />
+          )}
+        </Card>
+        <Idea plan={plan} />
+        <Startup whole={whole}>
+          <FundingRows outlook={outlook} />
+        </Startup>
+        <Forecasts outlook={outlook} />
+        <CashAhead outlook={outlook} />
+        {earlier.length > 0 && (
+          <Section title={t('plan.earlier')}>
+            {earlier.map(({ id, closedOn }) => (
+              <Row
+                key={id}
+                title={t('plan.until', { day: translator.day(closedOn ?? today) })}
+                look={{ shape: Archive, tint: 'neutral' }}
+                onPress={() => go.navigate('EarlierPlan', { planId: id })}
+                testID="earlier-plan"
+              />
+            ))}
+          </Section>
+        )}
+      </Later>
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { useAction } from '@/hooks/useAction';
 import { currentTranslator, setLanguage, useTranslator } from '@/i18n/useTranslator';
 import { activityOf, KITS } from '@/presets/starterKits';
 import { Choice, Toggle } from '@/ui/fields/Choice';
+import { Later } from '@/ui/Later';
 import { Card } from '@/ui/Layout';
 import { confirm } from '@/ui/overlays/overlays';
 import { directionOf } from '@/ui/pictures/looks';
@@ -92,59 +93,61 @@ export default function SettingsScreen(): ReactElement {
         onChange={(code) => void changeCurrency(code)}
         testID="currency"
       />
-      <BackupSection />
-      <ModulesField
-        value={profile.modules}
-        onChange={(modules) => change({ modules })}
-        error={modulesError}
-      />
-      <Section title={t('settings.entering')}>
-        <Toggle
-          title={t('settings.askQuantity')}
-          look={{ shape: PICTURES.boxes }}
-          value={profile.askQuantity}
-          onChange={(askQuantity) => change({ askQuantity })}
-          testID="ask-quantity"
+      <Later>
+        <BackupSection />
+        <ModulesField
+          value={profile.modules}
+          onChange={(modules) => change({ modules })}
+          error={modulesError}
         />
-        <Row
-          title={t('categories.title')}
-          look={{ shape: PICTURES.tag }}
-          onPress={() => go.navigate('Categories')}
-          testID="open-categories"
-        />
-        <Row
-          title={t('deleted.title')}
-          look={{ shape: Trash }}
-          onPress={() => go.navigate('RecentlyDeleted')}
-          testID="open-deleted"
-        />
-      </Section>
-      <Choice
-        label={t('settings.defaultType')}
-        value={profile.defaultType}
-        options={TRANSACTION_TYPES.map((value) => ({
-          value,
-          label: t(`types.${value}`),
-          icon: directionOf(value).shape,
-        }))}
-        onChange={(defaultType) => change({ defaultType })}
-        testID="default-type"
-      />
-      <SpreadsheetSection />
-      {real && <PinSection />}
-      <ProgrammeSection />
-      {real && (
-        <Card flush>
-          <Row
-            title={t('practice.open')}
-            detail={t('practice.about')}
-            look={{ shape: PICTURES.graduationCap }}
-            onPress={() => switchBook('practice')}
-            testID="open-practice"
+        <Section title={t('settings.entering')}>
+          <Toggle
+            title={t('settings.askQuantity')}
+            look={{ shape: PICTURES.boxes }}
+            value={profile.askQuantity}
+            onChange={(askQuantity) => change({ askQuantity })}
+            testID="ask-quantity"
           />
-        </Card>
-      )}
-      {real && <EraseButton />}
+          <Row
+            title={t('categories.title')}
+            look={{ shape: PICTURES.tag }}
+            onPress={() => go.navigate('Categories')}
+            testID="open-categories"
+          />
+          <Row
+            title={t('deleted.title')}
+            look={{ shape: Trash }}
+            onPress={() => go.navigate('RecentlyDeleted')}
+            testID="open-deleted"
+          />
+        </Section>
+        <Choice
+          label={t('settings.defaultType')}
+          value={profile.defaultType}
+          options={TRANSACTION_TYPES.map((value) => ({
+            value,
+            label: t(`types.${value}`),
+            icon: directionOf(value).shape,
+          }))}
+          onChange={(defaultType) => change({ defaultType })}
+          testID="default-type"
+        />
+        <SpreadsheetSection />
+        {real && <PinSection />}
+        <ProgrammeSection />
+        {real && (
+          <Card flush>
+            <Row
+              title={t('practice.open')}
+              detail={t('practice.about')}
+              look={{ shape: PICTURES.graduationCap }}
+              onPress={() => switchBook('practice')}
+              testID="open-practice"
+            />
+          </Card>
+        )}
+        {real && <EraseButton />}
+      </Later>
     </Screen>
   );
 }

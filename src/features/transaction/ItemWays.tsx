@@ -9,6 +9,7 @@ import type { FormStore } from '@/hooks/forms/useFormStore';
 import { useToday } from '@/hooks/today';
 import { useTranslator } from '@/i18n/useTranslator';
 import { favouriteItems } from '@/store/queries/favourites';
+import { useFirstThenAll } from '@/ui/Later';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { ItemTile } from '@/widgets/ItemTile';
 import { useTaken } from './ShelfTile';
@@ -59,9 +60,11 @@ function Favourite({ form, item, onItem }: TileProps & { item: ShelfItem }): Rea
   );
 }
 
+const IN_SIGHT = 2;
+
 /** Beside the keys, the few items that are sold most. */
 export function Favourites(props: TileProps): ReactElement {
-  const items = useLiveSoon(favouriteItems, useToday()) ?? [];
+  const items = useFirstThenAll(useLiveSoon(favouriteItems, useToday()) ?? [], IN_SIGHT);
   return (
     <Sideways>
       {items.map((item) => (
