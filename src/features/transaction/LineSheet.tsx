@@ -10,7 +10,7 @@ import { Button } from '@/ui/Button';
 import type { Bound } from '@/ui/fields/Field';
 import { Sheet } from '@/ui/overlays/Sheet';
 import { AmountPad } from '@/widgets/AmountPad';
-import { PackToggle, quantityLabel } from './PackToggle';
+import { PackToggle, quantityLabel, withPacksToggled } from './PackToggle';
 
 export interface OpenLine {
   lineId: string;
@@ -74,7 +74,9 @@ export function LineSheet({ form, lineId, refused, onClose }: Props): ReactEleme
           { ...field('quantity', 'line-quantity'), kind: 'quantity', label: quantityLabel(translator, line) },
           { ...field('unitPrice', 'line-price'), kind: 'price', label: t('common.unitPrice') },
         ]}
-        besideFactors={<PackToggle line={line} type={type} onChange={change} />}
+        besideFactors={
+          <PackToggle line={line} onPress={() => change(withPacksToggled(line, type, translator.digits))} />
+        }
       />
     </Sheet>
   );

@@ -6,20 +6,21 @@ import { Chip } from '@/ui/Chip';
 import { PICTURES } from '@/ui/pictures/pictures';
 import { priced, type DraftLine } from '@/books/entries/draftLine';
 
-export function quantityLabel({ t }: Translator, { item, inPacks }: DraftLine): string {
+type Counted = Pick<DraftLine, 'item' | 'inPacks'>;
+
+export function quantityLabel({ t }: Translator, { item, inPacks }: Counted): string {
   if (inPacks && item?.pack) return item.pack.name;
   return item?.unit ? `${t('common.quantity')} (${item.unit})` : t('common.quantity');
 }
 
-interface Props {
-  line: DraftLine;
-  type: TransactionType;
-  onChange: (line: DraftLine) => void;
+/** It changes no figure that the user gave, so a second time undoes it. */
+export function withPacksToggled(line: DraftLine, type: TransactionType, digits: number): DraftLine {
+  return priced({ ...line, inPacks: !line.inPacks }, type, digits);
 }
 
-/** Says whether the quantity counts packs. It changes no figure that the user gave, so a second tap undoes it. */
-export function PackToggle({ line, type, onChange }: Props): ReactElement | null {
-  const { quantity, digits } = useTranslator();
+/** Says whether the quantity counts packs. */
+export function PackToggle({ line, onPress }: { line: Counted; onPress: () => void }): ReactElement | null {
+  const { quantity } = useTranslator();
   if (!line.item?.pack) return null;
   const { pack, unit } = line.item;
   return (
@@ -28,7 +29,7 @@ export function PackToggle({ line, type, onChange }: Props): ReactElement | null
       icon={PICTURES.package}
       label={`${pack.name} ${quantity(pack.size, unit)}`}
       selected={line.inPacks}
-      onPress={() => onChange(priced({ ...line, inPacks: !line.inPacks }, type, digits))}
+      onPress={onPress}
       testID="in-packs"
       style={{ maxWidth: '60%' }}
     />

@@ -15,7 +15,10 @@ export interface RecordForm<Values> extends FormActions<Values> {
 export function useFields<Values, Name extends keyof Values = keyof Values>(
   form: FormStore<Values>,
   names?: readonly Name[],
-): Pick<RecordForm<Pick<Values, Name>>, 'values' | 'field'> {
+): Pick<RecordForm<Pick<Values, Name>>, 'values' | 'field'> & {
+  /** For a field that follows its value by itself. */
+  errorOf(name: Path<Values>): string | undefined;
+} {
   'use no memo'; // Each render calls `field` afresh, which is how the form learns what is on show.
   const values = useStore(
     form.state,
@@ -31,14 +34,18 @@ export function useFields<Values, Name extends keyof Values = keyof Values>(
   }, [form, shown]);
 
   shown.clear();
+  function errorOf(name: string): string | undefined {
+    shown.add(name);
+    return fault?.name === name ? fault.message : undefined;
+  }
   return {
     values,
+    errorOf,
     field(name) {
-      shown.add(name);
       return {
         value: valueAt(values, name) as never,
         onChange: (value) => form.set(withValueAt(form.now(), name, value)),
-        error: fault?.name === name ? fault.message : undefined,
+        error: errorOf(name),
         testID: name.replace(/\.|(?=[A-Z])/g, '-').toLowerCase(),
       };
     },
