@@ -6,13 +6,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Draft } from '@/books/entries/draft';
 import type { ShelfItem } from '@/books/entries/draftLine';
-import { useLiveSoon } from '@/hooks/book';
 import type { FormStore } from '@/hooks/forms/useFormStore';
 import { useLentShift } from '@/hooks/lending';
 import { useAction } from '@/hooks/useAction';
 import { useTranslator } from '@/i18n/useTranslator';
 import { pinItem } from '@/store/commands/items';
-import { itemGroups, shelfItems } from '@/store/queries/counter';
 import { Inline } from '@/ui/Layout';
 import { List } from '@/ui/List';
 import { lookOf } from '@/ui/pictures/looks';
@@ -20,10 +18,9 @@ import { EmptyState } from '@/ui/Status';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { ShelfTile } from './ShelfTile';
+import { FIRST_READ, useShelf } from './useShelf';
 import { Sideways, WayChip } from './WayChip';
 
-/** So many are read at first, and twice as many each time that the end comes near. */
-const FIRST_READ = 60;
 const WIDE = 480;
 
 interface Props {
@@ -69,8 +66,7 @@ export function Shelf({ form, type, onItem, onLine, children }: Props): ReactEle
   const [{ group, limit }, show] = useState({ group: null as string | null, limit: FIRST_READ });
   const [pinning, setPinning] = useState(false);
   const [lastId, setLastId] = useState<string>();
-  const items = useLiveSoon(shelfItems, type, group, limit);
-  const groups = useLiveSoon(itemGroups) ?? [];
+  const { items, groups = [] } = useShelf(type, group, limit);
   const columns = useWindowDimensions().width < WIDE ? 3 : 4;
   const rows = Array.from({ length: Math.ceil((items?.length ?? 0) / columns) }, (_, row) =>
     Array.from({ length: columns }, (_place, column) => items?.[row * columns + column]),

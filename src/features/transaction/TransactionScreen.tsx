@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { isTrade } from '@/books/entries/draft';
 import { useBook, useOnce, useProfile } from '@/hooks/book';
 import { useLentShift } from '@/hooks/lending';
 import { useParams } from '@/hooks/navigation';
@@ -9,6 +10,13 @@ import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/Status';
 import { loadForm } from './loadForm';
 import { TransactionForm } from './TransactionForm';
+import { useShelf } from './useShelf';
+
+/** Holds the form back until its tiles are read, so that it is drawn once and not first without them. */
+function AfterShelf({ type, children }: { type: 'sale' | 'purchase'; children: ReactNode }): ReactNode {
+  const { items, groups } = useShelf(type);
+  return items && groups && children;
+}
 
 export default function TransactionScreen(): ReactElement | null {
   const { t, digits } = useTranslator();
@@ -29,5 +37,7 @@ export default function TransactionScreen(): ReactElement | null {
       </Screen>
     );
   }
-  return <TransactionForm {...loaded} />;
+  const { type } = loaded.initial;
+  const form = <TransactionForm {...loaded} />;
+  return loaded.view === 'shelf' && isTrade(type) ? <AfterShelf type={type}>{form}</AfterShelf> : form;
 }
