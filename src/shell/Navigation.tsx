@@ -18,13 +18,16 @@ import { settingsScreens } from '@/features/settings/screens';
 import { spreadsheetsScreens } from '@/features/spreadsheets/screens';
 import { transactionScreens } from '@/features/transaction/screens';
 import { walletsScreens } from '@/features/wallets/screens';
+import { useBook } from '@/hooks/book';
 import { useLentShift, useUnseenShift } from '@/hooks/lending';
 import type { RouteParams } from '@/hooks/navigation';
+import type { Book } from '@/store/database/book';
 import { InForm } from '@/ui/Screen';
 import { TapGuard } from '@/ui/TapGuard';
 import { useColours } from '@/ui/theme';
 import { lazyScreen } from './lazyScreen';
-import { Tabs } from './Tabs';
+import { TAB_CODE, Tabs } from './Tabs';
+import { whileIdle } from './whileIdle';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -59,24 +62,31 @@ const BROWSER_HISTORY: LinkingOptions<RouteParams> = {
 
 const asForm = ({ children }: { children: ReactElement }): ReactElement => <InForm>{children}</InForm>;
 
-/** Home is on show by then, even on a slow phone. */
-const PRELOAD_MS = 1000;
+const codeOf = (wanted: keyof RouteParams) => async (): Promise<unknown> =>
+  SCREENS.find(({ name }) => name === wanted)?.component.preload();
 
-/** Gets ready the next thing that the user will do: the transaction form, and all that saves it. */
-async function preload(): Promise<void> {
-  await SCREENS.find(({ name }) => name === 'TransactionForm')?.component.preload();
-  await import('@/store/database/perform');
+/** Gets ready what is done every day, the likeliest first: a sale, and all that saves it. */
+function preload(book: Book): () => void {
+  return whileIdle([
+    // Home's figures go first, however slow the phone.
+    () => book.read(async () => undefined),
+    codeOf('TransactionForm'),
+    async () => book.read((await import('@/features/transaction/prepareForm')).prepareForm),
+    () => import('@/books/records/tables'),
+    () => import('@/store/database/perform'),
+    () => import('@/store/ledger/derive'),
+    () => import('@/store/commands/undo'),
+    ...TAB_CODE,
+    ...(['Debts', 'Account', 'Item', 'Money', 'CloseDay', 'Reports'] as const).map(codeOf),
+  ]);
 }
 
 export function Navigation(): ReactElement {
   const colours = useColours();
   const lent = useLentShift() !== undefined;
   const shiftId = useUnseenShift();
-  useEffect(() => {
-    // A failure shows when the code is really needed.
-    const timer = setTimeout(() => void preload().catch(() => undefined), PRELOAD_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const book = useBook();
+  useEffect(() => preload(book), [book]);
   return (
     <NavigationContainer
       initialState={

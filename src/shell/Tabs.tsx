@@ -47,33 +47,50 @@ const TABS = [
   },
 ] as const;
 
-function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+/** Each loads one tab's code. */
+export const TAB_CODE = TABS.flatMap(({ component }) => ('preload' in component ? component.preload : []));
+
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  chosen: boolean;
+}
+
+/** A part of its own, so that a change of tab draws two of them and not five. */
+function TabButton({ tab: { name, id, icon }, chosen, navigation }: TabButtonProps): ReactElement {
   const { t } = useTranslator();
+  const styles = useStyles();
+  const colour = chosen ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={chosen}
+      onPress={() => navigation.navigate(name)}
+      testID={`tab-${id}`}
+      style={styles.tab}
+    >
+      <View style={[styles.plate, chosen && styles.chosen]}>
+        <Icon shape={icon} colour={colour} />
+      </View>
+      <Fitted type="small" colour={colour} align="center" characters={8.6}>
+        {t(`tabs.${id}`)}
+      </Fitted>
+    </Touchable>
+  );
+}
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, id, icon }) => {
-          const chosen = state.routes[state.index]?.name === name;
-          const colour = chosen ? 'accent' : 'muted';
-          return (
-            <Touchable
-              key={id}
-              role="tab"
-              aria-selected={chosen}
-              onPress={() => navigation.navigate(name)}
-              testID={`tab-${id}`}
-              style={styles.tab}
-            >
-              <View style={[styles.plate, chosen && styles.chosen]}>
-                <Icon shape={icon} colour={colour} />
-              </View>
-              <Fitted type="small" colour={colour} align="center" characters={8.6}>
-                {t(`tabs.${id}`)}
-              </Fitted>
-            </Touchable>
-          );
-        })}
+        {TABS.filter(({ name }) => state.routeNames.includes(name)).map((tab) => (
+          <TabButton
+            key={tab.id}
+            tab={tab}
+            chosen={state.routes[state.index]?.name === tab.name}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

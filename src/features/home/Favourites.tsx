@@ -7,18 +7,23 @@ import { ItemTile } from '@/widgets/ItemTile';
 
 const IN_SIGHT = 3;
 
-export function Favourites({ items }: { items: readonly Item[] }): ReactElement {
+/** A part of its own, so that a sale draws again only the tiles of what it sold. */
+function Favourite({ item }: { item: Item }): ReactElement {
   const go = useGo();
-  const shown = useFirstThenAll(items, IN_SIGHT);
+  return (
+    <ItemTile
+      item={item}
+      onPress={() => go.navigate('TransactionForm', { type: 'sale', itemId: item.id })}
+      testID={`tile-${item.id}`}
+    />
+  );
+}
+
+export function Favourites({ items }: { items: readonly Item[] }): ReactElement {
   return (
     <Strip>
-      {shown.map((item) => (
-        <ItemTile
-          key={item.id}
-          item={item}
-          onPress={() => go.navigate('TransactionForm', { type: 'sale', itemId: item.id })}
-          testID={`tile-${item.id}`}
-        />
+      {useFirstThenAll(items, IN_SIGHT).map((item) => (
+        <Favourite key={item.id} item={item} />
       ))}
     </Strip>
   );
