@@ -1,6 +1,6 @@
 import { stage, type Progress, type Source } from '@/books/bytes';
 import { ValidationError } from '@/books/errors';
-import { FORMAT } from '@/books/records/tables';
+import { FORMAT } from '@/books/records/currentFormat';
 import type { Replay } from '@/books/safety/changeLog';
 import { NO_BASE, type Copy, type Version } from '@/books/safety/copies';
 import { BadFile } from '@/files/backup/fault';

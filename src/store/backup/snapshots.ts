@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { localDay } from '@/books/calendar/day';
-import { FORMAT } from '@/books/records/tables';
+import { FORMAT } from '@/books/records/currentFormat';
 import type { Copy, Version } from '@/books/safety/copies';
 import {
   hasRoomFor,
