@@ -1,5 +1,4 @@
 import { render } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { whileIdle } from '@/shell/whileIdle';
 import { Icon } from '@/ui/pictures/Icon';
@@ -23,7 +22,6 @@ test("an icon's paths are one, and each still starts from the corner", () => {
 
 test('idle jobs wait after a tap, go on after one that fails, and can be stopped', async () => {
   jest.useFakeTimers();
-  AppState.currentState = 'active';
   const ran = [];
   const stop = whileIdle([
     async () => Promise.reject(ran.push('fails')),

@@ -1,4 +1,4 @@
-import { untilUserIdle } from '@/ui/userIdle';
+import { isUserIdle } from '@/ui/userIdle';
 
 /** The first screen has asked for what it shows by then. */
 const START_MS = 1000;
@@ -10,10 +10,11 @@ export function whileIdle(jobs: readonly (() => Promise<unknown>)[]): () => void
   let stopped = false;
   let timer = setTimeout(() => void run(0), START_MS);
   async function run(place: number): Promise<void> {
-    await untilUserIdle();
+    const idle = isUserIdle();
     // A failure shows when the thing is really needed.
-    if (!stopped) await jobs[place]?.().catch(() => undefined);
-    if (!stopped && place + 1 < jobs.length) timer = setTimeout(() => void run(place + 1), GAP_MS);
+    if (idle) await jobs[place]?.().catch(() => undefined);
+    const next = idle ? place + 1 : place;
+    if (!stopped && next < jobs.length) timer = setTimeout(() => void run(next), idle ? GAP_MS : START_MS);
   }
   return () => {
     stopped = true;

@@ -13,6 +13,10 @@ export function noteTap(): void {
   lastTap = performance.now();
 }
 
+export function isUserIdle(): boolean {
+  return !tappedSince(performance.now() - IDLE_MS);
+}
+
 /** Timers stop once the app is left, so leaving ends the wait too. */
 function pause(): Promise<void> {
   return new Promise((resume) => {
@@ -28,5 +32,5 @@ function pause(): Promise<void> {
 
 /** Holds work that can wait until the user has paused, or has left the app. */
 export async function untilUserIdle(): Promise<void> {
-  while (AppState.currentState === 'active' && performance.now() - lastTap < IDLE_MS) await pause();
+  while (AppState.currentState === 'active' && !isUserIdle()) await pause();
 }
