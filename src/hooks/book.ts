@@ -93,24 +93,35 @@ function useResult<Values extends unknown[], Result>(
   ).data;
 }
 
+function useFirst<Result>(read: () => Promise<Result>): Result | undefined {
+  const [first] = useState({ read });
+  const [result, setResult] = useState<Result>();
+  useEffect(() => {
+    first.read().then(setResult, (error: unknown) =>
+      setResult(() => {
+        throw error;
+      }),
+    );
+  }, [first]);
+  return result;
+}
+
 /** A query's result as it was when the screen opened: what a form starts from. */
 export function useOnce<Values extends unknown[], Result>(
   query: Query<Values, Result>,
   ...values: Values
 ): Result | undefined {
   const book = useBook();
-  const [first] = useState({ query, values });
-  const [result, setResult] = useState<Result>();
-  useEffect(() => {
-    book
-      .read((db) => first.query(db, ...first.values))
-      .then(setResult, (error: unknown) =>
-        setResult(() => {
-          throw error;
-        }),
-      );
-  }, [book, first]);
-  return result;
+  return useFirst(() => book.read((db) => query(db, ...values)));
+}
+
+/** The same for a slow query that the screen behind shows live: its result is taken if no action has outdated it. */
+export function useOnceShared<Values extends unknown[], Result>(
+  query: Query<Values, Result>,
+  ...values: Values
+): Result | undefined {
+  const book = useBook();
+  return useFirst(() => book.cache.fetchQuery(resultQuery(book, query, values)));
 }
 
 export interface Page<Row, Cursor> {

@@ -7,7 +7,7 @@ import { SEASON_PERCENT } from '@/books/plan/forecast';
 import type { PlanNumbers } from '@/books/plan/records';
 import { usualMonth } from '@/books/plan/targets';
 import { usualTrade, type Base } from '@/books/plan/trade';
-import { useOnce } from '@/hooks/book';
+import { useOnceShared } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useToday } from '@/hooks/today';
 import { useLeave } from '@/hooks/useLeave';
@@ -150,7 +150,7 @@ function FillForm({
 }
 
 export default function FillScreen(): ReactElement | null {
-  const outlook = useOnce(cashOutlook, useToday());
+  const outlook = useOnceShared(cashOutlook, useToday());
   if (!outlook) return null;
   const { numbers, whole, ahead, recent, today, digits } = outlook;
   return (

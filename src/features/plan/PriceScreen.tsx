@@ -8,7 +8,7 @@ import { MAX_PRODUCTS } from '@/books/plan/records';
 import { isBlankProduct } from '@/books/plan/targets';
 import { atUnitCost, type ItemWithStock } from '@/books/stock/movement';
 import { recipeCost } from '@/books/stock/recipe';
-import { useBook, useOnce, useProfile } from '@/hooks/book';
+import { useBook, useOnceShared, useProfile } from '@/hooks/book';
 import { useRecordForm } from '@/hooks/forms/useRecordForm';
 import { useToday } from '@/hooks/today';
 import { useLeave } from '@/hooks/useLeave';
@@ -148,6 +148,6 @@ function PriceForm({ outlook }: { outlook: Outlook }): ReactElement {
 }
 
 export default function PriceScreen(): ReactElement | null {
-  const outlook = useOnce(cashOutlook, useToday());
+  const outlook = useOnceShared(cashOutlook, useToday());
   return outlook ? <PriceForm outlook={outlook} /> : null;
 }
