@@ -242,7 +242,7 @@ test('an activity is exact again once a late purchase covers its shortfall', asy
 });
 
 describe('a machine of 3,600 that was had before', () => {
-  let [sewing, stall] = [] as any[];
+  let sewing, stall;
   const assign = (tag) =>
     shop.act(async (writer) =>
       assignEquipment(writer, 'machine', await equipmentTag(writer.db, 'machine'), tag),
