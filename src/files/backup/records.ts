@@ -108,8 +108,37 @@ export type SimpleRow = Omit<PlainTransaction, 'payment'> &
   Partial<Pick<FlatRow, 'seq' | 'digits' | 'coversSameDay'>> & { accountId: string };
 
 /** The entry of one line, paid in one way. */
-export function simpleEntry({ type, itemId, quantity, unitPrice, amount, ...rest }: SimpleRow): NewEntry {
-  return { ...rest, kind: type, lines: [{ id: rest.id, itemId, quantity, unitPrice, amount }] };
+export function simpleEntry(row: SimpleRow): NewEntry {
+  const {
+    id,
+    type: kind,
+    date,
+    categoryId,
+    accountId,
+    note,
+    coversSameDay,
+    seq,
+    digits,
+    createdAt,
+    updatedAt,
+  } = row;
+  const lines = [
+    { id, itemId: row.itemId, quantity: row.quantity, unitPrice: row.unitPrice, amount: row.amount },
+  ];
+  return {
+    id,
+    kind,
+    date,
+    categoryId,
+    accountId,
+    lines,
+    note,
+    coversSameDay,
+    seq,
+    digits,
+    createdAt,
+    updatedAt,
+  };
 }
 
 /** With no accounts in the file, cash is the one wallet's and credit is with nobody in particular. */

@@ -5,8 +5,9 @@ import type { Progress } from '@/books/bytes';
 import { connect, type Connection, type OpenDatabase } from '@/platform/database';
 import { LOCKING_MODE } from '@/platform/locking';
 import { formatOf, migrate, MIGRATIONS, NEW_DATABASE, type Migration } from './migrations/migrate';
+import { statementQueue, type StatementQueue } from './statementQueue';
 
-export type Db = SqliteRemoteDatabase & Pick<Connection, 'rows'>;
+export type Db = SqliteRemoteDatabase & Pick<StatementQueue, 'rows' | 'send'>;
 
 export interface Book {
   readonly name: string;
@@ -122,27 +123,30 @@ export async function openBook(
 const isMinor = (query: Query): boolean => query.meta?.minor === true;
 const MINOR_DELAY_MS = 150;
 
-export function dbOn(rows: Db['rows']): Db {
+export function dbOn(
+  rows: Db['rows'],
+  send: Db['send'] = async (source, values) => void (await rows(source, values)),
+): Db {
   const records = drizzle(async (source, values, method) => {
     const found = await rows(source, values);
     return { rows: method === 'get' ? (found[0] as unknown[]) : found };
   });
-  return Object.assign(records, { rows });
+  return Object.assign(records, { rows, send });
 }
 
 function bookOn(name: string, connection: Connection): Book {
   const queue = pLimit(1);
-  const statements = pLimit(1);
   let minorTimer: ReturnType<typeof setTimeout> | undefined;
   let fail: Book['fail'] = () => undefined;
   const failed = new Promise((resolve) => (fail = resolve));
   const listeners = new Set<() => void>();
-  const rows: Db['rows'] = (source, values) =>
-    statements(() => connection.rows(source, values)).catch((error: unknown) => {
+  const { rows, send, settle } = statementQueue((source, values) =>
+    connection.rows(source, values).catch((error: unknown) => {
       if (isDamage(error)) fail(error);
       throw error;
-    });
-  const db = dbOn(rows);
+    }),
+  );
+  const db = dbOn(rows, send);
   const cache = new QueryClient({
     defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 60_000, retry: false } },
   });
@@ -175,7 +179,7 @@ function bookOn(name: string, connection: Connection): Book {
       const result = await queue(async () => {
         let bulk = false;
         const attempt = (): ReturnType<typeof work> =>
-          inTransaction(connection, () => work(db, () => (bulk = true)));
+          inTransaction(connection, () => work(db, () => (bulk = true)).finally(settle));
         const done = await attempt().catch(async (error: unknown) => {
           if (mayBeFull(error) && (await book.makeRoom())) return attempt();
           throw error;

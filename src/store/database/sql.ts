@@ -18,41 +18,47 @@ export function isOneOf(column: SQLWrapper, values: List<string | number>): SQL 
   return sql`${column} in (select value from ${each(values)})`;
 }
 
-interface Insert {
-  columns: string[];
-  source: string;
-}
+type RowOf<Table extends SQLiteTable> = Table['$inferSelect'];
 
-const inserts = new WeakMap<SQLiteTable, Insert>();
-
-function insertInto(table: SQLiteTable): Insert {
-  const columns = Object.keys(getTableColumns(table));
-  // The offset keeps SQLite from merging the two selects, which would parse each row once for every column.
-  const source = `insert into ${getTableName(table)} (${columns.map((name) => `"${name}"`).join()})
-    select ${columns.map((_, place) => `json_extract(row, '$[${place}]')`).join()}
-    from (select jsonb(value) as row from json_each(?) limit -1 offset 0) where true`;
-  inserts.set(table, { columns, source });
-  return { columns, source };
-}
+/** Inserts rows. `onConflict` is the SQL that follows, such as `on conflict do nothing`. */
+export type Insert<Row> = (db: Db, rows: readonly Row[], onConflict?: string) => Promise<void>;
 
 const ROWS_AT_ONCE = 2500;
 
-/** Inserts rows. `onConflict` is the SQL that follows, such as `on conflict do nothing`. */
-export async function insertRows<Table extends SQLiteTable>(
+/** `valuesOf` lists every column of a row. With no JIT, naming each is five times quicker than a loop over their names. */
+export function inserter<Table extends SQLiteTable>(
+  table: Table,
+  valuesOf: (row: RowOf<Table>) => unknown[],
+): Insert<RowOf<Table>> {
+  const all = getTableColumns(table);
+  const columns = valuesOf(all) as SQLiteColumn[];
+  if (new Set(columns).size < Object.keys(all).length)
+    throw new Error(`A column of ${getTableName(table)} is left out`);
+  // The offset keeps SQLite from merging the two selects, which would parse each row once for every column.
+  const source = `insert into ${getTableName(table)} (${columns.map(({ name }) => `"${name}"`).join()})
+    select ${columns.map((_, place) => `json_extract(row, '$[${place}]')`).join()}
+    from (select jsonb(value) as row from json_each(?) limit -1 offset 0) where true`;
+  return async (db, rows, onConflict = '') => {
+    for (const part of inParts(rows, ROWS_AT_ONCE))
+      await db.send(`${source} ${onConflict}`, [JSON.stringify(part.map(valuesOf))]);
+  };
+}
+
+const inserters = new WeakMap<SQLiteTable, Insert<Record<string, unknown>>>();
+
+/** For a table that gets too few rows to need an `inserter` of its own. */
+export function insertRows<Table extends SQLiteTable>(
   db: Db,
   table: Table,
-  rows: readonly Table['$inferSelect'][],
-  onConflict = '',
+  rows: readonly RowOf<Table>[],
+  onConflict?: string,
 ): Promise<void> {
-  const { columns, source } = inserts.get(table) ?? insertInto(table);
-  const width = columns.length;
-  function valuesOf(row: Record<string, unknown>): unknown[] {
-    const values = new Array<unknown>(width);
-    for (let place = 0; place < width; place += 1) values[place] = row[columns[place] as string];
-    return values;
+  let insert = inserters.get(table);
+  if (!insert) {
+    const names = Object.keys(getTableColumns(table));
+    inserters.set(table, (insert = inserter<SQLiteTable>(table, (row) => names.map((name) => row[name]))));
   }
-  for (const part of inParts<Record<string, unknown>>(rows, ROWS_AT_ONCE))
-    await db.rows(`${source} ${onConflict}`, [JSON.stringify(part.map(valuesOf))]);
+  return insert(db, rows, onConflict);
 }
 
 /** The `onConflict` that gives a row with the same key all the other values. */

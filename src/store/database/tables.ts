@@ -3,6 +3,7 @@ import { statedAmount } from '@/books/entries/amounts';
 import { isRefund, isSimple, type Entry } from '@/books/entries/entry';
 import { TABLE_NAMES, type RecordOf, type TableName } from '@/books/records/tables';
 import { searchKey } from '@/books/search';
+import { insertEntries } from './inserts';
 import {
   accounts,
   categories,
@@ -18,6 +19,7 @@ import {
   startupCosts,
   tags,
 } from './schema';
+import type { Insert } from './sql';
 
 export type StoredRow = { id: string } & Record<string, unknown>;
 
@@ -26,6 +28,7 @@ interface Storage {
   /** Where a row is not simply its record. */
   toRow?(record: never): StoredRow;
   fromRow?(row: never): unknown;
+  insert?: Insert<never>;
 }
 
 function withSearch(record: StoredRow & { name: string }): StoredRow {
@@ -76,7 +79,7 @@ export const STORAGE: Record<TableName, Storage> = {
   tags: { table: tags },
   orders: { table: orders },
   repeats: { table: repeats },
-  entries: { table: entries, toRow: entryToRow, fromRow: entryFromRow },
+  entries: { table: entries, toRow: entryToRow, fromRow: entryFromRow, insert: insertEntries },
   plans: { table: plans },
   startupCosts: { table: startupCosts },
   forecasts: { table: forecasts },

@@ -94,18 +94,28 @@ export class Writer {
 
   /** Adds records, or replaces those with the same id, which keep their place in entry order. */
   async put<Name extends TableName>(name: Name, drafts: readonly NewRecord<Name>[]): Promise<void> {
-    const { table, toRow } = STORAGE[name];
-    for (const part of inParts(drafts as readonly unknown[] as readonly Row[])) {
-      const found = this.replacingAll
-        ? []
-        : ((await this.find(
-            name,
-            part.map(({ id }) => id),
-          )) as Row[]);
-      const existing = new Map(found.map((row) => [row.id, row]));
-      const records = part.flatMap((draft) => this.accept(name, draft, existing.get(draft.id)) ?? []);
-      const rows = toRow ? (records as never[]).map(toRow) : records;
-      await insertRows(this.db, table, rows as never[], this.replacingAll ? '' : replacing(table, 'id'));
+    const { table, toRow, insert } = STORAGE[name];
+    const parts = inParts(drafts as readonly unknown[] as readonly Row[]);
+    // A read waits for every write, so all are found first. Each part is then written while the next is checked.
+    const existing = new Map<string, Row>();
+    for (const part of this.replacingAll ? [] : parts)
+      for (const row of await this.find(
+        name,
+        part.map(({ id }) => id),
+      ))
+        existing.set(row.id, row);
+    const onConflict = this.replacingAll ? '' : replacing(table, 'id');
+    for (const part of parts) {
+      const rows: unknown[] = [];
+      for (const draft of part) {
+        const record = this.accept(name, draft, existing.get(draft.id));
+        if (!record) continue;
+        if (!this.replacingAll) existing.set(record.id, record);
+        rows.push(toRow ? toRow(record as never) : record);
+      }
+      await (insert
+        ? insert(this.db, rows as never[], onConflict)
+        : insertRows(this.db, table, rows as never[], onConflict));
     }
   }
 

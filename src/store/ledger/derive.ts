@@ -4,7 +4,8 @@ import { FIRST_DAY } from '@/books/calendar/day';
 import { isRefund, type Entry } from '@/books/entries/entry';
 import { ValidationError } from '@/books/errors';
 import { Tally } from '@/books/figures/totals';
-import { inSteps } from '@/books/steps';
+import type { EntryPosting } from '@/books/postings/posting';
+import { inParts, inSteps } from '@/books/steps';
 import { stockChangesOf, type StockChange } from '@/books/stock/changes';
 import { pausing } from '@/platform/pausing';
 import type { Db } from '../database/book';
@@ -31,7 +32,7 @@ import type { Writer } from '../database/writer';
 import { entriesWhere, originalsOf, refundsOf, type Originals } from '../queries/entries';
 import { Touched, updateDerivedParts } from './derivedParts';
 import { updateDues } from './dues';
-import { addPostings, linkItems, removePostings, unlinkItems } from './postings';
+import { addPostings, linkItems, posterFor, postingsFor, removePostings, unlinkItems } from './postings';
 import { reachBack, StockRefold, type Refolds } from './stock';
 import { askAboutStock, checkEquipmentDates } from './stockQuestions';
 import { storeTally } from './tally';
@@ -122,6 +123,10 @@ async function storeNotes(db: Db, days: SQL): Promise<void> {
 /** A first purchase can stand in for an opening cost, so purchases are posted before any stock is folded. */
 const isPurchase = ({ kind }: Entry): boolean => kind === 'purchase';
 
+const isNoPurchase = ({ kind }: Entry): boolean => kind !== 'purchase';
+
+const POSTED_AT_ONCE = 500;
+
 /** What one action, or a rebuild, has worked out so far. */
 class Derivation {
   readonly tally = new Tally();
@@ -129,8 +134,13 @@ class Derivation {
 
   constructor(private readonly db: Db) {}
 
+  private store(added: readonly EntryPosting[]): Promise<void> {
+    this.touched.add(added);
+    return addPostings(this.db, added, this.tally);
+  }
+
   async post(some: readonly Entry[], originalOf: Originals): Promise<void> {
-    this.touched.add(await addPostings(this.db, some, originalOf, this.tally));
+    await this.store(await postingsFor(this.db, some, originalOf));
     await linkItems(this.db, some, originalOf);
   }
 
@@ -165,11 +175,14 @@ class Derivation {
     await inWindows(this.db, this.tally, places, onProgress, async (first, last) => {
       const some = await entriesIn(first, last);
       const originalOf = await originalsOf(this.db, some);
-      await this.post(
-        some.filter((entry) => !isPurchase(entry)),
-        originalOf,
-      );
-      await stock.add(some, originalOf, last);
+      // A read waits for every write, so these come first. Each write then runs while the next is worked out.
+      const foldTo = await stock.load(some, originalOf, last);
+      const postingsOf = await posterFor(this.db, some, originalOf);
+      for (const part of inParts(some, POSTED_AT_ONCE)) {
+        await this.store(postingsOf(part.filter(isNoPurchase)));
+        await foldTo(part.at(-1)?.seq ?? last);
+      }
+      await linkItems(this.db, some.filter(isNoPurchase), originalOf);
     });
     await stock.finish();
   }

@@ -1,5 +1,5 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
-import type { Entry } from '@/books/entries/entry';
+import { isRefund, type Entry } from '@/books/entries/entry';
 import { ValidationError } from '@/books/errors';
 import type { Tally } from '@/books/figures/totals';
 import type { Thousandths } from '@/books/numbers/money';
@@ -11,10 +11,11 @@ import type { TagKind } from '@/books/records/tag';
 import { inParts } from '@/books/steps';
 import { itemsOf } from '@/books/stock/changes';
 import type { Db } from '../database/book';
+import { insertEntryItems, insertPostings } from '../database/inserts';
 import { statement, type Param } from '../database/prepared';
-import { accounts, entries, entryItems, items, postings, tags } from '../database/schema';
+import { accounts, entries, items, postings, tags } from '../database/schema';
 import { finder } from '../database/selected';
-import { each, insertRows, isOneOf } from '../database/sql';
+import { each, isOneOf } from '../database/sql';
 import { entriesWhere, originalsOf, type Originals } from '../queries/entries';
 
 const kindsAndTypes = statement(
@@ -38,34 +39,49 @@ function lookUp<Value>(json = '{}'): (id: string) => Value {
   };
 }
 
-/** Every account that the postings of these entries may name. */
-function accountsOf(some: readonly (Entry | undefined)[]): Set<string> {
-  const ids = new Set<string>([BUILT_IN.writtenOff, BUILT_IN.letOff, BUILT_IN.owner]);
-  for (const entry of some) {
-    if (!entry) continue;
-    if ('accountId' in entry && entry.accountId !== null) ids.add(entry.accountId);
-    if ('payments' in entry) for (const { walletId } of entry.payments) ids.add(walletId);
-    if (entry.kind === 'sale') ids.add(orderDeliveredBy(entry.id) ?? entry.accountId);
-    if (entry.kind === 'transfer') ids.add(entry.toAccountId);
-    if (entry.kind === 'dayTotal' && entry.shortfall?.cause === 'moved') ids.add(entry.shortfall.accountId);
-    if (entry.kind === 'dispose' && entry.sale) ids.add(entry.sale.accountId);
+/** All that the postings of these entries may name, but for categories. */
+function namedBy(
+  some: readonly Entry[],
+  originalOf: Originals,
+): { accountIds: Set<string>; boughtIds: string[]; tagIds: string[] } {
+  const accountIds = new Set<string>([BUILT_IN.writtenOff, BUILT_IN.letOff, BUILT_IN.owner]);
+  const [boughtIds, tagIds]: [string[], string[]] = [[], []];
+  function add(entry: Entry): void {
+    if ('accountId' in entry && entry.accountId !== null) accountIds.add(entry.accountId);
+    if ('payments' in entry && entry.payments.length > 0)
+      for (const { walletId } of entry.payments) accountIds.add(walletId);
+    if (entry.tag) tagIds.push(entry.tag.tagId);
+    const { kind } = entry;
+    if (kind === 'sale') accountIds.add(orderDeliveredBy(entry.id) ?? entry.accountId);
+    else if (kind === 'purchase') boughtIds.push(...itemsOf(entry));
+    else if (kind === 'transfer') accountIds.add(entry.toAccountId);
+    else if (kind === 'dayTotal' && entry.shortfall?.cause === 'moved')
+      accountIds.add(entry.shortfall.accountId);
+    else if (kind === 'dispose' && entry.sale) accountIds.add(entry.sale.accountId);
+    const original = originalOf(entry);
+    if (original && !isRefund(original)) add(original);
   }
-  return ids;
+  some.forEach(add);
+  return { accountIds, boughtIds, tagIds };
 }
 
-/** The postings of these entries. `derived` has the amounts that follow from other entries. */
-export async function postingsFor(
+/** Gives the postings of some of the entries that it was made for. */
+type Poster = (some: readonly Entry[]) => EntryPosting[];
+
+/** Reads what the postings of these entries depend on. `derived` has the amounts that follow from other entries. */
+export async function posterFor(
   db: Db,
   posted: readonly Entry[],
   originalOf: Originals,
   derived?: ReadonlyMap<number, Thousandths>,
-): Promise<EntryPosting[]> {
-  const named = [...posted, ...posted.map(originalOf)];
+): Promise<Poster> {
+  if (posted.length === 0) return () => [];
+  const { accountIds, boughtIds, tagIds } = namedBy(posted, originalOf);
   const [[kinds, types, itemKinds, tagKinds, forEquipment = '[]'] = []] = await kindsAndTypes<string[]>(
     db,
-    accountsOf(named),
-    named.flatMap((entry) => (entry?.kind === 'purchase' ? itemsOf(entry) : [])),
-    posted.flatMap(({ tag }) => tag?.tagId ?? []),
+    accountIds,
+    boughtIds,
+    tagIds,
   );
   const [typeOf, tagKindOf] = [lookUp<TransactionType>(types), lookUp<TagKind>(tagKinds)];
   const equipmentCategories = JSON.parse(forEquipment) as string[];
@@ -76,30 +92,32 @@ export async function postingsFor(
   };
   if (posted.some(({ tag }) => tag && tagKindOf(tag.tagId) !== tag.kind))
     throw new ValidationError('brokenLink');
-  const all: EntryPosting[] = [];
-  for (const entry of posted) {
-    context.original = originalOf(entry);
-    context.derived = derived?.get(entry.seq);
-    all.push(...postingsOf(entry, context));
-  }
-  if (all.some(({ categoryId, kind }) => categoryId !== null && typeOf(categoryId) !== kind))
-    throw new ValidationError('wrongCategory', 'categoryId');
-  return all;
+  return (some) => {
+    const all: EntryPosting[] = [];
+    for (const entry of some) {
+      context.original = originalOf(entry);
+      context.derived = derived?.get(entry.seq);
+      all.push(...postingsOf(entry, context));
+    }
+    if (all.some(({ categoryId, kind }) => categoryId !== null && typeOf(categoryId) !== kind))
+      throw new ValidationError('wrongCategory', 'categoryId');
+    return all;
+  };
 }
 
-/** Stores the postings of entries, and adds them to the tally. */
-export async function addPostings(
+export async function postingsFor(
   db: Db,
   posted: readonly Entry[],
   originalOf: Originals,
-  tally: Tally,
   derived?: ReadonlyMap<number, Thousandths>,
 ): Promise<EntryPosting[]> {
-  if (posted.length === 0) return [];
-  const added = await postingsFor(db, posted, originalOf, derived);
+  return (await posterFor(db, posted, originalOf, derived))(posted);
+}
+
+/** Stores postings, and adds them to the tally. */
+export function addPostings(db: Db, added: readonly EntryPosting[], tally: Tally): Promise<void> {
   for (const each of added) tally.addPosting(each, 1);
-  await insertRows(db, postings, added);
-  return added;
+  return insertPostings(db, added);
 }
 
 const fromPostings = (seqs: Param<readonly number[]>): SQL =>
@@ -125,7 +143,9 @@ export async function repost(
   for (const seqs of inParts([...derived.keys()])) {
     const posted = await entriesWhere(db, isOneOf(entries.seq, seqs));
     await removePostings(db, seqs, tally);
-    added.push(...(await addPostings(db, posted, await originalsOf(db, posted), tally, derived)));
+    const again = await postingsFor(db, posted, await originalsOf(db, posted), derived);
+    await addPostings(db, again, tally);
+    added.push(...again);
   }
   return added;
 }
@@ -139,7 +159,7 @@ function linksOf(linked: readonly Entry[], originalOf: Originals): { itemId: str
 
 /** Notes which items these entries name, so that an item's entries can be found. */
 export function linkItems(db: Db, linked: readonly Entry[], originalOf: Originals): Promise<void> {
-  return insertRows(db, entryItems, linksOf(linked, originalOf));
+  return insertEntryItems(db, linksOf(linked, originalOf));
 }
 
 export async function unlinkItems(db: Db, linked: readonly Entry[], originalOf: Originals): Promise<void> {

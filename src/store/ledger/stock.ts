@@ -8,10 +8,11 @@ import { stockFold, type FoldedItem, type SameDayQuestion } from '@/books/stock/
 import type { Movement } from '@/books/stock/movement';
 import type { Goods } from '@/books/stock/stockState';
 import type { Db } from '../database/book';
+import { insertMovements } from '../database/inserts';
 import { statement, type Param } from '../database/prepared';
 import { entryItems, items, movements } from '../database/schema';
 import { finder } from '../database/selected';
-import { each, insertRows, isOneOf } from '../database/sql';
+import { each, isOneOf } from '../database/sql';
 import { entryFinder, originalsOf, type Originals } from '../queries/entries';
 import { loadStockState } from './stockState';
 import { inWindows } from './windows';
@@ -105,6 +106,9 @@ async function storeStockLevels(
   if (gone.length > 0) await db.run(sql`delete from stockLevels where ${isOneOf(sql`itemId`, gone)}`);
 }
 
+/** Folds the entries that it was made for, as far as a place in entry order. */
+type FoldTo = (seq: number) => Promise<void>;
+
 /** The share of the time that goes to removing the old movements. */
 const REMOVING = 0.3;
 
@@ -133,21 +137,27 @@ export class StockRefold implements Refolded {
     this.items = await itemsToFold(db, refolds.keys());
     await inWindows(db, tally, [from, end], stage(onProgress, REMOVING, 1), async (first, last) => {
       const found = await entriesIn(db, refolds.keys(), first, last);
-      await this.add(found, await originalsOf(db, found), last);
+      const foldTo = await this.load(found, await originalsOf(db, found), last);
+      await foldTo(last);
     });
   }
 
-  /** Folds the next entries, which end at the place `last`. */
-  async add(next: readonly Entry[], originalOf: Originals, last: number): Promise<void> {
+  /** Reads what is needed to fold the next entries, which end at the place `last`. */
+  async load(next: readonly Entry[], originalOf: Originals, last: number): Promise<FoldTo> {
     const changes: StockChange[] = [];
     for (const entry of next)
       for (const change of stockChangesOf(entry, originalOf(entry)))
         if (change.seq >= (this.refolds.get(change.itemId) ?? Infinity)) changes.push(change);
     const folded = stockFold(this.items, await loadStockState(this.db, changes, last));
-    changes.forEach(folded.add);
-    for (const movement of folded.movements) this.account(movement, 1);
-    this.sameDayQuestions.push(...folded.sameDayQuestions);
-    await insertRows(this.db, movements, folded.movements);
+    let done = 0;
+    return (seq) => {
+      for (let change = changes[done]; change && change.seq <= seq; change = changes[(done += 1)])
+        folded.add(change);
+      const added = folded.movements.splice(0);
+      for (const movement of added) this.account(movement, 1);
+      this.sameDayQuestions.push(...folded.sameDayQuestions.splice(0));
+      return insertMovements(this.db, added);
+    };
   }
 
   async finish(): Promise<void> {

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { FIGURES, type Tally } from '@/books/figures/totals';
 import type { Db } from '../database/book';
+import { insertTotals } from '../database/inserts';
 import { statement, type Param } from '../database/prepared';
-import { totals } from '../database/schema';
-import { each, insertRows } from '../database/sql';
+import { each } from '../database/sql';
 
 const ADDING = `on conflict do update set ${FIGURES.map((figure) => `${figure} = ${figure} + excluded.${figure}`).join()}`;
 
@@ -14,13 +14,13 @@ const addToBalances = statement(
 
 /** Bounds a tally's memory in the middle of bulk work. Nothing may read the totals until `storeTally`. */
 export function storeDays(db: Db, tally: Tally): Promise<void> {
-  return insertRows(db, totals, tally.drainDays(), ADDING);
+  return insertTotals(db, tally.drainDays(), ADDING);
 }
 
 /** Adds a tally to the stored totals and balances, and empties it. */
 export async function storeTally(db: Db, tally: Tally): Promise<void> {
   const changes = tally.drain();
-  await insertRows(db, totals, changes, ADDING);
+  await insertTotals(db, changes, ADDING);
 
   const byAccount = new Map<string, number>();
   for (const { measure, grain, key, amount } of changes) {

@@ -36,6 +36,8 @@ async function keepToday(writer: Writer, { setUpDay }: ImportPlan): Promise<void
   );
 }
 
+const ROWS_AT_ONCE = 4000;
+
 /** The preview showed what the rows add, so a sale among them is in none of the book's day totals. */
 async function addEntries(writer: Writer, rows: readonly FlatRow[], step: Pause): Promise<void> {
   const converter = await rowConverter(
@@ -51,7 +53,7 @@ async function addEntries(writer: Writer, rows: readonly FlatRow[], step: Pause)
     rows.filter(({ groupId }) => groupId !== null),
     ({ groupId }) => groupId,
   );
-  const parts = inParts(rows);
+  const parts = inParts(rows, ROWS_AT_ONCE);
   for (const [place, part] of parts.entries()) {
     const made = part.flatMap((row): NewEntry[] => {
       const group = groups.get(row.groupId) ?? [row];
