@@ -49,7 +49,8 @@ export function monthRange(month: Month): DayRange {
 export function wholeMonthsBetween(from: Day, to: Day): number {
   const [start, end] = [parseDate(from), parseDate(to)];
   const months = (end.year - start.year) * 12 + end.month - start.month;
-  return Math.max(0, addMonthsToDay(from, months) > to ? months - 1 : months);
+  const isShort = end.day < start.day && end.day < end.calendar.getDaysInMonth(end);
+  return Math.max(0, isShort ? months - 1 : months);
 }
 
 /** The latest day that a record may have. */

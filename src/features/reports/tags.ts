@@ -243,7 +243,7 @@ export const lots: Builder = async (db, request) => {
     translator: { t, day },
     range,
   } = request;
-  const all = await lotsAround(db, range);
+  const all = await lotsAround(db, range, (await sharedFigures(db)).startDate);
   const linesOf = (amountOf: (lot: Lot) => Thousandths): Line[] =>
     nonZero(all.map((lot) => ({ ...tagLine(lot, amountOf(lot)), workedOut: true })));
   const changes = [

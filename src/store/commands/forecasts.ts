@@ -8,7 +8,7 @@ import { tellingMonths, usualTrade, type Base } from '@/books/plan/trade';
 import { aboveZero, check, zeroOrMore } from '@/books/records/fields';
 import { newId } from '@/books/records/id';
 import type { Writer } from '../database/writer';
-import { recentTrade, tradeOver } from '../queries/trade';
+import { latestTrade, tradeOver } from '../queries/trade';
 import { changePlan, getPlan, putMonths, settingFor } from './plan';
 
 /** The months that filling covers: from this one, keeping the plan's past months and staying within twelve. */
@@ -81,7 +81,7 @@ export async function startNextPlan(writer: Writer): Promise<void> {
     months.flatMap(({ month }) => (month < monthOf(today) ? month : [])),
   );
   const lived = tellingMonths(past, monthOf(setting.startDate), answered, digits);
-  const recent = usualTrade(await recentTrade(db, setting, answered), digits);
+  const recent = usualTrade((await latestTrade(db, setting, answered)).recent, digits);
   const kept = { products, soldPer, fixedCosts, ownerPay, workingDays, goodMonths, slowMonths, offers };
   const id = newId();
   await writer.update('plans', plan.id, { closedOn: today });

@@ -4,7 +4,7 @@ import { equipmentOver, valueOn, type EquipmentHistory } from '@/books/equipment
 import { NO_ESTIMATE, type Estimate, type EstimateOver } from '@/books/estimate/estimate';
 import { certaintyOf, estimateReasons, type Certainty } from '@/books/figures/certainty';
 import { earningsOf, type Earnings } from '@/books/figures/earnings';
-import type { Figures } from '@/books/figures/totals';
+import { spansOf, type Span } from '@/books/figures/totals';
 import { heldOver, lotOn } from '@/books/lots/lot';
 import { currencyDigits } from '@/books/numbers/currency';
 import { sum, type Thousandths } from '@/books/numbers/money';
@@ -21,22 +21,30 @@ import { getProfile } from './lookups';
 import { lotsAround, lotsOpenOn } from './lots';
 import { doubtOfCosts } from './olderGoods';
 import { ShelfEstimate } from './shelfEstimate';
-import { totalsOver } from './totals';
+import { inSpans, totalsOver } from './totals';
 
 /** What the figures of one report share, so that it is read once. */
 export interface Shared {
   assets: readonly EquipmentHistory[];
   shelf: ShelfEstimate | null;
+  startDate: Day;
+  digits: number;
 }
 
 export async function sharedFigures(db: Db): Promise<Shared> {
-  return { assets: await equipmentHistories(db), shelf: await ShelfEstimate.of(db) };
+  const { startDate = FIRST_DAY, currency = '' } = (await getProfile(db)) ?? {};
+  return {
+    assets: await equipmentHistories(db),
+    shelf: await ShelfEstimate.of(db),
+    startDate,
+    digits: currencyDigits(currency),
+  };
 }
 
 async function estimated(db: Db, range: DayRange, shared?: Shared): Promise<[Earnings, EstimateOver | null]> {
-  const { assets, shelf } = shared ?? (await sharedFigures(db));
+  const { assets, shelf, startDate } = shared ?? (await sharedFigures(db));
   const estimate = shelf && (await shelf.over(range));
-  const held = sum((await lotsAround(db, range)).map((lot) => heldOver(lot, range)));
+  const held = sum((await lotsAround(db, range, startDate)).map((lot) => heldOver(lot, range)));
   const earnings = earningsOf(
     await totalsOver(db, 'flow', range),
     await totalsOver(db, 'stock', range),
@@ -67,7 +75,7 @@ export async function qualifiedEarnings(db: Db, range: DayRange, given?: Shared)
   };
   return {
     ...earnings,
-    certainty: certaintyOf(earnings, doubts, currencyDigits((await getProfile(db))?.currency ?? '')),
+    certainty: certaintyOf(earnings, doubts, shared.digits),
   };
 }
 
@@ -76,14 +84,7 @@ export async function estimateOn(shelf: ShelfEstimate | null, day: Day): Promise
   return shelf ? shelf.over({ from: FIRST_DAY, to: day }) : NO_ESTIMATE;
 }
 
-async function hasStockBelowZero(db: Db, day: Day): Promise<boolean> {
-  return (await stockOn(db, day)).some(({ quantity }) => quantity < 0);
-}
-
-async function changesAfter(db: Db, measure: 'account' | 'item', day: Day): Promise<Map<string, Figures>> {
-  const later = await totalsOver(db, measure, { from: addDays(day, 1), to: LAST_DAY });
-  return new Map(later.map((total) => [total.key, total]));
-}
+const since = (day: Day): DayRange => ({ from: addDays(day, 1), to: LAST_DAY });
 
 export interface Balance {
   id: string;
@@ -105,25 +106,39 @@ const balancesNow = statement(
     from (select id, accounts.kind, opening, balance, ${openingBy(day)} as opened
       from accounts join balances on accountId = id)`,
 );
-const stockLevelsNow = statement(
-  () => sql`select json_group_array(json_object('id', id, 'quantity', quantity, 'value', value))
-    from items join stockLevels on itemId = id where kind = 'stock'`,
+
+/** Each item as it is now, less what has happened in the spans. */
+const stockBefore = (
+  later: Param<Span[]>,
+): SQL => sql`select id, sum(quantity) as quantity, sum(value) as value from (
+    select itemId as id, quantity, value from stockLevels
+    union all select totals.key, -shelfQuantity, -shelfValue ${inSpans('item', later)}) moved
+  group by id having exists (select 1 from items item where item.id = moved.id and kind = 'stock')`;
+
+const stockLevelsBefore = statement(
+  (later: Param<Span[]>) =>
+    sql`select json_group_array(json_object('id', id, 'quantity', quantity, 'value', value)) from (${stockBefore(later)})`,
+);
+const belowZeroBefore = statement(
+  (later: Param<Span[]>) => sql`select 1 from (${stockBefore(later)}) where quantity < 0 limit 1`,
 );
 
 /** Each figure as it is now, less what has happened since the day. */
 export async function accountsOn(db: Db, day: Day): Promise<Balance[]> {
-  const [all, later] = [listed<Balance>(await balancesNow(db, day)), await changesAfter(db, 'account', day)];
-  for (const account of all) account.balance -= later.get(account.id)?.amount ?? 0;
+  const all = listed<Balance>(await balancesNow(db, day));
+  const later = new Map(
+    (await totalsOver(db, 'account', since(day))).map(({ key, amount }) => [key, amount]),
+  );
+  for (const account of all) account.balance -= later.get(account.id) ?? 0;
   return all;
 }
 
 export async function stockOn(db: Db, day: Day): Promise<(Goods & { id: string })[]> {
-  const later = await changesAfter(db, 'item', day);
-  return listed<Goods & { id: string }>(await stockLevelsNow(db)).map(({ id, quantity, value }) => ({
-    id,
-    quantity: quantity - (later.get(id)?.shelfQuantity ?? 0),
-    value: value - (later.get(id)?.shelfValue ?? 0),
-  }));
+  return listed(await stockLevelsBefore(db, spansOf(since(day))));
+}
+
+async function hasStockBelowZero(db: Db, day: Day): Promise<boolean> {
+  return (await belowZeroBefore(db, spansOf(since(day)))).length > 0;
 }
 
 export interface Worth {

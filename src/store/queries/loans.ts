@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Day, DayRange } from '@/books/calendar/day';
+import type { Day, DayRange, Month } from '@/books/calendar/day';
 import { sum, type Thousandths } from '@/books/numbers/money';
 import type { Borrowing } from '@/books/plan/funding';
 import type { Instalment } from '@/books/plan/loan';
@@ -47,12 +47,14 @@ export async function loanStanding(db: Db, loan: AccountWithBalance): Promise<Lo
   };
 }
 
+const costsByMonth = statement(
+  (from: Param<Day>, to: Param<Day>) =>
+    sql`select substr(own.date, 1, 7), total(${COST}) from ${LOAN_TRANSFERS} and own.date between ${from} and ${to} group by 1`,
+);
+
 /** The interest and fees of all loans. A plan counts them with each loan's payments, and not among a month's costs. */
-export async function loanCosts(db: Db, { from, to }: DayRange): Promise<Thousandths> {
-  const [[total = 0] = []] = await db.values<[number]>(
-    sql`select total(${COST}) from ${LOAN_TRANSFERS} and own.date between ${from} and ${to}`,
-  );
-  return total;
+export async function loanCosts(db: Db, { from, to }: DayRange): Promise<Map<Month, Thousandths>> {
+  return new Map(await costsByMonth<[Month, Thousandths]>(db, from, to));
 }
 
 /** All money that came from lenders, the latest first. A loan from before the books came on its opening day. */

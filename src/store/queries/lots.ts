@@ -1,5 +1,5 @@
 import { and, eq, gte, isNull, or, sql } from 'drizzle-orm';
-import { FIRST_DAY, type Day, type DayRange } from '@/books/calendar/day';
+import { type Day, type DayRange } from '@/books/calendar/day';
 import { groupBy } from '@/books/collections';
 import type { Lot, LotDay } from '@/books/lots/lot';
 import type { Tag } from '@/books/records/tag';
@@ -7,7 +7,6 @@ import type { Db } from '../database/book';
 import { prepared, statement, type Param } from '../database/prepared';
 import { movements, postings, tags } from '../database/schema';
 import { isOneOf, listed } from '../database/sql';
-import { getProfile } from './lookups';
 
 const SOLD = sql`(kind = 'sale' or role = 'refund')`;
 /** Holds for the postings that count in what a lot or an activity brought, and not in what it cost. */
@@ -50,7 +49,6 @@ export async function lotsOpenOn(db: Db, day: Day): Promise<Lot[]> {
 }
 
 /** The lots that may have held something just before a range, or at its end. */
-export async function lotsAround(db: Db, { from, to }: DayRange): Promise<Lot[]> {
-  const startDate = (await getProfile(db))?.startDate ?? FIRST_DAY;
+export function lotsAround(db: Db, { from, to }: DayRange, startDate: Day): Promise<Lot[]> {
   return lotsOpenOn(db, from <= startDate ? to : from);
 }

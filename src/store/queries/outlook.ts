@@ -29,7 +29,7 @@ import { borrowings, loanHistory } from './loans';
 import { accountsWhere } from './lookups';
 import { promisesOf } from './promises';
 import { totalsBy, totalsOver } from './totals';
-import { grantsAsIncome, putInBy, recentTrade, tradeIn } from './trade';
+import { grantsAsIncome, latestTrade, putInBy } from './trade';
 
 /** All that has a day as one debt. Of the rest, each supplier whose debt is being paid off, and all the others as one. */
 async function supplierDebts(db: Db, today: Day): Promise<Debt[]> {
@@ -128,8 +128,7 @@ export async function cashOutlook(db: Db, today: Day): Promise<PlanOutlook> {
     debts: (await debtsNow(db, today)).map((debt) =>
       debt.id === loan?.loanId ? { ...debt, terms: debt.terms ?? terms } : debt,
     ),
-    thisMonth: await tradeIn(db, monthOf(today)),
-    recent: await recentTrade(db, setting, usualMonth(numbers, setting.digits)),
+    ...(await latestTrade(db, setting, usualMonth(numbers, setting.digits))),
     ahead: monthsAhead(whole.months, numbers, setting),
     toBuy: totalOf(whole.costs.filter(({ bought }) => !bought)),
     toCome: fundingToCome(numbers, funding),

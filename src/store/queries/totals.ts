@@ -25,7 +25,8 @@ const SUMS = Object.fromEntries(FIGURES.map((figure) => [figure, sql`sum(${total
   SQL<number>
 >;
 
-function inSpans(measure: Param<Measure>, spans: Param<Span[]>): SQL {
+/** A query from its `from` on, of the totals that cover some `spansOf`. */
+export function inSpans(measure: Param<Measure> | Measure, spans: Param<Span[]>): SQL {
   return sql`from ${each(spans)} span cross join totals
     where measure = ${measure} and grain = span.value->>0 and period between span.value->>1 and span.value->>2`;
 }
