@@ -29,8 +29,8 @@ const nothing = (): ListTotal => ({ income: 0, outflow: 0, moved: 0 });
 async function typesOfKeys(db: Db, filter: EntryFilter): Promise<(key: string) => EntryType | undefined> {
   const { types, categoryId } = filter;
   if (categoryId === undefined) {
-    const flows = flowsIn(filter) ?? ENTRY_TYPES.flatMap(flowsOfType);
-    return (key) => (flows.includes(key) ? typeOfFlow(key) : undefined);
+    const flows = new Set(flowsIn(filter) ?? ENTRY_TYPES.flatMap(flowsOfType));
+    return (key) => (flows.has(key) ? typeOfFlow(key) : undefined);
   }
   const type = (await listCategories(db)).find(({ id }) => id === categoryId)?.type;
   return (key) => (key === categoryId && type && (!types || types.includes(type)) ? type : undefined);
@@ -71,12 +71,10 @@ export async function totalsByDay(
 ): Promise<Record<Day, ListTotal>> {
   const typeOf = await typesOfKeys(db, filter);
   const days: Record<Day, ListTotal> = {};
-  for (const { period, key, amount } of await totalsBy(
-    db,
-    filter.categoryId === undefined ? 'flow' : 'category',
-    'day',
-    filter.range,
-  ))
-    if (typeOf(key)) add((days[period] ??= nothing()), typeOf(key), amount);
+  const measure = filter.categoryId === undefined ? 'flow' : 'category';
+  for (const { period, key, amount } of await totalsBy(db, measure, 'day', filter.range)) {
+    const type = typeOf(key);
+    if (type) add((days[period] ??= nothing()), type, amount);
+  }
   return days;
 }
