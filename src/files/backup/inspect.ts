@@ -7,9 +7,9 @@ import { FORMAT } from '@/books/records/currentFormat';
 import type { Pause } from '@/books/steps';
 import { isObject } from './decimals';
 import { BadFile } from './fault';
+import { backupParts } from './packed';
 import { plainStock, type PlainStock } from './plainStock';
 import { BACKUP_VERSION, isWholeEntry, read, type PlainMovement, type PlainTransaction } from './records';
-import { splitJson } from './split';
 
 /** Room for 500,000 entries that all have the longest note. */
 export const MAX_BACKUP_BYTES = 800_000_000;
@@ -156,7 +156,7 @@ export async function inspectBackup(
   const found = new Inspection();
   let rest: Record<string, unknown> = {};
   let fault: unknown;
-  for await (const part of splitJson(withProgress(source, onProgress))) {
+  for await (const part of backupParts(withProgress(source, onProgress))) {
     if ('rest' in part) rest = part.rest;
     else if (fault === undefined) {
       try {

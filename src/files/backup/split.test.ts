@@ -14,7 +14,7 @@ async function joined(text: string, size: number) {
 }
 
 const text = fc
-  .array(fc.constantFrom('},', '{', '}', '[', ']', '"', '\\', ',', 'é', 'a'), { maxLength: 3 })
+  .array(fc.constantFrom('},', '],', '{', '}', '[', ']', '"', '\\', ',', 'é', 'a'), { maxLength: 3 })
   .map((parts) => parts.join(''));
 const flat = fc.record({ id: text, amount: fc.nat() });
 const list = fc.array(
@@ -25,10 +25,18 @@ const list = fc.array(
   { maxLength: 20 },
 );
 
+const rows = fc.array(
+  fc.oneof(
+    { arbitrary: fc.tuple(text, fc.nat()), weight: 8 },
+    { arbitrary: fc.tuple(fc.oneof(flat, fc.array(text))), weight: 1 },
+  ),
+  { maxLength: 20 },
+);
+
 test('a file gives the same records however it is cut, and whatever its texts hold', () =>
   fc.assert(
     fc.asyncProperty(
-      fc.record({ first: list, profile: flat, second: list }),
+      fc.record({ first: list, rows, profile: flat, second: list }),
       fc.integer({ min: 1, max: 200 }),
       fc.constantFrom(0, 1),
       async (file, size, indent) =>
@@ -37,9 +45,12 @@ test('a file gives the same records however it is cut, and whatever its texts ho
     { seed: 1, numRuns: 300 },
   ));
 
-test('a record that is nested too deep is refused wherever it stands', async () => {
-  const deep = `${'{"a":'.repeat(MAX_DEPTH)}1${'}'.repeat(MAX_DEPTH)}`;
-  const many = '{"a":1},'.repeat(60);
+test.each([
+  ['{"a":', '}'],
+  ['[', ']'],
+])('a record that is nested too deep in %s is refused wherever it stands', async (opening, closing) => {
+  const deep = `${opening.repeat(MAX_DEPTH)}1${closing.repeat(MAX_DEPTH)}`;
+  const many = `${opening}1${closing},`.repeat(60);
   await expect(joined(`{"list":[${many}${deep},${many}{}]}`, 400)).rejects.toMatchObject({
     code: 'file.tooDeep',
   });

@@ -45,12 +45,13 @@ function batchOf(list: OpenList, text: string): Batch {
  * last end is guessed. The guess was right if the text up to it parses.
  */
 function flatBatch(list: OpenList, text: string): { part: Batch; end: number } | null {
-  const end = text.lastIndexOf('},') + 1;
+  const [opening, closing, other] = /^[\s,]*\[/.test(text) ? ['[', ']', '{'] : ['{', '}', '['];
+  const end = text.lastIndexOf(`${closing},`) + 1;
   const guess = text.slice(0, end);
-  if (end === 0 || guess.includes('[')) return null;
+  if (end === 0 || guess.includes(other)) return null;
   try {
     const part = batchOf({ ...list }, guess);
-    if (guess.split('{').length > part.records.length + 1) return null;
+    if (guess.split(opening).length > part.records.length + 1) return null;
     list.begun = true;
     return { part, end };
   } catch {

@@ -47,8 +47,12 @@ test('any book comes back identical, and with only the keys of the specification
   for (let seed = 0; seed < 15; seed += 1) {
     const [shop, copy] = [await livedIn(seed), await newBook()];
     const backup = await backupOf(shop);
-    await restore(copy, await gathered(gunzipped(gzipped([backup]))));
-    expect(await copy.contents()).toEqual(await shop.contents());
+    const packed = await gathered(backupText(shop.book, undefined, { forRestoring: true }));
+    for (const content of [await gathered(gunzipped(gzipped([packed]))), backup]) {
+      await copy.act((writer) => writer.replaceAll());
+      await restore(copy, content);
+      expect(await copy.contents()).toEqual(await shop.contents());
+    }
 
     const file = JSON.parse(backup.toString());
     expect(Object.keys(file.transactions[0])).toEqual(expect.arrayContaining(Object.keys(transactions[0])));
@@ -66,6 +70,30 @@ test('any book comes back identical, and with only the keys of the specification
       (await shop.shelf('bread')).quantity,
     ]);
   }
+});
+
+test("a copy's transactions are lists of values, in an order that later versions must go on reading", async () => {
+  const [shop, copy] = [await newBook(), await newBook()];
+  await shop.item('soap', { quantity: 9 });
+  await shop.record('sale', 15, { id: 'sold', item: 'soap', quantity: 3, note: 'as [ever], {so}' });
+  await shop.record('expense', 2.5, { id: 'paid' });
+  await shop.act(async (writer) => {
+    const [sold, paid] = [await writer.get('entries', 'sold'), await writer.get('entries', 'paid')];
+    const createdAt = '2026-01-01T08:00:00.000Z';
+    writer.undoing = true;
+    await writer.remove('entries', ['sold', 'paid']);
+    await writer.put('entries', [
+      { ...sold, lines: [{ ...sold.lines[0], unitPrice: k(5) }], createdAt, updatedAt: createdAt },
+      { ...paid, coversSameDay: true, createdAt, updatedAt: '2026-01-02T09:00:00.000Z' },
+    ]);
+  });
+  const packed = await gathered(backupText(shop.book, undefined, { forRestoring: true }));
+  expect(JSON.parse(packed.toString()).transactions.map((values) => JSON.stringify(values))).toEqual([
+    `["sale","sale","cash",null,2,"${shop.today}","soap",5,3,15,2,"sold","as [ever], {so}","2026-01-01T08:00:00.000Z",null]`,
+    `["expense","expense","cash",true,2,"${shop.today}",null,null,null,2.5,3,"paid","","2026-01-01T08:00:00.000Z","2026-01-02T09:00:00.000Z"]`,
+  ]);
+  await restore(copy, packed, 7);
+  expect(await copy.contents()).toEqual(await shop.contents());
 });
 
 test('an amount of any size and a note of any characters are written exactly', async () => {

@@ -36,11 +36,11 @@ const withFolder = pLimit(1);
 const withThinning = pLimit(1);
 
 /** About how many times larger a copy's text is than its file. */
-const PACKED = 8;
+const COMPRESSION = 4;
 
 export async function openCopy(name: string): Promise<Source> {
   const file = await vault.copies.open(name);
-  return { ...file, chunks: () => paced(gunzipped(file.chunks())), size: file.size * PACKED };
+  return { ...file, chunks: () => paced(gunzipped(file.chunks())), size: file.size * COMPRESSION };
 }
 
 /** The name of the business, from the first line of a copy; empty if that cannot be read. */

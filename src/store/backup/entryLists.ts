@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { entrySchema } from '@/books/entries/entry';
 import { toDecimals } from '@/files/backup/decimals';
+import { PACKED_KEYS } from '@/files/backup/packed';
 import { LONG_TEXT } from '@/platform/longText';
 import type { Book, Db } from '../database/book';
 import { seqWindows } from '../database/paging';
@@ -25,16 +26,31 @@ function decimal(thousandths: SQL): SQL {
   return sql`iif(${thousandths} % 1000, ${thousandths} / 1000.0, ${thousandths} / 1000)`;
 }
 
-function transaction(fields: SQL): SQL {
-  return sql`json_object(${fields}, 'date', entries.date, 'note', note, 'createdAt', createdAt, 'updatedAt', updatedAt)`;
-}
-
 /** Most entries are simple, and they are written only here. */
-const SIMPLE_ENTRY =
-  transaction(sql`'id', id, 'type', kind, 'categoryId', categoryId, 'amount', ${decimal(sql`amount`)},
-  'quantity', ${decimal(sql`quantity`)}, 'unitPrice', ${decimal(sql`unitPrice`)}, 'itemId', itemId,
-  'payment', iif(accountId in (select id from accounts where kind = 'wallet'), 'cash', 'credit'),
-  'accountId', accountId, 'coversSameDay', json(nullif(coversSameDay, 'null')), 'seq', seq, 'digits', digits`);
+const SIMPLE: Record<(typeof PACKED_KEYS)[number] | 'payment', SQL> = {
+  id: sql`id`,
+  type: sql`kind`,
+  date: sql`date`,
+  categoryId: sql`categoryId`,
+  amount: decimal(sql`amount`),
+  quantity: decimal(sql`quantity`),
+  unitPrice: decimal(sql`unitPrice`),
+  itemId: sql`itemId`,
+  payment: sql`iif(accountId in (select id from accounts where kind = 'wallet'), 'cash', 'credit')`,
+  note: sql`note`,
+  createdAt: sql`createdAt`,
+  updatedAt: sql`updatedAt`,
+  accountId: sql`accountId`,
+  coversSameDay: sql`json(nullif(coversSameDay, 'null'))`,
+  seq: sql`seq`,
+  digits: sql`digits`,
+};
+
+const listOf = (values: SQL[]): SQL => sql.join(values, sql`, `);
+
+const WITH_KEYS = sql`json_object(${listOf(Object.entries(SIMPLE).map(([key, value]) => sql`${sql.raw(`'${key}'`)}, ${value}`))})`;
+
+const PACKED = sql`json_array(${listOf(PACKED_KEYS.map((key) => (key === 'updatedAt' ? sql`nullif(updatedAt, createdAt)` : SIMPLE[key])))})`;
 
 /** Among an entry's postings, a line's place follows from those of its fellows. */
 const LINE = sql`details->'lines'->(leg - (select min(leg) from postings first where first.seq = filed.seq and first.part = filed.part and first.categoryId is not null))`;
@@ -42,9 +58,10 @@ const LINE = sql`details->'lines'->(leg - (select min(leg) from postings first w
 const TRANSACTION_ID = sql`iif(role = 'transaction', ${LINE}->>'id', iif(role in ('cost', 'closing'), substr(entries.id, 1, 90) || '-' || role, entries.id))`;
 
 /** One for each posting to a category. Each names its entry, and is passed over by a reader that knows entries. */
-const PARTS_OF_ENTRY = sql`(select group_concat(${transaction(sql`'id', ${TRANSACTION_ID}, 'type', filed.kind, 'categoryId', categoryId,
+const PARTS_OF_ENTRY = sql`(select group_concat(json_object('id', ${TRANSACTION_ID}, 'type', filed.kind, 'categoryId', categoryId,
     'amount', ${decimal(sql`abs(filed.amount)`)}, 'quantity', ${decimal(sql`quantity`)}, 'unitPrice', ${decimal(sql`(${LINE}->>'unitPrice')`)},
-    'itemId', itemId, 'payment', iif(instr(flow, 'wallet'), 'cash', 'credit'), 'entryId', entries.id`)})
+    'itemId', itemId, 'payment', iif(instr(flow, 'wallet'), 'cash', 'credit'), 'entryId', entries.id,
+    'date', entries.date, 'note', note, 'createdAt', createdAt, 'updatedAt', updatedAt))
   from postings filed where filed.seq = entries.seq and categoryId is not null and filed.amount <> 0)`;
 
 function joined(record: SQL): SQL {
@@ -57,11 +74,18 @@ const othersBetween = entryFinder(
   (first: Seq, last: Seq) => sql`not simple and seq between ${first} and ${last}`,
 );
 
-const transactionsBetween = statement(
-  (first: Seq, last: Seq, withParts: Param<number>) =>
-    sql`select count(*), ${joined(sql`iif(simple, ${SIMPLE_ENTRY}, iif(${withParts}, ${PARTS_OF_ENTRY}, null))`)}
-    from (${OPENED} from entries where seq between ${first} and ${last} order by seq ${limitOf(PAGE)}) entries`,
-);
+type Page = [length: number, text: Written['text'] | null];
+type Between = (db: Db, first: number, last: number) => Promise<Page[]>;
+
+function transactionsAs(record: SQL): Between {
+  return statement(
+    (first: Seq, last: Seq) => sql`select count(*), ${joined(record)}
+      from (${OPENED} from entries where seq between ${first} and ${last} order by seq ${limitOf(PAGE)}) entries`,
+  );
+}
+
+const allTransactions = transactionsAs(sql`iif(simple, ${WITH_KEYS}, ${PARTS_OF_ENTRY})`);
+const packedTransactions = transactionsAs(sql`iif(simple, ${PACKED}, null)`);
 
 /** A stretch of entries lies together on the disk, where an item's are all over it. Each item's movements stay in order. */
 const movementsBetween = statement((first: Seq, last: Seq) => {
@@ -78,18 +102,13 @@ const movementsBetween = statement((first: Seq, last: Seq) => {
 });
 
 export function entryLists(read: Book['read'], { lastSeq, items }: Summary, forRestoring: boolean): List[] {
-  type Page = [length: number, text: Written['text'] | null];
-
   async function* others(): AsyncGenerator<Row[]> {
     const convert = toDecimals(entrySchema);
     for (const [first, last] of seqWindows(1, lastSeq, PAGE))
       yield (await read((db) => othersBetween(db, first, last))).map(convert) as Row[];
   }
 
-  async function* written(
-    size: number,
-    page: (db: Db, first: number, last: number) => Promise<Page[]>,
-  ): AsyncGenerator<Written> {
+  async function* written(size: number, page: Between): AsyncGenerator<Written> {
     for (const [first, last] of seqWindows(1, lastSeq, size)) {
       const [[length = 0, text] = []] = await read((db) => page(db, first, last));
       if (text) yield { text, length };
@@ -99,10 +118,7 @@ export function entryLists(read: Book['read'], { lastSeq, items }: Summary, forR
   return [
     // It comes first, because it tells a reader the format of the transactions.
     ['entries', others()],
-    [
-      'transactions',
-      written(PAGE, (db, first, last) => transactionsBetween(db, first, last, Number(!forRestoring))),
-    ],
+    ['transactions', written(PAGE, forRestoring ? packedTransactions : allTransactions)],
     // Each stretch seeks every item's movements, so it has at least as many entries as there are items.
     ['movements', forRestoring ? [] : written(Math.max(PAGE, items), movementsBetween)],
   ];

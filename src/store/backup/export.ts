@@ -54,7 +54,7 @@ const BLANK_PLAN = {
 interface Options {
   /** The revision that it must be of. */
   only?: number;
-  /** It is for this app alone, so the lists that only other readers need are left empty. */
+  /** It is for this app alone, so what only other readers need is left out, and the transactions are packed. */
   forRestoring?: boolean;
 }
 

@@ -4,6 +4,7 @@ import { flatRowSchema } from '@/books/entries/rows';
 import { sum } from '@/books/numbers/money';
 import { toThousandths } from '@/files/backup/decimals';
 import type { Inspected } from '@/files/backup/inspect';
+import { backupParts } from '@/files/backup/packed';
 import {
   entryOfPlain,
   isWholeEntry,
@@ -12,7 +13,7 @@ import {
   WHOLE_TABLES,
   type SimpleRow,
 } from '@/files/backup/records';
-import { splitJson } from '@/files/backup/split';
+
 import { builtInAccounts } from '../commands/setUp';
 import { insertRows } from '../database/sql';
 import type { Writer } from '../database/writer';
@@ -53,7 +54,7 @@ async function readLists(
   onProgress?: Progress,
 ): Promise<void> {
   let left = sum(Object.keys(lists).map((list) => lengths.get(list) ?? 0));
-  for await (const part of splitJson(withProgress(source, onProgress))) {
+  for await (const part of backupParts(withProgress(source, onProgress))) {
     if (left === 0) return;
     if (!('list' in part) || !Object.hasOwn(lists, part.list)) continue;
     await lists[part.list]?.(part.records, part.list);
