@@ -10,7 +10,7 @@ export async function* encoded(texts: AsyncIterable<Text> | Iterable<Text>): Asy
 }
 
 /** So many bytes go in at a time, so that the screen can have a turn. A compressed piece grows up to ten times over. */
-const PIECES = { plain: 32 * 1024, compressed: 8 * 1024 };
+const PIECES = { plain: 16 * 1024, compressed: 8 * 1024 };
 
 async function* through(stream: Gzip | Gunzip, chunks: Chunks, piece: number): AsyncGenerator<Uint8Array> {
   const ready: Uint8Array[] = [];

@@ -3,7 +3,7 @@ import type { Pause } from '@/books/steps';
 import { yieldToUi } from '@/platform/yieldToUi';
 
 /** A turn for the screen costs a frame, so it gets one only after this much work. */
-const WORK_MS = 40;
+const WORK_MS = 30;
 
 /** For a job in many small parts. Its bar never goes back. */
 export function pausing(onProgress?: Progress): Pause {

@@ -94,28 +94,23 @@ export class Writer {
 
   /** Adds records, or replaces those with the same id, which keep their place in entry order. */
   async put<Name extends TableName>(name: Name, drafts: readonly NewRecord<Name>[]): Promise<void> {
-    const { table, toRow, insert } = STORAGE[name];
     const parts = inParts(drafts as readonly unknown[] as readonly Row[]);
-    // A read waits for every write, so all are found first. Each part is then written while the next is checked.
     const existing = new Map<string, Row>();
-    for (const part of this.replacingAll ? [] : parts)
-      for (const row of await this.find(
-        name,
-        part.map(({ id }) => id),
-      ))
-        existing.set(row.id, row);
-    const onConflict = this.replacingAll ? '' : replacing(table, 'id');
-    for (const part of parts) {
-      const rows: unknown[] = [];
+    const findExisting = async (part: readonly Row[] = []): Promise<void> => {
+      const ids = this.replacingAll ? [] : part.map(({ id }) => id);
+      for (const row of await this.find(name, ids)) if (!existing.has(row.id)) existing.set(row.id, row);
+    };
+    await findExisting(parts[0]);
+    for (const [place, part] of parts.entries()) {
+      const records: Row[] = [];
       for (const draft of part) {
         const record = this.accept(name, draft, existing.get(draft.id));
-        if (!record) continue;
-        if (!this.replacingAll) existing.set(record.id, record);
-        rows.push(toRow ? toRow(record as never) : record);
+        if (record) records.push(record);
+        if (record && !this.replacingAll) existing.set(record.id, record);
       }
-      await (insert
-        ? insert(this.db, rows as never[], onConflict)
-        : insertRows(this.db, table, rows as never[], onConflict));
+      // A read waits for every write. With the next part read first, this one is written while that is checked.
+      await findExisting(parts[place + 1]);
+      await this.store(name, records);
     }
   }
 
@@ -148,6 +143,13 @@ export class Writer {
       ...TABLE_NAMES.map((name) => STORAGE[name].table).reverse(),
     ];
     for (const table of tables) await this.db.delete(table);
+  }
+
+  private store(name: TableName, records: readonly Row[]): Promise<void> {
+    const { table, toRow, insert } = STORAGE[name];
+    const rows = (toRow ? (records as never[]).map(toRow) : records) as never[];
+    const onConflict = this.replacingAll ? '' : replacing(table, 'id');
+    return insert ? insert(this.db, rows, onConflict) : insertRows(this.db, table, rows, onConflict);
   }
 
   private accept(name: TableName, draft: Row, before: Row | undefined): Row | undefined {

@@ -1,5 +1,5 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { isRefund, type Entry } from '@/books/entries/entry';
+import type { Entry } from '@/books/entries/entry';
 import { ValidationError } from '@/books/errors';
 import type { Tally } from '@/books/figures/totals';
 import type { Thousandths } from '@/books/numbers/money';
@@ -46,10 +46,10 @@ function namedBy(
 ): { accountIds: Set<string>; boughtIds: string[]; tagIds: string[] } {
   const accountIds = new Set<string>([BUILT_IN.writtenOff, BUILT_IN.letOff, BUILT_IN.owner]);
   const [boughtIds, tagIds]: [string[], string[]] = [[], []];
-  function add(entry: Entry): void {
+  for (const entry of [...some, ...some.map(originalOf)]) {
+    if (!entry) continue;
     if ('accountId' in entry && entry.accountId !== null) accountIds.add(entry.accountId);
-    if ('payments' in entry && entry.payments.length > 0)
-      for (const { walletId } of entry.payments) accountIds.add(walletId);
+    if ('payments' in entry) for (const { walletId } of entry.payments) accountIds.add(walletId);
     if (entry.tag) tagIds.push(entry.tag.tagId);
     const { kind } = entry;
     if (kind === 'sale') accountIds.add(orderDeliveredBy(entry.id) ?? entry.accountId);
@@ -58,10 +58,7 @@ function namedBy(
     else if (kind === 'dayTotal' && entry.shortfall?.cause === 'moved')
       accountIds.add(entry.shortfall.accountId);
     else if (kind === 'dispose' && entry.sale) accountIds.add(entry.sale.accountId);
-    const original = originalOf(entry);
-    if (original && !isRefund(original)) add(original);
   }
-  some.forEach(add);
   return { accountIds, boughtIds, tagIds };
 }
 

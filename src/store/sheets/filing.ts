@@ -7,7 +7,7 @@ import { remembered } from '@/files/sheets/remembered';
 import type { Row } from '@/files/sheets/table';
 import { isTypeWord, natureIn, typeIn, type TypeWord } from '@/files/sheets/words';
 import { typesOfWay, type Categories, type Filed } from './categories';
-import { habitsOf, wayOfWord, type Habits } from './habits';
+import { wayOfWord, type Habits } from './habits';
 
 /** Money that is neither income nor outflow. */
 export type Moved = { type: 'transfer' } | { type: 'debtPayment'; way: 1 | -1 };
@@ -33,13 +33,13 @@ export class Filing {
 
   /** The first row has no balance before it, so it goes the way that the other rows of its type do. */
   private readonly wayOfType = new Map<string, number>();
-  private readonly habits: Habits;
 
   constructor(
     private readonly cells: TableCells,
     lines: readonly Line[],
     private readonly categories: Categories,
     private readonly textOf: (row: Row) => string,
+    private readonly habits: Habits,
     private readonly choices: FilingChoices,
     private readonly byBalance: ReadonlyMap<Figure, 1 | -1>,
   ) {
@@ -47,7 +47,6 @@ export class Filing {
       const [text, way] = [cells.text(row, 'type'), figures[0] && this.byBalance.get(figures[0])];
       if (way && text !== '') this.wayOfType.set(text, (this.wayOfType.get(text) ?? way) === way ? way : 0);
     }
-    this.habits = habitsOf(cells, lines, categories, textOf);
   }
 
   /** The direction comes from the column, the running balance, the type, the sign, or else the category, in that order. */

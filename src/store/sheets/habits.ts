@@ -1,5 +1,6 @@
 import { sum } from '@/books/numbers/money';
 import { isIncome, isOutflow, TRANSACTION_TYPES, type TransactionType } from '@/books/records/kinds';
+import { inSteps, type Pause } from '@/books/steps';
 import { shortened, type TableCells } from '@/files/sheets/cells';
 import { wayOf, wayOfColumn } from '@/files/sheets/columns';
 import { sensesOf } from '@/files/sheets/headers';
@@ -42,16 +43,34 @@ function headerLabelsOf({ table: { columns, layout } }: TableCells): string[] {
   });
 }
 
-export function habitsOf(
+/** What is gathered from all the lines of a table that have figures and no label. */
+interface Survey {
+  sample: Line[];
+  /** A figure whose column gives no direction is below zero. */
+  someBelowZero: boolean;
+}
+
+async function survey(lines: readonly Line[], pause: Pause): Promise<Survey> {
+  const plain: Line[] = [];
+  let someBelowZero = false;
+  await inSteps(lines, pause, (line) => {
+    if (line.label || line.figures.length === 0) return;
+    plain.push(line);
+    someBelowZero ||= line.figures.some(({ amount, way }) => way === 0 && amount < 0);
+  });
+  const every = Math.ceil(plain.length / SAMPLE);
+  return { sample: plain.filter((_, place) => place % every === 0), someBelowZero };
+}
+
+export async function habitsOf(
   cells: TableCells,
   lines: readonly Line[],
   categories: Categories,
   textOf: (row: Row) => string,
-): Habits {
+  pause: Pause,
+): Promise<Habits> {
   const { columns, layout } = cells.table;
-  const plain = lines.filter(({ label, figures }) => !label && figures.length > 0);
-  const every = Math.ceil(plain.length / SAMPLE);
-  const sample = plain.filter((_, place) => place % every === 0);
+  const { sample, someBelowZero } = await survey(lines, pause);
 
   /** The direction that each row's type, category or text speaks of. */
   const told = sample.map(({ row }) => {
@@ -71,9 +90,6 @@ export function habitsOf(
       sum(costs.map(({ figures }) => Math.sign(figures.find((each) => each.place === place)?.amount ?? 0))),
     );
   });
-  const someBelowZero = plain.some(({ figures }) =>
-    figures.some(({ amount, way }) => way === 0 && amount < 0),
-  );
   const costsAboveZero = columns.some((column, place) => wayOfColumn(column) === 0 && costSigns[place] === 1);
 
   const costs = told.filter((way) => way < 0).length;

@@ -10,6 +10,7 @@ import type { RowDay } from '@/files/sheets/rowDays';
 import { badSheet, MAX_ROWS, type Row } from '@/files/sheets/table';
 import type { Categories, Filed, OpenCategory } from './categories';
 import { Filing, type FilingChoices, type Moved } from './filing';
+import { habitsOf } from './habits';
 import { rowKey } from './origin';
 import { Paying } from './paying';
 import type { Remark } from './remarks';
@@ -81,7 +82,8 @@ export async function readTransactions(
   const byBalance = cells.has('balance')
     ? await directByBalance(lines, () => third(1)(0))
     : new Map<Figure, never>();
-  const filing = new Filing(cells, lines, shared.categories, textOf, choices, byBalance);
+  const habits = await habitsOf(cells, lines, shared.categories, textOf, () => third(1)(0));
+  const filing = new Filing(cells, lines, shared.categories, textOf, habits, choices, byBalance);
   await third(1)(0);
   const followsBalance = cells.has('balance') || lines[0]?.label === 'balance';
   const filed: (Filed | Moved | undefined)[][] = [];
