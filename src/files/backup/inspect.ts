@@ -144,8 +144,8 @@ function checkVersion(rest: Record<string, unknown>): void {
 }
 
 /**
- * Reads a whole file and writes nothing. Throws a BadFile that names the first fault. A file with only the
- * specification's keys has more work once it is read, which calls `pause`.
+ * Reads a whole file and writes nothing. Throws a BadFile that names the first fault. The work that is left once
+ * it is read calls `pause`.
  */
 export async function inspectBackup(
   source: Source,
@@ -187,7 +187,9 @@ export async function inspectBackup(
   for (const { planId } of [...small.oldStartupCosts, ...small.oldForecasts]) links.needs('oldPlans', planId);
   for (const { month } of small.forecasts) links.has('forecasts (month)', month);
   for (const { month, planId } of small.oldForecasts) links.has('oldForecasts (month)', `${planId} ${month}`);
+  await pause(1);
   links.check();
+  await pause(1);
   if (earliest < profile.startDate) throw new BadFile('badValue', 'transactions', earliest);
   // A file of our own may be someone's only copy, and a month too many harms no figure.
   if (!full && small.forecasts.length > MAX_FORECASTS) throw new BadFile('badValue', 'forecasts');
