@@ -109,35 +109,20 @@ export type SimpleRow = Omit<PlainTransaction, 'payment'> &
 
 /** The entry of one line, paid in one way. */
 export function simpleEntry(row: SimpleRow): NewEntry {
-  const {
-    id,
-    type: kind,
-    date,
-    categoryId,
-    accountId,
-    note,
-    coversSameDay,
-    seq,
-    digits,
-    createdAt,
-    updatedAt,
-  } = row;
-  const lines = [
-    { id, itemId: row.itemId, quantity: row.quantity, unitPrice: row.unitPrice, amount: row.amount },
-  ];
+  const { id, itemId, quantity, unitPrice, amount } = row;
   return {
     id,
-    kind,
-    date,
-    categoryId,
-    accountId,
-    lines,
-    note,
-    coversSameDay,
-    seq,
-    digits,
-    createdAt,
-    updatedAt,
+    kind: row.type,
+    date: row.date,
+    categoryId: row.categoryId,
+    accountId: row.accountId,
+    lines: [{ id, itemId, quantity, unitPrice, amount }],
+    note: row.note,
+    coversSameDay: row.coversSameDay,
+    seq: row.seq,
+    digits: row.digits,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
   };
 }
 

@@ -25,7 +25,7 @@ export type Insert<Row> = (db: Db, rows: readonly Row[], onConflict?: string) =>
 
 const ROWS_AT_ONCE = 2500;
 
-/** `valuesOf` lists every column of a row. With no JIT, naming each is five times quicker than a loop over their names. */
+/** `valuesOf` lists every column of a row. With no JIT, naming each is far quicker than a loop over their names. */
 export function inserter<Table extends SQLiteTable>(
   table: Table,
   valuesOf: (row: RowOf<Table>) => unknown[],

@@ -32,7 +32,14 @@ import type { Writer } from '../database/writer';
 import { entriesWhere, originalsOf, refundsOf, type Originals } from '../queries/entries';
 import { Touched, updateDerivedParts } from './derivedParts';
 import { updateDues } from './dues';
-import { addPostings, linkItems, posterFor, postingsFor, removePostings, unlinkItems } from './postings';
+import {
+  addPostings,
+  linkItems,
+  preparePostings,
+  postingsFor,
+  removePostings,
+  unlinkItems,
+} from './postings';
 import { reachBack, StockRefold, type Refolds } from './stock';
 import { askAboutStock, checkEquipmentDates } from './stockQuestions';
 import { storeTally } from './tally';
@@ -123,7 +130,7 @@ async function storeNotes(db: Db, days: SQL): Promise<void> {
 /** A first purchase can stand in for an opening cost, so purchases are posted before any stock is folded. */
 const isPurchase = ({ kind }: Entry): boolean => kind === 'purchase';
 
-const isNoPurchase = ({ kind }: Entry): boolean => kind !== 'purchase';
+const withoutPurchases = (some: readonly Entry[]): Entry[] => some.filter((entry) => !isPurchase(entry));
 
 const POSTED_AT_ONCE = 500;
 
@@ -177,12 +184,12 @@ class Derivation {
       const originalOf = await originalsOf(this.db, some);
       // A read waits for every write, so these come first. Each write then runs while the next is worked out.
       const foldTo = await stock.load(some, originalOf, last);
-      const postingsOf = await posterFor(this.db, some, originalOf);
+      const postingsOf = await preparePostings(this.db, some, originalOf);
       for (const part of inParts(some, POSTED_AT_ONCE)) {
-        await this.store(postingsOf(part.filter(isNoPurchase)));
+        await this.store(postingsOf(withoutPurchases(part)));
         await foldTo(part.at(-1)?.seq ?? last);
       }
-      await linkItems(this.db, some.filter(isNoPurchase), originalOf);
+      await linkItems(this.db, withoutPurchases(some), originalOf);
     });
     await stock.finish();
   }

@@ -63,15 +63,15 @@ function namedBy(
 }
 
 /** Gives the postings of some of the entries that it was made for. */
-type Poster = (some: readonly Entry[]) => EntryPosting[];
+type PostingsOfSome = (some: readonly Entry[]) => EntryPosting[];
 
 /** Reads what the postings of these entries depend on. `derived` has the amounts that follow from other entries. */
-export async function posterFor(
+export async function preparePostings(
   db: Db,
   posted: readonly Entry[],
   originalOf: Originals,
   derived?: ReadonlyMap<number, Thousandths>,
-): Promise<Poster> {
+): Promise<PostingsOfSome> {
   if (posted.length === 0) return () => [];
   const { accountIds, boughtIds, tagIds } = namedBy(posted, originalOf);
   const [[kinds, types, itemKinds, tagKinds, forEquipment = '[]'] = []] = await kindsAndTypes<string[]>(
@@ -108,7 +108,7 @@ export async function postingsFor(
   originalOf: Originals,
   derived?: ReadonlyMap<number, Thousandths>,
 ): Promise<EntryPosting[]> {
-  return (await posterFor(db, posted, originalOf, derived))(posted);
+  return (await preparePostings(db, posted, originalOf, derived))(posted);
 }
 
 /** Stores postings, and adds them to the tally. */
