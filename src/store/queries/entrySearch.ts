@@ -52,7 +52,8 @@ async function namedTerms(db: Db, { search, labels = {}, money }: EntrySearch): 
 
 type Word = string | Param<string>;
 
-const inNote = (word: Word): SQL => sql`instr(entries.search, ${word})`;
+/** Its first half lets SQLite use the index of the entries that have a note. */
+const inNote = (word: Word): SQL => sql`(entries.search <> '' and instr(entries.search, ${word}))`;
 
 /** Brackets make GLOB's special characters plain. */
 const asPattern = (word: string): string => word.replace(/[*?[]/g, '[$&]');
@@ -98,8 +99,6 @@ interface Way {
   condition: SQL | undefined;
   /** Narrows it to the days whose notes have the words. */
   onDay?: SQL;
-  /** The word, if all that it asks is one word of a note. */
-  word?: string;
 }
 
 /** Notes and names have an index. A category or an amount has to be tried on every entry. */
@@ -110,23 +109,33 @@ function costOf({ itemIds, accountIds, categoryIds, amount }: Named): number {
 /** A word that more names have is in so many entries that reading the newest ones fills a page sooner. */
 const FEW_NAMES = 20;
 
-/** Each way finds some of the entries that have every term: it starts from the cheapest term, and checks the others. */
-async function waysFor(db: Db, search: EntrySearch): Promise<Way[]> {
+/** The cheapest term, which a search starts from, and the others, which it checks. */
+type Terms = [first: Named, ...rest: Named[]];
+
+async function termsOf(db: Db, search: EntrySearch): Promise<Terms | null> {
   const terms = (await namedTerms(db, search)).sort((a, b) => costOf(a) - costOf(b) || 0);
-  const [first, ...rest] = terms;
-  if (!first) return [];
-  const others = and(...rest.map((term) => or(inNote(term.word), ...otherWays(term, false, false))));
+  return terms.length > 0 ? (terms as Terms) : null;
+}
+
+function hasAll(terms: readonly Named[]): SQL | undefined {
+  return and(...terms.map((term) => or(inNote(term.word), ...otherWays(term, false, false))));
+}
+
+/** Finds the entries that have every term, and the first of them in their note. */
+function byNote([first, ...rest]: Terms): Way {
   const onlyInNotes = rest.filter((term) => costOf(term) === 0);
-  return [
-    {
-      condition: and(inNote(first.word), others),
-      onDay: and(...[first, ...onlyInNotes].map(({ word }) => inDayNotes(asPattern(word)))),
-      word: others ? undefined : first.word,
-    },
-    ...otherWays(first, rest.length === 0, rest.length === 0 || costOf(first) <= FEW_NAMES).map((way) => ({
-      condition: and(way, others),
-    })),
-  ];
+  return {
+    condition: and(inNote(first.word), hasAll(rest)),
+    onDay: and(...[first, ...onlyInNotes].map(({ word }) => inDayNotes(asPattern(word)))),
+  };
+}
+
+/** Between them, these find the entries that have the first term in any other way. */
+function byOtherWays([first, ...rest]: Terms): Way[] {
+  const alone = rest.length === 0;
+  return otherWays(first, alone, alone || costOf(first) <= FEW_NAMES).map((way) => ({
+    condition: and(way, hasAll(rest)),
+  }));
 }
 
 /** A page of the entries that have every word, in their note, items, people, category or amount. */
@@ -135,20 +144,25 @@ export async function searchEntries(
   search: EntrySearch,
   after: EntryCursor | null,
 ): Promise<EntryPage> {
-  const found: EntryRow[][] = [];
-  for (const { condition, onDay, word } of await waysFor(db, search)) {
-    const rows =
-      word !== undefined && !after && isUnfiltered(search)
-        ? newestWithNote<[string]>(db, word, asPattern(word))
-        : db.values<[string]>(selectRows(search, after, condition, { onDay }));
-    found.push(listed(await rows));
-  }
+  const terms = await termsOf(db, search);
+  if (!terms) return { rows: [], next: null };
+  const [{ word }] = terms;
+  const select = ({ condition, onDay }: Way): Promise<[string][]> =>
+    db.values(selectRows(search, after, condition, { onDay }));
+  const isPlain = terms.length === 1 && !after && isUnfiltered(search);
+  const found = [
+    listed<EntryRow>(
+      await (isPlain ? newestWithNote<[string]>(db, word, asPattern(word)) : select(byNote(terms))),
+    ),
+  ];
+  for (const way of byOtherWays(terms)) found.push(listed(await select(way)));
   return pageOf(db, found, search);
 }
 
 /** What all that a search finds adds up to. It reads every match, so ask for it after the first page. */
 export async function searchTotal(db: Db, search: EntrySearch): Promise<ListTotal> {
-  const found = (await waysFor(db, search)).map(({ condition, onDay }) =>
+  const terms = await termsOf(db, search);
+  const found = (terms ? [byNote(terms), ...byOtherWays(terms)] : []).map(({ condition, onDay }) =>
     onDay
       ? sql`select seq from dayNotes cross join entries on entries.date = dayNotes.date where ${onDay} and ${condition}`
       : sql`select seq from entries where ${condition}`,

@@ -134,8 +134,11 @@ export const entries = sqliteTable(
     simple: integer(flag).notNull(),
   },
   (table) => [
+    index('entriesByDate').on(table.date),
     // With the note in it, a search reads no entry that does not match.
-    index('entriesByDate').on(table.date, table.seq, table.search),
+    index('entriesWithNote')
+      .on(table.date, table.seq, table.search)
+      .where(sql`search <> ''`),
     index('entriesByOriginal')
       .on(table.originalId)
       .where(sql`originalId is not null`),
