@@ -91,6 +91,12 @@ export function inRange(day: SQL, seq: SQL, range: DayRange | undefined, after: 
   return sql`${day} between ${range?.from ?? FIRST_DAY} and ${after?.date ?? range?.to ?? LAST_DAY}${earlier}`;
 }
 
+/** The entries that have a note, of the days for which a condition on `dayNotes` holds. */
+export function notedOn(onDay: SQL): SQL {
+  return sql`dayNotes cross join entries indexed by entriesWithNote
+    on ${onDay} and entries.date = dayNotes.date and entries.search <> ''`;
+}
+
 /**
  * Gives as one text the next entries after the cursor that the filter and the condition hold for, and one more if there is one.
  * A condition on `dayNotes` is tried first, a day at a time, until the page is full.
@@ -106,9 +112,7 @@ export function selectRows(
   const parts = asked
     ? sql`(select group_concat(part) from postings where postings.seq = entries.seq and ${asked})`
     : sql`''`;
-  const from = onDay
-    ? sql`dayNotes cross join entries on ${onDay} and entries.date = dayNotes.date`
-    : sql`entries`;
+  const from = onDay ? notedOn(onDay) : sql`entries`;
   const wanted = sql`select entries.seq as place, ${parts} as parts
     from ${from} where ${inRange(day, sql`entries.seq`, filter.range, after)}${also(entriesIn(filter))}${also(condition)} and ${hasPosting(asked)}
     order by ${day} desc, entries.seq desc ${limitOf(size + 1)}`;

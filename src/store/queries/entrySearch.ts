@@ -9,6 +9,7 @@ import { isOneOf, listed } from '../database/sql';
 import {
   hasPosting,
   isUnfiltered,
+  notedOn,
   pageOf,
   selectRows,
   type EntryCursor,
@@ -52,8 +53,7 @@ async function namedTerms(db: Db, { search, labels = {}, money }: EntrySearch): 
 
 type Word = string | Param<string>;
 
-/** Its first half lets SQLite use the index of the entries that have a note. */
-const inNote = (word: Word): SQL => sql`(entries.search <> '' and instr(entries.search, ${word}))`;
+const inNote = (word: Word): SQL => sql`instr(entries.search, ${word})`;
 
 /** Brackets make GLOB's special characters plain. */
 const asPattern = (word: string): string => word.replace(/[*?[]/g, '[$&]');
@@ -164,7 +164,7 @@ export async function searchTotal(db: Db, search: EntrySearch): Promise<ListTota
   const terms = await termsOf(db, search);
   const found = (terms ? [byNote(terms), ...byOtherWays(terms)] : []).map(({ condition, onDay }) =>
     onDay
-      ? sql`select seq from dayNotes cross join entries on entries.date = dayNotes.date where ${onDay} and ${condition}`
+      ? sql`select seq from ${notedOn(onDay)} where ${condition}`
       : sql`select seq from entries where ${condition}`,
   );
   return postedTotal(
