@@ -83,17 +83,25 @@ test("a copy's transactions are lists of values, in an order that later versions
     writer.undoing = true;
     await writer.remove('entries', ['sold', 'paid']);
     await writer.put('entries', [
-      { ...sold, lines: [{ ...sold.lines[0], unitPrice: k(5) }], createdAt, updatedAt: createdAt },
+      {
+        ...sold,
+        lines: [{ ...sold.lines[0], unitPrice: k(5) }],
+        coversSameDay: false,
+        createdAt,
+        updatedAt: createdAt,
+      },
       { ...paid, coversSameDay: true, createdAt, updatedAt: '2026-01-02T09:00:00.000Z' },
     ]);
   });
   const packed = await gathered(backupText(shop.book, undefined, { forRestoring: true }));
   expect(JSON.parse(packed.toString()).transactions.map((values) => JSON.stringify(values))).toEqual([
-    `["sale","sale","cash",null,2,"${shop.today}","soap",5,3,15,2,"sold","as [ever], {so}","2026-01-01T08:00:00.000Z",null]`,
+    `["sale","sale","cash",false,2,"${shop.today}","soap",5,3,15,2,"sold","as [ever], {so}","2026-01-01T08:00:00.000Z",null]`,
     `["expense","expense","cash",true,2,"${shop.today}",null,null,null,2.5,3,"paid","","2026-01-01T08:00:00.000Z","2026-01-02T09:00:00.000Z"]`,
   ]);
-  await restore(copy, packed, 7);
-  expect(await copy.contents()).toEqual(await shop.contents());
+  for (const content of [packed, await backupOf(shop)]) {
+    await restore(copy, content, 7);
+    expect(await copy.contents()).toEqual(await shop.contents());
+  }
 });
 
 test('an amount of any size and a note of any characters are written exactly', async () => {

@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { entrySchema } from '@/books/entries/entry';
+import { BUILT_IN } from '@/books/records/kinds';
 import { toDecimals } from '@/files/backup/decimals';
 import { PACKED_KEYS } from '@/files/backup/packed';
 import { LONG_TEXT } from '@/platform/longText';
@@ -18,7 +19,7 @@ export type List = [key: string, pages: AsyncIterable<Row[] | Written> | Row[][]
 
 /** Looking in `details` is most of the cost. The limit keeps this a query of its own, so each value is looked up once. */
 const OPENED = sql`select seq, id, kind, date, note, details, amount, digits, createdAt, updatedAt, simple,
-  details->>'$.categoryId' as categoryId, details->>'$.accountId' as accountId, details->'$.coversSameDay' as coversSameDay,
+  details->>'$.categoryId' as categoryId, details->>'$.accountId' as accountId, details->>'$.coversSameDay' as coversSameDay,
   details->>'$.lines[0].itemId' as itemId, details->>'$.lines[0].quantity' as quantity, details->>'$.lines[0].unitPrice' as unitPrice`;
 
 /** SQLite prints at least 15 digits, which is all that an amount can have. */
@@ -36,19 +37,25 @@ const SIMPLE: Record<(typeof PACKED_KEYS)[number] | 'payment', SQL> = {
   quantity: decimal(sql`quantity`),
   unitPrice: decimal(sql`unitPrice`),
   itemId: sql`itemId`,
-  payment: sql`iif(accountId in (select id from accounts where kind = 'wallet'), 'cash', 'credit')`,
+  payment: sql`iif(accountId = ${BUILT_IN.wallet} or accountId in (select id from accounts where kind = 'wallet'), 'cash', 'credit')`,
   note: sql`note`,
   createdAt: sql`createdAt`,
   updatedAt: sql`updatedAt`,
   accountId: sql`accountId`,
-  coversSameDay: sql`json(nullif(coversSameDay, 'null'))`,
+  coversSameDay: sql`case coversSameDay when 1 then json('true') when 0 then json('false') end`,
   seq: sql`seq`,
   digits: sql`digits`,
 };
 
 const listOf = (values: SQL[]): SQL => sql.join(values, sql`, `);
 
-const WITH_KEYS = sql`json_object(${listOf(Object.entries(SIMPLE).map(([key, value]) => sql`${sql.raw(`'${key}'`)}, ${value}`))})`;
+function objectOf(fields: Record<string, SQL>): SQL {
+  return sql`json_object(${listOf(Object.entries(fields).map(([key, value]) => sql`${sql.raw(`'${key}'`)}, ${value}`))})`;
+}
+
+const { coversSameDay: _, ...UNASKED } = SIMPLE;
+/** Few entries have been asked about their same day, and the others leave that key out. */
+const WITH_KEYS = sql`iif(coversSameDay is null, ${objectOf(UNASKED)}, ${objectOf(SIMPLE)})`;
 
 const PACKED = sql`json_array(${listOf(PACKED_KEYS.map((key) => (key === 'updatedAt' ? sql`nullif(updatedAt, createdAt)` : SIMPLE[key])))})`;
 
@@ -90,7 +97,7 @@ const packedTransactions = transactionsAs(sql`iif(simple, ${PACKED}, null)`);
 /** A stretch of entries lies together on the disk, where an item's are all over it. Each item's movements stay in order. */
 const movementsBetween = statement((first: Seq, last: Seq) => {
   const lineId = sql`(select value->>'id' from json_each(details, '$.lines') where value->>'itemId' = itemId)`;
-  const movement = sql`json_object('id', substr(concat(seq, '.', step, '.', itemId), 1, 100),
+  const movement = sql`json_object('id', concat(seq, '.', step, '.', items.rowid),
       'itemId', itemId, 'date', moved.date, 'delta', ${decimal(sql`delta`)},
       'reason', iif(moved.kind in ('sale', 'purchase'), moved.kind, 'adjustment'),
       'transactionId', case when entries.kind in ('sale', 'purchase') then iif(simple, entries.id, ${lineId})
@@ -120,6 +127,6 @@ export function entryLists(read: Book['read'], { lastSeq, items }: Summary, forR
     ['entries', others()],
     ['transactions', written(PAGE, forRestoring ? packedTransactions : allTransactions)],
     // Each stretch seeks every item's movements, so it has at least as many entries as there are items.
-    ['movements', forRestoring ? [] : written(Math.max(PAGE, items), movementsBetween)],
+    ['movements', forRestoring ? [] : written(Math.max(4 * PAGE, items), movementsBetween)],
   ];
 }
